@@ -1,0 +1,88 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const TESTS = ['**/test/**', '**/*.test.js'];
+
+/** Imports run one way: files in `folder` may not import from the named rooms or packages. */
+const forbid = (folder, rooms, packages = []) => ({
+  files: [`${folder}/**/*.js`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          { regex: `^(\\.\\./)+(${rooms.join('|')})/`, message: 'See docs/architecture.md.' },
+          ...packages.map((regex) => ({ regex, message: 'See docs/architecture.md.' })),
+        ],
+      },
+    ],
+  },
+});
+
+const VIEWS = ['navigation', 'screens', 'components'];
+
+export default [
+  { ignores: ['web/', 'data/', 'test-results/', 'mobile/{android,ios,dist,.expo}/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  { ignores: ['rules/*.js', 'mobile/src/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['rules/*.js'],
+    languageOptions: { globals: { TextEncoder: 'readonly' } },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\./|moment(-timezone)?$)' }] },
+      ],
+      'no-restricted-globals': ['error', 'Intl'],
+      'no-restricted-syntax': [
+        'error',
+        "MemberExpression[object.name='Date'][property.name='now']",
+        "NewExpression[callee.name='Date'][arguments.length=0]",
+      ],
+    },
+  },
+  {
+    files: ['mobile/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals['shared-node-browser'], require: 'readonly' },
+    },
+    settings: { react: { version: '19.2' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react/no-unescaped-entities': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  { files: ['mobile/**/*.web.js'], languageOptions: { globals: globals.browser } },
+  { files: TESTS.map((glob) => `mobile/${glob}`), languageOptions: { globals: globals.jest } },
+  forbid('mobile/src/screens', ['navigation', 'sync', 'api']),
+  forbid('mobile/src/components', ['navigation', 'screens', 'store', 'sync', 'api']),
+  forbid('mobile/src/store', VIEWS),
+  forbid('mobile/src/widget', VIEWS),
+  forbid('mobile/src/sync', [...VIEWS, 'store', 'api', 'platform'], ['^(react|expo|@react)']),
+  forbid('mobile/src/api', [...VIEWS, 'store', 'sync']),
+  forbid('mobile/src/platform', [...VIEWS, 'store', 'sync', 'api']),
+  forbid('mobile/src/utils', [...VIEWS, 'store', 'sync', 'api', 'platform']),
+  forbid('server/routes', ['db']),
+  forbid('server/services', ['routes']),
+  forbid('server/reports', ['routes']),
+  forbid('server/gateways', ['routes', 'services']),
+  forbid('server/db', ['routes', 'services', 'gateways']),
+];

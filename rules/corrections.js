@@ -1,0 +1,95 @@
+import { Refusal } from './refusal.js';
+import { replayLog } from './replay.js';
+import { SHIFT_OPENERS } from './statusFlow.js';
+
+function refuseFuture(deviceTime, now) {
+  if (Date.parse(deviceTime) > now) {
+    throw new Refusal('future_time', 'A punch cannot be set to a time that is still to come.');
+  }
+}
+
+function findEditable(byId, punchId) {
+  const punch = byId.get(punchId);
+  if (!punch) throw new Refusal('not_found', 'That punch was not found.');
+  if (punch.rejectReason === 'voided') {
+    throw new Refusal('conflict', 'That punch has already been voided.');
+  }
+  return punch;
+}
+
+/** The other half of a "Clock in with travel". */
+function travelPartnerOf(punch, log) {
+  if (punch.rejectReason || !SHIFT_OPENERS.includes(punch.type)) return undefined;
+  return log.find(
+    (other) =>
+      !other.rejectReason &&
+      other.deviceTime === punch.deviceTime &&
+      other.type !== punch.type &&
+      SHIFT_OPENERS.includes(other.type),
+  );
+}
+
+const retimed = (punch, deviceTime) => ({
+  ...punch,
+  deviceTime,
+  originalDeviceTime: punch.originalDeviceTime ?? punch.deviceTime,
+  acceptedFlags: [],
+});
+
+function edit({ punchId, deviceTime, siteId }, { byId, log, now }) {
+  let punch = findEditable(byId, punchId);
+  const partner = byId.get(travelPartnerOf(punch, log)?.id);
+  if (deviceTime || punch.rejectReason === 'future')
+    refuseFuture(deviceTime ?? punch.deviceTime, now);
+  if (siteId !== undefined) punch = { ...punch, siteId };
+  punch = { ...punch, rejectReason: null };
+  if (!deviceTime) return [punch];
+  const moving = partner && partner.rejectReason !== 'voided' ? [punch, partner] : [punch];
+  return moving.map((each) => retimed(each, deviceTime));
+}
+
+function add({ id, type, deviceTime, siteId = null }, { byId, now, newId }) {
+  if (byId.has(id)) throw new Refusal('conflict', 'That punch has already been added.');
+  refuseFuture(deviceTime, now);
+  return [
+    { id: id ?? newId(), type, deviceTime, siteId, source: 'correction', rejectReason: null },
+  ];
+}
+
+const OPERATIONS = {
+  edit,
+  add,
+  void: ({ punchId }, { byId }) => [{ ...findEditable(byId, punchId), rejectReason: 'voided' }],
+};
+
+function refuseNewRejections(replay, mustStand, calendar) {
+  const broken = replay.punches.find(
+    ({ id, rejectReason }) => rejectReason === 'sequence' && mustStand.has(id),
+  );
+  if (!broken) return;
+  const name = broken.type.replace('_', ' ');
+  const when = calendar.dateTimeOf(Date.parse(broken.deviceTime));
+  throw new Refusal('conflict', `The ${name} at ${when} would be out of sequence.`);
+}
+
+/**
+ * Applies an admin's changes to a member's punches, all or none; instants are UTC.
+ * Returns the new `replay`, and `changed`: `[{op, before, after}]` for the history.
+ * Throws a `Refusal` coded `future_time`, `not_found` or `conflict`.
+ */
+export function applyCorrection(punches, changes, { calendar, now, newId, editedBy, reason }) {
+  const log = replayLog(punches, calendar).punches;
+  const byId = new Map(log.map((punch) => [punch.id, punch]));
+  const changed = [];
+  for (const change of changes) {
+    for (const punch of OPERATIONS[change.op](change, { byId, log, now, newId })) {
+      const after = { ...punch, editedBy, editReason: reason };
+      changed.push({ op: change.op, before: byId.get(punch.id) ?? null, after });
+      byId.set(punch.id, after);
+    }
+  }
+  const replay = replayLog([...byId.values()], calendar);
+  const mustStand = [...log.filter((punch) => !punch.rejectReason), ...changed.map((c) => c.after)];
+  refuseNewRejections(replay, new Set(mustStand.map(({ id }) => id)), calendar);
+  return { replay, changed };
+}

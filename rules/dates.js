@@ -1,0 +1,54 @@
+import moment from 'moment';
+
+import { DAY } from './limits.js';
+
+const DATE_PATTERN = /^(19[7-9]\d|[2-9]\d{3})-\d{2}-\d{2}$/;
+const INSTANT_PATTERN =
+  /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]\d{2}:?\d{2})$/;
+// Keeps every date four digits long in any zone, so dates sort as text.
+const LAST_INSTANT = Date.UTC(9999, 0, 1);
+
+export const toInstant = (ms) => new Date(ms).toISOString();
+
+export const utcDateOf = (ms) => toInstant(ms).slice(0, 10);
+
+/** True for a real `YYYY-MM-DD` from 1970 on. */
+export function isDate(text) {
+  if (typeof text !== 'string' || !DATE_PATTERN.test(text)) return false;
+  const ms = Date.parse(text);
+  return ms < LAST_INSTANT && utcDateOf(ms) === text;
+}
+
+/** An ISO 8601 instant with any offset, in UTC; null for anything else, such as 30 February. */
+export function readInstant(text) {
+  const match = typeof text === 'string' && INSTANT_PATTERN.exec(text);
+  if (!match || !isDate(match[1])) return null;
+  const ms = Date.parse(text.replace(/([+-]\d{2})(\d{2})$/, '$1:$2'));
+  return Number.isNaN(ms) ? null : toInstant(ms);
+}
+
+export const addDays = (date, days) => utcDateOf(Date.parse(date) + days * DAY);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+export const datesIn = ({ from, to }) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+function closingDateIn(month, closingDay) {
+  return month
+    .clone()
+    .date(closingDay || month.daysInMonth())
+    .format('YYYY-MM-DD');
+}
+
+/** The closing period that holds `date`. A `closingDay` of 0 is the end of the month. */
+export function periodOf(date, closingDay) {
+  const month = moment.utc(date).startOf('month');
+  if (date > closingDateIn(month, closingDay)) month.add(1, 'month');
+  const previousClosing = closingDateIn(month.clone().subtract(1, 'month'), closingDay);
+  return { from: addDays(previousClosing, 1), to: closingDateIn(month, closingDay) };
+}
+
+export const periodBefore = (period, closingDay) => periodOf(addDays(period.from, -1), closingDay);
+
+export const periodAfter = (period, closingDay) => periodOf(addDays(period.to, 1), closingDay);

@@ -1,0 +1,15 @@
+const EARTH_RADIUS_M = 6_371_008.8;
+
+const toRadians = (degrees) => (degrees * Math.PI) / 180;
+const haversine = (degrees) => Math.sin(toRadians(degrees) / 2) ** 2;
+const isWithin = (value, limit) => typeof value === 'number' && Math.abs(value) <= limit;
+
+export const hasPosition = (place) => isWithin(place?.lat, 90) && isWithin(place?.lng, 180);
+
+/** Whole metres between two `{lat, lng}`, or null if either has no position. */
+export function distanceBetween(a, b) {
+  if (!hasPosition(a) || !hasPosition(b)) return null;
+  const shrink = Math.cos(toRadians(a.lat)) * Math.cos(toRadians(b.lat));
+  const half = haversine(b.lat - a.lat) + shrink * haversine(b.lng - a.lng);
+  return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(half))));
+}

@@ -1,0 +1,116 @@
+import { canonicalTimeZone } from './calendar.js';
+import { isDate } from './dates.js';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
+import { Refusal } from './refusal.js';
+import { cleanLine, lengthOf } from './text.js';
+
+// A field is a function from what a person typed to the value to store. It throws a Refusal
+// that names the cause. Forms and the server both read input through these.
+
+const MIN_PASSWORD_LENGTH = 8;
+// bcrypt ignores everything after this.
+const MAX_PASSWORD_BYTES = 72;
+const MAX_EMAIL_LENGTH = 254;
+
+export function refuseInput(message) {
+  throw new Refusal('invalid_input', message);
+}
+
+/** The message for what is wrong with `value`, or undefined: the form of a react-hook-form validator. */
+export function problemWith(field, value) {
+  try {
+    field(value);
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error.message;
+    throw error;
+  }
+}
+
+/** A one-line text field. An optional one reads as null when it is left empty. */
+export const lineField =
+  (noun, { max = MAX_NAME_LENGTH, optional = false } = {}) =>
+  (typed) => {
+    const text = cleanLine(typed ?? '');
+    if (!text) return optional ? null : refuseInput(`Enter ${noun}.`);
+    if (lengthOf(text) > max) refuseInput(`Keep ${noun} to ${max} characters.`);
+    return text;
+  };
+
+const degreesField = (noun, limit) => (typed) => {
+  const text = String(typed ?? '')
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(',', '.')
+    .replace(/[°\s]/g, '');
+  if (!text) return null;
+  const degrees = Number(text);
+  if (!(Math.abs(degrees) <= limit)) refuseInput(`${noun} is a number from −${limit} to ${limit}.`);
+  return degrees;
+};
+
+function email(typed) {
+  const address = typed.normalize('NFKC').trim().toLowerCase();
+  const isValid =
+    address.length <= MAX_EMAIL_LENGTH &&
+    /^[^\s@\p{Cc}]+@[^\s@\p{Cc}]+\.[^\s@.\p{Cc}]+$/u.test(address);
+  return isValid ? address : refuseInput('Enter an e-mail address such as name@example.com.');
+}
+
+function password(typed) {
+  // Keyboards differ in how they compose accents.
+  const text = typed.normalize('NFC');
+  if (lengthOf(text) < MIN_PASSWORD_LENGTH) {
+    refuseInput(`Use a password of at least ${MIN_PASSWORD_LENGTH} characters.`);
+  }
+  if (new TextEncoder().encode(text).length > MAX_PASSWORD_BYTES) {
+    refuseInput(`That password is too long. Use ${MAX_PASSWORD_BYTES} plain letters at most.`);
+  }
+  return text;
+}
+
+/** Reads 8, 800, 8.00, 08:00 and 5:30 pm as `HH:mm`. */
+function timeOfDay(typed) {
+  const text = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const [, hours, minutes = '00', half] =
+    /^(\d{1,2})[:.,h]?([0-5]\d)?(?:([ap])m?)?$/.exec(text) ?? [];
+  if (!(Number(hours) <= (half ? 12 : 23))) refuseInput('Enter a time such as 08:00 or 17:30.');
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
+function closingDay(typed) {
+  const day = Number(String(typed).normalize('NFKC').trim() || NaN);
+  const isValid = Number.isInteger(day) && day >= 0 && day <= 28;
+  return isValid ? day : refuseInput('The closing day is 1 to 28, or 0 for the end of the month.');
+}
+
+function note(typed) {
+  const text = (typed ?? '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\n\t]/gu, '')
+    .trim();
+  if (lengthOf(text) > MAX_NOTE_LENGTH) refuseInput('Keep the note to 1,000 characters.');
+  return text || null;
+}
+
+export const fields = {
+  email,
+  password,
+  displayName: lineField('a name'),
+  teamName: lineField('a team name'),
+  siteName: lineField('a site name'),
+  address: lineField('the address', { max: 300, optional: true }),
+  lat: degreesField('Latitude', 90),
+  lng: degreesField('Longitude', 180),
+  vehicleName: lineField('a vehicle name'),
+  plate: lineField('the plate', { max: 30, optional: true }),
+  workType: lineField('the work type', { optional: true }),
+  reason: lineField('a reason', { max: 500 }),
+  note,
+  timeOfDay,
+  closingDay,
+  date: (typed) => (isDate(typed) ? typed : refuseInput('Enter a date as YYYY-MM-DD.')),
+  timeZone: (typed) =>
+    canonicalTimeZone(typed.trim()) ?? refuseInput('Choose a time zone such as Europe/Berlin.'),
+};

@@ -1,0 +1,21 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A shift still open after this long is overdue; a closed one is flagged as long. */
+export const OVERDUE_AFTER = 16 * HOUR;
+/** After this long no punch can continue a shift. */
+export const SHIFT_LAPSES_AFTER = 48 * HOUR;
+export const CLOCK_TOLERANCE = 5 * MINUTE;
+export const FUTURE_LIMIT = 24 * HOUR;
+export const LATE_AFTER = 48 * HOUR;
+export const INVITE_LIFETIME = 7 * DAY;
+
+export const MAX_BATCH = 500;
+export const MAX_RANGE_DAYS = 366;
+export const MAX_PHOTOS_PER_DAY = 5;
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_PHOTO_EDGE = 1600;
+export const PHOTO_LIMIT_MESSAGE = `Up to ${MAX_PHOTOS_PER_DAY} photos`;
+export const MAX_NOTE_LENGTH = 1000;
+export const MAX_NAME_LENGTH = 100;

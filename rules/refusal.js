@@ -1,0 +1,8 @@
+/** Input that the rules do not allow: a stable `code`, and a `message` to show to a person. */
+export class Refusal extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'Refusal';
+    this.code = code;
+  }
+}

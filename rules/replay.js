@@ -1,0 +1,64 @@
+import { SHIFT_LAPSES_AFTER } from './limits.js';
+import { canContinue, effectOf, PUNCH_TYPES, STATE_AFTER } from './statusFlow.js';
+
+// A `sequence` verdict is worked out afresh on each replay; any other reason stands.
+const takesPart = ({ rejectReason }) => !rejectReason || rejectReason === 'sequence';
+
+const inReplayOrder = (a, b) =>
+  a.time - b.time ||
+  PUNCH_TYPES.indexOf(a.punch.type) - PUNCH_TYPES.indexOf(b.punch.type) ||
+  (a.punch.id < b.punch.id ? -1 : 1);
+
+function groupByInstant(punches) {
+  const groups = [];
+  const steps = punches.map((punch) => ({ punch, time: Date.parse(punch.deviceTime) }));
+  for (const step of steps.sort(inReplayOrder)) {
+    if (groups.at(-1)?.[0].time === step.time) groups.at(-1).push(step);
+    else groups.push([step]);
+  }
+  return groups;
+}
+
+/**
+ * Replays one member's punches, given in any order.
+ * Returns `punches`, copies in replay order with their `date` and `rejectReason` (null when accepted),
+ * and `shifts`: `[{date, start, state, steps: [{punch, time}]}]`.
+ */
+export function replayLog(log, calendar) {
+  const punches = [];
+  const shifts = [];
+
+  function accept({ punch, time }) {
+    if (effectOf(punch.type, shifts.at(-1), time) === 'opens') {
+      shifts.push({ date: calendar.dateOf(time), start: time, state: null, steps: [] });
+    }
+    const shift = shifts.at(-1);
+    const accepted = { ...punch, date: shift.date, rejectReason: null };
+    shift.state = STATE_AFTER[punch.type];
+    shift.steps.push({ punch: accepted, time });
+    punches.push(accepted);
+  }
+
+  function reject({ punch, time }) {
+    const shift = shifts.at(-1);
+    const date = canContinue(shift, time) ? shift.date : calendar.dateOf(time);
+    punches.push({ ...punch, date, rejectReason: punch.rejectReason ?? 'sequence' });
+  }
+
+  const isAllowed = ({ punch, time }) =>
+    takesPart(punch) && effectOf(punch.type, shifts.at(-1), time) !== null;
+
+  for (const group of groupByInstant(log)) {
+    for (let next = group.findIndex(isAllowed); next >= 0; next = group.findIndex(isAllowed)) {
+      accept(group.splice(next, 1)[0]);
+    }
+    group.forEach(reject);
+  }
+  return { punches, shifts };
+}
+
+/**
+ * The first date that a change at `time` can affect. The punches whose `date` is on or after
+ * any given date replay alone just as they do in the whole log, so nothing earlier need be read.
+ */
+export const firstDateAffectedBy = (time, calendar) => calendar.dateOf(time - SHIFT_LAPSES_AFTER);

@@ -1,0 +1,18 @@
+export const ROLES = ['owner', 'admin', 'member'];
+
+export const isOwner = (member) => Boolean(member?.active) && member.role === 'owner';
+
+/** Owners are admins too. */
+export const isAdmin = (member) => Boolean(member?.active) && member.role !== 'member';
+
+/** The fields of `target` that `actor` may change. */
+export function editableMemberFields(actor, target) {
+  const isSelf = actor.id === target.id;
+  const manages = isOwner(actor) || (isAdmin(actor) && target.role === 'member');
+  return [
+    (isSelf || manages) && 'displayName',
+    isSelf && 'notifyTeamPunches',
+    manages && 'active',
+    isOwner(actor) && 'role',
+  ].filter(Boolean);
+}

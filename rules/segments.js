@@ -1,0 +1,96 @@
+import { toInstant } from './dates.js';
+import { MINUTE } from './limits.js';
+import { isOverdue, SEGMENT_OPENERS } from './statusFlow.js';
+
+/** Each time is cut to the minute before subtracting, so parts always add up to their total. */
+export const minutesBetween = (start, end) => Math.floor(end / MINUTE) - Math.floor(start / MINUTE);
+
+export const isRunning = (shift, now) => shift.state !== 'done' && !isOverdue(shift, now);
+
+function countedUntil(shift, now) {
+  const lastPunch = shift.steps.at(-1).time;
+  return isRunning(shift, now) ? Math.max(now, lastPunch) : lastPunch;
+}
+
+function openStretch({ punch, time }, previous) {
+  const stretch = {
+    opener: punch,
+    siteId: punch.siteId ?? null,
+    sitePunchId: punch.id,
+    start: time,
+    end: null,
+    breaks: [],
+  };
+  if (punch.type !== 'arrive') return stretch;
+  // Travel belongs to the site where it ends; an arrival that names none means the destination.
+  if (stretch.siteId) Object.assign(previous, { siteId: stretch.siteId, sitePunchId: punch.id });
+  return { ...stretch, siteId: previous.siteId };
+}
+
+function stretchesOf({ steps }) {
+  const stretches = [];
+  for (const step of steps) {
+    const { type } = step.punch;
+    const current = stretches.at(-1);
+    const lastBreak = current?.breaks.at(-1);
+    if (lastBreak) lastBreak.end ??= step.time;
+    if (type === 'break_start') current.breaks.push({ start: step.time, end: null });
+    else if (current && type !== 'break_end') current.end = step.time;
+    if (SEGMENT_OPENERS.includes(type)) stretches.push(openStretch(step, current));
+  }
+  const lasting = stretches.filter(({ start, end }) => start !== end);
+  return lasting.length > 0 ? lasting : stretches.slice(-1);
+}
+
+const spanOf = ({ start, end }) => ({
+  start: toInstant(start),
+  end: end === null ? null : toInstant(end),
+});
+
+function segmentOf(stretch, shiftId, until) {
+  const minutesIn = ({ start, end }) => minutesBetween(start, end ?? until);
+  const breakMin = stretch.breaks.reduce((sum, pause) => sum + minutesIn(pause), 0);
+  return {
+    punchId: stretch.opener.id,
+    sitePunchId: stretch.sitePunchId,
+    shiftId,
+    kind: stretch.opener.type === 'travel_start' ? 'travel' : 'work',
+    siteId: stretch.siteId,
+    vehicleId: stretch.opener.vehicleId ?? null,
+    workType: stretch.opener.workType ?? null,
+    ...spanOf(stretch),
+    workedMin: minutesIn(stretch) - breakMin,
+    breakMin,
+    breaks: stretch.breaks.map(spanOf),
+    earlyMin: 0,
+    overtimeMin: 0,
+    clockInFix: null,
+    clockOutFix: null,
+  };
+}
+
+function fixOf({ lat, lng, accuracyM = null, distanceM = null }) {
+  return typeof lat === 'number' ? { lat, lng, accuracyM, distanceM } : null;
+}
+
+/**
+ * A shift's segments. The last has no `end` until the clock-out. What belongs to the whole shift
+ * stands on its first (early minutes, the clock-in's fix) and its last (overtime, the clock-out's fix).
+ */
+export function segmentsOf(shift, calendar, now) {
+  const { start, steps } = shift;
+  const end = countedUntil(shift, now);
+  const segments = stretchesOf(shift).map((stretch) => segmentOf(stretch, steps[0].punch.id, end));
+  const [first, last] = [segments[0], segments.at(-1)];
+
+  const workedMin = segments.reduce((sum, segment) => sum + segment.workedMin, 0);
+  const standard = calendar.standardHoursFor(start, end);
+  const early = minutesBetween(start, Math.min(end, standard.start));
+  const overtime = minutesBetween(Math.max(start, standard.end), end);
+  first.earlyMin = Math.max(0, Math.min(early, workedMin));
+  last.overtimeMin = Math.max(0, Math.min(overtime, workedMin - first.earlyMin));
+
+  first.clockInFix = fixOf(steps[0].punch);
+  if (shift.state === 'done') last.clockOutFix = fixOf(steps.at(-1).punch);
+  return segments;
+}

@@ -1,0 +1,35 @@
+import { toInstant } from './dates.js';
+import { isAccepted } from './flags.js';
+import { segmentsOf } from './segments.js';
+import { isOverdue } from './statusFlow.js';
+
+/** What a member's status depends on, apart from the time: small enough to store. Null with no shift. */
+export function standingOf({ shifts }, calendar) {
+  const shift = shifts.at(-1);
+  if (!shift) return null;
+  const lastPunchAt = shift.steps.at(-1).time;
+  return {
+    state: shift.state,
+    start: shift.start,
+    date: shift.date,
+    lastPunchAt,
+    lastPunchDate: calendar.dateOf(lastPunchAt),
+    siteId: segmentsOf(shift, calendar, Infinity).at(-1).siteId,
+    excused: isAccepted('missing_clock_out', shift.steps[0].punch),
+  };
+}
+
+/**
+ * A member's status for Home, the board and the widgets, given the team's date `today` at `now`.
+ * `date` is the day that they are in, which follows a shift past midnight.
+ * `overdueSince` is the start of a shift that still waits for its clock-out.
+ */
+export function statusAt(standing, now, today) {
+  const overdue = isOverdue(standing, now);
+  if (!standing || overdue || (standing.state === 'done' && standing.lastPunchDate < today)) {
+    const overdueSince = overdue && !standing.excused ? toInstant(standing.start) : null;
+    return { status: 'not_started', date: today, siteId: null, clockInAt: null, overdueSince };
+  }
+  const { state, date, siteId, start } = standing;
+  return { status: state, date, siteId, clockInAt: toInstant(start), overdueSince: null };
+}

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import {
+  changeHours,
+  createCalendar,
+  daysOf,
+  firstDateAffectedBy,
+  HOUR,
+  PUNCH_TYPES,
+  replayLog,
+  settlesAt,
+} from '../index.js';
+import { historyOf, punchesOf } from './fixtures.js';
+
+// Two days before clocks go forward in New York.
+const START = Date.parse('2026-03-06T12:00:00Z');
+const ZONES = ['America/New_York', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+
+const gap = fc.oneof(
+  fc.constant(0),
+  fc.integer({ min: 1, max: 90_000 }),
+  fc.integer({ min: 1, max: 5 * HOUR }),
+  fc.constantFrom(16 * HOUR, 30 * HOUR, 48 * HOUR),
+);
+const tap = fc.tuple(gap, fc.constantFrom(...PUNCH_TYPES), fc.constantFrom('A', 'B', 'C', null));
+const logs = fc.array(tap, { minLength: 1, maxLength: 60, size: 'max' }).map((taps) => {
+  let time = START;
+  return punchesOf(taps.map(([wait, type, siteId]) => [(time += wait), type, siteId]));
+});
+const hours = fc.record({
+  timeZone: fc.constantFrom(...ZONES),
+  stdStart: fc.constantFrom('08:00', '22:00'),
+  stdEnd: fc.constantFrom('17:00', '06:00'),
+});
+const calendars = fc
+  .tuple(hours, hours)
+  .map(([first, next]) => createCalendar(changeHours(historyOf(first), next, START + 96 * HOUR)));
+const instants = fc.integer({ min: START, max: START + 400 * HOUR });
+
+const holds = (name, ...parts) =>
+  test(name, () => fc.assert(fc.property(...parts), { seed: 20270106, numRuns: 500 }));
+
+holds(
+  'sites plus travel equal worked, at any moment',
+  logs,
+  calendars,
+  instants,
+  (log, calendar, now) => {
+    for (const day of daysOf(replayLog(log, calendar), calendar, now)) {
+      const bySite = day.sites.reduce((sum, site) => sum + site.onSiteMin + site.travelMin, 0);
+      assert.equal(bySite, day.workedMin);
+      assert.ok(day.earlyMin + day.overtimeMin <= day.workedMin);
+      assert.ok(day.segments.every((segment) => segment.workedMin >= 0 && segment.breakMin >= 0));
+    }
+  },
+);
+
+holds('worked plus breaks equal the time on the clock', logs, calendars, (log, calendar) => {
+  const replay = replayLog(log, calendar);
+  const minuteOf = ({ time }) => Math.floor(time / 60_000);
+  const onClock = replay.shifts.map(({ steps }) => minuteOf(steps.at(-1)) - minuteOf(steps[0]));
+  const counted = daysOf(replay, calendar, Infinity).map((day) => day.workedMin + day.breakMin);
+  const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
+  assert.equal(sum(counted), sum(onClock));
+});
+
+const shuffledLogs = logs.chain((log) =>
+  fc.tuple(fc.constant(log), fc.shuffledSubarray(log, { minLength: log.length })),
+);
+
+holds(
+  'verdicts do not depend on the order of arrival',
+  shuffledLogs,
+  calendars,
+  ([log, shuffled], calendar) => {
+    assert.deepEqual(replayLog(shuffled, calendar), replayLog(log, calendar));
+  },
+);
+
+holds(
+  'a late punch needs a replay only from the first date that it affects',
+  shuffledLogs,
+  calendars,
+  ([, [late, ...rest]], calendar) => {
+    const stored = replayLog(rest, calendar).punches;
+    const from = firstDateAffectedBy(Date.parse(late.deviceTime), calendar);
+    const earlier = stored.filter(({ date }) => date < from);
+    const replayed = replayLog([...stored.filter(({ date }) => date >= from), late], calendar);
+    const whole = replayLog([...rest, late], calendar);
+    const byId = (punches) => Object.fromEntries(punches.map((punch) => [punch.id, punch]));
+    assert.deepEqual(byId([...earlier, ...replayed.punches]), byId(whole.punches));
+  },
+);
+
+holds('a settled day no longer changes', logs, calendars, instants, (log, calendar, now) => {
+  const replay = replayLog(log, calendar);
+  const settled = (days) => days.filter(({ date }) => (settlesAt(replay, date) ?? 0) <= now);
+  assert.deepEqual(
+    settled(daysOf(replay, calendar, now)),
+    settled(daysOf(replay, calendar, Infinity)),
+  );
+});

@@ -1,0 +1,26 @@
+/** `[{siteId, onSiteMin, travelMin}]` in order of first visit. A null `siteId` is "No site". */
+export function minutesBySite(segments) {
+  const sites = new Map();
+  for (const { siteId, kind, workedMin } of segments) {
+    if (workedMin === 0) continue;
+    if (!sites.has(siteId)) sites.set(siteId, { siteId, onSiteMin: 0, travelMin: 0 });
+    sites.get(siteId)[kind === 'travel' ? 'travelMin' : 'onSiteMin'] += workedMin;
+  }
+  return [...sites.values()];
+}
+
+/** The totals of any segments: one day's, a period's or a team's. */
+export function totalsOf(segments) {
+  const totals = { workedMin: 0, breakMin: 0, travelMin: 0, earlyMin: 0, overtimeMin: 0 };
+  for (const segment of segments) {
+    totals.workedMin += segment.workedMin;
+    totals.breakMin += segment.breakMin;
+    totals.earlyMin += segment.earlyMin;
+    totals.overtimeMin += segment.overtimeMin;
+    if (segment.kind === 'travel') totals.travelMin += segment.workedMin;
+  }
+  return { ...totals, sites: minutesBySite(segments) };
+}
+
+/** A person-day is a day on which one member spent any on-site minutes at the site. */
+export const personDaysOf = ({ onSiteMin }) => (onSiteMin > 0 ? 1 : 0);
