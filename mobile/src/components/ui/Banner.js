@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing, tones } from '../../constants/theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const ICONS = { red: 'alert-circle', amber: 'warning', green: 'checkmark-circle' };
+
+/** A notice, with an optional `action` of `{title, onPress}`. Shows nothing without words. */
+export default function Banner({ tone = 'navy', icon, title, text, action, children }) {
+  if (!title && !text) return null;
+  const { text: ink, tint, border } = tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
+      <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} color={ink} />
+      <View style={styles.body}>
+        <View role={tone === 'red' ? 'alert' : 'status'} aria-live="polite">
+          {Boolean(title) && (
+            <Text variant="strong" color={ink}>
+              {title}
+            </Text>
+          )}
+          {Boolean(text) && <Text color={ink}>{text}</Text>}
+        </View>
+        {children}
+      </View>
+      {action && (
+        <Touchable label={action.title} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="strong" color={tones.navy.text}>
+            {action.title}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  body: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  action: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '40%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

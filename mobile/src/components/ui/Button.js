@@ -1,0 +1,70 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const VARIANTS = {
+  primary: { ink: colors.onDark, fill: colors.primary },
+  success: { ink: colors.onDark, fill: colors.green },
+  danger: { ink: colors.onDark, fill: colors.red },
+  secondary: { ink: colors.primary, fill: tones.navy.tint, border: tones.navy.border },
+  caution: { ink: colors.red, fill: tones.red.tint, border: tones.red.border },
+  quiet: { ink: colors.primary, fill: colors.clear },
+  onDark: { ink: colors.onDark, fill: colors.glass },
+};
+
+/** `label` replaces `title` for screen readers. `grow` shares a row equally with its neighbours. */
+export default function Button({
+  title,
+  label = title,
+  icon,
+  variant = 'primary',
+  large,
+  grow,
+  busy = false,
+  disabled,
+  onPress,
+  style,
+}) {
+  const { ink, fill, border = colors.clear } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: fill, borderColor: border },
+        large && styles.large,
+        grow && styles.grow,
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={ink} />}
+      {!busy && icon && <Icon name={icon} color={ink} size={large ? 24 : 20} />}
+      <Text variant={large ? 'heading' : 'strong'} color={ink} centered style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  large: { minHeight: sizes.largeTarget },
+  grow: { flex: 1 },
+  title: { flexShrink: 1 },
+});

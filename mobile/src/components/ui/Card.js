@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, spacing } from '../../constants/theme';
+import Heading from './Heading';
+
+export default function Card({ title, detail, icon, trailing, style, children, ...props }) {
+  return (
+    <View style={[styles.card, style]} {...props}>
+      {Boolean(title) && <Heading title={title} detail={detail} icon={icon} trailing={trailing} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.lg,
+    padding: spacing.page,
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    ...shadows.card,
+  },
+});

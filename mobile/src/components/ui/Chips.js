@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const CHOSEN = { ink: colors.onDark, fill: colors.navy, border: colors.navy };
+const OPEN = { ink: colors.detail, fill: colors.card, border: colors.border };
+const CHOSEN_ON_DARK = { ink: colors.primary, fill: colors.card, border: colors.card };
+const OPEN_ON_DARK = { ink: colors.onDark, fill: colors.glass, border: colors.glass };
+
+/**
+ * A choice among `options`, each `{value, title, icon?}`. With `multiple`, `value` is an array.
+ * `label` names the group, and is shown above it unless `hideLabel` is set.
+ */
+export default function Chips({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  multiple,
+  grow,
+  onDark,
+}) {
+  const [chosenLook, openLook] = onDark ? [CHOSEN_ON_DARK, OPEN_ON_DARK] : [CHOSEN, OPEN];
+  const toggled = (one) => (value.includes(one) ? value.filter((v) => v !== one) : [...value, one]);
+  return (
+    <View style={styles.group}>
+      {!hideLabel && Boolean(label) && <Text variant="label">{label}</Text>}
+      <Row wrap gap={spacing.sm} role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+        {options.map((option) => {
+          const chosen = multiple ? value.includes(option.value) : value === option.value;
+          const { ink, fill, border } = chosen ? chosenLook : openLook;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role={multiple ? 'checkbox' : 'radio'}
+              label={option.title}
+              aria-checked={chosen}
+              onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
+              style={[
+                styles.chip,
+                { backgroundColor: fill, borderColor: border },
+                grow && styles.grow,
+              ]}
+            >
+              {option.icon && <Icon name={option.icon} size={18} color={ink} />}
+              <Text color={ink} style={styles.title}>
+                {option.title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  chip: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.round,
+    borderWidth: 1,
+  },
+  grow: { flexGrow: 1 },
+  title: { flexShrink: 1, fontWeight: '700' },
+});

@@ -1,0 +1,30 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import Button from './Button';
+import EmptyState from './EmptyState';
+
+/** Keeps a crash from blanking the app. `onLeave` offers a way out of a screen that keeps failing. */
+export default function CrashGuard({ onLeave, children, ...props }) {
+  const renderFallback = ({ resetErrorBoundary }) => (
+    <View role="alert" style={styles.page}>
+      <EmptyState
+        icon="construct-outline"
+        title="Something went wrong"
+        text="Your punches are safe on this device."
+        action={{ title: 'Try again', onPress: resetErrorBoundary }}
+      />
+      {onLeave && <Button variant="quiet" title="Back" onPress={onLeave} />}
+    </View>
+  );
+  return (
+    <ErrorBoundary fallbackRender={renderFallback} {...props}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+});

@@ -1,0 +1,40 @@
+import { formatAge } from '../../utils/format';
+import Banner from './Banner';
+import EmptyState from './EmptyState';
+import Spinner from './Spinner';
+
+const NO_SIGNAL = { code: 'offline', message: 'This needs a connection.' };
+
+/** Calls `children(data)` once a react-query `query` has data, and shows every other state itself. */
+export default function QueryState({ query, children }) {
+  const failure = query.fetchStatus === 'paused' ? NO_SIGNAL : query.error;
+  const isOffline = failure?.code === 'offline';
+  const retry = { title: 'Try again', onPress: query.refetch };
+
+  if (query.data === undefined) {
+    if (!failure) return <Spinner />;
+    return (
+      <EmptyState
+        icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        tone={isOffline ? 'amber' : 'red'}
+        title={isOffline ? 'No signal' : 'Could not load this'}
+        text={failure.message}
+        action={retry}
+      />
+    );
+  }
+  return (
+    <>
+      {failure && (
+        <Banner
+          tone="amber"
+          icon={isOffline ? 'cloud-offline' : undefined}
+          title={isOffline ? 'No signal' : failure.message}
+          text={`Last updated ${formatAge(query.dataUpdatedAt, Date.now())}`}
+          action={retry}
+        />
+      )}
+      {children?.(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useContext, useState } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '../../constants/theme';
+import { toast } from './feedback';
+import Row from './Row';
+import { ScreenContext } from './ScreenContext';
+import ScreenHeader from './ScreenHeader';
+
+/**
+ * The page of every signed-in screen. Its title comes from the navigation table unless given, and
+ * `bare` leaves the header out. The body scrolls; it is `children` spaced as cards, a virtualised
+ * `list` (see ListScreen), or with `scroll={false}` a plain box that fills the page.
+ * `actions` sit in the header, `floating` over the bottom corner and `footer` under the body.
+ */
+export default function Screen({
+  title,
+  eyebrow,
+  actions,
+  bare,
+  scroll = true,
+  list,
+  floating,
+  footer,
+  onRefresh,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const { isTab } = useContext(ScreenContext);
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    try {
+      await onRefresh();
+    } catch (error) {
+      toast(error.message, 'red');
+    }
+    setRefreshing(false);
+  }
+
+  const scrolling = {
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />,
+    contentContainerStyle: [styles.content, list && styles.list, floating && styles.underFloating],
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[!bare && styles.white, { height: insets.top }]} />
+      {!bare && <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} />}
+      <View style={styles.body}>
+        {list && <FlatList {...scrolling} {...list} />}
+        {scroll && !list ? <ScrollView {...scrolling}>{children}</ScrollView> : children}
+        {floating && <View style={styles.floating}>{floating}</View>}
+      </View>
+      {footer && <Row style={[styles.footer, isTab && styles.overTabBar]}>{footer}</Row>}
+      {!isTab && <View style={[footer && styles.white, { height: insets.bottom }]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  white: { backgroundColor: colors.card },
+  body: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    gap: spacing.lg,
+    padding: spacing.page,
+    paddingBottom: spacing.xxl + spacing.sm,
+  },
+  list: { gap: spacing.md },
+  underFloating: { paddingBottom: sizes.largeTarget + spacing.xxl + spacing.sm },
+  floating: { position: 'absolute', right: spacing.page, bottom: spacing.xl },
+  footer: {
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  overTabBar: { paddingBottom: spacing.xxl },
+});

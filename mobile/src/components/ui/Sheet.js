@@ -1,0 +1,131 @@
+import { useEffect, useState } from 'react';
+import {
+  Animated,
+  FlatList,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { confirmDiscard, readFeedback } from './feedback';
+import FeedbackLayer from './FeedbackLayer';
+import Heading from './Heading';
+import IconButton from './IconButton';
+import Row from './Row';
+
+const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
+
+/**
+ * A bottom sheet, open for as long as it is mounted. The body is `children`, which scroll, or a
+ * virtualised `list` (FlatList's props). `header` stays above the body and `footer` below it, as a
+ * row. `tall` keeps its height while a search shortens the list; `dirty` asks before closing.
+ * To open a sheet over another, render it among the first one's children: iOS shows no siblings.
+ */
+export default function Sheet({
+  title,
+  detail,
+  icon,
+  header,
+  list,
+  footer,
+  tall,
+  dirty,
+  onClose,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const [drop] = useState(() => new Animated.Value(spacing.xxl));
+  useEffect(() => {
+    const rise = Animated.timing(drop, RISE);
+    rise.start();
+    return () => rise.stop();
+  }, [drop]);
+
+  async function close() {
+    const { question } = readFeedback();
+    if (question) question.answer(false);
+    else if (!dirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <FeedbackLayer>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={close}
+            style={[!tall && styles.fill, { minHeight: insets.top + sizes.target }]}
+          />
+          <Animated.View
+            style={[
+              styles.sheet,
+              tall && styles.fill,
+              { paddingBottom: insets.bottom, transform: [{ translateY: drop }] },
+            ]}
+          >
+            <View style={styles.top}>
+              <Heading
+                title={title}
+                detail={detail}
+                icon={icon}
+                trailing={<IconButton icon="close" label="Close" onPress={close} />}
+              />
+              {header}
+            </View>
+            {list ? (
+              <>
+                <FlatList
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.body, styles.list]}
+                  {...list}
+                />
+                {children}
+              </>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && <Row style={styles.footer}>{footer}</Row>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </FeedbackLayer>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  top: { gap: spacing.md, padding: spacing.page, paddingBottom: spacing.md },
+  body: { gap: spacing.lg, padding: spacing.page, paddingTop: spacing.xs },
+  list: { gap: spacing.sm },
+  footer: {
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,57 @@
+const TOAST_MS = 4000;
+
+let state = { question: null, toast: null, layers: [] };
+const listeners = new Set();
+
+function change(changes) {
+  state = { ...state, ...changes };
+  listeners.forEach((listener) => listener());
+}
+
+export const readFeedback = () => state;
+
+export function watchFeedback(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** The layer added last is on top, and it alone draws the dialog and the toast. */
+export function addLayer(id) {
+  change({ layers: [...state.layers, id] });
+  return () => change({ layers: state.layers.filter((layer) => layer !== id) });
+}
+
+/** Asks `{title, text, confirmTitle, cancelTitle?, danger?}` and resolves with true or false. */
+export function confirm(question) {
+  state.question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (agreed) => {
+      change({ question: null });
+      resolve(agreed);
+    };
+    change({ question: { ...question, answer } });
+  });
+}
+
+export const confirmDiscard = () =>
+  confirm({
+    title: 'Discard your changes?',
+    text: 'What you entered has not been saved.',
+    confirmTitle: 'Discard',
+    cancelTitle: 'Keep editing',
+    danger: true,
+  });
+
+/** A short message that goes away by itself. `tone` is 'green', or 'red' for a failure. */
+export const toast = (text, tone = 'green') => change({ toast: { text, tone } });
+
+/** Starts the shown toast's time running, and returns a function that stops it. */
+export function expireToast() {
+  const timer = setTimeout(() => change({ toast: null }), TOAST_MS);
+  return () => clearTimeout(timer);
+}
+
+export function clearFeedback() {
+  state.question?.answer(false);
+  change({ toast: null });
+}

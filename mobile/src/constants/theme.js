@@ -1,0 +1,5 @@
+export { colors, gradients, tones } from './colors';
+export { radii } from './radii';
+export { shadows } from './shadows';
+export { sizes, spacing } from './spacing';
+export { typography } from './typography';
