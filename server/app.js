@@ -1,0 +1,51 @@
+import { fileURLToPath } from 'node:url';
+
+import Fastify, { LogController } from 'fastify';
+
+import { api } from './http/api.js';
+import { sendError, sendNotFound } from './http/errors.js';
+import { webApp } from './http/webApp.js';
+import { lowerCaseKeyword } from './routes/schemas.js';
+
+const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
+// Long enough for a photo on a weak signal.
+const REQUEST_TIMEOUT = 120_000;
+
+/**
+ * The server, not yet listening. Routes and services share one `context`: the database, the clock
+ * (epoch milliseconds), `dataDir` and the gateways, which `gateways` can replace.
+ */
+export function buildApp({
+  db,
+  dataDir,
+  clock = () => Date.now(),
+  gateways = {},
+  webDir = BUILT_WEB_APP,
+  trustProxy = false,
+  logger = false,
+}) {
+  const app = Fastify({
+    logger,
+    trustProxy,
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (parent) => parent,
+    exposeHeadRoutes: false,
+    requestTimeout: REQUEST_TIMEOUT,
+    frameworkErrors: sendError,
+    ajv: {
+      customOptions: { coerceTypes: false, allowUnionTypes: true, keywords: [lowerCaseKeyword] },
+    },
+  });
+  const context = {
+    db,
+    clock,
+    dataDir,
+    log: app.log,
+    ...gateways,
+  };
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+  app.register(api, { context });
+  app.register(webApp, { root: webDir });
+  return app;
+}

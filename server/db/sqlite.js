@@ -1,0 +1,48 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+const MAX_CACHED_STATEMENTS = 500;
+const BEGIN = CompiledQuery.raw('begin immediate');
+
+// A plain BEGIN fails at its first write if another process wrote meanwhile; this one waits its turn.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(BEGIN);
+  }
+}
+
+// Makes Kysely run migrations in a transaction, so that a crash cannot leave half of one behind.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function withStatementCache(database) {
+  const statements = new Map();
+  return {
+    prepare(text) {
+      if (!statements.has(text)) {
+        if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
+        statements.set(text, database.prepare(text));
+      }
+      return statements.get(text);
+    },
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
+  };
+}
+
+export function sqliteDialect(file) {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered punches.
+  database.pragma('synchronous = FULL');
+  const config = { database: withStatementCache(database) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}

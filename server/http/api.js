@@ -1,0 +1,27 @@
+import { routeModules } from '../routes/index.js';
+import { guardFor } from './access.js';
+import { parseJsonStrictly } from './json.js';
+
+// Replies are private data and never a page, so they need few headers; the web app has Helmet's.
+const HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+function setHeaders(request, reply, done) {
+  reply.headers(HEADERS);
+  done();
+}
+
+/** Every API route, each behind its guard. A route without a schema stops the server from starting. */
+export async function api(app, { context }) {
+  app.decorateRequest('caller', null);
+  parseJsonStrictly(app);
+  app.addHook('onRequest', setHeaders);
+  app.addHook('onRoute', (route) => {
+    if (!route.schema) throw new Error(`${route.method} ${route.url} has no schema`);
+    route.onRequest = [guardFor(context, route.config?.access), route.onRequest ?? []].flat();
+  });
+  for (const addRoutes of routeModules) addRoutes(app, context);
+}

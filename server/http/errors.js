@@ -1,0 +1,56 @@
+import { Refusal } from '#rules';
+
+/** A refusal whose code is not listed is a 400. */
+const STATUS_OF_CODE = {
+  unauthorized: 401,
+  invalid_token: 401,
+  wrong_credentials: 401,
+  forbidden: 403,
+  deactivated: 403,
+  not_found: 404,
+  already_in_team: 409,
+  conflict: 409,
+  email_taken: 409,
+  id_taken: 409,
+  last_owner: 409,
+  team_in_use: 409,
+  expired: 410,
+  too_large: 413,
+  too_many_tries: 429,
+};
+
+function describe(error) {
+  if (error instanceof Refusal) {
+    const { code, message, retryAfter } = error;
+    return { status: STATUS_OF_CODE[code] ?? 400, error: code, message, retryAfter };
+  }
+  const status = error.statusCode;
+  if (status === 413) return { status, error: 'too_large', message: 'That is too large to send.' };
+  if (status >= 400 && status < 500) {
+    return {
+      status,
+      error: 'invalid_input',
+      message: `The request is not valid: ${error.message}`,
+    };
+  }
+  return {
+    status: 500,
+    error: 'server_error',
+    message: 'The server could not do that just now. Try again in a moment.',
+  };
+}
+
+export function sendError(error, request, reply) {
+  const { status, ...body } = describe(error);
+  if (status === 500) {
+    // The route's pattern and the stack only: URLs hold invite codes, and a driver's details hold rows.
+    const route = `${request.method} ${request.routeOptions.url}`;
+    request.log.error({ route, code: error.code, stack: error.stack }, 'Request failed');
+  }
+  if (body.retryAfter) reply.header('retry-after', body.retryAfter);
+  reply.code(status).type('application/json').send(body);
+}
+
+export function sendNotFound(request, reply) {
+  sendError(new Refusal('not_found', 'There is nothing at this address.'), request, reply);
+}

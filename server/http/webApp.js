@@ -1,0 +1,47 @@
+import helmet from '@fastify/helmet';
+import serveFiles from '@fastify/static';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+// No upgrade-insecure-requests: a crew's first server is often plain http on the office network.
+const CONTENT_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    baseUri: ["'self'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'self'"],
+    objectSrc: ["'none'"],
+    scriptSrc: ["'self'"],
+    // react-native-web writes its styles into the page, and so do printed reports.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'blob:', 'data:'],
+    fontSrc: ["'self'", 'data:'],
+    connectSrc: ["'self'", 'blob:', 'data:'],
+    frameSrc: ["'self'", 'blob:'],
+  },
+};
+
+function setCacheHeader(response, path) {
+  const lifetime = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
+  response.setHeader('cache-control', lifetime);
+}
+
+/** The built web app in `root`. */
+export async function webApp(app, { root }) {
+  await app.register(helmet, {
+    contentSecurityPolicy: CONTENT_POLICY,
+    // Over plain http, browsers ignore these two and log an error.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(serveFiles, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: setCacheHeader,
+    suppressWarning: true,
+  });
+  app.get('/join/*', (request, reply) => reply.sendFile('index.html'));
+}

@@ -1,0 +1,17 @@
+import { accountRoutes } from './accounts.js';
+import { catalogRoutes } from './catalog.js';
+import { healthRoutes } from './health.js';
+import { inviteRoutes } from './invites.js';
+import { memberRoutes } from './members.js';
+import { orgRoutes } from './orgs.js';
+
+/** Each is called with the Fastify instance and the context. */
+export const routeModules = [
+  // In alphabetical order.
+  accountRoutes,
+  catalogRoutes,
+  healthRoutes,
+  inviteRoutes,
+  memberRoutes,
+  orgRoutes,
+];

@@ -1,0 +1,27 @@
+import { addressOf } from '../http/address.js';
+import { createInvite, joinTeam, listInvites, revokeInvite } from '../services/invites.js';
+import { idParams, nullable, object, text, uuid } from './schemas.js';
+
+export function inviteRoutes(app, context) {
+  app.get('/invites', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => ({
+    invites: await listInvites(context, caller.member.orgId),
+  }));
+
+  app.post(
+    '/invites',
+    { config: { access: 'admin' }, schema: { body: nullable(object({}, { id: uuid })) } },
+    ({ caller, body }) => createInvite(context, caller.member, body?.id),
+  );
+
+  app.post(
+    '/invites/:id/revoke',
+    { config: { access: 'admin' }, schema: { params: idParams } },
+    ({ caller, params }) => revokeInvite(context, caller.member.orgId, params.id),
+  );
+
+  app.post(
+    '/invites/join',
+    { config: { access: 'account' }, schema: { body: object({ code: text, displayName: text }) } },
+    (request) => joinTeam(context, request.caller.userId, request.body, addressOf(request)),
+  );
+}

@@ -1,0 +1,36 @@
+// Schemas check types only, and coerce nothing: a number in a query string is text.
+// What a value may be is in rules/fields.js, which the app's forms share.
+
+/** Ids are stored in lower case, so the `uuid` schema turns them to it. */
+export const lowerCaseKeyword = {
+  keyword: 'lowerCase',
+  type: 'string',
+  modifying: true,
+  schema: false,
+  validate(value, { parentData, parentDataProperty }) {
+    parentData[parentDataProperty] = value.toLowerCase();
+    return true;
+  },
+};
+
+export const text = { type: 'string', maxLength: 10_000 };
+export const boolean = { type: 'boolean' };
+export const integer = { type: 'integer' };
+export const number = { type: 'number' };
+export const uuid = {
+  type: 'string',
+  pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$',
+  lowerCase: true,
+};
+
+export const nullable = (schema) => ({ ...schema, type: [schema.type, 'null'] });
+
+/** Properties that are not named are dropped. */
+export const object = (required = {}, optional = {}) => ({
+  type: 'object',
+  required: Object.keys(required),
+  properties: { ...required, ...optional },
+  additionalProperties: false,
+});
+
+export const idParams = object({ id: uuid });

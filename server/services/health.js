@@ -1,0 +1,1 @@
+export const checkDatabase = (db) => db.selectFrom('locks').select('id').execute();

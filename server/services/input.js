@@ -1,0 +1,9 @@
+export const asSent = (value) => value;
+
+/** The fields of `body` that have a reader, each as its reader cleans it. Absent ones stay absent. */
+export const readFields = (body, readers) =>
+  Object.fromEntries(
+    Object.entries(readers)
+      .filter(([name]) => body[name] !== undefined)
+      .map(([name, read]) => [name, read(body[name])]),
+  );

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+
+import { ok, PASSWORD } from './support/server.js';
+
+// One row per route: [route, statuses, request].
+// `statuses` are what each caller gets, in the order of CALLERS; OK is any 2xx.
+// `request(team, caller)` prepares what the call needs in a fresh team, and gives any of
+// `{params, query, body, headers}`. `team` is `{org, owner, admin, member, deactivated, addMember}`.
+
+export const CALLERS = ['signedOut', 'member', 'admin', 'owner', 'deactivated', 'otherOwner'];
+export const OK = '2xx';
+
+const ANYONE = [OK, OK, OK, OK, OK, OK];
+const ACCOUNTS = [401, OK, OK, OK, OK, OK];
+// These are about the caller's own team, so another team's owner succeeds, in theirs.
+const MEMBERS = [401, OK, OK, OK, 403, OK];
+const ADMINS = [401, 403, OK, OK, 403, OK];
+const OWNERS = [401, 403, 403, OK, 403, OK];
+// These name something of the team's.
+const THIS_TEAMS_ADMINS = [401, 403, OK, OK, 403, 404];
+
+const credentials = ({ member }) => ({ body: { email: member.email, password: PASSWORD } });
+const named = () => ({ body: { name: 'Named' } });
+
+async function refreshToken(team) {
+  return { body: await ok(team.member.post('/auth/login', credentials(team).body)) };
+}
+
+const existing = (path) => async (team) => ({
+  params: await ok(team.owner.post(path, named().body)),
+  ...named(),
+});
+
+export const PERMISSIONS = [
+  ['GET /health', ANYONE],
+
+  [
+    'POST /auth/signup',
+    ANYONE,
+    () => ({ body: { email: `${randomUUID()}@example.com`, password: PASSWORD } }),
+  ],
+  ['POST /auth/login', ANYONE, credentials],
+  ['POST /auth/refresh', ANYONE, refreshToken],
+  ['POST /auth/logout', ANYONE, refreshToken],
+  ['GET /me', ACCOUNTS],
+  [
+    'POST /me/password',
+    ACCOUNTS,
+    () => ({ body: { currentPassword: PASSWORD, newPassword: 'another password' } }),
+  ],
+
+  [
+    'POST /orgs',
+    [401, 409, 409, 409, OK, 409],
+    () => ({ body: { name: 'Second', displayName: 'Sam', timeZone: 'UTC' } }),
+  ],
+  ['POST /orgs/discard', [401, 403, 403, 409, 403, 409]],
+  ['GET /settings', MEMBERS],
+  ['POST /settings', OWNERS, () => ({ body: { closingDay: 25 } })],
+
+  ['GET /members', ADMINS],
+  [
+    'POST /members/:id',
+    THIS_TEAMS_ADMINS,
+    (team) => ({ params: { id: team.deactivated.memberId }, body: { displayName: 'Renamed' } }),
+  ],
+
+  ['GET /invites', ADMINS],
+  ['POST /invites', ADMINS],
+  ['POST /invites/:id/revoke', THIS_TEAMS_ADMINS, existing('/invites')],
+  [
+    'POST /invites/join',
+    [401, OK, OK, OK, 403, 409],
+    async ({ owner }) => ({
+      body: { code: (await ok(owner.post('/invites'))).code, displayName: 'Sam' },
+    }),
+  ],
+
+  ['GET /sites', MEMBERS],
+  ['POST /sites', ADMINS, named],
+  ['POST /sites/:id', THIS_TEAMS_ADMINS, existing('/sites')],
+  ['GET /vehicles', MEMBERS],
+  ['POST /vehicles', ADMINS, named],
+  ['POST /vehicles/:id', THIS_TEAMS_ADMINS, existing('/vehicles')],
+];
