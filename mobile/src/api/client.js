@@ -1,0 +1,5 @@
+import { serverAddress } from '../platform/serverAddress';
+import { tokenStore } from '../platform/tokenStore';
+import { createClient } from './createClient';
+
+export const client = createClient({ baseURL: serverAddress, tokenStore });

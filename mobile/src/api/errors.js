@@ -1,0 +1,32 @@
+/** A failed call. `message` is ready to show; `status` is set only when our server itself refused. */
+export class ApiError extends Error {
+  constructor(code, message, { status = null, retryAfter = null } = {}) {
+    super(message);
+    this.name = 'ApiError';
+    Object.assign(this, { code, status, retryAfter });
+  }
+}
+
+export const foreignReply = () =>
+  new ApiError(
+    'foreign_reply',
+    'Something other than your server answered. This Wi-Fi may need a login.',
+  );
+
+export const signedOut = () => new ApiError('signed_out', 'Sign in again to go on.');
+
+export function apiErrorFrom({ code, response }) {
+  if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
+    return new ApiError('offline', 'The connection is too slow: no answer came in 15 seconds.');
+  }
+  if (!response) return new ApiError('offline', 'No connection. This needs a signal.');
+  const { status, data } = response;
+  if (status >= 500) {
+    return new ApiError('server_error', 'The server has a problem. Try again in a moment.');
+  }
+  if (typeof data?.error !== 'string') {
+    return status === 403 ? new ApiError('foreign_reply', 'Not allowed') : foreignReply();
+  }
+  const message = status === 403 && data.error !== 'deactivated' ? 'Not allowed' : data.message;
+  return new ApiError(data.error, message, { status, retryAfter: data.retryAfter });
+}

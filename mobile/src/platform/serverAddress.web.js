@@ -1,0 +1,1 @@
+export const serverAddress = window.location.origin;

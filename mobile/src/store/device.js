@@ -1,0 +1,25 @@
+import { client } from '../api/client';
+import { createDeviceCalls } from '../api/deviceCalls';
+import { newId } from '../platform/ids';
+import { storage } from '../platform/storage';
+import { createDevice } from '../sync/createDevice';
+
+const clock = {
+  now: () => Date.now(),
+  random: () => Math.random(),
+  setTimeout: (work, ms) => setTimeout(work, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+/** The one device that the screens, the widgets and background work all share. */
+export const device = createDevice({
+  storage,
+  calls: createDeviceCalls(client),
+  clock,
+  newId,
+  onSyncFailure: () => {},
+});
+
+export async function syncDevice() {
+  await (await device.openEngine())?.sync();
+}

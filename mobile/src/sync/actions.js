@@ -1,0 +1,141 @@
+import { Mutex } from 'async-mutex';
+import {
+  fields,
+  MAX_PHOTOS_PER_DAY,
+  PHOTO_LIMIT_MESSAGE,
+  planTap,
+  Refusal,
+} from '@team-attendance/rules';
+
+import { labelsForTap, nextShiftLabels } from './labels.js';
+import { ownLogOf } from './ownLog.js';
+import { FIX_WAIT_MS } from './sendPunches.js';
+
+/** Longer than a double tap, and shorter than anyone's decision to punch again. */
+const SETTLE_MS = 700;
+
+const takesFix = ({ action, at }) => action.startsWith('clock_') && at === undefined;
+
+/** What a member does on the phone. Each resolves once it is on disk, and waits for no network. */
+export function createActions({ state, outbox, saved, clock, newId, photoFiles, send }) {
+  const turns = new Mutex();
+  const oneAtATime =
+    (action) =>
+    (...args) =>
+      turns.runExclusive(() => action(...args));
+  const remember = (changes) => saved.update('prefs', (prefs) => ({ ...prefs, ...changes }));
+  let lastTapAt = null;
+
+  async function queue(content) {
+    const memberId = state.get().profile.member.id;
+    const entry = await outbox.add({ id: newId(), memberId, ...content }).catch(() => {
+      throw new Refusal(
+        'not_saved',
+        'Not saved. The phone could not store this; free some space and try again.',
+      );
+    });
+    send();
+    return entry;
+  }
+
+  async function attachFix({ id, punches: [first, ...rest] }, locate) {
+    const timeUp = new Promise((resolve) => clock.setTimeout(resolve, FIX_WAIT_MS));
+    const fix = (await Promise.race([locate().catch(() => null), timeUp])) ?? null;
+    await outbox.amend(id, { fixDueAt: null, punches: [{ ...first, ...fix }, ...rest] });
+    send();
+    await remember({ locationMissed: !fix, ...(fix && { lastFix: fix }) });
+  }
+
+  /**
+   * `request` is `{action, at?, siteId?, vehicleId?, workType?, source?}`; see `planTap`. `locate`
+   * resolves with `{lat, lng, accuracyM}` or null, and is called only where a fix is wanted.
+   * Resolves with `{punches, aheadOfClock}`, or null for the second half of a double tap.
+   */
+  async function tap(request, locate) {
+    const now = clock.now();
+    const current = state.get();
+    // The clock is checked too, because Android holds timers back between widget taps.
+    if (current.settling && Math.abs(now - lastTapAt) < SETTLE_MS) return null;
+    const { member, org } = current.profile;
+    const { standing } = ownLogOf(current);
+    if (!member.active && request.action.startsWith('clock_in')) {
+      throw new Refusal('deactivated', 'You have been deactivated, so you cannot start a shift.');
+    }
+    const labels = labelsForTap(current, request.action);
+    const plan = planTap(standing, { ...labels, ...request }, { now, newId: () => newId() });
+    const wantsFix = Boolean(locate) && org.locationEnabled && takesFix(request);
+    const fixDueAt = wantsFix ? now + FIX_WAIT_MS : null;
+    const entry = await queue({ kind: 'punches', punches: plan.punches, fixDueAt });
+
+    lastTapAt = clock.now();
+    state.set({ settling: true });
+    clock.setTimeout(() => state.set({ settling: false }), SETTLE_MS);
+    // The punch stands without its fix, and goes when the wait runs out.
+    if (wantsFix) attachFix(entry, locate).catch(() => {});
+    return plan;
+  }
+
+  /** Queues punches tapped outside the app. Their ids make a second import harmless. */
+  async function importPunches(punches) {
+    const known = new Set(ownLogOf(state.get()).replay.punches.map(({ id }) => id));
+    for (const punch of punches.filter(({ id }) => !known.has(id))) {
+      await queue({ id: punch.id, kind: 'punches', punches: [punch] });
+    }
+  }
+
+  /** Changes any of a segment's `siteId`, `vehicleId` and `workType`, given its punch. */
+  async function relabel(punchId, details) {
+    const punch = ownLogOf(state.get()).replay.punches.find(({ id }) => id === punchId);
+    if (punch.editedBy) {
+      throw new Refusal(
+        'corrected',
+        'An admin has corrected this punch, so only an admin can change it.',
+      );
+    }
+    const isChange = Object.keys(details).some((name) => details[name] !== (punch[name] ?? null));
+    if (isChange) await queue({ kind: 'details', punchId, details });
+  }
+
+  /** Sets any of the `siteId`, `vehicleId` and `workType` that the next Clock in will use. */
+  function chooseForNextShift(labels) {
+    const afterPunchAt = ownLogOf(state.get()).standing?.lastPunchAt ?? null;
+    return remember({ choice: { ...nextShiftLabels(state.get()), ...labels, afterPunchAt } });
+  }
+
+  /** `image` is whatever `photoFiles.save` takes. */
+  async function addPhoto(date, image) {
+    const day = ownLogOf(state.get()).dayExtras.find((extras) => extras.date === date);
+    if (day?.photos.length >= MAX_PHOTOS_PER_DAY)
+      throw new Refusal('photo_limit', PHOTO_LIMIT_MESSAGE);
+    const id = newId();
+    await photoFiles.save(id, image);
+    await queue({ id, kind: 'photo', date });
+  }
+
+  async function discard(entryId) {
+    const entry = state.get().entries.find(({ id }) => id === entryId);
+    await outbox.drop([entryId]);
+    if (entry?.kind === 'photo') await photoFiles.remove(entryId);
+  }
+
+  async function removePhoto(date, photoId) {
+    // Queued even for a pending photo, whose upload may have arrived without a reply.
+    await queue({ kind: 'photo_removal', date, photoId });
+    await discard(photoId);
+  }
+
+  const photoTurns = new Mutex();
+
+  return {
+    tap: oneAtATime(tap),
+    importPunches: oneAtATime(importPunches),
+    relabel: oneAtATime(relabel),
+    chooseForNextShift,
+    setNote: async (date, note) => queue({ kind: 'note', date, note: fields.note(note) }),
+    addPhoto: (date, image) => photoTurns.runExclusive(() => addPhoto(date, image)),
+    removePhoto,
+    /** For an entry that was set aside, once the member has read why. */
+    discard,
+    remember,
+  };
+}

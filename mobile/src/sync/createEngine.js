@@ -1,0 +1,109 @@
+import { Mutex } from 'async-mutex';
+
+import { createActions } from './actions.js';
+import { createObservable } from './observable.js';
+import { createOutbox } from './outbox.js';
+import { pull } from './pull.js';
+import { createRetryLoop } from './retryLoop.js';
+import { createSavedCopy, emptySavedCopy } from './savedCopy.js';
+import { sendChanges } from './sendChanges.js';
+import { sendPunches } from './sendPunches.js';
+
+/**
+ * One signed-in user's outbox, saved copy and senders. Its state is `{profile, log, prefs, entries,
+ * settling, waitReason}`, where `waitReason` is the error that holds entries back, or null.
+ */
+export function createEngine({ userId, storage, calls, clock, newId, photoFiles, onSyncFailure }) {
+  const state = createObservable({
+    ...emptySavedCopy(),
+    entries: [],
+    settling: false,
+    waitReason: null,
+  });
+  const writes = new Mutex();
+  let stopped = false;
+  // Once its user has signed out, a late reply must not write their data back.
+  const inTurn = (write) =>
+    writes.runExclusive(() => (stopped ? Promise.reject(new Error('Signed out')) : write()));
+  const outbox = createOutbox({ userId, storage, state, clock, inTurn });
+  const saved = createSavedCopy({ userId, storage, state, inTurn });
+  const parts = { state, outbox, saved, calls, clock, photoFiles };
+
+  const errors = {};
+  function lane(name, work) {
+    function onOutcome(error) {
+      if (error && error.code !== errors[name]?.code) onSyncFailure(error, name);
+      errors[name] = error;
+      state.set({ waitReason: errors.punches ?? errors.changes ?? errors.photos ?? null });
+    }
+    return createRetryLoop({ work, onOutcome, clock });
+  }
+
+  /** A lane that sends entries, and then has the phone learn what they changed. */
+  const sendingLane = (name, work) =>
+    lane(name, async () => {
+      const { revision } = state.get().log;
+      try {
+        await work();
+      } finally {
+        if (state.get().log.revision !== revision) lanes.pull.run();
+      }
+    });
+
+  // Separate lanes, so that a slow photo or a refused note never delays a punch.
+  const lanes = {
+    punches: sendingLane('punches', async () => {
+      const fixWait = await sendPunches(parts);
+      if (fixWait !== null) clock.setTimeout(lanes.punches.run, fixWait + 1);
+      if (outbox.waiting('details').length > 0) lanes.changes.run();
+    }),
+    changes: sendingLane('changes', () => sendChanges(['details', 'note'], parts)),
+    photos: sendingLane('photos', () => sendChanges(['photo', 'photo_removal'], parts)),
+    pull: lane('pull', async () => {
+      if (await pull(parts)) lanes.punches.run();
+    }),
+  };
+
+  const send = () =>
+    Promise.all([
+      lanes.punches.run().then(lanes.changes.run),
+      lanes.changes.run(),
+      lanes.photos.run(),
+    ]);
+
+  /** Sends and pulls once. Never rejects: what fails is tried again. */
+  async function sync() {
+    await Promise.all([send(), lanes.pull.run()]);
+  }
+
+  /** As `sync`, and gives what was set aside another try. */
+  async function syncEverything() {
+    const setAside = state
+      .get()
+      .entries.filter((entry) => entry.problem && entry.kind !== 'unreadable');
+    for (const { id } of setAside) await outbox.amend(id, { problem: null });
+    await sync();
+  }
+
+  // The outbox is read first: another tab confirms an entry in the log before dropping it.
+  const load = () =>
+    inTurn(async () => state.set({ entries: await outbox.read(), ...(await saved.read()) }));
+
+  function stop() {
+    stopped = true;
+    Object.values(lanes).forEach((each) => each.stop());
+    return writes.waitForUnlock();
+  }
+
+  return {
+    ...createActions({ ...parts, newId, send }),
+    getState: state.get,
+    subscribe: state.subscribe,
+    load,
+    sync,
+    syncEverything,
+    /** Resolves with the error, or null. */
+    pull: lanes.pull.run,
+    stop,
+  };
+}

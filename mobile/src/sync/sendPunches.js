@@ -1,0 +1,73 @@
+import { MAX_BATCH, toInstant } from '@team-attendance/rules';
+
+import { isFinalRefusal, noVerdict } from './verdicts.js';
+
+export const FIX_WAIT_MS = 10_000;
+
+// Bounded on both sides, so that a clock set back cannot hold the outbox.
+const awaitsFix = ({ fixDueAt }, now) => fixDueAt > now && fixDueAt - now <= FIX_WAIT_MS;
+
+/** Runs of whole entries of one member, each small enough for one call. */
+function batchesOf(entries) {
+  const batches = [];
+  let size = 0;
+  for (const entry of entries) {
+    size += entry.punches.length;
+    if (size > MAX_BATCH || batches.at(-1)?.[0].memberId !== entry.memberId) {
+      batches.push([]);
+      size = entry.punches.length;
+    }
+    batches.at(-1).push(entry);
+  }
+  return batches;
+}
+
+/** Sends the waiting punches in order. Resolves with how long the next one still waits for its fix. */
+export async function sendPunches({ outbox, saved, calls, clock }) {
+  async function settle(batch, results) {
+    const byId = new Map((Array.isArray(results) ? results : []).map((each) => [each?.id, each]));
+    const storedOf = ({ punches }) => punches.map(({ id }) => byId.get(id)?.punch);
+    const done = batch.filter((entry) => storedOf(entry).every(Boolean));
+    if (done.length > 0) {
+      // The log first: a kill between the two steps then repeats a send, which is harmless.
+      await saved.confirmPunches(batch[0].memberId, done.flatMap(storedOf));
+      await outbox.drop(done.map(({ id }) => id));
+    }
+    for (const entry of batch.filter((each) => !done.includes(each))) {
+      const verdicts = entry.punches.map(({ id }) => byId.get(id));
+      const invalid = verdicts.find((verdict) => verdict?.rejectReason === 'invalid');
+      if (!invalid) throw noVerdict();
+      await outbox.setAside(entry.id, { code: 'invalid', message: invalid.message });
+    }
+  }
+
+  async function send(batch) {
+    try {
+      const { results } = await calls.sendPunches({
+        memberId: batch[0].memberId,
+        sentAt: toInstant(clock.now()),
+        punches: batch.flatMap((entry) => entry.punches),
+      });
+      await settle(batch, results);
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      if (batch.length === 1) return outbox.setAside(batch[0].id, error);
+      // Halving finds the one entry that spoils a batch.
+      const half = Math.ceil(batch.length / 2);
+      await send(batch.slice(0, half));
+      await send(batch.slice(half));
+    }
+  }
+
+  const entries = outbox.waiting('punches');
+  const held = entries.find((entry) => awaitsFix(entry, clock.now()));
+  let forbidden = null;
+  for (const batch of batchesOf(held ? entries.slice(0, entries.indexOf(held)) : entries)) {
+    // A 403 concerns one membership; the entries of another can still go.
+    await send(batch).catch((error) =>
+      error.status === 403 ? (forbidden = error) : Promise.reject(error),
+    );
+  }
+  if (forbidden) throw forbidden;
+  return held ? Math.max(0, held.fixDueAt - clock.now()) : null;
+}

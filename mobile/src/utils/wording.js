@@ -1,0 +1,55 @@
+export const STATUS_WORDS = {
+  not_started: 'Not started',
+  working: 'Working',
+  on_break: 'On break',
+  traveling: 'Traveling',
+  done: 'Done',
+};
+
+/** What a button says. */
+export const TAP_WORDS = {
+  clock_in: 'Clock in',
+  clock_in_with_travel: 'Clock in with travel',
+  break_start: 'Start break',
+  break_end: 'End break',
+  arrive: 'Arrive at site',
+  site_switch: 'Switch site',
+  travel_start: 'Travel there',
+  clock_out: 'Clock out',
+};
+
+/** What a punch is called once it is made. */
+export const PUNCH_WORDS = {
+  clock_in: 'Clock-in',
+  break_start: 'Break start',
+  break_end: 'Break end',
+  arrive: 'Arrival',
+  site_switch: 'Site switch',
+  travel_start: 'Travel start',
+  clock_out: 'Clock-out',
+};
+
+export const FLAG_WORDS = {
+  rejected_punch: { title: 'Rejected punch', detail: 'A punch could not be counted.' },
+  missing_clock_out: {
+    title: 'Missing clock-out',
+    detail: 'A shift was never closed, so it counts only up to its last punch.',
+  },
+  long_shift: { title: 'Long shift', detail: 'A shift lasted over 16 hours.' },
+  clock_skew: { title: 'Phone clock wrong', detail: "The phone's clock was over 5 minutes off." },
+  time_entered: {
+    title: 'Time entered',
+    detail: 'A punch has a time other than when it was tapped.',
+  },
+  late_arrival: {
+    title: 'Arrived late',
+    detail: 'A punch reached the server over 48 hours after the tap, or after deactivation.',
+  },
+};
+
+export const REJECTION_WORDS = {
+  sequence: 'Not counted: it does not follow from the punch before it.',
+  future: "Not counted: the phone's clock was over a day ahead.",
+  inactive: 'Not counted: it was made after deactivation.',
+  voided: 'Voided by an admin.',
+};
