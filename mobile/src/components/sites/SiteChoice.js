@@ -1,0 +1,56 @@
+import { colorOfSite, NO_SITE_NAME } from '@team-attendance/rules';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { formatDistance } from '../../utils/format';
+import { TAP_WORDS } from '../../utils/wording';
+import { Icon, ListRow, Row, Text, Touchable } from '../ui';
+
+function detailOf({ address, distanceM }) {
+  const distance = typeof distanceM === 'number' && formatDistance(distanceM);
+  return [distance, address].filter(Boolean).join(' · ');
+}
+
+/** A row of the site picker. A null `site` is "No site". */
+export default function SiteChoice({ site, isCurrent, onPick, onTravel }) {
+  const name = site?.name ?? NO_SITE_NAME;
+  return (
+    <Row role="group" aria-label={name} gap={spacing.sm}>
+      <ListRow
+        icon={site ? 'location' : 'remove'}
+        color={colorOfSite(site)}
+        title={name}
+        detail={site && detailOf(site)}
+        selected={isCurrent}
+        onPress={() => onPick(site?.id ?? null)}
+        style={styles.site}
+      />
+      {onTravel && site && !isCurrent && (
+        <Touchable
+          label={TAP_WORDS.travel_start}
+          accessibilityHint={name}
+          onPress={() => onTravel(site.id)}
+          style={styles.travel}
+        >
+          <Icon name="navigate" size={18} />
+          <Text variant="caption" color={colors.primary} centered>
+            {TAP_WORDS.travel_start}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  site: { flex: 1 },
+  travel: {
+    width: sizes.largeTarget + spacing.sm,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    backgroundColor: colors.tint,
+    borderRadius: radii.row,
+  },
+});

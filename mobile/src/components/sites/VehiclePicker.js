@@ -1,0 +1,31 @@
+import { ListRow, Sheet } from '../ui';
+
+const NONE = { id: null, name: 'None' };
+
+/** Chooses among the team's active `vehicles`, or null for none. The caller closes it. */
+export default function VehiclePicker({ vehicles, currentId, onPick, onClose }) {
+  const active = vehicles.filter((vehicle) => !vehicle.archived);
+  const list = {
+    data: [NONE, ...active],
+    keyExtractor: ({ id }) => id ?? 'none',
+    renderItem: ({ item: { id, name, plate } }) => (
+      <ListRow
+        icon={id ? 'car' : 'walk'}
+        tone={id ? 'navy' : 'grey'}
+        title={name}
+        detail={plate}
+        selected={id === currentId}
+        onPress={() => onPick(id)}
+      />
+    ),
+  };
+  return (
+    <Sheet
+      icon="car-outline"
+      title="Choose a vehicle"
+      detail={active.length === 0 && 'No vehicles yet. An admin adds them.'}
+      list={list}
+      onClose={onClose}
+    />
+  );
+}
