@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -28,10 +29,19 @@ async function migrate(db) {
   throw error;
 }
 
-/** A migrated database: PostgreSQL at `databaseUrl`, or else SQLite in `dataDir`. */
+/** PostgreSQL at `databaseUrl`, or else SQLite in `dataDir`, as it is. */
+export const connect = async (config) => new Kysely({ dialect: await loadDialect(config) });
+
+/** For commands, which would otherwise work on a new, empty database after a slip in DATA_DIR. */
+export function refuseIfNoDatabase({ dataDir, databaseUrl }) {
+  if (databaseUrl || existsSync(join(dataDir, SQLITE_FILE))) return;
+  throw new Refusal('not_found', `There is no database in ${dataDir}. Set DATA_DIR.`);
+}
+
+/** The database, created or migrated as needed. */
 export async function openDatabase(config) {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const db = new Kysely({ dialect: await loadDialect(config) });
+  const db = await connect(config);
   try {
     await migrate(db);
   } catch (error) {

@@ -1,13 +1,28 @@
+import { statSync } from 'node:fs';
+
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
 const MAX_CACHED_STATEMENTS = 500;
 const BEGIN = CompiledQuery.raw('begin immediate');
+const COMMIT = CompiledQuery.raw('commit');
 
-// A plain BEGIN fails at its first write if another process wrote meanwhile; this one waits its turn.
-class ImmediateDriver extends SqliteDriver {
+class DurableDriver extends SqliteDriver {
+  constructor(config, file) {
+    super(config);
+    this.file = file;
+    this.inode = statSync(file).ino;
+  }
+
+  // A plain BEGIN fails at its first write if another process wrote meanwhile; this one waits its turn.
   async beginTransaction(connection) {
     await connection.executeQuery(BEGIN);
+  }
+
+  // SQLite would go on committing to a deleted file, and all of it would be gone at the next start.
+  async commitTransaction(connection) {
+    if (statSync(this.file).ino !== this.inode) throw new Error(`${this.file} has been replaced`);
+    await connection.executeQuery(COMMIT);
   }
 }
 
@@ -42,7 +57,7 @@ export function sqliteDialect(file) {
   database.pragma('synchronous = FULL');
   const config = { database: withStatementCache(database) };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new DurableDriver(config, file),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

@@ -1,6 +1,8 @@
+import { Refusal } from '#rules';
+
 import { routeModules } from '../routes/index.js';
 import { guardFor } from './access.js';
-import { parseJsonStrictly } from './json.js';
+import { NUL_PROBLEM, parseJsonStrictly } from './json.js';
 
 // Replies are private data and never a page, so they need few headers; the web app has Helmet's.
 const HEADERS = {
@@ -9,16 +11,16 @@ const HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-function setHeaders(request, reply, done) {
+function admitRequest(request, reply, done) {
   reply.headers(HEADERS);
-  done();
+  done(request.url.includes('%00') ? new Refusal('invalid_input', NUL_PROBLEM) : undefined);
 }
 
 /** Every API route, each behind its guard. A route without a schema stops the server from starting. */
 export async function api(app, { context }) {
   app.decorateRequest('caller', null);
   parseJsonStrictly(app);
-  app.addHook('onRequest', setHeaders);
+  app.addHook('onRequest', admitRequest);
   app.addHook('onRoute', (route) => {
     if (!route.schema) throw new Error(`${route.method} ${route.url} has no schema`);
     route.onRequest = [guardFor(context, route.config?.access), route.onRequest ?? []].flat();

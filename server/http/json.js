@@ -2,9 +2,11 @@ import { Refusal } from '#rules';
 
 const MAX_DEPTH = 16;
 
+export const NUL_PROBLEM = 'Text cannot hold a NUL character.';
+
 function problemIn(value, allowsNul, depth = 0) {
   if (typeof value === 'string') {
-    return !allowsNul && value.includes('\0') ? 'Text cannot hold a NUL character.' : undefined;
+    return !allowsNul && value.includes('\0') ? NUL_PROBLEM : undefined;
   }
   if (typeof value !== 'object' || value === null) return undefined;
   if (depth === MAX_DEPTH) return 'The request is nested too deeply.';

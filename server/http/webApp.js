@@ -22,9 +22,10 @@ const CONTENT_POLICY = {
   },
 };
 
-function setCacheHeader(response, path) {
+function setCacheHeaders(response, path) {
   const lifetime = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
   response.setHeader('cache-control', lifetime);
+  response.setHeader('vary', 'accept-encoding');
 }
 
 /** The built web app in `root`. */
@@ -40,7 +41,10 @@ export async function webApp(app, { root }) {
     root,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: setCacheHeader,
+    // These rest on size and file time, which two releases' index.html can share.
+    etag: false,
+    lastModified: false,
+    setHeaders: setCacheHeaders,
     suppressWarning: true,
   });
   app.get('/join/*', (request, reply) => reply.sendFile('index.html'));

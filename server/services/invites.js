@@ -17,7 +17,7 @@ import { addMember, alreadyInTeam, readMember } from './members.js';
 import { readOrg } from './orgs.js';
 import { idTaken, notFound } from './refusals.js';
 
-const newCode = () =>
+export const newCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
     '',
   );

@@ -105,3 +105,14 @@ export async function startServer({ now = '2026-03-10T12:00:00Z', onRoute, ...op
   const withToken = (token) => createCaller(app, () => token);
   return { app, db, clock, storage, addPerson, addTeam, withToken, signedOut: withToken(null) };
 }
+
+/** Starts `count` calls together, and resolves with their results. */
+export const atOnce = (count, call) =>
+  Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+/** How many replies had each status, such as `{200: 1, 409: 2}`. */
+export function tally(replies) {
+  const counts = {};
+  for (const { status } of replies) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}

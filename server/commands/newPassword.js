@@ -1,0 +1,13 @@
+import { openDatabase, refuseIfNoDatabase } from '../db/connect.js';
+import { replacePassword } from '../services/accounts.js';
+import { newCode } from '../services/invites.js';
+import { withDatabase } from './withDatabase.js';
+
+/** The password is made here, so it stays out of the shell's history and is easy to read aloud. */
+export async function giveNewPassword(config, email) {
+  refuseIfNoDatabase(config);
+  const password = `${newCode()}-${newCode()}`.toLowerCase();
+  await withDatabase(openDatabase(config), (db) => replacePassword(db, email, password));
+  console.log(`${email} is signed out everywhere, and can choose a password under Account.`);
+  console.log(`New password: ${password}`);
+}
