@@ -13,12 +13,7 @@ export const instantOrNull = (ms) => (ms === null ? null : toInstant(ms));
 
 /**
  * Holds a row until the transaction ends and gives it back as it now is, if it exists.
- * Writing is the one lock that both databases have. Lock a user, then a team, then a member.
+ * To avoid deadlocks, lock a user, then a team, then a member.
  */
 export const lockRow = (trx, table, id) =>
-  trx
-    .updateTable(table)
-    .set((eb) => ({ id: eb.ref('id') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+  trx.selectFrom(table).selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();

@@ -1,7 +1,13 @@
 import { statSync } from 'node:fs';
 
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+} from 'kysely';
 
 const MAX_CACHED_STATEMENTS = 500;
 const BEGIN = CompiledQuery.raw('begin immediate');
@@ -33,6 +39,13 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+// A transaction already holds the whole database, and SQLite has no words for locking a row.
+class LockFreeCompiler extends SqliteQueryCompiler {
+  visitSelectModifier(node) {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+}
+
 function withStatementCache(database) {
   const statements = new Map();
   return {
@@ -58,6 +71,7 @@ export function sqliteDialect(file) {
   const config = { database: withStatementCache(database) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new DurableDriver(config, file),
+    createQueryCompiler: () => new LockFreeCompiler(),
     createAdapter: () => new TransactionalAdapter(),
   });
 }
