@@ -35,5 +35,6 @@ export { default as TextField } from './TextField';
 export { default as Touchable } from './Touchable';
 export { clearFeedback, confirm, confirmDiscard, toast } from './feedback';
 export { ScreenContext } from './ScreenContext';
+export { useAction } from './useAction';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useSubmit } from './useSubmit';

@@ -1,0 +1,19 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashGuard, FeedbackLayer } from './src/components/ui';
+import Root from './src/navigation/Root';
+import { SessionProvider } from './src/store/SessionContext';
+
+export default function App() {
+  return (
+    <SafeAreaProvider>
+      <CrashGuard>
+        <SessionProvider>
+          <FeedbackLayer>
+            <Root />
+          </FeedbackLayer>
+        </SessionProvider>
+      </CrashGuard>
+    </SafeAreaProvider>
+  );
+}

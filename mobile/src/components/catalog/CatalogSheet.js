@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form';
+
+import { changesBetween } from '../../utils/changesBetween';
+import { Button, FormSheet, Text, useAction } from '../ui';
+
+const mapRules = (rules, convert) =>
+  Object.fromEntries(Object.entries(rules).map(([name, rule]) => [name, convert(name, rule)]));
+
+/** Adds or edits a site or a vehicle. A new `item` has only its id. See CatalogScreen for `kind`. */
+export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, onClose }) {
+  const form = useForm({ defaultValues: mapRules(kind.rules, (name) => String(item[name] ?? '')) });
+  const read = (typed) => mapRules(kind.rules, (name, rule) => rule(typed[name]));
+  const changesIn = (typed) => changesBetween(read(form.formState.defaultValues), read(typed));
+
+  const archiving = useAction(
+    form.handleSubmit(async (typed) => {
+      await onChange({ ...changesIn(typed), archived: !item.archived });
+      onClose();
+    }),
+  );
+
+  return (
+    <FormSheet
+      form={form}
+      title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
+      icon={kind.icon}
+      onSave={(typed) => (isNew ? onCreate(read(typed)) : onChange(changesIn(typed)))}
+      onClose={onClose}
+    >
+      <kind.Fields form={form} />
+      {!isNew && (
+        <>
+          <Button
+            variant={item.archived ? 'secondary' : 'caution'}
+            icon={item.archived ? 'arrow-undo-outline' : 'archive-outline'}
+            title={item.archived ? 'Restore' : 'Archive'}
+            {...archiving}
+          />
+          <Text variant="detail" centered>
+            An archived {kind.noun} cannot be picked, and keeps its hours.
+          </Text>
+        </>
+      )}
+    </FormSheet>
+  );
+}

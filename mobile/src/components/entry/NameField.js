@@ -1,0 +1,17 @@
+import { fields } from '@team-attendance/rules';
+
+import { TextField } from '../ui';
+
+export default function NameField(props) {
+  return (
+    <TextField
+      name="displayName"
+      label="Your name"
+      icon="person-outline"
+      rule={fields.displayName}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...props}
+    />
+  );
+}

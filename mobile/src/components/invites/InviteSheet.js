@@ -1,0 +1,69 @@
+import { groupCode } from '@team-attendance/rules';
+
+import { copyText } from '../../platform/clipboard';
+import { shareText } from '../../platform/shareText';
+import { formatDateTime } from '../../utils/format';
+import { describeUsage, inviteMessage } from '../../utils/inviteWording';
+import { Banner, Button, confirm, Heading, ListRow, Sheet, toast, useAction } from '../ui';
+import InviteTicket from './InviteTicket';
+
+export default function InviteSheet({ invite, link, teamName, calendar, onRevoke, onClose }) {
+  const isActive = invite.state === 'active';
+  const message = inviteMessage({ invite, teamName, link, calendar });
+
+  async function copy() {
+    if (await copyText(message)) toast('Invite copied. Paste it into a message.');
+    else toast('Could not copy. Select the code instead.', 'red');
+  }
+  const copying = useAction(copy);
+  const sharing = useAction(async () => (await shareText(message)) || copy());
+  const revoking = useAction(async () => {
+    const agreed = await confirm({
+      title: `Revoke ${groupCode(invite.code)}?`,
+      text: 'It stops working at once. Everyone who has joined stays in the team.',
+      confirmTitle: 'Revoke',
+      danger: true,
+    });
+    if (agreed) await onRevoke();
+  });
+
+  return (
+    <Sheet
+      title={isActive ? 'Invite your crew' : groupCode(invite.code)}
+      icon="ticket-outline"
+      onClose={onClose}
+      footer={
+        isActive && (
+          <>
+            <Button grow variant="secondary" icon="copy-outline" title="Copy" {...copying} />
+            <Button grow icon="share-outline" title="Share" {...sharing} />
+          </>
+        )
+      }
+    >
+      {isActive ? (
+        <InviteTicket
+          code={invite.code}
+          link={link}
+          validUntil={formatDateTime(invite.expiresAt, calendar)}
+        />
+      ) : (
+        <Banner
+          tone="grey"
+          text={`This code ${invite.revoked ? 'was revoked' : 'has expired'}. Create a new one to invite more people.`}
+        />
+      )}
+      <Heading title={describeUsage(invite)} />
+      {invite.joined.map(({ memberId, displayName, joinedAt }) => (
+        <ListRow
+          key={memberId}
+          flat
+          avatar={displayName}
+          title={displayName}
+          detail={formatDateTime(joinedAt, calendar)}
+        />
+      ))}
+      {isActive && <Button variant="caution" title="Revoke code" {...revoking} />}
+    </Sheet>
+  );
+}

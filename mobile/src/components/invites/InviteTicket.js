@@ -1,0 +1,38 @@
+import { groupCode } from '@team-attendance/rules';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { Hero, Text } from '../ui';
+
+const QR_SIZE = 168;
+
+/** What a foreman holds up for the crew to type or scan. */
+export default function InviteTicket({ code, link, validUntil }) {
+  return (
+    <Hero style={styles.ticket}>
+      <Text
+        variant="display"
+        color={colors.onDark}
+        selectable
+        maxFontSizeMultiplier={1.2}
+        centered
+        style={styles.code}
+      >
+        {groupCode(code)}
+      </Text>
+      <View accessible role="img" aria-label="QR code of the invite link" style={styles.qr}>
+        <QRCode value={link} size={QR_SIZE} color={colors.navy} backgroundColor={colors.card} />
+      </View>
+      <Text color={colors.onDarkDetail} centered>
+        Valid until {validUntil}
+      </Text>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { alignItems: 'center', gap: spacing.md },
+  code: { letterSpacing: 2 },
+  qr: { padding: spacing.lg, backgroundColor: colors.card, borderRadius: radii.control },
+});

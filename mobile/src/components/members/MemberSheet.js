@@ -1,0 +1,54 @@
+import { fields, ROLES } from '@team-attendance/rules';
+import { useController, useForm } from 'react-hook-form';
+
+import { changesBetween } from '../../utils/changesBetween';
+import { ROLE_WORDS } from '../../utils/roleWording';
+import { Button, Chips, FormSheet, Text, TextField, useAction } from '../ui';
+
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].text }));
+
+/** `editable` lists the fields that the viewer may change. Only changed ones are saved. */
+export default function MemberSheet({ member, editable, onSave, onSetActive, onClose }) {
+  const form = useForm({ defaultValues: { displayName: member.displayName, role: member.role } });
+  const { field: role } = useController({ control: form.control, name: 'role' });
+  const changesIn = (values) => changesBetween(form.formState.defaultValues, values);
+  const toggling = useAction(() => onSetActive(!member.active, changesIn(form.getValues())));
+
+  return (
+    <FormSheet
+      form={form}
+      title={member.displayName}
+      detail={member.email}
+      onSave={(values) => onSave(changesIn(values))}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        rule={fields.displayName}
+        autoCapitalize="words"
+      />
+      {editable.includes('role') && (
+        <>
+          <Chips
+            label="Role"
+            grow
+            options={ROLE_OPTIONS}
+            value={role.value}
+            onChange={role.onChange}
+          />
+          <Text variant="detail">{ROLE_WORDS[role.value].can}</Text>
+        </>
+      )}
+      {editable.includes('active') && (
+        <Button
+          variant={member.active ? 'caution' : 'secondary'}
+          icon={member.active ? 'person-remove-outline' : 'person-add-outline'}
+          title={member.active ? 'Deactivate' : 'Reactivate'}
+          {...toggling}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { periodOf } from '@team-attendance/rules';
+import moment from 'moment';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { formatPeriod } from '../../utils/format';
+import { Chips, SelectField, Sheet } from '../ui';
+
+const END_OF_MONTH = { value: 0, title: 'End of month' };
+const DAYS = Array.from({ length: 28 }, (_, index) => ({
+  value: index + 1,
+  title: `${index + 1}`,
+}));
+
+export default function ClosingDayField({ control, today }) {
+  const { field } = useController({ control, name: 'closingDay' });
+  const [open, setOpen] = useState(false);
+
+  function choose(day) {
+    field.onChange(day);
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Closing day"
+        icon="calendar-outline"
+        text={field.value ? `The ${moment.localeData().ordinal(field.value)}` : END_OF_MONTH.title}
+        hint={`This pay period: ${formatPeriod(periodOf(today, field.value))}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet
+          title="Closing day"
+          detail="The last day of each pay period"
+          onClose={() => setOpen(false)}
+        >
+          <Chips
+            label="Day of the month"
+            hideLabel
+            options={[END_OF_MONTH, ...DAYS]}
+            value={field.value}
+            onChange={choose}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar, Button, Hero, IconTile, ListRow, Pill, Row, Text } from '../components/ui';
+import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useSignOut } from '../screens/entry/useSignOut';
+import { useSession } from '../store/SessionContext';
+import { describeRole } from '../utils/roleWording';
+import { DRAWER_GROUPS } from './screens';
+
+export default function DrawerMenu({ screens, navigation }) {
+  const { member, org } = useSession();
+  const insets = useSafeAreaInsets();
+  const signOut = useSignOut();
+  const isOpen = useDrawerStatus() === 'open';
+
+  function open(name) {
+    navigation.closeDrawer();
+    navigation.navigate(name);
+  }
+
+  const groups = DRAWER_GROUPS.map((title) => ({
+    title,
+    rows: screens.filter(({ group }) => group === title),
+  })).filter(({ rows }) => rows.length > 0);
+
+  // Nothing is drawn while closed, so neither a screen reader nor the Tab key can wander in.
+  if (!isOpen) return null;
+
+  return (
+    <View role="navigation" aria-label="Menu" style={styles.menu}>
+      <Hero style={[styles.hero, { paddingTop: insets.top + spacing.page }]}>
+        <Row>
+          <Pill onDark icon="business" text={org.name} />
+        </Row>
+        <Row>
+          <Avatar name={member.displayName} size={sizes.largeTarget} />
+          <View style={styles.person}>
+            <Text variant="heading" color={colors.onDark} numberOfLines={2}>
+              {member.displayName}
+            </Text>
+            <Text color={colors.onDarkDetail}>{describeRole(member).text}</Text>
+          </View>
+        </Row>
+      </Hero>
+      <ScrollView contentContainerStyle={styles.groups}>
+        {groups.map(({ title, rows }) => (
+          <View key={title} style={styles.group}>
+            <Text variant="label">{title}</Text>
+            {rows.map((row) => (
+              <ListRow
+                key={row.name}
+                title={row.title}
+                leading={<IconTile icon={`${row.icon}-outline`} size={34} />}
+                onPress={() => open(row.name)}
+                style={styles.row}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <View style={[styles.foot, { paddingBottom: insets.bottom + spacing.md }]}>
+        <Button variant="caution" icon="log-out-outline" title="Sign out" onPress={signOut} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  hero: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  person: { flex: 1 },
+  groups: { gap: spacing.lg, padding: spacing.lg },
+  group: { gap: 6 },
+  row: { paddingVertical: 6, paddingHorizontal: spacing.sm, borderRadius: radii.control },
+  foot: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { reloadAppAsync } from 'expo';
+import { Suspense, useMemo, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { CrashGuard, Screen, ScreenContext, Spinner } from '../components/ui';
+import { useSession } from '../store/SessionContext';
+import { isTab } from './screens';
+
+/** Gives a row of the screen table its title, a spinner while it loads, and its own crash guard. */
+export default function ScreenFrame({ screen, navigation, route }) {
+  const { org } = useSession();
+  const isFocused = useIsFocused();
+  const lastError = useRef(null);
+  const info = useMemo(
+    () => ({ title: screen.title, teamName: org?.name, isTab: isTab(screen) }),
+    [screen, org?.name],
+  );
+
+  // React remembers a failed import, so only a reload can fetch the screen again.
+  const recover = () => lastError.current.name === 'AsyncRequireError' && reloadAppAsync();
+
+  return (
+    <View style={isFocused ? styles.shown : styles.covered}>
+      <ScreenContext value={info}>
+        <CrashGuard
+          onError={(error) => (lastError.current = error)}
+          onReset={recover}
+          onLeave={info.isTab ? undefined : navigation.goBack}
+        >
+          <Suspense
+            fallback={
+              <Screen>
+                <Spinner />
+              </Screen>
+            }
+          >
+            <screen.Body navigation={navigation} route={route} />
+          </Suspense>
+        </CrashGuard>
+      </ScreenContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  // In a browser, the Tab key would still reach a screen that is only covered.
+  covered: Platform.select({ web: { display: 'none' }, default: { flex: 1 } }),
+});

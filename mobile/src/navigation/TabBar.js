@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../components/ui';
+import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+
+const HOME_SIZE = 60;
+const HOME_RISE = 22;
+
+export default function TabBar({ tabs, state, navigation, insets }) {
+  const current = state.routes[state.index].name;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, title, tabTitle = title, icon }) => {
+        const selected = name === current;
+        const ink = selected ? colors.onDark : colors.onDarkDetail;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={tabTitle}
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, name === 'Home' && styles.raised]}
+          >
+            {name === 'Home' ? (
+              <View style={styles.home}>
+                <Icon name={icon} size={30} color={colors.onDark} />
+              </View>
+            ) : (
+              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
+            )}
+            <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {tabTitle}
+            </Text>
+            <View style={[styles.dot, selected && styles.lit]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: colors.navy,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  tab: {
+    flex: 1,
+    maxWidth: sizes.content / 5,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: spacing.xs,
+  },
+  raised: { marginTop: -HOME_RISE },
+  home: {
+    width: HOME_SIZE,
+    height: HOME_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.green,
+    borderRadius: radii.round,
+    borderWidth: 3,
+    borderColor: colors.card,
+    ...shadows.raised,
+  },
+  dot: { width: spacing.xs, height: spacing.xs, borderRadius: radii.round },
+  lit: { backgroundColor: colors.onDark },
+});

@@ -1,0 +1,41 @@
+import { isAdmin, isOwner } from '@team-attendance/rules';
+import { lazy } from 'react';
+
+import HomeScreen from '../screens/member/HomeScreen';
+
+const everyone = () => true;
+const isActive = (member) => member.active;
+const isDeactivated = (member) => !member.active;
+
+const JoinTeamScreen = lazy(() => import('../screens/entry/JoinTeamScreen'));
+
+export const DRAWER_GROUPS = ['Work', 'Reports', 'Manage', 'Settings'];
+
+/**
+ * Every screen of a member of a team.
+ *
+ * - `who(member)` says who has it, and `needs` names a team switch that must be on.
+ * - `tab` is its place in the tab bar: History -2, Team -1, Home 0, Today 1, Invites 2.
+ * - `group` lists it in the drawer. With no `tab` or `group`, only another screen opens it.
+ * - `icon` is an Ionicons name that also has an `-outline` form. `tabTitle` is a shorter title.
+ */
+// prettier-ignore
+const SCREENS = [
+  { name: 'Home', title: 'Home', icon: 'time', tab: 0, who: everyone, Body: HomeScreen },
+
+  { name: 'Invites', title: 'Invites', icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
+
+  { name: 'Sites', title: 'Sites', icon: 'business', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/SitesScreen')) },
+  { name: 'Vehicles', title: 'Vehicles', icon: 'car', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/VehiclesScreen')) },
+  { name: 'Members', title: 'Members', icon: 'people', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/MembersScreen')) },
+
+  { name: 'TeamSettings', title: 'Team settings', icon: 'settings', group: 'Settings', who: isOwner, Body: lazy(() => import('../screens/admin/TeamSettingsScreen')) },
+  { name: 'Account', title: 'Account', icon: 'person-circle', group: 'Settings', who: isActive, Body: lazy(() => import('../screens/member/AccountScreen')) },
+  { name: 'JoinTeam', title: 'Join another team', icon: 'enter', group: 'Settings', who: isDeactivated, Body: JoinTeamScreen },
+  { name: 'JoinTeam', title: 'Join another team', who: isOwner, Body: JoinTeamScreen },
+];
+
+export const screensFor = (member, org) =>
+  SCREENS.filter(({ who, needs }) => who(member) && (!needs || org[needs]));
+
+export const isTab = (screen) => screen.tab !== undefined;

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { groupCode, MINUTE } from '@team-attendance/rules';
+import { useState } from 'react';
+
+import InviteSheet from '../../components/invites/InviteSheet';
+import {
+  AddButton,
+  EmptyState,
+  ListRow,
+  ListScreen,
+  Pill,
+  toast,
+  useAction,
+} from '../../components/ui';
+import { useSession } from '../../store/SessionContext';
+import { inviteLinkOf, useInviteRevoking, useInvites } from '../../store/useInvites';
+import { useMinute } from '../../store/useMinute';
+import { describeInvite, describeUsage } from '../../utils/inviteWording';
+
+export default function InvitesScreen() {
+  const { org, calendar } = useSession();
+  const { query, create } = useInvites(useIsFocused());
+  const { revoke } = useInviteRevoking();
+  const [openId, setOpenId] = useState(null);
+  const opened = query.data?.find(({ id }) => id === openId);
+  // The end of this minute, so that a new code never shows more time than it has.
+  const now = useMinute() + MINUTE;
+  const creating = useAction(async () => setOpenId((await create()).id));
+
+  async function revokeOpened() {
+    await revoke(openId);
+    setOpenId(null);
+    toast('Code revoked');
+  }
+
+  const renderInvite = (invite) => (
+    <ListRow
+      icon="ticket-outline"
+      tone={invite.state === 'active' ? 'navy' : 'grey'}
+      title={groupCode(invite.code)}
+      detail={describeUsage(invite)}
+      trailing={<Pill {...describeInvite(invite, now)} />}
+      onPress={() => setOpenId(invite.id)}
+    />
+  );
+
+  return (
+    <ListScreen
+      query={query}
+      items={query.data}
+      renderItem={renderInvite}
+      empty={
+        <EmptyState
+          icon="person-add-outline"
+          title="Bring your crew in"
+          text="Create a code, then share it or let people scan it. One code works for everyone, for 7 days."
+        />
+      }
+      floating={<AddButton title="Create code" {...creating} />}
+    >
+      {opened && (
+        <InviteSheet
+          invite={opened}
+          link={inviteLinkOf(opened)}
+          teamName={org.name}
+          calendar={calendar}
+          onRevoke={revokeOpened}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </ListScreen>
+  );
+}

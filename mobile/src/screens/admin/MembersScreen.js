@@ -1,0 +1,115 @@
+import { editableMemberFields } from '@team-attendance/rules';
+import { useState } from 'react';
+
+import MemberSheet from '../../components/members/MemberSheet';
+import {
+  confirm,
+  EmptyState,
+  Figure,
+  Hero,
+  ListRow,
+  ListScreen,
+  Pill,
+  Row,
+  SearchField,
+  toast,
+} from '../../components/ui';
+import { useSession } from '../../store/SessionContext';
+import { useInviteRevoking } from '../../store/useInvites';
+import { useMemberChange, useMembers } from '../../store/useMembers';
+import { describeRole } from '../../utils/roleWording';
+import { searchItems } from '../../utils/searchItems';
+
+const activeFirst = (a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName);
+
+export default function MembersScreen() {
+  const { member: me } = useSession();
+  const query = useMembers({ refetchOnMount: 'always' });
+  const change = useMemberChange();
+  const { listLive, revoke } = useInviteRevoking();
+  const [search, setSearch] = useState('');
+  const [openId, setOpenId] = useState(null);
+  const members = query.data ?? [];
+  const active = members.filter((member) => member.active);
+  const opened = members.find(({ id }) => id === openId);
+
+  async function offerToRevokeCodes() {
+    const live = await listLive();
+    if (live.length === 0) return;
+    const codes = live.length === 1 ? 'the live invite code' : `${live.length} live invite codes`;
+    const agreed = await confirm({
+      title: `Revoke ${codes}?`,
+      text: `${opened.displayName} could still use a live code to join with a new account.`,
+      confirmTitle: 'Revoke',
+      cancelTitle: 'Keep',
+      danger: true,
+    });
+    if (agreed) await Promise.all(live.map(({ id }) => revoke(id)));
+  }
+
+  async function setActive(isActive, otherChanges) {
+    const question = {
+      title: `Deactivate ${opened.displayName}?`,
+      text: 'Their hours are kept. They can finish an open shift, but not start another.',
+      confirmTitle: 'Deactivate',
+      danger: true,
+    };
+    if (!isActive && !(await confirm(question))) return;
+    await change(openId, { ...otherChanges, active: isActive });
+    setOpenId(null);
+    toast(`${opened.displayName} is ${isActive ? 'active again' : 'deactivated'}`);
+    if (!isActive && openId !== me.id) await offerToRevokeCodes();
+  }
+
+  const renderMember = (member) => (
+    <ListRow
+      avatar={member.displayName}
+      title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
+      detail={member.email}
+      trailing={<Pill {...describeRole(member)} />}
+      onPress={editableMemberFields(me, member).length > 0 ? () => setOpenId(member.id) : undefined}
+    />
+  );
+
+  const header = query.data && (
+    <>
+      <Hero>
+        <Row>
+          <Figure onDark label="Active" value={active.length} />
+          <Figure
+            onDark
+            label="Managing"
+            value={active.filter(({ role }) => role !== 'member').length}
+          />
+          <Figure onDark label="Deactivated" value={members.length - active.length} />
+        </Row>
+      </Hero>
+      <SearchField label="Search members" value={search} onChange={setSearch} />
+    </>
+  );
+
+  return (
+    <ListScreen
+      query={query}
+      header={header}
+      items={searchItems([...members].sort(activeFirst), search, (one) => [
+        one.displayName,
+        one.email,
+      ])}
+      renderItem={renderMember}
+      empty={
+        <EmptyState icon="search" title="Nobody matches" text="Try part of a name or e-mail." />
+      }
+    >
+      {opened && (
+        <MemberSheet
+          member={opened}
+          editable={editableMemberFields(me, opened)}
+          onSave={(changes) => change(openId, changes)}
+          onSetActive={setActive}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </ListScreen>
+  );
+}

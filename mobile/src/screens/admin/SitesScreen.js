@@ -1,0 +1,19 @@
+import { colorOfSite, fields } from '@team-attendance/rules';
+
+import SiteFields from '../../components/catalog/SiteFields';
+import CatalogScreen from './CatalogScreen';
+
+const SITES = {
+  plural: 'sites',
+  noun: 'site',
+  icon: 'business',
+  purpose: 'Add the places where your crew works, and their hours are totalled for each one.',
+  rules: { name: fields.siteName, address: fields.address },
+  Fields: SiteFields,
+  detailOf: (site) => site.address,
+  colorOf: colorOfSite,
+};
+
+export default function SitesScreen({ route }) {
+  return <CatalogScreen kind={SITES} startAdding={route.params?.adding} />;
+}

@@ -1,0 +1,18 @@
+import { fields } from '@team-attendance/rules';
+
+import VehicleFields from '../../components/catalog/VehicleFields';
+import CatalogScreen from './CatalogScreen';
+
+const VEHICLES = {
+  plural: 'vehicles',
+  noun: 'vehicle',
+  icon: 'car',
+  purpose: 'Add your vans and trucks, and the crew can record which one they used.',
+  rules: { name: fields.vehicleName, plate: fields.plate },
+  Fields: VehicleFields,
+  detailOf: (vehicle) => vehicle.plate,
+};
+
+export default function VehiclesScreen() {
+  return <CatalogScreen kind={VEHICLES} />;
+}

@@ -1,0 +1,23 @@
+export const ROLE_WORDS = {
+  owner: {
+    text: 'Owner',
+    tone: 'amber',
+    can: 'Does all that admins do, and sets roles and settings.',
+  },
+  admin: {
+    text: 'Admin',
+    tone: 'navy',
+    can: 'Sees and corrects all hours; manages sites and invites.',
+  },
+  member: {
+    text: 'Member',
+    tone: 'grey',
+    can: 'Clocks in and out, and sees only their own hours.',
+  },
+};
+
+/** Pill props. */
+export function describeRole({ active, role }) {
+  const { text, tone } = active ? ROLE_WORDS[role] : { text: 'Deactivated', tone: 'red' };
+  return { text, tone };
+}

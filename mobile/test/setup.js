@@ -1,0 +1,44 @@
+// The phone's own modules, which jest cannot load. Everything above them is the real app.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { serverUrl: 'https://crew.example' } } },
+}));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(() => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+  clearInitialURL() {},
+}));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, text) => secrets.set(key, text),
+  };
+});
+
+// Set before the app makes its client, which copies axios's defaults.
+require('axios').default.defaults.adapter = require('./fakeServer').adapter;
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+// Cached queries would otherwise keep jest waiting for their two-week timers.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (work, ms) => setTimeout(work, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (work, ms) => setInterval(work, ms).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
