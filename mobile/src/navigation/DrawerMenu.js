@@ -1,4 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,11 +10,19 @@ import { useSession } from '../store/SessionContext';
 import { describeRole } from '../utils/roleWording';
 import { DRAWER_GROUPS } from './screens';
 
+const SLIDE_MS = 300;
+
 export default function DrawerMenu({ screens, navigation }) {
   const { member, org } = useSession();
   const insets = useSafeAreaInsets();
   const signOut = useSignOut();
   const isOpen = useDrawerStatus() === 'open';
+  const [wasOpen, setWasOpen] = useState(false);
+  useEffect(() => {
+    if (isOpen) return setWasOpen(true);
+    const timer = setTimeout(() => setWasOpen(false), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
 
   function open(name) {
     navigation.closeDrawer();
@@ -25,11 +34,11 @@ export default function DrawerMenu({ screens, navigation }) {
     rows: screens.filter(({ group }) => group === title),
   })).filter(({ rows }) => rows.length > 0);
 
-  // Nothing is drawn while closed, so neither a screen reader nor the Tab key can wander in.
-  if (!isOpen) return null;
+  // Nothing is drawn once it has slid shut, so neither a screen reader nor the Tab key can wander in.
+  if (!isOpen && !wasOpen) return null;
 
   return (
-    <View role="navigation" aria-label="Menu" style={styles.menu}>
+    <View role="navigation" aria-label="Menu" aria-hidden={!isOpen} style={styles.menu}>
       <Hero style={[styles.hero, { paddingTop: insets.top + spacing.page }]}>
         <Row>
           <Pill onDark icon="business" text={org.name} />

@@ -13,7 +13,12 @@ const LABEL = 'Invite code';
 const validate = (code) =>
   code.length === CODE_LENGTH || `Enter all ${CODE_LENGTH} letters and digits of the code.`;
 
-/** A pasted link or message replaces what was there, wherever the caret stood. */
+/** A whole code that is pasted after a wrong one replaces it. */
+function codeAfter(previous, typed) {
+  const added = typed.startsWith(previous) ? codeIn(typed.slice(previous.length)) : '';
+  return added.length === CODE_LENGTH ? added : codeIn(typed);
+}
+
 export default function CodeField({ control, onFilled }) {
   const boxes = useRef(null);
   const { field, fieldState } = useController({ control, name: 'code', rules: { validate } });
@@ -37,7 +42,7 @@ export default function CodeField({ control, onFilled }) {
           'aria-label': LABEL,
           maxLength: undefined,
           value: field.value,
-          onChangeText: (typed) => field.onChange(codeIn(typed)),
+          onChangeText: (typed) => field.onChange(codeAfter(field.value, typed)),
           onSubmitEditing: onFilled,
           enterKeyHint: 'next',
           autoCapitalize: 'characters',
