@@ -60,3 +60,9 @@ export function flagCausesOf(punches, shifts, now) {
     .filter(({ flag, punch }) => !isAccepted(flag, punch))
     .map(({ flag, punch }) => ({ flag, punchId: punch.id }));
 }
+
+/** The instant from which a cause of a replay's day applies: only a missing clock-out has to wait. */
+export function causeAppliesFrom({ flag, punchId }, { shifts }) {
+  if (flag !== 'missing_clock_out') return 0;
+  return shifts.find(({ steps }) => steps[0].punch.id === punchId).start + OVERDUE_AFTER;
+}

@@ -41,6 +41,7 @@ export function buildApp({
     clock,
     dataDir,
     log: app.log,
+    punchListeners: [],
     ...gateways,
   };
   app.setErrorHandler(sendError);

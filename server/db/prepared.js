@@ -24,3 +24,20 @@ export function preparedQuery(build) {
     return (await executor.executeQuery({ ...compiled, parameters })).rows;
   };
 }
+
+// SQLite takes 32,766 values in a statement.
+const ROWS_PER_STATEMENT = 500;
+
+/** A query over a list, `build(db, items)`, prepared for the usual case of one item. */
+export function preparedForList(build) {
+  const forOne = preparedQuery((db, item) => build(db, [item]));
+  return async (db, items) => {
+    if (items.length === 1) return forOne(db, items[0]);
+    const rows = [];
+    for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
+      const query = build(db, items.slice(start, start + ROWS_PER_STATEMENT));
+      rows.push(...(await db.executeQuery(query)).rows);
+    }
+    return rows;
+  };
+}

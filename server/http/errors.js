@@ -10,6 +10,7 @@ const STATUS_OF_CODE = {
   not_found: 404,
   already_in_team: 409,
   conflict: 409,
+  corrected: 409,
   email_taken: 409,
   id_taken: 409,
   last_owner: 409,

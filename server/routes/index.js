@@ -1,17 +1,23 @@
 import { accountRoutes } from './accounts.js';
 import { catalogRoutes } from './catalog.js';
+import { dayRoutes } from './days.js';
 import { healthRoutes } from './health.js';
 import { inviteRoutes } from './invites.js';
 import { memberRoutes } from './members.js';
 import { orgRoutes } from './orgs.js';
+import { punchRoutes } from './punches.js';
+import { teamRoutes } from './team.js';
 
 /** Each is called with the Fastify instance and the context. */
 export const routeModules = [
   // In alphabetical order.
   accountRoutes,
   catalogRoutes,
+  dayRoutes,
   healthRoutes,
   inviteRoutes,
   memberRoutes,
   orgRoutes,
+  punchRoutes,
+  teamRoutes,
 ];

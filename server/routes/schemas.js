@@ -1,3 +1,5 @@
+import { UUID_PATTERN } from '../services/input.js';
+
 // Schemas check types only, and coerce nothing: a number in a query string is text.
 // What a value may be is in rules/fields.js, which the app's forms share.
 
@@ -19,7 +21,7 @@ export const integer = { type: 'integer' };
 export const number = { type: 'number' };
 export const uuid = {
   type: 'string',
-  pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$',
+  pattern: UUID_PATTERN.source,
   lowerCase: true,
 };
 
@@ -33,4 +35,8 @@ export const object = (required = {}, optional = {}) => ({
   additionalProperties: false,
 });
 
+export const list = (items, maxItems) => ({ type: 'array', items, maxItems });
+
 export const idParams = object({ id: uuid });
+
+export const memberRange = object({ from: text, to: text }, { memberId: uuid });

@@ -7,3 +7,5 @@ export const readFields = (body, readers) =>
       .filter(([name]) => body[name] !== undefined)
       .map(([name, read]) => [name, read(body[name])]),
   );
+
+export const UUID_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$/;

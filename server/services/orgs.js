@@ -14,6 +14,7 @@ import { preparedQuery } from '../db/prepared.js';
 import { lockRow, toRow } from '../db/rows.js';
 import { asSent, readFields } from './input.js';
 import { addMember, alreadyInTeam, findCurrentMember } from './members.js';
+import { rebuildFromToday } from './punchLog.js';
 import { notFound } from './refusals.js';
 
 const READERS = {
@@ -104,7 +105,9 @@ export const changeSettings = ({ db, clock }, orgId, body) =>
       .set(settingsRow(settings, hoursHistory))
       .where('id', '=', orgId)
       .execute();
-    return readOrg(trx, orgId);
+    const org = await readOrg(trx, orgId);
+    if (hoursHistory !== before.hoursHistory) await rebuildFromToday(trx, org, clock());
+    return org;
   });
 
 /**
@@ -129,7 +132,14 @@ export async function canDiscardTeam(db, member) {
     .where('id', '!=', member.id)
     .limit(1)
     .executeTakeFirst();
-  return !colleague;
+  if (colleague) return false;
+  const punch = await db
+    .selectFrom('punches')
+    .select('id')
+    .where('memberId', '=', member.id)
+    .limit(1)
+    .executeTakeFirst();
+  return !punch;
 }
 
 /** Undoes a team made by mistake. What it owns goes with it, by the schema's cascades. */

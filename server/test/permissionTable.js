@@ -31,6 +31,21 @@ const existing = (path) => async (team) => ({
   ...named(),
 });
 
+const DATE = '2026-03-10';
+const RANGE = { from: DATE, to: DATE };
+// A member may name themselves, and admins anyone in their team.
+const THIS_MEMBER_AND_ADMINS = [401, OK, OK, OK, 403, 404];
+const THIS_MEMBER = [401, OK, 403, 403, 403, 403];
+
+const clockIn = () => ({ id: randomUUID(), type: 'clock_in', deviceTime: `${DATE}T08:00:00Z` });
+const membersRange = ({ member }) => ({ query: { ...RANGE, memberId: member.memberId } });
+
+async function membersPunch({ member }) {
+  const punches = [clockIn()];
+  await ok(member.post('/punches', { punches }));
+  return punches[0];
+}
+
 export const PERMISSIONS = [
   ['GET /health', ANYONE],
 
@@ -82,4 +97,47 @@ export const PERMISSIONS = [
   ['GET /vehicles', MEMBERS],
   ['POST /vehicles', ADMINS, named],
   ['POST /vehicles/:id', THIS_TEAMS_ADMINS, existing('/vehicles')],
+
+  ['GET /sync', ACCOUNTS],
+  [
+    'POST /punches',
+    THIS_MEMBER,
+    ({ member }) => ({ body: { memberId: member.memberId, punches: [clockIn()] } }),
+  ],
+  ['GET /punches', THIS_MEMBER_AND_ADMINS, membersRange],
+  [
+    'POST /punches/:id/details',
+    [401, OK, 404, 404, 404, 404],
+    async (team) => ({ params: await membersPunch(team), body: { workType: 'Tiling' } }),
+  ],
+  [
+    'POST /corrections',
+    THIS_TEAMS_ADMINS,
+    async (team) => ({
+      body: {
+        memberId: team.member.memberId,
+        reason: 'Not at work',
+        changes: [{ op: 'void', punchId: (await membersPunch(team)).id }],
+      },
+    }),
+  ],
+  ['GET /days', THIS_MEMBER_AND_ADMINS, membersRange],
+  [
+    'GET /days/:date/history',
+    THIS_MEMBER_AND_ADMINS,
+    (team) => ({ params: { date: DATE }, ...membersRange(team) }),
+  ],
+  [
+    'POST /days/:date/note',
+    THIS_MEMBER,
+    ({ member }) => ({ params: { date: DATE }, body: { memberId: member.memberId, note: 'Rain' } }),
+  ],
+  ['GET /review', ADMINS],
+  [
+    'POST /review/accept',
+    THIS_TEAMS_ADMINS,
+    ({ member }) => ({ body: { memberId: member.memberId, date: DATE } }),
+  ],
+  ['GET /team/status', ADMINS],
+  ['GET /team/site-time', ADMINS, () => ({ query: RANGE })],
 ];

@@ -1,10 +1,12 @@
 import * as accounts from './001-accounts.js';
 import * as teams from './002-teams.js';
 import * as catalog from './003-catalog.js';
+import * as punches from './004-punches.js';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations = {
   '001-accounts': accounts,
   '002-teams': teams,
   '003-catalog': catalog,
+  '004-punches': punches,
 };

@@ -1,0 +1,131 @@
+import { firstDateAffectedBy, replayLog, standingOf, toInstant } from '#rules';
+
+import { preparedQuery } from '../db/prepared.js';
+import { calendarOf } from './calendars.js';
+import { storeDays } from './dayRows.js';
+import { measureDistances } from './distances.js';
+import { createLabels } from './labels.js';
+import { insertPunchRows, readPunches, toPunch, toPunchRow, updatePunchRow } from './punchRows.js';
+import { notFound } from './refusals.js';
+
+// The only writer of punches, days and a member's standing. Each change replays the end of the
+// member's log, under the lock on their row, and stores what came out differently.
+
+const touchMember = preparedQuery((db, { memberId, seenAt }) =>
+  db
+    .updateTable('members')
+    .set((eb) => ({ lastSeenAt: eb.fn.coalesce(eb.val(seenAt), 'lastSeenAt') }))
+    .where('id', '=', memberId)
+    .returning(['id', 'orgId', 'displayName', 'deactivatedAt', 'version', 'standing']),
+);
+
+const updateMember = preparedQuery((db, { id, version, standing }) =>
+  db.updateTable('members').set({ version, standing }).where('id', '=', id),
+);
+
+/** Locks a member's row. `seenAt` says that their phone has been heard from. */
+export async function lockMember(trx, memberId, seenAt = null) {
+  const [member] = await touchMember(trx, { memberId, seenAt });
+  if (!member) throw notFound('member');
+  return member;
+}
+
+// It follows the clock, so that it still rises after an older backup is restored.
+const nextVersion = (member, now) => Math.max(member.version + 1, now);
+
+/** Locks a member and tells their phones that a note or photo has changed. */
+export async function raiseMemberVersion(trx, memberId, now) {
+  const member = await lockMember(trx, memberId);
+  await updateMember(trx, { ...member, version: nextVersion(member, now) });
+}
+
+/** What `rewriteLog` works on. `member` is from `lockMember`, and `org` was read after it. */
+export const logOf = (trx, { member, org, now }) => ({
+  trx,
+  member,
+  org,
+  now,
+  version: nextVersion(member, now),
+  calendar: calendarOf(org),
+  labels: createLabels(trx, org.id),
+});
+
+async function standingAfter({ trx, member, calendar }, replay, from) {
+  if (replay.shifts.length > 0) return standingOf(replay, calendar);
+  const stored = JSON.parse(member.standing);
+  if (!stored || stored.date < from) return stored;
+  // The last shift has been voided, so the one before it is the last now.
+  const earlier = await trx
+    .selectFrom('punches')
+    .select('date')
+    .where('memberId', '=', member.id)
+    .where('date', '<', from)
+    .where('rejectReason', 'is', null)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!earlier) return null;
+  const punches = await readPunches(trx, member.id, { from: earlier.date, to: earlier.date });
+  return standingOf(replayLog(punches, calendar), calendar);
+}
+
+const isSame = (a, b) => a === b || (Array.isArray(a) && a.join() === b.join());
+
+const differs = (before, punch) =>
+  !before || Object.keys(before).some((name) => !isSame(before[name], punch[name]));
+
+async function storePunches({ trx, member, version, now }, punches, stored) {
+  const receipt = { memberId: member.id, orgId: member.orgId, serverTime: toInstant(now) };
+  const rows = punches.map((punch) => toPunchRow({ ...receipt, ...punch, version }));
+  await insertPunchRows(
+    trx,
+    rows.filter(({ id }) => !stored.has(id)),
+  );
+  for (const row of rows) if (stored.has(row.id)) await updatePunchRow(trx, row);
+  return rows.map(toPunch);
+}
+
+/**
+ * Replaces the punches dated `from` on with `edit(punches)`, which may add and alter but not drop.
+ * Resolves with the punches that were `written`, and those of them that are newly `accepted`.
+ * `everyDay` works out again even the days whose punches are as they were.
+ */
+export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
+  const { trx, member, calendar, version } = log;
+  const punches = await readPunches(trx, member.id, { from });
+  const stored = new Map(punches.map((punch) => [punch.id, punch]));
+  const replay = replayLog(edit(punches), calendar);
+  const isChanged = (punch) => differs(stored.get(punch.id), punch);
+
+  const dates = new Set();
+  for (const punch of everyDay ? replay.punches : replay.punches.filter(isChanged)) {
+    dates.add(punch.date).add(stored.get(punch.id)?.date ?? punch.date);
+  }
+  if (dates.size === 0) return { written: [], accepted: [] };
+
+  await measureDistances(replay, dates, log);
+  const changed = replay.punches.filter((punch) => dates.has(punch.date) && isChanged(punch));
+  const written = await storePunches(log, changed, stored);
+  await storeDays(trx, log, replay, dates);
+  const standing = JSON.stringify(await standingAfter(log, replay, from));
+  await updateMember(trx, { id: member.id, version, standing });
+
+  const isNewlyAccepted = ({ id, rejectReason }) =>
+    !rejectReason && stored.get(id)?.rejectReason !== null;
+  return { written, accepted: written.filter(isNewlyAccepted) };
+}
+
+/** After a change of zone or standard hours, which apply from today on. The team's row is locked. */
+export async function rebuildFromToday(trx, org, now) {
+  const from = firstDateAffectedBy(Date.parse(org.hoursHistory.at(-1).since), calendarOf(org));
+  const members = await trx
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .execute();
+  // In the order in which a shared commit locks them.
+  for (const memberId of members.map(({ id }) => id).sort()) {
+    const log = logOf(trx, { member: await lockMember(trx, memberId), org, now });
+    await rewriteLog(log, from, (punches) => punches, { everyDay: true });
+  }
+}
