@@ -1,5 +1,6 @@
 import { NO_SITE_NAME, searchFor } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState, SearchField, Sheet } from '../ui';
 import SiteChoice from './SiteChoice';
@@ -13,6 +14,7 @@ const NO_SITES = { title: 'No sites yet', text: 'An admin adds them. Punches wor
 /**
  * Chooses among `sites` (see useSitePicker) and marks `currentId`. `allowNone` adds "No site", which
  * is picked as null. With `onTravel`, the other sites also offer "Travel there". The caller closes it.
+ * While `shielded`, its rows take no touch.
  */
 export default function SitePicker({
   title = 'Choose a site',
@@ -20,6 +22,7 @@ export default function SitePicker({
   sites,
   currentId,
   allowNone,
+  shielded,
   onPick,
   onTravel,
   onClose,
@@ -39,6 +42,7 @@ export default function SitePicker({
     initialNumToRender: FIRST_ROWS,
     maxToRenderPerBatch: FIRST_ROWS,
     windowSize: 5,
+    style: shielded && styles.shielded,
     renderItem: ({ item: site }) => (
       <SiteChoice
         site={site}
@@ -64,3 +68,7 @@ export default function SitePicker({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  shielded: { pointerEvents: 'none' },
+});

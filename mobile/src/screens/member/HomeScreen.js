@@ -1,22 +1,116 @@
-import { Hero, MenuButton, Pill, Row, Screen, Text } from '../../components/ui';
-import { colors } from '../../constants/theme';
-import { useSession } from '../../store/SessionContext';
-import TeamSetup from '../admin/TeamSetup';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-export default function HomeScreen() {
-  const { member, org } = useSession();
+import DaySoFar from '../../components/home/DaySoFar';
+import FlaggedDays from '../../components/home/FlaggedDays';
+import HomeHero from '../../components/home/HomeHero';
+import OverdueNotice from '../../components/home/OverdueNotice';
+import PunchButtons from '../../components/home/PunchButtons';
+import ShiftFigures from '../../components/home/ShiftFigures';
+import ShiftLabels from '../../components/home/ShiftLabels';
+import { useJustChanged } from '../../components/home/useJustChanged';
+import OutboxBanners from '../../components/outbox/OutboxBanners';
+import OutboxSheet from '../../components/outbox/OutboxSheet';
+import SyncBadge from '../../components/outbox/SyncBadge';
+import { Banner, Card, Screen } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useSession } from '../../store/SessionContext';
+import { useOutbox } from '../../store/useOutbox';
+import { useShift } from '../../store/useShift';
+import { formatTime } from '../../utils/format';
+import TeamSetup from '../admin/TeamSetup';
+import HomeSheets from './HomeSheets';
+import { useHomeActions } from './useHomeActions';
+
+function timesOf({ status, standing, today }, calendar) {
+  if (status === 'not_started') return null;
+  const timeOf = (instant) => formatTime(instant, calendar, today);
+  return status === 'done'
+    ? `Out at ${timeOf(standing.lastPunchAt)}`
+    : `In at ${timeOf(standing.start)}`;
+}
+
+export default function HomeScreen({ navigation }) {
+  const { member, org, sites, vehicles, calendar } = useSession();
+  const shift = useShift();
+  const { day, segment, labels, overdue } = shift;
+  const actions = useHomeActions(shift);
+  const outbox = useOutbox();
+  const [sheet, setSheet] = useState(null);
+  // Whatever appears or goes puts something else under the thumb.
+  const shielded = useJustChanged(`${sheet} ${Boolean(overdue?.isResumed)}`);
+  const closeSheet = () => setSheet(null);
+  const openOutbox = () => setSheet('outbox');
+  const openDay = member.active && ((date) => navigation.navigate('Day', { date }));
+
   return (
-    <Screen bare>
-      <Hero>
-        <Row spread>
-          <MenuButton variant="onDark" />
-          <Pill onDark icon="business" text={org.name} />
-        </Row>
-        <Text variant="title" role="heading" color={colors.onDark}>
-          {member.displayName}
-        </Text>
-      </Hero>
+    <Screen bare onRefresh={outbox.syncNow}>
+      <HomeHero
+        teamName={org.name}
+        name={member.displayName}
+        today={shift.today}
+        status={shift.status}
+        times={timesOf(shift, calendar)}
+        badge={<SyncBadge outbox={outbox} onPress={openOutbox} />}
+      />
+      {!member.active && (
+        <Banner
+          tone="amber"
+          title="You have been deactivated"
+          text={
+            segment
+              ? 'You can finish this shift, and it will count.'
+              : 'Your hours are kept. Ask an admin to reactivate you, or join another team from the menu.'
+          }
+        />
+      )}
+      <Card style={[styles.card, (shielded || actions.settling) && styles.shielded]}>
+        {overdue ? (
+          <OverdueNotice
+            overdue={overdue}
+            calendar={calendar}
+            onForgot={() => setSheet('forgot')}
+          />
+        ) : (
+          <ShiftFigures day={day} segment={segment} />
+        )}
+        {shift.taps.length > 0 && (
+          <ShiftLabels
+            site={sites.find(({ id }) => id === labels.siteId)}
+            vehicle={vehicles.find(({ id }) => id === labels.vehicleId)}
+            workType={labels.workType}
+            segment={segment}
+            onChange={setSheet}
+          />
+        )}
+        <Banner {...actions.notice} />
+        <PunchButtons
+          taps={shift.taps}
+          disabled={actions.settling}
+          onTap={actions.tap}
+          onOpen={setSheet}
+        />
+      </Card>
+      <OutboxBanners outbox={outbox} onOpen={openOutbox} />
+      <FlaggedDays days={shift.flagged} calendar={calendar} onOpen={openDay} />
       <TeamSetup />
+      {!overdue?.isResumed && <DaySoFar day={day} sites={sites} onOpen={openDay} />}
+
+      <HomeSheets
+        name={sheet}
+        shift={shift}
+        actions={actions}
+        shielded={shielded}
+        onClose={closeSheet}
+      />
+      {sheet === 'outbox' && (
+        <OutboxSheet outbox={outbox} sites={sites} calendar={calendar} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg },
+  shielded: { pointerEvents: 'none' },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { Icon, Text, Touchable } from '../ui';
+
+/** An optional label of a segment, which opens its picker. */
+export default function LabelButton({ icon, label, value, onPress }) {
+  const shown = value ?? 'None';
+  return (
+    <Touchable label={`${label}: ${shown}`} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} color={value ? colors.primary : colors.detail} />
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={1}>
+          {label}
+        </Text>
+        <Text variant="strong" color={value ? colors.text : colors.detail} numberOfLines={1}>
+          {shown}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  words: { flex: 1 },
+});

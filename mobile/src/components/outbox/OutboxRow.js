@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../constants/theme';
+import { formatDateTime } from '../../utils/format';
+import { Button, confirm, ListRow, Text, useAction } from '../ui';
+import { describeEntry } from './outboxWords';
+
+/** An unsent entry. One that was set aside gives its reason, and can be discarded. */
+export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
+  const { title, icon, time, siteId } = describeEntry(entry);
+  const site = siteId && sites.find(({ id }) => id === siteId);
+  const detail = [time && formatDateTime(time, calendar), site?.name].filter(Boolean).join(' · ');
+  const discard = useAction(async () => {
+    const agreed = await confirm({
+      title: 'Discard this entry?',
+      text: `${[title, detail].filter(Boolean).join(', ')} will never reach your team. If it should count, tell your admin first.`,
+      confirmTitle: 'Discard',
+      cancelTitle: 'Keep it',
+      danger: true,
+    });
+    if (agreed) await onDiscard(entry.id);
+  });
+
+  return (
+    <ListRow icon={icon} tone={entry.problem ? 'red' : 'amber'} title={title} detail={detail}>
+      {entry.problem && (
+        <>
+          <Text variant="detail" color={colors.red}>
+            {`Set aside: ${entry.problem.message}`}
+          </Text>
+          <Button
+            variant="caution"
+            title="Discard"
+            onPress={discard.onPress}
+            style={styles.discard}
+          />
+        </>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  discard: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import { Banner, Button, EmptyState, Sheet, useAction } from '../ui';
+import OutboxRow from './OutboxRow';
+import { reasonForWait } from './outboxWords';
+
+/** Everything that this phone has yet to send, and why. `outbox` is useOutbox's. */
+export default function OutboxSheet({ outbox, sites, calendar, onClose }) {
+  const { waiting, setAside, syncNow, discard } = outbox;
+  const sync = useAction(syncNow);
+  const list = {
+    data: [...setAside, ...waiting],
+    keyExtractor: ({ id }) => id,
+    renderItem: ({ item }) => (
+      <OutboxRow entry={item} sites={sites} calendar={calendar} onDiscard={discard} />
+    ),
+    ListEmptyComponent: (
+      <EmptyState
+        icon="cloud-done-outline"
+        tone="green"
+        title="Everything has been sent"
+        text="With no signal, punches wait here and go by themselves."
+      />
+    ),
+  };
+  return (
+    <Sheet
+      icon="cloud-upload-outline"
+      title="Waiting to send"
+      header={waiting.length > 0 && <Banner tone="amber" text={reasonForWait(outbox)} />}
+      list={list}
+      footer={<Button grow icon="sync" title="Sync now" {...sync} />}
+      onClose={onClose}
+    />
+  );
+}
