@@ -6,6 +6,15 @@ export const STATUS_WORDS = {
   done: 'Done',
 };
 
+/** The key of `tones` for each status. */
+export const STATUS_TONES = {
+  not_started: 'grey',
+  working: 'green',
+  on_break: 'amber',
+  traveling: 'navy',
+  done: 'grey',
+};
+
 /** What a button says. */
 export const TAP_WORDS = {
   clock_in: 'Clock in',
