@@ -3,7 +3,8 @@ export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const CODE_LENGTH = 8;
 
 const IN_LINK = /JOIN\/([A-Z0-9-]{8,9})/;
-const AFTER_LABEL = /CODE(?: IS)?[:\s]+([A-Z0-9]{4}[^A-Z0-9]?[A-Z0-9]{4})(?![A-Z0-9])/;
+// The last such label, since the team's name comes before it and may hold the word too.
+const AFTER_LABEL = /^[^]*CODE(?: IS)?[:\s]+([A-Z0-9]{4}[^A-Z0-9]?[A-Z0-9]{4})(?![A-Z0-9])/;
 
 /** The letters and digits of a code that was typed, or pasted alone or in its link or message. Not cut to length. */
 export function cleanCode(typed) {

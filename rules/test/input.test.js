@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  cleanCode,
+  distanceBetween,
+  fields,
+  foldForSearch,
+  problemWith,
+  searchFor,
+} from '../index.js';
+
+test('a code is read however it is typed or pasted', () => {
+  for (const typed of [
+    'abcd 2345',
+    ' ABCD-2345\n',
+    'ＡＢＣＤ－２３４５',
+    'https://crew.example/join/ABCD2345?x=1',
+    'teamattendance://join/abcd2345',
+    'Join Dress Code Crew 2027. Code: ABCD 2345. It expires soon.',
+  ]) {
+    assert.equal(cleanCode(typed), 'ABCD2345', typed);
+  }
+});
+
+test('search ignores case, accents, width, kana and word order', () => {
+  for (const [text, query] of [
+    ['Baustelle Süd', 'SUD bau'],
+    ['第２工区', '第2'],
+    ['Hauptstraße', 'strasse'],
+    ['ﾔﾏﾀﾞ', 'やまだ'],
+    ['Участок', 'учас'],
+    ['현장', '현'],
+    ['İzmir', 'izmir'],
+  ]) {
+    assert.ok(searchFor(query)(foldForSearch(text)), query);
+  }
+  assert.equal(searchFor('north')(foldForSearch('South yard')), false);
+});
+
+test('fields take what people really type', () => {
+  assert.equal(fields.email(' Mia＠Example.COM '), 'mia@example.com');
+  assert.equal(fields.displayName('  Jose\u0301 \t Núñez '), 'José Núñez');
+  assert.deepEqual(['8', '830', '8.30', '１７：３０', '5:30 pm', '12am'].map(fields.timeOfDay), [
+    '08:00',
+    '08:30',
+    '08:30',
+    '17:30',
+    '17:30',
+    '00:00',
+  ]);
+  assert.deepEqual(['−33,86', '51.5°', '', 12].map(fields.lat), [-33.86, 51.5, null, 12]);
+  assert.equal(fields.timeZone('asia/tokyo'), 'Asia/Tokyo');
+  assert.equal(fields.note('🚧'.repeat(1000)).length, 2000);
+});
+
+test('fields name what is wrong', () => {
+  for (const [field, typed, message] of [
+    ['email', 'mia@example', /e-mail address/],
+    ['password', 'short', /at least 8/],
+    ['password', 'é'.repeat(37), /too long/],
+    ['siteName', ' \u3000', /Enter a site name/],
+    ['timeOfDay', '24:00', /such as 08:00/],
+    ['closingDay', 29, /1 to 28/],
+    ['lng', '181', /Longitude/],
+    ['note', 'x'.repeat(1001), /1,000/],
+    ['timeZone', 'Mars/Olympus', /time zone/],
+  ]) {
+    assert.match(problemWith(fields[field], typed), message);
+  }
+});
+
+test('distance is by haversine, and blank without a position', () => {
+  assert.equal(distanceBetween({ lat: 35, lng: 139 }, { lat: 35.0018, lng: 139 }), 200);
+  assert.equal(distanceBetween({ lat: 0, lng: 179.999 }, { lat: 0, lng: -179.999 }), 222);
+  assert.equal(distanceBetween({ lat: 35, lng: 139 }, { lat: null, lng: null }), null);
+});
