@@ -5,7 +5,6 @@ import Fastify, { LogController } from 'fastify';
 import { api } from './http/api.js';
 import { sendError, sendNotFound } from './http/errors.js';
 import { webApp } from './http/webApp.js';
-import { lowerCaseKeyword } from './routes/schemas.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
 // Long enough for a photo on a weak signal.
@@ -32,9 +31,6 @@ export function buildApp({
     exposeHeadRoutes: false,
     requestTimeout: REQUEST_TIMEOUT,
     frameworkErrors: sendError,
-    ajv: {
-      customOptions: { coerceTypes: false, allowUnionTypes: true, keywords: [lowerCaseKeyword] },
-    },
   });
   const context = {
     db,

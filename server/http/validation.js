@@ -1,0 +1,20 @@
+import { createRequire } from 'node:module';
+
+import { lowerCaseKeyword } from '../routes/schemas.js';
+
+const require = createRequire(import.meta.url);
+
+const OPTIONS = { coerceTypes: false, allowUnionTypes: true, keywords: [lowerCaseKeyword] };
+
+/** Fastify's own validator, put off until a route's first call: it would be a quarter of the start. */
+export function createLazyValidatorCompiler() {
+  let compile;
+  return (route) => {
+    let validate;
+    return (data) => {
+      compile ??= require('@fastify/ajv-compiler')()({}, { customOptions: OPTIONS });
+      validate ??= compile(route);
+      return validate(data) || { error: validate.errors };
+    };
+  };
+}
