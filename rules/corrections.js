@@ -2,7 +2,7 @@ import { Refusal } from './refusal.js';
 import { replayLog } from './replay.js';
 import { SHIFT_OPENERS } from './statusFlow.js';
 
-function refuseFuture(deviceTime, now) {
+export function refuseFuture(deviceTime, now) {
   if (Date.parse(deviceTime) > now) {
     throw new Refusal('future_time', 'A punch cannot be set to a time that is still to come.');
   }

@@ -7,6 +7,8 @@ const everyone = () => true;
 const isActive = (member) => member.active;
 const isDeactivated = (member) => !member.active;
 
+const DayScreen = lazy(() => import('../screens/member/DayScreen'));
+const HistoryScreen = lazy(() => import('../screens/member/HistoryScreen'));
 const JoinTeamScreen = lazy(() => import('../screens/entry/JoinTeamScreen'));
 
 export const DRAWER_GROUPS = ['Work', 'Reports', 'Manage', 'Settings'];
@@ -22,6 +24,14 @@ export const DRAWER_GROUPS = ['Work', 'Reports', 'Manage', 'Settings'];
 // prettier-ignore
 const SCREENS = [
   { name: 'Home', title: 'Home', icon: 'time', tab: 0, who: everyone, Body: HomeScreen },
+  { name: 'History', title: 'My history', tabTitle: 'History', icon: 'calendar', tab: -2, who: isActive, Body: HistoryScreen },
+  { name: 'Team', title: 'Team board', tabTitle: 'Team', icon: 'people', tab: -1, who: isAdmin, Body: lazy(() => import('../screens/admin/TeamBoardScreen')) },
+  { name: 'Today', title: 'Today', icon: 'today', tab: 1, who: isActive, Body: DayScreen },
+  { name: 'Day', title: 'Day detail', who: isActive, Body: DayScreen },
+  { name: 'MemberHistory', title: 'History', who: isAdmin, Body: HistoryScreen },
+  { name: 'Correction', title: 'Correct punches', who: isAdmin, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
+  { name: 'Review', title: 'Needs review', icon: 'flag', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
+  { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
 
   { name: 'Invites', title: 'Invites', icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
 

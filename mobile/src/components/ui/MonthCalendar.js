@@ -18,6 +18,14 @@ const THEME = {
 const renderArrow = (side) => <Icon name={side === 'left' ? 'chevron-back' : 'chevron-forward'} />;
 
 /** react-native-calendars in the app's look. It is large, so import this file lazily. */
-export default function MonthCalendar(props) {
-  return <Calendar firstDay={1} hideExtraDays theme={THEME} renderArrow={renderArrow} {...props} />;
+export default function MonthCalendar({ theme, ...props }) {
+  return (
+    <Calendar
+      firstDay={1}
+      hideExtraDays
+      theme={{ ...THEME, ...theme }}
+      renderArrow={renderArrow}
+      {...props}
+    />
+  );
 }

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { formatAge, formatDateTime, formatTime } from '../../utils/format';
+import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
+import FlagPills from '../days/FlagPills';
+import SiteDot from '../days/SiteDot';
+import { Avatar, Pill, Row, Text, Touchable } from '../ui';
+
+function BoardRow({ row, calendar, now, onOpen }) {
+  const { displayName, status, site, clockInAt, lastSeenAt, overdueSince } = row;
+  const flags = row.flags.filter((flag) => !overdueSince || flag !== 'missing_clock_out');
+  const clockIn = clockInAt && `In ${formatTime(clockInAt, calendar, calendar.dateOf(now))}`;
+  const heard = lastSeenAt ? `Last heard ${formatAge(lastSeenAt, now)}` : 'Not heard from yet';
+  return (
+    <Touchable onPress={() => onOpen(row)} style={styles.row}>
+      <Avatar name={displayName} />
+      <View style={styles.words}>
+        <Row spread wrap gap={spacing.xs}>
+          <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
+            {displayName}
+          </Text>
+          <Pill dot tone={STATUS_TONES[status]} text={STATUS_WORDS[status]} />
+        </Row>
+        {Boolean(row.email) && <Text variant="detail">{row.email}</Text>}
+        {site && (
+          <Row gap={6}>
+            <SiteDot color={site.color} />
+            <Text numberOfLines={1} style={styles.shrinks}>
+              {status === 'traveling' && site.id ? `To ${site.name}` : site.name}
+            </Text>
+          </Row>
+        )}
+        <Text variant="detail">
+          {[!row.active && 'Deactivated', clockIn, heard].filter(Boolean).join(' · ')}
+        </Text>
+        {overdueSince && (
+          <Text variant="detail" color={colors.red}>
+            Overdue: no clock-out for the shift of {formatDateTime(overdueSince, calendar)}
+          </Text>
+        )}
+        <FlagPills flags={flags} />
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(BoardRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.card,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  words: { flex: 1, gap: 2 },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { isOnTheClock } from '../../utils/boardItems';
+import { Card } from '../ui';
+import SegmentItem from './SegmentItem';
+
+/** A day's segments in order, a rail to each shift. `names` is what useNames gives. */
+export default function DayTimeline({ day, calendar, names, detail, onOpen }) {
+  const { segments, date } = day;
+  const shiftIds = [...new Set(segments.map(({ shiftId }) => shiftId))];
+  const renderShift = (shiftId) => {
+    const isRunning = isOnTheClock(day) && shiftId === shiftIds.at(-1);
+    const inShift = segments.filter((segment) => segment.shiftId === shiftId);
+    return (
+      <View key={shiftId}>
+        {inShift.map((segment) => (
+          <SegmentItem
+            key={segment.punchId}
+            segment={segment}
+            site={names.siteOf(segment.siteId)}
+            vehicle={names.vehicleName(segment.vehicleId)}
+            clock={{ calendar, date, isRunning }}
+            joinsNext={segment !== inShift.at(-1)}
+            onPress={onOpen && (() => onOpen(segment))}
+          />
+        ))}
+      </View>
+    );
+  };
+  return (
+    <Card title="Timeline" detail={detail}>
+      <View role="list" aria-label="Timeline" style={styles.shifts}>
+        {shiftIds.map(renderShift)}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  shifts: { gap: spacing.page },
+});

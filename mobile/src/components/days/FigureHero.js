@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../constants/theme';
+import { Figure, Hero, Row, Text } from '../ui';
+
+/** One large `value` under its `label`, over a ruled row of `figures`: an object of labels and values. */
+export default function FigureHero({ label, value, detail, trailing, figures }) {
+  return (
+    <Hero>
+      <View style={styles.words}>
+        <Row spread wrap gap={spacing.sm} style={styles.top}>
+          <View accessible role="group" aria-label={`${label}: ${value}`}>
+            <Text variant="label" color={colors.onDarkDetail}>
+              {label}
+            </Text>
+            <Text variant="display" color={colors.onDark}>
+              {value}
+            </Text>
+          </View>
+          {trailing}
+        </Row>
+        {Boolean(detail) && <Text color={colors.onDarkDetail}>{detail}</Text>}
+      </View>
+      <Row gap={0} style={styles.figures}>
+        {Object.entries(figures).map(([name, figure], place) => (
+          <Figure key={name} onDark label={name} value={figure} style={place > 0 && styles.ruled} />
+        ))}
+      </Row>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: 2 },
+  top: { alignItems: 'flex-start' },
+  figures: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.glass },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colors.glass },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { FLAG_WORDS } from '../../utils/wording';
+import { Pill, Row } from '../ui';
+
+/** A day's `flags`, and whether it is still `pending` on the phone. */
+export default function FlagPills({ flags, pending }) {
+  if (flags.length === 0 && !pending) return null;
+  return (
+    <Row wrap gap={spacing.xs} style={styles.pills}>
+      {flags.map((flag) => (
+        <Pill key={flag} tone="red" icon="flag" text={FLAG_WORDS[flag].title} />
+      ))}
+      {pending && <Pill tone="amber" icon="cloud-upload-outline" text="Pending" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { marginTop: spacing.xs },
+});

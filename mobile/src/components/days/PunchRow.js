@@ -1,0 +1,74 @@
+import { SEGMENT_OPENERS } from '@team-attendance/rules';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { formatDate, formatTime } from '../../utils/format';
+import { PUNCH_WORDS, REJECTION_WORDS } from '../../utils/wording';
+import { Icon, Pill, Row, Text, Touchable } from '../ui';
+
+/** A punch as seen from the day of `date`, with `notes` beneath it and `pill` (Pill's props) beside. */
+export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, onPress }) {
+  const { type, deviceTime, siteId, rejectReason } = punch;
+  const ownDate = calendar.dateOf(Date.parse(deviceTime));
+  const struck = rejectReason && styles.struck;
+  const Box = onPress ? Touchable : View;
+  return (
+    <View role="listitem">
+      <Box onPress={onPress} style={[styles.row, onPress && styles.target]}>
+        <View style={styles.time}>
+          <Text variant="strong" color={colors.primary} style={[styles.digits, struck]}>
+            {formatTime(deviceTime, calendar)}
+          </Text>
+          {ownDate !== date && (
+            <Text variant="caption" color={colors.detail}>
+              {formatDate(ownDate, 'MMM D')}
+            </Text>
+          )}
+        </View>
+        <View style={styles.words}>
+          <Row spread wrap gap={spacing.xs}>
+            <Text variant="strong" style={struck}>
+              {PUNCH_WORDS[type]}
+            </Text>
+            {pill && <Pill {...pill} />}
+          </Row>
+          {SEGMENT_OPENERS.includes(type) && Boolean(siteId) && (
+            <Text variant="detail">{siteOf(siteId).name}</Text>
+          )}
+          {Boolean(rejectReason) && (
+            <Text variant="detail" color={rejectReason === 'voided' ? colors.detail : colors.red}>
+              {REJECTION_WORDS[rejectReason]}
+            </Text>
+          )}
+          {notes.map((note) => (
+            <Text key={note} variant="detail">
+              {note}
+            </Text>
+          ))}
+        </View>
+        {onPress && (
+          <View style={styles.pencil}>
+            <Icon name="create-outline" />
+          </View>
+        )}
+      </Box>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 6 },
+  target: { minHeight: sizes.target },
+  time: {
+    minWidth: 60,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.tint,
+  },
+  digits: { fontVariant: ['tabular-nums'] },
+  struck: { color: colors.detail, textDecorationLine: 'line-through' },
+  words: { flex: 1, justifyContent: 'center' },
+  pencil: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { describeFix, describeSpan } from '../../utils/dayWording';
+import { formatDuration } from '../../utils/format';
+import { Icon, IconTile, Row, Text, Touchable } from '../ui';
+
+const MARK = 36;
+
+function factsOf(segment, clock, vehicle) {
+  const { breaks, workType, clockInFix, clockOutFix } = segment;
+  return [
+    ...breaks.map((pause) => ['cafe-outline', `Break ${describeSpan(pause, clock)}`]),
+    vehicle && ['car-outline', vehicle],
+    workType && ['hammer-outline', workType],
+    clockInFix && ['location-outline', describeFix('Clock-in', clockInFix)],
+    clockOutFix && ['location-outline', describeFix('Clock-out', clockOutFix)],
+  ].filter(Boolean);
+}
+
+/** One stretch of the timeline. `clock` is `{calendar, date, isRunning}`; `joinsNext` draws the rail on. */
+export default function SegmentItem({ segment, site, vehicle, clock, joinsNext, onPress }) {
+  const isTravel = segment.kind === 'travel';
+  const travelTitle = site.id ? `Travel to ${site.name}` : 'Travel';
+  const Box = onPress ? Touchable : View;
+  return (
+    <View role="listitem">
+      <Box onPress={onPress} style={styles.item}>
+        <View style={styles.rail}>
+          <IconTile icon={isTravel ? 'navigate' : 'business'} color={site.color} size={MARK} />
+          {joinsNext && <View style={[styles.line, { backgroundColor: site.color }]} />}
+        </View>
+        <View style={[styles.words, joinsNext && styles.aboveNext]}>
+          <Row gap={spacing.sm} style={styles.top}>
+            <Text variant="strong" style={styles.grows}>
+              {isTravel ? travelTitle : site.name}
+            </Text>
+            <Text variant="strong">{formatDuration(segment.workedMin)}</Text>
+            {onPress && <Icon name="chevron-forward" size={18} color={colors.hint} />}
+          </Row>
+          <Text color={colors.detail}>{describeSpan(segment, clock)}</Text>
+          {factsOf(segment, clock, vehicle).map(([icon, text], place) => (
+            <Row key={place} gap={6}>
+              <Icon name={icon} size={15} color={colors.detail} />
+              <Text variant="detail" style={styles.grows}>
+                {text}
+              </Text>
+            </Row>
+          ))}
+        </View>
+      </Box>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { minHeight: sizes.target, flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 3, marginVertical: spacing.xs, borderRadius: radii.round, opacity: 0.3 },
+  words: { flex: 1, gap: 2 },
+  aboveNext: { paddingBottom: spacing.page },
+  top: { alignItems: 'flex-start' },
+  grows: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import { describeSpan } from '../../utils/dayWording';
+import { ListRow, Sheet, Text } from '../ui';
+
+/** What can be done to a segment. `groups` is `[{label, rows}]`, each row ListRow's props. */
+export default function SegmentSheet({ segment, site, clock, groups, onClose, children }) {
+  return (
+    <Sheet
+      icon={segment.kind === 'travel' ? 'navigate-outline' : 'business-outline'}
+      title={site.name}
+      detail={describeSpan(segment, clock)}
+      onClose={onClose}
+    >
+      {groups.flatMap(({ label, rows }) => [
+        <Text key={label} variant="label">
+          {label}
+        </Text>,
+        ...rows.map((row) => <ListRow key={row.title} flat {...row} />),
+      ])}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { isOnTheClock } from '../../utils/boardItems';
+import { describeDaySpan } from '../../utils/dayWording';
+import { formatDate, formatDuration } from '../../utils/format';
+import { FLAG_WORDS } from '../../utils/wording';
+import FlagPills from '../days/FlagPills';
+import SiteDot from '../days/SiteDot';
+import { ListRow, Row, Text } from '../ui';
+import DateTile from './DateTile';
+
+const EXTRAS = { Break: 'breakMin', Early: 'earlyMin', Overtime: 'overtimeMin' };
+
+export default function DayCard({ day, calendar, siteOf, onPress }) {
+  const { date, flags, pending } = day;
+  const worked = formatDuration(day.workedMin);
+  const span = describeDaySpan(day, calendar, isOnTheClock(day)) ?? 'No shift';
+  const sites = day.sites.map(({ siteId }) => siteOf(siteId));
+  const extras = Object.entries(EXTRAS)
+    .filter(([, key]) => day[key] > 0)
+    .map(([name, key]) => `${name} ${formatDuration(day[key])}`);
+  const spoken = [
+    `${formatDate(date)}: ${worked}`,
+    span,
+    ...extras,
+    ...sites.map(({ name }) => name),
+    ...flags.map((flag) => FLAG_WORDS[flag].title),
+    pending && 'Pending',
+  ];
+  return (
+    <ListRow
+      label={spoken.filter(Boolean).join(', ')}
+      leading={<DateTile date={date} />}
+      title={`${formatDate(date, 'dddd')} · ${worked}`}
+      detail={span}
+      onPress={onPress}
+    >
+      {extras.length > 0 && (
+        <Row wrap gap={0} style={styles.list}>
+          {extras.map((extra) => (
+            <Text key={extra} variant="detail">
+              {extra}
+            </Text>
+          ))}
+        </Row>
+      )}
+      <Row wrap gap={0} style={styles.list}>
+        {sites.map(({ id, name, color }) => (
+          <Row key={id} gap={spacing.xs} style={styles.shrinks}>
+            <SiteDot color={color} />
+            <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
+              {name}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      <FlagPills flags={flags} pending={pending} />
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { columnGap: spacing.md },
+  shrinks: { flexShrink: 1 },
+});

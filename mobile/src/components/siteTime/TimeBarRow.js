@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
+import { formatCount, formatDuration } from '../../utils/format';
+import { Icon, Row, Text, Touchable } from '../ui';
+
+/**
+ * On-site and travel `minutes` as a bar, where `scale` minutes fill the row. `depth` is 0 for a site,
+ * 1 for its members and 2 for their days. With no `expanded` it leads to another screen.
+ */
+export default function TimeBarRow({
+  title,
+  hint,
+  minutes,
+  color,
+  scale,
+  depth,
+  expanded,
+  onPress,
+}) {
+  const { onSiteMin, travelMin, personDays } = minutes;
+  const total = formatDuration(onSiteMin + travelMin);
+  const parts = [
+    `${formatDuration(onSiteMin)} on site`,
+    travelMin > 0 && `${formatDuration(travelMin)} travel`,
+    personDays !== undefined && formatCount(personDays, 'person-day'),
+  ].filter(Boolean);
+  const barOf = (part) => ({ width: `${(100 * part) / scale}%`, backgroundColor: color });
+  const openIcon = expanded ? 'chevron-up' : 'chevron-down';
+  return (
+    <Touchable
+      label={[`${title}: ${total}`, ...parts].join(', ')}
+      aria-expanded={expanded}
+      onPress={onPress}
+      style={[styles.row, depth > 0 && styles.nested, { marginLeft: depth * spacing.lg }]}
+    >
+      <Row gap={spacing.sm}>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant={depth === 0 ? 'heading' : 'strong'}>{total}</Text>
+        <Icon
+          name={expanded === undefined ? 'chevron-forward' : openIcon}
+          size={18}
+          color={colors.hint}
+        />
+      </Row>
+      <View style={[styles.track, depth > 0 && styles.thin]}>
+        <View style={barOf(onSiteMin)} />
+        <View style={[barOf(travelMin), styles.travel]} />
+      </View>
+      <Text variant="detail">{parts.join(' · ')}</Text>
+      {Boolean(hint) && (
+        <Text variant="detail" color={colors.amber}>
+          {hint}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.target,
+    gap: spacing.sm,
+    padding: spacing.lg,
+    backgroundColor: colors.card,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  nested: { gap: 6, paddingVertical: spacing.md, borderRadius: radii.control },
+  title: { flex: 1 },
+  track: {
+    height: spacing.md,
+    flexDirection: 'row',
+    borderRadius: radii.round,
+    overflow: 'hidden',
+    backgroundColor: tones.grey.tint,
+  },
+  thin: { height: 6 },
+  travel: { opacity: 0.45 },
+});

@@ -1,0 +1,54 @@
+import { addDays } from '@team-attendance/rules';
+import { useEffect } from 'react';
+
+import { IconButton, QueryState, Screen, Stepper } from '../../components/ui';
+import { useDay, useDayOwner } from '../../store/useDays';
+import { useOwnStatus } from '../../store/useOwnTime';
+import { formatDate } from '../../utils/format';
+import DayBody from './DayBody';
+
+function eyebrowOf(date, today) {
+  if (date === today) return 'Today';
+  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date, 'YYYY');
+}
+
+/** The route's `date` and `memberId` default to the signed-in member's present day. */
+export default function DayScreen({ navigation, route }) {
+  const status = useOwnStatus();
+  const { memberId, date = status.date } = route.params ?? {};
+  const owner = useDayOwner(memberId);
+  const query = useDay(owner.id, date);
+  const stepBy = (days) => () => navigation.setParams({ date: addDays(date, days) });
+
+  useEffect(
+    () => navigation.addListener('tabPress', () => navigation.setParams({ date: undefined })),
+    [navigation],
+  );
+
+  const historyButton = !owner.isOwn && (
+    <IconButton
+      icon="calendar-outline"
+      label="Their history"
+      onPress={() => navigation.push('MemberHistory', { memberId, date })}
+    />
+  );
+
+  return (
+    <Screen
+      title={owner.isOwn ? 'My day' : owner.name}
+      actions={historyButton}
+      onRefresh={query.refetch}
+    >
+      <Stepper
+        unit="day"
+        eyebrow={eyebrowOf(date, status.today)}
+        title={formatDate(date, 'dddd, MMM D')}
+        onPrevious={stepBy(-1)}
+        onNext={date < status.today ? stepBy(1) : undefined}
+      />
+      <QueryState query={query}>
+        {(day) => <DayBody key={`${owner.id} ${date}`} {...{ day, owner, navigation }} />}
+      </QueryState>
+    </Screen>
+  );
+}
