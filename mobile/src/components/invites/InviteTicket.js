@@ -1,9 +1,9 @@
 import { groupCode } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { Hero, Text } from '../ui';
+import QrCode from './QrCode';
 
 const QR_SIZE = 168;
 
@@ -22,7 +22,7 @@ export default function InviteTicket({ code, link, validUntil }) {
         {groupCode(code)}
       </Text>
       <View accessible role="img" aria-label="QR code of the invite link" style={styles.qr}>
-        <QRCode value={link} size={QR_SIZE} color={colors.navy} backgroundColor={colors.card} />
+        <QrCode text={link} size={QR_SIZE} />
       </View>
       <Text color={colors.onDarkDetail} centered>
         Valid until {validUntil}
