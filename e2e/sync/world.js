@@ -1,0 +1,73 @@
+import { daysOf } from '#rules';
+
+import { ok, PASSWORD } from '../../server/test/support/server.js';
+import { createPhone } from './phone.js';
+import { createChance, createScheduler } from './scheduler.js';
+
+// A Friday. Clocks in New York go forward two days later.
+const START = '2026-03-06T12:00:00Z';
+const ALL_DATES = 'from=2026-02-01&to=2026-12-31';
+
+const DAY_FIELDS = [
+  'date',
+  'status',
+  'workedMin',
+  'breakMin',
+  'travelMin',
+  'earlyMin',
+  'overtimeMin',
+  'sites',
+  'segments',
+  'flags',
+];
+const comparable = (day) => Object.fromEntries(DAY_FIELDS.map((name) => [name, day[name]]));
+
+/** A new team of two people with two sites on `server`, and the means to give them phones. */
+export async function createWorld(server, { seed, shuffled = false, settings, tamper }) {
+  server.clock.set(START);
+  const chance = createChance(seed);
+  const scheduler = createScheduler({
+    serverClock: server.clock,
+    choose: shuffled ? chance.below : () => 0,
+  });
+  const team = await server.addTeam({
+    timeZone: 'America/New_York',
+    travelEnabled: true,
+    ...settings,
+  });
+  const siteIds = [];
+  for (const name of ['Depot', 'Harbour'])
+    siteIds.push((await ok(team.owner.post('/sites', { name }))).id);
+
+  const hex = (number, length) => number.toString(16).padStart(length, '0');
+  const newId = () =>
+    `${hex(seed, 8)}-0000-4000-8000-${hex(chance.below(2 ** 24), 6)}${hex(chance.below(2 ** 24), 6)}`;
+
+  async function addPhone() {
+    const phone = createPhone({ app: server.app, scheduler, chance, newId, tamper });
+    await scheduler.finish(phone.launch());
+    return phone;
+  }
+
+  const fetchOwn = async (person, name) =>
+    (await ok(team.owner.get(`/${name}?${ALL_DATES}&memberId=${person.memberId}`)))[name];
+
+  return {
+    chance,
+    scheduler,
+    owner: team.owner,
+    people: [team.member, team.admin],
+    siteIds,
+    addPhone,
+    signIn: (phone, { email }) => phone.device.signIn({ email, password: PASSWORD }),
+    punchesOnServer: (person) => fetchOwn(person, 'punches'),
+    daysOnServer: async (person) =>
+      (await fetchOwn(person, 'days'))
+        .filter((day) => day.segments.length + day.flags.length > 0)
+        .map(comparable),
+    daysOnPhone: ({ ownLog: { replay, calendar } }) =>
+      daysOf(replay, calendar, scheduler.now())
+        .filter((day) => day.segments.length + day.flags.length > 0)
+        .map(comparable),
+  };
+}
