@@ -1,11 +1,13 @@
 import { accountRoutes } from './accounts.js';
 import { catalogRoutes } from './catalog.js';
 import { dayRoutes } from './days.js';
+import { exportRoutes } from './exports.js';
 import { healthRoutes } from './health.js';
 import { inviteRoutes } from './invites.js';
 import { memberRoutes } from './members.js';
 import { orgRoutes } from './orgs.js';
 import { punchRoutes } from './punches.js';
+import { scheduleRoutes } from './schedule.js';
 import { teamRoutes } from './team.js';
 
 /** Each is called with the Fastify instance and the context. */
@@ -14,10 +16,12 @@ export const routeModules = [
   accountRoutes,
   catalogRoutes,
   dayRoutes,
+  exportRoutes,
   healthRoutes,
   inviteRoutes,
   memberRoutes,
   orgRoutes,
   punchRoutes,
+  scheduleRoutes,
   teamRoutes,
 ];

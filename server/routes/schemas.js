@@ -40,3 +40,5 @@ export const list = (items, maxItems) => ({ type: 'array', items, maxItems });
 export const idParams = object({ id: uuid });
 
 export const memberRange = object({ from: text, to: text }, { memberId: uuid });
+
+export const forAdmins = (schema = {}) => ({ config: { access: 'admin' }, schema });

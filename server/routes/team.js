@@ -3,7 +3,7 @@ import { FLAGS } from '#rules';
 import { readBoard } from '../services/board.js';
 import { acceptDay, listForReview } from '../services/review.js';
 import { timeBySite } from '../services/siteTime.js';
-import { list, object, text, uuid } from './schemas.js';
+import { forAdmins, list, object, text, uuid } from './schemas.js';
 
 const MAX_CAUSES = 10_000;
 
@@ -11,8 +11,6 @@ const ACCEPTANCE = object(
   { date: text },
   { memberId: uuid, causes: list(object({ flag: { enum: FLAGS }, punchId: uuid }), MAX_CAUSES) },
 );
-
-const forAdmins = (schema = {}) => ({ config: { access: 'admin' }, schema });
 
 export function teamRoutes(app, context) {
   app.get('/team/status', forAdmins(), ({ caller }) => readBoard(context, caller.member.orgId));

@@ -105,6 +105,10 @@ export const changeSettings = ({ db, clock }, orgId, body) =>
       .set(settingsRow(settings, hoursHistory))
       .where('id', '=', orgId)
       .execute();
+    // The catalog that phones keep has work types only while the schedule is on.
+    if (settings.scheduleEnabled !== before.scheduleEnabled) {
+      await raiseCatalogVersion(trx, orgId, clock());
+    }
     const org = await readOrg(trx, orgId);
     if (hoursHistory !== before.hoursHistory) await rebuildFromToday(trx, org, clock());
     return org;

@@ -7,6 +7,7 @@ import { readDayExtras } from './dayExtras.js';
 import { findCurrentMember } from './members.js';
 import { readOrg } from './orgs.js';
 import { LAST_DATE, readPunches, toPunch } from './punchRows.js';
+import { listWorkTypes } from './schedule.js';
 
 // Every phone pulls often, and each write waits for the disk.
 const SEEN_PRECISION = MINUTE;
@@ -35,10 +36,10 @@ const markSeen = ({ db, log }, memberId, now) =>
     .execute()
     .catch((error) => log.error({ stack: error.stack }, 'Could not note when a phone was seen'));
 
-const readCatalog = async (db, orgId) => ({
-  sites: await sites.list(db, orgId),
-  vehicles: await vehicles.list(db, orgId),
-  workTypes: {},
+const readCatalog = async (db, org) => ({
+  sites: await sites.list(db, org.id),
+  vehicles: await vehicles.list(db, org.id),
+  workTypes: await listWorkTypes(db, org),
 });
 
 /** Someone who has left sees only the sites and vehicles that their own punches name. */
@@ -51,7 +52,7 @@ async function readOwnCatalog(db, member, fromDate) {
 
 async function catalogFor(db, { member, org, fromDate }, knownVersion) {
   if (!member.active) return readOwnCatalog(db, member, fromDate);
-  return knownVersion === org.catalogVersion ? {} : readCatalog(db, org.id);
+  return knownVersion === org.catalogVersion ? {} : readCatalog(db, org);
 }
 
 async function changesSince(db, { memberId, fromDate }, since = -1) {

@@ -46,6 +46,17 @@ async function membersPunch({ member }) {
   return punches[0];
 }
 
+const newItem = async ({ owner }) => ({
+  siteId: (await ok(owner.post('/sites', named().body))).id,
+  ...{ workType: 'Tiling', startDate: DATE, endDate: DATE },
+});
+const existingItem = async (team) => ({
+  params: await ok(team.owner.post('/schedule-items', await newItem(team))),
+});
+
+const EXPORT = { type: 'attendance', format: 'csv', periodStart: DATE, periodEnd: DATE };
+const existingExport = async ({ owner }) => ({ params: await ok(owner.post('/exports', EXPORT)) });
+
 export const PERMISSIONS = [
   ['GET /health', ANYONE],
 
@@ -97,6 +108,22 @@ export const PERMISSIONS = [
   ['GET /vehicles', MEMBERS],
   ['POST /vehicles', ADMINS, named],
   ['POST /vehicles/:id', THIS_TEAMS_ADMINS, existing('/vehicles')],
+
+  ['GET /schedule-items', MEMBERS],
+  ['POST /schedule-items', THIS_TEAMS_ADMINS, async (team) => ({ body: await newItem(team) })],
+  ['POST /schedule-items/:id', THIS_TEAMS_ADMINS, existingItem],
+  ['POST /schedule-items/:id/duplicate', THIS_TEAMS_ADMINS, existingItem],
+  ['POST /schedule-items/:id/remove', THIS_TEAMS_ADMINS, existingItem],
+  [
+    'POST /schedule-items/shift',
+    THIS_TEAMS_ADMINS,
+    async (team) => ({ body: { ids: [(await existingItem(team)).params.id], days: 1 } }),
+  ],
+
+  ['POST /exports', ADMINS, () => ({ body: EXPORT })],
+  ['GET /exports/checks', ADMINS, () => ({ query: RANGE })],
+  ['GET /exports/:id', THIS_TEAMS_ADMINS, existingExport],
+  ['GET /exports/:id/file', THIS_TEAMS_ADMINS, existingExport],
 
   ['GET /sync', ACCOUNTS],
   [

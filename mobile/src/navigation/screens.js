@@ -32,6 +32,8 @@ const SCREENS = [
   { name: 'Correction', title: 'Correct punches', who: isAdmin, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
   { name: 'Review', title: 'Needs review', icon: 'flag', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
   { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
+  { name: 'Export', title: 'Export', icon: 'download', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
+  { name: 'Schedule', title: 'Schedule', icon: 'calendar-number', group: 'Work', who: isActive, needs: 'scheduleEnabled', Body: lazy(() => import('../screens/member/ScheduleScreen')) },
 
   { name: 'Invites', title: 'Invites', icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
 

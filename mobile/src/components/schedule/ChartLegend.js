@@ -1,0 +1,32 @@
+import { CHART_LEGEND } from '@team-attendance/rules';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../constants/theme';
+import { Row, Text } from '../ui';
+
+export default function ChartLegend() {
+  return (
+    <Row wrap gap={spacing.xs} style={styles.legend}>
+      {CHART_LEGEND.map(({ title, color, isThin }) => (
+        <Row key={title} gap={spacing.xs} style={styles.key}>
+          <View style={[styles.swatch, isThin && styles.thin, { backgroundColor: color }]} />
+          <Text variant="caption" color={colors.detail}>
+            {title}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  key: { minWidth: '30%', maxWidth: 110, flexGrow: 1 },
+  swatch: { width: 16, height: 12, borderRadius: 3 },
+  thin: { height: 4, borderRadius: 0 },
+});

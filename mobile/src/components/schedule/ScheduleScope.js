@@ -1,0 +1,44 @@
+import { periodAfter, periodBefore } from '@team-attendance/rules';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { formatDate } from '../../utils/format';
+import { Chips, Stepper } from '../ui';
+import SiteField from './SiteField';
+
+const VIEWS = [
+  { value: false, title: 'One site' },
+  { value: true, title: 'All sites' },
+];
+
+/** Chooses what the chart shows: `scope` is `{allSites, siteId, month}`. `onChange` gets a part of it. */
+export default function ScheduleScope({ scope, site, sites, onChange, children }) {
+  const { allSites, month } = scope;
+  return (
+    <View style={styles.scope}>
+      <Chips
+        label="View"
+        hideLabel
+        grow
+        options={VIEWS}
+        value={allSites}
+        onChange={(value) => onChange({ allSites: value })}
+      />
+      {allSites ? (
+        <Stepper
+          unit="month"
+          title={formatDate(month.from, 'MMMM YYYY')}
+          onPrevious={() => onChange({ month: periodBefore(month, 0) })}
+          onNext={() => onChange({ month: periodAfter(month, 0) })}
+        />
+      ) : (
+        <SiteField site={site} choices={sites} onChange={(siteId) => onChange({ siteId })} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
+});

@@ -1,0 +1,94 @@
+import { EXPORT_FORMATS, EXPORT_TYPES, periodOf } from '@team-attendance/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import ExportStatus from '../../components/exports/ExportStatus';
+import MembersField from '../../components/exports/MembersField';
+import UnsettledDays from '../../components/exports/UnsettledDays';
+import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useSession } from '../../store/SessionContext';
+import { useExport, useUnsettledDays } from '../../store/useExport';
+import { useMembers } from '../../store/useMembers';
+import { useOwnStatus } from '../../store/useOwnTime';
+
+const optionsOf = (kinds, org) =>
+  Object.entries(kinds)
+    .filter(([, { needs }]) => !needs || org[needs])
+    .map(([value, { title }]) => ({ value, title }));
+
+export default function ExportScreen({ navigation }) {
+  const { org } = useSession();
+  const { today } = useOwnStatus();
+  const [choice, setChoice] = useState(() => ({
+    period: periodOf(today, org.closingDay),
+    type: 'attendance',
+    format: 'csv',
+    memberIds: [],
+  }));
+  const { period, type, format, memberIds } = choice;
+  const { byMember } = EXPORT_TYPES[type];
+  const members = useMembers();
+  const unsettled = useUnsettledDays(period);
+  const exporting = useExport();
+
+  const choose = (name) => (value) => {
+    setChoice({ ...choice, [name]: value });
+    if (!exporting.isPending) exporting.reset();
+  };
+  const start = () =>
+    exporting.mutate({ type, format, memberIds, periodStart: period.from, periodEnd: period.to });
+  const isChosen = ({ memberId }) => memberIds.length === 0 || memberIds.includes(memberId);
+
+  const footer = (
+    <View style={styles.footer}>
+      <ExportStatus job={exporting.job} status={exporting.status} error={exporting.error} />
+      <Button icon="share-outline" title="Create file" busy={exporting.isPending} onPress={start} />
+    </View>
+  );
+
+  return (
+    <Screen footer={footer} onRefresh={unsettled.refetch}>
+      <Card>
+        <PeriodChooser
+          value={period}
+          today={today}
+          closingDay={org.closingDay}
+          onChange={choose('period')}
+        />
+        <Chips
+          label="Report"
+          grow
+          options={optionsOf(EXPORT_TYPES, org)}
+          value={type}
+          onChange={choose('type')}
+        />
+        <Chips
+          label="Format"
+          grow
+          options={optionsOf(EXPORT_FORMATS, org)}
+          value={format}
+          onChange={choose('format')}
+        />
+        {byMember && (
+          <MembersField query={members} value={memberIds} onChange={choose('memberIds')} />
+        )}
+      </Card>
+      {byMember && (
+        <QueryState query={members.data ? unsettled : members}>
+          {(days) => (
+            <UnsettledDays
+              days={days.filter(isChosen)}
+              members={members.data}
+              onOpen={({ memberId, date }) => navigation.navigate('Day', { memberId, date })}
+            />
+          )}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flex: 1, gap: spacing.md },
+});

@@ -1,0 +1,169 @@
+import { chartGroupsOf, isAdmin, periodOf, showsIn, windowAround } from '@team-attendance/rules';
+import { useMemo, useState } from 'react';
+
+import ChartLegend from '../../components/schedule/ChartLegend';
+import ItemFacts from '../../components/schedule/ItemFacts';
+import ItemSheet from '../../components/schedule/ItemSheet';
+import ScheduleChart from '../../components/schedule/ScheduleChart';
+import ScheduleScope from '../../components/schedule/ScheduleScope';
+import ShiftSheet from '../../components/schedule/ShiftSheet';
+import { Button, EmptyState, QueryState, Screen, toast } from '../../components/ui';
+import { newId } from '../../platform/ids';
+import { useSession } from '../../store/SessionContext';
+import { useOwnStatus } from '../../store/useOwnTime';
+import { useSchedule } from '../../store/useSchedule';
+import { useSitePicker } from '../../store/useSitePicker';
+import { formatCount } from '../../utils/format';
+
+const NO_ITEMS = [];
+
+const dayOnly = (date) => ({ startDate: date, endDate: date });
+
+/** The site that was picked, else the one that the member is at, else the first with a schedule. */
+const siteToShow = (sites, items, ...wantedIds) =>
+  wantedIds.map((id) => sites.find((site) => site.id === id)).find(Boolean) ??
+  sites.find((site) => items.some(({ siteId }) => siteId === site.id)) ??
+  sites[0];
+
+function chartOf({ allSites, month }, { sites, site, items, today }) {
+  if (allSites) {
+    const shown = items.filter((item) => showsIn(item, month));
+    return { groups: chartGroupsOf(sites, shown), window: month };
+  }
+  const groups = chartGroupsOf(site ? [site] : [], items);
+  return { groups, window: windowAround(groups[0]?.items ?? [], today) };
+}
+
+export default function ScheduleScreen({ navigation }) {
+  const canEdit = isAdmin(useSession().member);
+  const { today, siteId: ownSiteId } = useOwnStatus();
+  const sites = useSitePicker();
+  const schedule = useSchedule();
+  const [scope, setScope] = useState({ allSites: false, siteId: null, month: periodOf(today, 0) });
+  const [selectedIds, setSelectedIds] = useState();
+  const [opened, setOpened] = useState(null);
+  const [shifting, setShifting] = useState(false);
+
+  const items = schedule.query.data ?? NO_ITEMS;
+  const site = siteToShow(sites, items, scope.siteId, ownSiteId);
+  const { groups, window } = useMemo(
+    () => chartOf(scope, { sites, site, items, today }),
+    [scope, sites, site, items, today],
+  );
+
+  if (!site) {
+    const addSite = { title: 'Add a site', onPress: () => navigation.navigate('Sites') };
+    return (
+      <Screen>
+        <EmptyState
+          icon="calendar-outline"
+          title="No sites yet"
+          text="Each site has its own schedule."
+          action={canEdit ? addSite : undefined}
+        />
+      </Screen>
+    );
+  }
+
+  function changeScope(changes) {
+    setScope({ ...scope, siteId: site.id, ...changes });
+    setSelectedIds(undefined);
+  }
+
+  function press(item) {
+    if (!selectedIds) return setOpened({ item });
+    const others = selectedIds.filter((id) => id !== item.id);
+    return setSelectedIds(others.length < selectedIds.length ? others : [...others, item.id]);
+  }
+
+  function startAdding() {
+    const date = scope.allSites && !showsIn(dayOnly(today), window) ? window.from : today;
+    // The id is made as the form opens, so that a retry after a lost reply adds nothing twice.
+    const blank = { id: newId(), siteId: site.id, workType: '', status: 'planned', color: null };
+    setOpened({ isNew: true, item: { ...blank, ...dayOnly(date) } });
+  }
+
+  /** Runs `change`, then says `words` and turns to the site where its result is. */
+  const saving =
+    (words, change) =>
+    async (values = {}) => {
+      await change(opened.item.id, values);
+      changeScope({ siteId: values.siteId ?? site.id });
+      toast(words);
+    };
+
+  async function shift(request) {
+    await schedule.shift(request);
+    setSelectedIds(undefined);
+    toast(`${formatCount(request.ids.length, 'item')} shifted`);
+  }
+
+  const editing = (
+    <>
+      {groups.length > 0 && (
+        <Button grow variant="secondary" title="Select" onPress={() => setSelectedIds([])} />
+      )}
+      <Button grow icon="add" title="Add item" onPress={startAdding} />
+    </>
+  );
+  const selecting = selectedIds && (
+    <>
+      <Button variant="secondary" title="Cancel" onPress={() => setSelectedIds(undefined)} />
+      <Button
+        grow
+        title="Shift by N days"
+        disabled={selectedIds.length === 0}
+        onPress={() => setShifting(true)}
+      />
+    </>
+  );
+
+  const isLoaded = schedule.query.data !== undefined;
+  return (
+    <Screen
+      scroll={false}
+      title={selectedIds && `${selectedIds.length} selected`}
+      footer={canEdit && isLoaded && (selecting ?? editing)}
+    >
+      <ScheduleScope scope={scope} site={site} sites={sites} onChange={changeScope}>
+        <QueryState query={schedule.query} />
+      </ScheduleScope>
+      {groups.length > 0 && (
+        <>
+          <ScheduleChart
+            key={scope.allSites ? window.from : site.id}
+            groups={groups}
+            showsSites={scope.allSites}
+            window={window}
+            today={today}
+            selectedIds={selectedIds}
+            onPress={press}
+          />
+          <ChartLegend />
+        </>
+      )}
+      {isLoaded && groups.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title={scope.allSites ? 'Nothing planned this month' : 'Nothing planned here'}
+          text={canEdit ? 'Add an item for each type of work.' : 'An admin adds the work.'}
+        />
+      )}
+      {opened && !canEdit && <ItemFacts item={opened.item} onClose={() => setOpened(null)} />}
+      {opened && canEdit && (
+        <ItemSheet
+          {...opened}
+          sites={sites}
+          onCreate={saving('Item added', (id, values) => schedule.create({ id, ...values }))}
+          onChange={saving('Saved', schedule.change)}
+          onDuplicate={saving('Copy made', schedule.duplicate)}
+          onRemove={saving('Item deleted', schedule.remove)}
+          onClose={() => setOpened(null)}
+        />
+      )}
+      {shifting && (
+        <ShiftSheet ids={selectedIds ?? []} onShift={shift} onClose={() => setShifting(false)} />
+      )}
+    </Screen>
+  );
+}

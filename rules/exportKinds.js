@@ -1,0 +1,23 @@
+/** `byMember` reports can be limited to some members. `needs` names a team switch. */
+export const EXPORT_TYPES = {
+  attendance: { title: 'Attendance', byMember: true },
+  site_sheet: { title: 'Site attendance sheet', byMember: true },
+  schedule: { title: 'Schedule', needs: 'scheduleEnabled' },
+};
+
+/** What the server writes. For PDF that is a print-ready page, which the app turns into the file. */
+export const EXPORT_FORMATS = {
+  csv: { title: 'CSV', extension: 'csv', contentType: 'text/csv; charset=utf-8' },
+  xlsx: {
+    title: 'Excel',
+    extension: 'xlsx',
+    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  },
+  pdf: { title: 'PDF', extension: 'html', contentType: 'text/html; charset=utf-8' },
+};
+
+export const NO_RECORDS = 'No records';
+
+/** A job's file name, without its extension. */
+export const exportNameOf = ({ type, periodStart, periodEnd }) =>
+  `${type.replace('_', '-')}_${periodStart}_${periodEnd}`;

@@ -1,0 +1,86 @@
+import { addDays, isDate } from './dates.js';
+import { fields, lineField, refuseInput } from './fields.js';
+import { MAX_NAME_LENGTH } from './limits.js';
+import { foldForSearch } from './text.js';
+
+/** No status is green or red, which belong to the actual bars. White text passes 4.5:1 on each. */
+export const SCHEDULE_STATUSES = {
+  planned: { title: 'Planned', color: '#64748B' },
+  in_progress: { title: 'In progress', color: '#2563EB' },
+  done: { title: 'Done', color: '#0B2253' },
+  delayed: { title: 'Delayed', color: '#B45309' },
+};
+
+/** The marks that the app offers for an item's `color`. The API takes any. */
+export const MARK_COLORS = {
+  Teal: '#0F766E',
+  Purple: '#7E22CE',
+  Orange: '#EA580C',
+  Pink: '#DB2777',
+};
+
+const MAX_SHIFT_DAYS = 365;
+const MAX_SORT_ORDER = 1_000_000_000;
+const COPY_SUFFIX = ' (copy)';
+
+function shiftDays(typed) {
+  const text = String(typed)
+    .normalize('NFKC')
+    .replace(/[−–—ー]/g, '-')
+    .replace(/\s/g, '');
+  const isValid = /^[+-]?\d+$/.test(text) && Math.abs(Number(text)) <= MAX_SHIFT_DAYS;
+  if (!isValid) refuseInput(`Enter whole days from −${MAX_SHIFT_DAYS} to ${MAX_SHIFT_DAYS}.`);
+  return Number(text);
+}
+
+function color(typed) {
+  if (typed === null || /^#[0-9a-f]{6}$/i.test(typed)) return typed;
+  return refuseInput('A colour is written like #0F766E.');
+}
+
+function status(typed) {
+  if (Object.hasOwn(SCHEDULE_STATUSES, typed)) return typed;
+  return refuseInput(`A status is one of ${Object.keys(SCHEDULE_STATUSES).join(', ')}.`);
+}
+
+export const scheduleFields = {
+  workType: lineField('a work type'),
+  startDate: fields.date,
+  endDate: fields.date,
+  status,
+  color,
+  sortOrder: (order) =>
+    Math.abs(order) <= MAX_SORT_ORDER ? order : refuseInput('That sort order is too large.'),
+  shiftDays,
+};
+
+export function checkPlannedDates({ startDate, endDate }) {
+  if (endDate < startDate) refuseInput('The end date must be on or after the start date.');
+}
+
+export function shiftedDates(item, days) {
+  const [startDate, endDate] = [addDays(item.startDate, days), addDays(item.endDate, days)];
+  if (!isDate(startDate) || !isDate(endDate)) {
+    refuseInput(`That would move ${item.workType} off the calendar.`);
+  }
+  return { startDate, endDate };
+}
+
+/** A long name is cut, so that the copy can still be edited and used as a tag. */
+export const copyNameOf = (workType) =>
+  [...workType]
+    .slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length)
+    .join('')
+    .trimEnd() + COPY_SUFFIX;
+
+/** One site's items by work type, whatever its case, accents or width: a Map in `sortOrder`. */
+export function groupByWorkType(items) {
+  const groups = new Map();
+  const inOrder = (a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
+  for (const item of [...items].sort(inOrder)) {
+    const key = foldForSearch(item.workType);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}

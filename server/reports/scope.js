@@ -1,0 +1,64 @@
+import { foldForSearch } from '#rules';
+
+import { sites as siteList, vehicles as vehicleList } from '../services/catalog.js';
+import { listMembers } from '../services/members.js';
+import { readOrg } from '../services/orgs.js';
+import { readRange } from '../services/ranges.js';
+import { notFound } from '../services/refusals.js';
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** Sorted by `name`, which is made to differ between namesakes by adding their `detailOf`. */
+function withDistinctNames(things, nameOf, detailOf) {
+  const counts = new Map();
+  const keys = things.map((thing) => foldForSearch(nameOf(thing)));
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return things
+    .map((thing, at) => {
+      const detail = counts.get(keys[at]) > 1 && detailOf(thing);
+      return { ...thing, name: detail ? `${nameOf(thing)} (${detail})` : nameOf(thing) };
+    })
+    .sort((a, b) => collator.compare(a.name, b.name));
+}
+
+/** No ids, or an empty list, means all. */
+function chosen(things, ids, noun) {
+  if (!ids?.length) return things;
+  const wanted = new Set(ids);
+  const found = things.filter(({ id }) => wanted.has(id));
+  if (found.length < wanted.size) throw notFound(noun);
+  return found;
+}
+
+const ownName = ({ name }) => name;
+
+/**
+ * What a report covers: `from`, `to`, and the chosen `members` and `sites`, deactivated and archived
+ * ones too. `isEverySite` also takes in the time with no site.
+ */
+export async function readScope(db, orgId, { periodStart, periodEnd, memberIds, siteIds }) {
+  const range = readRange({ from: periodStart, to: periodEnd });
+  const members = withDistinctNames(
+    await listMembers(db, orgId),
+    ({ displayName }) => displayName,
+    ({ email }) => email,
+  );
+  const sites = withDistinctNames(await siteList.list(db, orgId), ownName, (site) => site.address);
+  return {
+    ...range,
+    org: await readOrg(db, orgId),
+    members: chosen(members, memberIds, 'member'),
+    sites: chosen(sites, siteIds, 'site'),
+    isEverySite: !siteIds?.length,
+  };
+}
+
+/** A Map from id to name. */
+export async function readVehicleNames(db, orgId) {
+  const vehicles = withDistinctNames(
+    await vehicleList.list(db, orgId),
+    ownName,
+    (one) => one.plate,
+  );
+  return new Map(vehicles.map(({ id, name }) => [id, name]));
+}

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+
+import { CHART_LEGEND, EXPORT_TYPES } from '#rules';
+
+import { calendarOf } from '../services/calendars.js';
+import { attendanceParts } from './attendance.js';
+import { scheduleParts } from './schedule.js';
+import { siteSheetParts } from './siteSheet.js';
+
+const REPORTS = {
+  attendance: { partsOf: attendanceParts },
+  site_sheet: { partsOf: siteSheetParts },
+  schedule: { partsOf: scheduleParts, legend: CHART_LEGEND },
+};
+
+const WORKER = new URL('./writers/worker.js', import.meta.url);
+
+const headingOf = ({ type, org, from, to, now }) => ({
+  title: `${EXPORT_TYPES[type].title}, ${from} to ${to}`,
+  subtitle: `${org.name} · as of ${calendarOf(org).dateTimeOf(now)} (${org.timeZone})`,
+  legend: REPORTS[type].legend,
+});
+
+/**
+ * Writes the report of `scope` (see readScope, plus `type`, `format` and `now`) to `path`. Rows are
+ * read here a slice at a time, and a thread turns them into the file, so that punches never wait long.
+ */
+export async function writeReport(db, scope, { path, onRows, signal }) {
+  const workerData = { path, format: scope.format, heading: headingOf(scope) };
+  const worker = new Worker(WORKER, { workerData, stdin: true });
+  worker.on('error', (error) => worker.stdin.destroy(error));
+
+  async function* lines() {
+    for await (const part of REPORTS[scope.type].partsOf(db, scope)) {
+      if (!part.table.isSummary) onRows(part.rows.filter(({ kind }) => !kind).length);
+      yield `${JSON.stringify(part)}\n`;
+      await nextTurn();
+    }
+  }
+  try {
+    await Promise.all([
+      once(worker, 'message', { signal }),
+      pipeline(lines(), worker.stdin, { signal }),
+    ]);
+  } finally {
+    await worker.terminate();
+  }
+}

@@ -1,0 +1,48 @@
+import { EXPORT_FORMATS, EXPORT_TYPES } from '#rules';
+
+import { listUnsettledDays } from '../services/exportChecks.js';
+import { createExports } from '../services/exports.js';
+import { forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
+
+const SOME_IDS = nullable(list(uuid, 10_000));
+
+const REQUEST = object(
+  {
+    type: { enum: Object.keys(EXPORT_TYPES) },
+    format: { enum: Object.keys(EXPORT_FORMATS) },
+    periodStart: text,
+    periodEnd: text,
+  },
+  { memberIds: SOME_IDS, siteIds: SOME_IDS },
+);
+
+export function exportRoutes(app, context) {
+  const exports = createExports(context);
+  app.addHook('onReady', exports.start);
+  app.addHook('preClose', exports.stop);
+
+  app.post('/exports', forAdmins({ body: REQUEST }), ({ caller, body }) =>
+    exports.create(caller.member, body),
+  );
+
+  app.get(
+    '/exports/checks',
+    forAdmins({ querystring: object({ from: text, to: text }) }),
+    async ({ caller, query }) => ({
+      days: await listUnsettledDays(context, caller.member.orgId, query),
+    }),
+  );
+
+  app.get('/exports/:id', forAdmins({ params: idParams }), ({ caller, params }) =>
+    exports.read(caller.member.orgId, params.id),
+  );
+
+  app.get('/exports/:id/file', forAdmins({ params: idParams }), async (request, reply) => {
+    const file = await exports.openFile(request.caller.member.orgId, request.params.id);
+    return reply
+      .type(file.contentType)
+      .header('content-length', file.size)
+      .header('content-disposition', `attachment; filename="${file.name}"`)
+      .send(file.stream);
+  });
+}

@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { colorOfSite, MINUTE, SCHEDULE_STATUSES } from '#rules';
+
+import { exportLines, exportPage, exportWorkbook, sendPunches } from './support/reports.js';
+import { ok, startServer } from './support/server.js';
+
+const server = await startServer({ now: '2026-03-31T20:00:00Z' });
+
+const HEADER =
+  'date,member,site,vehicle,in,out,break,worked,early,overtime,punch location,distance';
+const AWKWARD = ['=1+1', '@crew', '<b>', '第2工区, "Süd"', '현장', 'Участок', '-5', '_x0041_'];
+const FIRST_DAYS = { periodEnd: '2026-03-03' };
+
+const at = (day, time, offset = 'Z') => `2026-03-${String(day).padStart(2, '0')}T${time}${offset}`;
+const addSite = ({ admin }, name, rest) => ok(admin.post('/sites', { name, ...rest }));
+const work = (person, day, rest) =>
+  sendPunches(server, person, [
+    ['clock_in', at(day, '07:30'), rest],
+    ['break_start', at(day, '12:00')],
+    ['break_end', at(day, '13:00')],
+    ['clock_out', at(day, '18:00')],
+  ]);
+
+// exceljs reads a duration as that long after Excel's day zero.
+const minutesIn = (cell) => Math.round((cell.value - Date.UTC(1899, 11, 30)) / MINUTE);
+const fillOf = (cell) => cell.fill?.fgColor?.argb.replace('FF', '#') ?? null;
+
+test('attendance has a row per segment, on the team’s clock', async () => {
+  const team = await server.addTeam({ timeZone: 'Australia/Sydney', locationEnabled: true });
+  const quay = await addSite(team, 'Quay', { lat: -33.8688, lng: 151.2093 });
+  const depot = await addSite(team, 'Depot');
+  const van = await ok(team.admin.post('/vehicles', { name: 'Van 1' }));
+  const sydney = (day, time) => at(day, time, '+11:00');
+  const near = { lat: -33.867, lng: 151.2093 };
+  await sendPunches(server, team.member, [
+    ['clock_in', sydney(2, '07:30'), { siteId: quay.id, vehicleId: van.id, ...near }],
+    ['travel_start', sydney(2, '11:00'), { siteId: depot.id, vehicleId: van.id }],
+    ['arrive', sydney(2, '11:20')],
+    ['break_start', sydney(2, '12:00')],
+    ['break_end', sydney(2, '13:00')],
+    ['clock_out', sydney(2, '18:00'), near],
+    ['clock_in', sydney(3, '22:00'), { siteId: quay.id, ...near }],
+    ['clock_out', sydney(4, '02:00'), { lat: quay.lat, lng: quay.lng }],
+    ['clock_in', sydney(5, '08:00')],
+  ]);
+  assert.deepEqual(await exportLines(team.admin, 'attendance'), [
+    HEADER,
+    '2026-03-02,Mia,Quay,Van 1,2026-03-02 07:30,2026-03-02 11:00,0,210,30,0," -33.86700, 151.20930",200',
+    '2026-03-02,Mia,Travel to Depot,Van 1,2026-03-02 11:00,2026-03-02 11:20,0,20,0,0,,',
+    '2026-03-02,Mia,Depot,,2026-03-02 11:20,2026-03-02 18:00,60,340,0,60," -33.86700, 151.20930",',
+    '2026-03-03,Mia,Quay,,2026-03-03 22:00,2026-03-04 02:00,0,240,0,240," -33.86700, 151.20930; -33.86880, 151.20930","200; 0"',
+    '2026-03-05,Mia,No site,,2026-03-05 08:00,,0,0,0,0,,',
+  ]);
+});
+
+test('every column sums to the days that the app shows, with leavers and archived sites', async () => {
+  const team = await server.addTeam();
+  const { admin, member } = team;
+  const site = await addSite(team, 'Old yard');
+  await work(member, 2, { siteId: site.id });
+  await sendPunches(server, member, [
+    ['travel_start', at(31, '06:10:59'), { siteId: site.id }],
+    ['arrive', at(31, '06:41:01')],
+    ['site_switch', at(31, '09:07:30')],
+  ]);
+  await ok(admin.post(`/sites/${site.id}`, { archived: true }));
+  await ok(admin.post(`/members/${member.memberId}`, { active: false }));
+
+  const query = `from=2026-03-01&to=2026-03-31&memberId=${member.memberId}`;
+  const { days } = await ok(admin.get(`/days?${query}`));
+  const shown = (name) => days.reduce((sum, day) => sum + day[name], 0);
+  const sumOf = (lines, column) =>
+    lines.slice(1).reduce((sum, line) => sum + Number(line.split(',').at(column)), 0);
+  const rows = await exportLines(admin, 'attendance');
+  assert.deepEqual(
+    [6, 7, 8, 9].map((column) => sumOf(rows, column)),
+    ['breakMin', 'workedMin', 'earlyMin', 'overtimeMin'].map(shown),
+  );
+  const sheet = await exportLines(admin, 'site_sheet');
+  assert.equal(sumOf(sheet, -3) + sumOf(sheet, -2), 1400);
+  assert.deepEqual([shown('workedMin'), shown('travelMin')], [1400, sumOf(sheet, -2)]);
+});
+
+test('in Excel, dates and durations are real values, and 22 days total 209 hours', async () => {
+  const { admin, member } = await server.addTeam();
+  for (let day = 1; day <= 22; day++) await work(member, day);
+  await work(admin, 1);
+  const workbook = await exportWorkbook(admin, 'attendance');
+  const [rows, totals] = workbook.worksheets;
+  assert.equal(rows.getRow(1).values.slice(1).join(), HEADER);
+  assert.deepEqual(rows.getCell('A3').value, new Date('2026-03-01'));
+  assert.deepEqual(rows.getCell('E3').value, new Date(at(1, '07:30')));
+  assert.equal(minutesIn(rows.getCell('H3')), 570);
+  assert.deepEqual(totals.getRow(3).values.slice(1, 3), ['Mia', 22]);
+  assert.deepEqual(
+    [minutesIn(totals.getCell('D3')), totals.getCell('D3').numFmt],
+    [209 * 60, '[h]:mm'],
+  );
+  assert.equal(minutesIn(totals.getCell('D4')), 23 * 570);
+  assert.match(await exportPage(admin, 'attendance'), /<h2>Totals<.*>Mia<.*>209:00</s);
+});
+
+test('awkward names stay text in every format', async () => {
+  const team = await server.addTeam({ name: '<i>Crew' });
+  for (const [index, name] of AWKWARD.entries()) {
+    await work(team.member, index + 1, { siteId: (await addSite(team, name)).id });
+  }
+  const lines = (await exportLines(team.admin, 'attendance')).slice(1);
+  assert.deepEqual(
+    lines.map((line) => /Mia,(.*),,2026/.exec(line)[1]),
+    ["'=1+1", "'@crew", '<b>', '"第2工区, ""Süd"""', '현장', 'Участок', "'-5", '_x0041_'],
+  );
+  const [sheet] = (await exportWorkbook(team.admin, 'attendance')).worksheets;
+  assert.deepEqual(sheet.getColumn(3).values.slice(2), AWKWARD);
+  for (const type of ['attendance', 'site_sheet']) {
+    const page = await exportPage(team.admin, type);
+    assert.doesNotMatch(page, /<[bi]>/);
+    assert.match(page, />&lt;b&gt;</);
+    assert.match(page, />第2工区, &quot;Süd&quot;</);
+  }
+});
+
+test('namesakes are told apart, and members and sites can be chosen', async () => {
+  const team = await server.addTeam();
+  const { admin, member } = team;
+  const twin = await team.addMember('Mia');
+  const site = await addSite(team, 'Quay');
+  await work(member, 2, { siteId: site.id });
+  await work(twin, 2);
+  const namesIn = async (rest) =>
+    (await exportLines(admin, 'attendance', rest)).slice(1).map((line) => line.split(',')[1]);
+  const [first, second] = [member, twin].map(({ email }) => `Mia (${email})`);
+  assert.deepEqual((await namesIn()).sort(), [first, second].sort());
+  assert.deepEqual(await namesIn({ memberIds: [twin.memberId] }), [second]);
+  assert.deepEqual(await namesIn({ siteIds: [site.id] }), [first]);
+});
+
+test('the site sheet has members by dates, travel apart, in each site’s colour', async () => {
+  const team = await server.addTeam();
+  const { admin, member } = team;
+  const [quay, depot] = [await addSite(team, 'Quay'), await addSite(team, 'Depot')];
+  for (const person of [admin, member]) await work(person, 1, { siteId: quay.id });
+  await sendPunches(server, member, [
+    ['clock_in', at(3, '08:00'), { siteId: quay.id }],
+    ['site_switch', at(3, '09:00')],
+    ['travel_start', at(3, '09:45'), { siteId: depot.id }],
+    ['clock_out', at(3, '10:05')],
+  ]);
+  assert.deepEqual(await exportLines(admin, 'site_sheet', FIRST_DAYS), [
+    'site,member,2026-03-01,2026-03-02,2026-03-03,on site,travel,person-days',
+    'Depot,Mia,,,,0,20,0',
+    'Quay,Adam,570,,,570,0,1',
+    'Quay,Mia,570,,60,630,0,2',
+    'No site,Mia,,,45,45,0,1',
+  ]);
+  const [sheet] = (await exportWorkbook(admin, 'site_sheet', FIRST_DAYS)).worksheets;
+  const [site, total, first, onSite, days] = [...'ABCFH'].map((name) => sheet.getCell(`${name}6`));
+  assert.deepEqual(
+    [fillOf(site), total.value, minutesIn(first), minutesIn(onSite), days.value],
+    [colorOfSite(quay), 'Total', 1140, 1200, 3],
+  );
+  const page = await exportPage(admin, 'site_sheet', { periodEnd: '2026-04-15' });
+  assert.match(page, /print-color-adjust: exact/);
+  assert.match(page, new RegExp(`background:${colorOfSite(quay)}.*Quay.*2026-04-01 to 2026-04-15`));
+});
+
+test('the schedule keeps the chart’s bars and colours', async () => {
+  const team = await server.addTeam({ scheduleEnabled: true });
+  const { admin, member } = team;
+  const { id: siteId } = await addSite(team, 'Quay');
+  const plan = (workType, startDate, endDate) =>
+    ok(admin.post('/schedule-items', { siteId, workType, startDate, endDate, status: 'delayed' }));
+  await plan('Roof', '2026-02-25', '2026-03-02');
+  await plan('Later', '2026-04-01', '2026-04-02');
+  for (const day of [2, 3]) await work(member, day, { siteId, workType: 'Roof' });
+
+  assert.deepEqual(await exportLines(admin, 'schedule'), [
+    'site,work type,status,start,end,actual start,actual end,progress,days over',
+    'Quay,Roof,Delayed,2026-02-25,2026-03-02,2026-03-02,2026-03-03,Overrun,1',
+  ]);
+  const [sheet] = (await exportWorkbook(admin, 'schedule')).worksheets;
+  const barIn = (row) => [...'JKLM'].map((name) => fillOf(sheet.getCell(name + row)));
+  const { color } = SCHEDULE_STATUSES.delayed;
+  assert.deepEqual(barIn(2), [color, color, null, null]);
+  assert.deepEqual(barIn(3), [null, '#15803D', '#DC2626', null]);
+  const page = await exportPage(admin, 'schedule');
+  const bars = [...page.matchAll(/class="day bar" style="background:(#\w+)/g)];
+  assert.deepEqual(
+    bars.map(([, fill]) => fill),
+    [color, color, '#15803D', '#DC2626'],
+  );
+});
+
+test('an empty period gives headers only', async () => {
+  const { admin } = await server.addTeam();
+  for (const type of ['attendance', 'site_sheet', 'schedule']) {
+    assert.equal((await exportLines(admin, type)).length, 1);
+    assert.equal((await exportWorkbook(admin, type)).worksheets[0].rowCount, 1);
+    const page = await exportPage(admin, type);
+    assert.match(page, /<th.*No records/s);
+    assert.doesNotMatch(page, /<td/);
+  }
+});

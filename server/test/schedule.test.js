@@ -1,0 +1,183 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { sendPunches } from './support/reports.js';
+import { ok, refused, startServer } from './support/server.js';
+
+const server = await startServer({ now: '2026-03-31T20:00:00Z' });
+const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
+
+async function setUp() {
+  const team = await server.addTeam({ scheduleEnabled: true });
+  const { admin, member } = team;
+  const addSite = async (name) => (await ok(admin.post('/sites', { name }))).id;
+  const [siteId, otherSiteId] = [await addSite('Harbour'), await addSite('Depot')];
+  const itemOf = (workType, start, end, rest) => ({
+    ...{ siteId, workType, startDate: march(start), endDate: march(end), ...rest },
+  });
+  const items = async (query = '') => (await ok(member.get(`/schedule-items${query}`))).items;
+  return {
+    ...team,
+    ...{ siteId, otherSiteId, itemOf, items },
+    add: (...values) => ok(admin.post('/schedule-items', itemOf(...values))),
+    dates: async () => (await items()).map(({ startDate, endDate }) => [startDate, endDate]),
+    actuals: async () => (await items()).map(({ actual }) => actual && Object.values(actual)),
+    work: (day, workType, rest) =>
+      sendPunches(server, member, [
+        ['clock_in', `${march(day)}T08:00Z`, { siteId, workType, ...rest }],
+        ['clock_out', `${march(day)}T17:00Z`],
+      ]),
+  };
+}
+
+test('an item is added, changed and removed, and a retry counts once', async () => {
+  const { admin, add, items, siteId, otherSiteId } = await setUp();
+  const id = randomUUID();
+  await add('Framin', 2, 6, { id });
+  const item = await add('  Framing ', 2, 6, { id });
+  assert.deepEqual(await items(), [item]);
+  assert.deepEqual(item, {
+    ...{ id, siteId, workType: 'Framing', startDate: march(2), endDate: march(6) },
+    ...{ status: 'planned', color: null, sortOrder: 0, actual: null },
+  });
+  assert.deepEqual(await items(`?siteId=${otherSiteId}`), []);
+
+  const changes = { status: 'delayed', color: '#0f766e', endDate: march(2) };
+  assert.deepEqual(await ok(admin.post(`/schedule-items/${id}`, changes)), { ...item, ...changes });
+
+  await ok(admin.post(`/schedule-items/${id}/remove`));
+  await ok(admin.post(`/schedule-items/${id}/remove`));
+  assert.deepEqual(await items(), []);
+});
+
+test('bad input is refused and changes nothing', async () => {
+  const { admin, add, items } = await setUp();
+  const item = await add('Framing', 2, 6);
+  const path = `/schedule-items/${item.id}`;
+  const { message } = await refused(admin.post(path, { endDate: march(1) }), 400, 'invalid_input');
+  assert.equal(message, 'The end date must be on or after the start date.');
+  const bad = [
+    { startDate: march(7) },
+    { startDate: '2026-02-30' },
+    { workType: ' ' },
+    { status: 'constructor' },
+    { color: 'red;x' },
+    { sortOrder: 2 ** 40 },
+  ];
+  for (const changes of bad) await refused(admin.post(path, changes), 400, 'invalid_input');
+
+  const other = await setUp();
+  await refused(admin.post(path, { siteId: other.siteId }), 404, 'not_found');
+  await refused(admin.post(`${path}/duplicate`, { siteId: other.siteId }), 404, 'not_found');
+  await refused(admin.get(`/schedule-items?siteId=${other.siteId}`), 404, 'not_found');
+  const taken = other.itemOf('Mine', 1, 1, { id: item.id });
+  await refused(other.admin.post('/schedule-items', taken), 409, 'id_taken');
+  assert.deepEqual(await items(), [item]);
+});
+
+test('a shift moves all of the chosen items or none', async () => {
+  const { admin, add, dates } = await setUp();
+  const [a, b] = [await add('A', 2, 4), await add('B', 27, 30), await add('C', 9, 9)];
+  const shift = (ids, days) => admin.post('/schedule-items/shift', { ids, days });
+  const before = await dates();
+  await refused(shift([a.id, randomUUID()], 3), 404, 'not_found');
+  for (const days of [366, -366, 1.5]) await refused(shift([a.id], days), 400, 'invalid_input');
+  assert.deepEqual(await dates(), before);
+
+  assert.equal((await ok(shift([a.id, b.id, a.id], 3))).items.length, 2);
+  assert.deepEqual(await dates(), [[march(5), march(7)], [march(30), '2026-04-02'], before[2]]);
+});
+
+test('a retried shift counts once, and shifts made together all count', async () => {
+  const { admin, add, dates } = await setUp();
+  const ids = [(await add('A', 2, 4)).id];
+  const shift = (days, changeId) =>
+    ok(admin.post('/schedule-items/shift', { ids, days, changeId }));
+  const changeId = randomUUID();
+  for (const days of [3, 3, 2]) await shift(days, changeId);
+  assert.deepEqual(await dates(), [[march(4), march(6)]]);
+  await Promise.all([shift(1), shift(1), shift(1)]);
+  assert.deepEqual(await dates(), [[march(7), march(9)]]);
+});
+
+test('a copy goes to the same site or a chosen one', async () => {
+  const { admin, add, items, otherSiteId } = await setUp();
+  const item = await add('Roof', 2, 4, { status: 'done', color: '#123456' });
+  const duplicate = (body) => ok(admin.post(`/schedule-items/${item.id}/duplicate`, body));
+  const here = await duplicate();
+  assert.deepEqual(here, { ...item, id: here.id, workType: 'Roof (copy)', sortOrder: 1 });
+  const there = { id: randomUUID(), siteId: otherSiteId };
+  await duplicate(there);
+  assert.deepEqual(await duplicate(there), { ...item, ...there, workType: 'Roof (copy)' });
+  assert.equal((await items()).length, 3);
+});
+
+test('the actual span is the days tagged at that site, however the tag is spelled', async () => {
+  const { add, work, actuals, otherSiteId } = await setUp();
+  await add('Façade', 4, 6);
+  await add('Roof', 4, 6);
+  await work(2, 'Façade', { siteId: otherSiteId });
+  await work(3, 'FACADE');
+  await work(5, null);
+  await work(9, 'ｆａｃａｄｅ');
+  await work(12, 'Cleaning');
+  assert.deepEqual(await actuals(), [[march(3), march(9)], null]);
+});
+
+test('items that share a work type each get the days nearest to them', async () => {
+  const { admin, add, work, actuals } = await setUp();
+  await add('Paint', 2, 4);
+  const second = await add('paint', 20, 22);
+  for (const day of [3, 11, 13, 25]) await work(day, 'Paint');
+  assert.deepEqual(await actuals(), [
+    [march(3), march(11)],
+    [march(13), march(25)],
+  ]);
+  await ok(admin.post('/schedule-items/shift', { ids: [second.id], days: 8 }));
+  assert.deepEqual(await actuals(), [
+    [march(3), march(13)],
+    [march(25), march(25)],
+  ]);
+});
+
+test('the actual span follows the log: late tags, rejections, voids and night shifts', async () => {
+  const { admin, member, add, work, actuals, siteId } = await setUp();
+  await add('Paint', 2, 4);
+  const tag = { siteId, workType: 'Paint' };
+  await sendPunches(server, member, [['site_switch', `${march(1)}T09:00Z`, tag]]);
+  const [clockIn, clockOut] = await work(2, null);
+  assert.deepEqual(await actuals(), [null]);
+
+  await ok(member.post(`/punches/${clockIn.id}/details`, { workType: 'Paint' }));
+  await sendPunches(server, member, [
+    ['travel_start', `${march(6)}T23:00Z`, { siteId }],
+    ['arrive', `${march(7)}T01:00Z`, { workType: 'Paint' }],
+    ['clock_out', `${march(7)}T05:00Z`],
+  ]);
+  assert.deepEqual(await actuals(), [[march(2), march(6)]]);
+
+  const changes = [clockIn, clockOut].map(({ id }) => ({ op: 'void', punchId: id }));
+  await ok(admin.post('/corrections', { memberId: member.memberId, reason: 'Off', changes }));
+  assert.deepEqual(await actuals(), [[march(6), march(6)]]);
+});
+
+test('phones hear of work types, but not while the schedule is off', async () => {
+  const { owner, member, add, items, siteId } = await setUp();
+  let catalog = 0;
+  async function pull() {
+    const reply = await ok(member.get(`/sync?catalog=${catalog}`));
+    catalog = reply.catalogVersion;
+    return reply.workTypes;
+  }
+  assert.deepEqual(await pull(), {});
+  for (const name of ['Paint', 'Roof', 'PAINT']) await add(name, 2, 4);
+  assert.deepEqual(await pull(), { [siteId]: ['Paint', 'Roof'] });
+  assert.equal(await pull(), undefined);
+
+  await ok(owner.post('/settings', { scheduleEnabled: false }));
+  assert.deepEqual(await pull(), {});
+  await ok(owner.post('/settings', { scheduleEnabled: true }));
+  assert.deepEqual(await pull(), { [siteId]: ['Paint', 'Roof'] });
+  assert.equal((await items()).length, 3);
+});
