@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import Fastify, { LogController } from 'fastify';
 
+import { createFileStore } from './gateways/fileStore.js';
+import { createPushLog } from './gateways/pushLog.js';
 import { api } from './http/api.js';
 import { sendError, sendNotFound } from './http/errors.js';
 import { webApp } from './http/webApp.js';
@@ -32,12 +35,15 @@ export function buildApp({
     requestTimeout: REQUEST_TIMEOUT,
     frameworkErrors: sendError,
   });
+  const pushLog = createPushLog(db);
   const context = {
     db,
     clock,
     dataDir,
     log: app.log,
-    punchListeners: [],
+    photoStore: createFileStore(join(dataDir, 'photos')),
+    pushLog,
+    push: pushLog,
     ...gateways,
   };
   app.setErrorHandler(sendError);

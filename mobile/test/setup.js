@@ -35,6 +35,14 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-file-system', () => require('./phoneHardware').fileSystem);
+jest.mock('expo-image-manipulator', () => require('./phoneHardware').imageManipulator);
+jest.mock('expo-image-picker', () => require('./phoneHardware').imagePicker);
+jest.mock('expo-location', () => require('./phoneHardware').location);
+jest.mock('expo-notifications', () => require('./phoneHardware').notifications);
+jest.mock('react-native-maps', () => require('./phoneHardware').maps);
+beforeEach(() => void require('./phoneHardware').resetPhone());
+
 // Set before the app makes its client, which copies axios's defaults.
 require('axios').default.defaults.adapter = require('./fakeServer').adapter;
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });

@@ -14,6 +14,7 @@ const STATUS_OF_CODE = {
   email_taken: 409,
   id_taken: 409,
   last_owner: 409,
+  photo_limit: 409,
   team_in_use: 409,
   expired: 410,
   too_large: 413,

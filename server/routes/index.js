@@ -1,11 +1,14 @@
 import { accountRoutes } from './accounts.js';
+import { alertRoutes } from './alerts.js';
 import { catalogRoutes } from './catalog.js';
 import { dayRoutes } from './days.js';
 import { exportRoutes } from './exports.js';
 import { healthRoutes } from './health.js';
 import { inviteRoutes } from './invites.js';
+import { mapRoutes } from './maps.js';
 import { memberRoutes } from './members.js';
 import { orgRoutes } from './orgs.js';
+import { photoRoutes } from './photos.js';
 import { punchRoutes } from './punches.js';
 import { scheduleRoutes } from './schedule.js';
 import { teamRoutes } from './team.js';
@@ -14,13 +17,16 @@ import { teamRoutes } from './team.js';
 export const routeModules = [
   // In alphabetical order.
   accountRoutes,
+  alertRoutes,
   catalogRoutes,
   dayRoutes,
   exportRoutes,
   healthRoutes,
   inviteRoutes,
+  mapRoutes,
   memberRoutes,
   orgRoutes,
+  photoRoutes,
   punchRoutes,
   scheduleRoutes,
   teamRoutes,

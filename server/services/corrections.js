@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { applyCorrection, fields, firstDateAffectedBy, readInstant, refuseInput } from '#rules';
 
-import { announceAccepted } from './acceptedPunches.js';
+import { alertAdmins } from './alerts.js';
 import { readDaysOn } from './days.js';
 import { recordChanges } from './history.js';
 import { openLog } from './openLog.js';
@@ -63,6 +63,6 @@ export async function correctPunches(context, caller, body) {
     const dates = [...new Set(touched.map((punch) => punch?.date).filter(Boolean))];
     return { org, member, accepted, days: await readDaysOn(trx, member, dates.sort(), now) };
   });
-  await announceAccepted(context, [outcome]);
+  await alertAdmins(context, [outcome]);
   return outcome.days;
 }

@@ -1,10 +1,9 @@
 import { distanceBetween, hasPosition, segmentsOf } from '#rules';
 
-/** The site of the segment that a punch with a fix begins or ends; a rejected one has only its own. */
-function siteIdFor(punch, { shifts }, calendar) {
-  const shift = shifts.findLast(({ steps }) => steps.some((step) => step.punch === punch));
-  if (!shift) return punch.siteId ?? null;
-  return segmentsOf(shift, calendar, Infinity).at(punch.type === 'clock_in' ? 0 : -1).siteId;
+/** The segment that a clock-in begins or a clock-out ends. A rejected punch has none. */
+export function segmentOfPunch({ id, type }, { shifts }, calendar) {
+  const shift = shifts.findLast(({ steps }) => steps.some(({ punch }) => punch.id === id));
+  return shift && segmentsOf(shift, calendar, Infinity).at(type === 'clock_in' ? 0 : -1);
 }
 
 /**
@@ -14,7 +13,7 @@ function siteIdFor(punch, { shifts }, calendar) {
 export async function measureDistances(replay, dates, { calendar, labels }) {
   for (const punch of replay.punches) {
     if (!dates.has(punch.date) || !hasPosition(punch)) continue;
-    const siteId = siteIdFor(punch, replay, calendar);
+    const siteId = (segmentOfPunch(punch, replay, calendar) ?? punch).siteId ?? null;
     if (siteId === (punch.distanceSiteId ?? null)) continue;
     punch.distanceSiteId = siteId;
     punch.distanceM = distanceBetween(punch, await labels.find('site', siteId));

@@ -7,7 +7,7 @@ const selectIn = (table, columns) =>
   );
 
 const LOOKUPS = {
-  site: selectIn('sites', ['id', 'lat', 'lng']),
+  site: selectIn('sites', ['id', 'name', 'lat', 'lng']),
   vehicle: selectIn('vehicles', 'id'),
 };
 

@@ -1,7 +1,7 @@
 import { firstDateAffectedBy, judgeReceipt, readInstant, replayLog } from '#rules';
 
 import { createSharedCommit } from '../db/sharedCommit.js';
-import { announceAccepted } from './acceptedPunches.js';
+import { alertAdmins } from './alerts.js';
 import { calendarOf } from './calendars.js';
 import { openLog } from './openLog.js';
 import { readOrg } from './orgs.js';
@@ -54,7 +54,7 @@ function resultFor(sent, { problem }, punch, memberId) {
 /** Gives `receive(caller, batch)`, which resolves with a result per punch once all are on disk. */
 export function createPunchReceiver(context) {
   const { db, clock } = context;
-  const commit = createSharedCommit(db, (outcomes) => announceAccepted(context, outcomes));
+  const commit = createSharedCommit(db, (outcomes) => alertAdmins(context, outcomes));
 
   return async (caller, batch) => {
     const now = clock();

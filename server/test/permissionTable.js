@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { addDays } from '#rules';
+
+import { drawPhoto } from './support/photos.js';
 import { ok, PASSWORD } from './support/server.js';
 
 // One row per route: [route, statuses, request].
@@ -56,6 +59,25 @@ const existingItem = async (team) => ({
 
 const EXPORT = { type: 'attendance', format: 'csv', periodStart: DATE, periodEnd: DATE };
 const existingExport = async ({ owner }) => ({ params: await ok(owner.post('/exports', EXPORT)) });
+
+const upload = async ({ member }) => ({
+  query: { id: randomUUID(), date: DATE, memberId: member.memberId },
+  body: await drawPhoto(),
+});
+
+// On a day of its own each time, since a day holds only five.
+let photoDays = 0;
+async function membersPhoto(team) {
+  const { body, query } = await upload(team);
+  const date = addDays(DATE, -photoDays++);
+  return { params: await ok(team.member.post('/photos', body, { query: { ...query, date } })) };
+}
+
+async function alertDevice(team, caller) {
+  const body = { token: 'phone' };
+  await caller.post('/alerts/devices', body);
+  return { body };
+}
 
 export const PERMISSIONS = [
   ['GET /health', ANYONE],
@@ -167,4 +189,13 @@ export const PERMISSIONS = [
   ],
   ['GET /team/status', ADMINS],
   ['GET /team/site-time', ADMINS, () => ({ query: RANGE })],
+
+  ['POST /photos', THIS_MEMBER, upload],
+  ['GET /photos/:id', THIS_MEMBER_AND_ADMINS, membersPhoto],
+  ['POST /photos/:id/remove', [401, OK, 404, 404, 404, 404], membersPhoto],
+  ['GET /team/punches', ADMINS, () => ({ query: { date: DATE } })],
+  ['GET /places', ADMINS, () => ({ query: { address: 'Lyon' } })],
+  ['GET /alerts', ADMINS],
+  ['POST /alerts/devices', ADMINS, alertDevice],
+  ['POST /alerts/collect', ADMINS, alertDevice],
 ];

@@ -5,8 +5,10 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 
+import { toast } from '../components/ui';
 import { colors } from '../constants/theme';
 import { useInviteLink } from '../store/InviteLinkContext';
+import { useAlertDelivery } from '../store/useAlertDelivery';
 import DrawerMenu from './DrawerMenu';
 import InviteLinkOpener from './InviteLinkOpener';
 import ScreenFrame from './ScreenFrame';
@@ -29,6 +31,7 @@ const routesOf = (Navigator, screens) =>
 /** A drawer around the tabs, under a stack. It has only the screens that this member may open. */
 export default function TeamNavigator({ member, org }) {
   const { code } = useInviteLink();
+  useAlertDelivery(toast);
   const screens = screensFor(member, org);
   const tabs = screens.filter(isTab).sort((a, b) => a.tab - b.tab);
   const pages = screens.filter((screen) => !isTab(screen));

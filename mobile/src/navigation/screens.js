@@ -30,6 +30,7 @@ const SCREENS = [
   { name: 'Day', title: 'Day detail', who: isActive, Body: DayScreen },
   { name: 'MemberHistory', title: 'History', who: isAdmin, Body: HistoryScreen },
   { name: 'Correction', title: 'Correct punches', who: isAdmin, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
+  { name: 'PunchMap', title: 'Punch map', icon: 'map', group: 'Work', who: isActive, needs: 'locationEnabled', Body: lazy(() => import('../screens/member/PunchMapScreen')) },
   { name: 'Review', title: 'Needs review', icon: 'flag', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
   { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
   { name: 'Export', title: 'Export', icon: 'download', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
@@ -42,6 +43,7 @@ const SCREENS = [
   { name: 'Members', title: 'Members', icon: 'people', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/MembersScreen')) },
 
   { name: 'TeamSettings', title: 'Team settings', icon: 'settings', group: 'Settings', who: isOwner, Body: lazy(() => import('../screens/admin/TeamSettingsScreen')) },
+  { name: 'Notifications', title: 'Notifications', icon: 'notifications', group: 'Settings', who: isAdmin, Body: lazy(() => import('../screens/admin/NotificationsScreen')) },
   { name: 'Account', title: 'Account', icon: 'person-circle', group: 'Settings', who: isActive, Body: lazy(() => import('../screens/member/AccountScreen')) },
   { name: 'JoinTeam', title: 'Join another team', icon: 'enter', group: 'Settings', who: isDeactivated, Body: JoinTeamScreen },
   { name: 'JoinTeam', title: 'Join another team', who: isOwner, Body: JoinTeamScreen },

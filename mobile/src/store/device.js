@@ -1,8 +1,10 @@
 import { client } from '../api/client';
 import { createDeviceCalls } from '../api/deviceCalls';
 import { newId } from '../platform/ids';
+import { photoFiles } from '../platform/photoFiles';
 import { storage } from '../platform/storage';
 import { createDevice } from '../sync/createDevice';
+import { deliverAlerts } from './alertDelivery';
 
 const clock = {
   now: () => Date.now(),
@@ -17,9 +19,13 @@ export const device = createDevice({
   calls: createDeviceCalls(client),
   clock,
   newId,
+  photoFiles,
   onSyncFailure: () => {},
 });
 
 export async function syncDevice() {
-  await (await device.openEngine())?.sync();
+  const engine = await device.openEngine();
+  if (!engine) return;
+  await engine.sync();
+  await deliverAlerts(engine.getState().profile.member);
 }

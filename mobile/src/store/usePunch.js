@@ -1,3 +1,4 @@
+import { locate } from '../platform/location';
 import { useEngineState } from './useEngineState';
 import { useSession } from './SessionContext';
 
@@ -10,7 +11,7 @@ export function usePunch() {
   const settling = useEngineState((state) => state.settling);
   return {
     settling,
-    tap: (request) => engine.tap(request),
+    tap: (request) => engine.tap(request, locate),
     relabel: engine.relabel,
     chooseForNextShift: engine.chooseForNextShift,
   };

@@ -86,6 +86,7 @@ async function createDayExtras(db) {
     .addColumn('date', 'text')
     .addColumn('takenAt', 'bigint')
     .addColumn('contentType', 'text')
+    .addColumn('storagePath', 'text')
     .addColumn('removedAt', 'bigint')
     .execute();
   await createIndex(db, 'photos', ['memberId', 'date']).execute();

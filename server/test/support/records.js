@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
-
 import { addDays, toInstant, utcDateOf } from '#rules';
 
+import { drawPhoto } from './photos.js';
 import { ok } from './server.js';
 
 // For servers on the real clock.
 
 export const today = () => utcDateOf(Date.now());
 
-export const IMAGE = await sharp({
-  create: { width: 64, height: 48, channels: 3, background: 'orange' },
-})
-  .jpeg()
-  .toBuffer();
+export const IMAGE = await drawPhoto();
 
 export const newPunch = (type, ms = Date.now(), details) => ({
   id: randomUUID(),

@@ -1,15 +1,15 @@
 import { colorOfSite, fields } from '@team-attendance/rules';
 
-import SiteFields from '../../components/catalog/SiteFields';
 import CatalogScreen from './CatalogScreen';
+import SiteForm from './SiteForm';
 
 const SITES = {
   plural: 'sites',
   noun: 'site',
   icon: 'business',
   purpose: 'Add the places where your crew works, and their hours are totalled for each one.',
-  rules: { name: fields.siteName, address: fields.address },
-  Fields: SiteFields,
+  rules: { name: fields.siteName, address: fields.address, lat: fields.lat, lng: fields.lng },
+  Fields: SiteForm,
   detailOf: (site) => site.address,
   colorOf: colorOfSite,
 };

@@ -18,6 +18,7 @@ import { missingClockOut } from '../../utils/correctionDraft';
 import { describeDaySpan } from '../../utils/dayWording';
 import { formatDuration } from '../../utils/format';
 import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
+import DayExtras from './DayExtras';
 import SegmentActions from './SegmentActions';
 
 /** A member relabels today's segments and those of their open shift. */
@@ -102,6 +103,7 @@ export default function DayBody({ day, owner, navigation }) {
           <SiteSplitBar minutes={day.sites} sites={sites} />
         </Card>
       )}
+      <DayExtras day={day} isOwn={owner.isOwn} />
       {punches.length > 0 && (
         <PunchesCard
           {...{ day, calendar }}

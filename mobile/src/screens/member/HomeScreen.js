@@ -20,6 +20,7 @@ import { useShift } from '../../store/useShift';
 import { formatTime } from '../../utils/format';
 import TeamSetup from '../admin/TeamSetup';
 import HomeSheets from './HomeSheets';
+import LocationNotice from './LocationNotice';
 import { useHomeActions } from './useHomeActions';
 
 function timesOf({ status, standing, today }, calendar) {
@@ -91,6 +92,7 @@ export default function HomeScreen({ navigation }) {
           onOpen={setSheet}
         />
       </Card>
+      <LocationNotice />
       <OutboxBanners outbox={outbox} onOpen={openOutbox} />
       <FlaggedDays days={shift.flagged} calendar={calendar} onOpen={openDay} />
       <TeamSetup />

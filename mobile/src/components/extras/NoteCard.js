@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { colors } from '../../constants/theme';
+import { Button, Card, Pill, Text } from '../ui';
+import NoteSheet from './NoteSheet';
+
+/** Without `onSave` the note can only be read. */
+export default function NoteCard({ note, isPending, onSave }) {
+  const [editing, setEditing] = useState(false);
+  return (
+    <Card
+      title="Work note"
+      icon="document-text-outline"
+      trailing={isPending && <Pill tone="amber" icon="cloud-upload-outline" text="Pending" />}
+    >
+      {note ? <Text selectable>{note}</Text> : <Text color={colors.detail}>No note.</Text>}
+      {onSave && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          title={note ? 'Edit note' : 'Add note'}
+          onPress={() => setEditing(true)}
+        />
+      )}
+      {editing && <NoteSheet note={note} onSave={onSave} onClose={() => setEditing(false)} />}
+    </Card>
+  );
+}

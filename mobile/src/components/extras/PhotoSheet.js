@@ -1,0 +1,48 @@
+import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { colors, radii } from '../../constants/theme';
+import { Button, confirm, QueryState, Sheet, useAction } from '../ui';
+
+const SHARE_OF_SCREEN = 0.55;
+const REMOVAL = {
+  title: 'Remove this photo?',
+  text: 'This cannot be undone.',
+  confirmTitle: 'Remove',
+  danger: true,
+};
+
+export default function PhotoSheet({ photo, name, onRemove, onClose }) {
+  const height = useWindowDimensions().height * SHARE_OF_SCREEN;
+  const removal = useAction(async () => {
+    if (await confirm(REMOVAL)) await onRemove();
+  });
+  return (
+    <Sheet
+      title={name}
+      detail={photo.uploadState === 'pending' && 'Saved on this phone, and waiting to be sent'}
+      icon="image-outline"
+      onClose={onClose}
+      footer={
+        onRemove && (
+          <Button grow variant="caution" icon="trash-outline" title="Remove photo" {...removal} />
+        )
+      }
+    >
+      <QueryState query={photo.picture}>
+        {(uri) => (
+          <Image
+            alt={name}
+            aria-label={name}
+            source={{ uri }}
+            resizeMode="contain"
+            style={[styles.picture, { height }]}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { borderRadius: radii.control, backgroundColor: colors.night },
+});

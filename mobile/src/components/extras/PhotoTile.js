@@ -1,0 +1,29 @@
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { Icon, Pill, Touchable } from '../ui';
+
+export default function PhotoTile({ photo: { picture, uploadState }, name, onPress }) {
+  const isPending = uploadState === 'pending';
+  return (
+    <Touchable label={isPending ? `${name}, pending` : name} onPress={onPress} style={styles.tile}>
+      {picture.data && <Image source={{ uri: picture.data }} style={StyleSheet.absoluteFill} />}
+      {picture.isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {picture.isLoadingError && <Icon name="cloud-offline-outline" color={colors.detail} />}
+      {isPending && <Pill tone="amber" text="Pending" style={styles.mark} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: '31%',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.tint,
+  },
+  mark: { position: 'absolute', bottom: spacing.xs, alignSelf: 'center' },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import { formatDistance } from '../../utils/format';
+import { ListRow, Text } from '../ui';
+
+function detailOf({ distanceM, accuracyM, pending }) {
+  const facts = [
+    Number.isFinite(distanceM) && `${formatDistance(distanceM)} from the site`,
+    Number.isFinite(accuracyM) && `Accurate to ${formatDistance(Math.round(accuracyM))}`,
+    pending && 'Pending',
+  ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+export default function MappedPunchRow({ pin, selected, onPress }) {
+  const badge = (
+    <View style={[styles.badge, { backgroundColor: pin.color }]}>
+      <Text variant="strong" color={colors.onDark}>
+        {pin.mark}
+      </Text>
+    </View>
+  );
+  return (
+    <ListRow
+      leading={badge}
+      title={pin.title}
+      detail={detailOf(pin)}
+      selected={selected}
+      onPress={onPress}
+    >
+      <Text variant="detail">{`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`}</Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: spacing.xxl,
+    minHeight: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { Banner, ListRow, Text } from '../ui';
+
+// The population tells apart namesakes in one country.
+const detailOf = ({ region, country, population }) =>
+  [region, country, population > 0 && `${population.toLocaleString('en')} people`]
+    .filter(Boolean)
+    .join(' · ');
+
+export default function PlaceChoices({ places, onChoose }) {
+  if (places.length === 0) {
+    return (
+      <Banner
+        tone="amber"
+        title="No town found"
+        text="Add the town to the address, drag the pin, or type the position."
+      />
+    );
+  }
+  return (
+    <View style={styles.choices}>
+      <Text variant="label">Town centres</Text>
+      {places.map((place) => (
+        <ListRow
+          key={place.id}
+          flat
+          icon="location-outline"
+          title={place.name}
+          detail={detailOf(place)}
+          onPress={() => onChoose(place)}
+        />
+      ))}
+      <Text variant="detail">Places from GeoNames (geonames.org), CC BY 4.0</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { gap: spacing.xs } });

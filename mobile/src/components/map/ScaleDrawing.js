@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { colors, spacing, tones } from '../../constants/theme';
+import { formatDistance } from '../../utils/format';
+import { projectionOf, roundLengthWithin } from '../../utils/mapFrame';
+import { Text } from '../ui';
+import DrawnPin from './DrawnPin';
+
+const LONGEST_RULER = 90;
+const LEAST_RADIUS = 4;
+const NAME_WIDTH = 140;
+
+function gridOf(width, height, step) {
+  const lines = (length, draw) =>
+    Array.from({ length: Math.ceil(length / step) }, (_, index) => draw(spacing.md + index * step));
+  const down = lines(width, (x) => `M${x} 0V${height}`);
+  return [...down, ...lines(height, (y) => `M0 ${height - y}H${width}`)].join('');
+}
+
+/** The map without streets, for a browser, a build with no key, and no signal. See PlaceMap. */
+export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const measure = ({ nativeEvent }) => setSize(nativeEvent.layout);
+  if (width === 0) return <View style={styles.drawing} onLayout={measure} />;
+
+  const { metresPerPixel, toPoint, toPosition } = projectionOf(region, width, height);
+  const rulerM = roundLengthWithin(LONGEST_RULER * metresPerPixel);
+  const ruler = rulerM / metresPerPixel;
+  const placed = (marks) =>
+    marks
+      .map((mark) => ({ ...mark, ...toPoint(mark) }))
+      .filter(({ x, y }) => Math.abs(x - width / 2) < width && Math.abs(y - height / 2) < height);
+  const rings = placed(circles).map((circle) => ({
+    ...circle,
+    radius: Math.max(LEAST_RADIUS, circle.radiusM / metresPerPixel),
+  }));
+
+  return (
+    <View role="img" aria-label={label} style={styles.drawing} onLayout={measure}>
+      <Svg width={width} height={height}>
+        <Path d={gridOf(width, height, ruler)} stroke={tones.navy.border} />
+        {rings.map(({ id, x, y, radius, color }) => (
+          <Circle
+            key={id}
+            cx={x}
+            cy={y}
+            r={radius}
+            fill={color}
+            fillOpacity={0.15}
+            stroke={color}
+            strokeWidth={2}
+          />
+        ))}
+        <Path
+          d={`M${spacing.md} ${height - spacing.lg}v4h${ruler}v-4`}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2}
+        />
+      </Svg>
+      {rings.map(({ id, x, y, radius, name }) => (
+        <Text
+          key={id}
+          variant="caption"
+          centered
+          numberOfLines={1}
+          style={[styles.name, { left: x - NAME_WIDTH / 2, top: y + radius + 2 }]}
+        >
+          {name}
+        </Text>
+      ))}
+      <Text variant="caption" style={styles.ruler}>
+        {formatDistance(rulerM)}
+      </Text>
+      {placed(pins).map((pin) => (
+        <DrawnPin key={pin.id} {...pin} onDrop={onMove && ((point) => onMove(toPosition(point)))} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { flex: 1, userSelect: 'none' },
+  name: { position: 'absolute', width: NAME_WIDTH },
+  ruler: { position: 'absolute', left: spacing.lg, bottom: spacing.lg },
+});

@@ -1,0 +1,2 @@
+// react-native-maps throws on import in a browser.
+export const loadStreetMaps = () => null;

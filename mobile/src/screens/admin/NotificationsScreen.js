@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  Card,
+  EmptyState,
+  Heading,
+  ListRow,
+  ListScreen,
+  SwitchRow,
+  useAction,
+} from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useSession } from '../../store/SessionContext';
+import { useAlerts } from '../../store/useAlerts';
+import { formatDateTime } from '../../utils/format';
+
+const LOOKS = {
+  clock_in: { icon: 'log-in-outline', tone: 'green' },
+  clock_out: { icon: 'log-out-outline', tone: 'navy' },
+};
+
+export default function NotificationsScreen() {
+  const { calendar } = useSession();
+  const { log, isOn, toggle, isBlocked, allow } = useAlerts();
+  const switching = useAction(toggle);
+
+  const header = (
+    <View style={styles.header}>
+      <Card>
+        <SwitchRow
+          title="Team clock-in and clock-out alerts"
+          detail="They come within seconds while the app is open. With it closed they come late, or when you next open it."
+          value={isOn}
+          disabled={switching.busy}
+          onChange={switching.onPress}
+        />
+      </Card>
+      {isBlocked && (
+        <Banner
+          tone="amber"
+          icon="notifications-off-outline"
+          text="Alerts show only inside the app. Allow its notifications here or in your phone's settings."
+          action={{ title: 'Allow', onPress: allow }}
+        />
+      )}
+      <Heading title="Recent alerts" />
+    </View>
+  );
+
+  return (
+    <ListScreen
+      query={log}
+      header={header}
+      items={log.data}
+      keyOf={(alert) => alert.punchId}
+      renderItem={({ type, text, deviceTime }) => (
+        <ListRow {...LOOKS[type]} title={text} detail={formatDateTime(deviceTime, calendar)} />
+      )}
+      empty={
+        <EmptyState
+          icon="notifications-outline"
+          title="No alerts yet"
+          text={
+            isOn ? 'The next clock-in or clock-out shows here.' : 'Switch alerts on to get them.'
+          }
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

@@ -1,0 +1,13 @@
+import SiteFields from '../../components/catalog/SiteFields';
+import PositionFields from '../../components/map/PositionFields';
+import { useSitePlacing } from '../../store/useMapData';
+
+export default function SiteForm({ form }) {
+  const { sites, startFrom, findPlaces } = useSitePlacing();
+  return (
+    <>
+      <SiteFields form={form} />
+      <PositionFields form={form} sites={sites} startFrom={startFrom} onFindPlaces={findPlaces} />
+    </>
+  );
+}

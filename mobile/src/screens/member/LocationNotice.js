@@ -1,0 +1,24 @@
+import { Banner, useAction } from '../../components/ui';
+import { useLocationNotice } from '../../store/useLocationNotice';
+
+/** A banner and never a dialog, so that nothing stands between a member and a punch. */
+export default function LocationNotice() {
+  const { notice, allow, dismiss } = useLocationNotice();
+  const { onPress } = useAction(notice === 'missed' ? dismiss : allow);
+  if (!notice) return null;
+  return notice === 'missed' ? (
+    <Banner
+      tone="amber"
+      icon="location-outline"
+      title="Punch saved without a location"
+      text="Location is off for this app, or no fix came in 10 seconds. Your time still counts."
+      action={{ title: 'OK', onPress }}
+    />
+  ) : (
+    <Banner
+      icon="location-outline"
+      text="Your team records your location when you clock in and out, and at no other time."
+      action={{ title: 'Allow', onPress }}
+    />
+  );
+}

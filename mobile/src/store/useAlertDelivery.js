@@ -1,0 +1,25 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { deliverAlerts, wantsAlerts } from './alertDelivery';
+import { useSession } from './SessionContext';
+
+const POLL_MS = 10_000;
+
+/** Raises an admin's alerts while the app is open. `showInApp(text)` gets those that may go unseen. */
+export function useAlertDelivery(showInApp) {
+  const { member } = useSession();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (!wantsAlerts(member)) return undefined;
+    async function poll() {
+      const raised = await deliverAlerts(member);
+      if (!raised) return;
+      queryClient.invalidateQueries({ queryKey: ['alerts'] });
+      if (!raised.wasSeen) showInApp(raised.body);
+    }
+    poll();
+    const timer = setInterval(poll, POLL_MS);
+    return () => clearInterval(timer);
+  }, [member, queryClient, showInApp]);
+}

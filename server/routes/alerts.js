@@ -1,0 +1,23 @@
+import { collectAlerts } from '../services/alerts.js';
+import { object } from './schemas.js';
+
+const config = { access: 'admin' };
+const schema = { body: object({ token: { type: 'string', minLength: 1, maxLength: 500 } }) };
+
+export function alertRoutes(app, context) {
+  // Here, because a plugin's hook runs before that of whoever closes the database.
+  app.addHook('onClose', () => context.pushLog.flush());
+
+  app.get('/alerts', { config, schema: {} }, async ({ caller }) => ({
+    alerts: await context.pushLog.list(caller.member.id),
+  }));
+
+  app.post('/alerts/devices', { config, schema }, async ({ caller, body }, reply) => {
+    await context.push.register(body.token, caller.member.id);
+    return reply.code(204).send();
+  });
+
+  app.post('/alerts/collect', { config, schema }, ({ caller, body }) =>
+    collectAlerts(context, body.token, caller.member.id),
+  );
+}

@@ -1,0 +1,22 @@
+import { listMappedPunches, placesForAddress } from '../services/maps.js';
+import { object, text } from './schemas.js';
+
+const config = { access: 'admin' };
+
+export function mapRoutes(app, context) {
+  app.get(
+    '/places',
+    { config, schema: { querystring: object({ address: text }) } },
+    async ({ caller, query }) => ({
+      places: await placesForAddress(context, caller.member.orgId, query.address),
+    }),
+  );
+
+  app.get(
+    '/team/punches',
+    { config, schema: { querystring: object({ date: text }) } },
+    async ({ caller, query }) => ({
+      punches: await listMappedPunches(context, caller.member.orgId, query.date),
+    }),
+  );
+}
