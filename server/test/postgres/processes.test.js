@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { HOUR, MINUTE } from '#rules';
+
 import { startProcess, temporaryStorage } from '../support/processes.js';
+import { newPunch, sendPhoto, sendPunches, storedPunches, today } from '../support/records.js';
 import { atOnce, ok, tally } from '../support/server.js';
 
 // Both start together on an empty database, so they also race to migrate it.
@@ -52,4 +55,40 @@ test('two owners who demote each other through different processes leave one', a
     assert.deepEqual(tally(replies), { 200: 1, 403: 1 });
     survivor = replies.findIndex(({ status }) => status === 200);
   }
+});
+
+test('of two clock-ins at once, one is accepted', async () => {
+  const owner = await servers[0].addOwner();
+  const shifts = 30;
+  for (let shift = shifts; shift > 0; shift--) {
+    const start = Date.now() - shift * HOUR;
+    await onBoth(2, owner, (caller, index) =>
+      ok(sendPunches(caller, owner.memberId, [newPunch('clock_in', start + index)])),
+    );
+    const accepted = (await storedPunches(owner)).filter(
+      ({ deviceTime, syncState }) => Date.parse(deviceTime) >= start && syncState === 'synced',
+    );
+    assert.equal(accepted.length, 1);
+    await ok(sendPunches(owner, owner.memberId, [newPunch('clock_out', start + MINUTE)]));
+  }
+});
+
+test('one punch sent to both processes is stored once', async () => {
+  const owner = await servers[0].addOwner();
+  const punch = newPunch('clock_in');
+  const replies = await onBoth(6, owner, (caller) =>
+    ok(sendPunches(caller, owner.memberId, [punch])),
+  );
+  assert.ok(replies.every(({ results }) => results[0].syncState === 'synced'));
+  assert.equal((await storedPunches(owner)).length, 1);
+});
+
+test('twelve photos at once leave five, which either process serves', async () => {
+  const owner = await servers[0].addOwner();
+  const date = today();
+  const replies = await onBoth(12, owner, (caller) => sendPhoto(caller, date));
+  const stored = replies.filter(({ status }) => status < 300);
+  assert.deepEqual([stored.length, tally(replies)[409]], [5, 7]);
+  for (const { body } of stored)
+    await onBoth(2, owner, (caller) => ok(caller.get(`/photos/${body.id}`)));
 });

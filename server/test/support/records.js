@@ -49,10 +49,12 @@ export async function addRecords(server) {
     await ok(sendPunches(owner, owner.memberId, punches));
   }
   await ok(owner.post(`/days/${dates[0]}/note`, { note: 'Poured the slab 🏗' }));
+  const item = { siteId, workType: 'Slab', startDate: dates[0], endDate: dates[9] };
+  await ok(owner.post('/schedule-items', item));
   const photo = await ok(sendPhoto(owner, dates[0]));
 
   const paths = [
-    ...['/me', '/invites', '/sites', '/vehicles', `/photos/${photo.id}`],
+    ...['/me', '/invites', '/sites', '/vehicles', '/schedule-items', `/photos/${photo.id}`],
     ...[`/punches?${recentRange()}`, `/days?${recentRange()}`],
   ];
   const readBack = ({ as }) => Promise.all(paths.map((path) => ok(as(owner.token).get(path))));
