@@ -1,5 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import { formatDateTime } from '../../utils/format';
-import { Banner, Button } from '../ui';
+import { Banner, Button, Row } from '../ui';
 
 /** A shift that has been open for over 16 hours. `overdue` is useShift's. */
 export default function OverdueNotice({ overdue, calendar, onForgot }) {
@@ -16,12 +19,19 @@ export default function OverdueNotice({ overdue, calendar, onForgot }) {
       />
     );
   }
+  const choice = { variant: 'secondary', style: styles.choice };
   return (
-    <Banner tone="amber" title="Your last shift is still open" text={`It began ${began}.`}>
-      <Button variant="secondary" title="I forgot to clock out" onPress={onForgot} />
-      {canResume && (
-        <Button variant="secondary" title="Still working" onPress={() => setResumed(true)} />
-      )}
-    </Banner>
+    <View style={styles.notice}>
+      <Banner tone="amber" title="Your last shift is still open" text={`It began ${began}.`} />
+      <Row wrap gap={spacing.sm}>
+        <Button {...choice} title="I forgot to clock out" onPress={onForgot} />
+        {canResume && <Button {...choice} title="Still working" onPress={() => setResumed(true)} />}
+      </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.sm },
+  choice: { flexGrow: 1, flexShrink: 1 },
+});

@@ -40,7 +40,7 @@ export default function ClockTimeField({ control, name, calendar, min, max, hint
           ref={field.ref}
           label="Time"
           icon="time-outline"
-          placeholder="17:30"
+          placeholder="HH:MM"
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}
