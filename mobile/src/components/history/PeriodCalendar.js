@@ -1,10 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext, lazy, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { Card } from '../ui';
-import MonthCalendar from '../ui/MonthCalendar';
 import CalendarDay from './CalendarDay';
+
+const MonthCalendar = lazy(() => import('../ui/MonthCalendar'));
 
 const monthOf = (date) => date.slice(0, 7);
 

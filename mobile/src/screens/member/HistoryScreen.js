@@ -1,9 +1,10 @@
 import { addDays, isAdmin, periodOf, totalsOf } from '@team-attendance/rules';
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 
 import WorkedHero from '../../components/days/WorkedHero';
 import DayCard from '../../components/history/DayCard';
 import MemberPicker from '../../components/history/MemberPicker';
+import PeriodCalendar from '../../components/history/PeriodCalendar';
 import SiteSplitBar from '../../components/sites/SiteSplitBar';
 import {
   Card,
@@ -22,8 +23,6 @@ import { useMembers } from '../../store/useMembers';
 import { useNames } from '../../store/useNames';
 import { useOwnStatus } from '../../store/useOwnTime';
 import { formatCount, formatPeriod } from '../../utils/format';
-
-const PeriodCalendar = lazy(() => import('../../components/history/PeriodCalendar'));
 
 const VIEWS = [
   { value: 'list', title: 'List', icon: 'list' },

@@ -1,0 +1,217 @@
+import {
+  enterTime,
+  expectFigures,
+  figure,
+  itemsOf,
+  openDayOf,
+  saveCorrection,
+  sheet,
+} from './support/days.js';
+import {
+  answer,
+  button,
+  expect,
+  field,
+  loseNextReply,
+  openScreen,
+  signIn,
+  test,
+} from './support/fixtures.js';
+
+const at = (time) => `2026-03-10T${time}:00Z`;
+const punchesOf = async (person, date = '2026-03-10') =>
+  (await person.get(`/punches?from=${date}&to=${date}`)).punches;
+const draftRow = (page, name) =>
+  button(page.getByRole('list', { name: 'Punches to correct' }), name);
+const segment = (page, name) => button(page.getByRole('list', { name: 'Timeline' }), name);
+
+/** Mia worked 08:00 to 17:00, at Harbour until 11:00 and then at Mill. It is now 19:00. */
+async function addWorkedDay(server, setTime) {
+  await setTime(at('19:00'));
+  const team = await server.addTeam();
+  const [harbour, mill] = [await team.addSite('Harbour'), await team.addSite('Mill')];
+  const mia = await team.addMember('Mia');
+  await mia.punch(
+    ['clock_in', '2026-03-10T08:00:42Z', { siteId: harbour.id }],
+    ['site_switch', at('11:00'), { siteId: mill.id }],
+    ['clock_out', at('17:00')],
+  );
+  return { owner: team.owner, mia };
+}
+
+async function pickSite(page, name) {
+  await button(page, /^Site: /).click();
+  await button(sheet(page, 'Choose a site'), new RegExp(`^${name}`)).click();
+}
+
+async function addPunch(page, type, time) {
+  await button(page, 'Add a punch').click();
+  await page.getByRole('radio', { name: type }).click();
+  await enterTime(page, time);
+}
+
+test("several changes make one correction, which the member's phone picks up", async ({
+  page,
+  newPhone,
+  server,
+  setTime,
+}) => {
+  const { owner, mia } = await addWorkedDay(server, setTime);
+  const phone = await newPhone();
+  await signIn(phone, mia);
+  await openScreen(phone, 'Today');
+  await expectFigures(phone, 'Worked: 9h 00m');
+  await expect(button(phone, 'Correct punches')).toBeHidden();
+
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+  await button(page, 'Correct punches').click();
+  await draftRow(page, /Clock-out/).click();
+  await enterTime(page, '19:30');
+  await expect(page.getByRole('alert')).toContainText('still to come');
+  await enterTime(page, '1800');
+
+  await addPunch(page, 'Break end', '12:45');
+  await expect(page.getByRole('alert')).toContainText(
+    'break end at 2026-03-10 12:45 would be out of sequence',
+  );
+  await expect(button(page, 'Save 2 changes')).toBeDisabled();
+  await addPunch(page, 'Break start', '12:00');
+  await draftRow(page, /Site switch/).click();
+  await button(page, 'Void this punch').click();
+  await expectFigures(
+    page,
+    'Worked: from 9h 00m to 9h 15m',
+    'Overtime: from 0m to 1h 00m',
+    'Mill: from 6h 00m to 0m',
+  );
+
+  await button(page, 'Save 4 changes').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a reason.');
+  await button(page, 'Back').click();
+  await answer(page, 'Keep editing');
+  await saveCorrection(page, 'From the paper sheet');
+  await expectFigures(page, 'Worked: 9h 15m', 'Break: 45m');
+
+  await expect(figure(phone, 'Worked: 9h 15m')).toBeVisible({ timeout: 45_000 });
+  await expect(itemsOf(phone, 'Punches').last()).toContainText(/18:00.*Originally 17:00/);
+  await expect(itemsOf(phone, 'History of changes')).toHaveText([
+    /Site switch at 11:00 voided/,
+    /Break start at 12:00 added/,
+    /Break end at 12:45 added/,
+    /Clock-out corrected.*17:00 → 18:00.*From the paper sheet.*Olive/,
+  ]);
+});
+
+test('moving, splitting and relabelling shift minutes between sites and leave worked alone', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { owner, mia } = await addWorkedDay(server, setTime);
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+
+  await segment(page, /^Mill/).click();
+  await button(page, 'Move its start').click();
+  await enterTime(page, '12:00');
+  await expectFigures(
+    page,
+    'Worked: 9h 00m',
+    'Harbour: from 3h 00m to 4h 00m',
+    'Mill: from 6h 00m to 5h 00m',
+  );
+  await saveCorrection(page, 'Left later');
+
+  await segment(page, /^Mill/).click();
+  await button(page, 'Split between two sites').click();
+  await pickSite(page, 'Harbour');
+  await enterTime(page, '15:00');
+  await saveCorrection(page, 'Went back');
+  await expect(itemsOf(page, 'Timeline')).toHaveText([/Harbour/, /Mill/, /Harbour/]);
+  await expectFigures(page, 'Worked: 9h 00m', 'Harbour: 6h 00m', 'Mill: 3h 00m');
+
+  await segment(page, /^Harbour.*08:00/).click();
+  await button(page, 'Change the site').click();
+  await pickSite(page, 'Mill');
+  await button(page, 'Done').click();
+  await saveCorrection(page, 'Wrong site');
+  await expectFigures(page, 'Worked: 9h 00m', 'Harbour: 2h 00m', 'Mill: 7h 00m');
+  expect((await punchesOf(mia))[0]).toMatchObject({
+    deviceTime: '2026-03-10T08:00:42.000Z',
+    originalDeviceTime: null,
+  });
+});
+
+test('saving again after a lost reply adds nothing twice', async ({ page, server, setTime }) => {
+  const { owner, mia } = await addWorkedDay(server, setTime);
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+  await button(page, 'Correct punches').click();
+  await addPunch(page, 'Break start', '12:00');
+  await addPunch(page, 'Break end', '12:30');
+  await loseNextReply(page, '/corrections');
+  await field(page, 'Reason').fill('Lunch');
+  await button(page, 'Save 2 changes').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expect(field(page, 'Reason')).toHaveValue('Lunch');
+  await saveCorrection(page, 'Lunch');
+  await expectFigures(page, 'Worked: 8h 30m');
+  await expect(itemsOf(page, 'History of changes')).toHaveCount(2);
+  expect(await punchesOf(mia)).toHaveLength(5);
+});
+
+test('a punch from a phone whose clock was years ahead is moved to its real day', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await setTime(at('19:00'));
+  const { owner, addMember } = await server.addTeam();
+  const mia = await addMember('Mia');
+  await mia.punch(['clock_in', at('08:00')], ['clock_out', '2031-06-01T16:00:00Z']);
+  await signIn(page, owner);
+  await openScreen(page, 'Needs review');
+  await button(page, /^Mia.*2031/).click();
+  await button(page, 'Fix').click();
+  await draftRow(page, /Clock-out/).click();
+  await button(page, 'Use the day it was received, Mar 10').click();
+  await enterTime(page, '16:00');
+  await expectFigures(page, 'Worked: from 11h 00m to 8h 00m');
+  await saveCorrection(page, 'Clock was wrong');
+  expect((await punchesOf(mia)).map(({ rejectReason }) => rejectReason)).toEqual([null, null]);
+});
+
+/** Opens the clock-out of Mia's shift in Berlin, on the morning of `date`. */
+async function openNightClockOut({ page, server, setTime }, date, [start, end]) {
+  await setTime(`${date}T10:00:00Z`);
+  const { owner, addMember } = await server.addTeam({ timeZone: 'Europe/Berlin' });
+  const mia = await addMember('Mia');
+  await mia.punch(['clock_in', start], ['clock_out', end]);
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+  await button(page, 'Correct punches').click();
+  await draftRow(page, /Clock-out/).click();
+  return mia;
+}
+
+test('an hour that daylight saving repeats is asked about', async ({ page, server, setTime }) => {
+  const shift = ['2026-10-25T00:00:00+02:00', '2026-10-25T06:00:00+01:00'];
+  const mia = await openNightClockOut({ page, server, setTime }, '2026-10-25', shift);
+  await enterTime(page, '02:30');
+  await expect(page.getByRole('alert')).toContainText('came twice');
+  await page.getByRole('radio', { name: 'After the clocks went back' }).click();
+  await button(page, 'Done').click();
+  await expectFigures(page, 'Worked: from 7h 00m to 3h 30m');
+  await saveCorrection(page, 'Left early');
+  expect((await punchesOf(mia, '2026-10-25'))[1].deviceTime).toBe('2026-10-25T01:30:00.000Z');
+});
+
+test('an hour that daylight saving skips is refused', async ({ page, server, setTime }) => {
+  const shift = ['2026-03-29T00:00:00+01:00', '2026-03-29T06:00:00+02:00'];
+  await openNightClockOut({ page, server, setTime }, '2026-03-29', shift);
+  await enterTime(page, '02:30');
+  await expect(page.getByRole('alert')).toContainText('skipped this time');
+  await enterTime(page, '03:30');
+  await expectFigures(page, 'Worked: from 5h 00m to 2h 30m');
+});
