@@ -30,8 +30,8 @@ async function earliestTimeOf({ trx, member, labels }, changes) {
   for (const change of changes) {
     await labels.refuseUnknown(change);
     const punch = named.get(idOf(change));
-    if (punch && change.op === 'add') throw idTaken();
     if (punch?.memberId === member.id) instants.push(punch.deviceTime);
+    else if (punch && change.op === 'add') throw idTaken();
     if (change.deviceTime) instants.push(change.deviceTime);
   }
   if (instants.length === 0) throw notFound('punch');

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import { toInstant } from '#rules';
+
+import { ok } from './server.js';
+
+export const TODAY = '2026-03-10';
+
+/** `time` is `HH:mm` in UTC on `day` of March 2026. */
+export const at = (time, day = 10) => `2026-03-${String(day).padStart(2, '0')}T${time}:00.000Z`;
+
+export const punch = (type, deviceTime, rest) => ({ id: randomUUID(), type, deviceTime, ...rest });
+
+export const verdictsOf = (results) => results.map(({ rejectReason }) => rejectReason);
+
+/** A team at 20:00 today, with sites `A` and `B`, and its member's log at hand. */
+export async function addCrew(server, settings) {
+  server.clock.set(at('20:00'));
+  const team = await server.addTeam(settings);
+  const { admin, member } = team;
+  const { memberId } = member;
+  const addSite = async (name, lat) => (await ok(admin.post('/sites', { name, lat, lng: 13 }))).id;
+  const read = async (path, from = '2026-01-01', to = '2026-12-31') =>
+    (await ok(member.get(`/${path}?from=${from}&to=${to}`)))[path];
+
+  async function send(...punches) {
+    const batch = { memberId, sentAt: toInstant(server.clock()), punches };
+    return (await ok(member.post('/punches', batch))).results;
+  }
+
+  async function boardRow() {
+    const { members } = await ok(admin.get('/team/status'));
+    return members.find((row) => row.memberId === memberId);
+  }
+
+  return {
+    ...team,
+    memberId,
+    A: await addSite('A', 52),
+    B: await addSite('B', 52.01),
+    send,
+    boardRow,
+    days: (...range) => read('days', ...range),
+    punches: (...range) => read('punches', ...range),
+    review: () => ok(admin.get('/review')),
+    history: async (date = TODAY) => (await ok(member.get(`/days/${date}/history`))).changes,
+    correct: (...changes) => admin.post('/corrections', { memberId, reason: 'Asked to', changes }),
+  };
+}
