@@ -2,7 +2,9 @@ import { registerRootComponent } from 'expo';
 
 import App from './App';
 import { runInBackground } from './src/platform/background';
-import { syncDevice } from './src/store/device';
+import { device, syncDevice } from './src/store/device';
+import { startWidget } from './src/widget/startWidget';
 
+startWidget(device);
 runInBackground(syncDevice);
 registerRootComponent(App);

@@ -83,11 +83,22 @@ export function createCalendar(hoursHistory) {
     return insideDayAfter * 2 > shiftEnd - shiftStart ? dayAfter : standardHoursOn(era, date);
   }
 
+  /** The next `count` stretches `{from, aheadMs}` of the team's clock against UTC, for code with no zones. */
+  function offsetsFrom(ms, count) {
+    const { untils, offsets } = newestFirst[0].zone;
+    const first = untils.findIndex((until) => until > ms);
+    return offsets.slice(first, first + count).map((offset, index) => ({
+      from: index === 0 ? 0 : untils[first + index - 1],
+      aheadMs: -offset * MINUTE,
+    }));
+  }
+
   return {
     dateOf,
     dateTimeOf,
     timeOf: (ms) => dateTimeOf(ms).slice(11),
     instantsAt,
+    offsetsFrom,
     standardHoursFor,
   };
 }

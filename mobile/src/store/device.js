@@ -1,10 +1,12 @@
 import { client } from '../api/client';
 import { createDeviceCalls } from '../api/deviceCalls';
+import { reportError, setReportedMember } from '../platform/crashReports';
 import { newId } from '../platform/ids';
 import { photoFiles } from '../platform/photoFiles';
 import { storage } from '../platform/storage';
 import { createDevice } from '../sync/createDevice';
 import { deliverAlerts } from './alertDelivery';
+import { watchDevice } from '../sync/watchDevice';
 
 const clock = {
   now: () => Date.now(),
@@ -20,8 +22,10 @@ export const device = createDevice({
   clock,
   newId,
   photoFiles,
-  onSyncFailure: () => {},
+  onSyncFailure: (error, lane) => reportError(error, `sync/${lane}`),
 });
+
+watchDevice(device, (engine) => setReportedMember(engine?.getState().profile.member?.id ?? null));
 
 export async function syncDevice() {
   const engine = await device.openEngine();

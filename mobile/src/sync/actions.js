@@ -12,7 +12,7 @@ import { ownLogOf } from './ownLog.js';
 import { FIX_WAIT_MS } from './sendPunches.js';
 
 /** Longer than a double tap, and shorter than anyone's decision to punch again. */
-const SETTLE_MS = 700;
+export const SETTLE_MS = 700;
 
 const takesFix = ({ action, at }) => action.startsWith('clock_') && at === undefined;
 
@@ -47,12 +47,13 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
   }
 
   /**
-   * `request` is `{action, at?, siteId?, vehicleId?, workType?, source?}`; see `planTap`. `locate`
+   * `request` is `{action, at?, siteId?, vehicleId?, workType?, source?}`; see `planTap`. A tap that
+   * reaches the app late also has `madeAt`, the clock's reading when it was made. `locate`
    * resolves with `{lat, lng, accuracyM}` or null, and is called only where a fix is wanted.
    * Resolves with `{punches, aheadOfClock}`, or null for the second half of a double tap.
    */
   async function tap(request, locate) {
-    const now = clock.now();
+    const now = request.madeAt ?? clock.now();
     const current = state.get();
     // The clock is checked too, because Android holds timers back between widget taps.
     if (current.settling && Math.abs(now - lastTapAt) < SETTLE_MS) return null;
@@ -75,12 +76,11 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     return plan;
   }
 
-  /** Queues punches tapped outside the app. Their ids make a second import harmless. */
-  async function importPunches(punches) {
-    const known = new Set(ownLogOf(state.get()).replay.punches.map(({ id }) => id));
-    for (const punch of punches.filter(({ id }) => !known.has(id))) {
-      await queue({ id: punch.id, kind: 'punches', punches: [punch] });
-    }
+  /** Queues the punches of one tap made outside the app. Their ids make a second import harmless. */
+  async function importPunches(memberId, punches) {
+    const [{ id }] = punches;
+    const isKnown = ownLogOf(state.get()).replay.punches.some((punch) => punch.id === id);
+    if (!isKnown) await queue({ id, memberId, kind: 'punches', punches });
   }
 
   /** Changes any of a segment's `siteId`, `vehicleId` and `workType`, given its punch. */

@@ -71,8 +71,17 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
       lanes.photos.run(),
     ]);
 
+  const actions = createActions({ ...parts, newId, send });
+  let collectOutsideTaps = () => {};
+
+  async function tap(...args) {
+    await collectOutsideTaps();
+    return actions.tap(...args);
+  }
+
   /** Sends and pulls once. Never rejects: what fails is tried again. */
   async function sync() {
+    await collectOutsideTaps();
     await Promise.all([send(), lanes.pull.run()]);
   }
 
@@ -96,7 +105,12 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
   }
 
   return {
-    ...createActions({ ...parts, newId, send }),
+    ...actions,
+    tap,
+    /** Has `collect`, which must not reject, run before each tap and sync. See `importPunches`. */
+    collectFirst(collect) {
+      collectOutsideTaps = collect;
+    },
     getState: state.get,
     subscribe: state.subscribe,
     load,

@@ -2,6 +2,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
+import { reportError } from '../../platform/crashReports';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
@@ -19,7 +20,7 @@ export default function CrashGuard({ onLeave, children, ...props }) {
     </View>
   );
   return (
-    <ErrorBoundary fallbackRender={renderFallback} {...props}>
+    <ErrorBoundary fallbackRender={renderFallback} onError={(error) => reportError(error, 'screen')} {...props}>
       {children}
     </ErrorBoundary>
   );

@@ -1,0 +1,4 @@
+// Crashlytics has no web SDK.
+export function reportError() {}
+
+export function setReportedMember() {}

@@ -1,0 +1,101 @@
+import { Button, HStack, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  background,
+  buttonStyle,
+  containerBackground,
+  cornerRadius,
+  font,
+  foregroundStyle,
+  frame,
+  minimumScaleFactor,
+} from '@expo/ui/swift-ui/modifiers';
+
+/**
+ * Babel turns this function into text, which iOS runs alone in the widget's own process. It sees
+ * @expo/ui and its props, and nothing else: no other import, and no helper that Babel would add
+ * for spreads or array patterns. `board` comes from `boardOf`; a tap is added to `taps`. Both are
+ * JSON text, because iOS keeps props in UserDefaults, which throws on a null.
+ */
+export default function IosWidget(props) {
+  'widget';
+  if (!props.board) {
+    return <Text modifiers={[containerBackground('clear', 'widget')]}>Team Attendance</Text>;
+  }
+  const { look, words, limits, own } = JSON.parse(props.board);
+  const taps = JSON.parse(props.taps);
+  const now = Date.now();
+
+  const textStyle = (size, weight, color) => [
+    font({ size, weight }),
+    foregroundStyle(color),
+    minimumScaleFactor(0.7),
+  ];
+  const card = (face, clockIn, note, buttons) => (
+    <VStack alignment="leading" spacing={look.gap} modifiers={[containerBackground(look.ground, 'widget')]}>
+      <HStack>
+        <Text modifiers={textStyle(look.titleSize, 'heavy', face.color)}>{face.title}</Text>
+        <Spacer />
+        <Text modifiers={textStyle(look.labelSize, 'bold', look.text)}>{clockIn}</Text>
+      </HStack>
+      <Text modifiers={textStyle(look.noteSize, 'medium', look.detail)}>{note}</Text>
+      <Spacer minLength={0} />
+      <HStack spacing={look.gap}>{buttons}</HStack>
+    </VStack>
+  );
+  if (!own) return card({ title: 'Team Attendance', color: look.text }, '', words.signedOut, []);
+
+  const lastTap = taps.filter((tap) => tap.memberId === own.memberId).pop();
+  const knownUntil = own.standing ? own.standing.lastPunchAt : 0;
+  const standing = lastTap && lastTap.after.lastPunchAt > knownUntil ? lastTap.after : own.standing;
+
+  // What `statusAt` decides in the app. A test holds the two together.
+  const onTeamClock = (ms) =>
+    new Date(ms + own.offsets.filter((offset) => offset.from <= ms).pop().aheadMs).toISOString();
+  const isOpen = Boolean(standing) && standing.state !== 'done';
+  const isOverdue = isOpen && now - standing.start >= limits.overdueAfter;
+  const isCurrent = isOpen
+    ? !isOverdue
+    : Boolean(standing) && onTeamClock(standing.lastPunchAt).slice(0, 10) >= onTeamClock(now).slice(0, 10);
+  const face = own.faces[isCurrent ? standing.state : 'not_started'];
+
+  function press(button) {
+    if (lastTap && Math.abs(now - lastTap.madeAt) < limits.settle) return undefined;
+    const time = standing ? Math.max(now, standing.lastPunchAt + 1) : now;
+    const tap = {
+      userId: own.userId,
+      memberId: own.memberId,
+      action: button.action,
+      madeAt: now,
+      before: standing,
+      after: { state: button.next, start: button.opens ? time : standing.start, lastPunchAt: time },
+    };
+    return { taps: JSON.stringify(taps.concat([tap])) };
+  }
+
+  // iOS draws afresh at each tap and looks for the tapped target, so a stale button finds none.
+  const shown = [own.memberId, standing ? standing.lastPunchAt : 0].join('/');
+  const buttons = face.buttons.map((button) => (
+    <Button
+      key={button.action}
+      target={[shown, button.action].join('/')}
+      onPress={() => press(button)}
+      modifiers={[buttonStyle('plain')]}
+    >
+      <Text
+        modifiers={textStyle(look.labelSize, 'bold', button.color).concat([
+          frame({ maxWidth: Infinity, minHeight: look.buttonHeight }),
+          background(button.fill),
+          cornerRadius(look.radius),
+        ])}
+      >
+        {button.label}
+      </Text>
+    </Button>
+  ));
+
+  let note = own.isWaiting ? words.waiting : '';
+  if (lastTap) note = words.uncollected;
+  if (isOverdue && !standing.excused) note = words.overdue;
+  const clockIn = isCurrent ? [words.clockedIn, onTeamClock(standing.start).slice(11, 16)].join(' ') : '';
+  return card(face, clockIn, note, buttons);
+}

@@ -1,0 +1,68 @@
+import { allowedTaps, STATE_AFTER, statusAt } from '@team-attendance/rules';
+
+import { colors, tones } from '../constants/theme';
+import { ownLogOf } from '../sync/ownLog';
+import { STATUS_WORDS, TAP_WORDS } from '../utils/wording';
+
+/** As in app.config.js. */
+export const WIDGET_NAME = 'PunchWidget';
+
+export const WIDGET_WORDS = {
+  signedOut: 'Open the app to sign in',
+  clockedIn: 'In at',
+  overdue: 'Open the app to close your last shift',
+  waiting: 'Waiting to send',
+  uncollected: 'Saved. Open the app to send it now',
+  stale: 'Your status had changed. Check it and tap again',
+  notSaved: 'Not saved. Open the app to punch',
+};
+
+// In the order of the buttons. A switch of site needs the picker, so it stays in the app.
+const ACTIONS = ['clock_in', 'clock_in_with_travel', 'break_start', 'break_end', 'arrive', 'clock_out'];
+
+const STATUS_TONES = {
+  not_started: tones.grey,
+  working: tones.green,
+  on_break: tones.amber,
+  traveling: tones.navy,
+  done: tones.grey,
+};
+
+const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
+const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };
+
+const opensShift = (action) => action.startsWith('clock_in');
+
+export const statusAfter = (action) =>
+  STATE_AFTER[action === 'clock_in_with_travel' ? 'travel_start' : action];
+
+/** How both widgets show a status: `{title, color, buttons: [{action, label, opens, next, fill, color}]}`. */
+export function faceOf(status, { member, org }) {
+  const shift = status === 'not_started' ? null : { state: status, start: 0, lastPunchAt: 0 };
+  const allowed = allowedTaps(shift, 0);
+  const buttons = ACTIONS.filter((action) => allowed.includes(action))
+    .filter((action) => member.active || !opensShift(action))
+    .filter((action) => org.travelEnabled || action !== 'clock_in_with_travel')
+    .map((action, index) => ({
+      action,
+      label: TAP_WORDS[action],
+      opens: opensShift(action),
+      next: statusAfter(action),
+      ...(index === 0 ? MAIN_BUTTON : OTHER_BUTTON),
+    }));
+  return { title: STATUS_WORDS[status], color: STATUS_TONES[status].bright, buttons };
+}
+
+/** What a widget needs to know at `now` (see `statusAt`), or null with nobody signed in to a team. */
+export function situationOf(engine, now) {
+  const state = engine?.getState();
+  if (!state?.profile.member) return null;
+  const { standing, calendar } = ownLogOf(state);
+  return {
+    ...statusAt(standing, now, calendar.dateOf(now)),
+    profile: state.profile,
+    standing,
+    calendar,
+    isWaiting: state.entries.some(({ kind }) => kind === 'punches'),
+  };
+}

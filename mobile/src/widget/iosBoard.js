@@ -1,0 +1,45 @@
+import { OVERDUE_AFTER, SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
+
+import { colors, radii, sizes, spacing, typography } from '../constants/theme';
+import { SETTLE_MS } from '../sync/actions';
+import { STATUS_WORDS } from '../utils/wording';
+import { faceOf, situationOf, WIDGET_WORDS } from './faces';
+
+const LOOK = {
+  ground: colors.navy,
+  text: colors.onDark,
+  detail: colors.onDarkDetail,
+  titleSize: typography.title.fontSize,
+  labelSize: typography.strong.fontSize,
+  noteSize: typography.detail.fontSize,
+  gap: spacing.sm,
+  radius: radii.control,
+  buttonHeight: sizes.target,
+};
+
+// Over a year of daylight saving, should the app stay closed.
+const OFFSETS_AHEAD = 4;
+
+function ownPart({ status, profile, standing, calendar, isWaiting }, now) {
+  return {
+    userId: profile.member.userId,
+    memberId: profile.member.id,
+    standing,
+    isWaiting,
+    faces: Object.fromEntries(Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, profile)])),
+    offsets: calendar.offsetsFrom(now - SHIFT_LAPSES_AFTER, OFFSETS_AHEAD),
+    // The widget works this out itself. Its being here has midnight change the board, and so redraw.
+    status,
+  };
+}
+
+/** All that `IosWidget` needs to show any status and take taps while the app is closed. */
+export function boardOf(engine, now) {
+  const situation = situationOf(engine, now);
+  return {
+    look: LOOK,
+    words: WIDGET_WORDS,
+    limits: { overdueAfter: OVERDUE_AFTER, settle: SETTLE_MS },
+    own: situation && ownPart(situation, now),
+  };
+}

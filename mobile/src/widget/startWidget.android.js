@@ -1,0 +1,77 @@
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+
+import { colors } from '../constants/theme';
+import { reportError } from '../platform/crashReports';
+import { watchDevice } from '../sync/watchDevice';
+import { formatTime } from '../utils/format';
+import AndroidWidget from './AndroidWidget';
+import { faceOf, situationOf, statusAfter, WIDGET_NAME, WIDGET_WORDS } from './faces';
+
+const NOBODY = {
+  title: 'Team Attendance',
+  color: colors.onDark,
+  clockIn: '',
+  note: WIDGET_WORDS.signedOut,
+  buttons: [],
+};
+
+function viewOf(situation) {
+  if (!situation) return NOBODY;
+  const { status, clockInAt, overdueSince, isWaiting, profile, standing, calendar } = situation;
+  const waiting = isWaiting ? WIDGET_WORDS.waiting : '';
+  return {
+    ...faceOf(status, profile),
+    clockIn: clockInAt ? `${WIDGET_WORDS.clockedIn} ${formatTime(clockInAt, calendar)}` : '',
+    note: overdueSince ? WIDGET_WORDS.overdue : waiting,
+    shown: `${profile.member.id}/${standing?.lastPunchAt ?? 0}`,
+  };
+}
+
+/**
+ * Punches only for the member and the last punch that the button was drawn for. That also stops a
+ * repeat, since Android runs a task again if it was cut short. Resolves with a notice, or null.
+ */
+async function punch(engine, action, { shown, madeAt }) {
+  const situation = situationOf(engine, madeAt);
+  const view = viewOf(situation);
+  if (view.shown !== shown || !view.buttons.some((button) => button.action === action)) {
+    return situation && situation.status !== statusAfter(action) ? WIDGET_WORDS.stale : null;
+  }
+  return engine.tap({ action, source: 'widget', madeAt }).then(
+    () => null,
+    (error) => (error.code === 'not_allowed_now' ? WIDGET_WORDS.stale : Promise.reject(error)),
+  );
+}
+
+/** Answers the home screen's widgets, and keeps them in step with `device`. Call it as the bundle loads. */
+export function startWidget(device) {
+  const currentView = () => viewOf(situationOf(device.getState().engine, Date.now()));
+  const report = (error) => reportError(error, 'widget');
+  let drawn;
+  let redrawing;
+
+  registerWidgetTaskHandler(async ({ widgetAction, clickAction, clickActionData, renderWidget }) => {
+    if (widgetAction === 'WIDGET_DELETED') return;
+    let notice = null;
+    try {
+      const engine = await device.openEngine();
+      if (widgetAction === 'WIDGET_CLICK') notice = await punch(engine, clickAction, clickActionData);
+    } catch (error) {
+      report(error);
+      notice = WIDGET_WORDS.notSaved;
+    }
+    // A redraw that is under way would wipe the notice.
+    await redrawing;
+    // Drawn before sending: the task has 30 seconds, and a weak signal can take them all.
+    renderWidget(<AndroidWidget {...currentView()} {...(notice && { note: notice })} />);
+    await device.getState().engine?.sync();
+  });
+
+  watchDevice(device, () => {
+    const view = JSON.stringify(currentView());
+    if (view === drawn) return;
+    drawn = view;
+    const renderWidget = () => <AndroidWidget {...currentView()} />;
+    redrawing = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget }).catch(report);
+  });
+}
