@@ -9,15 +9,21 @@ const UNTRANSPILED = [
   'uuid',
 ];
 
+const PLATFORMS = ['ios', 'android'];
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
+  // A test named like widget.ios.test.js runs on that platform only.
+  testPathIgnorePatterns: PLATFORMS.filter((other) => other !== platform).map(
+    (other) => `\\.${other}\\.test\\.js$`,
+  ),
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = { projects: PLATFORMS.map(project), testTimeout: 120_000 };

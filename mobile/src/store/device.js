@@ -5,8 +5,8 @@ import { newId } from '../platform/ids';
 import { photoFiles } from '../platform/photoFiles';
 import { storage } from '../platform/storage';
 import { createDevice } from '../sync/createDevice';
-import { deliverAlerts } from './alertDelivery';
 import { watchDevice } from '../sync/watchDevice';
+import { deliverAlerts } from './alertDelivery';
 
 const clock = {
   now: () => Date.now(),

@@ -26,7 +26,11 @@ export default function AndroidWidget({ title, color, clockIn, note, buttons, sh
             accessibilityLabel={button.label}
             style={{ ...styles.button, backgroundColor: button.fill }}
           >
-            <TextWidget text={button.label} maxLines={2} style={{ ...styles.label, color: button.color }} />
+            <TextWidget
+              text={button.label}
+              maxLines={2}
+              style={{ ...styles.label, color: button.color }}
+            />
           </FlexWidget>
         ))}
       </FlexWidget>
@@ -45,8 +49,19 @@ const styles = {
     borderRadius: radii.card,
     backgroundColor: colors.navy,
   },
-  summary: { width: 'match_parent', height: 0, flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  heading: { width: 'match_parent', flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  summary: {
+    width: 'match_parent',
+    height: 0,
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  heading: {
+    width: 'match_parent',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   title: fontOf(typography.title),
   clockIn: { ...fontOf(typography.strong), color: colors.onDark },
   note: { ...fontOf(typography.detail), color: colors.onDarkDetail },

@@ -31,7 +31,11 @@ export default function IosWidget(props) {
     minimumScaleFactor(0.7),
   ];
   const card = (face, clockIn, note, buttons) => (
-    <VStack alignment="leading" spacing={look.gap} modifiers={[containerBackground(look.ground, 'widget')]}>
+    <VStack
+      alignment="leading"
+      spacing={look.gap}
+      modifiers={[containerBackground(look.ground, 'widget')]}
+    >
       <HStack>
         <Text modifiers={textStyle(look.titleSize, 'heavy', face.color)}>{face.title}</Text>
         <Spacer />
@@ -55,7 +59,8 @@ export default function IosWidget(props) {
   const isOverdue = isOpen && now - standing.start >= limits.overdueAfter;
   const isCurrent = isOpen
     ? !isOverdue
-    : Boolean(standing) && onTeamClock(standing.lastPunchAt).slice(0, 10) >= onTeamClock(now).slice(0, 10);
+    : Boolean(standing) &&
+      onTeamClock(standing.lastPunchAt).slice(0, 10) >= onTeamClock(now).slice(0, 10);
   const face = own.faces[isCurrent ? standing.state : 'not_started'];
 
   function press(button) {
@@ -96,6 +101,8 @@ export default function IosWidget(props) {
   let note = own.isWaiting ? words.waiting : '';
   if (lastTap) note = words.uncollected;
   if (isOverdue && !standing.excused) note = words.overdue;
-  const clockIn = isCurrent ? [words.clockedIn, onTeamClock(standing.start).slice(11, 16)].join(' ') : '';
+  const clockIn = isCurrent
+    ? [words.clockedIn, onTeamClock(standing.start).slice(11, 16)].join(' ')
+    : '';
   return card(face, clockIn, note, buttons);
 }

@@ -2,7 +2,7 @@ import { allowedTaps, STATE_AFTER, statusAt } from '@team-attendance/rules';
 
 import { colors, tones } from '../constants/theme';
 import { ownLogOf } from '../sync/ownLog';
-import { STATUS_WORDS, TAP_WORDS } from '../utils/wording';
+import { STATUS_TONES, STATUS_WORDS, TAP_WORDS } from '../utils/wording';
 
 /** As in app.config.js. */
 export const WIDGET_NAME = 'PunchWidget';
@@ -18,15 +18,14 @@ export const WIDGET_WORDS = {
 };
 
 // In the order of the buttons. A switch of site needs the picker, so it stays in the app.
-const ACTIONS = ['clock_in', 'clock_in_with_travel', 'break_start', 'break_end', 'arrive', 'clock_out'];
-
-const STATUS_TONES = {
-  not_started: tones.grey,
-  working: tones.green,
-  on_break: tones.amber,
-  traveling: tones.navy,
-  done: tones.grey,
-};
+const ACTIONS = [
+  'clock_in',
+  'clock_in_with_travel',
+  'break_start',
+  'break_end',
+  'arrive',
+  'clock_out',
+];
 
 const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
 const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };
@@ -50,7 +49,7 @@ export function faceOf(status, { member, org }) {
       next: statusAfter(action),
       ...(index === 0 ? MAIN_BUTTON : OTHER_BUTTON),
     }));
-  return { title: STATUS_WORDS[status], color: STATUS_TONES[status].bright, buttons };
+  return { title: STATUS_WORDS[status], color: tones[STATUS_TONES[status]].bright, buttons };
 }
 
 /** What a widget needs to know at `now` (see `statusAt`), or null with nobody signed in to a team. */

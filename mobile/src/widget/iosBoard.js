@@ -26,7 +26,9 @@ function ownPart({ status, profile, standing, calendar, isWaiting }, now) {
     memberId: profile.member.id,
     standing,
     isWaiting,
-    faces: Object.fromEntries(Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, profile)])),
+    faces: Object.fromEntries(
+      Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, profile)]),
+    ),
     offsets: calendar.offsetsFrom(now - SHIFT_LAPSES_AFTER, OFFSETS_AHEAD),
     // The widget works this out itself. Its being here has midnight change the board, and so redraw.
     status,

@@ -3,8 +3,7 @@ import { v5 } from 'uuid';
 
 import { labelsForTap } from '../sync/labels';
 
-/** Tells taps apart: each of a member's is dated after the one before. */
-export const keyOfTap = ({ memberId, after }) => `${memberId}/${after.lastPunchAt}`;
+export const keyOfTap = ({ memberId, action, madeAt }) => `${memberId}/${action}/${madeAt}`;
 
 /** The engine's state without the punches from `time` on, which the member had yet to make. */
 function stateBefore(state, time) {

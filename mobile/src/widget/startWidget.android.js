@@ -50,22 +50,25 @@ export function startWidget(device) {
   let drawn;
   let redrawing;
 
-  registerWidgetTaskHandler(async ({ widgetAction, clickAction, clickActionData, renderWidget }) => {
-    if (widgetAction === 'WIDGET_DELETED') return;
-    let notice = null;
-    try {
-      const engine = await device.openEngine();
-      if (widgetAction === 'WIDGET_CLICK') notice = await punch(engine, clickAction, clickActionData);
-    } catch (error) {
-      report(error);
-      notice = WIDGET_WORDS.notSaved;
-    }
-    // A redraw that is under way would wipe the notice.
-    await redrawing;
-    // Drawn before sending: the task has 30 seconds, and a weak signal can take them all.
-    renderWidget(<AndroidWidget {...currentView()} {...(notice && { note: notice })} />);
-    await device.getState().engine?.sync();
-  });
+  registerWidgetTaskHandler(
+    async ({ widgetAction, clickAction, clickActionData, renderWidget }) => {
+      if (widgetAction === 'WIDGET_DELETED') return;
+      let notice = null;
+      try {
+        const engine = await device.openEngine();
+        if (widgetAction === 'WIDGET_CLICK')
+          notice = await punch(engine, clickAction, clickActionData);
+      } catch (error) {
+        report(error);
+        notice = WIDGET_WORDS.notSaved;
+      }
+      // A redraw that is under way would wipe the notice.
+      await redrawing;
+      // Drawn before sending: the task has 30 seconds, and a weak signal can take them all.
+      renderWidget(<AndroidWidget {...currentView()} {...(notice && { note: notice })} />);
+      await device.getState().engine?.sync();
+    },
+  );
 
   watchDevice(device, () => {
     const view = JSON.stringify(currentView());

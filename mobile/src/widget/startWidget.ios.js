@@ -40,7 +40,9 @@ export function startWidget(device) {
     const board = JSON.stringify(boardOf(device.getState().engine, Date.now()));
     // Read again, with no wait before the write: it overwrites whatever was tapped meanwhile.
     const stored = await readProps();
-    const taps = JSON.stringify(JSON.parse(stored.taps).filter((tap) => !queued.has(keyOfTap(tap))));
+    const taps = JSON.stringify(
+      JSON.parse(stored.taps).filter((tap) => !queued.has(keyOfTap(tap))),
+    );
     if (board !== stored.board || taps !== stored.taps) widget.updateSnapshot({ board, taps });
   }
 

@@ -20,7 +20,11 @@ export default function CrashGuard({ onLeave, children, ...props }) {
     </View>
   );
   return (
-    <ErrorBoundary fallbackRender={renderFallback} onError={(error) => reportError(error, 'screen')} {...props}>
+    <ErrorBoundary
+      fallbackRender={renderFallback}
+      onError={(error) => reportError(error, 'screen')}
+      {...props}
+    >
       {children}
     </ErrorBoundary>
   );

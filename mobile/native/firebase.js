@@ -1,0 +1,22 @@
+// Crash reports are optional, per platform: Firebase is built in only where its file is present.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const ifPresent = (file) => (fs.existsSync(path.join(__dirname, '..', file)) ? file : undefined);
+
+const files = {
+  android: ifPresent('./google-services.json'),
+  ios: ifPresent('./GoogleService-Info.plist'),
+};
+
+const isSetUp = { android: Boolean(files.android), ios: Boolean(files.ios) };
+const packages = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+// With one file only, prebuild needs `--platform`: these plugins refuse a platform that lacks its file.
+const plugins = [
+  ...(isSetUp.android || isSetUp.ios ? packages : []),
+  // Firebase's Swift packages link only as dynamic frameworks.
+  ...(isSetUp.ios ? [['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }]] : []),
+];
+
+module.exports = { files, isSetUp, packages, plugins };
