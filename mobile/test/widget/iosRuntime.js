@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import os from 'node:os';
+import path from 'node:path';
+import vm from 'node:vm';
+
+/** The script that runs inside the iOS widget, built as expo-widgets' Xcode step builds it. */
+export function buildIosRuntime(mobileFolder) {
+  const { resolve } = createRequire(path.join(mobileFolder, 'package.json'));
+  const library = path.dirname(resolve('expo-widgets/package.json'));
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'widget-runtime-'));
+  const bundle = path.join(folder, 'runtime.js');
+  const options = [
+    '--platform',
+    'ios',
+    '--dev',
+    'false',
+    '--skip-server',
+    '--bundle-output',
+    bundle,
+  ];
+  const entry = ['--entry-file', path.join(library, 'bundle/index.ts')];
+  try {
+    execFileSync(
+      process.execPath,
+      [resolve('expo/bin/cli'), 'export:embed', ...options, ...entry],
+      {
+        cwd: mobileFolder,
+        stdio: 'pipe',
+        env: {
+          ...process.env,
+          NODE_ENV: 'production',
+          EXPO_OFFLINE: '1',
+          EXPO_NO_TELEMETRY: '1',
+          EXPO_OVERRIDE_METRO_CONFIG: path.join(library, 'metro.config.js'),
+        },
+      },
+    );
+    return fs.readFileSync(bundle, 'utf8');
+  } finally {
+    fs.rmSync(folder, { recursive: true });
+  }
+}
+
+const nodesOf = (node) => (node ? [node, ...[node.props.children].flat().flatMap(nodesOf)] : []);
+
+const textsOf = (node) =>
+  nodesOf(node)
+    .map(({ props }) => props.text)
+    .filter(Boolean);
+
+/** Runs a widget's `layout` text in a bare context, as WidgetsJSRuntime.swift does. */
+export function runIosWidget(runtime, layout) {
+  const context = vm.createContext({ hostNow: () => Date.now() });
+  vm.runInContext(`Date.now = hostNow; ${runtime}\n;__expoWidgetLayout = (${layout})`, context);
+  return {
+    draw(props) {
+      const root = context.__expoWidgetRender(props, {});
+      const buttons = nodesOf(root).filter(({ type }) => type === 'Button');
+      const targets = Object.fromEntries(
+        buttons.map((each) => [textsOf(each)[0], each.props.target]),
+      );
+      return { texts: textsOf(root), targets };
+    },
+    /** The props that the tap changes, if any. */
+    press: (props, target) => context.__expoWidgetHandlePress(props, { target }),
+  };
+}
