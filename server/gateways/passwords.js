@@ -12,7 +12,6 @@ async function startPool() {
     minThreads: 0,
     maxThreads: Math.max(1, availableParallelism() - 1),
     idleTimeout: IDLE_TIMEOUT,
-    niceIncrement: 10,
     recordTiming: false,
   });
 }
