@@ -1,6 +1,6 @@
-import { lazy, Suspense } from 'react';
+import { lazy } from 'react';
 
-import { Spinner } from '../components/ui';
+import { Deferred } from '../components/ui';
 import SignInScreen from '../screens/entry/SignInScreen';
 import { InviteLinkProvider } from '../store/InviteLinkContext';
 import { useSession } from '../store/SessionContext';
@@ -12,11 +12,13 @@ export default function Root() {
   const { phase, member, org } = useSession();
   return (
     <InviteLinkProvider>
-      <Suspense fallback={<Spinner />}>
-        {phase === 'signed_out' && <SignInScreen />}
-        {phase === 'no_team' && <JoinOrCreateScreen />}
-        {phase === 'ready' && <TeamNavigator key={member.id} member={member} org={org} />}
-      </Suspense>
+      {phase === 'signed_out' && <SignInScreen />}
+      {phase === 'no_team' && (
+        <Deferred>
+          <JoinOrCreateScreen />
+        </Deferred>
+      )}
+      {phase === 'ready' && <TeamNavigator key={member.id} member={member} org={org} />}
     </InviteLinkProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { reloadAppAsync } from 'expo';
-import { Suspense, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { CrashGuard, Screen, ScreenContext, Spinner } from '../components/ui';
+import { CrashGuard, Deferred, Screen, ScreenContext, Spinner } from '../components/ui';
 import { useSession } from '../store/SessionContext';
 import { isTab } from './screens';
 
@@ -20,6 +20,13 @@ export default function ScreenFrame({ screen, navigation, route }) {
   // React remembers a failed import, so only a reload can fetch the screen again.
   const recover = () => lastError.current.name === 'AsyncRequireError' && reloadAppAsync();
 
+  const body = <screen.Body navigation={navigation} route={route} />;
+  const loading = (
+    <Screen>
+      <Spinner />
+    </Screen>
+  );
+
   return (
     <View style={isFocused ? styles.shown : styles.covered}>
       <ScreenContext value={info}>
@@ -28,15 +35,7 @@ export default function ScreenFrame({ screen, navigation, route }) {
           onReset={recover}
           onLeave={info.isTab ? undefined : navigation.goBack}
         >
-          <Suspense
-            fallback={
-              <Screen>
-                <Spinner />
-              </Screen>
-            }
-          >
-            <screen.Body navigation={navigation} route={route} />
-          </Suspense>
+          {screen.name === 'Home' ? body : <Deferred fallback={loading}>{body}</Deferred>}
         </CrashGuard>
       </ScreenContext>
     </View>

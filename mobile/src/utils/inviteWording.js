@@ -1,4 +1,4 @@
-import { cleanCode, CODE_LENGTH, groupCode } from '@team-attendance/rules';
+import { cleanCode, CODE_LENGTH, DAY, groupCode, HOUR } from '@team-attendance/rules';
 
 import { formatDateTime, formatSpan } from './format';
 
@@ -14,7 +14,9 @@ export const describeUsage = ({ useCount }) => (useCount ? `${useCount} joined` 
 export function describeInvite({ state, expiresAt }, now) {
   if (state === 'revoked') return { text: 'Revoked', tone: 'red' };
   if (state === 'expired') return { text: 'Expired', tone: 'grey' };
-  return { text: `${formatSpan(Date.parse(expiresAt) - now)} left`, tone: 'green' };
+  const left = Date.parse(expiresAt) - now;
+  // A code made a moment ago should read 7 days, not 6.
+  return { text: `${formatSpan(left > 2 * DAY ? left + HOUR : left)} left`, tone: 'green' };
 }
 
 export const inviteMessage = ({ invite, teamName, link, calendar }) =>

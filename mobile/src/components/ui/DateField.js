@@ -1,9 +1,9 @@
-import { lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
 
 import { formatDate } from '../../utils/format';
+import Deferred from './Deferred';
 import SelectField from './SelectField';
 import Sheet from './Sheet';
-import Spinner from './Spinner';
 
 const MonthCalendar = lazy(() => import('./MonthCalendar'));
 
@@ -26,7 +26,7 @@ export default function DateField({ label, value, min, max, onChange, ...props }
       />
       {open && (
         <Sheet title={label} icon="calendar-outline" onClose={() => setOpen(false)}>
-          <Suspense fallback={<Spinner />}>
+          <Deferred>
             <MonthCalendar
               initialDate={value || min}
               minDate={min}
@@ -34,7 +34,7 @@ export default function DateField({ label, value, min, max, onChange, ...props }
               markedDates={{ [value]: { selected: true } }}
               onDayPress={choose}
             />
-          </Suspense>
+          </Deferred>
         </Sheet>
       )}
     </>

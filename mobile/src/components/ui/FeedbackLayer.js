@@ -24,7 +24,7 @@ export default function FeedbackLayer({ children }) {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={isCovered} inert={isCovered}>
+      <View style={styles.fill} collapsable={false} aria-hidden={isCovered} inert={isCovered}>
         {children}
       </View>
       {question && <Dialog {...question} />}

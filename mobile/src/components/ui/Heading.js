@@ -9,11 +9,13 @@ import Text from './Text';
 export default function Heading({ title, detail, icon, trailing }) {
   return (
     <Row gap={spacing.sm}>
-      {icon && <Icon name={icon} />}
       <View style={styles.words}>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
+        <Row gap={spacing.sm}>
+          {icon && <Icon name={icon} />}
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+        </Row>
         {Boolean(detail) && <Text variant="detail">{detail}</Text>}
       </View>
       {trailing}
@@ -23,4 +25,5 @@ export default function Heading({ title, detail, icon, trailing }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
+  title: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import Avatar from './Avatar';
@@ -6,6 +6,9 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
+
+// Below this width, a chevron beside a pill leaves too little room for words.
+const NARROW = 360;
 
 /**
  * Leads with an `icon` (in a `tone`, or on a solid `color`), the `avatar` of a name, or any
@@ -28,6 +31,7 @@ export default function ListRow({
   children,
   ...props
 }) {
+  const isNarrow = useWindowDimensions().width < NARROW;
   const look = [styles.row, !flat && styles.card, selected && styles.selected, style];
   const content = (
     <>
@@ -43,7 +47,7 @@ export default function ListRow({
       </View>
       {trailing}
       {selected && <Icon name="checkmark-circle" size={24} />}
-      {onPress && selected === undefined && (
+      {onPress && selected === undefined && !(trailing && isNarrow) && (
         <Icon name="chevron-forward" size={18} color={colors.hint} />
       )}
     </>

@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -63,10 +62,9 @@ export default function Sheet({
     >
       <FeedbackLayer>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={close}
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={close}
             style={[!tall && styles.fill, { minHeight: insets.top + sizes.target }]}
           />
           <Animated.View

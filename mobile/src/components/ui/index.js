@@ -6,6 +6,7 @@ export { default as Card } from './Card';
 export { default as Chips } from './Chips';
 export { default as CrashGuard } from './CrashGuard';
 export { default as DateField } from './DateField';
+export { default as Deferred } from './Deferred';
 export { default as EmptyState } from './EmptyState';
 export { default as FeedbackLayer } from './FeedbackLayer';
 export { default as Field } from './Field';

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { groupCode, MINUTE } from '@team-attendance/rules';
+import { groupCode } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import InviteSheet from '../../components/invites/InviteSheet';
 import {
   AddButton,
+  Banner,
   EmptyState,
   ListRow,
   ListScreen,
@@ -23,8 +24,7 @@ export default function InvitesScreen() {
   const { revoke } = useInviteRevoking();
   const [openId, setOpenId] = useState(null);
   const opened = query.data?.find(({ id }) => id === openId);
-  // The end of this minute, so that a new code never shows more time than it has.
-  const now = useMinute() + MINUTE;
+  const now = useMinute();
   const creating = useAction(async () => setOpenId((await create()).id));
 
   async function revokeOpened() {
@@ -48,6 +48,11 @@ export default function InvitesScreen() {
     <ListScreen
       query={query}
       items={query.data}
+      header={
+        query.data?.length > 0 && (
+          <Banner text="Anyone with a live code can join as a member. Open one to share it or see who has." />
+        )
+      }
       renderItem={renderInvite}
       empty={
         <EmptyState

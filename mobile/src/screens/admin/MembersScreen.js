@@ -78,7 +78,7 @@ export default function MembersScreen() {
           <Figure onDark label="Active" value={active.length} />
           <Figure
             onDark
-            label="Managing"
+            label="Admins"
             value={active.filter(({ role }) => role !== 'member').length}
           />
           <Figure onDark label="Deactivated" value={members.length - active.length} />
