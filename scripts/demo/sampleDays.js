@@ -18,6 +18,7 @@ const DAY_PLANS = [
     ['17:00', 'clock_out'],
   ],
   [
+    ['06:50', 'clock_in', 0],
     ['06:50', 'travel_start', 0],
     ['07:40', 'arrive', 0],
     ['12:00', 'break_start'],
@@ -30,10 +31,10 @@ const DAY_PLANS = [
 /** A plausible day's punches. `variant` is any whole number, and varies the plan, sites and minutes. */
 export function sampleDay({ calendar, date, variant, sites, vehicles, workType }) {
   let site;
-  return DAY_PLANS[variant % DAY_PLANS.length].map(([time, type, visit], step) => {
+  return DAY_PLANS[variant % DAY_PLANS.length].map(([time, type, visit]) => {
     const opensSegment = visit !== undefined;
     if (opensSegment) site = sites[(Math.floor(variant / 2) + visit) % sites.length];
-    const drift = ((variant * 7 + step * 3) % 11) * MINUTE;
+    const drift = ((variant * 7 + parseInt(time) * 3) % 11) * MINUTE;
     const stray = ((variant % 5) - 2) * 0.0004;
     return {
       id: randomUUID(),

@@ -77,7 +77,7 @@ export async function fillSampleTeam(config, password) {
   const vehicles = [];
   for (const site of SITES) sites.push(await owner.post('/sites', site));
   for (const vehicle of VEHICLES) vehicles.push(await owner.post('/vehicles', vehicle));
-  for (const { id: siteId } of sites.slice(0, 2)) {
+  for (const { id: siteId } of sites) {
     for (const { start, end, ...item } of SCHEDULE) {
       await owner.post('/schedule-items', {
         ...item,
