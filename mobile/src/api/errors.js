@@ -24,6 +24,11 @@ export function apiErrorFrom({ code, response }) {
   if (status >= 500) {
     return new ApiError('server_error', 'The server has a problem. Try again in a moment.');
   }
+  // A call for a file gets its refusal unparsed too, and a 401 must still renew the sign-in.
+  if (response.config?.responseType && /json/.test(response.headers['content-type'])) {
+    const message = status === 403 ? 'Not allowed' : 'The server does not have this file.';
+    return new ApiError('file_refused', message, { status });
+  }
   if (typeof data?.error !== 'string') {
     return status === 403 ? new ApiError('foreign_reply', 'Not allowed') : foreignReply();
   }
