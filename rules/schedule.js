@@ -15,7 +15,6 @@ export const SCHEDULE_STATUSES = {
 export const MARK_COLORS = {
   Teal: '#0F766E',
   Purple: '#7E22CE',
-  Orange: '#EA580C',
   Pink: '#DB2777',
 };
 

@@ -26,7 +26,8 @@ export async function adapter(config) {
   try {
     const { reply, ids } = findRoute(current.routes, method, config.url);
     const data = typeof reply === 'function' ? await reply({ ...request, ids }) : reply;
-    return { status: 200, data: JSON.stringify(data), headers: {}, config };
+    const sent = config.responseType ? data : JSON.stringify(data);
+    return { status: 200, data: sent, headers: {}, config };
   } catch (response) {
     if (response instanceof Error) throw response;
     throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, null, response);

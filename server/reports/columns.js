@@ -8,7 +8,7 @@ import { datesIn } from '#rules';
 // - A part with a `site` holds all of that site's rows, whose first cell is its name.
 
 /** Widths in characters, by type. Days are of type 'minutes', or 'bar': a colour and no value. */
-const WIDTHS = { text: 26, date: 12, dateTime: 17, minutes: 10, number: 12, position: 43 };
+const WIDTHS = { text: 30, date: 14, dateTime: 20, minutes: 11, number: 13, position: 46 };
 
 export const column = (title, type, rest) => ({ title, type, width: WIDTHS[type], ...rest });
 

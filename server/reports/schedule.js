@@ -12,15 +12,15 @@ import { listItems } from '../services/schedule.js';
 import { column, dayColumns } from './columns.js';
 
 const FACTS = [
-  column('site', 'text', { width: 20 }),
+  column('site', 'text'),
   column('work type', 'text'),
-  column('status', 'text', { width: 12 }),
+  column('status', 'text', { width: 14 }),
   column('start', 'date'),
   column('end', 'date'),
   column('actual start', 'date'),
   column('actual end', 'date'),
-  column('progress', 'text', { width: 10 }),
-  column('days over', 'number', { width: 10 }),
+  column('progress', 'text', { width: 12 }),
+  column('days over', 'number'),
 ];
 
 function paint(fills, bars) {

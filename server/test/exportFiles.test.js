@@ -163,7 +163,10 @@ test('the site sheet has members by dates, travel apart, in each site’s colour
   );
   const page = await exportPage(admin, 'site_sheet', { periodEnd: '2026-04-15' });
   assert.match(page, /print-color-adjust: exact/);
-  assert.match(page, new RegExp(`background:${colorOfSite(quay)}.*Quay.*2026-04-01 to 2026-04-15`));
+  assert.match(
+    page,
+    new RegExp(`background-color:${colorOfSite(quay)}.*Quay.*2026-04-01 to 2026-04-15`),
+  );
 });
 
 test('the schedule keeps the chart’s bars and colours', async () => {
@@ -186,7 +189,7 @@ test('the schedule keeps the chart’s bars and colours', async () => {
   assert.deepEqual(barIn(2), [color, color, null, null]);
   assert.deepEqual(barIn(3), [null, '#15803D', '#DC2626', null]);
   const page = await exportPage(admin, 'schedule');
-  const bars = [...page.matchAll(/class="day bar" style="background:(#\w+)/g)];
+  const bars = [...page.matchAll(/class="day bar" style="background-color:(#\w+)/g)];
   assert.deepEqual(
     bars.map(([, fill]) => fill),
     [color, color, '#15803D', '#DC2626'],

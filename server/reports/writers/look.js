@@ -6,6 +6,8 @@ export const HEADER_FILL = '#0B2253';
 export const TOTAL_FILL = '#EEF4FF';
 export const RULE_COLOR = '#CBD5E1';
 
+export const DAYS_PER_PAGE = 31;
+
 const channelsOf = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
 
 /** White or dark text, whichever reads on `fill`. */

@@ -2,11 +2,9 @@ import { pipeline } from 'node:stream/promises';
 
 import moment from 'moment';
 
-import { HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL, WHITE } from './look.js';
+import { DAYS_PER_PAGE, HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL, WHITE } from './look.js';
 
 // This writes a print-ready page. The app turns it into the PDF, with the fonts of the phone.
-
-const DAYS_PER_TABLE = 31;
 
 const STYLE = `
 @page { size: A4 landscape; margin: 10mm }
@@ -23,21 +21,23 @@ th { background: ${HEADER_FILL}; color: ${WHITE}; white-space: normal }
 td { border-bottom: .5pt solid ${RULE_COLOR} }
 .site { font-size: 10pt; overflow-wrap: anywhere }
 td.text { min-width: 19mm; white-space: normal; overflow-wrap: anywhere }
-td.position { white-space: pre-line }
+td.position { white-space: pre }
 .minutes, .number { text-align: right }
 .days { font-size: 6.5pt }
+.days td:first-child { width: 42mm }
 .days th, .days td { padding: .9mm .7mm }
 .days .day { width: 6.3mm; padding: .9mm .2mm; text-align: center; border-left: .5pt solid ${RULE_COLOR} }
 .days .day.bar { width: 4.4mm }
 .total td { background: ${TOTAL_FILL}; font-weight: 700 }
 .pair tr:first-child td { border-bottom: 0 }
-.days .thin td.day, .days .thin td { height: 1.8mm; padding: 0 }
-.days .thin td.day { border-top: .5mm solid ${WHITE} }
+.days .pair td.day { background-clip: content-box; padding: 1mm 0 0 }
+.days .thin td { height: 2mm; padding: 0 }
+.days .thin td.day { height: 2.6mm; padding: .5mm 0 .8mm }
 `;
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const escaped = (value) => String(value).replace(/[&<>"]/g, (sign) => ENTITIES[sign]);
-const painted = (fill) => (fill ? ` style="background:${fill};color:${inkOn(fill)}"` : '');
+const painted = (fill) => (fill ? ` style="background-color:${fill};color:${inkOn(fill)}"` : '');
 
 const hoursAndMinutes = (minutes) =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
@@ -89,18 +89,17 @@ function columnRuns(table) {
   const days = columns.filter(({ isDay }) => isDay);
   const leading = columns.filter(({ at }) => at < days[0].at);
   const runs = [];
-  while (days.length > 0) runs.push([...leading, ...days.splice(0, DAYS_PER_TABLE)]);
+  while (days.length > 0) runs.push([...leading, ...days.splice(0, DAYS_PER_PAGE)]);
   const lastDay = runs.at(-1).at(-1);
   runs.at(-1).push(...columns.filter(({ at }) => at > lastDay.at));
   return runs;
 }
 
+/** A run of dates with no bar in it would be a table of nothing. */
 function* siteTables({ table, site, rows }) {
-  const isDrawnIn = (columns) =>
-    columns.some(({ at, type }) => type !== 'bar' || rows.some(({ fills }) => fills?.[at]));
+  const isDrawn = ({ at, type }) => type !== 'bar' || rows.some(({ fills }) => fills[at]);
   for (const columns of columnRuns(table)) {
-    if (!isDrawnIn(columns.filter(({ at }) => at >= columns.find(({ isDay }) => isDay).at)))
-      continue;
+    if (!columns.filter(({ isDay }) => isDay).some(isDrawn)) continue;
     yield `${tableOpening(columns, site)}${rowsHtml(columns, rows)}</table>`;
   }
 }

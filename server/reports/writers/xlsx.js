@@ -3,8 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 
+// Not all of the rules, whose time zones would slow the start of every thread.
 import { DAY, MINUTE } from '../../../rules/limits.js';
-import { HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL } from './look.js';
+import { DAYS_PER_PAGE, HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL } from './look.js';
 
 // Excel counts days from 1899-12-30, and has no zones: times are as on the team's clock.
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -15,8 +16,9 @@ const cellText = (text) =>
   text.replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_').replace(/[\ufffe\uffff]/g, '\ufffd');
 
 const TYPES = {
-  text: { valueOf: cellText, side: 'left' },
-  position: { valueOf: cellText, side: 'left' },
+  text: { valueOf: cellText, side: 'left', wrapText: true },
+  label: { valueOf: String, side: 'left' },
+  position: { valueOf: String, side: 'left' },
   number: { valueOf: (value) => value, side: 'right' },
   date: { valueOf: serialOf, numFmt: 'yyyy-mm-dd', side: 'left' },
   dateTime: {
@@ -31,6 +33,7 @@ const TYPES = {
 };
 
 const A4 = 9;
+const LINE_HEIGHT = 15;
 const BAR_ROW_HEIGHT = 6;
 const argb = (color) => ({ argb: `FF${color.slice(1).toUpperCase()}` });
 const RULE = { style: 'thin', color: argb(RULE_COLOR) };
@@ -41,12 +44,12 @@ const styles = new Map();
 function styleOf(type, fill, kind) {
   const key = `${type}${fill}${kind}`;
   if (!styles.has(key)) {
-    const { numFmt, side } = TYPES[type];
+    const { numFmt, side, wrapText } = TYPES[type];
     const bold = kind === 'header' || kind === 'total';
     styles.set(key, {
       numFmt,
       font: { name: 'Calibri', size: 11, bold, color: argb(fill ? inkOn(fill) : INK) },
-      alignment: { horizontal: side, vertical: 'middle', wrapText: side === 'left' && !numFmt },
+      alignment: { horizontal: side, vertical: 'middle', wrapText, indent: side === 'left' ? 1 : 0 },
       ...(fill && { fill: { type: 'pattern', pattern: 'solid', fgColor: argb(fill) } }),
       ...(kind === 'bar' && { border: { bottom: RULE } }),
     });
@@ -54,10 +57,25 @@ function styleOf(type, fill, kind) {
   return styles.get(key);
 }
 
-function addRow(sheet, types, { cells, fills, kind }) {
+// East Asian letters are twice as wide, and wrapping at words wastes some of each line.
+const linesFor = (text, width) =>
+  Math.ceil((text.replace(/[\u1100-\uffff]/g, '  ').length * 1.15) / width);
+
+/** LibreOffice does not fit the rows of an exceljs file to their wrapped names, so this does. */
+function heightOf(columns, { cells, kind }) {
+  if (kind === 'bar') return BAR_ROW_HEIGHT;
+  const lines = columns.reduce(
+    (most, { type, width }, at) =>
+      type === 'text' && cells[at] ? Math.max(most, linesFor(cells[at], width)) : most,
+    1,
+  );
+  return lines > 1 ? lines * LINE_HEIGHT : undefined;
+}
+
+function addRow(sheet, columns, { cells, fills, kind }) {
   const row = sheet.addRow();
-  if (kind === 'bar') row.height = BAR_ROW_HEIGHT;
-  types.forEach((type, at) => {
+  row.height = heightOf(columns, { cells, kind });
+  columns.forEach(({ type }, at) => {
     const value = cells[at] ?? null;
     const fill = fills?.[at] ?? (kind === 'total' ? TOTAL_FILL : null);
     if (value === null && !fill && !kind) return;
@@ -68,26 +86,26 @@ function addRow(sheet, types, { cells, fills, kind }) {
   row.commit();
 }
 
-function headerTypeOf({ type, isDay }) {
-  if (isDay) return 'dayHeader';
-  return TYPES[type].side === 'right' ? 'number' : 'text';
+function headerColumnOf({ type, isDay }) {
+  if (isDay) return { type: 'dayHeader' };
+  return { type: TYPES[type].side === 'right' ? 'number' : 'label' };
 }
 
 function addSheet(workbook, { name, columns, frozen = 0 }) {
-  const hasDays = columns.some(({ isDay }) => isDay);
+  const days = columns.filter(({ isDay }) => isDay);
   const sheet = workbook.addWorksheet(name, {
     views: [{ state: 'frozen', xSplit: frozen, ySplit: 1 }],
     pageSetup: {
       paperSize: A4,
       orientation: 'landscape',
       fitToPage: true,
-      fitToWidth: hasDays ? Math.ceil(columns.length / 45) : 1,
+      fitToWidth: Math.max(1, Math.ceil(days.length / DAYS_PER_PAGE)),
       fitToHeight: 0,
       printTitlesRow: '1:1',
     },
   });
   sheet.columns = columns.map(({ width }) => ({ width }));
-  addRow(sheet, columns.map(headerTypeOf), {
+  addRow(sheet, columns.map(headerColumnOf), {
     kind: 'header',
     cells: columns.map(({ title }) => title),
     fills: columns.map(() => HEADER_FILL),
@@ -99,7 +117,7 @@ function addLegend(workbook, legend) {
   const columns = [{ title: 'colour', type: 'text', width: 20 }];
   const sheet = addSheet(workbook, { name: 'Legend', columns });
   for (const { title, color } of legend)
-    addRow(sheet, ['text'], { cells: [title], fills: [color] });
+    addRow(sheet, columns, { cells: [title], fills: [color] });
 }
 
 /** A sheet for each table, with its headers in row 1. */
@@ -119,8 +137,7 @@ export async function write(parts, output, { title, legend }) {
         sheet?.commit();
         sheet = addSheet(workbook, table);
       }
-      const types = table.columns.map(({ type }) => type);
-      for (const row of rows) addRow(sheet, types, row);
+      for (const row of rows) addRow(sheet, table.columns, row);
       // exceljs has no back pressure, so this is when its compressor catches up.
       await nextTurn();
     }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Text, Touchable } from '../ui';
 
-const MIN_DAYS_FOR_WORDS = 3;
+const MIN_DAYS_FOR_WORDS = 4;
 
 /** An item's planned bar over its actual one. Its ChartRowName says the same to a screen reader. */
 export default function ChartLane({ item, window, day, selected, onPress, style }) {

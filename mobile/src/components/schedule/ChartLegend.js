@@ -20,13 +20,8 @@ export default function ChartLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  key: { minWidth: '30%', maxWidth: 110, flexGrow: 1 },
+  legend: { padding: spacing.md },
+  key: { minWidth: '32%' },
   swatch: { width: 16, height: 12, borderRadius: 3 },
   thin: { height: 4, borderRadius: 0 },
 });

@@ -117,8 +117,14 @@ export default function ItemSheet({
           onChange={end.field.onChange}
         />
       </Row>
-      <Chips label="Status" options={STATUSES} value={values.status} onChange={set('status')} />
-      <Chips label="Row mark" options={MARKS} value={values.color} onChange={set('color')} />
+      <Chips
+        grow
+        label="Status"
+        options={STATUSES}
+        value={values.status}
+        onChange={set('status')}
+      />
+      <Chips grow label="Row mark" options={MARKS} value={values.color} onChange={set('color')} />
       {!isNew && (
         <Row>
           <Button

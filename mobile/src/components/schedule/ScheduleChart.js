@@ -7,6 +7,7 @@ import { formatDate } from '../../utils/format';
 import { Row, Text } from '../ui';
 import ChartDates from './ChartDates';
 import ChartLane from './ChartLane';
+import ChartLegend from './ChartLegend';
 import ChartRowName from './ChartRowName';
 import { useChartViewport } from './useChartViewport';
 
@@ -89,6 +90,7 @@ export default function ScheduleChart({ groups, showsSites, window, today, selec
           </Animated.ScrollView>
           {rows.map(renderName)}
         </View>
+        <ChartLegend />
       </ScrollView>
     </View>
   );

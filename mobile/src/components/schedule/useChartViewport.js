@@ -2,7 +2,7 @@ import { addDays, daysBetween } from '@team-attendance/rules';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, useWindowDimensions } from 'react-native';
 
-const BASE = { day: 32, row: 56, names: 136, header: 44 };
+const BASE = { day: 26, row: 56, names: 132, header: 44 };
 const MAX_TEXT_SCALE = 2;
 const DAYS_BEFORE_TODAY = 2;
 // Drawn beyond the edges, so that a fast scroll meets no blank.

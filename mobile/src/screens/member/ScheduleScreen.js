@@ -1,7 +1,7 @@
 import { chartGroupsOf, isAdmin, periodOf, showsIn, windowAround } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
 
-import ChartLegend from '../../components/schedule/ChartLegend';
 import ItemFacts from '../../components/schedule/ItemFacts';
 import ItemSheet from '../../components/schedule/ItemSheet';
 import ScheduleChart from '../../components/schedule/ScheduleChart';
@@ -129,25 +129,24 @@ export default function ScheduleScreen({ navigation }) {
         <QueryState query={schedule.query} />
       </ScheduleScope>
       {groups.length > 0 && (
-        <>
-          <ScheduleChart
-            key={scope.allSites ? window.from : site.id}
-            groups={groups}
-            showsSites={scope.allSites}
-            window={window}
-            today={today}
-            selectedIds={selectedIds}
-            onPress={press}
-          />
-          <ChartLegend />
-        </>
+        <ScheduleChart
+          key={scope.allSites ? window.from : site.id}
+          groups={groups}
+          showsSites={scope.allSites}
+          window={window}
+          today={today}
+          selectedIds={selectedIds}
+          onPress={press}
+        />
       )}
       {isLoaded && groups.length === 0 && (
-        <EmptyState
-          icon="calendar-outline"
-          title={scope.allSites ? 'Nothing planned this month' : 'Nothing planned here'}
-          text={canEdit ? 'Add an item for each type of work.' : 'An admin adds the work.'}
-        />
+        <ScrollView>
+          <EmptyState
+            icon="calendar-outline"
+            title={scope.allSites ? 'Nothing planned this month' : 'Nothing planned here'}
+            text={canEdit ? 'Add an item for each type of work.' : 'An admin adds the work.'}
+          />
+        </ScrollView>
       )}
       {opened && !canEdit && <ItemFacts item={opened.item} onClose={() => setOpened(null)} />}
       {opened && canEdit && (

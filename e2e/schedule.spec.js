@@ -1,0 +1,168 @@
+import {
+  answer,
+  button,
+  expect,
+  field,
+  loseNextReply,
+  openScreen,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures.js';
+
+const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
+const row = (page, workType) => button(page, new RegExp(`^${workType},`));
+const sheet = (page, name) => page.getByRole('dialog', { name, exact: true });
+
+async function setUp({ server, setTime }) {
+  await setTime('2026-03-10T12:00:00Z');
+  const team = await server.addTeam({ scheduleEnabled: true });
+  const [harbour, depot] = [await team.addSite('Harbour'), await team.addSite('Depot')];
+  const plan = (workType, start, end, site = harbour) =>
+    team.owner.post('/schedule-items', {
+      ...{ siteId: site.id, workType, startDate: march(start), endDate: march(end) },
+    });
+  await plan('Framing', 2, 6);
+  await plan('Roofing', 9, 13);
+  await plan('Painting', 16, 20);
+  const [admin, member] = [await team.addMember('Adam', 'admin'), await team.addMember('Mia')];
+  return { ...team, admin, member, harbour, depot, plan };
+}
+
+async function openSchedule(page, person) {
+  await signIn(page, person);
+  await openScreen(page, 'Schedule');
+}
+
+async function startShift(page, workTypes, days) {
+  await button(page, 'Select').click();
+  for (const name of workTypes) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Shift by N days').click();
+  await field(page, 'Days').fill(days);
+  await button(page, 'Shift').click();
+}
+
+async function pickDate(page, label, date) {
+  await button(page, new RegExp(`^${label}:`)).click();
+  await button(sheet(page, label), new RegExp(` ${date} `)).click();
+}
+
+test('Acceptance check 10: schedule shift and permissions', async ({
+  page,
+  newPhone,
+  server,
+  setTime,
+}) => {
+  const { admin, member } = await setUp({ server, setTime });
+  await openSchedule(page, admin);
+  await startShift(page, ['Framing', 'Painting'], '3');
+  const phone = await newPhone();
+  await expect(shown(page, '2 items shifted')).toBeVisible();
+  await openSchedule(phone, member);
+
+  for (const each of [page, phone]) {
+    await expect(button(each, 'Framing, Mar 5 – Mar 9, Planned')).toBeVisible();
+    await expect(button(each, 'Roofing, Mar 9 – Mar 13, Planned')).toBeVisible();
+    await expect(button(each, 'Painting, Mar 19 – Mar 23, Planned')).toBeVisible();
+  }
+  await row(phone, 'Framing').click();
+  await expect(shown(phone, 'Mar 5 – Mar 9, 2026')).toBeVisible();
+  await expect(phone.getByText(/^(Add item|Select|Shift.*|Save|Duplicate|Delete)$/)).toHaveCount(0);
+});
+
+test('a shift is checked, and counts once when its reply is lost', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await openSchedule(page, (await setUp({ server, setTime })).admin);
+  await loseNextReply(page, '/schedule-items/shift');
+  await startShift(page, ['Roofing'], '400');
+  await expect(shown(page, 'Enter whole days from −365 to 365.')).toBeVisible();
+  await field(page, 'Days').fill('-2');
+  await button(page, 'Shift').click();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await button(page, 'Shift').click();
+  await expect(button(page, 'Roofing, Mar 7 – Mar 11, Planned')).toBeVisible();
+});
+
+test('an admin adds, edits, duplicates and deletes an item', async ({ page, server, setTime }) => {
+  await openSchedule(page, (await setUp({ server, setTime })).admin);
+  await button(page, 'Add item').click();
+  await field(page, 'Work type').fill(' Tiling ');
+  await pickDate(page, 'End', '9 March 2026');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'The end date must be on or after the start date.')).toBeVisible();
+  await pickDate(page, 'End', '12 March 2026');
+  await button(page, 'Save').click();
+
+  await button(page, 'Tiling, Mar 10 – Mar 12, Planned').click();
+  await page.getByRole('radio', { name: 'Delayed' }).click();
+  await button(page, 'Save').click();
+
+  await button(page, 'Tiling, Mar 10 – Mar 12, Delayed').click();
+  await button(page, 'Duplicate').click();
+  await button(page, 'Copy to: Harbour').click();
+  await button(page, /^Depot/).click();
+  await button(page, 'Make copy').click();
+  await expect(button(page, 'Site: Depot')).toBeVisible();
+
+  await button(page, 'Tiling (copy), Mar 10 – Mar 12, Delayed').click();
+  await button(page, 'Delete').click();
+  await answer(page, 'Delete');
+  await expect(shown(page, 'Nothing planned here')).toBeVisible();
+});
+
+test('names stay in place as the bars scroll, and an overrun is red', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { member, harbour } = await setUp({ server, setTime });
+  for (const day of [5, 9]) {
+    await member.punch(
+      ['clock_in', `${march(day)}T08:00Z`, { siteId: harbour.id, workType: 'framing' }],
+      ['clock_out', `${march(day)}T17:00Z`],
+    );
+  }
+  await openSchedule(page, member);
+  await expect(row(page, 'Framing')).toHaveAccessibleName(/Mar 5 – Mar 9: Overrun by 3 days$/);
+
+  const bars = page.getByRole('group', { name: 'Schedule bars' });
+  const [green, red] = ['21, 128, 61', '220, 38, 38'].map((rgb) =>
+    bars.locator(`[style*="${rgb}"]`),
+  );
+  const leftOf = async (locator) => (await locator.boundingBox()).x;
+  const nameLeft = await leftOf(row(page, 'Framing'));
+  await bars.evaluate((element) => (element.scrollLeft -= 150));
+  await expect(green).toBeInViewport();
+  await expect.poll(async () => (await leftOf(red)) - (await leftOf(green))).toBe(2 * 26);
+  await expect
+    .poll(async () => (await leftOf(shown(page, '7').locator('..'))) - (await leftOf(red)))
+    .toBe(0);
+  expect(await leftOf(row(page, 'Framing'))).toBe(nameLeft);
+});
+
+test('the cross-site view groups sites by month, and the switch hides it all', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { owner, member, depot, plan } = await setUp({ server, setTime });
+  await plan('Fencing', 30, 31, depot);
+  await openSchedule(page, member);
+  await page.getByRole('radio', { name: 'All sites' }).click();
+  await expect(page.getByRole('heading', { name: /Depot|Harbour/ })).toHaveText([
+    'Depot',
+    'Harbour',
+  ]);
+  await expect(button(page, /, Planned$/)).toHaveCount(4);
+  await button(page, 'Next month').click();
+  await expect(shown(page, 'Nothing planned this month')).toBeVisible();
+
+  await owner.post('/settings', { scheduleEnabled: false });
+  await page.reload();
+  await button(page, 'Menu').click();
+  await expect(button(page, 'Account')).toBeVisible();
+  await expect(button(page, 'Schedule')).toHaveCount(0);
+});

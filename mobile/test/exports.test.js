@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { openScreen, press, renderApp } from './renderApp';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const PERIOD = { periodStart: '2026-03-01', periodEnd: '2026-03-31' };
+
+async function exportAs(formatTitle, { file, ending = 'done' }) {
+  shareAsync.mockClear();
+  let job;
+  await renderApp({
+    role: 'admin',
+    routes: {
+      'POST /exports': ({ body }) =>
+        (job = { ...body, ...PERIOD, id: 'job', state: 'running', rowCount: 1 }),
+      'GET /exports/:id': () => ({ ...job, state: ending, rowCount: 2 }),
+      'GET /exports/:id/file': () => file,
+      'GET /exports/checks': {
+        days: [{ memberId: 'mia', date: '2026-03-02', open: true, flags: [] }],
+      },
+    },
+  });
+  await openScreen('Export');
+  await screen.findByText('Mon, Mar 2 · Open shift');
+  await press(formatTitle, 'radio');
+  await press('Create file');
+}
+
+async function sharedFile() {
+  await screen.findByText('Exported 2 rows');
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  return { name: uri.split('/').at(-1), mimeType, bytes: [...(await new File(uri).bytes())] };
+}
+
+test('a CSV file reaches the share sheet byte for byte', async () => {
+  const bytes = [0xef, 0xbb, 0xbf, 0x61];
+  await exportAs('CSV', { file: Uint8Array.from(bytes).buffer });
+  const name = 'attendance_2026-03-01_2026-03-31.csv';
+  expect(await sharedFile()).toEqual({ name, mimeType: 'text/csv', bytes });
+});
+
+test('the page is printed to a PDF, which is shared under the report’s name', async () => {
+  const printed = new File(Paths.cache, 'printed.pdf');
+  printed.write(Uint8Array.of(1, 2));
+  printToFileAsync.mockResolvedValue({ uri: printed.uri });
+  await exportAs('PDF', { file: '<h1>현장</h1>' });
+  const name = 'attendance_2026-03-01_2026-03-31.pdf';
+  expect(await sharedFile()).toEqual({ name, mimeType: 'application/pdf', bytes: [1, 2] });
+  expect(printToFileAsync.mock.calls[0][0]).toMatchObject({ html: '<h1>현장</h1>', width: 842 });
+});
+
+test('a job that fails says so and shares nothing', async () => {
+  await exportAs('Excel', { ending: 'failed' });
+  await screen.findByText('No file was made');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
