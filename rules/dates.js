@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { DAY } from './limits.js';
+import { DAY, HOUR, MINUTE } from './limits.js';
 
 const DATE_PATTERN = /^(19[7-9]\d|[2-9]\d{3})-\d{2}-\d{2}$/;
 const INSTANT_PATTERN =
@@ -8,9 +8,30 @@ const INSTANT_PATTERN =
 // Keeps every date four digits long in any zone, so dates sort as text.
 const LAST_INSTANT = Date.UTC(9999, 0, 1);
 
-export const toInstant = (ms) => new Date(ms).toISOString();
+const MAX_CACHED_DATES = 10_000;
+const TWO_DIGITS = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'));
 
-export const utcDateOf = (ms) => toInstant(ms).slice(0, 10);
+// `toISOString` was the slowest step of a replay, so it runs once a date and the rest is arithmetic.
+const datesByDay = new Map();
+
+export function utcDateOf(ms) {
+  const day = Math.floor(ms / DAY);
+  if (!datesByDay.has(day)) {
+    if (datesByDay.size >= MAX_CACHED_DATES) datesByDay.clear();
+    datesByDay.set(day, new Date(day * DAY).toISOString().split('T')[0]);
+  }
+  return datesByDay.get(day);
+}
+
+/** What `new Date(ms).toISOString()` gives. */
+export function toInstant(ms) {
+  const time = Math.floor(ms) - Math.floor(ms / DAY) * DAY;
+  const hours = TWO_DIGITS[Math.floor(time / HOUR)];
+  const minutes = TWO_DIGITS[Math.floor(time / MINUTE) % 60];
+  const seconds = TWO_DIGITS[Math.floor(time / 1000) % 60];
+  const fraction = TWO_DIGITS[Math.floor(time / 10) % 100] + (time % 10);
+  return `${utcDateOf(ms)}T${hours}:${minutes}:${seconds}.${fraction}Z`;
+}
 
 /** True for a real `YYYY-MM-DD` from 1970 on. */
 export function isDate(text) {

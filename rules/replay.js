@@ -60,5 +60,9 @@ export function replayLog(log, calendar) {
 /**
  * The first date that a change at `time` can affect. The punches whose `date` is on or after
  * any given date replay alone just as they do in the whole log, so nothing earlier need be read.
+ * The member's `standing`, if given, narrows it for a change after their last accepted punch.
  */
-export const firstDateAffectedBy = (time, calendar) => calendar.dateOf(time - SHIFT_LAPSES_AFTER);
+export function firstDateAffectedBy(time, calendar, standing) {
+  if (!standing || time <= standing.lastPunchAt) return calendar.dateOf(time - SHIFT_LAPSES_AFTER);
+  return canContinue(standing, time) ? standing.date : calendar.dateOf(time);
+}

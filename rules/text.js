@@ -1,9 +1,13 @@
 const NO_DECOMPOSITION = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
 const KATAKANA_TO_HIRAGANA = 0x60;
 
+// Most names are, and they need only lose their capitals.
+const PLAIN_ASCII = /^[!-~]+( [!-~]+)*$/;
+
 /** Text as a search compares it: the same whatever its case, accents, width, kana or spacing. */
-export const foldForSearch = (text) =>
-  text
+export function foldForSearch(text) {
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
@@ -12,6 +16,7 @@ export const foldForSearch = (text) =>
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
+}
 
 /** A test of whether folded text holds every word of `query`. */
 export function searchFor(query) {

@@ -1,13 +1,13 @@
-import { listDays, writeNote } from '../services/days.js';
+import { listDaysAsJson, writeNote } from '../services/days.js';
 import { listChanges } from '../services/history.js';
 import { memberRange, nullable, object, text, uuid } from './schemas.js';
 
 const params = object({ date: text });
 
 export function dayRoutes(app, context) {
-  app.get('/days', { schema: { querystring: memberRange } }, async ({ caller, query }) => ({
-    days: await listDays(context, caller, query),
-  }));
+  app.get('/days', { schema: { querystring: memberRange } }, async ({ caller, query }, reply) =>
+    reply.type('application/json').send(await listDaysAsJson(context, caller, query)),
+  );
 
   app.get(
     '/days/:date/history',

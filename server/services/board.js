@@ -65,12 +65,17 @@ export async function readBoard({ db, clock }, orgId) {
   const members = [];
   for (const row of await selectMembers(db, { orgId })) {
     const current = statusAt(JSON.parse(row.standing), now, today);
-    if (!row.active && ['not_started', 'done'].includes(current.status)) continue;
+    const { status, date, siteId, clockInAt, overdueSince } = current;
+    if (!row.active && ['not_started', 'done'].includes(status)) continue;
     members.push({
       memberId: row.id,
       displayName: row.displayName,
       active: row.active === 1,
-      ...current,
+      status,
+      date,
+      siteId,
+      clockInAt,
+      overdueSince,
       lastSeenAt: instantOrNull(row.lastSeenAt),
       flags: flagsOf(current, flaggedByMember.get(row.id), now, today),
     });

@@ -24,44 +24,46 @@ export const runningDay = (date, punches, calendar, now) =>
   daysOf(replayLog(punches, calendar), calendar, now).find((day) => day.date === date) ??
   emptyDay(date);
 
-async function dayAt(db, member, { date, settlesAt, record }, now) {
-  if (!(settlesAt > now)) return JSON.parse(record);
+// Days travel as JSON text: parsing a month only to write it out again took a third of the call.
+
+async function recordAt(db, member, { date, settlesAt, record }, now) {
+  if (!(settlesAt > now)) return record;
   const calendar = calendarOf(await readOrg(db, member.orgId));
-  return runningDay(
-    date,
-    await readPunches(db, member.id, { from: date, to: date }),
-    calendar,
-    now,
-  );
+  const punches = await readPunches(db, member.id, { from: date, to: date });
+  return JSON.stringify(runningDay(date, punches, calendar, now));
 }
 
-const withExtras = (day, memberId, extras) =>
-  Object.assign(day, { memberId }, extras.get(day.date) ?? noExtras());
+function withExtras(record, memberId, { note, photos } = noExtras()) {
+  return `${record.slice(0, -1)},${JSON.stringify({ memberId, note, photos }).slice(1)}`;
+}
 
-async function readDays(db, member, range, now) {
+async function readDayTexts(db, member, range, now) {
   const extras = await readDayExtras(db, member.id, range);
-  const days = [];
+  const texts = [];
   for (const row of await selectDays(db, { memberId: member.id, ...range })) {
-    days.push(withExtras(await dayAt(db, member, row, now), member.id, extras));
+    texts.push(withExtras(await recordAt(db, member, row, now), member.id, extras.get(row.date)));
   }
-  return { days, extras };
+  return { texts, extras };
 }
 
 /** A day for each of `dates`, punches or none. `member` is `{id, orgId}`. */
 export async function readDaysOn(db, member, dates, now) {
-  const found = [];
+  const days = [];
   for (const date of dates) {
-    const { days, extras } = await readDays(db, member, { from: date, to: date }, now);
-    found.push(days[0] ?? withExtras(emptyDay(date), member.id, extras));
+    const { texts, extras } = await readDayTexts(db, member, { from: date, to: date }, now);
+    const text =
+      texts[0] ?? withExtras(JSON.stringify(emptyDay(date)), member.id, extras.get(date));
+    days.push(JSON.parse(text));
   }
-  return found;
+  return days;
 }
 
-/** The days that have any punch, in date order. */
-export async function listDays({ db, clock }, caller, query) {
+/** `{days}` as JSON text: those that have any punch, in date order. */
+export async function listDaysAsJson({ db, clock }, caller, query) {
   const range = readRange(query);
   const member = { ...caller.member, id: await visibleMemberId(db, caller, query.memberId) };
-  return (await readDays(db, member, range, clock())).days;
+  const { texts } = await readDayTexts(db, member, range, clock());
+  return `{"days":[${texts.join(',')}]}`;
 }
 
 export async function writeNote({ db, clock }, caller, typedDate, body) {

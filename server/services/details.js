@@ -27,7 +27,7 @@ export async function relabelPunch({ db, clock }, caller, punchId, body) {
   const memberId = await ownerOf(db, caller.userId, punchId);
 
   return db.transaction().execute(async (trx) => {
-    const log = await openLog(trx, memberId, clock(), { isHeardFrom: true });
+    const log = await openLog(trx, memberId, clock());
     const before = (await findPunches(trx, [punchId])).get(punchId);
     if (body.changeId && (await isRecorded(log, body.changeId))) return before;
     if (!SEGMENT_OPENERS.includes(before.type)) {

@@ -1,4 +1,4 @@
-import { firstDateAffectedBy, replayLog, standingOf, toInstant } from '#rules';
+import { firstDateAffectedBy, replayLog, standingOf } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { calendarOf } from './calendars.js';
@@ -11,24 +11,24 @@ import { notFound } from './refusals.js';
 // The only writer of punches, days and a member's standing. Each change replays the end of the
 // member's log, under the lock on their row, and stores what came out differently.
 
-const touchMember = preparedQuery((db, { memberId, seenAt }) =>
+const selectLocked = preparedQuery((db, { memberId }) =>
   db
-    .updateTable('members')
-    .set((eb) => ({ lastSeenAt: eb.fn.coalesce(eb.val(seenAt), 'lastSeenAt') }))
+    .selectFrom('members')
+    .select(['id', 'orgId', 'displayName', 'deactivatedAt', 'version', 'standing', 'lastSeenAt'])
     .where('id', '=', memberId)
-    .returning(['id', 'orgId', 'displayName', 'deactivatedAt', 'version', 'standing']),
+    .forNoKeyUpdate(),
 );
 
-const updateMember = preparedQuery((db, { id, version, standing }) =>
-  db.updateTable('members').set({ version, standing }).where('id', '=', id),
-);
-
-/** Locks a member's row. `seenAt` says that their phone has been heard from. */
-export async function lockMember(trx, memberId, seenAt = null) {
-  const [member] = await touchMember(trx, { memberId, seenAt });
+export async function lockMember(trx, memberId) {
+  const [member] = await selectLocked(trx, { memberId });
   if (!member) throw notFound('member');
   return member;
 }
+
+/** Writes back what `lockMember` gave. */
+export const saveMember = preparedQuery((db, { id, version, standing, lastSeenAt }) =>
+  db.updateTable('members').set({ version, standing, lastSeenAt }).where('id', '=', id),
+);
 
 // It follows the clock, so that it still rises after an older backup is restored.
 const nextVersion = (member, now) => Math.max(member.version + 1, now);
@@ -36,7 +36,7 @@ const nextVersion = (member, now) => Math.max(member.version + 1, now);
 /** Locks a member and tells their phones that a note or photo has changed. */
 export async function raiseMemberVersion(trx, memberId, now) {
   const member = await lockMember(trx, memberId);
-  await updateMember(trx, { ...member, version: nextVersion(member, now) });
+  await saveMember(trx, { ...member, version: nextVersion(member, now) });
 }
 
 /** What `rewriteLog` works on. `member` is from `lockMember`, and `org` was read after it. */
@@ -46,14 +46,14 @@ export const logOf = (trx, { member, org, now }) => ({
   org,
   now,
   version: nextVersion(member, now),
+  standing: JSON.parse(member.standing),
   calendar: calendarOf(org),
   labels: createLabels(trx, org.id),
 });
 
-async function standingAfter({ trx, member, calendar }, replay, from) {
+async function standingAfter({ trx, member, standing, calendar }, replay, from) {
   if (replay.shifts.length > 0) return standingOf(replay, calendar);
-  const stored = JSON.parse(member.standing);
-  if (!stored || stored.date < from) return stored;
+  if (!standing || standing.date < from) return standing;
   // The last shift has been voided, so the one before it is the last now.
   const earlier = await trx
     .selectFrom('punches')
@@ -69,14 +69,18 @@ async function standingAfter({ trx, member, calendar }, replay, from) {
   return standingOf(replayLog(punches, calendar), calendar);
 }
 
-const isSame = (a, b) => a === b || (Array.isArray(a) && a.join() === b.join());
+function differs(before, punch) {
+  if (!before) return true;
+  for (const name in before) {
+    const [was, is] = [before[name], punch[name]];
+    if (was !== is && !(Array.isArray(was) && was.join() === is.join())) return true;
+  }
+  return false;
+}
 
-const differs = (before, punch) =>
-  !before || Object.keys(before).some((name) => !isSame(before[name], punch[name]));
-
-async function storePunches({ trx, member, version, now }, punches, stored) {
-  const receipt = { memberId: member.id, orgId: member.orgId, serverTime: toInstant(now) };
-  const rows = punches.map((punch) => toPunchRow({ ...receipt, ...punch, version }));
+async function storePunches(log, punches, stored) {
+  const { trx } = log;
+  const rows = punches.map((punch) => toPunchRow(punch, log));
   await insertPunchRows(
     trx,
     rows.filter(({ id }) => !stored.has(id)),
@@ -108,7 +112,7 @@ export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
   const written = await storePunches(log, changed, stored);
   await storeDays(trx, log, replay, dates);
   const standing = JSON.stringify(await standingAfter(log, replay, from));
-  await updateMember(trx, { id: member.id, version, standing });
+  await saveMember(trx, { ...member, version, standing });
 
   const isNewlyAccepted = ({ id, rejectReason }) =>
     !rejectReason && stored.get(id)?.rejectReason !== null;

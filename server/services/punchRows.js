@@ -19,14 +19,14 @@ export const toPunch = (row) => ({
   syncState: row.rejectReason ? 'rejected' : 'synced',
 });
 
-/** What a punch lacks is null. */
-export const toPunchRow = (punch) => ({
-  memberId: punch.memberId,
+/** The row for a punch that is written to `member`'s log `now`. What the punch lacks is null. */
+export const toPunchRow = (punch, { member, version, now }) => ({
+  memberId: member.id,
   id: punch.id,
-  orgId: punch.orgId,
+  orgId: member.orgId,
   type: punch.type,
   deviceTime: msOrNull(punch.deviceTime),
-  serverTime: msOrNull(punch.serverTime),
+  serverTime: msOrNull(punch.serverTime) ?? now,
   tappedAt: msOrNull(punch.tappedAt),
   source: punch.source ?? null,
   siteId: punch.siteId ?? null,
@@ -44,10 +44,10 @@ export const toPunchRow = (punch) => ({
   rejectReason: punch.rejectReason ?? null,
   receiptFlags: writeList(punch.receiptFlags),
   acceptedFlags: writeList(punch.acceptedFlags),
-  version: punch.version,
+  version,
 });
 
-const COLUMNS = Object.keys(toPunchRow({}));
+const COLUMNS = Object.keys(toPunchRow({}, { member: {} }));
 const columnsOf = (row) => Object.fromEntries(COLUMNS.map((name) => [name, row[name]]));
 
 export const insertPunchRows = preparedForList((db, rows) =>

@@ -6,36 +6,38 @@ import { calendarOf } from './calendars.js';
 import { openLog } from './openLog.js';
 import { readOrg } from './orgs.js';
 import { readSentPunch } from './punchInput.js';
-import { rewriteLog } from './punchLog.js';
+import { rewriteLog, saveMember } from './punchLog.js';
 import { findPunches, readPunches } from './punchRows.js';
 import { readRange } from './ranges.js';
 import { ownMembership, visibleMemberId } from './subjects.js';
 
 async function admit({ member, org, labels, now }, { punch, fix }, sentAt) {
-  return {
-    ...punch,
-    ...(org.locationEnabled && fix),
-    ...judgeReceipt(punch, { now, sentAt, deactivatedAt: member.deactivatedAt }),
+  const receipt = judgeReceipt(punch, { now, sentAt, deactivatedAt: member.deactivatedAt });
+  return Object.assign({}, punch, org.locationEnabled && fix, receipt, {
     siteId: (await labels.find('site', punch.siteId))?.id ?? null,
     vehicleId: (await labels.find('vehicle', punch.vehicleId))?.id ?? null,
-  };
+  });
 }
 
 /** Stores the items that are new. `known` then holds every stored punch that the batch names. */
 async function storeBatch(trx, { memberId, items, sentAt, now }) {
-  const log = await openLog(trx, memberId, now, { isHeardFrom: true });
-  const { org, member, calendar } = log;
+  const log = await openLog(trx, memberId, now);
+  const { org, member, calendar, standing } = log;
+  member.lastSeenAt = now;
   const known = await findPunches(trx, items.map(({ id }) => id).filter(Boolean));
   const added = new Map();
   for (const item of items) {
     if (!item.punch || known.has(item.id) || added.has(item.id)) continue;
     added.set(item.id, await admit(log, item, sentAt));
   }
-  if (added.size === 0) return { org, member, known, accepted: [] };
+  if (added.size === 0) {
+    await saveMember(trx, member);
+    return { org, member, known, accepted: [] };
+  }
 
   const punches = [...added.values()];
   const earliest = Math.min(...punches.map(({ deviceTime }) => Date.parse(deviceTime)));
-  const from = firstDateAffectedBy(earliest, calendar);
+  const from = firstDateAffectedBy(earliest, calendar, standing);
   const { written, accepted } = await rewriteLog(log, from, (stored) => stored.concat(punches));
   for (const punch of written) known.set(punch.id, punch);
   return { org, member, known, accepted };
