@@ -171,6 +171,17 @@ test('joining again after a lost reply counts once', async ({ page, server }) =>
   expect((await owner.get('/invites')).invites).toMatchObject([{ useCount: 1 }]);
 });
 
+test('someone who joined elsewhere meanwhile is told that they have a team', async ({
+  page,
+  server,
+}) => {
+  const { code } = await (await server.addTeam()).owner.post('/invites');
+  const person = await reachJoinForm(page, server);
+  await person.post('/orgs', { name: 'Other', displayName: 'Sam', timeZone: 'UTC' });
+  await join(page, code);
+  await expect(page.getByRole('alert')).toContainText(/already/i);
+});
+
 test('creating a team again after a lost reply reaches Home', async ({ page, server }) => {
   const person = await reachJoinForm(page, server);
   await fillNewTeam(page, 'Test Crew');

@@ -1,4 +1,4 @@
-import { DAY } from '#rules';
+import { DAY, HOUR } from '#rules';
 
 import {
   answer,
@@ -86,6 +86,23 @@ test('a deactivated member can join another team, but not come back by code', as
   await button(page, 'Join team').click();
   await expect(shown(page, 'You joined Night Crew')).toBeVisible();
   await expectHome(page);
+});
+
+test('a deactivated member finishes their shift before joining another team', async ({
+  page,
+  server,
+}) => {
+  const team = await server.addTeam();
+  const mia = await team.addMember('Mia');
+  await mia.punch(['clock_in', new Date(server.now() - HOUR).toISOString()]);
+  await team.owner.post(`/members/${mia.memberId}`, { active: false });
+  await signIn(page, mia);
+  await openScreen(page, 'Join another team');
+  await expect(shown(page, 'Finish here first')).toBeVisible();
+  await openScreen(page, 'Home');
+  await button(page, 'Clock out').click();
+  await openScreen(page, 'Join another team');
+  await expect(field(page, 'Invite code')).toBeVisible();
 });
 
 test('a new password ends other sign-ins, which say why', async ({ page, server, newPhone }) => {

@@ -1,14 +1,20 @@
 import { useEffect } from 'react';
 
 import JoinCard from '../../components/entry/JoinCard';
-import { Banner, confirm, Screen, toast } from '../../components/ui';
+import { Banner, confirm, EmptyState, Screen, toast } from '../../components/ui';
 import { useInviteLink } from '../../store/InviteLinkContext';
 import { useSession } from '../../store/SessionContext';
+import { useOutbox } from '../../store/useOutbox';
+import { useOwnStatus } from '../../store/useOwnTime';
 import { useJoinForm } from './useJoinForm';
+
+const OFF_THE_CLOCK = ['not_started', 'done'];
 
 /** For a deactivated member, and for someone who created a team when they meant to join one. */
 export default function JoinTeamScreen({ navigation }) {
   const { member, org, discardTeam } = useSession();
+  const { status, overdueSince } = useOwnStatus();
+  const { waiting } = useOutbox();
   const link = useInviteLink();
   const { form, join } = useJoinForm(member.displayName);
 
@@ -41,13 +47,26 @@ export default function JoinTeamScreen({ navigation }) {
     }
   }
 
+  // After leaving, nobody could close this shift from the phone or see what is still unsent.
+  if (!OFF_THE_CLOCK.includes(status) || overdueSince || waiting.length > 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="time-outline"
+          title="Finish here first"
+          text={`Clock out of ${org.name} and let everything be sent. Then you can join another team.`}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
       <Banner
         text={
           member.active
             ? `Created ${org.name} by mistake? Joining another team discards it.`
-            : `Your hours with ${org.name} are kept. If you are still on the clock, clock out first.`
+            : `Your hours with ${org.name} are kept.`
         }
       />
       <JoinCard form={form} onJoin={joinInstead} />
