@@ -33,7 +33,7 @@ async function addWorkedDay(server, setTime) {
   const mia = await team.addMember('Mia');
   await mia.punch(
     ['clock_in', '2026-03-10T08:00:42Z', { siteId: harbour.id }],
-    ['site_switch', at('11:00'), { siteId: mill.id }],
+    ['site_switch', at('11:00'), { siteId: mill.id, vehicleId: (await team.addVehicle('Van')).id }],
     ['clock_out', at('17:00')],
   );
   return { owner: team.owner, mia };
@@ -128,7 +128,7 @@ test('moving, splitting and relabelling shift minutes between sites and leave wo
   await pickSite(page, 'Harbour');
   await enterTime(page, '15:00');
   await saveCorrection(page, 'Went back');
-  await expect(itemsOf(page, 'Timeline')).toHaveText([/Harbour/, /Mill/, /Harbour/]);
+  await expect(itemsOf(page, 'Timeline')).toHaveText([/Harbour/, /Mill.*Van/, /Harbour.*Van/]);
   await expectFigures(page, 'Worked: 9h 00m', 'Harbour: 6h 00m', 'Mill: 3h 00m');
 
   await segment(page, /^Harbour.*08:00/).click();
@@ -159,6 +159,27 @@ test('saving again after a lost reply adds nothing twice', async ({ page, server
   await expectFigures(page, 'Worked: 8h 30m');
   await expect(itemsOf(page, 'History of changes')).toHaveCount(2);
   expect(await punchesOf(mia)).toHaveLength(5);
+});
+
+test("a member's own clock-out, arriving while an admin adds one, is not overruled", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await setTime(at('19:00'));
+  const { owner, addMember } = await server.addTeam();
+  const mia = await addMember('Mia');
+  await mia.punch(['clock_in', at('08:00')]);
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+  await button(page, 'Correct punches').click();
+  await addPunch(page, 'Clock-out', '16:00');
+  await field(page, 'Reason').fill('Forgot');
+  await mia.punch(['clock_out', at('17:10')]);
+  await button(page, 'Save 1 change').click();
+  await expect(page.getByRole('alert')).toContainText('17:10 would be out of sequence');
+  await expect(draftRow(page, /^17:10/)).toBeVisible();
+  expect(await punchesOf(mia)).toHaveLength(2);
 });
 
 test('a punch from a phone whose clock was years ahead is moved to its real day', async ({

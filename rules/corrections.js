@@ -48,11 +48,19 @@ function edit({ punchId, deviceTime, siteId }, { byId, log, now }) {
   return moving.map((each) => retimed(each, deviceTime));
 }
 
-function add({ id, type, deviceTime, siteId = null }, { byId, now, newId }) {
+function add({ id, type, deviceTime, siteId = null, vehicleId = null }, { byId, now, newId }) {
   if (byId.has(id)) throw new Refusal('conflict', 'That punch has already been added.');
   refuseFuture(deviceTime, now);
   return [
-    { id: id ?? newId(), type, deviceTime, siteId, source: 'correction', rejectReason: null },
+    {
+      id: id ?? newId(),
+      type,
+      deviceTime,
+      siteId,
+      vehicleId,
+      source: 'correction',
+      rejectReason: null,
+    },
   ];
 }
 

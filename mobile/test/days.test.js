@@ -73,16 +73,13 @@ test('history and Day detail show the saved days with no signal', async () => {
   expect(screen.queryByRole('button', { name: 'Correct punches' })).toBeNull();
 });
 
-test("a member relabels today's segment", async () => {
-  const routes = {
-    'POST /punches/:id/details': ({ body }) => ({ ...punches[0], siteId: body.siteId }),
-  };
+test("a member relabels today's segment with no signal", async () => {
   const punches = punchesOn(TODAY, ['clock_in', '00:00', 'Harbour'], ['clock_out', '00:01']);
-  const server = await renderApp({ sites: SITES, punches, routes });
+  const server = await renderApp({ sites: SITES, punches });
   server.offline = true;
   await openScreen('Today');
-  await press(/Harbour.*00:00/);
-  await press(/^.?Site/);
+  await press('00:00 – 00:01');
+  await press('Site');
   await press(/Mill/);
   await press('Close');
   await expectFigure('Mill: 1m');

@@ -27,6 +27,7 @@ const CHANGE = object(
     type: { enum: PUNCH_TYPES },
     deviceTime: text,
     siteId: nullable(uuid),
+    vehicleId: nullable(uuid),
   },
 );
 

@@ -1,3 +1,5 @@
+import { MINUTE } from '@team-attendance/rules';
+
 import { getTeamStatus, getReview, listSiteTime } from '../api/boardCalls';
 import { POLL_MS, useLiveQuery } from './useLiveQuery';
 
@@ -9,4 +11,8 @@ export const useTeamStatus = () =>
 export const useReview = () => useLiveQuery({ queryKey: ['time', 'review'], queryFn: getReview });
 
 export const useSiteTime = (period) =>
-  useLiveQuery({ queryKey: ['time', 'sites', period], queryFn: () => listSiteTime(period) });
+  useLiveQuery({
+    queryKey: ['time', 'sites', period],
+    queryFn: () => listSiteTime(period),
+    refetchInterval: MINUTE,
+  });

@@ -63,7 +63,8 @@ export function useCorrection(memberId, date) {
 
   async function save(reason) {
     // An earlier try may have arrived without its reply.
-    const left = outstandingChanges(changes, await fetchPunchesAround(memberId, dates));
+    const latest = await query.refetch({ throwOnError: true });
+    const left = outstandingChanges(changes, latest.data);
     if (left.length > 0) await postCorrection({ memberId, reason, changes: left });
     await refreshTime();
   }

@@ -1,9 +1,13 @@
+import { MINUTE } from '@team-attendance/rules';
+
 import { isOnTheClock } from '../../utils/boardItems';
-import { formatDate } from '../../utils/format';
+import { formatAge, formatDate } from '../../utils/format';
 import FigureHero from '../days/FigureHero';
 import { Pill } from '../ui';
 
-export default function BoardHero({ members, today, isLive }) {
+/** `updatedAt` is when `members` were read, and `isFailing` says that the last try failed. */
+export default function BoardHero({ members, today, now, updatedAt, isFailing }) {
+  const isLive = !isFailing && now - updatedAt < MINUTE;
   const count = (wanted) => members.filter(({ status }) => status === wanted).length;
   const traveling = count('traveling');
   const detail = [formatDate(today, 'dddd, MMMM D'), traveling > 0 && `${traveling} traveling`];
@@ -13,7 +17,12 @@ export default function BoardHero({ members, today, isLive }) {
       value={`${members.filter(isOnTheClock).length} of ${members.length}`}
       detail={detail.filter(Boolean).join(' · ')}
       trailing={
-        <Pill onDark dot tone={isLive ? 'green' : 'amber'} text={isLive ? 'Live' : 'Not live'} />
+        <Pill
+          onDark
+          dot
+          tone={isLive ? 'green' : 'amber'}
+          text={isLive ? 'Live' : `Updated ${formatAge(updatedAt, now)}`}
+        />
       }
       figures={{
         Working: count('working') + traveling,

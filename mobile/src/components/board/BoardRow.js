@@ -8,7 +8,7 @@ import FlagPills from '../days/FlagPills';
 import SiteDot from '../days/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';
 
-function BoardRow({ row, calendar, now, onOpen }) {
+function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
   const { displayName, status, site, clockInAt, lastSeenAt, overdueSince } = row;
   const flags = row.flags.filter((flag) => !overdueSince || flag !== 'missing_clock_out');
   const clockIn = clockInAt && `In ${formatTime(clockInAt, calendar, calendar.dateOf(now))}`;
@@ -24,7 +24,7 @@ function BoardRow({ row, calendar, now, onOpen }) {
           <Pill dot tone={STATUS_TONES[status]} text={STATUS_WORDS[status]} />
         </Row>
         {Boolean(row.email) && <Text variant="detail">{row.email}</Text>}
-        {site && (
+        {site && !hidesSite && (
           <Row gap={6}>
             <SiteDot color={site.color} />
             <Text numberOfLines={1} style={styles.shrinks}>

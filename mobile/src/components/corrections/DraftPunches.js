@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { notesOnPunch } from '../../utils/dayWording';
 import { formatTime } from '../../utils/format';
 import PunchRow from '../days/PunchRow';
 import { Button, Card } from '../ui';
@@ -17,6 +18,7 @@ export default function DraftPunches({ rows, date, calendar, siteOf, onOpen, onA
     const hasMoved = saved && saved.deviceTime !== punch.deviceTime;
     const hasNewSite = saved && saved.siteId !== punch.siteId;
     const notes = [
+      ...(saved ? notesOnPunch(saved, calendar, date) : []),
       hasMoved && `Was ${formatTime(saved.deviceTime, calendar, date)}`,
       hasNewSite && `Was at ${siteOf(saved.siteId).name}`,
     ];

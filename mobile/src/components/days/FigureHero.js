@@ -21,6 +21,7 @@ export default function FigureHero({ label, value, detail, trailing, figures }) 
         </Row>
         {Boolean(detail) && <Text color={colors.onDarkDetail}>{detail}</Text>}
       </View>
+      <View style={styles.rule} />
       <Row gap={0} style={styles.figures}>
         {Object.entries(figures).map(([name, figure], place) => (
           <Figure key={name} onDark label={name} value={figure} style={place > 0 && styles.ruled} />
@@ -33,6 +34,7 @@ export default function FigureHero({ label, value, detail, trailing, figures }) 
 const styles = StyleSheet.create({
   words: { gap: 2 },
   top: { alignItems: 'flex-start' },
-  figures: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.glass },
+  figures: { marginHorizontal: -spacing.md },
+  rule: { height: 1, backgroundColor: colors.glass },
   ruled: { borderLeftWidth: 1, borderLeftColor: colors.glass },
 });

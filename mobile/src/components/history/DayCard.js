@@ -37,17 +37,17 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
       onPress={onPress}
     >
       {extras.length > 0 && (
-        <Row wrap gap={0} style={styles.list}>
+        <Row wrap gap={2}>
           {extras.map((extra) => (
-            <Text key={extra} variant="detail">
+            <Text key={extra} variant="detail" style={styles.item}>
               {extra}
             </Text>
           ))}
         </Row>
       )}
-      <Row wrap gap={0} style={styles.list}>
+      <Row wrap gap={2}>
         {sites.map(({ id, name, color }) => (
-          <Row key={id} gap={spacing.xs} style={styles.shrinks}>
+          <Row key={id} gap={spacing.xs} style={[styles.item, styles.shrinks]}>
             <SiteDot color={color} />
             <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
               {name}
@@ -61,6 +61,6 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  list: { columnGap: spacing.md },
+  item: { marginRight: spacing.sm },
   shrinks: { flexShrink: 1 },
 });

@@ -46,5 +46,5 @@ export default function PeriodCalendar({ period, days, today, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  card: { gap: 0, paddingHorizontal: spacing.xs, paddingTop: spacing.xs, overflow: 'hidden' },
 });

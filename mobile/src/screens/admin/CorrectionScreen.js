@@ -7,6 +7,7 @@ import PunchSheet from '../../components/corrections/PunchSheet';
 import SaveBar from '../../components/corrections/SaveBar';
 import TotalsPreview from '../../components/corrections/TotalsPreview';
 import {
+  Banner,
   Card,
   QueryState,
   Screen,
@@ -20,6 +21,7 @@ import { useSession } from '../../store/SessionContext';
 import { useCorrection } from '../../store/useCorrection';
 import { useDayOwner } from '../../store/useDays';
 import { useNames } from '../../store/useNames';
+import { useOwnDays } from '../../store/useOwnTime';
 import { useSitePicker } from '../../store/useSitePicker';
 import { editOf, likelyNextType } from '../../utils/correctionDraft';
 import { formatCount, formatDate } from '../../utils/format';
@@ -27,7 +29,7 @@ import { PUNCH_WORDS } from '../../utils/wording';
 
 /**
  * An admin's changes to one day, saved together. The route's `start` opens a punch at once:
- * `{punchId}` for a saved one, or `{type, date?, detail?}` for a new one.
+ * `{punchId}` for a saved one, or `{type, date?, detail?, vehicleId?}` for a new one.
  */
 export default function CorrectionScreen({ navigation, route }) {
   const { memberId, date, start = null } = route.params;
@@ -36,6 +38,8 @@ export default function CorrectionScreen({ navigation, route }) {
   const sites = useSitePicker();
   const owner = useDayOwner(memberId);
   const { query, changes, preview, put, undo, save } = useCorrection(memberId, date);
+  const isUnsent =
+    useOwnDays(date, date).days[0]?.punches.some(({ pending }) => pending) && owner.isOwn;
   const [opened, setOpened] = useState(start);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({ defaultValues: { reason: '' } });
@@ -61,7 +65,10 @@ export default function CorrectionScreen({ navigation, route }) {
     };
     function enter(entered) {
       refuseFuture(entered.deviceTime, Date.now());
-      if (!row?.saved) return put({ op: 'add', id: row?.punch.id ?? newId(), ...entered });
+      if (!row?.saved) {
+        const { id = newId(), vehicleId } = row?.punch ?? opened;
+        return put({ op: 'add', id, vehicleId, ...entered });
+      }
       const edit = editOf(row.saved, entered);
       return edit ? put(edit) : undo(row.saved.id);
     }
@@ -87,6 +94,12 @@ export default function CorrectionScreen({ navigation, route }) {
 
   const renderDraft = () => (
     <>
+      {isUnsent && (
+        <Banner
+          tone="amber"
+          text="This phone has yet to send part of this day. What it still holds is not shown here."
+        />
+      )}
       <DraftPunches
         {...{ date, calendar, siteOf }}
         rows={preview.rows}
@@ -104,7 +117,6 @@ export default function CorrectionScreen({ navigation, route }) {
               name="reason"
               label="Reason"
               rule={fields.reason}
-              placeholder="Forgot to clock out"
               hint="The member sees this, with the original times."
             />
           </Card>

@@ -38,7 +38,13 @@ export default function TeamBoardScreen({ navigation }) {
 
   const header = members && (
     <>
-      <BoardHero members={members} today={calendar.dateOf(now)} isLive={!query.error} />
+      <BoardHero
+        members={members}
+        today={calendar.dateOf(now)}
+        now={now}
+        updatedAt={query.dataUpdatedAt}
+        isFailing={query.isError}
+      />
       {reviewCount > 0 && (
         <ListRow
           icon="flag"
@@ -77,7 +83,7 @@ export default function TeamBoardScreen({ navigation }) {
       items={items}
       renderItem={({ row, site, count }) =>
         row ? (
-          <BoardRow row={row} calendar={calendar} now={now} onOpen={openDay} />
+          <BoardRow row={row} hidesSite={isBySite} calendar={calendar} now={now} onOpen={openDay} />
         ) : (
           <BoardGroup site={site} count={count} />
         )

@@ -1,11 +1,11 @@
 import { addDays } from '@team-attendance/rules';
-import { useEffect } from 'react';
 
 import { IconButton, QueryState, Screen, Stepper } from '../../components/ui';
 import { useDay, useDayOwner } from '../../store/useDays';
 import { useOwnStatus } from '../../store/useOwnTime';
 import { formatDate } from '../../utils/format';
 import DayBody from './DayBody';
+import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 function eyebrowOf(date, today) {
   if (date === today) return 'Today';
@@ -20,10 +20,7 @@ export default function DayScreen({ navigation, route }) {
   const query = useDay(owner.id, date);
   const stepBy = (days) => () => navigation.setParams({ date: addDays(date, days) });
 
-  useEffect(
-    () => navigation.addListener('tabPress', () => navigation.setParams({ date: undefined })),
-    [navigation],
-  );
+  useTodayOnTabPress(navigation);
 
   const historyButton = !owner.isOwn && (
     <IconButton

@@ -23,6 +23,7 @@ import { useMembers } from '../../store/useMembers';
 import { useNames } from '../../store/useNames';
 import { useOwnStatus } from '../../store/useOwnTime';
 import { formatCount, formatPeriod } from '../../utils/format';
+import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 const VIEWS = [
   { value: 'list', title: 'List', icon: 'list' },
@@ -41,6 +42,7 @@ export default function HistoryScreen({ navigation, route }) {
   const [view, setView] = useState('list');
   const [isPicking, setIsPicking] = useState(false);
   const members = useMembers({ enabled: isPicking });
+  useTodayOnTabPress(navigation);
 
   const stepTo = (other) => () => navigation.setParams({ date: other });
   const openDay = (opened) => navigation.push('Day', { memberId: owner.id, date: opened });

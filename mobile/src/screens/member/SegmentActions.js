@@ -13,6 +13,7 @@ import { describeSpan } from '../../utils/dayWording';
 function correctionRows(segment, clock, onCorrect) {
   const split = {
     type: 'site_switch',
+    vehicleId: segment.vehicleId,
     date: clock.calendar.dateOf(Date.parse(segment.start)),
     detail: `Splits ${describeSpan(segment, clock)}. The later part goes to the site you choose.`,
   };
