@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { device, syncDevice } from '../src/store/device';
@@ -20,12 +22,12 @@ function alertedAdmin(notifyTeamPunches = true) {
       return { count: waiting.length, newest: waiting.splice(0) };
     },
   };
-  return { role: 'admin', member: { notifyTeamPunches }, routes };
+  return { role: 'admin', member: { id: randomUUID(), notifyTeamPunches }, routes };
 }
 
 test('switching alerts on registers the phone and raises a notification', async () => {
   const server = await renderApp(alertedAdmin(false));
-  server.routes['POST /members/mia'] = ({ body }) => Object.assign(server.member, body);
+  server.routes['POST /members/:id'] = ({ body }) => Object.assign(server.member, body);
   await openScreen('Notifications');
   expect(server.posted('/alerts/collect')).toEqual([]);
   await press(/alerts/, 'switch');

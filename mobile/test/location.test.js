@@ -28,7 +28,8 @@ test('the member is told first, and a clock-in then carries its fix', async () =
   await waitFor(() =>
     expect(sentPunches(server)).toMatchObject([{ lat: 35, lng: 139, accuracyM: 8 }]),
   );
-  await waitFor(() => expect(screen.queryByText(/location/)).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull());
+  expect(screen.queryByText(/without a location/)).toBeNull();
 });
 
 test.each([

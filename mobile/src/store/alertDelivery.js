@@ -13,13 +13,19 @@ export const wantsAlerts = (member) => isAdmin(member) && member.notifyTeamPunch
 const readToken = async () =>
   (await storage.get(TOKEN_KEY)) ?? storage.update(TOKEN_KEY, (token) => token ?? newId());
 
-async function collect(userId) {
+let registeredMemberId = null;
+
+async function collect({ id, userId }) {
   const token = await readToken();
-  return postAlertCollection(token, userId).catch(async (error) => {
-    if (error.code !== 'not_found') throw error;
-    await postAlertDevice(token, userId);
-    return postAlertCollection(token, userId);
-  });
+  try {
+    if (registeredMemberId !== id) await postAlertDevice(token, userId);
+    registeredMemberId = id;
+    return await postAlertCollection(token, userId);
+  } catch (error) {
+    // A server restored from a backup may have forgotten this phone.
+    if (error.code === 'not_found') registeredMemberId = null;
+    throw error;
+  }
 }
 
 function notificationOf({ count, newest }) {
@@ -36,7 +42,7 @@ function notificationOf({ count, newest }) {
 export async function deliverAlerts(member) {
   if (!wantsAlerts(member)) return null;
   // With no signal the alerts wait on the server for the next try.
-  const backlog = await collect(member.userId).catch(() => null);
+  const backlog = await collect(member).catch(() => null);
   if (!backlog?.count) return null;
   const notification = notificationOf(backlog);
   const wasSeen = await showNotification(notification).catch(() => false);

@@ -1,5 +1,5 @@
 const METRES_PER_DEGREE = 111_195;
-const MARGIN = 1.5;
+const MARGIN = 1.7;
 const LEAST_SPAN_M = 500;
 
 const wrap = (degrees) => ((((degrees + 180) % 360) + 360) % 360) - 180;

@@ -62,3 +62,6 @@ export const REJECTION_WORDS = {
   inactive: 'Not counted: it was made after deactivation.',
   voided: 'Voided by an admin.',
 };
+
+export const LOCATION_EXPLANATION =
+  'Your team records your location when you clock in and out, and at no other time.';

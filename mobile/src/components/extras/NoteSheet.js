@@ -20,7 +20,7 @@ export default function NoteSheet({ note, onSave, onClose }) {
         name="note"
         label="Note"
         placeholder="What was done, and what is left"
-        hint={`${lengthOf(typed)} of ${MAX_NOTE_LENGTH} characters`}
+        hint={`${lengthOf(typed)} of ${MAX_NOTE_LENGTH.toLocaleString('en')} characters`}
         rule={fields.note}
         multiline
         autoFocus

@@ -17,7 +17,7 @@ export default function PhotoTile({ photo: { picture, uploadState }, name, onPre
 
 const styles = StyleSheet.create({
   tile: {
-    width: '31%',
+    width: '30%',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

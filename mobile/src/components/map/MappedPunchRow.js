@@ -13,7 +13,7 @@ function detailOf({ distanceM, accuracyM, pending }) {
   return facts.filter(Boolean).join(' · ');
 }
 
-export default function MappedPunchRow({ pin, selected, onPress }) {
+export default function MappedPunchRow({ pin, onPress }) {
   const badge = (
     <View style={[styles.badge, { backgroundColor: pin.color }]}>
       <Text variant="strong" color={colors.onDark}>
@@ -22,13 +22,7 @@ export default function MappedPunchRow({ pin, selected, onPress }) {
     </View>
   );
   return (
-    <ListRow
-      leading={badge}
-      title={pin.title}
-      detail={detailOf(pin)}
-      selected={selected}
-      onPress={onPress}
-    >
+    <ListRow leading={badge} title={pin.title} detail={detailOf(pin)} onPress={onPress}>
       <Text variant="detail">{`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`}</Text>
     </ListRow>
   );

@@ -9,7 +9,7 @@ import { Text } from '../ui';
 import ScaleDrawing from './ScaleDrawing';
 import StreetMap from './StreetMap';
 
-const HEIGHT = 260;
+const HEIGHT = 288;
 const SITE_RADIUS_M = 100;
 
 /**

@@ -5,10 +5,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, spacing, tones } from '../../constants/theme';
 import { formatDistance } from '../../utils/format';
 import { projectionOf, roundLengthWithin } from '../../utils/mapFrame';
-import { Text } from '../ui';
+import { Row, Text } from '../ui';
 import DrawnPin from './DrawnPin';
 
 const LONGEST_RULER = 90;
+const RULER_ROOM = 28;
 const LEAST_RADIUS = 4;
 const NAME_WIDTH = 140;
 
@@ -25,7 +26,7 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
   const measure = ({ nativeEvent }) => setSize(nativeEvent.layout);
   if (width === 0) return <View style={styles.drawing} onLayout={measure} />;
 
-  const { metresPerPixel, toPoint, toPosition } = projectionOf(region, width, height);
+  const { metresPerPixel, toPoint, toPosition } = projectionOf(region, width, height - RULER_ROOM);
   const rulerM = roundLengthWithin(LONGEST_RULER * metresPerPixel);
   const ruler = rulerM / metresPerPixel;
   const placed = (marks) =>
@@ -53,12 +54,6 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
             strokeWidth={2}
           />
         ))}
-        <Path
-          d={`M${spacing.md} ${height - spacing.lg}v4h${ruler}v-4`}
-          fill="none"
-          stroke={colors.text}
-          strokeWidth={2}
-        />
       </Svg>
       {rings.map(({ id, x, y, radius, name }) => (
         <Text
@@ -71,9 +66,10 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
           {name}
         </Text>
       ))}
-      <Text variant="caption" style={styles.ruler}>
-        {formatDistance(rulerM)}
-      </Text>
+      <Row gap={spacing.sm} style={styles.legend}>
+        <View style={[styles.ruler, { width: ruler }]} />
+        <Text variant="caption">{formatDistance(rulerM)}</Text>
+      </Row>
       {placed(pins).map((pin) => (
         <DrawnPin key={pin.id} {...pin} onDrop={onMove && ((point) => onMove(toPosition(point)))} />
       ))}
@@ -84,5 +80,13 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
 const styles = StyleSheet.create({
   drawing: { flex: 1, userSelect: 'none' },
   name: { position: 'absolute', width: NAME_WIDTH },
-  ruler: { position: 'absolute', left: spacing.lg, bottom: spacing.lg },
+  legend: {
+    position: 'absolute',
+    bottom: 0,
+    insetInline: 0,
+    minHeight: RULER_ROOM,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+  },
+  ruler: { height: spacing.sm, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text },
 });

@@ -8,6 +8,7 @@ import {
   ListRow,
   ListScreen,
   SwitchRow,
+  Text,
   useAction,
 } from '../../components/ui';
 import { spacing } from '../../constants/theme';
@@ -55,7 +56,9 @@ export default function NotificationsScreen() {
       items={log.data}
       keyOf={(alert) => alert.punchId}
       renderItem={({ type, text, deviceTime }) => (
-        <ListRow {...LOOKS[type]} title={text} detail={formatDateTime(deviceTime, calendar)} />
+        <ListRow {...LOOKS[type]} title={formatDateTime(deviceTime, calendar)}>
+          <Text>{text}</Text>
+        </ListRow>
       )}
       empty={
         <EmptyState

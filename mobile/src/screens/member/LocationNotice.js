@@ -1,5 +1,6 @@
 import { Banner, useAction } from '../../components/ui';
 import { useLocationNotice } from '../../store/useLocationNotice';
+import { LOCATION_EXPLANATION } from '../../utils/wording';
 
 /** A banner and never a dialog, so that nothing stands between a member and a punch. */
 export default function LocationNotice() {
@@ -17,7 +18,7 @@ export default function LocationNotice() {
   ) : (
     <Banner
       icon="location-outline"
-      text="Your team records your location when you clock in and out, and at no other time."
+      text={LOCATION_EXPLANATION}
       action={{ title: 'Allow', onPress }}
     />
   );

@@ -1,19 +1,16 @@
-import { addDays, distanceBetween, hasPosition, isAdmin } from '@team-attendance/rules';
+import { addDays, isAdmin } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import MappedPunchRow from '../../components/map/MappedPunchRow';
-import PlaceMap from '../../components/map/PlaceMap';
-import { EmptyState, ListScreen, Stepper } from '../../components/ui';
+import PunchPins from '../../components/map/PunchPins';
+import { EmptyState, ListScreen, Sheet, Stepper } from '../../components/ui';
 import { colors, spacing } from '../../constants/theme';
 import { useSession } from '../../store/SessionContext';
 import { useMappedPunches } from '../../store/useMapData';
 import { useOwnStatus } from '../../store/useOwnTime';
 import { formatDate, formatTime } from '../../utils/format';
 import { PUNCH_WORDS } from '../../utils/wording';
-
-const nearestTo = (pin, sites) =>
-  [...sites].sort((a, b) => distanceBetween(pin, a) - distanceBetween(pin, b))[0];
 
 export default function PunchMapScreen() {
   const { member, calendar, sites } = useSession();
@@ -32,12 +29,6 @@ export default function PunchMapScreen() {
     };
   });
   const chosen = pins.find(({ id }) => id === chosenId);
-  const placedSites = sites.filter(hasPosition);
-  const shownPins = chosen ? [chosen] : pins;
-  const sitesOfPins =
-    placedSites.length > 0 ? shownPins.map((pin) => nearestTo(pin, placedSites)) : [];
-  const activeSites = placedSites.filter(({ archived }) => !archived);
-  const focus = pins.length > 0 ? [...shownPins, ...sitesOfPins] : activeSites;
 
   const header = (
     <View style={styles.header}>
@@ -48,14 +39,7 @@ export default function PunchMapScreen() {
         onPrevious={() => setDate(addDays(date, -1))}
         onNext={date < status.today ? () => setDate(addDays(date, 1)) : undefined}
       />
-      {focus.length > 0 && (
-        <PlaceMap
-          label="Map of the punches listed below"
-          pins={shownPins}
-          sites={[...new Set([...activeSites, ...sitesOfPins])]}
-          focus={focus}
-        />
-      )}
+      <PunchPins label="Map of the punches listed below" pins={pins} sites={sites} />
     </View>
   );
 
@@ -64,13 +48,7 @@ export default function PunchMapScreen() {
       query={query}
       header={header}
       items={pins}
-      renderItem={(pin) => (
-        <MappedPunchRow
-          pin={pin}
-          selected={pin === chosen}
-          onPress={() => setChosenId(pin === chosen ? null : pin.id)}
-        />
-      )}
+      renderItem={(pin) => <MappedPunchRow pin={pin} onPress={() => setChosenId(pin.id)} />}
       empty={
         <EmptyState
           icon="location-outline"
@@ -78,7 +56,13 @@ export default function PunchMapScreen() {
           text="A clock-in or clock-out shows here when the phone could get a fix."
         />
       }
-    />
+    >
+      {chosen && (
+        <Sheet title={chosen.title} icon="location-outline" onClose={() => setChosenId(null)}>
+          <PunchPins label="Map of this punch and its site" pins={[chosen]} sites={sites} />
+        </Sheet>
+      )}
+    </ListScreen>
   );
 }
 

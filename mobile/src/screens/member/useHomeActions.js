@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { toast } from '../../components/ui';
 import { useSession } from '../../store/SessionContext';
 import { usePunch } from '../../store/usePunch';
 import { formatDateTime } from '../../utils/format';
+import { LOCATION_EXPLANATION } from '../../utils/wording';
 
 /**
  * Home's taps and label changes for `shift` (see useShift). `notice` is a Banner's props, and stays
@@ -10,7 +12,8 @@ import { formatDateTime } from '../../utils/format';
  */
 export function useHomeActions({ segment, labels }) {
   const { calendar } = useSession();
-  const punching = usePunch();
+  // On a small phone, Home's own explanation may be below the fold.
+  const punching = usePunch({ onFirstLocate: () => toast(LOCATION_EXPLANATION) });
   const [notice, setNotice] = useState(null);
 
   const showFailure = (error) => setNotice({ tone: 'red', text: error.message });
