@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HOUR, MINUTE, Refusal } from '#rules';
 
@@ -55,10 +55,12 @@ async function countAttempt(trx, limits, now) {
 
 // Attempts wait here and not in the database, so a crowd holds one connection and punches pass between them.
 const queues = new WeakMap();
+// Node accepts one connection per turn of its loop, so a phone behind a crowd needs many idle turns.
+const REST_MS = 2;
 
 function inTurn(db, work) {
   const result = (queues.get(db) ?? Promise.resolve()).then(work);
-  const rest = () => nextTurn();
+  const rest = () => sleep(REST_MS);
   queues.set(db, result.then(rest, rest));
   return result;
 }
