@@ -1,14 +1,14 @@
-// Stand-ins for the camera, files, location, notifications and maps, shaped after each library's
+import { File } from 'expo-file-system';
+
+// Stand-ins for the camera, location, notifications and maps, shaped after each library's
 // source. Tests steer them through `phone`, which starts afresh for each test.
+// Files are expo-file-system's own mock, in which a picture is the JSON of its `{width, height}`.
 
 export const phone = {};
 
 export const resetPhone = () =>
   Object.assign(phone, {
     allowed: { camera: true, location: true, notifications: true },
-    /** By address: `{width, height}` for a picture, anything else for another kind of file. */
-    files: new Map(),
-    folders: new Set(),
     /** The addresses that the camera or the gallery gives next. None means backing out. */
     picked: [],
     fix: () => Promise.reject(new Error('Current location is unavailable')),
@@ -22,51 +22,6 @@ function demand(name) {
   if (!phone.allowed[name]) throw new Error(`Missing ${name} permission`);
 }
 
-class Entry {
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join('/');
-  }
-}
-
-class Directory extends Entry {
-  create({ idempotent } = {}) {
-    if (phone.folders.has(this.uri) && !idempotent) throw new Error('It already exists');
-    phone.folders.add(this.uri);
-  }
-}
-
-class File extends Entry {
-  get exists() {
-    return phone.files.has(this.uri);
-  }
-  content() {
-    if (!this.exists) throw new Error('No such file');
-    return phone.files.get(this.uri);
-  }
-  async bytes() {
-    return Uint8Array.from(JSON.stringify(this.content()), (letter) => letter.charCodeAt(0));
-  }
-  async base64() {
-    return btoa(JSON.stringify(this.content()));
-  }
-  async move({ uri }) {
-    if (!phone.folders.has(uri.replace(/\/[^/]+$/, ''))) throw new Error('No such folder');
-    phone.files.set(uri, this.content());
-    this.delete();
-    this.uri = uri;
-  }
-  delete() {
-    this.content();
-    phone.files.delete(this.uri);
-  }
-}
-
-export const fileSystem = {
-  Directory,
-  File,
-  Paths: { document: new Directory('file:///documents'), cache: new Directory('file:///cache') },
-};
-
 const pick = async () =>
   phone.picked.length > 0
     ? { canceled: false, assets: phone.picked.map((uri) => ({ uri, width: 0, height: 0 })) }
@@ -79,10 +34,10 @@ export const imagePicker = {
 };
 
 function manipulate(source) {
-  let size = phone.files.get(source);
+  let size = JSON.parse(new File(source).textSync());
   async function saveAsync({ format }) {
     const uri = `${source}.${format}`;
-    phone.files.set(uri, { ...size, format });
+    new File(uri).write(JSON.stringify({ ...size, format }));
     return { uri, ...size };
   }
   return {

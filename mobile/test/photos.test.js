@@ -1,15 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { utcDateOf } from '@team-attendance/rules';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { device } from '../src/store/device';
 import { phone } from './phoneHardware';
 import { openScreen, press, renderApp, type } from './renderApp';
 
-const waitingFiles = () => [...phone.files.keys()].filter((uri) => uri.includes('/documents/'));
+const folder = new Directory(Paths.document, 'photos');
+const waitingFiles = () => folder.list();
 
-function offer(...files) {
-  phone.picked = files.map((file, index) => `file:///cache/${phone.files.size + index}`);
-  files.forEach((file, index) => phone.files.set(phone.picked[index], file));
+beforeEach(() => void (folder.exists && folder.delete()));
+
+function offer(...contents) {
+  phone.picked = contents.map((content, index) => {
+    const file = new File(Paths.cache, `picked-${index}`);
+    file.write(JSON.stringify(content));
+    return file.uri;
+  });
 }
 
 async function openToday() {
@@ -73,7 +80,7 @@ test('a photo whose file has gone is set aside, and holds nothing up', async () 
   offer({ width: 80, height: 60 }, { width: 80, height: 60 });
   await press('Add photo from gallery');
   await screen.findByText('2 of 5');
-  phone.files.delete(waitingFiles()[0]);
+  waitingFiles()[0].delete();
   server.offline = false;
   const { engine } = device.getState();
   await act(() => engine.sync());

@@ -35,7 +35,6 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-file-system', () => require('./phoneHardware').fileSystem);
 jest.mock('expo-image-manipulator', () => require('./phoneHardware').imageManipulator);
 jest.mock('expo-image-picker', () => require('./phoneHardware').imagePicker);
 jest.mock('expo-location', () => require('./phoneHardware').location);
