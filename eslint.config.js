@@ -22,6 +22,17 @@ const forbid = (folder, rooms, packages = []) => ({
   },
 });
 
+// Node and browsers have these, so no test would notice.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+
 const VIEWS = ['navigation', 'screens', 'components'];
 
 export default [
@@ -68,6 +79,15 @@ export default [
       'react/no-unescaped-entities': 'off',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['rules/*.js', 'mobile/src/**/*.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((name) => ({ ...name, message: "The phones' Hermes lacks it." })),
+      ],
     },
   },
   { files: ['mobile/**/*.web.js'], languageOptions: { globals: globals.browser } },

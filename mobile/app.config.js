@@ -82,7 +82,7 @@ module.exports = {
     ['react-native-android-widget', { widgets: [androidWidget] }],
     ['./native/withWidgetTapTime', WIDGET],
     './native/withServerAddressCheck',
-    ...firebase.plugins,
+    './native/withOptionalFirebase',
   ],
   extra: {
     serverUrl: process.env.SERVER_URL?.replace(/\/+$/, ''),

@@ -12,11 +12,4 @@ const files = {
 const isSetUp = { android: Boolean(files.android), ios: Boolean(files.ios) };
 const packages = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
-// With one file only, prebuild needs `--platform`: these plugins refuse a platform that lacks its file.
-const plugins = [
-  ...(isSetUp.android || isSetUp.ios ? packages : []),
-  // Firebase's Swift packages link only as dynamic frameworks.
-  ...(isSetUp.ios ? [['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }]] : []),
-];
-
-module.exports = { files, isSetUp, packages, plugins };
+module.exports = { files, isSetUp, packages };
