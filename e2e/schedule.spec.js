@@ -44,7 +44,7 @@ async function startShift(page, workTypes, days) {
 
 async function pickDate(page, label, date) {
   await button(page, new RegExp(`^${label}:`)).click();
-  await button(sheet(page, label), new RegExp(` ${date} `)).click();
+  await button(sheet(page, label), new RegExp(` ${date}`)).click();
 }
 
 test('Acceptance check 10: schedule shift and permissions', async ({

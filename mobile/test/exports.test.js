@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 
 import { openScreen, press, renderApp } from './renderApp';
 
+// Expo's own in-memory file system, which unlike the setup's can write and move files.
+jest.mock('expo-file-system', () => jest.requireActual('expo-file-system'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
