@@ -9,6 +9,7 @@ const PAST_PLAN = { title: 'Overrun', color: '#DC2626', isThin: true };
 export const CHART_LEGEND = [...Object.values(SCHEDULE_STATUSES), ON_PLAN, PAST_PLAN];
 
 const MARGIN_DAYS = 7;
+const LEAD_DAYS = 2;
 // One mistyped year must not make a chart too wide to draw.
 const MAX_REACH_DAYS = 3650;
 
@@ -53,6 +54,15 @@ export function windowAround(items, today) {
     from: addDays(latest([earliest(dates), addDays(today, -MAX_REACH_DAYS)]), -MARGIN_DAYS),
     to: addDays(earliest([latest(dates), addDays(today, MAX_REACH_DAYS)]), MARGIN_DAYS),
   };
+}
+
+/** The first date on screen: just before today, unless that week has no bar in it to see. */
+export function openingDateOf(items, window, today) {
+  const week = { from: today, to: addDays(today, 6) };
+  const starts = items.map(({ startDate }) => startDate).sort();
+  const isBusy = today <= window.to && items.some((item) => showsIn(item, week));
+  const date = isBusy ? today : (starts.find((start) => start > today) ?? starts.at(-1));
+  return latest([addDays(date, -LEAD_DAYS), window.from]);
 }
 
 /** `[{site, items}]` for the `sites` that have any. Items of one work type lie together, by date. */

@@ -10,6 +10,7 @@ import {
   copyNameOf,
   dateClaimsOf,
   daysBetween,
+  openingDateOf,
   overrunDaysOf,
   progressOf,
   SCHEDULE_STATUSES,
@@ -83,6 +84,14 @@ test('the window holds today and every bar, but not a mistyped year', () => {
     to: march(27),
   });
   assert.equal(windowAround([plan(1, 2, { endDate: '9026-03-02' })], march(1)).to, '2036-03-05');
+});
+
+test('the chart opens near today, or else where there is work to see', () => {
+  const items = [plan(2, 4), plan(20, 22)];
+  assert.deepEqual(
+    [1, 4, 8, 15, 28].map((today) => openingDateOf(items, MARCH, march(today))),
+    [1, 2, 18, 13, 18].map(march),
+  );
 });
 
 test('work is ahead, on time or overrunning', () => {

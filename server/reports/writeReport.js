@@ -17,6 +17,8 @@ const REPORTS = {
 };
 
 const WORKER = new URL('./writers/worker.js', import.meta.url);
+// Each batch costs a round trip between the threads.
+const BATCH_LENGTH = 200_000;
 
 const headingOf = ({ type, org, from, to, now }) => ({
   title: `${EXPORT_TYPES[type].title}, ${from} to ${to}`,
@@ -34,11 +36,16 @@ export async function writeReport(db, scope, { path, onRows, signal }) {
   worker.on('error', (error) => worker.stdin.destroy(error));
 
   async function* lines() {
+    let batch = '';
     for await (const part of REPORTS[scope.type].partsOf(db, scope)) {
       if (!part.table.isSummary) onRows(part.rows.filter(({ kind }) => !kind).length);
-      yield `${JSON.stringify(part)}\n`;
+      batch += `${JSON.stringify(part)}\n`;
       await nextTurn();
+      if (batch.length < BATCH_LENGTH) continue;
+      yield batch;
+      batch = '';
     }
+    if (batch) yield batch;
   }
   try {
     await Promise.all([

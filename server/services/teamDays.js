@@ -6,7 +6,7 @@ import { calendarOf } from './calendars.js';
 import { runningDay } from './days.js';
 import { toPunch } from './punchRows.js';
 
-const DAYS_PER_CHUNK = 2000;
+const DAYS_PER_CHUNK = 1000;
 const MAX_MEMBERS_PER_CHUNK = 500;
 
 const distinct = (rows, name) => [...new Set(rows.map((row) => row[name]))];
@@ -54,7 +54,7 @@ async function readChunk(db, { org, memberIds, from, to, now, sitesOnly }) {
 /**
  * Yields `{member, days}` for each of `members`, who are of `org`, in their order. Days are in date
  * order, as they stand at `now`, without notes and photos; `sitesOnly` leaves `date` and `sites`.
- * It reads a few thousand days at a time and lets other requests in between.
+ * It reads a thousand days at a time and lets other requests in between.
  */
 export async function* readTeamDays(db, { members, ...terms }) {
   const dates = daysBetween(terms.from, terms.to) + 1;

@@ -1,5 +1,6 @@
 import { finished } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { constants } from 'node:zlib';
 
 import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 
@@ -42,14 +43,19 @@ const RULE = { style: 'thin', color: argb(RULE_COLOR) };
 const styles = new Map();
 
 function styleOf(type, fill, kind) {
-  const key = `${type}${fill}${kind}`;
+  const key = fill || kind ? `${type}${fill}${kind}` : type;
   if (!styles.has(key)) {
     const { numFmt, side, wrapText } = TYPES[type];
     const bold = kind === 'header' || kind === 'total';
     styles.set(key, {
       numFmt,
       font: { name: 'Calibri', size: 11, bold, color: argb(fill ? inkOn(fill) : INK) },
-      alignment: { horizontal: side, vertical: 'middle', wrapText, indent: side === 'left' ? 1 : 0 },
+      alignment: {
+        horizontal: side,
+        vertical: 'middle',
+        wrapText,
+        indent: side === 'left' ? 1 : 0,
+      },
       ...(fill && { fill: { type: 'pattern', pattern: 'solid', fgColor: argb(fill) } }),
       ...(kind === 'bar' && { border: { bottom: RULE } }),
     });
@@ -116,8 +122,7 @@ function addSheet(workbook, { name, columns, frozen = 0 }) {
 function addLegend(workbook, legend) {
   const columns = [{ title: 'colour', type: 'text', width: 20 }];
   const sheet = addSheet(workbook, { name: 'Legend', columns });
-  for (const { title, color } of legend)
-    addRow(sheet, columns, { cells: [title], fills: [color] });
+  for (const { title, color } of legend) addRow(sheet, columns, { cells: [title], fills: [color] });
 }
 
 /** A sheet for each table, with its headers in row 1. */
@@ -126,6 +131,7 @@ export async function write(parts, output, { title, legend }) {
     stream: output,
     useStyles: true,
     useSharedStrings: true,
+    zip: { zlib: { level: constants.Z_BEST_SPEED } },
     creator: 'Team Attendance',
   });
   workbook.title = title;

@@ -1,4 +1,4 @@
-import { addDays, colorOfSite } from '@team-attendance/rules';
+import { addDays, colorOfSite, openingDateOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,13 @@ const rowsOf = (groups, showsSites) =>
  */
 export default function ScheduleChart({ groups, showsSites, window, today, selectedIds, onPress }) {
   const allRows = useMemo(() => rowsOf(groups, showsSites), [groups, showsSites]);
-  const viewport = useChartViewport({ window, today, rowCount: allRows.length });
+  const openingDate = () =>
+    openingDateOf(
+      groups.flatMap(({ items }) => items),
+      window,
+      today,
+    );
+  const viewport = useChartViewport({ window, openingDate, rowCount: allRows.length });
   const { size, width } = viewport;
 
   const rows = viewport.rows.map((at) => ({

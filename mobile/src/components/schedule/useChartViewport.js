@@ -4,7 +4,6 @@ import { Animated, Platform, useWindowDimensions } from 'react-native';
 
 const BASE = { day: 26, row: 56, names: 132, header: 44 };
 const MAX_TEXT_SCALE = 2;
-const DAYS_BEFORE_TODAY = 2;
 // Drawn beyond the edges, so that a fast scroll meets no blank.
 const BLOCK = 4;
 
@@ -18,8 +17,9 @@ function indexesAround(first, onScreen, count) {
 /**
  * The chart's sizes, which follow the phone's text size, and the `rows` and `columns` near enough
  * to the screen to draw. `across` and `down` are the props of its two scroll views.
+ * `openingDate()` gives the date to start at.
  */
-export function useChartViewport({ window, today, rowCount }) {
+export function useChartViewport({ window, openingDate, rowCount }) {
   const screen = useWindowDimensions();
   const scale = Math.min(Math.max(screen.fontScale, 1), MAX_TEXT_SCALE);
   const size = {
@@ -30,9 +30,7 @@ export function useChartViewport({ window, today, rowCount }) {
   };
   const columnCount = daysBetween(window.from, window.to) + 1;
 
-  const [leftDate, setLeftDate] = useState(() =>
-    today > window.from && today <= window.to ? addDays(today, -DAYS_BEFORE_TODAY) : window.from,
-  );
+  const [leftDate, setLeftDate] = useState(openingDate);
   const [topRow, setTopRow] = useState(0);
   const [scrollX] = useState(() => new Animated.Value(0));
   const scroller = useRef(null);
