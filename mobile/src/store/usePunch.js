@@ -1,16 +1,17 @@
 import { locate } from '../platform/location';
+import { useSession } from './SessionContext';
 import { useEngineState } from './useEngineState';
 import { useLocationNotice } from './useLocationNotice';
-import { useSession } from './SessionContext';
+
+/** True just after a tap, while another would be the second half of a double tap. */
+export const useSettling = () => useEngineState((state) => state.settling);
 
 /**
- * What a member does on Home. Each call resolves once it is on disk, and rejects with a message to
- * show. `settling` is true just after a tap, while another would be the second half of a double tap.
+ * What a member does on Home. Each call resolves once it is on disk, or rejects with words to show.
  * `onFirstLocate` runs before location is asked of a member who has not acknowledged the explanation.
  */
 export function usePunch({ onFirstLocate }) {
   const { engine } = useSession();
-  const settling = useEngineState((state) => state.settling);
   const { notice } = useLocationNotice();
 
   function explainAndLocate() {
@@ -19,7 +20,6 @@ export function usePunch({ onFirstLocate }) {
   }
 
   return {
-    settling,
     tap: (request) => engine.tap(request, explainAndLocate),
     relabel: engine.relabel,
     chooseForNextShift: engine.chooseForNextShift,

@@ -55,11 +55,12 @@ export function useShift() {
   const segment = isOpen ? day.segments.at(-1) : null;
   const overdueShiftId = own.overdueSince && dayOn(standing.date).segments.at(-1)?.shiftId;
   const flagged = useMemo(() => flaggedDays(days, overdueShiftId), [days, overdueShiftId]);
-  const state = useEngineState((whole) => whole);
+  // As text, so that Home is drawn again only when a label has changed.
+  const nextLabels = useEngineState((state) => JSON.stringify(nextShiftLabels(state)));
 
   return {
     ...{ status, standing, now, today, day, segment, flagged },
-    labels: segment ?? nextShiftLabels(state),
+    labels: segment ?? JSON.parse(nextLabels),
     taps: tapsFor({ standing, now, isOpen, member, org }),
     overdue: own.overdueSince && {
       since: own.overdueSince,

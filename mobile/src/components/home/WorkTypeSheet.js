@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 
 import { Chips, FormSheet, TextField } from '../ui';
 
-/** Takes one of the `offered` work types in a tap, or any typed one. None is picked as null. */
-export default function WorkTypeSheet({ current, offered, onPick, onClose }) {
+/** `onPick` gets one of the `offered` work types in a tap, and `onSave` a typed one. None is null. */
+export default function WorkTypeSheet({ current, offered, onPick, onSave, onClose }) {
   const form = useForm({ defaultValues: { workType: current ?? '' } });
   const options = offered.map((name) => ({ value: name, title: name }));
   return (
@@ -12,7 +12,7 @@ export default function WorkTypeSheet({ current, offered, onPick, onClose }) {
       form={form}
       icon="hammer-outline"
       title="What is the work?"
-      onSave={({ workType }) => onPick(fields.workType(workType))}
+      onSave={({ workType }) => onSave(fields.workType(workType))}
       onClose={onClose}
     >
       {(options.length > 0 || current !== null) && (

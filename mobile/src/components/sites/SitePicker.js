@@ -41,7 +41,7 @@ export default function SitePicker({
     keyExtractor: (site) => site?.id ?? 'none',
     initialNumToRender: FIRST_ROWS,
     maxToRenderPerBatch: FIRST_ROWS,
-    windowSize: 5,
+    windowSize: 3,
     style: shielded && styles.shielded,
     renderItem: ({ item: site }) => (
       <SiteChoice

@@ -1,19 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import DaySoFar from '../../components/home/DaySoFar';
 import FlaggedDays from '../../components/home/FlaggedDays';
 import HomeHero from '../../components/home/HomeHero';
 import OverdueNotice from '../../components/home/OverdueNotice';
-import PunchButtons from '../../components/home/PunchButtons';
 import ShiftFigures from '../../components/home/ShiftFigures';
 import ShiftLabels from '../../components/home/ShiftLabels';
 import { useJustChanged } from '../../components/home/useJustChanged';
 import OutboxBanners from '../../components/outbox/OutboxBanners';
 import OutboxSheet from '../../components/outbox/OutboxSheet';
 import SyncBadge from '../../components/outbox/SyncBadge';
-import { Banner, Card, Screen } from '../../components/ui';
-import { spacing } from '../../constants/theme';
+import { Banner, Screen } from '../../components/ui';
 import { useSession } from '../../store/SessionContext';
 import { useOutbox } from '../../store/useOutbox';
 import { useShift } from '../../store/useShift';
@@ -21,6 +18,7 @@ import { formatTime } from '../../utils/format';
 import TeamSetup from '../admin/TeamSetup';
 import HomeSheets from './HomeSheets';
 import LocationNotice from './LocationNotice';
+import PunchCard from './PunchCard';
 import { useHomeActions } from './useHomeActions';
 
 function timesOf({ status, standing, today }, calendar) {
@@ -65,7 +63,7 @@ export default function HomeScreen({ navigation }) {
           }
         />
       )}
-      <Card style={[styles.card, (shielded || actions.settling) && styles.shielded]}>
+      <PunchCard taps={shift.taps} shielded={shielded} onTap={actions.tap} onOpen={setSheet}>
         {overdue ? (
           <OverdueNotice
             overdue={overdue}
@@ -85,13 +83,7 @@ export default function HomeScreen({ navigation }) {
           />
         )}
         <Banner {...actions.notice} />
-        <PunchButtons
-          taps={shift.taps}
-          disabled={actions.settling}
-          onTap={actions.tap}
-          onOpen={setSheet}
-        />
-      </Card>
+      </PunchCard>
       <LocationNotice />
       <OutboxBanners outbox={outbox} onOpen={openOutbox} />
       <FlaggedDays days={shift.flagged} calendar={calendar} onOpen={openDay} />
@@ -111,8 +103,3 @@ export default function HomeScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.lg },
-  shielded: { pointerEvents: 'none' },
-});

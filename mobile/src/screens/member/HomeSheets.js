@@ -67,6 +67,7 @@ export default function HomeSheets({ name, shift, actions, shielded, onClose }) 
         current={labels.workType}
         offered={workTypes[labels.siteId] ?? []}
         onPick={closing((workType) => actions.setLabels({ workType }))}
+        onSave={actions.saveWorkType}
         onClose={onClose}
       />
     );

@@ -48,10 +48,10 @@ export function useHomeActions({ segment, labels }) {
 
   return {
     notice,
-    settling: punching.settling,
     tap,
     setLabels: (changes) => saveLabels(changes).then(clearNotice, showFailure),
-    /** Rejects, so that its form can show why and keep what was typed. */
+    // These two reject, so that their forms can show why and keep what was typed.
+    saveWorkType: (workType) => saveLabels({ workType }).then(clearNotice),
     clockOutAt: (at) => punching.tap({ action: 'clock_out', at }).then(showOutcome),
   };
 }

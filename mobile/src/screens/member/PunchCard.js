@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import PunchButtons from '../../components/home/PunchButtons';
+import { Card } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { useSettling } from '../../store/usePunch';
+
+/**
+ * `children` above the punch buttons, which get the other props. It watches `settling` itself, so
+ * that a tap draws the rest of Home once and not twice.
+ */
+export default function PunchCard({ shielded, children, ...buttons }) {
+  const settling = useSettling();
+  return (
+    <Card style={[styles.card, (shielded || settling) && styles.shielded]}>
+      {children}
+      <PunchButtons {...buttons} disabled={settling} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg },
+  shielded: { pointerEvents: 'none' },
+});
