@@ -13,11 +13,20 @@ import {
 
 const NEXT_DAY = '2027-03-11';
 
-/** Two touches on one spot of the glass, whatever is under it by the second. */
-async function doubleTap(page, control) {
+/**
+ * Two touches on one spot of the glass, the second once `next` has appeared. The page's clock
+ * stands still between them, so that they are a double tap however slow the machine.
+ */
+async function doubleTap(page, name, next) {
+  const control = button(page, name);
   await control.click({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
-  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 60 });
+  const touch = () => page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await touch();
+  await expect(button(page, next)).toBeVisible();
+  await touch();
+  await page.clock.resume();
 }
 
 test('a double tap makes one punch, even on the button that has just appeared', async ({
@@ -30,13 +39,13 @@ test('a double tap makes one punch, even on the button that has just appeared', 
   await signIn(page, mia);
   await expect(button(page, 'Clock in')).toBeInViewport({ ratio: 1 });
 
-  await doubleTap(page, button(page, 'Clock in'));
-  await doubleTap(page, button(page, 'Start break'));
-  await doubleTap(page, button(page, 'End break'));
-  await doubleTap(page, button(page, 'Switch site'));
+  await doubleTap(page, 'Clock in', 'Clock out');
+  await doubleTap(page, 'Start break', 'End break');
+  await doubleTap(page, 'End break', 'Start break');
+  await doubleTap(page, 'Switch site', /^Yard 14/);
   // This row lies over "Clock out".
-  await doubleTap(page, button(page, /^Yard 14/));
-  await doubleTap(page, button(page, 'Clock out'));
+  await doubleTap(page, /^Yard 14/, 'Clock out');
+  await doubleTap(page, 'Clock out', 'Clock in');
 
   await button(page, 'Clock in').click({ trial: true });
   await expectPending(page, 0);
