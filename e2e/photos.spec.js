@@ -141,6 +141,11 @@ test.describe('with no signal', () => {
 
     await context.setOffline(false);
     await expect(shown(page, 'Pending')).toHaveCount(0);
+    await context.setOffline(true);
+    await page.reload();
+    await openScreen(page, 'Today');
+    await expect(button(page, 'Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 64);
+
     const office = await newPhone();
     await signIn(office, team.owner);
     await openScreen(office, 'Team');

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { HOUR, MINUTE, toInstant } from '#rules';
 
+import { drawPhoto } from '../../server/test/support/photos.js';
 import { ok, startServer } from '../../server/test/support/server.js';
 import { signedInPhone } from './support.js';
 
@@ -94,11 +95,17 @@ test('an outbox in format 1 opens whole', async () => {
   );
   for (const entry of entries)
     phone.disk.set(`outbox/${person.userId}/${entry.id}`, JSON.stringify(entry));
+  const photoIds = entries.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
+  for (const id of photoIds) phone.photos.set(id, await drawPhoto());
   await finish(phone.launch());
   const [day] = (
     await ok(owner.get(`/days?from=2026-03-05&to=2026-03-05&memberId=${person.memberId}`))
   ).days;
   assert.deepEqual([phone.entries, day.note, day.workedMin], [[], 'Gate was locked', 480]);
+  assert.deepEqual(
+    day.photos.map(({ id }) => id),
+    photoIds.slice(1),
+  );
   assert.equal((await punchesOnServer(person))[0].siteId, siteIds[0]);
 });
 
@@ -114,6 +121,18 @@ test('a relabelling made offline follows its punch', async () => {
   assert.deepEqual(
     [(await daysOnServer(person))[0].segments[0].siteId, phone.entries],
     [siteIds[1], []],
+  );
+});
+
+test('a photo and a note that cannot be sent hold up no punch', async () => {
+  const { tap, phone, finish, typesOnServer } = await signedInPhone(server);
+  phone.fateOf = ({ url }) => (/photos|note/.test(url) ? 'unavailable' : 'ok');
+  await finish(phone.engine.addPhoto('2026-03-06', await drawPhoto()));
+  await finish(phone.engine.setNote('2026-03-06', 'Rain'));
+  await tap('clock_in');
+  assert.deepEqual(
+    [await typesOnServer(), phone.entries.map(({ kind }) => kind)],
+    [['clock_in'], ['photo', 'note']],
   );
 });
 

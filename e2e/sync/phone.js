@@ -35,6 +35,14 @@ function createStorage({ phone, scheduler, isAlive }) {
   };
 }
 
+const createPhotoFiles = (waiting) => ({
+  save: async (id, bytes) => waiting.set(id, bytes),
+  read: async (id) => waiting.get(id) ?? null,
+  remove: async (id) => waiting.delete(id),
+  markSent: async (id) => waiting.delete(id),
+  forgetSent: async () => {},
+});
+
 /**
  * The app's real device, client and outbox on a pretend disk and network. Set `fateOf`,
  * `writeFails` and `clockError` to make trouble. `tamper` can replace the device's parts.
@@ -43,6 +51,7 @@ export function createPhone({ app, scheduler, chance, newId, tamper = (parts) =>
   let life = 0;
   const phone = {
     disk: new Map(),
+    photos: new Map(),
     callsToDisk: [],
     requests: [],
     fateOf: () => 'ok',
@@ -85,7 +94,11 @@ export function createPhone({ app, scheduler, chance, newId, tamper = (parts) =>
       clearTimeout: scheduler.clearTimeout,
     };
     const calls = createDeviceCalls(createClient({ tokenStore, adapter }));
-    phone.device = createDevice(tamper({ storage, calls, clock, newId, onSyncFailure: () => {} }));
+    const photoFiles = createPhotoFiles(phone.photos);
+    const onSyncFailure = () => {};
+    phone.device = createDevice(
+      tamper({ storage, calls, clock, newId, photoFiles, onSyncFailure }),
+    );
     await phone.device.load();
     await phone.engine?.sync();
   }

@@ -3,22 +3,34 @@ import { openDB } from 'idb';
 import { dataUriOf } from './dataUri';
 
 const STORE = 'photos';
+// A browser that runs short of space drops all of a site's data, the outbox included.
+const MAX_SENT_KEPT = 50;
+
 let opening;
 const database = () =>
   (opening ??= openDB('team-attendance-photos', 1, {
-    upgrade: (db) => db.createObjectStore(STORE),
+    upgrade: (db) => db.createObjectStore(STORE).createIndex('sentAt', 'sentAt'),
   }));
 
-const read = async (id) => (await (await database()).get(STORE, id)) ?? null;
+async function write(work) {
+  const { store, done } = (await database()).transaction(STORE, 'readwrite', {
+    durability: 'strict',
+  });
+  await Promise.all([work(store), done]);
+}
+
+async function keepNewestSent(store, count) {
+  const newestFirst = (await store.index('sentAt').getAllKeys()).reverse();
+  await Promise.all(newestFirst.slice(count).map((id) => store.delete(id)));
+}
+
+const read = async (id) => (await (await database()).get(STORE, id))?.bytes ?? null;
 
 export const photoFiles = {
   async save(id, image) {
     // Bytes, because Safari's private windows refuse to store a Blob.
     const bytes = await (await fetch(image.uri)).arrayBuffer();
-    const { store, done } = (await database()).transaction(STORE, 'readwrite', {
-      durability: 'strict',
-    });
-    await Promise.all([store.put(bytes, id), done]);
+    await write((store) => store.put({ bytes }, id));
     URL.revokeObjectURL(image.uri);
   },
   read,
@@ -26,5 +38,12 @@ export const photoFiles = {
     const bytes = await read(id);
     return bytes && dataUriOf(new Blob([bytes], { type: 'image/jpeg' }));
   },
-  remove: async (id) => (await database()).delete(STORE, id),
+  remove: (id) => write((store) => store.delete(id)),
+  markSent: (id) =>
+    write(async (store) => {
+      const photo = await store.get(id);
+      if (photo) await store.put({ ...photo, sentAt: Date.now() }, id);
+      await keepNewestSent(store, MAX_SENT_KEPT);
+    }),
+  forgetSent: () => write((store) => keepNewestSent(store, 0)),
 };

@@ -121,7 +121,8 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
   async function removePhoto(date, photoId) {
     // Queued even for a pending photo, whose upload may have arrived without a reply.
     await queue({ kind: 'photo_removal', date, photoId });
-    await discard(photoId);
+    await outbox.drop([photoId]);
+    await photoFiles.remove(photoId);
   }
 
   const photoTurns = new Mutex();

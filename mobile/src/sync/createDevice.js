@@ -38,7 +38,10 @@ export function createDevice({ storage, calls, ...engineParts }) {
       state.set({ loaded: true, user, engine: user && (await loadEngine(user.id)) });
     });
 
-  const wipeSavedCopies = async () => storage.remove(await storage.keys(SAVED_PREFIX));
+  async function wipeSavedCopies() {
+    await storage.remove(await storage.keys(SAVED_PREFIX));
+    await engineParts.photoFiles.forgetSent();
+  }
 
   /** The outbox stays, to be sent when its owner next signs in. */
   async function leave(signInExpired) {

@@ -58,7 +58,7 @@ async function deliver(entry, parts) {
     );
   }
   await outbox.drop([entry.id]);
-  if (entry.kind === 'photo') await photoFiles.remove(entry.id);
+  if (entry.kind === 'photo') await photoFiles.markSent(entry.id);
 }
 
 /** Sends the waiting entries of these kinds one by one, in order. */
