@@ -17,12 +17,12 @@ function findEditable(byId, punchId) {
   return punch;
 }
 
-/** The other half of a "Clock in with travel". */
+/** The other half of a "Clock in with travel", whether or not the two were accepted. */
 function travelPartnerOf(punch, log) {
-  if (punch.rejectReason || !SHIFT_OPENERS.includes(punch.type)) return undefined;
+  if (!SHIFT_OPENERS.includes(punch.type)) return undefined;
   return log.find(
     (other) =>
-      !other.rejectReason &&
+      other.rejectReason !== 'voided' &&
       other.deviceTime === punch.deviceTime &&
       other.type !== punch.type &&
       SHIFT_OPENERS.includes(other.type),
@@ -32,6 +32,7 @@ function travelPartnerOf(punch, log) {
 const retimed = (punch, deviceTime) => ({
   ...punch,
   deviceTime,
+  rejectReason: null,
   originalDeviceTime: punch.originalDeviceTime ?? punch.deviceTime,
   acceptedFlags: [],
 });
@@ -42,8 +43,7 @@ function edit({ punchId, deviceTime, siteId }, { byId, log, now }) {
   if (deviceTime || punch.rejectReason === 'future')
     refuseFuture(deviceTime ?? punch.deviceTime, now);
   if (siteId !== undefined) punch = { ...punch, siteId };
-  punch = { ...punch, rejectReason: null };
-  if (!deviceTime) return [punch];
+  if (!deviceTime) return [{ ...punch, rejectReason: null }];
   const moving = partner && partner.rejectReason !== 'voided' ? [punch, partner] : [punch];
   return moving.map((each) => retimed(each, deviceTime));
 }

@@ -95,3 +95,13 @@ test('an edited future punch rejoins the replay', () => {
   ];
   assert.equal(correct([edit('p4', '17:00')], log).day.workedMin, 600);
 });
+
+test('a rejected clock-in with travel moves and rejoins the replay as a pair', () => {
+  for (const rejectReason of ['future', 'inactive']) {
+    const misdated = { deviceTime: toInstant(at('07:00', 20)), rejectReason };
+    const log = LOG.map((punch, index) => (index < 2 ? { ...punch, ...misdated } : punch));
+    const { punches, day } = correct([edit('p0', '07:00')], log);
+    assert.ok(punches.every((punch) => punch.rejectReason === null));
+    assert.deepEqual([day.workedMin, day.travelMin], [600, 60]);
+  }
+});
