@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { addDays, toInstant, utcDateOf } from './dates.js';
+import { addDays, FIRST_DATE, toInstant, utcDateOf } from './dates.js';
 import { DAY, MINUTE } from './limits.js';
 
 export const timeZoneNames = () => moment.tz.names();
@@ -29,6 +29,7 @@ function standardHoursOn(era, date) {
 }
 
 // Clamped so that dates never run backwards when a team changes zone: replays start from a date.
+// The first era is clamped too, so that a phone whose clock was reset gives a day that can be opened.
 function dateIn(era, ms) {
   const date = utcDateOf(wallClockOf(era.zone, ms));
   return date < era.earliestDate ? era.earliestDate : date;
@@ -39,7 +40,7 @@ function readEras(hoursHistory) {
   for (const { since, timeZone, stdStart, stdEnd } of hoursHistory) {
     const previous = eras.at(-1);
     const start = previous ? Date.parse(since) : -Infinity;
-    const earliestDate = previous ? dateIn(previous, start - 1) : '';
+    const earliestDate = previous ? dateIn(previous, start - 1) : FIRST_DATE;
     const zone = moment.tz.zone(timeZone);
     eras.push({ start, earliestDate, zone, stdStart, stdEnd, hoursByDate: new Map() });
   }
@@ -109,8 +110,11 @@ export function changeHours(hoursHistory, { timeZone, stdStart, stdEnd }, now) {
   if (last.timeZone === timeZone && last.stdStart === stdStart && last.stdEnd === stdEnd) {
     return hoursHistory;
   }
-  const midnight = moment.tz(now, last.timeZone).startOf('day').toISOString();
-  const replacesLast = last.since !== null && last.since >= midnight;
+  const midnightIn = (zone) => moment.tz(now, zone).startOf('day').toISOString();
+  const midnight = midnightIn(last.timeZone);
+  // Today in either zone, so that a mistaken zone can be undone even if it is already tomorrow there.
+  const replacesLast =
+    last.since !== null && (last.since >= midnight || last.since >= midnightIn(timeZone));
   const kept = replacesLast ? hoursHistory.slice(0, -1) : hoursHistory;
   return [...kept, { since: replacesLast ? last.since : midnight, timeZone, stdStart, stdEnd }];
 }

@@ -4,7 +4,11 @@ import { DAY, HOUR, MINUTE } from './limits.js';
 
 const DATE_PATTERN = /^(19[7-9]\d|[2-9]\d{3})-\d{2}-\d{2}$/;
 const INSTANT_PATTERN =
-  /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]\d{2}:?\d{2})$/;
+  /^(.{10})[T ]((?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:[.,]\d{1,9})?)?)(?:Z|([+-]\d{2})(?::?(\d{2}))?)$/i;
+
+/** Every date lies between these. */
+export const FIRST_DATE = '1970-01-01';
+export const LAST_DATE = '9999-12-31';
 // Keeps every date four digits long in any zone, so dates sort as text.
 const LAST_INSTANT = Date.UTC(9999, 0, 1);
 
@@ -44,7 +48,8 @@ export function isDate(text) {
 export function readInstant(text) {
   const match = typeof text === 'string' && INSTANT_PATTERN.exec(text);
   if (!match || !isDate(match[1])) return null;
-  const ms = Date.parse(text.replace(/([+-]\d{2})(\d{2})$/, '$1:$2'));
+  const [, date, time, offsetHours = '+00', offsetMinutes = '00'] = match;
+  const ms = Date.parse(`${date}T${time.replace(',', '.')}${offsetHours}:${offsetMinutes}`);
   return Number.isNaN(ms) ? null : toInstant(ms);
 }
 

@@ -2,7 +2,7 @@ import { canonicalTimeZone } from './calendar.js';
 import { isDate } from './dates.js';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
 import { Refusal } from './refusal.js';
-import { cleanLine, lengthOf } from './text.js';
+import { cleanLine, cleanNumber, lengthOf } from './text.js';
 
 // A field is a function from what a person typed to the value to store. It throws a Refusal
 // that names the cause. Forms and the server both read input through these.
@@ -38,11 +38,7 @@ export const lineField =
   };
 
 const degreesField = (noun, limit) => (typed) => {
-  const text = String(typed ?? '')
-    .normalize('NFKC')
-    .replace('−', '-')
-    .replace(',', '.')
-    .replace(/[°\s]/g, '');
+  const text = cleanNumber(typed).replace('°', '');
   if (!text) return null;
   const degrees = Number(text);
   if (!(Math.abs(degrees) <= limit)) refuseInput(`${noun} is a number from −${limit} to ${limit}.`);
@@ -71,16 +67,16 @@ function password(typed) {
 
 /** Reads 8, 800, 8.00, 08:00 and 5:30 pm as `HH:mm`. */
 function timeOfDay(typed) {
-  const text = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const text = cleanNumber(typed).toLowerCase();
   const [, hours, minutes = '00', half] =
-    /^(\d{1,2})[:.,h]?([0-5]\d)?(?:([ap])m?)?$/.exec(text) ?? [];
+    /^(\d{1,2})[:.h]?([0-5]\d)?(?:([ap])\.?m?\.?)?$/.exec(text) ?? [];
   if (!(Number(hours) <= (half ? 12 : 23))) refuseInput('Enter a time such as 08:00 or 17:30.');
   const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
 function closingDay(typed) {
-  const day = Number(String(typed).normalize('NFKC').trim() || NaN);
+  const day = Number(cleanNumber(typed) || NaN);
   const isValid = Number.isInteger(day) && day >= 0 && day <= 28;
   return isValid ? day : refuseInput('The closing day is 1 to 28, or 0 for the end of the month.');
 }

@@ -1,7 +1,7 @@
 import { addDays, isDate } from './dates.js';
 import { fields, lineField, refuseInput } from './fields.js';
 import { MAX_NAME_LENGTH } from './limits.js';
-import { foldForSearch } from './text.js';
+import { cleanNumber, foldForSearch } from './text.js';
 
 /** No status is green or red, which belong to the actual bars. White text passes 4.5:1 on each. */
 export const SCHEDULE_STATUSES = {
@@ -23,10 +23,7 @@ const MAX_SORT_ORDER = 1_000_000_000;
 const COPY_SUFFIX = ' (copy)';
 
 function shiftDays(typed) {
-  const text = String(typed)
-    .normalize('NFKC')
-    .replace(/[−–—ー]/g, '-')
-    .replace(/\s/g, '');
+  const text = cleanNumber(typed);
   const isValid = /^[+-]?\d+$/.test(text) && Math.abs(Number(text)) <= MAX_SHIFT_DAYS;
   if (!isValid) refuseInput(`Enter whole days from −${MAX_SHIFT_DAYS} to ${MAX_SHIFT_DAYS}.`);
   return Number(text);

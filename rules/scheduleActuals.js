@@ -1,8 +1,5 @@
-import { daysBetween, utcDateOf } from './dates.js';
+import { daysBetween, FIRST_DATE, LAST_DATE, utcDateOf } from './dates.js';
 import { DAY } from './limits.js';
-
-const FIRST_DATE = '1970-01-01';
-const LAST_DATE = '9999-12-31';
 
 const dayNumberOf = (date) => Date.parse(date) / DAY;
 const dateOfDay = (day) => utcDateOf(day * DAY);

@@ -31,5 +31,14 @@ export const cleanLine = (text) =>
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();
 
+/** A typed number or time in ASCII, without spaces, from a full-width, Arabic or Persian keypad too. */
+export const cleanNumber = (typed) =>
+  String(typed ?? '')
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/[,\u066b]/g, '.')
+    .replace(/[−–—ー]/g, '-')
+    .replace(/\s/g, '');
+
 /** Length as a person counts it, near enough: an emoji is one, not two. */
 export const lengthOf = (text) => [...text].length;

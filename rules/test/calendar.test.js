@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import {
   changeHours,
   createCalendar,
+  isDate,
   periodAfter,
   periodBefore,
   periodOf,
@@ -31,6 +32,11 @@ for (const [date, closingDay, from, to] of [
 test('instants take any offset, and nothing that is not a real instant', () => {
   assert.equal(readInstant('2026-02-10T08:00:00+0545'), '2026-02-10T02:15:00.000Z');
   assert.equal(readInstant('2026-02-10T08:00-05:00'), '2026-02-10T13:00:00.000Z');
+  for (const text of ['2026-02-10 08:00:00.5+09', '2026-02-09t23:00:00,500z']) {
+    assert.equal(readInstant(text), '2026-02-09T23:00:00.500Z');
+  }
+  assert.equal(readInstant('2026-02-10T08:00-00:30'), '2026-02-10T08:30:00.000Z');
+  assert.equal(readInstant('2026-02-10T08:00+99'), null);
   for (const bad of ['2026-02-30T08:00:00Z', '2026-02-10T08:00:00', '2026-02-10', 'now', 5, null]) {
     assert.equal(readInstant(bad), null);
   }
@@ -70,4 +76,19 @@ test('past days keep their zone', () => {
   );
   assert.equal(calendar.dateTimeOf(at('20:00', 10)), '2026-02-10 20:00');
   assert.equal(calendar.dateTimeOf(at('20:00', 11)), '2026-02-12 10:00');
+});
+
+test('a mistaken zone, undone the same day, leaves the morning as it was', () => {
+  const [home] = historyOf();
+  const mistaken = changeHours([home], { ...home, timeZone: 'Asia/Tokyo' }, at('12:00'));
+  const undone = createCalendar(changeHours(mistaken, home, at('12:01')));
+  const log = punchesOf([
+    [at('07:30'), 'clock_in'],
+    [at('11:30'), 'clock_out'],
+  ]);
+  assert.deepEqual(daysFrom(log, Infinity, undone), daysFrom(log));
+});
+
+test('a punch from a clock that was reset lands on a date that can be asked for', () => {
+  assert.ok(isDate(calendarOf().dateOf(0)));
 });

@@ -50,6 +50,8 @@ test('fields take what people really type', () => {
     '00:00',
   ]);
   assert.deepEqual(['−33,86', '51.5°', '', 12].map(fields.lat), [-33.86, 51.5, null, 12]);
+  assert.deepEqual(['5:30 p.m.', '١٧:٣٠', '۱۷:۳۰'].map(fields.timeOfDay), Array(3).fill('17:30'));
+  assert.deepEqual([fields.lat('–٣٣٫٥'), fields.closingDay('٢٥')], [-33.5, 25]);
   assert.equal(fields.timeZone('asia/tokyo'), 'Asia/Tokyo');
   assert.equal(fields.note('🚧'.repeat(1000)).length, 2000);
 });
