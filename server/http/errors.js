@@ -49,6 +49,8 @@ export function sendError(error, request, reply) {
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ route, code: error.code, stack: error.stack }, 'Request failed');
   }
+  // Fastify would hang up, and a client that is still sending would take that for a lost signal.
+  if (status === 413) reply.removeHeader('connection');
   if (body.retryAfter) reply.header('retry-after', body.retryAfter);
   reply.code(status).type('application/json').send(body);
 }

@@ -14,7 +14,9 @@ export function createLazyValidatorCompiler() {
     return (data) => {
       compile ??= require('@fastify/ajv-compiler')()({}, { customOptions: OPTIONS });
       validate ??= compile(route);
-      return validate(data) || { error: validate.errors };
+      // A call that needs no field may come with no body.
+      const value = data ?? {};
+      return validate(value) ? { value } : { error: validate.errors };
     };
   };
 }

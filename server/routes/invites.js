@@ -1,6 +1,6 @@
 import { addressOf } from '../http/address.js';
 import { createInvite, joinTeam, listInvites, revokeInvite } from '../services/invites.js';
-import { idParams, nullable, object, text, uuid } from './schemas.js';
+import { idParams, object, text, uuid } from './schemas.js';
 
 export function inviteRoutes(app, context) {
   app.get('/invites', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => ({
@@ -9,8 +9,8 @@ export function inviteRoutes(app, context) {
 
   app.post(
     '/invites',
-    { config: { access: 'admin' }, schema: { body: nullable(object({}, { id: uuid })) } },
-    ({ caller, body }) => createInvite(context, caller.member, body?.id),
+    { config: { access: 'admin' }, schema: { body: object({}, { id: uuid }) } },
+    ({ caller, body }) => createInvite(context, caller.member, body.id),
   );
 
   app.post(

@@ -29,7 +29,7 @@ const READERS = {
 };
 
 /** The present zone and standard hours are the last entry of the history. */
-export function toOrg(row) {
+function toOrg(row) {
   if (!row) throw notFound('team');
   const hoursHistory = JSON.parse(row.hoursHistory);
   const { timeZone, stdStart, stdEnd } = hoursHistory.at(-1);
@@ -146,13 +146,22 @@ export async function canDiscardTeam(db, member) {
   return !punch;
 }
 
-/** Undoes a team made by mistake. What it owns goes with it, by the schema's cascades. */
-export const discardTeam = ({ db }, member) =>
-  db.transaction().execute(async (trx) => {
+/** Undoes a team made by mistake. Its rows go with it by the schema's cascades, and then its photos. */
+export async function discardTeam({ db, photoStore }, member) {
+  const photos = await db.transaction().execute(async (trx) => {
     await lockRow(trx, 'orgs', member.orgId);
     await lockRow(trx, 'members', member.id);
     if (!(await canDiscardTeam(trx, member))) {
       throw new Refusal('team_in_use', 'A team with other members or punches cannot be discarded.');
     }
+    const rows = await trx
+      .selectFrom('photos')
+      .select('storagePath')
+      .where('memberId', '=', member.id)
+      .where('storagePath', 'is not', null)
+      .execute();
     await trx.deleteFrom('orgs').where('id', '=', member.orgId).execute();
+    return rows;
   });
+  for (const { storagePath } of photos) await photoStore.remove(storagePath);
+}

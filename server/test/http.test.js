@@ -21,7 +21,7 @@ const files = {
 };
 for (const [name, content] of Object.entries(files)) await writeFile(join(webDir, name), content);
 
-const { addTeam, signedOut } = await startServer({ webDir });
+const { app, addTeam, signedOut } = await startServer({ webDir });
 const { owner } = await addTeam();
 
 const asJson = { headers: { 'content-type': 'application/json' } };
@@ -71,6 +71,26 @@ test('an unknown or malformed address gets a refusal', async () => {
 
 test('an oversized body is refused', async () => {
   await refused(owner.post('/sites', { name: 'x'.repeat(2_000_000) }), 413, 'too_large');
+});
+
+test('a client that is still sending an oversized body hears the refusal', async () => {
+  const address = await app.listen({ host: '127.0.0.1', port: 0 });
+  for (let attempt = 0; attempt < 5; attempt++) {
+    const reply = await fetch(`${address}/photos?id=${owner.memberId}&date=2026-03-10`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${await owner.currentToken()}` },
+      body: Buffer.alloc(20_000_000),
+    });
+    assert.deepEqual([reply.status, (await reply.json()).error], [413, 'too_large']);
+  }
+  app.server.closeAllConnections();
+});
+
+test('a call that needs no field takes no body', async () => {
+  const noBody = { payload: undefined };
+  await ok(owner.post('/invites', {}, noBody));
+  await ok(owner.post('/settings', {}, noBody));
+  await refused(owner.post('/sites', {}, noBody), 400, 'invalid_input');
 });
 
 test('malformed, deeply nested and poisoned bodies are refused', async () => {

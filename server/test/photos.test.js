@@ -29,7 +29,7 @@ async function setUp(options) {
   }
   const files = () => readdir(join(server.storage.dataDir, 'photos')).catch(() => []);
   const storedAs = async (bytes) => ok(team.member.get(`/photos/${(await ok(send(bytes))).id}`));
-  return { ...team, send, photoIds, files, storedAs };
+  return { ...team, server, send, photoIds, files, storedAs };
 }
 
 test('a small photo with no tags comes back as it was sent, JPEG or PNG', async () => {
@@ -134,4 +134,16 @@ test('a photo that cannot be written is not confirmed', async () => {
   const { send, photoIds } = await setUp({ gateways: { photoStore: { write } } });
   await refused(send(), 500, 'server_error');
   assert.deepEqual(await photoIds(), []);
+});
+
+test('discarding a team deletes its photos and no others', async () => {
+  const { server, send, files } = await setUp();
+  await ok(send());
+  const kept = await files();
+  const person = await server.addPerson();
+  await ok(person.post('/orgs', { name: 'Oops', displayName: 'Noor', timeZone: 'UTC' }));
+  await ok(send(JPEG, {}, person));
+  await ok(person.post(`/photos/${randomUUID()}/remove`));
+  await ok(person.post('/orgs/discard'));
+  assert.deepEqual(await files(), kept);
 });

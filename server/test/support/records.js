@@ -9,7 +9,7 @@ import { ok } from './server.js';
 
 export const today = () => utcDateOf(Date.now());
 
-export const IMAGE = await drawPhoto();
+const IMAGE = await drawPhoto();
 
 export const newPunch = (type, ms = Date.now(), details) => ({
   id: randomUUID(),
@@ -24,7 +24,7 @@ export const sendPunches = (caller, memberId, punches) =>
 export const sendPhoto = (caller, date) =>
   caller.post(`/photos?id=${randomUUID()}&date=${date}`, IMAGE);
 
-export const recentRange = () => `from=${addDays(today(), -360)}&to=${addDays(today(), 1)}`;
+const recentRange = () => `from=${addDays(today(), -360)}&to=${addDays(today(), 1)}`;
 
 export const storedPunches = async (caller) =>
   (await ok(caller.get(`/punches?${recentRange()}`))).punches;
