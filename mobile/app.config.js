@@ -81,6 +81,7 @@ module.exports = {
     ],
     ['react-native-android-widget', { widgets: [androidWidget] }],
     ['./native/withWidgetTapTime', WIDGET],
+    './native/withRoomForPunches',
     './native/withServerAddressCheck',
     './native/withOptionalFirebase',
   ],

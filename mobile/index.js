@@ -2,9 +2,10 @@ import { registerRootComponent } from 'expo';
 
 import App from './App';
 import { runInBackground } from './src/platform/background';
+import { reportError } from './src/platform/crashReports';
 import { device, syncDevice } from './src/store/device';
 import { startWidget } from './src/widget/startWidget';
 
 startWidget(device);
-runInBackground(syncDevice);
+runInBackground(syncDevice).catch((error) => reportError(error, 'background'));
 registerRootComponent(App);

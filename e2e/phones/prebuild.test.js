@@ -106,6 +106,10 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
       assert.match(provider, /putDouble\("madeAt"/);
     });
 
+    test("raises Android's 6 MB limit on storage", () => {
+      assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
+    });
+
     test('has the iOS widget, in an app group with the app', () => {
       assert.match(
         read('ios/ExpoWidgetsTarget/PunchWidget.swift'),

@@ -6,6 +6,8 @@ const REPLIES_FROM_ELSEWHERE = {
   login_page: { status: 200, data: '<html>Accept the terms to use this Wi-Fi</html>' },
   empty_success: { status: 200, data: '{"results":[]}' },
   proxy_unauthorized: { status: 401, data: 'Unauthorized' },
+  gateway_unauthorized: { status: 401, data: '{"error":"unauthorized","message":"Who is it?"}' },
+  gateway_not_found: { status: 404, data: '{"error":"Not Found","message":"No such route"}' },
 };
 
 export const FAULTS = [

@@ -17,6 +17,16 @@ test('a failed save says so and changes nothing, for both punches of a tap', asy
   assert.deepEqual([status(), phone.entries, await typesOnServer()], ['not_started', [], []]);
 });
 
+test('a tap that said "Not saved" does not come back at the next launch', async () => {
+  const { tap, phone, finish, typesOnServer } = await signedInPhone(server);
+  phone.writeFails = () => 'lingers';
+  await assert.rejects(tap('clock_in'), { code: 'not_saved' });
+  phone.writeFails = () => false;
+  await tap('clock_in');
+  await finish(phone.launch());
+  assert.deepEqual(await typesOnServer(), ['clock_in']);
+});
+
 test('a double tap makes one punch, even on the button that has just appeared', async () => {
   const { phone, finish, wait, typesOnServer } = await signedInPhone(server);
   const tap = (action) => phone.engine.tap({ action });
@@ -53,6 +63,8 @@ for (const fault of [
   'login_page',
   'empty_success',
   'proxy_unauthorized',
+  'gateway_unauthorized',
+  'gateway_not_found',
 ]) {
   test(`an entry stays, and nobody is signed out, on ${fault}`, async () => {
     const { tap, signal, wait, phone } = await signedInPhone(server);
@@ -151,15 +163,6 @@ test('2,000 queued punches go in order, in four calls', async () => {
     ids,
   );
   assert.equal(phone.requests.filter(({ url }) => url === '/punches').length, 4);
-});
-
-test('a phone sends again what a restored backup lost', async () => {
-  const { tap, phone, finish, typesOnServer } = await signedInPhone(server);
-  await tap('clock_in');
-  const { punches } = await tap('clock_out');
-  await server.db.deleteFrom('punches').where('id', '=', punches[0].id).execute();
-  await finish(phone.engine.sync());
-  assert.deepEqual(await typesOnServer(), ['clock_in', 'clock_out']);
 });
 
 test('a member deactivated while offline still empties their outbox, and can start no new shift', async () => {

@@ -13,10 +13,11 @@ function createStorage({ phone, scheduler, isAlive }) {
       new Promise((resolve, reject) => {
         if (!isAlive()) return;
         phone.callsToDisk.push(() => {
-          if (isWrite && phone.writeFails(args[0]))
-            return isAlive() && reject(new Error('Disk full'));
-          const result = work(...args);
-          return isAlive() && resolve(result);
+          const failure = isWrite && phone.writeFails(args[0]);
+          const result = (!failure || failure === 'lingers') && work(...args);
+          if (!isAlive()) return;
+          if (failure) reject(new Error('Disk full'));
+          else resolve(result);
         });
         scheduler.park(() => phone.callsToDisk.shift()?.());
       });
@@ -46,6 +47,7 @@ const createPhotoFiles = (waiting) => ({
 /**
  * The app's real device, client and outbox on a pretend disk and network. Set `fateOf`,
  * `writeFails` and `clockError` to make trouble. `tamper` can replace the device's parts.
+ * Where `writeFails` gives 'lingers', the write fails as an iPhone's does: it takes effect anyway.
  */
 export function createPhone({ app, scheduler, chance, newId, tamper = (parts) => parts }) {
   let life = 0;

@@ -125,16 +125,18 @@ export async function simulate(server, { seed, tamper }) {
   const world = await createWorld(server, { seed, shuffled: true, tamper });
   const { chance, scheduler, people } = world;
   const phones = [await world.addPhone(), await world.addPhone()];
-  for (const phone of phones) {
-    await scheduler.finish(world.signIn(phone, chance.pick(people)));
-    phone.writeFails = () => chance.odds(0.05);
-  }
+  for (const phone of phones) await scheduler.finish(world.signIn(phone, chance.pick(people)));
+  const [android, iPhone] = phones;
+  android.writeFails = () => chance.odds(0.05);
+  iPhone.writeFails = (key) => chance.odds(0.05) && (/^outbox/.test(key) ? 'lingers' : true);
 
   const taps = [];
   const events = createEvents(world, taps);
   for (let count = 0; count < EVENTS_PER_RUN; count++) {
     chance.pick(events)(chance.pick(phones));
     await scheduler.runSteps(chance.pick([0, 1, 2, 5, 10, 40]));
+    for (const { device } of phones)
+      assert.ok(!device.getState().signInExpired, 'wrongly signed out');
     for (const { engine, device } of phones.filter((phone) => phone.engine)) {
       const { memberId } = people.find(({ userId }) => userId === device.getState().user.id);
       const { entries, log } = engine.getState();

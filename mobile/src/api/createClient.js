@@ -49,8 +49,9 @@ export function createClient({ tokenStore, ...axiosOptions }) {
     const stored = await tokensOf(old.userId);
     if (stored.token !== old.token) return stored;
     const data = { refreshToken: old.refreshToken };
+    // Only our server's own word ends a sign-in: a gateway in front of it can answer 401 too.
     const next = await send({ method: 'post', url: '/auth/refresh', data }).catch((error) =>
-      error.status === 401 ? null : Promise.reject(error),
+      error.code === 'invalid_token' ? null : Promise.reject(error),
     );
     if (next && !next.refreshToken) throw foreignReply();
     await replaceTokens(old, next);

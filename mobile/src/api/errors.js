@@ -15,6 +15,9 @@ export const foreignReply = () =>
 
 export const signedOut = () => new ApiError('signed_out', 'Sign in again to go on.');
 
+// Proxies and gateways refuse in JSON too, as in `{"error": "Not Found"}`.
+const isOurRefusal = (data) => typeof data?.error === 'string' && /^[a-z_]+$/.test(data.error);
+
 export function apiErrorFrom({ code, response }) {
   if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
     return new ApiError('offline', 'The connection is too slow: no answer came in 15 seconds.');
@@ -29,7 +32,7 @@ export function apiErrorFrom({ code, response }) {
     const message = status === 403 ? 'Not allowed' : 'The server does not have this file.';
     return new ApiError('file_refused', message, { status });
   }
-  if (typeof data?.error !== 'string') {
+  if (!isOurRefusal(data)) {
     return status === 403 ? new ApiError('foreign_reply', 'Not allowed') : foreignReply();
   }
   const message = status === 403 && data.error !== 'deactivated' ? 'Not allowed' : data.message;

@@ -1,7 +1,13 @@
 import { addNetworkStateListener } from 'expo-network';
 
-/** `listener(isConnected)` hears each change of network. Returns a function that stops it. */
-export function onConnectivityChange(listener) {
-  const subscription = addNetworkStateListener(({ isConnected }) => listener(Boolean(isConnected)));
+/** Calls `listener` when the phone gets a network, or another one. Returns a function that stops it. */
+export function onReconnect(listener) {
+  let last;
+  const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android also reports each change of signal strength or bandwidth, seconds apart on the road.
+    const network = `${type}/${isConnected}/${isInternetReachable}`;
+    if (isConnected && network !== last) listener();
+    last = network;
+  });
   return () => subscription.remove();
 }

@@ -7,7 +7,7 @@ import { storage } from '../platform/storage';
 import { SAVED_PREFIX } from '../sync/savedCopy';
 
 const KEPT_FOR = 14 * DAY;
-// Android gives AsyncStorage 6 MB in all, and punches must always find room.
+// It is rewritten whole at each change, and punches must always find room.
 const MAX_SAVED_CHARACTERS = 500_000;
 
 export const QUERY_CACHE_SUFFIX = '/queries';

@@ -2,9 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { onConnectivityChange } from '../platform/connectivity';
+import { onReconnect } from '../platform/connectivity';
 
-const PULL_EVERY_MS = 30_000;
+const SYNC_EVERY_MS = 30_000;
 
 /** Syncs on launch, on coming to the front, on reconnecting, and now and then while in front. */
 export function useSyncTriggers(engine, queryClient) {
@@ -15,12 +15,12 @@ export function useSyncTriggers(engine, queryClient) {
       focusManager.setFocused(state === 'active');
       if (state === 'active') engine.sync();
     });
-    const stopListening = onConnectivityChange((isConnected) => {
-      if (!isConnected) return;
+    const stopListening = onReconnect(() => {
       engine.sync();
       queryClient.invalidateQueries();
     });
-    const timer = setInterval(() => focusManager.isFocused() && engine.pull(), PULL_EVERY_MS);
+    // It sends too, for what another tab left unsent when it was closed.
+    const timer = setInterval(() => focusManager.isFocused() && engine.sync(), SYNC_EVERY_MS);
     return () => {
       appState.remove();
       stopListening();

@@ -38,9 +38,11 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     return entry;
   }
 
-  async function attachFix({ id, punches: [first, ...rest] }, locate) {
+  async function attachFix({ id, fixDueAt, punches: [first, ...rest] }, locate) {
     const timeUp = new Promise((resolve) => clock.setTimeout(resolve, FIX_WAIT_MS));
-    const fix = (await Promise.race([locate().catch(() => null), timeUp])) ?? null;
+    const found = await Promise.race([locate().catch(() => null), timeUp]);
+    // Timers stand still in a pocketed phone, and a later fix would be of another place.
+    const fix = clock.now() <= fixDueAt ? found : null;
     await outbox.amend(id, { fixDueAt: null, punches: [{ ...first, ...fix }, ...rest] });
     send();
     await remember({ locationMissed: !fix, ...(fix && { lastFix: fix }) });

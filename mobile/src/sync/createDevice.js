@@ -3,7 +3,7 @@ import { fields } from '@team-attendance/rules';
 
 import { createEngine } from './createEngine.js';
 import { createObservable } from './observable.js';
-import { SAVED_PREFIX } from './savedCopy.js';
+import { wipeSavedCopies } from './savedCopy.js';
 import { readJson } from './storedJson.js';
 
 // Kept apart from the tokens, so that punching works even when the secure store cannot be read.
@@ -14,7 +14,10 @@ const USER_KEY = 'signed-in-user';
  * Its state is `{loaded, user, engine, signInExpired}`.
  */
 export function createDevice({ storage, calls, ...engineParts }) {
-  const state = createObservable({ loaded: false, user: null, engine: null, signInExpired: false });
+  const state = createObservable(
+    { loaded: false, user: null, engine: null, signInExpired: false },
+    (error) => engineParts.onSyncFailure(error, 'listener'),
+  );
   const turns = new Mutex();
 
   async function loadEngine(userId) {
@@ -38,21 +41,22 @@ export function createDevice({ storage, calls, ...engineParts }) {
       state.set({ loaded: true, user, engine: user && (await loadEngine(user.id)) });
     });
 
-  async function wipeSavedCopies() {
-    await storage.remove(await storage.keys(SAVED_PREFIX));
+  async function wipe(leavingUserId) {
+    await wipeSavedCopies(storage, leavingUserId);
     await engineParts.photoFiles.forgetSent();
   }
 
   /** The outbox stays, to be sent when its owner next signs in. */
   async function leave(signInExpired) {
+    const { user, engine } = state.get();
     await storage.remove([USER_KEY]);
-    await state.get().engine?.stop();
+    await engine?.stop();
     state.set({ user: null, engine: null, signInExpired });
-    await wipeSavedCopies();
+    await wipe(signInExpired ? null : user?.id);
   }
 
   async function enter(tokens, email) {
-    await wipeSavedCopies();
+    await wipe(null);
     await calls.setTokens(tokens);
     const user = { id: tokens.userId, email: fields.email(email) };
     const engine = await loadEngine(user.id);

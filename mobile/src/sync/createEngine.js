@@ -14,12 +14,10 @@ import { sendPunches } from './sendPunches.js';
  * settling, waitReason}`, where `waitReason` is the error that holds entries back, or null.
  */
 export function createEngine({ userId, storage, calls, clock, newId, photoFiles, onSyncFailure }) {
-  const state = createObservable({
-    ...emptySavedCopy(),
-    entries: [],
-    settling: false,
-    waitReason: null,
-  });
+  const state = createObservable(
+    { ...emptySavedCopy(), entries: [], settling: false, waitReason: null },
+    (error) => onSyncFailure(error, 'listener'),
+  );
   const writes = new Mutex();
   let stopped = false;
   // Once its user has signed out, a late reply must not write their data back.

@@ -1,5 +1,8 @@
-/** State in the form that React's useSyncExternalStore reads. */
-export function createObservable(initial) {
+/**
+ * State in the form that React's useSyncExternalStore reads. What a listener throws goes to
+ * `onListenerError`, so that it cannot make a saved tap look failed or stop a sender.
+ */
+export function createObservable(initial, onListenerError) {
   const listeners = new Set();
   let state = initial;
   return {
@@ -7,7 +10,13 @@ export function createObservable(initial) {
     set(changes) {
       if (Object.keys(changes).every((name) => state[name] === changes[name])) return;
       state = { ...state, ...changes };
-      listeners.forEach((listener) => listener());
+      for (const listener of listeners) {
+        try {
+          listener();
+        } catch (error) {
+          onListenerError(error);
+        }
+      }
     },
     subscribe(listener) {
       listeners.add(listener);

@@ -52,7 +52,12 @@ export function createOutbox({ userId, storage, state, clock, inTurn }) {
       const createdAt = clock.now();
       const order = Math.max(createdAt, (state.get().entries.at(-1)?.order ?? 0) + 1);
       const entry = { format: FORMAT, order, createdAt, ...content };
-      await storage.set(prefix + entry.id, JSON.stringify(entry));
+      await storage.set(prefix + entry.id, JSON.stringify(entry)).catch(async (error) => {
+        // An iPhone keeps a failed write in memory, and stores it with the next that succeeds.
+        const isNew = !state.get().entries.some(({ id }) => id === entry.id);
+        if (isNew) await storage.remove([prefix + entry.id]);
+        throw error;
+      });
       show([...without(new Set([entry.id])), entry]);
       return entry;
     });

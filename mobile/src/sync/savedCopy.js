@@ -11,8 +11,17 @@ const EMPTY = {
 export const emptySavedCopy = () => ({ ...EMPTY });
 
 /**
+ * Wipes all but the logs of those who did not choose to leave. Restoring the server from a backup
+ * ends sign-ins, and a phone's log is then the only copy of the punches made since.
+ */
+export async function wipeSavedCopies(storage, leavingUserId) {
+  const isKept = (key) => key.endsWith('/log') && key !== `${SAVED_PREFIX}${leavingUserId}/log`;
+  await storage.remove((await storage.keys(SAVED_PREFIX)).filter((key) => !isKept(key)));
+}
+
+/**
  * What the phone keeps for working offline, in `state`: the `profile` (member, team, sites and
- * vehicles), the recent `log`, and `prefs`. Unlike the outbox, it can be lost or wiped without harm.
+ * vehicles), the recent `log`, and `prefs`. Unlike the outbox, it can be fetched again.
  */
 export function createSavedCopy({ userId, storage, state, inTurn }) {
   const keyOf = (part) => `${SAVED_PREFIX}${userId}/${part}`;
@@ -35,10 +44,12 @@ export function createSavedCopy({ userId, storage, state, inTurn }) {
       state.set({ [part]: next });
     });
 
-  /** Records what the server has just confirmed, if it concerns the member whose log is saved. */
+  /** Records what the server has just confirmed, unless the saved log is another membership's. */
   const confirm = (memberId, change) =>
     update('log', (log) =>
-      log.memberId === memberId ? { ...log, ...change(log), revision: log.revision + 1 } : log,
+      (log.memberId ?? memberId) === memberId
+        ? { ...log, ...change(log), memberId, revision: log.revision + 1 }
+        : log,
     );
 
   const confirmPunches = (memberId, punches) =>

@@ -64,12 +64,22 @@ async function deliver(entry, parts) {
 /** Sends the waiting entries of these kinds one by one, in order. */
 export async function sendChanges(kinds, parts) {
   const { outbox } = parts;
+  const forbidden = new Map();
   function next() {
     const unsent = new Set(
       outbox.waiting('punches').flatMap(({ punches }) => punches.map((p) => p.id)),
     );
     // A relabelling waits until the server has its punch.
-    return outbox.waiting(...kinds).find(({ punchId }) => !unsent.has(punchId));
+    return outbox
+      .waiting(...kinds)
+      .find(({ punchId, memberId }) => !unsent.has(punchId) && !forbidden.has(memberId));
   }
-  for (let entry = next(); entry; entry = next()) await deliver(entry, parts);
+  for (let entry = next(); entry; entry = next()) {
+    // A 403 concerns one membership; the entries of another can still go.
+    await deliver(entry, parts).catch((error) =>
+      error.status === 403 ? forbidden.set(entry.memberId, error) : Promise.reject(error),
+    );
+  }
+  const [refusal] = forbidden.values();
+  if (refusal) throw refusal;
 }

@@ -1,6 +1,6 @@
 import { MAX_BATCH, toInstant } from '@team-attendance/rules';
 
-import { isFinalRefusal, noVerdict } from './verdicts.js';
+import { isFaultOfBody, noVerdict } from './verdicts.js';
 
 export const FIX_WAIT_MS = 10_000;
 
@@ -50,7 +50,7 @@ export async function sendPunches({ outbox, saved, calls, clock }) {
       });
       await settle(batch, results);
     } catch (error) {
-      if (!isFinalRefusal(error)) throw error;
+      if (!isFaultOfBody(error)) throw error;
       if (batch.length === 1) return outbox.setAside(batch[0].id, error);
       // Halving finds the one entry that spoils a batch.
       const half = Math.ceil(batch.length / 2);

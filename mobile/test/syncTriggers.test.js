@@ -1,0 +1,34 @@
+import { QueryClient } from '@tanstack/react-query';
+import { renderHook } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
+
+import { useSyncTriggers } from '../src/store/useSyncTriggers';
+
+const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: true };
+const NONE = { type: 'NONE', isConnected: false, isInternetReachable: false };
+
+function startTriggers() {
+  const engine = { sync: jest.fn() };
+  const queryClient = new QueryClient();
+  renderHook(() => useSyncTriggers(engine, queryClient));
+  engine.sync.mockClear();
+  return engine;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('a new network starts a sync, and a mere change of signal strength does not', () => {
+  const engine = startTriggers();
+  const [report] = addNetworkStateListener.mock.lastCall;
+  [CELLULAR, CELLULAR, CELLULAR, NONE].forEach(report);
+  expect(engine.sync).toHaveBeenCalledTimes(1);
+  [CELLULAR, { ...CELLULAR, type: 'WIFI' }].forEach(report);
+  expect(engine.sync).toHaveBeenCalledTimes(3);
+});
+
+test('an open app sends now and then, whoever queued the entries', () => {
+  jest.useFakeTimers();
+  const engine = startTriggers();
+  jest.advanceTimersByTime(60_000);
+  expect(engine.sync).toHaveBeenCalledTimes(2);
+});
