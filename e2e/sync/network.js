@@ -18,7 +18,10 @@ export const FAULTS = [
   ...Object.keys(REPLIES_FROM_ELSEWHERE),
 ];
 
-/** An axios adapter that reaches the real server through the scheduler. `fateOf(request)` names a fault, or 'ok'. */
+/**
+ * An axios adapter that reaches the real server through the scheduler. `fateOf(request)` gives the
+ * name of a fault, 'ok', or a promise that the reply waits for.
+ */
 export function createAdapter({ app, scheduler, fateOf, isAlive }) {
   return (config) =>
     new Promise((resolve, reject) => {
@@ -45,7 +48,8 @@ export function createAdapter({ app, scheduler, fateOf, isAlive }) {
 
       if (!isAlive()) return;
       const fate = fateOf(request);
-      if (fate === 'lost_request') fail('ERR_NETWORK');
+      if (fate instanceof Promise) deliver((outcome) => fate.then(() => reply(outcome)));
+      else if (fate === 'lost_request') fail('ERR_NETWORK');
       else if (fate === 'lost_reply') deliver(() => fail('ECONNABORTED'));
       else if (fate in REPLIES_FROM_ELSEWHERE) reply(REPLIES_FROM_ELSEWHERE[fate]);
       else if (fate === 'arrives_after_timeout') fail('ECONNABORTED');

@@ -21,6 +21,7 @@ function createEvents(world, taps) {
     if (!phone.engine) return changeUser(phone);
     const action = chance.pick(allowedTaps(phone.ownLog.standing, phone.now()));
     const record = {
+      phone,
       person: personOn(phone),
       action,
       outcome: 'cut short',
@@ -91,6 +92,25 @@ function createEvents(world, taps) {
   ];
 }
 
+/** What must hold at every moment. */
+function checkView(phone, people, taps) {
+  const { user, engine, signInExpired } = phone.device.getState();
+  assert.ok(!signInExpired, 'someone was wrongly signed out');
+  if (!engine) return;
+  const person = people.find(({ userId }) => userId === user.id);
+  const { entries, log } = engine.getState();
+  assert.ok(
+    [...entries, ...log.punches].every(({ memberId }) => memberId === person.memberId),
+    "another's punch is in view",
+  );
+  const inView = new Set(phone.ownLog.replay.punches.map(({ id }) => id));
+  const made = taps.filter((tap) => tap.phone === phone && tap.person === person);
+  assert.ok(
+    made.flatMap((tap) => tap.punches ?? []).every(({ id }) => inView.has(id)),
+    'a tap that showed success was lost from view',
+  );
+}
+
 function checkTaps(taps, stored) {
   const unexplained = new Map(stored.map((punch) => [punch.id, punch]));
   assert.equal(unexplained.size, stored.length, 'a punch is stored twice');
@@ -135,16 +155,7 @@ export async function simulate(server, { seed, tamper }) {
   for (let count = 0; count < EVENTS_PER_RUN; count++) {
     chance.pick(events)(chance.pick(phones));
     await scheduler.runSteps(chance.pick([0, 1, 2, 5, 10, 40]));
-    for (const { device } of phones)
-      assert.ok(!device.getState().signInExpired, 'wrongly signed out');
-    for (const { engine, device } of phones.filter((phone) => phone.engine)) {
-      const { memberId } = people.find(({ userId }) => userId === device.getState().user.id);
-      const { entries, log } = engine.getState();
-      assert.ok(
-        [...entries, ...log.punches].every((each) => each.memberId === memberId),
-        "another's punch is in view",
-      );
-    }
+    for (const phone of phones) checkView(phone, people, taps);
   }
 
   // The trouble ends. Whoever is signed in does nothing more: their phone must catch up by itself.
