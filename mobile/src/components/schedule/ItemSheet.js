@@ -24,6 +24,9 @@ import {
 import DuplicateSheet from './DuplicateSheet';
 import SiteField from './SiteField';
 
+// iOS dismisses only the top one of two Modals that close together; the other then blocks all taps.
+const INNER_SHEET_GONE_MS = 100;
+
 const STATUSES = Object.entries(SCHEDULE_STATUSES).map(([value, { title }]) => ({ value, title }));
 const MARKS = [
   { value: null, title: 'None' },
@@ -74,7 +77,7 @@ export default function ItemSheet({
 
   async function duplicate(copy) {
     await onDuplicate(copy);
-    if (!form.formState.isDirty) onClose();
+    if (!form.formState.isDirty) setTimeout(onClose, INNER_SHEET_GONE_MS);
   }
 
   const removing = useAction(async () => {
