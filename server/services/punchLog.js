@@ -5,6 +5,7 @@ import { calendarOf } from './calendars.js';
 import { storeDays } from './dayRows.js';
 import { measureDistances } from './distances.js';
 import { createLabels } from './labels.js';
+import { moveExtrasWithShifts } from './movedShifts.js';
 import { insertPunchRows, readPunches, toPunch, toPunchRow, updatePunchRow } from './punchRows.js';
 import { notFound } from './refusals.js';
 
@@ -111,6 +112,7 @@ export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
   const changed = replay.punches.filter((punch) => dates.has(punch.date) && isChanged(punch));
   const written = await storePunches(log, changed, stored);
   await storeDays(trx, log, replay, dates);
+  await moveExtrasWithShifts(log, replay, stored);
   const standing = JSON.stringify(await standingAfter(log, replay, from));
   await saveMember(trx, { ...member, version, standing });
 

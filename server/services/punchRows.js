@@ -1,4 +1,4 @@
-import { toInstant } from '#rules';
+import { LAST_DATE, toInstant } from '#rules';
 
 import { preparedForList, preparedQuery } from '../db/prepared.js';
 import { instantOrNull } from '../db/rows.js';
@@ -87,8 +87,6 @@ const selectInRange = preparedQuery((db, { memberId, from, to }) =>
     .where('date', '>=', from)
     .where('date', '<=', to),
 );
-
-export const LAST_DATE = '9999-12-31';
 
 /** A member's punches of these dates, in no order. */
 export const readPunches = async (db, memberId, { from, to = LAST_DATE }) =>

@@ -1,4 +1,4 @@
-import { MINUTE, periodBefore, periodOf } from '#rules';
+import { LAST_DATE, MINUTE, periodBefore, periodOf } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { calendarOf } from './calendars.js';
@@ -6,7 +6,7 @@ import { sites, vehicles } from './catalog.js';
 import { readDayExtras } from './dayExtras.js';
 import { findCurrentMember } from './members.js';
 import { readOrg } from './orgs.js';
-import { LAST_DATE, readPunches, toPunch } from './punchRows.js';
+import { readPunches, toPunch } from './punchRows.js';
 import { listWorkTypes } from './schedule.js';
 
 // Every phone pulls often, and each write waits for the disk.
