@@ -148,6 +148,20 @@ test('a photo and a note that cannot be sent hold up no punch', async () => {
   );
 });
 
+test('a note that arrives after its timeout does not overwrite a newer one', async () => {
+  const { signal, wait, phone, finish } = await signedInPhone(server);
+  signal('arrives_after_timeout');
+  await finish(phone.engine.setNote('2026-03-06', 'Rain'));
+  signal('lost_reply');
+  await finish(phone.engine.setNote('2026-03-06', 'Rain until noon'));
+  signal('ok');
+  await finish(phone.engine.sync());
+  assert.deepEqual(phone.entries, []);
+  await wait(MINUTE);
+  await finish(phone.engine.pull());
+  assert.equal(phone.ownLog.dayExtras[0].note, 'Rain until noon');
+});
+
 test('2,000 queued punches go in order, in four calls', async () => {
   const { phone, person, finish, punchesOnServer } = await signedInPhone(server);
   const ids = Array.from({ length: 2000 }, () => crypto.randomUUID());

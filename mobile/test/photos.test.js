@@ -95,7 +95,7 @@ test('a note is sent for its day', async () => {
   await press('Save note');
   await waitFor(() =>
     expect(server.posted(`/days/${utcDateOf(Date.now())}/note`)).toEqual([
-      { memberId: 'mia', note: 'Rain until ten' },
+      { memberId: 'mia', note: 'Rain until ten', changeId: expect.any(String) },
     ]),
   );
 });

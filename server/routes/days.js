@@ -21,7 +21,10 @@ export function dayRoutes(app, context) {
     '/days/:date/note',
     {
       config: { access: 'account' },
-      schema: { params, body: object({ note: nullable(text) }, { memberId: uuid }) },
+      schema: {
+        params,
+        body: object({ note: nullable(text) }, { memberId: uuid, changeId: uuid }),
+      },
     },
     (request) => writeNote(context, request.caller, request.params.date, request.body),
   );

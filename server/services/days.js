@@ -66,16 +66,26 @@ export async function listDaysAsJson({ db, clock }, caller, query) {
   return `{"days":[${texts.join(',')}]}`;
 }
 
+const isFirstArrival = (trx, memberId, id) =>
+  trx
+    .insertInto('noteChanges')
+    .values({ memberId, id })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+
 export async function writeNote({ db, clock }, caller, typedDate, body) {
   const [date, note] = [fields.date(typedDate), fields.note(body.note)];
   const member = await ownMembership(db, caller, body.memberId);
   return db.transaction().execute(async (trx) => {
     await raiseMemberVersion(trx, member.id, clock());
-    await trx
-      .insertInto('notes')
-      .values({ memberId: member.id, date, note })
-      .onConflict((conflict) => conflict.columns(['memberId', 'date']).doUpdateSet({ note }))
-      .execute();
+    if (!body.changeId || (await isFirstArrival(trx, member.id, body.changeId))) {
+      await trx
+        .insertInto('notes')
+        .values({ memberId: member.id, date, note })
+        .onConflict((conflict) => conflict.columns(['memberId', 'date']).doUpdateSet({ note }))
+        .execute();
+    }
     return (await readDaysOn(trx, member, [date], clock()))[0];
   });
 }

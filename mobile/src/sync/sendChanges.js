@@ -29,8 +29,8 @@ const DELIVERIES = {
     expect(punch.id, punchId);
     await saved.confirmPunches(memberId, [punch]);
   },
-  async note({ memberId, date, note }, { calls }) {
-    expect((await calls.sendNote(date, { memberId, note })).date, date);
+  async note({ id, memberId, date, note }, { calls }) {
+    expect((await calls.sendNote(date, { memberId, note, changeId: id })).date, date);
   },
   async photo({ id, memberId, date, createdAt }, { calls, photoFiles }) {
     const bytes = await photoFiles.read(id);

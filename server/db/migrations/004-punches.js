@@ -79,6 +79,12 @@ async function createDayExtras(db) {
     .addPrimaryKeyConstraint('notes_key', ['memberId', 'date'])
     .execute();
 
+  // A request that timed out can still arrive, after a newer note that it must not overwrite.
+  await createMemberTable(db, 'noteChanges')
+    .addColumn('id', 'text', required)
+    .addPrimaryKeyConstraint('noteChanges_key', ['memberId', 'id'])
+    .execute();
+
   // A removed photo keeps its row, so that an upload which is sent again stays removed.
   await createMemberTable(db, 'photos')
     .addColumn('id', 'text', primaryKey)
