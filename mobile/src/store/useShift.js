@@ -1,4 +1,4 @@
-import { addDays, allowedTaps, canContinue, emptyDay } from '@team-attendance/rules';
+import { addDays, allowedTaps, canContinue, emptyDay, LAST_DATE } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
 import { nextShiftLabels } from '../sync/labels';
@@ -7,8 +7,6 @@ import { useEngineState } from './useEngineState';
 import { useOwnDays, useOwnStatus } from './useOwnTime';
 
 const RECENT_DAYS = 14;
-// A wrong clock can date a punch any time ahead, and its member has to hear of it.
-const LAST_DATE = '9999-12-31';
 
 function tapsFor({ standing, now, isOpen, member, org }) {
   const opensShift = (action) => action.startsWith('clock_in');
@@ -49,6 +47,7 @@ export function useShift() {
   const date = isResumed ? standing.date : own.date;
   const isOpen = status !== 'not_started' && status !== 'done';
 
+  // A wrong clock can date a punch any time ahead, and its member has to hear of it.
   const { days } = useOwnDays(addDays(today, -RECENT_DAYS), LAST_DATE);
   const dayOn = (wanted) => days.find((each) => each.date === wanted) ?? emptyDay(wanted);
   const day = dayOn(date);
