@@ -80,6 +80,7 @@ test('a backlog comes as one notification, and the log outlasts the switch', asy
         body: 'Mia clocked out, 08:00\nMia clocked in, 07:00\nMia clocked out, 06:00\nand 1 more',
       },
     ]);
+  await expect(shown(page, '4 clock-ins and clock-outs')).toBeVisible();
 
   await openScreen(page, 'Notifications');
   await page.getByRole('switch').click();

@@ -64,7 +64,7 @@ test('Acceptance check 4: site switching', async ({ page, server, setTime }) => 
   await punch('11:00', 'Switch site', 'Clock out', 'Site B');
 
   await openScreen(page, 'Today');
-  await expect(shown(page, 'Tuesday, Mar 10')).toBeVisible();
+  await expect(shown(page, 'Tue, Mar 10')).toBeVisible();
   await expect(itemsOf(page, 'Timeline')).toHaveText([
     /Site A.*3h 00m.*08:00 – 11:00/,
     /Site B.*11:00 – now/,
@@ -84,7 +84,8 @@ test('Acceptance check 7: closing period', async ({ page, server, setTime }) => 
   );
   await signIn(page, mia);
   await openScreen(page, 'History');
-  await expect(shown(page, 'Feb 26 – Mar 25, 2026')).toBeVisible();
+  await expect(shown(page, 'Feb 26 – Mar 25')).toBeVisible();
+  await expect(shown(page, 'Closing period · 2026')).toBeVisible();
   await expectFigures(page, 'Worked: 2h 00m');
   await expect(button(page, 'Next period')).toBeDisabled();
 
@@ -95,14 +96,14 @@ test('Acceptance check 7: closing period', async ({ page, server, setTime }) => 
   await expect(dates.last()).toHaveAccessibleName('Wed, Mar 25: no punches');
 
   await button(page, 'Previous period').click();
-  await expect(shown(page, 'Jan 26 – Feb 25, 2026')).toBeVisible();
+  await expect(shown(page, 'Jan 26 – Feb 25')).toBeVisible();
   await button(page, /^Wed, Feb 25: 3h 00m/).click();
   await expect(itemsOf(page, 'Timeline')).toHaveText([/20:00 – 23:00/]);
 });
 
-for (const [closingDay, today, period] of [
-  [28, '2028-03-01', 'Feb 29 – Mar 28, 2028'],
-  [25, '2026-12-31', 'Dec 26, 2026 – Jan 25, 2027'],
+for (const [closingDay, today, period, years] of [
+  [28, '2028-03-01', 'Feb 29 – Mar 28', '2028'],
+  [25, '2026-12-31', 'Dec 26 – Jan 25', '2026–27'],
 ]) {
   test(`with closing day ${closingDay}, ${today} lies in ${period}`, async ({
     page,
@@ -113,6 +114,7 @@ for (const [closingDay, today, period] of [
     await signIn(page, (await addTeam(server, { closingDay })).owner);
     await openScreen(page, 'History');
     await expect(shown(page, period)).toBeVisible();
+    await expect(shown(page, `Closing period · ${years}`)).toBeVisible();
   });
 }
 

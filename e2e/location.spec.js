@@ -82,6 +82,21 @@ test('on a small phone the explanation is seen with the first request', async ({
   await expect.poll(() => punchesOf(mia)).toMatchObject([{ distanceM: 200 }]);
 });
 
+test('on a small phone the notice and the main button are both in view', async ({
+  server,
+  page,
+  context,
+  setTime,
+}) => {
+  const { mia } = await addCrew(server, setTime);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await context.grantPermissions([]);
+  await signIn(page, mia);
+  await button(page, 'Clock in').click();
+  await expect(shown(page, NOTICE)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Clock out')).toBeInViewport({ ratio: 1 });
+});
+
 test('Acceptance check 9: distance', async ({ server, page, context, setTime, newPhone }) => {
   const { team, mia } = await addCrew(server, setTime);
   await standAt(context, NORTH_200_M);

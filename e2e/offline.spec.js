@@ -115,7 +115,7 @@ test.describe('with the app saved for use offline', () => {
     await punch(reopened, 'End break', 'Working');
     await pickSite(reopened, 'Switch site', 'School');
     await openScreen(reopened, 'History');
-    await expect(shown(reopened, 'Mar 1 – Mar 31, 2027')).toBeVisible();
+    await expect(shown(reopened, 'Mar 1 – Mar 31')).toBeVisible();
     await expectFigure(reopened, 'Worked: 2h 00m');
   });
 });

@@ -166,3 +166,17 @@ test('the cross-site view groups sites by month, and the switch hides it all', a
   await expect(button(page, 'Account')).toBeVisible();
   await expect(button(page, 'Schedule')).toHaveCount(0);
 });
+
+test("the chart opens on a site with a schedule when the member's own has none", async ({
+  page,
+  server,
+}) => {
+  const team = await server.addTeam({ scheduleEnabled: true });
+  const [own, planned] = [await team.addSite('Depot'), await team.addSite('School')];
+  const dates = { startDate: '2027-03-10', endDate: '2027-03-12' };
+  await team.owner.post('/schedule-items', { siteId: planned.id, workType: 'Roofing', ...dates });
+  await team.owner.punch(['clock_in', '2027-03-10T08:00:00Z', { siteId: own.id }]);
+  await signIn(page, team.owner);
+  await openScreen(page, 'Schedule');
+  await expect(button(page, /^Roofing/)).toBeVisible();
+});

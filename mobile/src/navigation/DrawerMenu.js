@@ -26,7 +26,8 @@ export default function DrawerMenu({ screens, navigation }) {
 
   function open(name) {
     navigation.closeDrawer();
-    navigation.navigate(name);
+    // As a step of its own, or a browser's history would keep the open drawer.
+    setTimeout(() => navigation.navigate(name));
   }
 
   const groups = DRAWER_GROUPS.map((title) => ({
@@ -44,9 +45,14 @@ export default function DrawerMenu({ screens, navigation }) {
           <Pill onDark icon="business" text={org.name} />
         </Row>
         <Row>
-          <Avatar name={member.displayName} size={sizes.largeTarget} />
+          <Avatar name={member.displayName} size={sizes.target} />
           <View style={styles.person}>
-            <Text variant="heading" color={colors.onDark} numberOfLines={2}>
+            <Text
+              variant="heading"
+              color={colors.onDark}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+            >
               {member.displayName}
             </Text>
             <Text color={colors.onDarkDetail}>{describeRole(member).text}</Text>

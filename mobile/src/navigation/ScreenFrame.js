@@ -28,7 +28,7 @@ export default function ScreenFrame({ screen, navigation, route }) {
   );
 
   return (
-    <View style={isFocused ? styles.shown : styles.covered}>
+    <View testID={`screen ${screen.name}`} style={isFocused ? styles.shown : styles.covered}>
       <ScreenContext value={info}>
         <CrashGuard
           onError={(error) => (lastError.current = error)}

@@ -8,6 +8,13 @@ const HOME_RISE = 22;
 
 export default function TabBar({ tabs, state, navigation, insets }) {
   const current = state.routes[state.index].name;
+
+  function open(name) {
+    const { key } = state.routes.find((route) => route.name === name);
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, title, tabTitle = title, icon }) => {
@@ -19,7 +26,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
             role="tab"
             label={tabTitle}
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => open(name)}
             style={[styles.tab, name === 'Home' && styles.raised]}
           >
             {name === 'Home' ? (

@@ -3,7 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { toast } from '../components/ui';
 import { colors } from '../constants/theme';
@@ -20,6 +20,14 @@ const Drawer = createDrawerNavigator();
 const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+// Gives a browser's Back button a history of screens. They all live at `/`, and invite links are
+// read elsewhere.
+const LINKING = {
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
 
 const routesOf = (Navigator, screens) =>
   screens.map((screen) => (
@@ -64,7 +72,7 @@ export default function TeamNavigator({ member, org }) {
   );
 
   return (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer theme={THEME} linking={Platform.OS === 'web' ? LINKING : undefined}>
       <StatusBar style="dark" />
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
         <Stack.Screen name="Main">{renderDrawer}</Stack.Screen>

@@ -38,7 +38,7 @@ const SCREENS = [
 
   { name: 'Invites', title: 'Invites', icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
 
-  { name: 'Sites', title: 'Sites', icon: 'business', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/SitesScreen')) },
+  { name: 'Sites', title: 'Sites', icon: 'location', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/SitesScreen')) },
   { name: 'Vehicles', title: 'Vehicles', icon: 'car', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/VehiclesScreen')) },
   { name: 'Members', title: 'Members', icon: 'people', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/MembersScreen')) },
 

@@ -37,7 +37,7 @@ function notificationOf({ count, newest }) {
 
 /**
  * Raises the alerts that this phone has not had yet, as one notification. The server hands each
- * over once, so tabs and background work cannot repeat one. Resolves with `{body, wasSeen}` or null.
+ * over once, so tabs and background work cannot repeat one. Resolves with `{text, wasSeen}` or null.
  */
 export async function deliverAlerts(member) {
   if (!wantsAlerts(member)) return null;
@@ -46,5 +46,5 @@ export async function deliverAlerts(member) {
   if (!backlog?.count) return null;
   const notification = notificationOf(backlog);
   const wasSeen = await showNotification(notification).catch(() => false);
-  return { body: notification.body, wasSeen };
+  return { text: backlog.count === 1 ? notification.body : notification.title, wasSeen };
 }

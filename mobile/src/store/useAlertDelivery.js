@@ -16,7 +16,7 @@ export function useAlertDelivery(showInApp) {
       const raised = await deliverAlerts(member);
       if (!raised) return;
       queryClient.invalidateQueries({ queryKey: ['alerts'] });
-      if (!raised.wasSeen) showInApp(raised.body);
+      if (!raised.wasSeen) showInApp(raised.text);
     }
     poll();
     const timer = setInterval(poll, POLL_MS);

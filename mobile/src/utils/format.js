@@ -16,6 +16,16 @@ export function formatPeriod({ from, to }) {
   return `${formatDate(from, sameYear ? 'MMM D' : 'MMM D, YYYY')} – ${formatDate(to, 'MMM D, YYYY')}`;
 }
 
+/** "Feb 26 – Mar 25", or one date alone. */
+export const formatDates = ({ from, to }) =>
+  [...new Set([from, to])].map((date) => formatDate(date, 'MMM D')).join(' – ');
+
+/** "2027", or "2026–27". */
+export function formatYears({ from, to }) {
+  const first = formatDate(from, 'YYYY');
+  return to.startsWith(first) ? first : `${first}–${formatDate(to, 'YY')}`;
+}
+
 const toMs = (instant) => new Date(instant).getTime();
 
 /** An instant as "08:02" on the team's clock, with its date if that is not `onDate`. */

@@ -1,20 +1,16 @@
 import { overrunDaysOf, progressOf, SCHEDULE_STATUSES } from '@team-attendance/rules';
 
-import { formatCount, formatDate } from './format';
+import { formatCount, formatDates } from './format';
 
-const shortDate = (date) => formatDate(date, 'MMM D');
-
-const spanWords = (from, to) =>
-  from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`;
-
-export const plannedWords = ({ startDate, endDate }) => spanWords(startDate, endDate);
+export const plannedWords = ({ startDate, endDate }) =>
+  formatDates({ from: startDate, to: endDate });
 
 /** "Worked Mar 3 – Mar 9: Overrun by 2 days", or null before any tagged day. */
 export function actualWords(item) {
   if (!item.actual) return null;
   const overrun = overrunDaysOf(item);
   const extent = overrun > 0 ? ` by ${formatCount(overrun, 'day')}` : '';
-  const span = spanWords(item.actual.firstDate, item.actual.lastDate);
+  const span = formatDates({ from: item.actual.firstDate, to: item.actual.lastDate });
   return `Worked ${span}: ${progressOf(item)}${extent}`;
 }
 

@@ -15,6 +15,9 @@ export const STATUS_TONES = {
   done: 'grey',
 };
 
+/** Pill props for anything that this phone has yet to send. */
+export const PENDING_PILL = { tone: 'amber', icon: 'cloud-upload-outline', text: 'Pending' };
+
 /** What a button says. */
 export const TAP_WORDS = {
   clock_in: 'Clock in',
@@ -51,7 +54,7 @@ export const FLAG_WORDS = {
     detail: 'A punch has a time other than when it was tapped.',
   },
   late_arrival: {
-    title: 'Arrived late',
+    title: 'Sent late',
     detail: 'A punch reached the server over 48 hours after the tap, or after deactivation.',
   },
 };

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { formatCount } from '../../utils/format';
-import SiteDot from '../days/SiteDot';
+import SiteDot from '../sites/SiteDot';
 import { Row, Text } from '../ui';
 
 /** Heads the members at a `site`, or with none those who are off the clock. */

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, spacing, surfaces } from '../../constants/theme';
 import { formatAge, formatDateTime, formatTime } from '../../utils/format';
 import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
 import FlagPills from '../days/FlagPills';
-import SiteDot from '../days/SiteDot';
+import SiteDot from '../sites/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';
 
 function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
@@ -18,7 +18,7 @@ function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
       <Avatar name={displayName} />
       <View style={styles.words}>
         <Row spread wrap gap={spacing.xs}>
-          <Text variant="strong" numberOfLines={2} style={styles.shrinks}>
+          <Text variant="strong" style={styles.shrinks}>
             {displayName}
           </Text>
           <Pill dot tone={STATUS_TONES[status]} text={STATUS_WORDS[status]} />
@@ -27,7 +27,7 @@ function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
         {site && !hidesSite && (
           <Row gap={6}>
             <SiteDot color={site.color} />
-            <Text numberOfLines={1} style={styles.shrinks}>
+            <Text numberOfLines={2} style={styles.shrinks}>
               {status === 'traveling' && site.id ? `To ${site.name}` : site.name}
             </Text>
           </Row>
@@ -53,12 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.card,
-    borderRadius: radii.row,
-    borderWidth: 1,
-    borderColor: colors.border,
+    ...surfaces.row,
   },
   words: { flex: 1, gap: 2 },
   shrinks: { flexShrink: 1 },

@@ -1,15 +1,15 @@
 import { DAY, SEGMENT_OPENERS, toInstant } from '@team-attendance/rules';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { formatDate } from '../../utils/format';
 import { PUNCH_WORDS } from '../../utils/wording';
-import SitePicker from '../sites/SitePicker';
+import SiteField from '../sites/SiteField';
 import { clockTimeOf, readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
-import { Button, Chips, FormSheet, SelectField } from '../ui';
+import { Button, Chips, FormSheet } from '../ui';
 
 const TYPES = Object.entries(PUNCH_WORDS).map(([value, title]) => ({ value, title }));
+const DESTINATION = { id: null, name: 'Where the trip was heading' };
 
 /** A clock that was months or years out would otherwise mean paging through a calendar. */
 function dateReceivedIfFar({ deviceTime, serverTime }, calendar) {
@@ -43,9 +43,9 @@ export default function PunchSheet({
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
   const { field: site } = useController({ control, name: 'siteId' });
-  const [isPicking, setIsPicking] = useState(false);
   const hasSite = SEGMENT_OPENERS.includes(type.value);
 
+  const isArrival = type.value === 'arrive';
   const received = !punch.editedBy && dateReceivedIfFar(punch, calendar);
   const takeReceivedDate = () =>
     form.setValue(
@@ -61,11 +61,6 @@ export default function PunchSheet({
       siteId: hasSite ? values.siteId : null,
     });
 
-  function pickSite(siteId) {
-    site.onChange(siteId);
-    setIsPicking(false);
-  }
-
   return (
     <FormSheet {...{ form, title, detail, onClose }} saveTitle="Done" onSave={finish}>
       {choosesType && (
@@ -80,30 +75,17 @@ export default function PunchSheet({
         />
       )}
       {hasSite && (
-        <SelectField
-          label="Site"
-          icon="location-outline"
-          text={
-            type.value === 'arrive' && !site.value
-              ? 'Where the trip was heading'
-              : siteOf(site.value).name
-          }
-          onPress={() => setIsPicking(true)}
+        <SiteField
+          site={isArrival && !site.value ? DESTINATION : siteOf(site.value)}
+          choices={sites}
+          allowNone={!isArrival}
+          onChange={site.onChange}
         />
       )}
       {onUndo && (
         <Button variant="secondary" icon="arrow-undo" title="Undo my change" onPress={onUndo} />
       )}
       {onVoid && <Button variant="caution" icon="ban" title="Void this punch" onPress={onVoid} />}
-      {isPicking && (
-        <SitePicker
-          allowNone={type.value !== 'arrive'}
-          sites={sites}
-          currentId={site.value}
-          onPick={pickSite}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { formatDate, formatDuration } from '../../utils/format';
 import FlagPills from '../days/FlagPills';
-import SiteDot from '../days/SiteDot';
+import SiteDot from '../sites/SiteDot';
 import { Card, Icon, Row, Text } from '../ui';
 
 const TOTALS = {
@@ -34,21 +34,25 @@ function renderLine({ id, name, color, was, is }) {
   const [old, fresh] = [was, is].map(formatDuration);
   const label = was === is ? `${name}: ${fresh}` : `${name}: from ${old} to ${fresh}`;
   return (
-    <Row key={id} accessible role="group" aria-label={label} gap={spacing.sm}>
-      {color && <SiteDot color={color} />}
-      <Text style={styles.name}>{name}</Text>
-      {was !== is && (
-        <>
-          <Text color={colors.detail}>{old}</Text>
-          <Icon name="arrow-forward" size={14} />
-        </>
-      )}
-      <Text
-        variant={was === is ? 'body' : 'strong'}
-        color={was === is ? colors.detail : colors.primary}
-      >
-        {fresh}
-      </Text>
+    <Row key={id} accessible role="group" aria-label={label} wrap gap={spacing.xs}>
+      <Row gap={spacing.sm} style={styles.name}>
+        {color && <SiteDot color={color} />}
+        <Text style={styles.name}>{name}</Text>
+      </Row>
+      <Row gap={spacing.sm} style={styles.minutes}>
+        {was !== is && (
+          <>
+            <Text color={colors.detail}>{old}</Text>
+            <Icon name="arrow-forward" size={14} />
+          </>
+        )}
+        <Text
+          variant={was === is ? 'body' : 'strong'}
+          color={was === is ? colors.detail : colors.primary}
+        >
+          {fresh}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -67,5 +71,6 @@ export default function TotalsPreview({ before, after, siteOf }) {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
+  minutes: { marginLeft: 'auto' },
 });

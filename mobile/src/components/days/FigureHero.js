@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { Figure, Hero, Row, Text } from '../ui';
+import { Figures, Hero, Row, Text } from '../ui';
 
 /** One large `value` under its `label`, over a ruled row of `figures`: an object of labels and values. */
 export default function FigureHero({ label, value, detail, trailing, figures }) {
@@ -22,11 +22,7 @@ export default function FigureHero({ label, value, detail, trailing, figures }) 
         {Boolean(detail) && <Text color={colors.onDarkDetail}>{detail}</Text>}
       </View>
       <View style={styles.rule} />
-      <Row gap={0} style={styles.figures}>
-        {Object.entries(figures).map(([name, figure], place) => (
-          <Figure key={name} onDark label={name} value={figure} style={place > 0 && styles.ruled} />
-        ))}
-      </Row>
+      <Figures onDark figures={figures} style={styles.figures} />
     </Hero>
   );
 }
@@ -36,5 +32,4 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   figures: { marginHorizontal: -spacing.md },
   rule: { height: 1, backgroundColor: colors.glass },
-  ruled: { borderLeftWidth: 1, borderLeftColor: colors.glass },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { FLAG_WORDS } from '../../utils/wording';
+import { FLAG_WORDS, PENDING_PILL } from '../../utils/wording';
 import { Pill, Row } from '../ui';
 
 /** A day's `flags`, and whether it is still `pending` on the phone. */
@@ -12,7 +12,7 @@ export default function FlagPills({ flags, pending }) {
       {flags.map((flag) => (
         <Pill key={flag} tone="red" icon="flag" text={FLAG_WORDS[flag].title} />
       ))}
-      {pending && <Pill tone="amber" icon="cloud-upload-outline" text="Pending" />}
+      {pending && <Pill {...PENDING_PILL} />}
     </Row>
   );
 }

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
 import { notesOnPunch } from '../../utils/dayWording';
+import { PENDING_PILL } from '../../utils/wording';
 import { Button, Card } from '../ui';
 import PunchRow from './PunchRow';
-
-const PENDING = { tone: 'amber', icon: 'cloud-upload-outline', text: 'Pending' };
 
 /** Every punch of a day, counted or not. */
 export default function PunchesCard({ day: { punches, date }, calendar, siteOf, onCorrect }) {
@@ -16,7 +15,7 @@ export default function PunchesCard({ day: { punches, date }, calendar, siteOf, 
             key={punch.id}
             {...{ punch, date, calendar, siteOf }}
             notes={notesOnPunch(punch, calendar, date)}
-            pill={punch.pending && PENDING}
+            pill={punch.pending && PENDING_PILL}
           />
         ))}
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { describeFix, describeSpan } from '../../utils/dayWording';
 import { formatDuration } from '../../utils/format';
-import { Icon, IconTile, Row, Text, Touchable } from '../ui';
+import { Icon, IconTile, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 const MARK = 36;
 
@@ -13,8 +13,8 @@ function factsOf(segment, clock, vehicle) {
     ...breaks.map((pause) => ['cafe-outline', `Break ${describeSpan(pause, clock)}`]),
     vehicle && ['car-outline', vehicle],
     workType && ['hammer-outline', workType],
-    clockInFix && ['location-outline', describeFix('Clock-in', clockInFix)],
-    clockOutFix && ['location-outline', describeFix('Clock-out', clockOutFix)],
+    clockInFix && ['locate-outline', describeFix('Clock-in', clockInFix)],
+    clockOutFix && ['locate-outline', describeFix('Clock-out', clockOutFix)],
   ].filter(Boolean);
 }
 
@@ -27,15 +27,15 @@ export default function SegmentItem({ segment, site, vehicle, clock, joinsNext, 
     <View role="listitem">
       <Box onPress={onPress} style={styles.item}>
         <View style={styles.rail}>
-          <IconTile icon={isTravel ? 'navigate' : 'business'} color={site.color} size={MARK} />
+          <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} size={MARK} />
           {joinsNext && <View style={[styles.line, { backgroundColor: site.color }]} />}
         </View>
         <View style={[styles.words, joinsNext && styles.aboveNext]}>
           <Row gap={spacing.sm} style={styles.top}>
-            <Text variant="strong" style={styles.grows}>
-              {isTravel ? travelTitle : site.name}
-            </Text>
-            <Text variant="strong">{formatDuration(segment.workedMin)}</Text>
+            <NameAndTotal
+              name={isTravel ? travelTitle : site.name}
+              total={formatDuration(segment.workedMin)}
+            />
             {onPress && <Icon name="chevron-forward" size={18} color={colors.hint} />}
           </Row>
           <Text color={colors.detail}>{describeSpan(segment, clock)}</Text>

@@ -5,7 +5,7 @@ import { ListRow, Sheet, Text } from '../ui';
 export default function SegmentSheet({ segment, site, clock, groups, onClose, children }) {
   return (
     <Sheet
-      icon={segment.kind === 'travel' ? 'navigate-outline' : 'business-outline'}
+      icon={segment.kind === 'travel' ? 'navigate-outline' : 'location-outline'}
       title={site.name}
       detail={describeSpan(segment, clock)}
       onClose={onClose}

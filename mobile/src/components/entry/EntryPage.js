@@ -4,22 +4,28 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, gradients, radii, shadows, spacing } from '../../constants/theme';
-import { Icon, Text } from '../ui';
+import { Icon, Text, useRoom } from '../ui';
 
 const LOGO_SIZE = 68;
 
 /** The page of the screens that come before a team. */
 export default function EntryPage({ icon, title, detail, children }) {
+  const { isShort, gutter } = useRoom();
   return (
     <LinearGradient colors={gradients.entry} style={styles.fill}>
       <StatusBar style="light" />
       <SafeAreaView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { padding: gutter }]}
+          >
             <View style={styles.brand}>
-              <View style={styles.logo}>
-                <Icon name={icon} size={36} />
-              </View>
+              {!isShort && (
+                <View style={styles.logo}>
+                  <Icon name={icon} size={36} />
+                </View>
+              )}
               <Text variant="title" role="heading" color={colors.onDark} centered>
                 {title}
               </Text>
@@ -44,7 +50,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.page,
   },
   brand: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
   logo: {

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 
 import { formatCount } from '../../utils/format';
-import { searchItems } from '../../utils/searchItems';
-import { Button, ListRow, QueryState, SearchField, SelectField, Sheet } from '../ui';
-
-const byName = (a, b) => a.displayName.localeCompare(b.displayName);
-const detailOf = ({ email, active }) => (active ? email : `${email} · Deactivated`);
+import { toggled } from '../../utils/toggled';
+import MemberPicker from '../members/MemberPicker';
+import { Button, SelectField } from '../ui';
 
 function summaryOf(ids, members) {
   if (ids.length === 0) return 'Everyone';
@@ -15,26 +13,9 @@ function summaryOf(ids, members) {
 
 /** Chooses `value`, the ids of some of the members in `query`. With none it means everyone. */
 export default function MembersField({ query, value, onChange }) {
-  const [search, setSearch] = useState(null);
-  const members = [...(query.data ?? [])].sort(byName);
-  const close = () => setSearch(null);
-
-  const renderItem = ({ item }) => {
-    const chosen = value.includes(item.id);
-    return (
-      <ListRow
-        role="checkbox"
-        aria-checked={chosen}
-        avatar={item.displayName}
-        title={item.displayName}
-        detail={detailOf(item)}
-        selected={chosen}
-        onPress={() =>
-          onChange(chosen ? value.filter((id) => id !== item.id) : [...value, item.id])
-        }
-      />
-    );
-  };
+  const [open, setOpen] = useState(false);
+  const summary = summaryOf(value, query.data ?? []);
+  const close = () => setOpen(false);
 
   function chooseEveryone() {
     onChange([]);
@@ -46,22 +27,16 @@ export default function MembersField({ query, value, onChange }) {
       <SelectField
         label="Members"
         icon="people-outline"
-        text={summaryOf(value, members)}
-        onPress={() => setSearch('')}
+        text={summary}
+        onPress={() => setOpen(true)}
       />
-      {search !== null && (
-        <Sheet
-          tall
+      {open && (
+        <MemberPicker
           title="Members"
-          detail={summaryOf(value, members)}
-          icon="people-outline"
-          header={<SearchField label="Search members" value={search} onChange={setSearch} />}
-          list={{
-            data: searchItems(members, search, (one) => [one.displayName, one.email]),
-            keyExtractor: ({ id }) => id,
-            renderItem,
-            ListHeaderComponent: <QueryState query={query} />,
-          }}
+          detail={summary}
+          query={query}
+          chosenIds={value}
+          onPick={(id) => onChange(toggled(value, id))}
           footer={
             <>
               <Button grow variant="secondary" title="Everyone" onPress={chooseEveryone} />

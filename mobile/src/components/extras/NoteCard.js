@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { colors } from '../../constants/theme';
+import { PENDING_PILL } from '../../utils/wording';
 import { Button, Card, Pill, Text } from '../ui';
 import NoteSheet from './NoteSheet';
 
@@ -11,7 +12,7 @@ export default function NoteCard({ note, isPending, onSave }) {
     <Card
       title="Work note"
       icon="document-text-outline"
-      trailing={isPending && <Pill tone="amber" icon="cloud-upload-outline" text="Pending" />}
+      trailing={isPending && <Pill {...PENDING_PILL} />}
     >
       {note ? <Text selectable>{note}</Text> : <Text color={colors.detail}>No note.</Text>}
       {onSave && (

@@ -6,7 +6,7 @@ import { describeDaySpan } from '../../utils/dayWording';
 import { formatDate, formatDuration } from '../../utils/format';
 import { FLAG_WORDS } from '../../utils/wording';
 import FlagPills from '../days/FlagPills';
-import SiteDot from '../days/SiteDot';
+import SiteDot from '../sites/SiteDot';
 import { ListRow, Row, Text } from '../ui';
 import DateTile from './DateTile';
 
@@ -32,7 +32,7 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
     <ListRow
       label={spoken.filter(Boolean).join(', ')}
       leading={<DateTile date={date} />}
-      title={`${formatDate(date, 'dddd')} · ${worked}`}
+      title={`${formatDate(date, 'ddd')} · ${worked}`}
       detail={span}
       onPress={onPress}
     >

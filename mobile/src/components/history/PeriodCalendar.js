@@ -1,50 +1,47 @@
-import { createContext, lazy, useContext } from 'react';
+import { lazy } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { formatDate, formatDuration } from '../../utils/format';
 import { Card } from '../ui';
-import CalendarDay from './CalendarDay';
 
 const MonthCalendar = lazy(() => import('../ui/MonthCalendar'));
 
 const monthOf = (date) => date.slice(0, 7);
 
-// Weeks sit close, so that those outside the period take no room.
-const TIGHT_WEEKS = {
-  'stylesheet.calendar.main': { week: { flexDirection: 'row', marginVertical: 1 } },
-};
-
-// The calendar passes its days none of our props.
-const PeriodContext = createContext(null);
-
-function PeriodDate({ date: { dateString: date } }) {
-  const { period, days, today, onOpen } = useContext(PeriodContext);
-  if (date < period.from || date > period.to) return null;
-  const day = days.find((each) => each.date === date);
-  const onPress = day || date <= today ? () => onOpen(date) : undefined;
-  return <CalendarDay date={date} day={day} isToday={date === today} onPress={onPress} />;
-}
+const hoursOf = (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
 /** The month view of a closing `period`: each month that it touches, with only the period's dates. */
 export default function PeriodCalendar({ period, days, today, onOpen }) {
   const months = [...new Set([period.from, period.to].map(monthOf))];
+
+  function dayOf(date) {
+    if (date < period.from || date > period.to) return null;
+    const day = days.find((each) => each.date === date);
+    const isFlagged = day?.flags.length > 0;
+    const worked = day ? formatDuration(day.workedMin) : 'no punches';
+    return {
+      label: `${formatDate(date)}: ${worked}${isFlagged ? ', flagged' : ''}`,
+      ...(day && { note: hoursOf(day.workedMin), tone: isFlagged ? 'red' : 'green' }),
+      isToday: date === today,
+      onPress: day || date <= today ? () => onOpen(date) : undefined,
+    };
+  }
+
   return (
     <Card style={styles.card}>
-      <PeriodContext value={{ period, days, today, onOpen }}>
-        {months.map((month) => (
-          <MonthCalendar
-            key={month}
-            initialDate={`${month}-01`}
-            hideArrows
-            dayComponent={PeriodDate}
-            theme={TIGHT_WEEKS}
-          />
-        ))}
-      </PeriodContext>
+      {months.map((month) => (
+        <MonthCalendar key={month} initialDate={`${month}-01`} hideArrows dayOf={dayOf} />
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: spacing.xs, paddingTop: spacing.xs, overflow: 'hidden' },
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+    overflow: 'hidden',
+  },
 });

@@ -1,17 +1,15 @@
 import { spacing } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import SiteSplitBar from '../sites/SiteSplitBar';
-import { Button, Card, Pill, Row } from '../ui';
+import SiteTimeCard from '../sites/SiteTimeCard';
+import { Button, Pill, Row } from '../ui';
 
 const EXTRAS = { travelMin: 'Travel', earlyMin: 'Early', overtimeMin: 'Overtime' };
 
 /** Where the `day`'s minutes went. Draws nothing until there is one. */
-export default function DaySoFar({ day, sites, onOpen }) {
-  if (day.sites.length === 0) return null;
+export default function DaySoFar({ day, siteOf, onOpen }) {
   const extras = Object.entries(EXTRAS).filter(([key]) => day[key] > 0);
   return (
-    <Card title="Today by site" icon="pie-chart">
-      <SiteSplitBar minutes={day.sites} sites={sites} />
+    <SiteTimeCard title="Today by site" minutes={day.sites} siteOf={siteOf}>
       {extras.length > 0 && (
         <Row wrap gap={spacing.sm}>
           {extras.map(([key, name]) => (
@@ -27,6 +25,6 @@ export default function DaySoFar({ day, sites, onOpen }) {
           onPress={() => onOpen(day.date)}
         />
       )}
-    </Card>
+    </SiteTimeCard>
   );
 }

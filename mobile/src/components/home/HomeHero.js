@@ -1,17 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import { formatDate } from '../../utils/format';
 import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
-import { Avatar, Hero, MenuButton, Pill, Row, Text } from '../ui';
-
-// Below this height the greeting would push the main button out of view.
-const ROOMY_HEIGHT = 720;
+import { Avatar, Hero, MenuButton, Pill, Row, Text, useRoom } from '../ui';
 
 /** `times` says when the shift began or ended. `badge` goes in the top corner. */
 export default function HomeHero({ teamName, name, today, status, times, badge }) {
-  const { height, fontScale } = useWindowDimensions();
-  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  // On a short screen the greeting would push the main button out of view.
+  const isRoomy = !useRoom().isShort;
   return (
     <Hero style={!isRoomy && styles.compact}>
       <Row spread gap={spacing.sm}>

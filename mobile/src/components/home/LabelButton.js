@@ -4,12 +4,16 @@ import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Icon, Text, Touchable } from '../ui';
 
 /** An optional label of a segment, which opens its picker. */
-export default function LabelButton({ icon, label, value, onPress }) {
+export default function LabelButton({ icon, label, value, grow, onPress }) {
   const shown = value ?? 'None';
   return (
-    <Touchable label={`${label}: ${shown}`} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      label={`${label}: ${shown}`}
+      onPress={() => onPress()}
+      style={[styles.button, grow && styles.grows]}
+    >
       <Icon name={icon} color={value ? colors.primary : colors.detail} />
-      <View style={styles.words}>
+      <View style={styles.grows}>
         <Text variant="label" numberOfLines={1}>
           {label}
         </Text>
@@ -23,7 +27,6 @@ export default function LabelButton({ icon, label, value, onPress }) {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
@@ -35,5 +38,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  words: { flex: 1 },
+  grows: { flex: 1 },
 });

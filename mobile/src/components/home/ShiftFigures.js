@@ -1,23 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import { Figure, Row } from '../ui';
+import { Figures } from '../ui';
 
 /** The running minutes of the `day`, and of its open `segment` if there is one. */
 export default function ShiftFigures({ day, segment }) {
-  return (
-    <Row gap={spacing.xs} style={styles.panel}>
-      <Figure label="Today" value={formatDuration(day.workedMin)} />
-      <View style={styles.rule} />
-      <Figure
-        label={segment?.kind === 'travel' ? 'This trip' : 'Here'}
-        value={segment ? formatDuration(segment.workedMin) : '–'}
-      />
-      <View style={styles.rule} />
-      <Figure label="Break" value={formatDuration(day.breakMin)} />
-    </Row>
-  );
+  const here = segment?.kind === 'travel' ? 'This trip' : 'Here';
+  const figures = {
+    Today: formatDuration(day.workedMin),
+    [here]: segment ? formatDuration(segment.workedMin) : '–',
+    Break: formatDuration(day.breakMin),
+  };
+  return <Figures figures={figures} style={styles.panel} />;
 }
 
 const styles = StyleSheet.create({
@@ -26,5 +21,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     borderRadius: radii.control,
   },
-  rule: { width: 1, alignSelf: 'stretch', backgroundColor: colors.border },
 });

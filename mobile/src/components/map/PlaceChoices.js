@@ -26,7 +26,7 @@ export default function PlaceChoices({ places, onChoose }) {
         <ListRow
           key={place.id}
           flat
-          icon="location-outline"
+          icon="map-outline"
           title={place.name}
           detail={detailOf(place)}
           onPress={() => onChoose(place)}

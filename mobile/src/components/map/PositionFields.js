@@ -1,15 +1,13 @@
 import { fields, hasPosition, problemWith, refuseInput } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { Banner, Button, Row, Text, TextField, useAction } from '../ui';
+import { Banner, Button, Row, SIGNED_KEYPAD, Text, TextField, useAction } from '../ui';
 import PlaceChoices from './PlaceChoices';
 import PlaceMap from './PlaceMap';
 
-// The keypads that have a minus sign.
-const KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
 const AXES = { lat: 'Latitude', lng: 'Longitude' };
 const OTHER_AXIS = { lat: 'lng', lng: 'lat' };
 
@@ -80,7 +78,7 @@ export default function PositionFields({ form, sites, startFrom, onFindPlaces })
             label={label}
             placeholder="Optional"
             rule={ruleFor(axis)}
-            keyboardType={KEYPAD}
+            keyboardType={SIGNED_KEYPAD}
           />
         ))}
       </Row>

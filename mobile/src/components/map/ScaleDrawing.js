@@ -12,6 +12,7 @@ const LONGEST_RULER = 90;
 const RULER_ROOM = 28;
 const LEAST_RADIUS = 4;
 const NAME_WIDTH = 140;
+const NAME_HEIGHT = 18;
 
 function gridOf(width, height, step) {
   const lines = (length, draw) =>
@@ -38,6 +39,29 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
     radius: Math.max(LEAST_RADIUS, circle.radiusM / metresPerPixel),
   }));
 
+  const isInView = ({ x, y }) => x > 0 && x < width && y > 0 && y < height - RULER_ROOM;
+
+  /** Under its circle, or over it where the ruler is in the way, and never past a side. */
+  function renderName({ id, x, y, radius, name }) {
+    const fitsBelow = y + radius + NAME_HEIGHT < height - RULER_ROOM;
+    const place = {
+      left: Math.max(0, Math.min(x - NAME_WIDTH / 2, width - NAME_WIDTH)),
+      top: fitsBelow ? y + radius : y - radius - NAME_HEIGHT,
+    };
+    return (
+      <Text
+        key={id}
+        variant="caption"
+        centered
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.name, place]}
+      >
+        {name}
+      </Text>
+    );
+  }
+
   return (
     <View role="img" aria-label={label} style={styles.drawing} onLayout={measure}>
       <Svg width={width} height={height}>
@@ -55,17 +79,7 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
           />
         ))}
       </Svg>
-      {rings.map(({ id, x, y, radius, name }) => (
-        <Text
-          key={id}
-          variant="caption"
-          centered
-          numberOfLines={1}
-          style={[styles.name, { left: x - NAME_WIDTH / 2, top: y + radius + 2 }]}
-        >
-          {name}
-        </Text>
-      ))}
+      {rings.filter(isInView).map(renderName)}
       <Row gap={spacing.sm} style={styles.legend}>
         <View style={[styles.ruler, { width: ruler }]} />
         <Text variant="caption">{formatDistance(rulerM)}</Text>
@@ -79,7 +93,7 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
 
 const styles = StyleSheet.create({
   drawing: { flex: 1, userSelect: 'none' },
-  name: { position: 'absolute', width: NAME_WIDTH },
+  name: { position: 'absolute', width: NAME_WIDTH, lineHeight: NAME_HEIGHT },
   legend: {
     position: 'absolute',
     bottom: 0,

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { newId } from '../../platform/ids';
 import { FormSheet } from '../ui';
-import SiteField from './SiteField';
+import SiteField from '../sites/SiteField';
 
 export default function DuplicateSheet({ item, sites, onDuplicate, onClose }) {
   // One id for the sheet, so that a retry after a lost reply makes one copy.

@@ -22,7 +22,7 @@ import {
   useAction,
 } from '../ui';
 import DuplicateSheet from './DuplicateSheet';
-import SiteField from './SiteField';
+import SiteField from '../sites/SiteField';
 
 // iOS dismisses only the top one of two Modals that close together; the other then blocks all taps.
 const INNER_SHEET_GONE_MS = 100;

@@ -2,8 +2,9 @@ import { addDays, colorOfSite, openingDateOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tones } from '../../constants/theme';
+import { colors, spacing, tones } from '../../constants/theme';
 import { formatDate } from '../../utils/format';
+import SiteDot from '../sites/SiteDot';
 import { Row, Text } from '../ui';
 import ChartDates from './ChartDates';
 import ChartLane from './ChartLane';
@@ -52,7 +53,7 @@ export default function ScheduleChart({ groups, showsSites, window, today, selec
   const renderName = (row) =>
     row.site ? (
       <Row key={row.site.id} gap={spacing.sm} style={[styles.across, styles.site, row.place]}>
-        <View style={[styles.swatch, { backgroundColor: colorOfSite(row.site) }]} />
+        <SiteDot color={colorOfSite(row.site)} />
         <Text variant="strong" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
           {row.site.name}
         </Text>
@@ -112,7 +113,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
     pointerEvents: 'none',
   },
-  swatch: { width: 12, height: 12, borderRadius: radii.round },
   day: {
     position: 'absolute',
     top: 0,

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../utils/format';
-import { Chips, Stepper } from '../ui';
-import SiteField from './SiteField';
+import { Chips, Stepper, useRoom } from '../ui';
+import SiteField from '../sites/SiteField';
 
 const VIEWS = [
   { value: false, title: 'One site' },
@@ -14,8 +14,9 @@ const VIEWS = [
 /** Chooses what the chart shows: `scope` is `{allSites, siteId, month}`. `onChange` gets a part of it. */
 export default function ScheduleScope({ scope, site, sites, onChange, children }) {
   const { allSites, month } = scope;
+  const { gutter } = useRoom();
   return (
-    <View style={styles.scope}>
+    <View style={[styles.scope, { paddingHorizontal: gutter }]}>
       <Chips
         label="View"
         hideLabel
@@ -40,5 +41,5 @@ export default function ScheduleScope({ scope, site, sites, onChange, children }
 }
 
 const styles = StyleSheet.create({
-  scope: { gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
+  scope: { gap: spacing.md, paddingVertical: spacing.md },
 });

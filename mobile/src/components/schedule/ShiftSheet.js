@@ -1,11 +1,10 @@
 import { scheduleFields } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
 
 import { newId } from '../../platform/ids';
 import { formatCount } from '../../utils/format';
-import { FormSheet, TextField } from '../ui';
+import { FormSheet, SIGNED_KEYPAD, TextField } from '../ui';
 
 export default function ShiftSheet({ ids, onShift, onClose }) {
   // One id for the sheet, so that a retry after a lost reply moves nothing twice.
@@ -27,8 +26,7 @@ export default function ShiftSheet({ ids, onShift, onClose }) {
         label="Days"
         hint="3 moves them three days later, and -3 three days earlier."
         rule={scheduleFields.shiftDays}
-        // The number pads of iPhones have no minus sign.
-        keyboardType={Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'}
+        keyboardType={SIGNED_KEYPAD}
         autoFocus
       />
     </FormSheet>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
+import { colors, radii, sizes, spacing, surfaces, tones } from '../../constants/theme';
 import { formatCount, formatDuration } from '../../utils/format';
-import { Icon, Row, Text, Touchable } from '../ui';
+import { Icon, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 /**
  * On-site and travel `minutes` as a bar, where `scale` minutes fill the row. `depth` is 0 for a site,
@@ -35,10 +35,11 @@ export default function TimeBarRow({
       style={[styles.row, depth > 0 && styles.nested, { marginLeft: depth * spacing.lg }]}
     >
       <Row gap={spacing.sm}>
-        <Text variant="strong" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        <Text variant={depth === 0 ? 'heading' : 'strong'}>{total}</Text>
+        <NameAndTotal
+          name={title}
+          total={total}
+          totalVariant={depth === 0 ? 'heading' : 'strong'}
+        />
         <Icon
           name={expanded === undefined ? 'chevron-forward' : openIcon}
           size={18}
@@ -63,14 +64,10 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.target,
     gap: spacing.sm,
-    padding: spacing.lg,
-    backgroundColor: colors.card,
-    borderRadius: radii.row,
-    borderWidth: 1,
-    borderColor: colors.border,
+    ...surfaces.row,
+    paddingVertical: spacing.lg,
   },
   nested: { gap: 6, paddingVertical: spacing.md, borderRadius: radii.control },
-  title: { flex: 1 },
   track: {
     height: spacing.md,
     flexDirection: 'row',

@@ -4,13 +4,26 @@ import { radii, sizes, spacing, tones } from '../../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useRoom } from './useRoom';
 
 const ICONS = { red: 'alert-circle', amber: 'warning', green: 'checkmark-circle' };
 
 /** A notice, with an optional `action` of `{title, onPress}`. Shows nothing without words. */
-export default function Banner({ tone = 'navy', icon, title, text, action, children }) {
+export default function Banner({ tone = 'navy', icon, title, text, action }) {
+  const { isCramped } = useRoom();
   if (!title && !text) return null;
   const { text: ink, tint, border } = tones[tone];
+  const button = action && (
+    <Touchable
+      label={action.title}
+      onPress={() => action.onPress()}
+      style={[styles.action, isCramped && styles.beneath]}
+    >
+      <Text variant="strong" color={tones.navy.text}>
+        {action.title}
+      </Text>
+    </Touchable>
+  );
   return (
     <View style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
       <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} color={ink} />
@@ -23,15 +36,9 @@ export default function Banner({ tone = 'navy', icon, title, text, action, child
           )}
           {Boolean(text) && <Text color={ink}>{text}</Text>}
         </View>
-        {children}
+        {isCramped && button}
       </View>
-      {action && (
-        <Touchable label={action.title} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="strong" color={tones.navy.text}>
-            {action.title}
-          </Text>
-        </Touchable>
-      )}
+      {!isCramped && button}
     </View>
   );
 }
@@ -45,11 +52,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  body: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  body: { flex: 1, paddingVertical: spacing.md },
+  beneath: { alignSelf: 'flex-start', marginBottom: -spacing.md },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,
-    maxWidth: '40%',
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -4,6 +4,7 @@ import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useRoom } from './useRoom';
 
 const VARIANTS = {
   primary: { ink: colors.onDark, fill: colors.primary },
@@ -29,6 +30,7 @@ export default function Button({
   style,
 }) {
   const { ink, fill, border = colors.clear } = VARIANTS[variant];
+  const hidesIcon = useRoom().isCramped && grow;
   return (
     <Touchable
       label={label}
@@ -44,7 +46,7 @@ export default function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
-      {!busy && icon && <Icon name={icon} color={ink} size={large ? 24 : 20} />}
+      {!busy && icon && !hidesIcon && <Icon name={icon} color={ink} size={large ? 24 : 20} />}
       <Text variant={large ? 'heading' : 'strong'} color={ink} centered style={styles.title}>
         {title}
       </Text>

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import Heading from './Heading';
+import { useRoom } from './useRoom';
 
 export default function Card({ title, detail, icon, trailing, style, children, ...props }) {
+  const { inset } = useRoom();
   return (
-    <View style={[styles.card, style]} {...props}>
+    <View style={[styles.card, { padding: inset }, style]} {...props}>
       {Boolean(title) && <Heading title={title} detail={detail} icon={icon} trailing={trailing} />}
       {children}
     </View>
@@ -15,7 +17,6 @@ export default function Card({ title, detail, icon, trailing, style, children, .
 const styles = StyleSheet.create({
   card: {
     gap: spacing.lg,
-    padding: spacing.page,
     backgroundColor: colors.card,
     borderRadius: radii.card,
     borderWidth: 1,

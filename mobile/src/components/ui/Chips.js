@@ -12,35 +12,25 @@ const CHOSEN_ON_DARK = { ink: colors.primary, fill: colors.card, border: colors.
 const OPEN_ON_DARK = { ink: colors.onDark, fill: colors.glass, border: colors.glass };
 
 /**
- * A choice among `options`, each `{value, title, icon?}`. With `multiple`, `value` is an array.
+ * A choice among `options`, each `{value, title, icon?}`.
  * `label` names the group, and is shown above it unless `hideLabel` is set.
  */
-export default function Chips({
-  label,
-  hideLabel,
-  options,
-  value,
-  onChange,
-  multiple,
-  grow,
-  onDark,
-}) {
+export default function Chips({ label, hideLabel, options, value, onChange, grow, onDark }) {
   const [chosenLook, openLook] = onDark ? [CHOSEN_ON_DARK, OPEN_ON_DARK] : [CHOSEN, OPEN];
-  const toggled = (one) => (value.includes(one) ? value.filter((v) => v !== one) : [...value, one]);
   return (
     <View style={styles.group}>
       {!hideLabel && Boolean(label) && <Text variant="label">{label}</Text>}
-      <Row wrap gap={spacing.sm} role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+      <Row wrap gap={spacing.sm} role="radiogroup" aria-label={label}>
         {options.map((option) => {
-          const chosen = multiple ? value.includes(option.value) : value === option.value;
+          const chosen = value === option.value;
           const { ink, fill, border } = chosen ? chosenLook : openLook;
           return (
             <Touchable
               key={String(option.value)}
-              role={multiple ? 'checkbox' : 'radio'}
+              role="radio"
               label={option.title}
               aria-checked={chosen}
-              onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
+              onPress={() => onChange(option.value)}
               style={[
                 styles.chip,
                 { backgroundColor: fill, borderColor: border },
@@ -63,7 +53,7 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   chip: {
     minHeight: sizes.target,
-    minWidth: sizes.target + spacing.xs,
+    minWidth: sizes.target,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

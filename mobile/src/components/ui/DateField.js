@@ -11,10 +11,16 @@ const MonthCalendar = lazy(() => import('./MonthCalendar'));
 export default function DateField({ label, value, min, max, onChange, ...props }) {
   const [open, setOpen] = useState(false);
 
-  function choose({ dateString }) {
+  function choose(date) {
     setOpen(false);
-    onChange(dateString);
+    onChange(date);
   }
+
+  const dayOf = (date) => ({
+    label: formatDate(date, 'dddd D MMMM YYYY'),
+    selected: date === value,
+    onPress: date < min || date > max ? undefined : () => choose(date),
+  });
 
   return (
     <>
@@ -27,13 +33,7 @@ export default function DateField({ label, value, min, max, onChange, ...props }
       {open && (
         <Sheet title={label} icon="calendar-outline" onClose={() => setOpen(false)}>
           <Deferred>
-            <MonthCalendar
-              initialDate={value || min}
-              minDate={min}
-              maxDate={max}
-              markedDates={{ [value]: { selected: true } }}
-              onDayPress={choose}
-            />
+            <MonthCalendar initialDate={value || min} dayOf={dayOf} />
           </Deferred>
         </Sheet>
       )}

@@ -1,23 +1,20 @@
-import { useEffect, useId, useLayoutEffect, useSyncExternalStore } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import Dialog from './Dialog';
-import { addLayer, expireToast, readFeedback, watchFeedback } from './feedback';
+import { addLayer, expireToast, isUnderSheet, readFeedback, watchFeedback } from './feedback';
 import Toast from './Toast';
 
 /**
  * Draws `confirm` and `toast` over its children. The app has one and so has each sheet, because
  * nothing outside a Modal can cover it, and iOS cannot show two sibling Modals.
  */
-export default function FeedbackLayer({ children }) {
-  const id = useId();
+export default function FeedbackLayer({ id = 'app', children }) {
   const feedback = useSyncExternalStore(watchFeedback, readFeedback);
   const isTop = feedback.layers.at(-1) === id;
   const question = isTop ? feedback.question : null;
   const toast = isTop ? feedback.toast : null;
-  // A phone's Modal hides what is under it by itself; a browser's does not.
-  const isUnderSheet = Platform.OS === 'web' && feedback.layers.includes(id) && !isTop;
-  const isCovered = question !== null || isUnderSheet;
+  const isCovered = question !== null || isUnderSheet(id);
 
   useLayoutEffect(() => addLayer(id), [id]);
   useEffect(() => (toast ? expireToast() : undefined), [toast]);

@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, sizes, spacing, surfaces } from '../../constants/theme';
 import Avatar from './Avatar';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
-
-// Below this width, a chevron beside a pill leaves too little room for words.
-const NARROW = 360;
+import { useRoom } from './useRoom';
 
 /**
  * Leads with an `icon` (in a `tone`, or on a solid `color`), the `avatar` of a name, or any
@@ -31,23 +29,24 @@ export default function ListRow({
   children,
   ...props
 }) {
-  const isNarrow = useWindowDimensions().width < NARROW;
-  const look = [styles.row, !flat && styles.card, selected && styles.selected, style];
+  const { isNarrow, isCramped } = useRoom();
+  // Where there is little room, it goes to the words.
+  const isTight = isCramped || (isNarrow && Boolean(trailing));
+  const look = [styles.row, !flat && surfaces.row, selected && styles.selected, style];
   const content = (
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={tone} color={color} />}
-      {Boolean(avatar) && <Avatar name={avatar} />}
+      {Boolean(avatar) && !isTight && <Avatar name={avatar} />}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="strong">{title}</Text>
         {Boolean(detail) && <Text variant="detail">{detail}</Text>}
         {children}
+        {isCramped && trailing && <View style={styles.beneath}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isCramped && trailing}
       {selected && <Icon name="checkmark-circle" size={24} />}
-      {onPress && selected === undefined && !(trailing && isNarrow) && (
+      {onPress && selected === undefined && !isTight && (
         <Icon name="chevron-forward" size={18} color={colors.hint} />
       )}
     </>
@@ -68,14 +67,7 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  card: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.card,
-    borderRadius: radii.row,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
   selected: { borderColor: colors.primary },
+  beneath: { alignItems: 'flex-start' },
   words: { flex: 1, gap: 2 },
 });

@@ -1,31 +1,35 @@
+import { createContext, useContext } from 'react';
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { colors, typography } from '../../constants/theme';
-import Icon from './Icon';
+import CalendarDay from './CalendarDay';
+import CalendarHeader from './CalendarHeader';
 
-const THEME = {
-  calendarBackground: colors.card,
-  monthTextColor: colors.text,
-  textMonthFontWeight: typography.heading.fontWeight,
-  textSectionTitleColor: colors.detail,
-  dayTextColor: colors.text,
-  textDayFontWeight: typography.input.fontWeight,
-  todayTextColor: colors.green,
-  selectedDayBackgroundColor: colors.navy,
-  selectedDayTextColor: colors.onDark,
-};
+// Weeks sit close, so that one with no dates takes no room.
+const THEME = { 'stylesheet.calendar.main': { week: { flexDirection: 'row', marginVertical: 1 } } };
 
-const renderArrow = (side) => <Icon name={side === 'left' ? 'chevron-back' : 'chevron-forward'} />;
+// The calendar passes its days none of our props.
+const DayContext = createContext(null);
 
-/** react-native-calendars in the app's look. It is large, so import this file lazily. */
-export default function MonthCalendar({ theme, ...props }) {
+function Day({ date: { dateString: date } }) {
+  const props = useContext(DayContext)(date);
+  return props && <CalendarDay date={date} {...props} />;
+}
+
+/**
+ * react-native-calendars in the app's look. `dayOf(date)` gives CalendarDay's props, or null to
+ * leave a date out. The library is large, so import this file lazily.
+ */
+export default function MonthCalendar({ dayOf, ...props }) {
   return (
-    <Calendar
-      firstDay={1}
-      hideExtraDays
-      theme={{ ...THEME, ...theme }}
-      renderArrow={renderArrow}
-      {...props}
-    />
+    <DayContext value={dayOf}>
+      <Calendar
+        firstDay={1}
+        hideExtraDays
+        theme={THEME}
+        customHeader={CalendarHeader}
+        dayComponent={Day}
+        {...props}
+      />
+    </DayContext>
   );
 }

@@ -14,12 +14,14 @@ import { toast } from './feedback';
 import Row from './Row';
 import { ScreenContext } from './ScreenContext';
 import ScreenHeader from './ScreenHeader';
+import { useRoom } from './useRoom';
 
 /**
  * The page of every signed-in screen. Its title comes from the navigation table unless given, and
  * `bare` leaves the header out. The body scrolls; it is `children` spaced as cards, a virtualised
  * `list` (see ListScreen), or with `scroll={false}` a plain box that fills the page.
- * `actions` sit in the header, `floating` over the bottom corner and `footer` under the body.
+ * `actions` sit in the header, `floating` over the bottom corner and `footer` under the body, with
+ * a `notice` above it that so stays in view however long the body is.
  */
 export default function Screen({
   title,
@@ -30,11 +32,14 @@ export default function Screen({
   list,
   floating,
   footer,
+  notice,
   onRefresh,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const { isTab } = useContext(ScreenContext);
+  const { gutter } = useRoom();
+  const margins = { paddingHorizontal: gutter };
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -50,7 +55,12 @@ export default function Screen({
   const scrolling = {
     keyboardShouldPersistTaps: 'handled',
     refreshControl: onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />,
-    contentContainerStyle: [styles.content, list && styles.list, floating && styles.underFloating],
+    contentContainerStyle: [
+      styles.content,
+      { padding: gutter },
+      list && styles.list,
+      floating && styles.underFloating,
+    ],
   };
 
   return (
@@ -62,7 +72,12 @@ export default function Screen({
         {scroll && !list ? <ScrollView {...scrolling}>{children}</ScrollView> : children}
         {floating && <View style={styles.floating}>{floating}</View>}
       </View>
-      {footer && <Row style={[styles.footer, isTab && styles.overTabBar]}>{footer}</Row>}
+      {footer && (
+        <View style={[styles.footer, margins]}>
+          {notice}
+          <Row>{footer}</Row>
+        </View>
+      )}
       {!isTab && <View style={[footer && styles.white, { height: insets.bottom }]} />}
     </KeyboardAvoidingView>
   );
@@ -77,18 +92,16 @@ const styles = StyleSheet.create({
     maxWidth: sizes.content,
     alignSelf: 'center',
     gap: spacing.lg,
-    padding: spacing.page,
     paddingBottom: spacing.xxl + spacing.sm,
   },
   list: { gap: spacing.md },
   underFloating: { paddingBottom: sizes.largeTarget + spacing.xxl + spacing.sm },
   floating: { position: 'absolute', right: spacing.page, bottom: spacing.xl },
   footer: {
-    paddingHorizontal: spacing.page,
+    gap: spacing.md,
     paddingVertical: spacing.md,
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  overTabBar: { paddingBottom: spacing.xxl },
 });

@@ -8,22 +8,24 @@ import MenuButton from './MenuButton';
 import Row from './Row';
 import { ScreenContext } from './ScreenContext';
 import Text from './Text';
+import { useRoom } from './useRoom';
 
 export default function ScreenHeader({ title, eyebrow, actions }) {
   const navigation = useNavigation();
   const screen = useContext(ScreenContext);
+  const { gutter } = useRoom();
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, { paddingHorizontal: gutter }]}>
       {screen.isTab ? (
         <MenuButton />
       ) : (
         <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
       )}
       <View style={styles.words}>
-        <Text variant="label" color={colors.primary} numberOfLines={1}>
+        <Text variant="label" color={colors.primary} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {eyebrow ?? screen.teamName}
         </Text>
-        <Text variant="heading" role="heading" numberOfLines={2}>
+        <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title ?? screen.title}
         </Text>
       </View>
@@ -34,7 +36,6 @@ export default function ScreenHeader({ title, eyebrow, actions }) {
 
 const styles = StyleSheet.create({
   header: {
-    paddingHorizontal: spacing.page,
     paddingVertical: spacing.md,
     backgroundColor: colors.card,
     borderBottomWidth: 1,

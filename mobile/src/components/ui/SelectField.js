@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.page,
     borderRadius: radii.control,
     borderWidth: 1,

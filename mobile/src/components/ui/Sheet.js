@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState, useSyncExternalStore } from 'react';
 import {
   Animated,
   FlatList,
@@ -12,11 +12,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { confirmDiscard, readFeedback } from './feedback';
+import { confirmDiscard, isUnderSheet, readFeedback, watchFeedback } from './feedback';
 import FeedbackLayer from './FeedbackLayer';
 import Heading from './Heading';
 import IconButton from './IconButton';
 import Row from './Row';
+import { useBrowserBack } from './useBrowserBack';
 
 const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
@@ -39,6 +40,8 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const id = useId();
+  const isCovered = useSyncExternalStore(watchFeedback, () => isUnderSheet(id));
   const [drop] = useState(() => new Animated.Value(spacing.xxl));
   useEffect(() => {
     const rise = Animated.timing(drop, RISE);
@@ -52,15 +55,18 @@ export default function Sheet({
     else if (!dirty || (await confirmDiscard())) onClose();
   }
 
+  useBrowserBack(!isCovered && close);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={close}
     >
-      <FeedbackLayer>
+      <FeedbackLayer id={id}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <View
             onStartShouldSetResponder={() => true}

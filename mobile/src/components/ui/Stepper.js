@@ -10,8 +10,12 @@ export default function Stepper({ title, eyebrow, unit = 'period', onPrevious, o
   return (
     <Row gap={spacing.sm}>
       <View style={styles.words}>
-        {Boolean(eyebrow) && <Text variant="label">{eyebrow}</Text>}
-        <Text variant="figure" aria-live="polite">
+        {Boolean(eyebrow) && (
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {eyebrow}
+          </Text>
+        )}
+        <Text variant="figure" aria-live="polite" maxFontSizeMultiplier={1.2}>
           {title}
         </Text>
       </View>

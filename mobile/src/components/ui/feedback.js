@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const TOAST_MS = 4000;
 
 let state = { question: null, toast: null, layers: [] };
@@ -20,6 +22,9 @@ export function addLayer(id) {
   change({ layers: [...state.layers, id] });
   return () => change({ layers: state.layers.filter((layer) => layer !== id) });
 }
+
+/** True for a layer that a sheet covers in a browser. A phone's Modal hides what is under it by itself. */
+export const isUnderSheet = (id) => Platform.OS === 'web' && state.layers.slice(0, -1).includes(id);
 
 /** Asks `{title, text, confirmTitle, cancelTitle?, danger?}` and resolves with true or false. */
 export function confirm(question) {

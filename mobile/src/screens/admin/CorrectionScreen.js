@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 
 import DraftPunches from '../../components/corrections/DraftPunches';
 import PunchSheet from '../../components/corrections/PunchSheet';
-import SaveBar from '../../components/corrections/SaveBar';
 import TotalsPreview from '../../components/corrections/TotalsPreview';
 import {
   Banner,
+  Button,
   Card,
   QueryState,
   Screen,
@@ -127,8 +127,9 @@ export default function CorrectionScreen({ navigation, route }) {
   );
 
   const footer = preview && changes.length > 0 && (
-    <SaveBar
-      problem={isSaved ? null : (preview.conflict ?? error)}
+    <Button
+      grow
+      icon="checkmark"
       title={`Save ${formatCount(changes.length, 'change')}`}
       disabled={Boolean(preview.conflict)}
       busy={busy}
@@ -137,7 +138,12 @@ export default function CorrectionScreen({ navigation, route }) {
   );
 
   return (
-    <Screen eyebrow={owner.name} title={`Correct ${formatDate(date)}`} footer={footer}>
+    <Screen
+      eyebrow={owner.name}
+      title={`Correct ${formatDate(date)}`}
+      notice={<Banner tone="red" text={isSaved ? null : (preview?.conflict ?? error)} />}
+      footer={footer}
+    >
       <QueryState query={query}>{renderDraft}</QueryState>
     </Screen>
   );

@@ -1,12 +1,10 @@
 import { EXPORT_FORMATS, EXPORT_TYPES, periodOf } from '@team-attendance/rules';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
 import UnsettledDays from '../../components/exports/UnsettledDays';
 import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
-import { spacing } from '../../constants/theme';
 import { useSession } from '../../store/SessionContext';
 import { useExport, useUnsettledDays } from '../../store/useExport';
 import { useMembers } from '../../store/useMembers';
@@ -40,15 +38,22 @@ export default function ExportScreen({ navigation }) {
     exporting.mutate({ type, format, memberIds, periodStart: period.from, periodEnd: period.to });
   const isChosen = ({ memberId }) => memberIds.length === 0 || memberIds.includes(memberId);
 
-  const footer = (
-    <View style={styles.footer}>
-      <ExportStatus job={exporting.job} status={exporting.status} error={exporting.error} />
-      <Button icon="share-outline" title="Create file" busy={exporting.isPending} onPress={start} />
-    </View>
-  );
-
   return (
-    <Screen footer={footer} onRefresh={unsettled.refetch}>
+    <Screen
+      notice={
+        <ExportStatus job={exporting.job} status={exporting.status} error={exporting.error} />
+      }
+      footer={
+        <Button
+          grow
+          icon="share-outline"
+          title="Create file"
+          busy={exporting.isPending}
+          onPress={start}
+        />
+      }
+      onRefresh={unsettled.refetch}
+    >
       <Card>
         <PeriodChooser
           value={period}
@@ -88,7 +93,3 @@ export default function ExportScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flex: 1, gap: spacing.md },
-});

@@ -5,22 +5,19 @@ import MemberSheet from '../../components/members/MemberSheet';
 import {
   confirm,
   EmptyState,
-  Figure,
+  Figures,
   Hero,
   ListRow,
   ListScreen,
   Pill,
-  Row,
   SearchField,
   toast,
 } from '../../components/ui';
 import { useSession } from '../../store/SessionContext';
 import { useInviteRevoking } from '../../store/useInvites';
 import { useMemberChange, useMembers } from '../../store/useMembers';
+import { findMembers, NOBODY_MATCHES } from '../../utils/findMembers';
 import { describeRole } from '../../utils/roleWording';
-import { searchItems } from '../../utils/searchItems';
-
-const activeFirst = (a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName);
 
 export default function MembersScreen() {
   const { member: me } = useSession();
@@ -74,15 +71,14 @@ export default function MembersScreen() {
   const header = query.data && (
     <>
       <Hero>
-        <Row>
-          <Figure onDark label="Active" value={active.length} />
-          <Figure
-            onDark
-            label="Admins"
-            value={active.filter(({ role }) => role !== 'member').length}
-          />
-          <Figure onDark label="Deactivated" value={members.length - active.length} />
-        </Row>
+        <Figures
+          onDark
+          figures={{
+            Active: active.length,
+            Admins: active.filter(({ role }) => role !== 'member').length,
+            Deactivated: members.length - active.length,
+          }}
+        />
       </Hero>
       <SearchField label="Search members" value={search} onChange={setSearch} />
     </>
@@ -92,14 +88,9 @@ export default function MembersScreen() {
     <ListScreen
       query={query}
       header={header}
-      items={searchItems([...members].sort(activeFirst), search, (one) => [
-        one.displayName,
-        one.email,
-      ])}
+      items={findMembers(members, search)}
       renderItem={renderMember}
-      empty={
-        <EmptyState icon="search" title="Nobody matches" text="Try part of a name or e-mail." />
-      }
+      empty={<EmptyState {...NOBODY_MATCHES} />}
     >
       {opened && (
         <MemberSheet

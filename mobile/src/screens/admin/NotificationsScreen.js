@@ -1,5 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
 import {
   Banner,
   Card,
@@ -11,7 +9,6 @@ import {
   Text,
   useAction,
 } from '../../components/ui';
-import { spacing } from '../../constants/theme';
 import { useSession } from '../../store/SessionContext';
 import { useAlerts } from '../../store/useAlerts';
 import { formatDateTime } from '../../utils/format';
@@ -27,7 +24,7 @@ export default function NotificationsScreen() {
   const switching = useAction(toggle);
 
   const header = (
-    <View style={styles.header}>
+    <>
       <Card>
         <SwitchRow
           title="Team clock-in and clock-out alerts"
@@ -46,7 +43,7 @@ export default function NotificationsScreen() {
         />
       )}
       <Heading title="Recent alerts" />
-    </View>
+    </>
   );
 
   return (
@@ -72,5 +69,3 @@ export default function NotificationsScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.lg } });

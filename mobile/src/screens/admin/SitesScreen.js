@@ -6,7 +6,7 @@ import SiteForm from './SiteForm';
 const SITES = {
   plural: 'sites',
   noun: 'site',
-  icon: 'business',
+  icon: 'location',
   purpose: 'Add the places where your crew works, and their hours are totalled for each one.',
   rules: { name: fields.siteName, address: fields.address, lat: fields.lat, lng: fields.lng },
   Fields: SiteForm,

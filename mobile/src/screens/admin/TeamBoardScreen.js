@@ -13,7 +13,7 @@ import { formatCount } from '../../utils/format';
 
 const GROUPINGS = [
   { value: false, title: 'By name', icon: 'people-outline' },
-  { value: true, title: 'By site', icon: 'business-outline' },
+  { value: true, title: 'By site', icon: 'location-outline' },
 ];
 
 export default function TeamBoardScreen({ navigation }) {
@@ -67,6 +67,7 @@ export default function TeamBoardScreen({ navigation }) {
           <Chips
             label="Group"
             hideLabel
+            grow
             options={GROUPINGS}
             value={isBySite}
             onChange={setIsBySite}

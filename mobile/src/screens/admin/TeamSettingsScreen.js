@@ -1,6 +1,5 @@
 import { checkStandardHours, DEFAULT_SETTINGS, fields } from '@team-attendance/rules';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import ClosingDayField from '../../components/settings/ClosingDayField';
 import TimeZoneField from '../../components/settings/TimeZoneField';
@@ -16,7 +15,6 @@ import {
   useLeaveGuard,
   useSubmit,
 } from '../../components/ui';
-import { spacing } from '../../constants/theme';
 import { deviceTimeZone } from '../../platform/timeZone';
 import { useSession } from '../../store/SessionContext';
 import { useSettingsChange } from '../../store/useSettingsChange';
@@ -61,12 +59,8 @@ export default function TeamSettingsScreen() {
 
   return (
     <Screen
-      footer={
-        <View style={styles.footer}>
-          <Banner tone="red" text={error} />
-          <Button title="Save settings" busy={busy} onPress={submit} />
-        </View>
-      }
+      notice={<Banner tone="red" text={error} />}
+      footer={<Button grow title="Save settings" busy={busy} onPress={submit} />}
     >
       <Card title="Team" icon="business">
         <TextField control={control} name="name" label="Team name" rule={fields.teamName} />
@@ -106,7 +100,3 @@ export default function TeamSettingsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flex: 1, gap: spacing.sm },
-});

@@ -27,7 +27,7 @@ export default function TeamSetup() {
         flat
         title="Add a site"
         detail="Hours are totalled for each one"
-        icon="business"
+        icon="location"
         {...(hasSite && DONE)}
         onPress={() => navigation.navigate('Sites', { adding: !hasSite })}
       />

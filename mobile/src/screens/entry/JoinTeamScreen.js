@@ -6,9 +6,8 @@ import { useInviteLink } from '../../store/InviteLinkContext';
 import { useSession } from '../../store/SessionContext';
 import { useOutbox } from '../../store/useOutbox';
 import { useOwnStatus } from '../../store/useOwnTime';
+import { isOnTheClock } from '../../utils/boardItems';
 import { useJoinForm } from './useJoinForm';
-
-const OFF_THE_CLOCK = ['not_started', 'done'];
 
 /** For a deactivated member, and for someone who created a team when they meant to join one. */
 export default function JoinTeamScreen({ navigation }) {
@@ -48,7 +47,7 @@ export default function JoinTeamScreen({ navigation }) {
   }
 
   // After leaving, nobody could close this shift from the phone or see what is still unsent.
-  if (!OFF_THE_CLOCK.includes(status) || overdueSince || waiting.length > 0) {
+  if (isOnTheClock({ status }) || overdueSince || waiting.length > 0) {
     return (
       <Screen>
         <EmptyState

@@ -6,7 +6,7 @@ import DayTimeline from '../../components/days/DayTimeline';
 import FlagsCard from '../../components/days/FlagsCard';
 import PunchesCard from '../../components/days/PunchesCard';
 import WorkedHero from '../../components/days/WorkedHero';
-import SiteSplitBar from '../../components/sites/SiteSplitBar';
+import SiteTimeCard from '../../components/sites/SiteTimeCard';
 import { Banner, Card, confirm, EmptyState, Pill, toast, useAction } from '../../components/ui';
 import { useSession } from '../../store/SessionContext';
 import { useFlagAcceptance } from '../../store/useCorrection';
@@ -17,7 +17,7 @@ import { isOnTheClock } from '../../utils/boardItems';
 import { missingClockOut } from '../../utils/correctionDraft';
 import { describeDaySpan } from '../../utils/dayWording';
 import { formatDuration } from '../../utils/format';
-import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
+import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
 import DayExtras from './DayExtras';
 import SegmentActions from './SegmentActions';
 
@@ -29,14 +29,14 @@ function isPresentDay(date, { today, date: statusDate, standing, now }) {
 }
 
 function pillOf(day) {
-  if (day.pending) return { tone: 'amber', icon: 'cloud-upload-outline', text: 'Pending' };
+  if (day.pending) return PENDING_PILL;
   if (day.status === 'not_started') return null;
   return { dot: true, tone: STATUS_TONES[day.status], text: STATUS_WORDS[day.status] };
 }
 
 /** The cards of Day detail. `owner` is what useDayOwner gives. */
 export default function DayBody({ day, owner, navigation }) {
-  const { member, calendar, sites } = useSession();
+  const { member, calendar } = useSession();
   const names = useNames();
   const ownStatus = useOwnStatus();
   const changes = useDayChanges(owner.id, day);
@@ -98,11 +98,7 @@ export default function DayBody({ day, owner, navigation }) {
           onOpen={canOpen ? ({ punchId }) => setOpenId(punchId) : undefined}
         />
       )}
-      {day.sites.length > 0 && (
-        <Card role="group" aria-label="Time per site" title="Time per site">
-          <SiteSplitBar minutes={day.sites} sites={sites} />
-        </Card>
-      )}
+      <SiteTimeCard minutes={day.sites} siteOf={names.siteOf} />
       <DayExtras day={day} isOwn={owner.isOwn} />
       {punches.length > 0 && (
         <PunchesCard

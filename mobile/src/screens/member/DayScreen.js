@@ -39,7 +39,7 @@ export default function DayScreen({ navigation, route }) {
       <Stepper
         unit="day"
         eyebrow={eyebrowOf(date, status.today)}
-        title={formatDate(date, 'dddd, MMM D')}
+        title={formatDate(date)}
         onPrevious={stepBy(-1)}
         onNext={date < status.today ? stepBy(1) : undefined}
       />

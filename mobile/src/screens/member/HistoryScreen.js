@@ -1,20 +1,19 @@
 import { addDays, isAdmin, periodOf, totalsOf } from '@team-attendance/rules';
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 
 import WorkedHero from '../../components/days/WorkedHero';
 import DayCard from '../../components/history/DayCard';
-import MemberPicker from '../../components/history/MemberPicker';
 import PeriodCalendar from '../../components/history/PeriodCalendar';
-import SiteSplitBar from '../../components/sites/SiteSplitBar';
+import MemberPicker from '../../components/members/MemberPicker';
+import SiteTimeCard from '../../components/sites/SiteTimeCard';
 import {
-  Card,
   Chips,
+  Deferred,
   EmptyState,
   IconButton,
   Pill,
   QueryState,
   Screen,
-  Spinner,
   Stepper,
 } from '../../components/ui';
 import { useSession } from '../../store/SessionContext';
@@ -22,7 +21,8 @@ import { useDayOwner, useDays } from '../../store/useDays';
 import { useMembers } from '../../store/useMembers';
 import { useNames } from '../../store/useNames';
 import { useOwnStatus } from '../../store/useOwnTime';
-import { formatCount, formatPeriod } from '../../utils/format';
+import { formatCount, formatDates, formatYears } from '../../utils/format';
+import { PENDING_PILL } from '../../utils/wording';
 import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 const VIEWS = [
@@ -32,7 +32,7 @@ const VIEWS = [
 
 /** The closing period around the route's `date`, for its `memberId`: by default today's, and one's own. */
 export default function HistoryScreen({ navigation, route }) {
-  const { member, org, calendar, sites } = useSession();
+  const { member, org, calendar } = useSession();
   const { siteOf } = useNames();
   const { today } = useOwnStatus();
   const { memberId, date = today } = route.params ?? {};
@@ -80,22 +80,16 @@ export default function HistoryScreen({ navigation, route }) {
         <WorkedHero
           totals={totals}
           detail={formatCount(worked.length, 'day')}
-          trailing={
-            isPending && <Pill onDark tone="amber" icon="cloud-upload-outline" text="Pending" />
-          }
+          trailing={isPending && <Pill onDark {...PENDING_PILL} />}
         />
-        {totals.sites.length > 0 && (
-          <Card role="group" aria-label="Time per site" title="Time per site">
-            <SiteSplitBar minutes={totals.sites} sites={sites} />
-          </Card>
-        )}
+        <SiteTimeCard minutes={totals.sites} siteOf={siteOf} />
         <Chips label="View" hideLabel grow options={VIEWS} value={view} onChange={setView} />
         {view === 'list' ? (
           renderList(days)
         ) : (
-          <Suspense fallback={<Spinner />}>
+          <Deferred>
             <PeriodCalendar {...{ period, days, today }} onOpen={openDay} />
-          </Suspense>
+          </Deferred>
         )}
       </>
     );
@@ -116,14 +110,19 @@ export default function HistoryScreen({ navigation, route }) {
       onRefresh={query.refetch}
     >
       <Stepper
-        eyebrow="Closing period"
-        title={formatPeriod(period)}
+        eyebrow={`Closing period · ${formatYears(period)}`}
+        title={formatDates(period)}
         onPrevious={stepTo(addDays(period.from, -1))}
         onNext={period.to < today ? stepTo(addDays(period.to, 1)) : undefined}
       />
       <QueryState query={query}>{renderPeriod}</QueryState>
       {isPicking && (
-        <MemberPicker query={members} onPick={openMember} onClose={() => setIsPicking(false)} />
+        <MemberPicker
+          title="Whose history?"
+          query={members}
+          onPick={openMember}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </Screen>
   );

@@ -6,12 +6,15 @@ import HomeHero from '../../components/home/HomeHero';
 import OverdueNotice from '../../components/home/OverdueNotice';
 import ShiftFigures from '../../components/home/ShiftFigures';
 import ShiftLabels from '../../components/home/ShiftLabels';
+import ShiftSite from '../../components/home/ShiftSite';
 import { useJustChanged } from '../../components/home/useJustChanged';
 import OutboxBanners from '../../components/outbox/OutboxBanners';
 import OutboxSheet from '../../components/outbox/OutboxSheet';
 import SyncBadge from '../../components/outbox/SyncBadge';
-import { Banner, Screen } from '../../components/ui';
+import { Banner, Screen, useRoom } from '../../components/ui';
 import { useSession } from '../../store/SessionContext';
+import { useLocationNotice } from '../../store/useLocationNotice';
+import { useNames } from '../../store/useNames';
 import { useOutbox } from '../../store/useOutbox';
 import { useShift } from '../../store/useShift';
 import { formatTime } from '../../utils/format';
@@ -30,17 +33,37 @@ function timesOf({ status, standing, today }, calendar) {
 }
 
 export default function HomeScreen({ navigation }) {
-  const { member, org, sites, vehicles, calendar } = useSession();
+  const { member, org, sites, calendar } = useSession();
+  const { siteOf, vehicleName } = useNames();
   const shift = useShift();
   const { day, segment, labels, overdue } = shift;
   const actions = useHomeActions(shift);
   const outbox = useOutbox();
   const [sheet, setSheet] = useState(null);
+  const { isShort, isCramped } = useRoom();
+  const isNoticeOnTop = useLocationNotice().notice === 'missed' && isShort;
   // Whatever appears or goes puts something else under the thumb.
-  const shielded = useJustChanged(`${sheet} ${Boolean(overdue?.isResumed)}`);
+  const shielded = useJustChanged(`${sheet} ${Boolean(overdue?.isResumed)} ${isNoticeOnTop}`);
   const closeSheet = () => setSheet(null);
   const openOutbox = () => setSheet('outbox');
   const openDay = member.active && ((date) => navigation.navigate('Day', { date }));
+
+  const canPunch = shift.taps.length > 0;
+  const figures = !overdue && <ShiftFigures day={day} segment={segment} />;
+  const optionalLabels = canPunch && (
+    <ShiftLabels
+      vehicle={vehicleName(labels.vehicleId)}
+      workType={labels.workType}
+      onChange={setSheet}
+    />
+  );
+  // What a punch does not need goes under the buttons, where it would push them out of view.
+  const below = (
+    <>
+      {isCramped && figures}
+      {isShort && optionalLabels}
+    </>
+  );
 
   return (
     <Screen bare onRefresh={outbox.syncNow}>
@@ -63,32 +86,37 @@ export default function HomeScreen({ navigation }) {
           }
         />
       )}
-      <PunchCard taps={shift.taps} shielded={shielded} onTap={actions.tap} onOpen={setSheet}>
-        {overdue ? (
+      {isNoticeOnTop && <LocationNotice brief />}
+      <PunchCard
+        taps={shift.taps}
+        shielded={shielded}
+        below={below}
+        onTap={actions.tap}
+        onOpen={setSheet}
+      >
+        {overdue && (
           <OverdueNotice
             overdue={overdue}
             calendar={calendar}
             onForgot={() => setSheet('forgot')}
           />
-        ) : (
-          <ShiftFigures day={day} segment={segment} />
         )}
-        {shift.taps.length > 0 && (
-          <ShiftLabels
-            site={sites.find(({ id }) => id === labels.siteId)}
-            vehicle={vehicles.find(({ id }) => id === labels.vehicleId)}
-            workType={labels.workType}
+        {!isCramped && figures}
+        {canPunch && (
+          <ShiftSite
+            site={siteOf(labels.siteId)}
             segment={segment}
-            onChange={setSheet}
+            onChange={() => setSheet('site')}
           />
         )}
+        {!isShort && optionalLabels}
         <Banner {...actions.notice} />
       </PunchCard>
-      <LocationNotice />
+      {!isNoticeOnTop && <LocationNotice />}
       <OutboxBanners outbox={outbox} onOpen={openOutbox} />
       <FlaggedDays days={shift.flagged} calendar={calendar} onOpen={openDay} />
       <TeamSetup />
-      {!overdue?.isResumed && <DaySoFar day={day} sites={sites} onOpen={openDay} />}
+      {!overdue?.isResumed && <DaySoFar day={day} siteOf={siteOf} onOpen={openDay} />}
 
       <HomeSheets
         name={sheet}

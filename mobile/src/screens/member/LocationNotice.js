@@ -3,7 +3,7 @@ import { useLocationNotice } from '../../store/useLocationNotice';
 import { LOCATION_EXPLANATION } from '../../utils/wording';
 
 /** A banner and never a dialog, so that nothing stands between a member and a punch. */
-export default function LocationNotice() {
+export default function LocationNotice({ brief }) {
   const { notice, allow, dismiss } = useLocationNotice();
   const { onPress } = useAction(notice === 'missed' ? dismiss : allow);
   if (!notice) return null;
@@ -12,7 +12,10 @@ export default function LocationNotice() {
       tone="amber"
       icon="location-outline"
       title="Punch saved without a location"
-      text="Location is off for this app, or no fix came in 10 seconds. Your time still counts."
+      text={
+        !brief &&
+        'Location is off for this app, or no fix came in 10 seconds. Your time still counts.'
+      }
       action={{ title: 'OK', onPress }}
     />
   ) : (

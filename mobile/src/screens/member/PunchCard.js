@@ -6,15 +6,16 @@ import { spacing } from '../../constants/theme';
 import { useSettling } from '../../store/usePunch';
 
 /**
- * `children` above the punch buttons, which get the other props. It watches `settling` itself, so
+ * `children` above and `below` beneath the punch buttons, which get the other props. It watches `settling` itself, so
  * that a tap draws the rest of Home once and not twice.
  */
-export default function PunchCard({ shielded, children, ...buttons }) {
+export default function PunchCard({ shielded, below, children, ...buttons }) {
   const settling = useSettling();
   return (
     <Card style={[styles.card, (shielded || settling) && styles.shielded]}>
       {children}
       <PunchButtons {...buttons} disabled={settling} />
+      {below}
     </Card>
   );
 }

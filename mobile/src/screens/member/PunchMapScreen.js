@@ -1,11 +1,10 @@
 import { addDays, isAdmin } from '@team-attendance/rules';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import MappedPunchRow from '../../components/map/MappedPunchRow';
 import PunchPins from '../../components/map/PunchPins';
 import { EmptyState, ListScreen, Sheet, Stepper } from '../../components/ui';
-import { colors, spacing } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { useSession } from '../../store/SessionContext';
 import { useMappedPunches } from '../../store/useMapData';
 import { useOwnStatus } from '../../store/useOwnTime';
@@ -31,7 +30,7 @@ export default function PunchMapScreen() {
   const chosen = pins.find(({ id }) => id === chosenId);
 
   const header = (
-    <View style={styles.header}>
+    <>
       <Stepper
         unit="day"
         eyebrow={isAdmin(member) ? 'Whole team' : 'Your punches'}
@@ -40,7 +39,7 @@ export default function PunchMapScreen() {
         onNext={date < status.today ? () => setDate(addDays(date, 1)) : undefined}
       />
       <PunchPins label="Map of the punches listed below" pins={pins} sites={sites} />
-    </View>
+    </>
   );
 
   return (
@@ -65,5 +64,3 @@ export default function PunchMapScreen() {
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md } });

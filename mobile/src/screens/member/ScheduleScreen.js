@@ -14,16 +14,21 @@ import { useOwnStatus } from '../../store/useOwnTime';
 import { useSchedule } from '../../store/useSchedule';
 import { useSitePicker } from '../../store/useSitePicker';
 import { formatCount } from '../../utils/format';
+import { toggled } from '../../utils/toggled';
 
 const NO_ITEMS = [];
 
 const dayOnly = (date) => ({ startDate: date, endDate: date });
 
-/** The site that was picked, else the one that the member is at, else the first with a schedule. */
-const siteToShow = (sites, items, ...wantedIds) =>
-  wantedIds.map((id) => sites.find((site) => site.id === id)).find(Boolean) ??
-  sites.find((site) => items.some(({ siteId }) => siteId === site.id)) ??
-  sites[0];
+/** The site that was picked, else one with a schedule: the member's own if it has one. */
+function siteToShow(sites, items, pickedId, ownId) {
+  const plannedIds = new Set(items.map(({ siteId }) => siteId));
+  const planned = sites.filter(({ id }) => plannedIds.has(id));
+  const likely = planned.length > 0 ? planned : sites;
+  return (
+    sites.find(({ id }) => id === pickedId) ?? likely.find(({ id }) => id === ownId) ?? likely[0]
+  );
+}
 
 function chartOf({ allSites, month }, { sites, site, items, today }) {
   if (allSites) {
@@ -71,9 +76,8 @@ export default function ScheduleScreen({ navigation }) {
   }
 
   function press(item) {
-    if (!selectedIds) return setOpened({ item });
-    const others = selectedIds.filter((id) => id !== item.id);
-    return setSelectedIds(others.length < selectedIds.length ? others : [...others, item.id]);
+    if (selectedIds) setSelectedIds(toggled(selectedIds, item.id));
+    else setOpened({ item });
   }
 
   function startAdding() {

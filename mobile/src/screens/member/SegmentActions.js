@@ -95,6 +95,7 @@ export default function SegmentActions({
           offered={workTypes[segment.siteId] ?? []}
           current={segment.workType}
           onPick={(workType) => relabel(segment.punchId, { workType })}
+          onSave={(workType) => engine.relabel(segment.punchId, { workType })}
           onClose={closePicker}
         />
       )}

@@ -1,17 +1,18 @@
-import { colorOfSite, NO_SITE_NAME } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import { formatDuration } from '../../utils/format';
-import { Row, Text } from '../ui';
+import { Card, NameAndTotal, Row, Text } from '../ui';
+import SiteDot from './SiteDot';
 
-function shareOf({ siteId, onSiteMin, travelMin }, sites) {
-  const site = sites.find(({ id }) => id === siteId);
+function shareOf({ siteId, onSiteMin, travelMin }, siteOf) {
+  const { name, color } = siteOf(siteId);
   const parts = `${formatDuration(onSiteMin)} on site, ${formatDuration(travelMin)} travel`;
   return {
     key: siteId ?? 'none',
-    name: site?.name ?? NO_SITE_NAME,
-    fill: { backgroundColor: colorOfSite(site) },
+    name,
+    color,
+    fill: { backgroundColor: color },
     total: formatDuration(onSiteMin + travelMin),
     parts: travelMin > 0 && parts,
     onSiteMin,
@@ -20,11 +21,11 @@ function shareOf({ siteId, onSiteMin, travelMin }, sites) {
 }
 
 /** `minutes`, a day's or a period's `[{siteId, onSiteMin, travelMin}]`, as a bar and its legend. */
-export default function SiteSplitBar({ minutes, sites }) {
+export default function SiteTimeCard({ title = 'Time per site', minutes, siteOf, children }) {
   if (minutes.length === 0) return null;
-  const shares = minutes.map((each) => shareOf(each, sites));
+  const shares = minutes.map((each) => shareOf(each, siteOf));
   return (
-    <View style={styles.split}>
+    <Card role="group" aria-label={title} title={title} style={styles.split}>
       <View aria-hidden style={styles.bar}>
         {shares.map(({ key, fill, onSiteMin, travelMin }) => (
           <View key={key} style={[styles.share, { flexGrow: onSiteMin + travelMin }]}>
@@ -33,7 +34,7 @@ export default function SiteSplitBar({ minutes, sites }) {
           </View>
         ))}
       </View>
-      {shares.map(({ key, name, fill, total, parts }) => (
+      {shares.map(({ key, name, color, total, parts }) => (
         <Row
           key={key}
           accessible
@@ -41,15 +42,17 @@ export default function SiteSplitBar({ minutes, sites }) {
           aria-label={[`${name}: ${total}`, parts].filter(Boolean).join(', ')}
           gap={spacing.sm}
         >
-          <View style={[styles.dot, fill]} />
+          <SiteDot color={color} />
           <View style={styles.words}>
-            <Text numberOfLines={2}>{name}</Text>
+            <Row>
+              <NameAndTotal variant="body" name={name} total={total} />
+            </Row>
             {parts && <Text variant="detail">{parts}</Text>}
           </View>
-          <Text variant="strong">{total}</Text>
         </Row>
       ))}
-    </View>
+      {children}
+    </Card>
   );
 }
 
@@ -64,6 +67,5 @@ const styles = StyleSheet.create({
   },
   share: { flexDirection: 'row', flexBasis: 2 },
   travel: { opacity: 0.45 },
-  dot: { width: spacing.md, height: spacing.md, borderRadius: radii.round },
   words: { flex: 1 },
 });

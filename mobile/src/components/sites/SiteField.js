@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import SitePicker from '../sites/SitePicker';
+import SitePicker from './SitePicker';
 import { SelectField } from '../ui';
 
 /** Shows the chosen `site`, and opens the picker over `choices` (see useSitePicker). */
-export default function SiteField({ label = 'Site', site, choices, onChange }) {
+export default function SiteField({ label = 'Site', site, choices, allowNone, onChange }) {
   const [open, setOpen] = useState(false);
 
   function pick(siteId) {
@@ -22,6 +22,7 @@ export default function SiteField({ label = 'Site', site, choices, onChange }) {
       />
       {open && (
         <SitePicker
+          allowNone={allowNone}
           sites={choices}
           currentId={site.id}
           onPick={pick}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing } from '../../constants/theme';
+import { Button, Icon, IconTile, Text, Touchable, useRoom } from '../ui';
+
+// A longer name is set smaller, since its end is often what tells two sites apart.
+const SHORT_NAME = 20;
+
+/** The `site` of the open `segment`, or of the next shift if there is none. */
+export default function ShiftSite({ site, segment, onChange }) {
+  const { isCramped } = useRoom();
+  const isTravel = segment?.kind === 'travel';
+  const words = (
+    <>
+      {!isCramped && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
+      <View style={[styles.words, !isCramped && styles.afterTile]}>
+        <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
+        <Text variant={site.name.length > SHORT_NAME ? 'strong' : 'heading'} numberOfLines={3}>
+          {site.name}
+        </Text>
+      </View>
+    </>
+  );
+
+  if (segment) {
+    return (
+      <View style={styles.site}>
+        {words}
+        <Button variant="quiet" title="Wrong site?" onPress={onChange} style={styles.wrongSite} />
+      </View>
+    );
+  }
+  return (
+    <Touchable label={`Site: ${site.name}`} onPress={() => onChange()} style={styles.site}>
+      {words}
+      {!isCramped && (
+        <Text variant="strong" color={colors.primary}>
+          {site.id ? 'Change' : 'Choose'}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  site: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  words: { flex: 1 },
+  afterTile: { marginStart: spacing.sm },
+  wrongSite: { maxWidth: '36%', paddingHorizontal: 0 },
+});

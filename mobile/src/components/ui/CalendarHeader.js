@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../constants/theme';
+import { formatDate } from '../../utils/format';
+import Row from './Row';
+import Stepper from './Stepper';
+import Text from './Text';
+
+const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+
+/** Replaces the library's header, whose arrows are too small for a glove and have no names. */
+export default function CalendarHeader({ month, addMonth, hideArrows }) {
+  const title = formatDate(month.toString('yyyy-MM-dd'), 'MMMM YYYY');
+  return (
+    <View style={styles.header}>
+      {hideArrows ? (
+        <Text variant="strong" centered>
+          {title}
+        </Text>
+      ) : (
+        <Stepper
+          unit="month"
+          title={title}
+          onPrevious={() => addMonth(-1)}
+          onNext={() => addMonth(1)}
+        />
+      )}
+      <Row aria-hidden gap={0}>
+        {WEEKDAYS.map((name) => (
+          <Text
+            key={name}
+            variant="caption"
+            color={colors.detail}
+            centered
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
+            {name}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingVertical: spacing.sm },
+  weekday: { flex: 1 },
+});
