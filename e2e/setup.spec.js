@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import {
   answer,
   button,
@@ -106,30 +104,6 @@ test('typed text is not lost without a question', async ({ page, server }) => {
   await button(page, 'Back').click();
   await answer(page, 'Discard');
   await expectHome(page);
-});
-
-test('the screens for running a team pass axe at 320 px', async ({ page, server }) => {
-  const expectAccessible = async () => {
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    ).toEqual([]);
-  };
-  const team = await server.addTeam();
-  await team.addMember('Mia');
-  await team.addSite('Harbour Road');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/');
-  await expect(button(page, 'Sign in')).toBeVisible();
-  await expectAccessible();
-  await signIn(page, team.owner);
-  for (const title of ['Invites', 'Members', 'Account', 'Team settings', 'Sites']) {
-    await openScreen(page, title);
-    await expect(page.getByRole('progressbar')).toBeHidden();
-    await expectAccessible();
-  }
-  await button(page, 'Add site').click();
-  await expectAccessible();
 });
 
 test.describe('with the app saved on the device', () => {

@@ -5,6 +5,9 @@ import { startServer } from './server.js';
 export { expect };
 export * from './steps.js';
 
+// Every clock starts here and runs on, so that no test depends on the real date or time of day.
+const START = '2027-03-10T09:00:00Z';
+
 /**
  * Each test has its own `server`. `page` is one phone and `newPhone(options)` gives another.
  * `setTime(instant)` sets the clock of the server and of every phone; they run on from there.
@@ -21,13 +24,15 @@ export const test = base.extend({
   baseURL: ({ server }, use) => use(server.url),
 
   phones: [
-    async ({ context }, use) => {
-      const phones = { contexts: [], errors: [], isClockSet: false };
-      phones.add = (added) => {
+    async ({ context, server }, use) => {
+      const phones = { contexts: [], errors: [] };
+      server.setTime(START);
+      phones.add = async (added) => {
         phones.contexts.push(added);
         added.on('weberror', (event) => phones.errors.push(event.error().stack));
+        await added.clock.setSystemTime(server.now());
       };
-      phones.add(context);
+      await phones.add(context);
       await use(phones);
       await Promise.all(phones.contexts.slice(1).map((other) => other.close()));
       expect(phones.errors).toEqual([]);
@@ -35,18 +40,16 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  newPhone: ({ browser, server, phones }, use) =>
+  newPhone: ({ browser, phones }, use) =>
     use(async (options) => {
       const context = await browser.newContext(options);
-      phones.add(context);
-      if (phones.isClockSet) await context.clock.setSystemTime(server.now());
+      await phones.add(context);
       return context.newPage();
     }),
 
   setTime: ({ server, phones }, use) =>
     use(async (instant) => {
       server.setTime(instant);
-      phones.isClockSet = true;
       await Promise.all(phones.contexts.map(({ clock }) => clock.setSystemTime(server.now())));
     }),
 });
