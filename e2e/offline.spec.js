@@ -1,3 +1,4 @@
+import { expectFigures } from './support/days.js';
 import {
   answer,
   button,
@@ -14,7 +15,6 @@ import {
 import {
   at,
   daysOf,
-  expectFigure,
   expectPending,
   expectStatus,
   pickSite,
@@ -72,13 +72,13 @@ test.describe('with the app saved for use offline', () => {
     await reopenAt('13:00', 3);
     await punch(page, 'End break', 'Working');
     await reopenAt('18:00', 4);
-    await expectFigure(page, 'Here: 6h 00m');
+    await expectFigures(page, 'Here: 6h 00m');
     await punch(page, 'Clock out', 'Done');
     await reopenAt('20:00', 5);
-    await expectFigure(page, 'Today: 9h 30m');
-    await expectFigure(page, 'Break: 1h 00m');
-    await expectFigure(page, 'Depot: 3h 30m');
-    await expectFigure(page, 'School: 6h 00m');
+    await expectFigures(page, 'Today: 9h 30m');
+    await expectFigures(page, 'Break: 1h 00m');
+    await expectFigures(page, 'Depot: 3h 30m');
+    await expectFigures(page, 'School: 6h 00m');
     expect(await punchesOf(mia)).toEqual([]);
 
     await page.context().setOffline(false);
@@ -116,7 +116,7 @@ test.describe('with the app saved for use offline', () => {
     await pickSite(reopened, 'Switch site', 'School');
     await openScreen(reopened, 'History');
     await expect(shown(reopened, 'Mar 1 – Mar 31')).toBeVisible();
-    await expectFigure(reopened, 'Worked: 2h 00m');
+    await expectFigures(reopened, 'Worked: 2h 00m');
   });
 });
 

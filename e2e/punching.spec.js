@@ -1,8 +1,8 @@
+import { expectFigures } from './support/days.js';
 import { button, expect, field, shown, signIn, test } from './support/fixtures.js';
 import {
   at,
   daysOf,
-  expectFigure,
   expectPending,
   expectStatus,
   punch,
@@ -89,8 +89,8 @@ test('a mistaken clock-out is mended by clocking in again', async ({ page, serve
   await punch(page, 'Clock in', 'Working');
   await expectPending(page, 0);
   await setTime(at('12:00'));
-  await expectFigure(page, 'Today: 4h 00m');
-  await expectFigure(page, 'Depot: 4h 00m');
+  await expectFigures(page, 'Today: 4h 00m');
+  await expectFigures(page, 'Depot: 4h 00m');
   expect(await daysOf(mia)).toMatchObject([{ workedMin: 240, flags: [] }]);
 });
 

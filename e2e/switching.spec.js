@@ -1,9 +1,9 @@
+import { expectFigures } from './support/days.js';
 import { button, expect, field, openScreen, shown, signIn, test } from './support/fixtures.js';
 import {
   at,
   DATE,
   daysOf,
-  expectFigure,
   expectPending,
   expectStatus,
   pickSite,
@@ -67,12 +67,12 @@ test('a switch is two taps, and cancelling or staying writes nothing', async ({
   await button(page, 'Switch site').click();
   await expect(rowsOf(page)).toContainText(['Harbour', 'School', 'Depot', 'No site']);
   await button(page, /^School/).click();
-  await expectFigure(page, 'Here: 0m');
+  await expectFigures(page, 'Here: 0m');
   await setTime(at('10:00'));
 
-  await expectFigure(page, 'Here: 15m');
-  await expectFigure(page, 'School: 1h 15m');
-  await expectFigure(page, 'Harbour: 45m');
+  await expectFigures(page, 'Here: 15m');
+  await expectFigures(page, 'School: 1h 15m');
+  await expectFigures(page, 'Harbour: 45m');
   await expectPending(page, 0);
   expect(await typesOf(mia)).toEqual(['clock_in', 'site_switch', 'site_switch']);
 });
@@ -87,10 +87,10 @@ test('travel belongs to the site where it ends', async ({ page, server, setTime 
   await setTime(at('08:20'));
   await pickSite(page, 'Somewhere else', 'School');
   await expectStatus(page, 'Working');
-  await expectFigure(page, 'School: 20m, 0m on site, 20m travel');
+  await expectFigures(page, 'School: 20m, 0m on site, 20m travel');
 
   await pickSite(page, 'Wrong site?', 'Harbour');
-  await expectFigure(page, 'Harbour: 20m, 0m on site, 20m travel');
+  await expectFigures(page, 'Harbour: 20m, 0m on site, 20m travel');
   await expectPending(page, 0);
   expect((await daysOf(mia))[0].sites).toEqual([
     { siteId: sites[0].id, onSiteMin: 60, travelMin: 0 },
@@ -120,7 +120,7 @@ test('site, vehicle and work type are relabelled offline, and no time moves', as
   await button(page, 'Work type: None').click();
   await page.getByRole('radio', { name: 'Roofing' }).click();
   await expect(button(page, 'Work type: Roofing')).toBeVisible();
-  await expectFigure(page, 'Harbour: 1h 00m');
+  await expectFigures(page, 'Harbour: 1h 00m');
 
   await pickSite(page, 'Switch site', 'School');
   await expect(button(page, 'Vehicle: Blue van')).toBeVisible();
@@ -149,7 +149,7 @@ test('a renamed or archived site keeps its minutes, and its crew can go on', asy
   await signIn(page, mia);
   await team.owner.post(`/sites/${sites[0].id}`, { name: 'Old depot', archived: true });
   await syncNow(page);
-  await expectFigure(page, 'Old depot: 1h 00m');
+  await expectFigures(page, 'Old depot: 1h 00m');
 
   await button(page, 'Switch site').click();
   await expect(rowsOf(page)).toHaveText([/Harbour/, /School/, /No site/]);

@@ -28,10 +28,6 @@ export async function pickSite(page, opener, name) {
 export const expectPending = (page, count) =>
   expect(button(page, count === 0 ? 'All sent' : `${count} pending`)).toBeVisible();
 
-/** A figure, or a line of the site bar, by its whole name, such as "Break: 1h 00m". */
-export const expectFigure = (page, name) =>
-  expect(page.getByRole('group', { name, exact: true })).toBeVisible();
-
 const AROUND_DATE = 'from=2027-03-01&to=2027-03-31';
 
 /** What the server holds for a person. */

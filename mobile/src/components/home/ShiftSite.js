@@ -15,7 +15,11 @@ export default function ShiftSite({ site, segment, onChange }) {
       {!isCramped && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
       <View style={[styles.words, !isCramped && styles.afterTile]}>
         <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
-        <Text variant={site.name.length > SHORT_NAME ? 'strong' : 'heading'} numberOfLines={3}>
+        <Text
+          variant={site.name.length > SHORT_NAME ? 'strong' : 'heading'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.6}
+        >
           {site.name}
         </Text>
       </View>

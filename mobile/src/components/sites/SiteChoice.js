@@ -33,7 +33,7 @@ export default function SiteChoice({ site, isCurrent, onPick, onTravel }) {
           style={styles.travel}
         >
           <Icon name="navigate" size={18} />
-          <Text variant="caption" color={colors.primary} centered>
+          <Text variant="caption" color={colors.primary} centered maxFontSizeMultiplier={1.3}>
             {TAP_WORDS.travel_start}
           </Text>
         </Touchable>

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md + 1,
-    borderRadius: radii.round,
+    borderRadius: radii.card,
     borderWidth: 1,
   },
   grow: { flexGrow: 1 },
