@@ -1,5 +1,5 @@
 /** `[{siteId, onSiteMin, travelMin}]` in order of first visit. A null `siteId` is "No site". */
-export function minutesBySite(segments) {
+function minutesBySite(segments) {
   const sites = new Map();
   for (const { siteId, kind, workedMin } of segments) {
     if (workedMin === 0) continue;

@@ -126,7 +126,7 @@ async function checkAgainstReplay(crew, phone) {
   const minutes = (list) => new Map(list.map((s) => [s.siteId, [s.onSiteMin, s.travelMin]]));
   assert.deepEqual(
     minutes(sites),
-    minutes(rules.minutesBySite(days.flatMap((day) => day.segments))),
+    minutes(rules.totalsOf(days.flatMap((day) => day.segments)).sites),
   );
   return replay.punches;
 }
