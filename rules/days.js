@@ -1,6 +1,5 @@
 import { toInstant } from './dates.js';
 import { flagCausesOf, FLAGS } from './flags.js';
-import { OVERDUE_AFTER } from './limits.js';
 import { segmentsOf } from './segments.js';
 import { isOverdue } from './statusFlow.js';
 import { totalsOf } from './totals.js';
@@ -24,11 +23,8 @@ function dayOf({ date, punches, shifts }, calendar, now) {
 /** A day with no punches. */
 export const emptyDay = (date) => dayOf({ date, punches: [], shifts: [] });
 
-/**
- * The days of a replay (see `replayLog`) as they stand at `now`, in date order.
- * With `now` as Infinity they are as seen long afterwards, which is the same from `settlesAt` on.
- */
-export function daysOf({ punches, shifts }, calendar, now) {
+/** A map from each date of a replay (see `replayLog`) to its `{date, punches, shifts}`. */
+export function splitByDate({ punches, shifts }) {
   const byDate = new Map();
   for (const punch of punches) {
     const { date } = punch;
@@ -36,11 +32,11 @@ export function daysOf({ punches, shifts }, calendar, now) {
     byDate.get(date).punches.push(punch);
   }
   for (const shift of shifts) byDate.get(shift.date).shifts.push(shift);
-  return [...byDate.keys()].sort().map((date) => dayOf(byDate.get(date), calendar, now));
+  return byDate;
 }
 
-/** When a day stops changing with the clock: its open shift turning overdue. Null if it has none. */
-export function settlesAt({ shifts }, date) {
-  const open = shifts.findLast((shift) => shift.date === date && shift.state !== 'done');
-  return open ? open.start + OVERDUE_AFTER : null;
+/** A replay's days in date order, as they stand at `now`; with Infinity, as seen long afterwards. */
+export function daysOf(replay, calendar, now) {
+  const byDate = splitByDate(replay);
+  return [...byDate.keys()].sort().map((date) => dayOf(byDate.get(date), calendar, now));
 }

@@ -9,6 +9,11 @@ const inReplayOrder = (a, b) =>
   PUNCH_TYPES.indexOf(a.punch.type) - PUNCH_TYPES.indexOf(b.punch.type) ||
   (a.punch.id < b.punch.id ? -1 : 1);
 
+const judged = (punch, date, rejectReason) =>
+  punch.date === date && punch.rejectReason === rejectReason
+    ? punch
+    : { ...punch, date, rejectReason };
+
 function groupByInstant(punches) {
   const groups = [];
   const steps = punches.map((punch) => ({ punch, time: Date.parse(punch.deviceTime) }));
@@ -21,8 +26,8 @@ function groupByInstant(punches) {
 
 /**
  * Replays one member's punches, given in any order.
- * Returns `punches`, copies in replay order with their `date` and `rejectReason` (null when accepted),
- * and `shifts`: `[{date, start, state, steps: [{punch, time}]}]`.
+ * Returns `punches` in replay order, with their `date` and `rejectReason` (null when accepted) set on a
+ * copy where they differ, and `shifts`: `[{date, start, state, steps: [{punch, time}]}]`.
  */
 export function replayLog(log, calendar) {
   const punches = [];
@@ -33,7 +38,7 @@ export function replayLog(log, calendar) {
       shifts.push({ date: calendar.dateOf(time), start: time, state: null, steps: [] });
     }
     const shift = shifts.at(-1);
-    const accepted = { ...punch, date: shift.date, rejectReason: null };
+    const accepted = judged(punch, shift.date, null);
     shift.state = STATE_AFTER[punch.type];
     shift.steps.push({ punch: accepted, time });
     punches.push(accepted);
@@ -42,7 +47,7 @@ export function replayLog(log, calendar) {
   function reject({ punch, time }) {
     const shift = shifts.at(-1);
     const date = canContinue(shift, time) ? shift.date : calendar.dateOf(time);
-    punches.push({ ...punch, date, rejectReason: punch.rejectReason ?? 'sequence' });
+    punches.push(judged(punch, date, punch.rejectReason ?? 'sequence'));
   }
 
   const isAllowed = ({ punch, time }) =>

@@ -15,6 +15,7 @@ function countedUntil(shift, now) {
 function openStretch({ punch, time }, previous) {
   const stretch = {
     opener: punch,
+    kind: punch.type === 'travel_start' ? 'travel' : 'work',
     siteId: punch.siteId ?? null,
     sitePunchId: punch.id,
     start: time,
@@ -27,7 +28,8 @@ function openStretch({ punch, time }, previous) {
   return { ...stretch, siteId: previous.siteId };
 }
 
-function stretchesOf({ steps }) {
+/** A shift's segments before their minutes are counted: enough to tell each one's `kind` and `siteId`. */
+export function stretchesOf({ steps }) {
   const stretches = [];
   for (const step of steps) {
     const { type } = step.punch;
@@ -54,7 +56,7 @@ function segmentOf(stretch, shiftId, until) {
     punchId: stretch.opener.id,
     sitePunchId: stretch.sitePunchId,
     shiftId,
-    kind: stretch.opener.type === 'travel_start' ? 'travel' : 'work',
+    kind: stretch.kind,
     siteId: stretch.siteId,
     vehicleId: stretch.opener.vehicleId ?? null,
     workType: stretch.opener.workType ?? null,

@@ -1,6 +1,6 @@
 import { toInstant } from './dates.js';
 import { isAccepted } from './flags.js';
-import { segmentsOf } from './segments.js';
+import { stretchesOf } from './segments.js';
 import { isOverdue } from './statusFlow.js';
 
 /** What a member's status depends on, apart from the time: small enough to store. Null with no shift. */
@@ -14,7 +14,7 @@ export function standingOf({ shifts }, calendar) {
     date: shift.date,
     lastPunchAt,
     lastPunchDate: calendar.dateOf(lastPunchAt),
-    siteId: segmentsOf(shift, calendar, Infinity).at(-1).siteId,
+    siteId: stretchesOf(shift).at(-1).siteId,
     excused: isAccepted('missing_clock_out', shift.steps[0].punch),
   };
 }

@@ -11,7 +11,6 @@ import {
   HOUR,
   PUNCH_TYPES,
   replayLog,
-  settlesAt,
 } from '../index.js';
 import { historyOf, punchesOf } from './fixtures.js';
 
@@ -95,11 +94,18 @@ holds(
   },
 );
 
-holds('a settled day no longer changes', logs, calendars, instants, (log, calendar, now) => {
-  const replay = replayLog(log, calendar);
-  const settled = (days) => days.filter(({ date }) => (settlesAt(replay, date) ?? 0) <= now);
-  assert.deepEqual(
-    settled(daysOf(replay, calendar, now)),
-    settled(daysOf(replay, calendar, Infinity)),
-  );
-});
+holds(
+  'a day whose shifts are all closed does not change with the clock',
+  logs,
+  calendars,
+  instants,
+  (log, calendar, now) => {
+    const replay = replayLog(log, calendar);
+    const open = replay.shifts.filter(({ state }) => state !== 'done').map(({ date }) => date);
+    const settled = (days) => days.filter(({ date }) => !open.includes(date));
+    assert.deepEqual(
+      settled(daysOf(replay, calendar, now)),
+      settled(daysOf(replay, calendar, Infinity)),
+    );
+  },
+);

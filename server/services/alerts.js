@@ -36,7 +36,7 @@ async function eventsFor({ db, clock }, { org, member, punches }, labels) {
   const replay = replayLog(stored, calendar);
   const events = [];
   for (const punch of punches) {
-    const segment = segmentOfPunch(punch, replay, calendar);
+    const segment = segmentOfPunch(punch, replay);
     const site = await labels.find('site', segment?.siteId);
     const text = describe({ member, punch, segment, site, calendar, now: clock() });
     const { id: punchId, type, deviceTime } = punch;

@@ -1,12 +1,14 @@
-import { causeAppliesFrom, daysOf, FLAGS, settlesAt } from '#rules';
+import { causeAppliesFrom, daysOf, flagCausesOf, FLAGS, splitByDate } from '#rules';
 
 import { preparedForList } from '../db/prepared.js';
 
-// A row of `days` holds a day as seen long afterwards, which is how it reads from `settlesAt` on.
-// Its `sites` and `causes` stand apart, so that totals and the review list need not parse the rest.
+// A row of `days` holds a finished day. Its `sites` and `causes` stand apart, so that totals and the
+// review list need not parse the rest. A day with an open shift changes with the clock, so it has
+// only `causes`, and is replayed when read. Most punches therefore leave their day's row as it is.
 
-const VALUES = ['settlesAt', 'reviewFrom', 'causes', 'sites', 'record'];
+const VALUES = ['reviewFrom', 'causes', 'sites', 'record'];
 const COLUMNS = ['memberId', 'date', 'orgId', ...VALUES];
+const OPEN_DAY = { sites: '', record: '' };
 
 const upsertDays = preparedForList((db, rows) =>
   db
@@ -17,38 +19,53 @@ const upsertDays = preparedForList((db, rows) =>
         .columns(['memberId', 'date'])
         .doUpdateSet((eb) =>
           Object.fromEntries(VALUES.map((name) => [name, eb.ref(`excluded.${name}`)])),
+        )
+        .where((eb) =>
+          eb.or(
+            ['causes', 'record'].map((name) =>
+              eb(`days.${name}`, '!=', eb.ref(`excluded.${name}`)),
+            ),
+          ),
         ),
     ),
 );
 
-function toDayRow(member, day, replay) {
-  const causes = day.causes.map((cause) => ({ ...cause, from: causeAppliesFrom(cause, replay) }));
+function totalsFor(part, calendar) {
+  if (part.shifts.some(({ state }) => state !== 'done')) return OPEN_DAY;
+  const [day] = daysOf(part, calendar, Infinity);
+  return { sites: JSON.stringify(day.sites), record: JSON.stringify(day) };
+}
+
+function toDayRow({ member, calendar }, part) {
+  const causes = flagCausesOf(part.punches, part.shifts, Infinity).map((cause) => ({
+    ...cause,
+    from: causeAppliesFrom(cause, part),
+  }));
   return {
     memberId: member.id,
-    date: day.date,
+    date: part.date,
     orgId: member.orgId,
-    settlesAt: settlesAt(replay, day.date),
     reviewFrom:
       causes.length > 0 ? causes.reduce((min, { from }) => Math.min(min, from), Infinity) : null,
     causes: JSON.stringify(causes),
-    sites: JSON.stringify(day.sites),
-    record: JSON.stringify(day),
+    ...totalsFor(part, calendar),
   };
 }
 
 /** Brings these dates' rows into line with the replay. */
-export async function storeDays(trx, { member, calendar }, replay, dates) {
-  const isWanted = ({ date }) => dates.has(date);
-  const part = { punches: replay.punches.filter(isWanted), shifts: replay.shifts.filter(isWanted) };
-  const rows = daysOf(part, calendar, Infinity).map((day) => toDayRow(member, day, part));
-  await upsertDays(trx, rows);
+export async function storeDays(trx, log, replay, dates) {
+  const parts = splitByDate(replay);
+  const wanted = [...parts.values()].filter(({ date }) => dates.has(date));
+  await upsertDays(
+    trx,
+    wanted.map((part) => toDayRow(log, part)),
+  );
 
-  const kept = new Set(rows.map(({ date }) => date));
   for (const date of dates) {
-    if (kept.has(date)) continue;
+    if (parts.has(date)) continue;
     await trx
       .deleteFrom('days')
-      .where((eb) => eb.and({ memberId: member.id, date }))
+      .where((eb) => eb.and({ memberId: log.member.id, date }))
       .execute();
   }
 }

@@ -12,22 +12,22 @@ import { ownMembership, visibleMemberId } from './subjects.js';
 const selectDays = preparedQuery((db, { memberId, from, to }) =>
   db
     .selectFrom('days')
-    .select(['date', 'settlesAt', 'record'])
+    .select(['date', 'record'])
     .where('memberId', '=', memberId)
     .where('date', '>=', from)
     .where('date', '<=', to)
     .orderBy('date'),
 );
 
-/** A day whose shift is still running grows with the clock, so it is replayed from its punches. */
+/** A day with an open shift is not stored, so it is replayed from its punches. */
 export const runningDay = (date, punches, calendar, now) =>
   daysOf(replayLog(punches, calendar), calendar, now).find((day) => day.date === date) ??
   emptyDay(date);
 
 // Days travel as JSON text: parsing a month only to write it out again took a third of the call.
 
-async function recordAt(db, member, { date, settlesAt, record }, now) {
-  if (!(settlesAt > now)) return record;
+async function recordAt(db, member, { date, record }, now) {
+  if (record) return record;
   const calendar = calendarOf(await readOrg(db, member.orgId));
   const punches = await readPunches(db, member.id, { from: date, to: date });
   return JSON.stringify(runningDay(date, punches, calendar, now));

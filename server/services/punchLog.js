@@ -71,7 +71,7 @@ async function standingAfter({ trx, member, standing, calendar }, replay, from) 
 }
 
 function differs(before, punch) {
-  if (!before) return true;
+  if (!before || before === punch) return !before;
   for (const name in before) {
     const [was, is] = [before[name], punch[name]];
     if (was !== is && !(Array.isArray(was) && was.join() === is.join())) return true;
@@ -100,17 +100,16 @@ export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
   const punches = await readPunches(trx, member.id, { from });
   const stored = new Map(punches.map((punch) => [punch.id, punch]));
   const replay = replayLog(edit(punches), calendar);
-  const isChanged = (punch) => differs(stored.get(punch.id), punch);
+  const changed = replay.punches.filter((punch) => differs(stored.get(punch.id), punch));
 
   const dates = new Set();
-  for (const punch of everyDay ? replay.punches : replay.punches.filter(isChanged)) {
+  for (const punch of everyDay ? replay.punches : changed) {
     dates.add(punch.date).add(stored.get(punch.id)?.date ?? punch.date);
   }
   if (dates.size === 0) return { written: [], accepted: [] };
 
-  await measureDistances(replay, dates, log);
-  const changed = replay.punches.filter((punch) => dates.has(punch.date) && isChanged(punch));
-  const written = await storePunches(log, changed, stored);
+  const measured = await measureDistances(replay, dates, log);
+  const written = await storePunches(log, [...new Set([...changed, ...measured])], stored);
   await storeDays(trx, log, replay, dates);
   await moveExtrasWithShifts(log, replay, stored);
   const standing = JSON.stringify(await standingAfter(log, replay, from));

@@ -31,14 +31,14 @@ async function readPunchesOn(db, rows) {
 async function readChunk(db, { org, memberIds, from, to, now, sitesOnly }) {
   const rows = await db
     .selectFrom('days')
-    .select(['memberId', 'date', 'settlesAt', sitesOnly ? 'sites' : 'record'])
+    .select(['memberId', 'date', sitesOnly ? 'sites' : 'record'])
     .where('memberId', 'in', memberIds)
     .where('date', '>=', from)
     .where('date', '<=', to)
     .orderBy('memberId')
     .orderBy('date')
     .execute();
-  const isRunning = ({ settlesAt }) => settlesAt > now;
+  const isRunning = (row) => !(row.sites || row.record);
   const punchesOf = await readPunchesOn(db, rows.filter(isRunning));
   const calendar = calendarOf(org);
 

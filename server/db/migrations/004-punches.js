@@ -60,7 +60,6 @@ async function createDays(db) {
   await createMemberTable(db, 'days')
     .addColumn('date', 'text', required)
     .addColumn('orgId', 'text', required)
-    .addColumn('settlesAt', 'bigint')
     .addColumn('reviewFrom', 'bigint')
     .addColumn('causes', 'text', required)
     .addColumn('sites', 'text', required)
