@@ -7,6 +7,7 @@ import { createFileStore } from './gateways/fileStore.js';
 import { createPushLog } from './gateways/pushLog.js';
 import { api } from './http/api.js';
 import { sendError, sendNotFound } from './http/errors.js';
+import { compilersFactory } from './http/validation.js';
 import { webApp } from './http/webApp.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
@@ -34,6 +35,7 @@ export function buildApp({
     exposeHeadRoutes: false,
     requestTimeout: REQUEST_TIMEOUT,
     frameworkErrors: sendError,
+    schemaController: { compilersFactory },
   });
   const pushLog = createPushLog(db);
   const context = {

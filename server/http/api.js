@@ -3,7 +3,6 @@ import { Refusal } from '#rules';
 import { routeModules } from '../routes/index.js';
 import { guardFor } from './access.js';
 import { NUL_PROBLEM, parseJsonStrictly } from './json.js';
-import { createLazyValidatorCompiler } from './validation.js';
 
 // Replies are private data and never a page, so they need few headers; the web app has Helmet's.
 const HEADERS = {
@@ -21,7 +20,6 @@ function admitRequest(request, reply, done) {
 export async function api(app, { context }) {
   app.decorateRequest('caller', null);
   parseJsonStrictly(app);
-  app.setValidatorCompiler(createLazyValidatorCompiler());
   app.addHook('onRequest', admitRequest);
   app.addHook('onRoute', (route) => {
     if (!route.schema) throw new Error(`${route.method} ${route.url} has no schema`);

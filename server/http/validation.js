@@ -7,7 +7,7 @@ const require = createRequire(import.meta.url);
 const OPTIONS = { coerceTypes: false, allowUnionTypes: true, keywords: [lowerCaseKeyword] };
 
 /** Fastify's own validator, put off until a route's first call: it would be a quarter of the start. */
-export function createLazyValidatorCompiler() {
+function buildValidator() {
   let compile;
   return (route) => {
     let validate;
@@ -20,3 +20,6 @@ export function createLazyValidatorCompiler() {
     };
   };
 }
+
+/** With both given, Fastify loads neither of its own compilers. No reply has a schema. */
+export const compilersFactory = { buildValidator, buildSerializer: () => () => JSON.stringify };

@@ -6,10 +6,9 @@ import { readOrg } from '../services/orgs.js';
 import { readRange } from '../services/ranges.js';
 import { notFound } from '../services/refusals.js';
 
-const collator = new Intl.Collator('en', { numeric: true });
-
 /** Sorted by `name`, which is made to differ between namesakes by adding their `detailOf`. */
 function withDistinctNames(things, nameOf, detailOf) {
+  const collator = new Intl.Collator('en', { numeric: true });
   const counts = new Map();
   const keys = things.map((thing) => foldForSearch(nameOf(thing)));
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
