@@ -59,14 +59,14 @@ test('a tap stays in view when the saved log was damaged', async () => {
 
 test('a note for a team that is gone holds up no other', async () => {
   const { phone, person, finish } = await signedInPhone(server);
-  const memberId = crypto.randomUUID();
+  const [memberId, oldId] = [crypto.randomUUID(), crypto.randomUUID()];
   const entry = { format: 1, order: 1, kind: 'note', memberId, date: '2026-03-05', note: 'Old' };
-  phone.disk.set(`outbox/${person.userId}/old`, JSON.stringify(entry));
+  phone.disk.set(`outbox/${person.userId}/${oldId}`, JSON.stringify(entry));
   await finish(phone.launch());
   await finish(phone.engine.setNote('2026-03-06', 'Rain'));
   assert.deepEqual(
     phone.entries.map(({ id }) => id),
-    ['old'],
+    [oldId],
   );
   assert.equal(phone.engine.getState().waitReason.message, 'Not allowed');
 });
