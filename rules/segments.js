@@ -96,3 +96,9 @@ export function segmentsOf(shift, calendar, now) {
   if (shift.state === 'done') last.clockOutFix = fixOf(steps.at(-1).punch);
   return segments;
 }
+
+/** The `kind` and `siteId` of the segment that a clock-in begins or a clock-out ends. A rejected punch has none. */
+export function segmentOfPunch({ id, type }, { shifts }) {
+  const shift = shifts.findLast(({ steps }) => steps.some(({ punch }) => punch.id === id));
+  return shift && stretchesOf(shift).at(type === 'clock_in' ? 0 : -1);
+}

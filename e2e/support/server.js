@@ -4,8 +4,8 @@ import bcrypt from 'bcryptjs';
 
 import { buildApp } from '../../server/app.js';
 import { openDatabase } from '../../server/db/connect.js';
-import { createAccount } from '../../server/services/accounts.js';
-import { issueTokens } from '../../server/services/tokens.js';
+import { createAccount } from '../../server/services/accounts/accounts.js';
+import { issueTokens } from '../../server/services/accounts/tokens.js';
 import { createStorage } from '../../server/test/support/database.js';
 
 export const PASSWORD = 'correct horse';

@@ -1,6 +1,6 @@
 import { openDatabase, refuseIfNoDatabase } from '../db/connect.js';
-import { replacePassword } from '../services/accounts.js';
-import { newCode } from '../services/invites.js';
+import { replacePassword } from '../services/accounts/accounts.js';
+import { newCode } from '../services/teams/invites.js';
 import { withDatabase } from './withDatabase.js';
 
 /** The password is made here, so it stays out of the shell's history and is easy to read aloud. */

@@ -1,7 +1,7 @@
 import { isAdmin, isOwner, Refusal } from '#rules';
 
-import { notAllowed } from '../services/refusals.js';
-import { findCaller } from '../services/tokens.js';
+import { notAllowed } from '../input/refusals.js';
+import { findCaller } from '../services/accounts/tokens.js';
 
 /** What a route's `config.access` may be, besides 'public'. It is 'member' unless stated. */
 const LEVELS = {

@@ -1,7 +1,7 @@
 import { NO_SITE_NAME, totalsOf } from '#rules';
 
-import { calendarOf } from '../services/calendars.js';
-import { readTeamDays } from '../services/teamDays.js';
+import { calendarOf } from '../queries/calendars.js';
+import { readTeamDays } from '../queries/teamDays.js';
 import { column } from './columns.js';
 import { readVehicleNames } from './scope.js';
 

@@ -8,7 +8,7 @@ import {
   showsIn,
 } from '#rules';
 
-import { listItems } from '../services/schedule.js';
+import { listItems } from '../queries/schedule.js';
 import { column, dayColumns } from './columns.js';
 
 const FACTS = [

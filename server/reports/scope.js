@@ -1,10 +1,10 @@
 import { foldForSearch } from '#rules';
 
-import { sites as siteList, vehicles as vehicleList } from '../services/catalog.js';
-import { listMembers } from '../services/members.js';
-import { readOrg } from '../services/orgs.js';
-import { readRange } from '../services/ranges.js';
-import { notFound } from '../services/refusals.js';
+import { readRange } from '../input/ranges.js';
+import { notFound } from '../input/refusals.js';
+import { listSites, listVehicles } from '../queries/catalog.js';
+import { listMembers } from '../queries/members.js';
+import { readOrg } from '../queries/teams.js';
 
 /** Sorted by `name`, which is made to differ between namesakes by adding their `detailOf`. */
 function withDistinctNames(things, nameOf, detailOf) {
@@ -42,7 +42,7 @@ export async function readScope(db, orgId, { periodStart, periodEnd, memberIds, 
     ({ displayName }) => displayName,
     ({ email }) => email,
   );
-  const sites = withDistinctNames(await siteList.list(db, orgId), ownName, (site) => site.address);
+  const sites = withDistinctNames(await listSites(db, orgId), ownName, (site) => site.address);
   return {
     ...range,
     org: await readOrg(db, orgId),
@@ -54,10 +54,6 @@ export async function readScope(db, orgId, { periodStart, periodEnd, memberIds, 
 
 /** A Map from id to name. */
 export async function readVehicleNames(db, orgId) {
-  const vehicles = withDistinctNames(
-    await vehicleList.list(db, orgId),
-    ownName,
-    (one) => one.plate,
-  );
+  const vehicles = withDistinctNames(await listVehicles(db, orgId), ownName, (one) => one.plate);
   return new Map(vehicles.map(({ id, name }) => [id, name]));
 }

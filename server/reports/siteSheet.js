@@ -1,6 +1,6 @@
 import { colorOfSite, daysBetween, NO_SITE_NAME, personDaysOf } from '#rules';
 
-import { readTeamDays } from '../services/teamDays.js';
+import { readTeamDays } from '../queries/teamDays.js';
 import { column, dayColumns } from './columns.js';
 import { tintOf } from './writers/look.js';
 

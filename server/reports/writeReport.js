@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 
 import { CHART_LEGEND, EXPORT_TYPES } from '#rules';
 
-import { calendarOf } from '../services/calendars.js';
+import { calendarOf } from '../queries/calendars.js';
 import { attendanceParts } from './attendance.js';
 import { scheduleParts } from './schedule.js';
 import { siteSheetParts } from './siteSheet.js';

@@ -1,6 +1,6 @@
-import { addressOf } from '../http/address.js';
-import { describeAccount, setOwnPassword, signIn, signUp } from '../services/accounts.js';
-import { renewTokens, signOut } from '../services/tokens.js';
+import { describeAccount, setOwnPassword, signIn, signUp } from '../services/accounts/accounts.js';
+import { renewTokens, signOut } from '../services/accounts/tokens.js';
+import { addressOf } from './address.js';
 import { object, text } from './schemas.js';
 
 const withCredentials = {

@@ -1,4 +1,4 @@
-import { collectAlerts } from '../services/alerts.js';
+import { collectAlerts } from '../services/punches/alerts.js';
 import { object } from './schemas.js';
 
 const config = { access: 'admin' };

@@ -1,4 +1,4 @@
-import { sites, vehicles } from '../services/catalog.js';
+import { sites, vehicles } from '../services/teams/catalog.js';
 import { boolean, idParams, nullable, number, object, text, uuid } from './schemas.js';
 
 const LISTS = [

@@ -1,5 +1,6 @@
-import { listDaysAsJson, writeNote } from '../services/days.js';
-import { listChanges } from '../services/history.js';
+import { listDaysAsJson } from '../services/days/days.js';
+import { listChanges } from '../services/days/history.js';
+import { writeNote } from '../services/days/notes.js';
 import { memberRange, nullable, object, text, uuid } from './schemas.js';
 
 const params = object({ date: text });

@@ -1,7 +1,7 @@
 import { EXPORT_FORMATS, EXPORT_TYPES } from '#rules';
 
-import { listUnsettledDays } from '../services/exportChecks.js';
-import { createExports } from '../services/exports.js';
+import { listUnsettledDays } from '../services/exports/checks.js';
+import { createExports } from '../services/exports/exports.js';
 import { forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
 
 const SOME_IDS = nullable(list(uuid, 10_000));

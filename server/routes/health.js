@@ -1,4 +1,4 @@
-import { checkDatabase } from '../services/health.js';
+import { checkDatabase } from '../services/common/health.js';
 
 export function healthRoutes(app, { db }) {
   app.get(

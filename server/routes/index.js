@@ -10,7 +10,9 @@ import { memberRoutes } from './members.js';
 import { orgRoutes } from './orgs.js';
 import { photoRoutes } from './photos.js';
 import { punchRoutes } from './punches.js';
+import { reviewRoutes } from './review.js';
 import { scheduleRoutes } from './schedule.js';
+import { syncRoutes } from './sync.js';
 import { teamRoutes } from './team.js';
 
 /** Each is called with the Fastify instance and the context. */
@@ -28,6 +30,8 @@ export const routeModules = [
   orgRoutes,
   photoRoutes,
   punchRoutes,
+  reviewRoutes,
   scheduleRoutes,
+  syncRoutes,
   teamRoutes,
 ];

@@ -1,5 +1,5 @@
-import { addressOf } from '../http/address.js';
-import { createInvite, joinTeam, listInvites, revokeInvite } from '../services/invites.js';
+import { createInvite, joinTeam, listInvites, revokeInvite } from '../services/teams/invites.js';
+import { addressOf } from './address.js';
 import { idParams, object, text, uuid } from './schemas.js';
 
 export function inviteRoutes(app, context) {

@@ -1,4 +1,4 @@
-import { listMappedPunches, placesForAddress } from '../services/maps.js';
+import { listMappedPunches, placesForAddress } from '../services/days/punchMap.js';
 import { object, text } from './schemas.js';
 
 const config = { access: 'admin' };

@@ -1,6 +1,7 @@
 import { ROLES } from '#rules';
 
-import { changeMember, listMembers } from '../services/members.js';
+import { listMembers } from '../queries/members.js';
+import { changeMember } from '../services/teams/members.js';
 import { boolean, idParams, object, text } from './schemas.js';
 
 const CHANGES = {

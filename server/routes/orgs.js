@@ -1,4 +1,5 @@
-import { changeSettings, createTeam, discardTeam, readOrg } from '../services/orgs.js';
+import { readOrg } from '../queries/teams.js';
+import { changeSettings, createTeam, discardTeam } from '../services/teams/teams.js';
 import { boolean, integer, object, text } from './schemas.js';
 
 const SETTINGS = {

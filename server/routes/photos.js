@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '#rules';
 
-import { addPhoto, readPhoto, removePhoto } from '../services/photos.js';
+import { addPhoto, readPhoto, removePhoto } from '../services/days/photos.js';
 import { idParams, object, text, uuid } from './schemas.js';
 
 // A deactivated member may still empty their outbox.

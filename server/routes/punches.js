@@ -1,9 +1,9 @@
 import { MAX_BATCH, PUNCH_TYPES } from '#rules';
 
-import { correctPunches } from '../services/corrections.js';
-import { relabelPunch } from '../services/details.js';
-import { createPunchReceiver, listPunches } from '../services/punches.js';
-import { pullChanges } from '../services/sync.js';
+import { listPunches } from '../services/days/days.js';
+import { correctPunches } from '../services/punches/corrections.js';
+import { createPunchReceiver } from '../services/punches/receive.js';
+import { relabelPunch } from '../services/punches/relabel.js';
 import { idParams, list, memberRange, nullable, object, text, uuid } from './schemas.js';
 
 const MAX_CHANGES = 100;
@@ -36,9 +36,6 @@ const CORRECTION = object(
   { memberId: uuid },
 );
 
-const version = { type: 'string', pattern: '^\\d{1,15}$' };
-const readVersion = (digits) => (digits === undefined ? undefined : Number(digits));
-
 export function punchRoutes(app, context) {
   const receivePunches = createPunchReceiver(context);
 
@@ -62,18 +59,5 @@ export function punchRoutes(app, context) {
     '/corrections',
     { config: { access: 'admin' }, schema: { body: CORRECTION } },
     async ({ caller, body }) => ({ days: await correctPunches(context, caller, body) }),
-  );
-
-  app.get(
-    '/sync',
-    {
-      config: { access: 'account' },
-      schema: { querystring: object({}, { since: version, catalog: version }) },
-    },
-    ({ caller, query }) =>
-      pullChanges(context, caller.userId, {
-        since: readVersion(query.since),
-        catalog: readVersion(query.catalog),
-      }),
   );
 }

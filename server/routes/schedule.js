@@ -5,7 +5,7 @@ import {
   listItemsOfSite,
   removeItem,
   shiftItems,
-} from '../services/schedule.js';
+} from '../services/schedule/schedule.js';
 import { forAdmins, idParams, integer, list, nullable, object, text, uuid } from './schemas.js';
 
 const MAX_SHIFTED = 1000;

@@ -1,4 +1,4 @@
-import { UUID_PATTERN } from '../services/input.js';
+import { UUID_PATTERN } from '../input/fields.js';
 
 // Schemas check types only, and coerce nothing: a number in a query string is text.
 // What a value may be is in rules/fields.js, which the app's forms share.

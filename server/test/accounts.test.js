@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DAY, HOUR, MINUTE } from '#rules';
 
-import { signUpLimits, spendAttempt } from '../services/attempts.js';
+import { signUpLimits, spendAttempt } from '../services/common/rateLimits.js';
 import { atOnce, ok, PASSWORD, refused, startServer, tally } from './support/server.js';
 
 const server = await startServer();

@@ -6,8 +6,8 @@ import bcrypt from 'bcryptjs';
 
 import { buildApp } from '../../app.js';
 import { openDatabase } from '../../db/connect.js';
-import { createAccount } from '../../services/accounts.js';
-import { issueTokens } from '../../services/tokens.js';
+import { createAccount } from '../../services/accounts/accounts.js';
+import { issueTokens } from '../../services/accounts/tokens.js';
 import { createStorage } from './database.js';
 
 export const PASSWORD = 'correct horse';

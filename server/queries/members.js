@@ -1,0 +1,55 @@
+import { toInstant } from '#rules';
+
+import { instantOrNull } from '../db/rows.js';
+import { notFound } from '../input/refusals.js';
+
+const toMember = (row) => ({
+  id: row.id,
+  orgId: row.orgId,
+  userId: row.userId,
+  displayName: row.displayName,
+  role: row.role,
+  active: row.active === 1,
+  notifyTeamPunches: row.notifyTeamPunches === 1,
+  email: row.email,
+  joinedAt: toInstant(row.joinedAt),
+  deactivatedAt: instantOrNull(row.deactivatedAt),
+});
+
+const selectMembers = (db) =>
+  db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .selectAll('members')
+    .select('email');
+
+/** Orders an account's memberships: the active one, then the most recently deactivated. */
+export const currentMembershipFirst = (query) =>
+  query.orderBy('active', 'desc').orderBy('deactivatedAt', 'desc');
+
+export async function findCurrentMember(db, userId) {
+  const row = await selectMembers(db)
+    .where('userId', '=', userId)
+    .$call(currentMembershipFirst)
+    .executeTakeFirst();
+  return row ? toMember(row) : null;
+}
+
+export async function readMember(db, orgId, memberId) {
+  const row = await selectMembers(db)
+    .where('orgId', '=', orgId)
+    .where('members.id', '=', memberId)
+    .executeTakeFirst();
+  if (!row) throw notFound('member');
+  return toMember(row);
+}
+
+/** Deactivated members too, in order of joining. */
+export async function listMembers(db, orgId) {
+  const rows = await selectMembers(db)
+    .where('orgId', '=', orgId)
+    .orderBy('joinedAt')
+    .orderBy('members.id')
+    .execute();
+  return rows.map(toMember);
+}

@@ -1,0 +1,34 @@
+import { toInstant } from '#rules';
+
+import { preparedQuery } from '../db/prepared.js';
+import { lockRow } from '../db/rows.js';
+import { notFound } from '../input/refusals.js';
+
+/** The present zone and standard hours are the last entry of the history. */
+function toOrg(row) {
+  if (!row) throw notFound('team');
+  const hoursHistory = JSON.parse(row.hoursHistory);
+  const { timeZone, stdStart, stdEnd } = hoursHistory.at(-1);
+  return {
+    id: row.id,
+    name: row.name,
+    closingDay: row.closingDay,
+    timeZone,
+    stdStart,
+    stdEnd,
+    hoursHistory,
+    scheduleEnabled: row.scheduleEnabled === 1,
+    locationEnabled: row.locationEnabled === 1,
+    travelEnabled: row.travelEnabled === 1,
+    catalogVersion: row.catalogVersion,
+    createdAt: toInstant(row.createdAt),
+  };
+}
+
+const selectOrg = preparedQuery((db, { orgId }) =>
+  db.selectFrom('orgs').selectAll().where('id', '=', orgId),
+);
+
+export const readOrg = async (db, orgId) => toOrg((await selectOrg(db, { orgId }))[0]);
+
+export const lockOrg = async (trx, orgId) => toOrg(await lockRow(trx, 'orgs', orgId));

@@ -1,0 +1,29 @@
+import { fields } from '#rules';
+
+import { raiseMemberVersion } from '../../punchLog/index.js';
+import { readDaysOn } from '../../queries/days.js';
+import { ownMembership } from '../common/whoseData.js';
+
+const isFirstArrival = (trx, memberId, id) =>
+  trx
+    .insertInto('noteChanges')
+    .values({ memberId, id })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+
+export async function writeNote({ db, clock }, caller, typedDate, body) {
+  const [date, note] = [fields.date(typedDate), fields.note(body.note)];
+  const member = await ownMembership(db, caller, body.memberId);
+  return db.transaction().execute(async (trx) => {
+    await raiseMemberVersion(trx, member.id, clock());
+    if (!body.changeId || (await isFirstArrival(trx, member.id, body.changeId))) {
+      await trx
+        .insertInto('notes')
+        .values({ memberId: member.id, date, note })
+        .onConflict((conflict) => conflict.columns(['memberId', 'date']).doUpdateSet({ note }))
+        .execute();
+    }
+    return (await readDaysOn(trx, member, [date], clock()))[0];
+  });
+}

@@ -1,0 +1,44 @@
+import { fields, hasPosition, problemWith, PUNCH_TYPES, readInstant } from '#rules';
+
+import { UUID_PATTERN } from '../../input/fields.js';
+
+const SOURCES = ['app', 'widget'];
+const TAKES_A_FIX = ['clock_in', 'clock_out'];
+
+const readId = (value) =>
+  typeof value === 'string' && UUID_PATTERN.test(value) ? value.toLowerCase() : null;
+
+function readWorkType(value) {
+  const isValid = typeof value === 'string' && !problemWith(fields.workType, value);
+  return isValid ? fields.workType(value.toWellFormed()) : null;
+}
+
+function readFix(sent) {
+  if (!TAKES_A_FIX.includes(sent.type) || !hasPosition(sent)) return null;
+  const { lat, lng, accuracyM } = sent;
+  return { lat, lng, accuracyM: Number.isFinite(accuracyM) && accuracyM >= 0 ? accuracyM : null };
+}
+
+/**
+ * One item of a batch, whatever it is: `{id, punch, fix}`, or `{id, problem}` if its id, type or
+ * time is bad. A bad optional field only becomes null, since the tap itself was real.
+ */
+export function readSentPunch(sent) {
+  const id = readId(sent?.id);
+  if (!id) return { id, problem: 'This punch has no valid id.' };
+  const { type, source = 'app' } = sent;
+  if (!PUNCH_TYPES.includes(type)) return { id, problem: 'This punch is of an unknown type.' };
+  const deviceTime = readInstant(sent.deviceTime);
+  if (!deviceTime) return { id, problem: 'This punch has no valid time.' };
+  const punch = {
+    id,
+    type,
+    deviceTime,
+    tappedAt: readInstant(sent.tappedAt),
+    source: SOURCES.includes(source) ? source : null,
+    siteId: readId(sent.siteId),
+    vehicleId: readId(sent.vehicleId),
+    workType: readWorkType(sent.workType),
+  };
+  return { id, punch, fix: readFix(sent) };
+}

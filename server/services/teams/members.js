@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { editableMemberFields, fields, isOwner, Refusal } from '#rules';
+
+import { lockRow, toRow } from '../../db/rows.js';
+import { asSent, readFields } from '../../input/fields.js';
+import { notAllowed } from '../../input/refusals.js';
+import { findCurrentMember, readMember } from '../../queries/members.js';
+
+const READERS = {
+  displayName: fields.displayName,
+  role: asSent,
+  active: asSent,
+  notifyTeamPunches: asSent,
+};
+
+export const alreadyInTeam = () =>
+  new Refusal('already_in_team', 'You are already in a team. An account is in one team at a time.');
+
+/** The caller has locked the user and found them in no team. */
+export async function addMember(trx, now, { orgId, userId, displayName, role, inviteId }) {
+  const id = randomUUID();
+  await trx
+    .insertInto('members')
+    .values({
+      id,
+      orgId,
+      userId,
+      inviteId,
+      displayName,
+      role,
+      active: 1,
+      notifyTeamPunches: 0,
+      joinedAt: now,
+    })
+    .execute();
+  return readMember(trx, orgId, id);
+}
+
+async function refuseIfLastOwner(trx, { id, orgId }) {
+  const otherOwner = await trx
+    .selectFrom('members')
+    .select('id')
+    .where((eb) => eb.and({ orgId, role: 'owner', active: 1 }))
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (!otherOwner) {
+    throw new Refusal('last_owner', 'A team needs an owner. Make someone else an owner first.');
+  }
+}
+
+async function refuseIfInAnotherTeam(trx, { userId, displayName }) {
+  if ((await findCurrentMember(trx, userId)).active) {
+    throw new Refusal('already_in_team', `${displayName} has since joined another team.`);
+  }
+}
+
+export const changeMember = ({ db, clock }, caller, memberId, body) =>
+  db.transaction().execute(async (trx) => {
+    const { orgId } = caller;
+    await lockRow(trx, 'users', (await readMember(trx, orgId, memberId)).userId);
+    await lockRow(trx, 'orgs', orgId);
+    // Both are read under the lock: of two owners demoting each other, the second is one no longer.
+    const actor = await readMember(trx, orgId, caller.id);
+    const target = await readMember(trx, orgId, memberId);
+
+    const editable = actor.active ? editableMemberFields(actor, target) : [];
+    const forbidden = (name) => body[name] !== undefined && !editable.includes(name);
+    if (editable.length === 0 || Object.keys(READERS).some(forbidden)) throw notAllowed();
+
+    const changes = readFields(body, READERS);
+    const changed = { ...target, ...changes };
+    if (isOwner(target) && !isOwner(changed)) await refuseIfLastOwner(trx, target);
+    if (changed.active && !target.active) await refuseIfInAnotherTeam(trx, target);
+    if (changed.active !== target.active) changes.deactivatedAt = changed.active ? null : clock();
+
+    await trx
+      .updateTable('members')
+      .set(toRow({ ...changes, active: changed.active }))
+      .where('id', '=', memberId)
+      .execute();
+    return readMember(trx, orgId, memberId);
+  });
