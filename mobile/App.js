@@ -2,7 +2,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard, FeedbackLayer } from './src/components/ui';
 import Root from './src/navigation/Root';
-import { SessionProvider } from './src/store/SessionContext';
+import { SessionProvider } from './src/store/session/SessionContext';
 
 export default function App() {
   return (

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { runInBackground } from './src/platform/background';
 import { reportError } from './src/platform/crashReports';
-import { device, syncDevice } from './src/store/device';
+import { device, syncDevice } from './src/store/session/device';
 import { startWidget } from './src/widget/startWidget';
 
 startWidget(device);

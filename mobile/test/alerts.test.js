@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { device, syncDevice } from '../src/store/device';
+import { device, syncDevice } from '../src/store/session/device';
 import { startFakeServer } from './fakeServer';
 import { phone } from './phoneHardware';
 import { openScreen, press, refusal, renderApp } from './renderApp';

@@ -2,7 +2,7 @@ import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/c
 import { render, screen } from '@testing-library/react-native';
 
 import CrashGuard from '../src/components/ui/CrashGuard';
-import { device, syncDevice } from '../src/store/device';
+import { device, syncDevice } from '../src/store/session/device';
 import { refusal, startFakeServer } from './fakeServer';
 
 jest.mock('expo-constants', () => ({

@@ -8,7 +8,7 @@ import {
 } from '@team-attendance/rules';
 import { screen } from '@testing-library/react-native';
 
-import { formatDate } from '../src/utils/format';
+import { formatDate } from '../src/words/format';
 import { openScreen, press, renderApp, type } from './renderApp';
 
 const TODAY = utcDateOf(Date.now());

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HOUR, MINUTE, toInstant, utcDateOf } from '@team-attendance/rules';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { device } from '../src/store/device';
+import { device } from '../src/store/session/device';
 import { press, refusal, renderApp, type } from './renderApp';
 
 const site = (id, name, rest) => ({ id, name, colorIndex: 0, archived: false, ...rest });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
-import { device } from '../src/store/device';
+import { device } from '../src/store/session/device';
 import { openScreen, press, refusal, renderApp, type } from './renderApp';
 
 const INVITE = {

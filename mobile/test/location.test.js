@@ -2,8 +2,8 @@ import { distanceBetween } from '@team-attendance/rules';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 
+import { projectionOf, regionAround } from '../src/components/map/mapFrame';
 import PlaceMap from '../src/components/map/PlaceMap';
-import { projectionOf, regionAround } from '../src/utils/mapFrame';
 import { phone } from './phoneHardware';
 import { openScreen, press, renderApp, type } from './renderApp';
 

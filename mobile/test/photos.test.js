@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { utcDateOf } from '@team-attendance/rules';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { device } from '../src/store/device';
+import { device } from '../src/store/session/device';
 import { phone } from './phoneHardware';
 import { openScreen, press, renderApp, type } from './renderApp';
 

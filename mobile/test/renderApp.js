@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../App';
 import { clearFeedback } from '../src/components/ui';
-import { device } from '../src/store/device';
+import { device } from '../src/store/session/device';
 import { startFakeServer } from './fakeServer';
 
 export { refusal } from './fakeServer';

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 
-import { useSyncTriggers } from '../src/store/useSyncTriggers';
+import { useSyncTriggers } from '../src/store/session/useSyncTriggers';
 
 const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: true };
 const NONE = { type: 'NONE', isConnected: false, isInternetReachable: false };

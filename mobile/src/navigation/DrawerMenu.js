@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Button, Hero, IconTile, ListRow, Pill, Row, Text } from '../components/ui';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import { useSignOut } from '../screens/entry/useSignOut';
-import { useSession } from '../store/SessionContext';
-import { describeRole } from '../utils/roleWording';
+import { useSession } from '../store/session/SessionContext';
+import { describeRole } from '../words/roles';
 import { DRAWER_GROUPS } from './screens';
 
 const SLIDE_MS = 300;

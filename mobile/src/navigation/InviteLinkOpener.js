@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { toast } from '../components/ui';
-import { useInviteLink } from '../store/InviteLinkContext';
-import { useSession } from '../store/SessionContext';
-import { useCanChangeTeam } from '../store/useCanChangeTeam';
+import { useCanChangeTeam } from '../store/online/useCanChangeTeam';
+import { useInviteLink } from '../store/session/InviteLinkContext';
+import { useSession } from '../store/session/SessionContext';
 
 /** Answers an invite link opened by someone who has a team already. Most of them just want Home. */
 export default function InviteLinkOpener() {

@@ -2,8 +2,8 @@ import { lazy } from 'react';
 
 import { Deferred } from '../components/ui';
 import SignInScreen from '../screens/entry/SignInScreen';
-import { InviteLinkProvider } from '../store/InviteLinkContext';
-import { useSession } from '../store/SessionContext';
+import { InviteLinkProvider } from '../store/session/InviteLinkContext';
+import { useSession } from '../store/session/SessionContext';
 import TeamNavigator from './TeamNavigator';
 
 const JoinOrCreateScreen = lazy(() => import('../screens/entry/JoinOrCreateScreen'));

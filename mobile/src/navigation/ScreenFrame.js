@@ -4,7 +4,7 @@ import { useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { CrashGuard, Deferred, Screen, ScreenContext, Spinner } from '../components/ui';
-import { useSession } from '../store/SessionContext';
+import { useSession } from '../store/session/SessionContext';
 import { isTab } from './screens';
 
 /** Gives a row of the screen table its title, a spinner while it loads, and its own crash guard. */

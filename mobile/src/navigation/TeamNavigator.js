@@ -7,8 +7,8 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { toast } from '../components/ui';
 import { colors } from '../constants/theme';
-import { useInviteLink } from '../store/InviteLinkContext';
-import { useAlertDelivery } from '../store/useAlertDelivery';
+import { useInviteLink } from '../store/session/InviteLinkContext';
+import { useAlertDelivery } from '../store/session/useAlertDelivery';
 import DrawerMenu from './DrawerMenu';
 import InviteLinkOpener from './InviteLinkOpener';
 import ScreenFrame from './ScreenFrame';

@@ -2,7 +2,7 @@ import { allowedTaps, STATE_AFTER, statusAt } from '@team-attendance/rules';
 
 import { colors, tones } from '../constants/theme';
 import { ownLogOf } from '../sync/ownLog';
-import { STATUS_TONES, STATUS_WORDS, TAP_WORDS } from '../utils/wording';
+import { STATUS_TONES, STATUS_WORDS, TAP_WORDS } from '../words/punches';
 
 /** As in app.config.js. */
 export const WIDGET_NAME = 'PunchWidget';

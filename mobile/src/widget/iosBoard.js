@@ -2,7 +2,7 @@ import { OVERDUE_AFTER, SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
 
 import { colors, radii, sizes, spacing, typography } from '../constants/theme';
 import { SETTLE_MS } from '../sync/actions';
-import { STATUS_WORDS } from '../utils/wording';
+import { STATUS_WORDS } from '../words/punches';
 import { faceOf, situationOf, WIDGET_WORDS } from './faces';
 
 const LOOK = {

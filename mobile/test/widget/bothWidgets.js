@@ -1,4 +1,4 @@
-import { device, syncDevice } from '../../src/store/device';
+import { device, syncDevice } from '../../src/store/session/device';
 import { engine, idle, moveClock, punchesOn, setClock, signIn } from './phone';
 
 /**

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createCalendar } from '@team-attendance/rules';
 
-import { device } from '../../src/store/device';
+import { device } from '../../src/store/session/device';
 import { startFakeServer } from '../fakeServer';
 
 const HOURS = { since: null, timeZone: 'Europe/Berlin', stdStart: '08:00', stdEnd: '17:00' };

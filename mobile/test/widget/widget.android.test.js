@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
 
-import { device } from '../../src/store/device';
+import { device } from '../../src/store/session/device';
 import { startWidget } from '../../src/widget/startWidget';
 import { testAsWidget } from './bothWidgets';
 import { engine, idle, punchesOn, setClock, signIn } from './phone';

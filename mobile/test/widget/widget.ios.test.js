@@ -4,11 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { allowedTaps, HOUR, MINUTE } from '@team-attendance/rules';
 
 import { client } from '../../src/api/client';
-import { device, syncDevice } from '../../src/store/device';
-import { formatTime } from '../../src/utils/format';
-import { STATUS_WORDS, TAP_WORDS } from '../../src/utils/wording';
+import { device, syncDevice } from '../../src/store/session/device';
 import { situationOf } from '../../src/widget/faces';
 import { startWidget } from '../../src/widget/startWidget';
+import { formatTime } from '../../src/words/format';
+import { STATUS_WORDS, TAP_WORDS } from '../../src/words/punches';
 import { refusal } from '../fakeServer';
 import { testAsWidget } from './bothWidgets';
 import { buildIosRuntime, runIosWidget } from './iosRuntime';

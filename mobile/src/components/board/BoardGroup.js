@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatCount } from '../../utils/format';
+import { formatCount } from '../../words/format';
 import SiteDot from '../sites/SiteDot';
 import { Row, Text } from '../ui';
 

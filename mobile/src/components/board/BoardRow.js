@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, surfaces } from '../../constants/theme';
-import { formatAge, formatDateTime, formatTime } from '../../utils/format';
-import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
+import { formatAge, formatDateTime, formatTime } from '../../words/format';
+import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { notesOnPunch } from '../../utils/dayWording';
-import { formatTime } from '../../utils/format';
+import { notesOnPunch } from '../../words/days';
+import { formatTime } from '../../words/format';
 import PunchRow from '../days/PunchRow';
 import { Button, Card } from '../ui';
 

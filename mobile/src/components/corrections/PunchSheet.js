@@ -1,8 +1,8 @@
 import { DAY, SEGMENT_OPENERS, toInstant } from '@team-attendance/rules';
 import { useController, useForm } from 'react-hook-form';
 
-import { formatDate } from '../../utils/format';
-import { PUNCH_WORDS } from '../../utils/wording';
+import { formatDate } from '../../words/format';
+import { PUNCH_WORDS } from '../../words/punches';
 import SiteField from '../sites/SiteField';
 import { clockTimeOf, readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { formatDate, formatDuration } from '../../utils/format';
+import { formatDate, formatDuration } from '../../words/format';
 import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { Card, Icon, Row, Text } from '../ui';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { describeChange } from '../../utils/dayWording';
-import { formatDateTime } from '../../utils/format';
+import { describeChange } from '../../words/days';
+import { formatDateTime } from '../../words/format';
 import { Card, Text } from '../ui';
 
 /** A day's history of `changes`, the newest first. */

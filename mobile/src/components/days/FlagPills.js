@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { FLAG_WORDS, PENDING_PILL } from '../../utils/wording';
+import { FLAG_WORDS, PENDING_PILL } from '../../words/punches';
 import { Pill, Row } from '../ui';
 
 /** A day's `flags`, and whether it is still `pending` on the phone. */

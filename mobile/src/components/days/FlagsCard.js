@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { FLAG_WORDS } from '../../utils/wording';
+import { FLAG_WORDS } from '../../words/punches';
 import { Button, Card, ListRow, Row, Text } from '../ui';
 
 /** What is wrong with a day. An admin gets `fix` and `accept`, each Button's props. */

@@ -2,8 +2,8 @@ import { SEGMENT_OPENERS } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { formatDate, formatTime } from '../../utils/format';
-import { PUNCH_WORDS, REJECTION_WORDS } from '../../utils/wording';
+import { formatDate, formatTime } from '../../words/format';
+import { PUNCH_WORDS, REJECTION_WORDS } from '../../words/punches';
 import { Icon, Pill, Row, Text, Touchable } from '../ui';
 
 /** A punch as seen from the day of `date`, with `notes` beneath it and `pill` (Pill's props) beside. */

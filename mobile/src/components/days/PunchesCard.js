@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { notesOnPunch } from '../../utils/dayWording';
-import { PENDING_PILL } from '../../utils/wording';
+import { notesOnPunch } from '../../words/days';
+import { PENDING_PILL } from '../../words/punches';
 import { Button, Card } from '../ui';
 import PunchRow from './PunchRow';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { describeFix, describeSpan } from '../../utils/dayWording';
-import { formatDuration } from '../../utils/format';
+import { describeFix, describeSpan } from '../../words/days';
+import { formatDuration } from '../../words/format';
 import { Icon, IconTile, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 const MARK = 36;

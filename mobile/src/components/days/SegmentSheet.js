@@ -1,4 +1,4 @@
-import { describeSpan } from '../../utils/dayWording';
+import { describeSpan } from '../../words/days';
 import { ListRow, Sheet, Text } from '../ui';
 
 /** What can be done to a segment. `groups` is `[{label, rows}]`, each row ListRow's props. */

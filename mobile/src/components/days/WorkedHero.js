@@ -1,4 +1,4 @@
-import { formatDuration } from '../../utils/format';
+import { formatDuration } from '../../words/format';
 import FigureHero from './FigureHero';
 
 /** The `totals` of a day or a period. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 
 import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
-import { codeIn } from '../../utils/inviteWording';
+import { codeIn } from '../../words/invites';
 import { Field } from '../ui';
 
 const LABEL = 'Invite code';

@@ -1,6 +1,6 @@
 import { exportNameOf, NO_RECORDS } from '@team-attendance/rules';
 
-import { formatCount } from '../../utils/format';
+import { formatCount } from '../../words/format';
 import { Banner } from '../ui';
 
 /** How the last export is going, or how it went. */

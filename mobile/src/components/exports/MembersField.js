@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { formatCount } from '../../utils/format';
 import { toggled } from '../../utils/toggled';
+import { formatCount } from '../../words/format';
 import MemberPicker from '../members/MemberPicker';
 import { Button, SelectField } from '../ui';
 

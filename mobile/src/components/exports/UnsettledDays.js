@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { formatCount, formatDate } from '../../utils/format';
-import { FLAG_WORDS } from '../../utils/wording';
+import { formatCount, formatDate } from '../../words/format';
+import { FLAG_WORDS } from '../../words/punches';
 import { Banner, Button, Card, ListRow } from '../ui';
 
 const FIRST_ROWS = 5;

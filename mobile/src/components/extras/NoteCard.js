@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { colors } from '../../constants/theme';
-import { PENDING_PILL } from '../../utils/wording';
+import { PENDING_PILL } from '../../words/punches';
 import { Button, Card, Pill, Text } from '../ui';
 import NoteSheet from './NoteSheet';
 

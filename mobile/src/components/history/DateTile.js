@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../words/format';
 import { Text } from '../ui';
 
 /** Decoration only: the row around it says the date. */

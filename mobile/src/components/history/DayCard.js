@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { isOnTheClock } from '../../utils/boardItems';
-import { describeDaySpan } from '../../utils/dayWording';
-import { formatDate, formatDuration } from '../../utils/format';
-import { FLAG_WORDS } from '../../utils/wording';
+import { describeDaySpan } from '../../words/days';
+import { formatDate, formatDuration } from '../../words/format';
+import { FLAG_WORDS } from '../../words/punches';
+import { isOnTheClock } from '../board/boardItems';
 import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { ListRow, Row, Text } from '../ui';

@@ -2,7 +2,7 @@ import { lazy } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatDate, formatDuration } from '../../utils/format';
+import { formatDate, formatDuration } from '../../words/format';
 import { Card } from '../ui';
 
 const MonthCalendar = lazy(() => import('../ui/MonthCalendar'));

@@ -1,5 +1,5 @@
 import { spacing } from '../../constants/theme';
-import { formatDuration } from '../../utils/format';
+import { formatDuration } from '../../words/format';
 import SiteTimeCard from '../sites/SiteTimeCard';
 import { Button, Pill, Row } from '../ui';
 

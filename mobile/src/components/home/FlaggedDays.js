@@ -1,5 +1,5 @@
-import { formatCount, formatDate, formatTime } from '../../utils/format';
-import { FLAG_WORDS, PUNCH_WORDS, REJECTION_WORDS } from '../../utils/wording';
+import { formatCount, formatDate, formatTime } from '../../words/format';
+import { FLAG_WORDS, PUNCH_WORDS, REJECTION_WORDS } from '../../words/punches';
 import { Card, ListRow, Text } from '../ui';
 
 const DAYS_SHOWN = 3;

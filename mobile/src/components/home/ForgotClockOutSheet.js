@@ -1,7 +1,7 @@
 import { SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
 import { useForm } from 'react-hook-form';
 
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime } from '../../words/format';
 import { readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
 import { FormSheet } from '../ui';

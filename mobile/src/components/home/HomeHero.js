@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
-import { STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
+import { formatDate } from '../../words/format';
+import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import { Avatar, Hero, MenuButton, Pill, Row, Text, useRoom } from '../ui';
 
 /** `times` says when the shift began or ended. `badge` goes in the top corner. */

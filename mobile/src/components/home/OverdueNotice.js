@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime } from '../../words/format';
 import { Banner, Button, Row } from '../ui';
 
 /** A shift that has been open for over 16 hours. `overdue` is useShift's. */

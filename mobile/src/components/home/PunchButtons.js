@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { TAP_WORDS } from '../../utils/wording';
+import { TAP_WORDS } from '../../words/punches';
 import { Button, Row } from '../ui';
 
 // In order of rank: the first that applies is the main button. One with a `sheet` asks first.

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatDuration } from '../../utils/format';
+import { formatDuration } from '../../words/format';
 import { Figures } from '../ui';
 
 /** The running minutes of the `day`, and of its open `segment` if there is one. */

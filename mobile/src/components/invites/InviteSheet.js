@@ -2,8 +2,8 @@ import { groupCode } from '@team-attendance/rules';
 
 import { copyText } from '../../platform/clipboard';
 import { shareText } from '../../platform/shareText';
-import { formatDateTime } from '../../utils/format';
-import { describeUsage, inviteMessage } from '../../utils/inviteWording';
+import { formatDateTime } from '../../words/format';
+import { describeUsage, inviteMessage } from '../../words/invites';
 import { Banner, Button, confirm, Heading, ListRow, Sheet, toast, useAction } from '../ui';
 import InviteTicket from './InviteTicket';
 

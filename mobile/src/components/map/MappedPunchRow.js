@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatDistance } from '../../utils/format';
+import { formatDistance } from '../../words/format';
 import { ListRow, Text } from '../ui';
 
 function detailOf({ distanceM, accuracyM, pending }) {

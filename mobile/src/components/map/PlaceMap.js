@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { loadStreetMaps } from '../../platform/streetMaps';
-import { regionAround } from '../../utils/mapFrame';
 import { Text } from '../ui';
+import { regionAround } from './mapFrame';
 import ScaleDrawing from './ScaleDrawing';
 import StreetMap from './StreetMap';
 

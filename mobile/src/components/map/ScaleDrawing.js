@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, spacing, tones } from '../../constants/theme';
-import { formatDistance } from '../../utils/format';
-import { projectionOf, roundLengthWithin } from '../../utils/mapFrame';
+import { formatDistance } from '../../words/format';
 import { Row, Text } from '../ui';
 import DrawnPin from './DrawnPin';
+import { projectionOf, roundLengthWithin } from './mapFrame';
 
 const LONGEST_RULER = 90;
 const RULER_ROOM = 28;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { findMembers, NOBODY_MATCHES } from '../../utils/findMembers';
-import { describeRole } from '../../utils/roleWording';
+import { describeRole } from '../../words/roles';
 import { EmptyState, ListRow, Pill, QueryState, SearchField, Sheet } from '../ui';
+import { findMembers, NOBODY_MATCHES } from './findMembers';
 
 /**
  * Chooses among the members of a `query`, deactivated ones too. Given `chosenIds`, each row is a

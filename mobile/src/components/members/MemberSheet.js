@@ -2,7 +2,7 @@ import { fields, ROLES } from '@team-attendance/rules';
 import { useController, useForm } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
-import { ROLE_WORDS } from '../../utils/roleWording';
+import { ROLE_WORDS } from '../../words/roles';
 import { Button, Chips, FormSheet, Text, TextField, useAction } from '../ui';
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].text }));

@@ -1,6 +1,6 @@
-import { formatCount } from '../../utils/format';
+import { formatCount } from '../../words/format';
+import { countOf, reasonForWait } from '../../words/outbox';
 import { Banner } from '../ui';
-import { countOf, reasonForWait } from './outboxWords';
 
 /** Speaks up only when something is held back: an ordinary send is over in a moment. */
 export default function OutboxBanners({ outbox, onOpen }) {

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime } from '../../words/format';
+import { describeEntry } from '../../words/outbox';
 import { Button, confirm, ListRow, Text, useAction } from '../ui';
-import { describeEntry } from './outboxWords';
 
 /** An unsent entry. One that was set aside gives its reason, and can be discarded. */
 export default function OutboxRow({ entry, sites, calendar, onDiscard }) {

@@ -1,6 +1,6 @@
+import { reasonForWait } from '../../words/outbox';
 import { Banner, Button, EmptyState, Sheet, useAction } from '../ui';
 import OutboxRow from './OutboxRow';
-import { reasonForWait } from './outboxWords';
 
 /** Everything that this phone has yet to send, and why. `outbox` is useOutbox's. */
 export default function OutboxSheet({ outbox, sites, calendar, onClose }) {

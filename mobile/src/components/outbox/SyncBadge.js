@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
+import { countOf } from '../../words/outbox';
 import { Pill, Touchable } from '../ui';
-import { countOf } from './outboxWords';
 
 function lookOf({ waiting, setAside }) {
   if (waiting.length > 0) {

@@ -1,7 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../words/format';
 import { Text } from '../ui';
 
 /** The chart's top row, which follows the bars as they scroll. */

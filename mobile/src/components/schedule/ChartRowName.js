@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { itemWords, plannedWords } from '../../utils/scheduleWording';
+import { itemWords, plannedWords } from '../../words/schedule';
 import { Icon, Text, Touchable } from '../ui';
 
 /** The fixed left end of an item's row: a button, or a checkbox once `selected` is true or false. */

@@ -1,7 +1,7 @@
 import { SCHEDULE_STATUSES } from '@team-attendance/rules';
 
-import { formatPeriod } from '../../utils/format';
-import { actualWords } from '../../utils/scheduleWording';
+import { formatPeriod } from '../../words/format';
+import { actualWords } from '../../words/schedule';
 import { ListRow, Sheet } from '../ui';
 
 /** An item in words, for a member, who cannot change it. */

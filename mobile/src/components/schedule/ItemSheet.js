@@ -9,7 +9,8 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
-import { actualWords } from '../../utils/scheduleWording';
+import { actualWords } from '../../words/schedule';
+import SiteField from '../sites/SiteField';
 import {
   Banner,
   Button,
@@ -22,7 +23,6 @@ import {
   useAction,
 } from '../ui';
 import DuplicateSheet from './DuplicateSheet';
-import SiteField from '../sites/SiteField';
 
 // iOS dismisses only the top one of two Modals that close together; the other then blocks all taps.
 const INNER_SHEET_GONE_MS = 100;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing, tones } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../words/format';
 import SiteDot from '../sites/SiteDot';
 import { Row, Text } from '../ui';
 import ChartDates from './ChartDates';

@@ -2,9 +2,9 @@ import { periodAfter, periodBefore } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
-import { Chips, Stepper, useRoom } from '../ui';
+import { formatDate } from '../../words/format';
 import SiteField from '../sites/SiteField';
+import { Chips, Stepper, useRoom } from '../ui';
 
 const VIEWS = [
   { value: false, title: 'One site' },

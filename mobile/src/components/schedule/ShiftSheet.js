@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { newId } from '../../platform/ids';
-import { formatCount } from '../../utils/format';
+import { formatCount } from '../../words/format';
 import { FormSheet, SIGNED_KEYPAD, TextField } from '../ui';
 
 export default function ShiftSheet({ ids, onShift, onClose }) {

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { formatPeriod } from '../../utils/format';
+import { formatPeriod } from '../../words/format';
 import { Chips, SelectField, Sheet } from '../ui';
 
 const END_OF_MONTH = { value: 0, title: 'End of month' };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, surfaces, tones } from '../../constants/theme';
-import { formatCount, formatDuration } from '../../utils/format';
+import { formatCount, formatDuration } from '../../words/format';
 import { Icon, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 /**

@@ -2,8 +2,8 @@ import { colorOfSite, NO_SITE_NAME } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { formatDistance } from '../../utils/format';
-import { TAP_WORDS } from '../../utils/wording';
+import { formatDistance } from '../../words/format';
+import { TAP_WORDS } from '../../words/punches';
 import { Icon, ListRow, Row, Text, Touchable } from '../ui';
 
 function detailOf({ address, distanceM }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
-import { formatDuration } from '../../utils/format';
+import { formatDuration } from '../../words/format';
 import { Card, NameAndTotal, Row, Text } from '../ui';
 import SiteDot from './SiteDot';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, tones } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../words/format';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';

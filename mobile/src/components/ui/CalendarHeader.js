@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../words/format';
 import Row from './Row';
 import Stepper from './Stepper';
 import Text from './Text';

@@ -1,6 +1,6 @@
 import { lazy, useState } from 'react';
 
-import { formatDate } from '../../utils/format';
+import { formatDate } from '../../words/format';
 import Deferred from './Deferred';
 import SelectField from './SelectField';
 import Sheet from './Sheet';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatPeriod } from '../../utils/format';
+import { formatPeriod } from '../../words/format';
 import Chips from './Chips';
 import DateField from './DateField';
 import Row from './Row';

@@ -1,4 +1,4 @@
-import { formatAge } from '../../utils/format';
+import { formatAge } from '../../words/format';
 import Banner from './Banner';
 import EmptyState from './EmptyState';
 import Spinner from './Spinner';

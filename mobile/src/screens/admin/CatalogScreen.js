@@ -11,7 +11,7 @@ import {
   toast,
 } from '../../components/ui';
 import { newId } from '../../platform/ids';
-import { useCatalog } from '../../store/useCatalog';
+import { useCatalog } from '../../store/online/useCatalog';
 import { searchItems } from '../../utils/searchItems';
 
 const byName = (a, b) => a.name.localeCompare(b.name, undefined, { numeric: true });

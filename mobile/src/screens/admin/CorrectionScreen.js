@@ -17,15 +17,15 @@ import {
   useSubmit,
 } from '../../components/ui';
 import { newId } from '../../platform/ids';
-import { useSession } from '../../store/SessionContext';
-import { useCorrection } from '../../store/useCorrection';
-import { useDayOwner } from '../../store/useDays';
-import { useNames } from '../../store/useNames';
-import { useOwnDays } from '../../store/useOwnTime';
-import { useSitePicker } from '../../store/useSitePicker';
-import { editOf, likelyNextType } from '../../utils/correctionDraft';
-import { formatCount, formatDate } from '../../utils/format';
-import { PUNCH_WORDS } from '../../utils/wording';
+import { editOf, likelyNextType } from '../../store/days/correctionDraft';
+import { useCorrection } from '../../store/days/useCorrection';
+import { useDayOwner } from '../../store/days/useDays';
+import { useNames } from '../../store/offline/useNames';
+import { useOwnDays } from '../../store/offline/useOwnTime';
+import { useSitePicker } from '../../store/offline/useSitePicker';
+import { useSession } from '../../store/session/SessionContext';
+import { formatCount, formatDate } from '../../words/format';
+import { PUNCH_WORDS } from '../../words/punches';
 
 /**
  * An admin's changes to one day, saved together. The route's `start` opens a punch at once:

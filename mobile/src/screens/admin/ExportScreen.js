@@ -5,10 +5,10 @@ import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
 import UnsettledDays from '../../components/exports/UnsettledDays';
 import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useExport, useUnsettledDays } from '../../store/useExport';
-import { useMembers } from '../../store/useMembers';
-import { useOwnStatus } from '../../store/useOwnTime';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useExport, useUnsettledDays } from '../../store/online/useExport';
+import { useMembers } from '../../store/online/useMembers';
+import { useSession } from '../../store/session/SessionContext';
 
 const optionsOf = (kinds, org) =>
   Object.entries(kinds)

@@ -13,10 +13,10 @@ import {
   toast,
   useAction,
 } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { inviteLinkOf, useInviteRevoking, useInvites } from '../../store/useInvites';
-import { useMinute } from '../../store/useMinute';
-import { describeInvite, describeUsage } from '../../utils/inviteWording';
+import { useMinute } from '../../store/offline/useMinute';
+import { inviteLinkOf, useInviteRevoking, useInvites } from '../../store/online/useInvites';
+import { useSession } from '../../store/session/SessionContext';
+import { describeInvite, describeUsage } from '../../words/invites';
 
 export default function InvitesScreen() {
   const { org, calendar } = useSession();

@@ -1,6 +1,7 @@
 import { editableMemberFields } from '@team-attendance/rules';
 import { useState } from 'react';
 
+import { findMembers, NOBODY_MATCHES } from '../../components/members/findMembers';
 import MemberSheet from '../../components/members/MemberSheet';
 import {
   confirm,
@@ -13,11 +14,10 @@ import {
   SearchField,
   toast,
 } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useInviteRevoking } from '../../store/useInvites';
-import { useMemberChange, useMembers } from '../../store/useMembers';
-import { findMembers, NOBODY_MATCHES } from '../../utils/findMembers';
-import { describeRole } from '../../utils/roleWording';
+import { useInviteRevoking } from '../../store/online/useInvites';
+import { useMemberChange, useMembers } from '../../store/online/useMembers';
+import { useSession } from '../../store/session/SessionContext';
+import { describeRole } from '../../words/roles';
 
 export default function MembersScreen() {
   const { member: me } = useSession();

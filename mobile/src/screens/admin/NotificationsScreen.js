@@ -9,9 +9,9 @@ import {
   Text,
   useAction,
 } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useAlerts } from '../../store/useAlerts';
-import { formatDateTime } from '../../utils/format';
+import { useAlerts } from '../../store/online/useAlerts';
+import { useSession } from '../../store/session/SessionContext';
+import { formatDateTime } from '../../words/format';
 
 const LOOKS = {
   clock_in: { icon: 'log-in-outline', tone: 'green' },

@@ -1,8 +1,8 @@
 import FlagPills from '../../components/days/FlagPills';
 import DateTile from '../../components/history/DateTile';
 import { EmptyState, Heading, ListRow, ListScreen } from '../../components/ui';
-import { useReview } from '../../store/useBoard';
-import { formatCount, formatDate } from '../../utils/format';
+import { useReview } from '../../store/online/useBoard';
+import { formatCount, formatDate } from '../../words/format';
 
 export default function ReviewScreen({ navigation }) {
   const query = useReview();

@@ -1,6 +1,6 @@
 import SiteFields from '../../components/catalog/SiteFields';
 import PositionFields from '../../components/map/PositionFields';
-import { useSitePlacing } from '../../store/useMapData';
+import { useSitePlacing } from '../../store/days/useMapData';
 
 export default function SiteForm({ form }) {
   const { sites, startFrom, findPlaces } = useSitePlacing();

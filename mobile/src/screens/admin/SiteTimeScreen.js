@@ -2,15 +2,15 @@ import { periodOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import FigureHero from '../../components/days/FigureHero';
+import { siteTimeItems, sumOf } from '../../components/siteTime/siteTimeItems';
 import TimeBarRow from '../../components/siteTime/TimeBarRow';
 import { EmptyState, ListScreen, PeriodChooser, QueryState } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useSiteTime } from '../../store/useBoard';
-import { useDays } from '../../store/useDays';
-import { useNames } from '../../store/useNames';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { formatDuration } from '../../utils/format';
-import { siteTimeItems, sumOf } from '../../utils/siteTimeItems';
+import { useDays } from '../../store/days/useDays';
+import { useNames } from '../../store/offline/useNames';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useSiteTime } from '../../store/online/useBoard';
+import { useSession } from '../../store/session/SessionContext';
+import { formatDuration } from '../../words/format';
 
 const ASSIGN_HINT = 'Open a day to assign this time to a site.';
 

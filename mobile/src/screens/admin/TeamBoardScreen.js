@@ -2,14 +2,14 @@ import { useCallback, useMemo, useState } from 'react';
 
 import BoardGroup from '../../components/board/BoardGroup';
 import BoardHero from '../../components/board/BoardHero';
+import { boardItems, searchableRows } from '../../components/board/boardItems';
 import BoardRow from '../../components/board/BoardRow';
 import { Chips, EmptyState, ListRow, ListScreen, Pill, SearchField } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useTeamStatus } from '../../store/useBoard';
-import { useMinute } from '../../store/useMinute';
-import { useNames } from '../../store/useNames';
-import { boardItems, searchableRows } from '../../utils/boardItems';
-import { formatCount } from '../../utils/format';
+import { useMinute } from '../../store/offline/useMinute';
+import { useNames } from '../../store/offline/useNames';
+import { useTeamStatus } from '../../store/online/useBoard';
+import { useSession } from '../../store/session/SessionContext';
+import { formatCount } from '../../words/format';
 
 const GROUPINGS = [
   { value: false, title: 'By name', icon: 'people-outline' },

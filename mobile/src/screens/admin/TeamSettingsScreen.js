@@ -16,8 +16,8 @@ import {
   useSubmit,
 } from '../../components/ui';
 import { deviceTimeZone } from '../../platform/timeZone';
-import { useSession } from '../../store/SessionContext';
-import { useSettingsChange } from '../../store/useSettingsChange';
+import { useSettingsChange } from '../../store/online/useSettingsChange';
+import { useSession } from '../../store/session/SessionContext';
 import { changesBetween } from '../../utils/changesBetween';
 
 const SETTINGS = ['name', 'timeZone', ...Object.keys(DEFAULT_SETTINGS)];

@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isOwner } from '@team-attendance/rules';
 
 import { Button, Card, ListRow } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useCanChangeTeam } from '../../store/useCanChangeTeam';
-import { useMembers } from '../../store/useMembers';
+import { useCanChangeTeam } from '../../store/online/useCanChangeTeam';
+import { useMembers } from '../../store/online/useMembers';
+import { useSession } from '../../store/session/SessionContext';
 
 const DONE = { icon: 'checkmark-circle', tone: 'green', detail: 'Done' };
 

@@ -6,8 +6,8 @@ import EntryPage from '../../components/entry/EntryPage';
 import JoinCard from '../../components/entry/JoinCard';
 import { Button, Chips, toast } from '../../components/ui';
 import { deviceTimeZone } from '../../platform/timeZone';
-import { useInviteLink } from '../../store/InviteLinkContext';
-import { useSession } from '../../store/SessionContext';
+import { useInviteLink } from '../../store/session/InviteLinkContext';
+import { useSession } from '../../store/session/SessionContext';
 import { useJoinForm } from './useJoinForm';
 import { useSignOut } from './useSignOut';
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
+import { isOnTheClock } from '../../components/board/boardItems';
 import JoinCard from '../../components/entry/JoinCard';
 import { Banner, confirm, EmptyState, Screen, toast } from '../../components/ui';
-import { useInviteLink } from '../../store/InviteLinkContext';
-import { useSession } from '../../store/SessionContext';
-import { useOutbox } from '../../store/useOutbox';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { isOnTheClock } from '../../utils/boardItems';
+import { useOutbox } from '../../store/offline/useOutbox';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useInviteLink } from '../../store/session/InviteLinkContext';
+import { useSession } from '../../store/session/SessionContext';
 import { useJoinForm } from './useJoinForm';
 
 /** For a deactivated member, and for someone who created a team when they meant to join one. */

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 
 import EntryPage from '../../components/entry/EntryPage';
 import { Banner, Button, Card, Text, TextField, useSubmit } from '../../components/ui';
-import { useInviteLink } from '../../store/InviteLinkContext';
-import { useSession } from '../../store/SessionContext';
+import { useInviteLink } from '../../store/session/InviteLinkContext';
+import { useSession } from '../../store/session/SessionContext';
 
 const SIGN_IN = {
   action: 'Sign in',

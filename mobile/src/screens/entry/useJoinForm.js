@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { toast } from '../../components/ui';
-import { useInviteLink } from '../../store/InviteLinkContext';
-import { useSession } from '../../store/SessionContext';
+import { useInviteLink } from '../../store/session/InviteLinkContext';
+import { useSession } from '../../store/session/SessionContext';
 
 /** The joining form, filled in from an invite link, and what submits it. */
 export function useJoinForm(displayName = '') {

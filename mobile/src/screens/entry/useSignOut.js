@@ -1,7 +1,7 @@
 import { clearFeedback, confirm } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useEngineState } from '../../store/useEngineState';
-import { formatCount } from '../../utils/format';
+import { useEngineState } from '../../store/offline/useEngineState';
+import { useSession } from '../../store/session/SessionContext';
+import { formatCount } from '../../words/format';
 
 /** Signs out after asking, since signing in again needs a signal. */
 export function useSignOut() {

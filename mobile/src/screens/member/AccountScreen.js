@@ -14,10 +14,10 @@ import {
   useLeaveGuard,
   useSubmit,
 } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useCanChangeTeam } from '../../store/useCanChangeTeam';
-import { useMemberChange } from '../../store/useMembers';
-import { describeRole } from '../../utils/roleWording';
+import { useCanChangeTeam } from '../../store/online/useCanChangeTeam';
+import { useMemberChange } from '../../store/online/useMembers';
+import { useSession } from '../../store/session/SessionContext';
+import { describeRole } from '../../words/roles';
 
 const currentPassword = lineField('your current password');
 

@@ -1,6 +1,7 @@
 import { canContinue, isAdmin } from '@team-attendance/rules';
 import { useState } from 'react';
 
+import { isOnTheClock } from '../../components/board/boardItems';
 import ChangesCard from '../../components/days/ChangesCard';
 import DayTimeline from '../../components/days/DayTimeline';
 import FlagsCard from '../../components/days/FlagsCard';
@@ -8,16 +9,15 @@ import PunchesCard from '../../components/days/PunchesCard';
 import WorkedHero from '../../components/days/WorkedHero';
 import SiteTimeCard from '../../components/sites/SiteTimeCard';
 import { Banner, Card, confirm, EmptyState, Pill, toast, useAction } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useFlagAcceptance } from '../../store/useCorrection';
-import { useDayChanges } from '../../store/useDays';
-import { useNames } from '../../store/useNames';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { isOnTheClock } from '../../utils/boardItems';
-import { missingClockOut } from '../../utils/correctionDraft';
-import { describeDaySpan } from '../../utils/dayWording';
-import { formatDuration } from '../../utils/format';
-import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../utils/wording';
+import { missingClockOut } from '../../store/days/correctionDraft';
+import { useFlagAcceptance } from '../../store/days/useCorrection';
+import { useDayChanges } from '../../store/days/useDays';
+import { useNames } from '../../store/offline/useNames';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useSession } from '../../store/session/SessionContext';
+import { describeDaySpan } from '../../words/days';
+import { formatDuration } from '../../words/format';
+import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import DayExtras from './DayExtras';
 import SegmentActions from './SegmentActions';
 

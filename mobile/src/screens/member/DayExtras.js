@@ -1,6 +1,6 @@
 import NoteCard from '../../components/extras/NoteCard';
 import PhotoCard from '../../components/extras/PhotoCard';
-import { useDayExtras } from '../../store/useDayExtras';
+import { useDayExtras } from '../../store/days/useDayExtras';
 
 /** The note and photos on Day detail. A member edits their own; admins read everyone's. */
 export default function DayExtras({ day, isOwn }) {

@@ -1,9 +1,9 @@
 import { addDays } from '@team-attendance/rules';
 
 import { IconButton, QueryState, Screen, Stepper } from '../../components/ui';
-import { useDay, useDayOwner } from '../../store/useDays';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { formatDate } from '../../utils/format';
+import { useDay, useDayOwner } from '../../store/days/useDays';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { formatDate } from '../../words/format';
 import DayBody from './DayBody';
 import { useTodayOnTabPress } from './useTodayOnTabPress';
 

@@ -16,13 +16,13 @@ import {
   Screen,
   Stepper,
 } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useDayOwner, useDays } from '../../store/useDays';
-import { useMembers } from '../../store/useMembers';
-import { useNames } from '../../store/useNames';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { formatCount, formatDates, formatYears } from '../../utils/format';
-import { PENDING_PILL } from '../../utils/wording';
+import { useDayOwner, useDays } from '../../store/days/useDays';
+import { useNames } from '../../store/offline/useNames';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useMembers } from '../../store/online/useMembers';
+import { useSession } from '../../store/session/SessionContext';
+import { formatCount, formatDates, formatYears } from '../../words/format';
+import { PENDING_PILL } from '../../words/punches';
 import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 const VIEWS = [

@@ -2,8 +2,8 @@ import ForgotClockOutSheet from '../../components/home/ForgotClockOutSheet';
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
 import SitePicker from '../../components/sites/SitePicker';
 import VehiclePicker from '../../components/sites/VehiclePicker';
-import { useSession } from '../../store/SessionContext';
-import { useSitePicker } from '../../store/useSitePicker';
+import { useSitePicker } from '../../store/offline/useSitePicker';
+import { useSession } from '../../store/session/SessionContext';
 
 function sitePickersFor({ segment, day, taps }, { tap, setLabels }) {
   const sitePunch = segment && day.punches.find(({ id }) => id === segment.sitePunchId);

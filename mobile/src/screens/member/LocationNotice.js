@@ -1,6 +1,6 @@
 import { Banner, useAction } from '../../components/ui';
-import { useLocationNotice } from '../../store/useLocationNotice';
-import { LOCATION_EXPLANATION } from '../../utils/wording';
+import { useLocationNotice } from '../../store/offline/useLocationNotice';
+import { LOCATION_EXPLANATION } from '../../words/punches';
 
 /** A banner and never a dialog, so that nothing stands between a member and a punch. */
 export default function LocationNotice({ brief }) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import PunchButtons from '../../components/home/PunchButtons';
 import { Card } from '../../components/ui';
 import { spacing } from '../../constants/theme';
-import { useSettling } from '../../store/usePunch';
+import { useSettling } from '../../store/offline/usePunch';
 
 /**
  * `children` above and `below` beneath the punch buttons, which get the other props. It watches `settling` itself, so

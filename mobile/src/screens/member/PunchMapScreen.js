@@ -5,11 +5,11 @@ import MappedPunchRow from '../../components/map/MappedPunchRow';
 import PunchPins from '../../components/map/PunchPins';
 import { EmptyState, ListScreen, Sheet, Stepper } from '../../components/ui';
 import { colors } from '../../constants/theme';
-import { useSession } from '../../store/SessionContext';
-import { useMappedPunches } from '../../store/useMapData';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { formatDate, formatTime } from '../../utils/format';
-import { PUNCH_WORDS } from '../../utils/wording';
+import { useMappedPunches } from '../../store/days/useMapData';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useSession } from '../../store/session/SessionContext';
+import { formatDate, formatTime } from '../../words/format';
+import { PUNCH_WORDS } from '../../words/punches';
 
 export default function PunchMapScreen() {
   const { member, calendar, sites } = useSession();

@@ -9,12 +9,12 @@ import ScheduleScope from '../../components/schedule/ScheduleScope';
 import ShiftSheet from '../../components/schedule/ShiftSheet';
 import { Button, EmptyState, QueryState, Screen, toast } from '../../components/ui';
 import { newId } from '../../platform/ids';
-import { useSession } from '../../store/SessionContext';
-import { useOwnStatus } from '../../store/useOwnTime';
-import { useSchedule } from '../../store/useSchedule';
-import { useSitePicker } from '../../store/useSitePicker';
-import { formatCount } from '../../utils/format';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useSitePicker } from '../../store/offline/useSitePicker';
+import { useSchedule } from '../../store/online/useSchedule';
+import { useSession } from '../../store/session/SessionContext';
 import { toggled } from '../../utils/toggled';
+import { formatCount } from '../../words/format';
 
 const NO_ITEMS = [];
 

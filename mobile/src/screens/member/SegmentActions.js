@@ -5,10 +5,10 @@ import WorkTypeSheet from '../../components/home/WorkTypeSheet';
 import SitePicker from '../../components/sites/SitePicker';
 import VehiclePicker from '../../components/sites/VehiclePicker';
 import { toast } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { useNames } from '../../store/useNames';
-import { useSitePicker } from '../../store/useSitePicker';
-import { describeSpan } from '../../utils/dayWording';
+import { useNames } from '../../store/offline/useNames';
+import { useSitePicker } from '../../store/offline/useSitePicker';
+import { useSession } from '../../store/session/SessionContext';
+import { describeSpan } from '../../words/days';
 
 function correctionRows(segment, clock, onCorrect) {
   const split = {

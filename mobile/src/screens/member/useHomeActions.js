@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { toast } from '../../components/ui';
-import { useSession } from '../../store/SessionContext';
-import { usePunch } from '../../store/usePunch';
-import { formatDateTime } from '../../utils/format';
-import { LOCATION_EXPLANATION } from '../../utils/wording';
+import { usePunch } from '../../store/offline/usePunch';
+import { useSession } from '../../store/session/SessionContext';
+import { formatDateTime } from '../../words/format';
+import { LOCATION_EXPLANATION } from '../../words/punches';
 
 /**
  * Home's taps and label changes for `shift` (see useShift). `notice` is a Banner's props, and stays

@@ -1,0 +1,14 @@
+import { searchItems } from '../../utils/searchItems';
+
+const activeFirst = (a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName);
+
+/** The `members` whose name or e-mail matches `search`, by name, with deactivated ones last. */
+export const findMembers = (members, search) =>
+  searchItems([...members].sort(activeFirst), search, (one) => [one.displayName, one.email]);
+
+/** EmptyState's props. */
+export const NOBODY_MATCHES = {
+  icon: 'search',
+  title: 'Nobody matches',
+  text: 'Try part of a name or e-mail.',
+};

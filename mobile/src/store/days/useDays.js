@@ -1,0 +1,72 @@
+import { addDays, emptyDay, MINUTE } from '@team-attendance/rules';
+
+import { listDayChanges, listDays, listPunches } from '../../api/dayCalls';
+import { useOwnDays } from '../offline/useOwnTime';
+import { POLL_MS, useLiveQuery } from '../online/useLiveQuery';
+import { useMembers } from '../online/useMembers';
+import { useSession } from '../session/SessionContext';
+
+const blankDay = (date) => ({ ...emptyDay(date), note: null, photos: [], punches: [] });
+const byDate = (a, b) => a.date.localeCompare(b.date);
+
+/** Whose days a screen shows: the signed-in member's, unless `memberId` names another. */
+export function useDayOwner(memberId) {
+  const { member } = useSession();
+  const isOwn = !memberId || memberId === member.id;
+  const { data: members } = useMembers({ enabled: !isOwn });
+  const owner = isOwn ? member : members?.find(({ id }) => id === memberId);
+  return { id: memberId ?? member.id, name: owner?.displayName, isOwn };
+}
+
+/** What the phone itself knows of a range: its `days` there, if it holds any part of it. */
+function useSavedPart(memberId, from, to) {
+  const { member, engine } = useSession();
+  const { days, savedFrom } = useOwnDays(from, to);
+  const holds = (date) => memberId === member.id && (!savedFrom || date >= savedFrom);
+  const saved = days.filter(({ date }) => holds(date));
+  return { days: saved, holds, savedFrom, refetch: engine.sync };
+}
+
+/** A member's days in date order, as a query. One's own come from the phone as far as it has them. */
+export function useDays({ memberId, from, to, enabled = true }) {
+  const saved = useSavedPart(memberId, from, to);
+  const range = { memberId, from, to: saved.holds(to) ? addDays(saved.savedFrom ?? to, -1) : to };
+  const query = useLiveQuery({
+    queryKey: ['time', 'days', range],
+    queryFn: () => listDays(range),
+    enabled: enabled && !saved.holds(from),
+    refetchInterval: MINUTE,
+  });
+  if (saved.holds(from)) return { data: saved.days.sort(byDate), refetch: saved.refetch };
+  return { ...query, data: query.data && [...query.data, ...saved.days].sort(byDate) };
+}
+
+async function fetchDay(memberId, date) {
+  const range = { memberId, from: date, to: date };
+  const [days, punches] = await Promise.all([listDays(range), listPunches(range)]);
+  return { ...blankDay(date), ...days[0], punches };
+}
+
+/** One day with its `punches`, as a query. */
+export function useDay(memberId, date) {
+  const saved = useSavedPart(memberId, date, date);
+  const query = useLiveQuery({
+    queryKey: ['time', 'day', memberId, date],
+    queryFn: () => fetchDay(memberId, date),
+    enabled: !saved.holds(date),
+    refetchInterval: POLL_MS,
+  });
+  return saved.holds(date)
+    ? { data: saved.days[0] ?? blankDay(date), refetch: saved.refetch }
+    : query;
+}
+
+/** The changes made to a day, read again whenever one of its punches has a new version. */
+export function useDayChanges(memberId, { date, punches }) {
+  const version = Math.max(0, ...punches.map((punch) => punch.version ?? 0));
+  return useLiveQuery({
+    queryKey: ['time', 'changes', memberId, date, version],
+    queryFn: () => listDayChanges(memberId, date),
+    placeholderData: (previous) => previous,
+  });
+}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import { useSession } from '../session/SessionContext';
+import { useEngineState } from './useEngineState';
+
+/**
+ * The user's unsent entries (see sync/outbox.js): those `waiting`, those `setAside` with a
+ * `problem`, and `waitReason`, the error that holds the waiting ones back, or null.
+ */
+export function useOutbox() {
+  const { engine } = useSession();
+  const entries = useEngineState((state) => state.entries);
+  const waitReason = useEngineState((state) => state.waitReason);
+  return useMemo(
+    () => ({
+      waiting: entries.filter((entry) => !entry.problem),
+      setAside: entries.filter((entry) => entry.problem),
+      waitReason,
+      syncNow: engine.syncEverything,
+      discard: engine.discard,
+    }),
+    [engine, entries, waitReason],
+  );
+}

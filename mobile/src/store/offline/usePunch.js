@@ -1,0 +1,27 @@
+import { locate } from '../../platform/location';
+import { useSession } from '../session/SessionContext';
+import { useEngineState } from './useEngineState';
+import { useLocationNotice } from './useLocationNotice';
+
+/** True just after a tap, while another would be the second half of a double tap. */
+export const useSettling = () => useEngineState((state) => state.settling);
+
+/**
+ * What a member does on Home. Each call resolves once it is on disk, or rejects with words to show.
+ * `onFirstLocate` runs before location is asked of a member who has not acknowledged the explanation.
+ */
+export function usePunch({ onFirstLocate }) {
+  const { engine } = useSession();
+  const { notice } = useLocationNotice();
+
+  function explainAndLocate() {
+    if (notice === 'explanation') onFirstLocate();
+    return locate();
+  }
+
+  return {
+    tap: (request) => engine.tap(request, explainAndLocate),
+    relabel: engine.relabel,
+    chooseForNextShift: engine.chooseForNextShift,
+  };
+}

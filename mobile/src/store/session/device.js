@@ -1,0 +1,35 @@
+import { client } from '../../api/client';
+import { createDeviceCalls } from '../../api/deviceCalls';
+import { reportError, setReportedMember } from '../../platform/crashReports';
+import { newId } from '../../platform/ids';
+import { photoFiles } from '../../platform/photoFiles';
+import { storage } from '../../platform/storage';
+import { createDevice } from '../../sync/createDevice';
+import { watchDevice } from '../../sync/watchDevice';
+import { deliverAlerts } from './alertDelivery';
+
+const clock = {
+  now: () => Date.now(),
+  random: () => Math.random(),
+  setTimeout: (work, ms) => setTimeout(work, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+/** The one device that the screens, the widgets and background work all share. */
+export const device = createDevice({
+  storage,
+  calls: createDeviceCalls(client),
+  clock,
+  newId,
+  photoFiles,
+  onSyncFailure: (error, lane) => reportError(error, `sync/${lane}`),
+});
+
+watchDevice(device, (engine) => setReportedMember(engine?.getState().profile.member?.id ?? null));
+
+export async function syncDevice() {
+  const engine = await device.openEngine();
+  if (!engine) return;
+  await engine.sync();
+  await deliverAlerts(engine.getState().profile.member);
+}

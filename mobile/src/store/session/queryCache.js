@@ -1,0 +1,74 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { DAY } from '@team-attendance/rules';
+
+import { storage } from '../../platform/storage';
+import { SAVED_PREFIX } from '../../sync/savedCopy';
+
+const KEPT_FOR = 14 * DAY;
+// It is rewritten whole at each change, and punches must always find room.
+const MAX_SAVED_CHARACTERS = 500_000;
+
+export const QUERY_CACHE_SUFFIX = '/queries';
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // 'always' lets a call fail and say that it needs a signal, instead of pausing unseen.
+      queries: {
+        networkMode: 'always',
+        gcTime: KEPT_FOR,
+        retry: (failures, error) => failures < 1 && error.code === 'server_error',
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+function newestThatFit({ clientState, ...rest }) {
+  let room = MAX_SAVED_CHARACTERS;
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...rest, clientState: { mutations: [], queries } });
+}
+
+/**
+ * Keeps a member's last known replies on the phone, except queries with `meta: {saved: false}`.
+ * Returns a function that stops it.
+ */
+export function keepQueriesSaved(queryClient, { userId, id: memberId }) {
+  let stopped = false;
+  const persister = createAsyncStoragePersister({
+    key: SAVED_PREFIX + userId + QUERY_CACHE_SUFFIX,
+    serialize: newestThatFit,
+    storage: {
+      getItem: storage.get,
+      // A throttled write can fall due after signing out.
+      setItem: async (key, text) => stopped || storage.set(key, text),
+      removeItem: (key) => storage.remove([key]),
+    },
+  });
+  const [unsubscribe] = persistQueryClient({
+    queryClient,
+    persister,
+    maxAge: KEPT_FOR,
+    buster: memberId,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
+    },
+  });
+  return () => {
+    stopped = true;
+    unsubscribe();
+  };
+}

@@ -1,0 +1,30 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { onReconnect } from '../../platform/connectivity';
+
+const SYNC_EVERY_MS = 30_000;
+
+/** Syncs on launch, on coming to the front, on reconnecting, and now and then while in front. */
+export function useSyncTriggers(engine, queryClient) {
+  useEffect(() => {
+    if (!engine) return undefined;
+    engine.sync();
+    const appState = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') engine.sync();
+    });
+    const stopListening = onReconnect(() => {
+      engine.sync();
+      queryClient.invalidateQueries();
+    });
+    // It sends too, for what another tab left unsent when it was closed.
+    const timer = setInterval(() => focusManager.isFocused() && engine.sync(), SYNC_EVERY_MS);
+    return () => {
+      appState.remove();
+      stopListening();
+      clearInterval(timer);
+    };
+  }, [engine, queryClient]);
+}
