@@ -55,14 +55,15 @@ function createCaller(app, currentToken) {
   };
 }
 
-/** The real app on a real, empty database, removed when the calling test or file ends. */
+/** The real app on a real database (empty, or in `storage`), removed when the calling test or file ends. */
 export async function startServer({
   now = '2026-03-10T12:00:00Z',
   onRoute,
   postgres,
+  storage,
   ...options
 } = {}) {
-  const storage = await createStorage({ postgres });
+  storage ??= await createStorage({ postgres });
   const db = await openDatabase(storage);
   const clock = createClock(now);
   const app = buildApp({ db, clock, dataDir: storage.dataDir, ...options });

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { cp, readFile } from 'node:fs/promises';
+
+import { createStorage } from './database.js';
+import { ok, startServer } from './server.js';
+
+// The data folders under releases/ were written by those releases, through scripts/keep-release.js.
+const inRelease = (name) => new URL(`../releases/0.1.0/${name}`, import.meta.url);
+
+export const released = JSON.parse(await readFile(inRelease('answers.json')));
+
+/** A copy of the released data folder, on SQLite. With `postgres`, `databaseUrl` is an empty database. */
+export async function copyReleasedData({ postgres = false } = {}) {
+  const storage = await createStorage({ postgres });
+  await cp(inRelease('data'), storage.dataDir, { recursive: true });
+  return storage;
+}
+
+/** The present server on `storage`, at the time when the release stopped, with its `owner` signed in. */
+export async function openReleasedData(storage) {
+  const server = await startServer({ now: released.now, storage });
+  const { token } = await ok(server.signedOut.post('/auth/login', released.signIn));
+  return { ...server, owner: server.withToken(token) };
+}
+
+/** `actual` without the fields and flags that later releases have added. */
+function asIn(expected, actual, name) {
+  if (name === 'flags' || name === 'causes') {
+    const known = JSON.stringify(expected);
+    return actual.filter((each) => known.includes(`"${each.flag ?? each}"`));
+  }
+  if (!expected || !actual || typeof expected !== 'object') return actual;
+  if (Array.isArray(actual)) return actual.map((each, at) => asIn(expected[at], each));
+  return Object.fromEntries(
+    Object.keys(expected).map((key) => [key, asIn(expected[key], actual[key], key)]),
+  );
+}
+
+const byMember = (rows) => Object.fromEntries(rows.map((row) => [row.memberId, row]));
+
+export async function assertAnswersAsReleased({ owner }) {
+  for (const [url, expected] of Object.entries(released.answers)) {
+    assert.deepEqual(asIn(expected, await ok(owner.get(url))), expected, url);
+  }
+  const board = byMember((await ok(owner.get('/team/status'))).members);
+  assert.deepEqual(asIn(byMember(released.board), board), byMember(released.board));
+
+  const { text, ...period } = released.csv;
+  const job = await ok(owner.post('/exports', { type: 'attendance', format: 'csv', ...period }));
+  assert.equal(String(await ok(owner.get(job.filePath))), text);
+
+  const photo = await ok(owner.get(`/photos/${released.photoId}`));
+  assert.equal(photo.subarray(0, 2).toString('hex'), 'ffd8');
+}
