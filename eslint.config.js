@@ -33,6 +33,22 @@ const NOT_IN_HERMES = [
   ),
 ];
 
+// From the top down. Each imports only from those after it, and from the punch log only its index.
+const SERVER_LAYERS = [
+  'commands',
+  'http',
+  'routes',
+  'services',
+  'reports',
+  'punchLog',
+  'queries',
+  'gateways',
+  'input',
+  'db',
+];
+const keepBelow = (layer, at) =>
+  forbid(`server/${layer}`, ['test', ...SERVER_LAYERS.slice(0, at)], ['/punchLog/(?!index\\.js$)']);
+
 const VIEWS = ['navigation', 'screens', 'components'];
 
 export default [
@@ -99,10 +115,22 @@ export default [
   forbid('mobile/src/sync', [...VIEWS, 'store', 'api', 'platform'], ['^(react|expo|@react)']),
   forbid('mobile/src/api', [...VIEWS, 'store', 'sync']),
   forbid('mobile/src/platform', [...VIEWS, 'store', 'sync', 'api']),
-  forbid('mobile/src/utils', [...VIEWS, 'store', 'sync', 'api', 'platform']),
-  forbid('server/routes', ['db']),
-  forbid('server/services', ['routes']),
-  forbid('server/reports', ['routes']),
-  forbid('server/gateways', ['routes', 'services']),
-  forbid('server/db', ['routes', 'services', 'gateways']),
+  forbid('mobile/src/{utils,words}', [...VIEWS, 'store', 'sync', 'api', 'platform']),
+  ...SERVER_LAYERS.map(keepBelow),
+  forbid('server/routes', ['http', 'commands', 'db', 'punchLog']),
+  forbid('server/reports', ['http', 'commands', 'routes', 'services', 'punchLog']),
+  {
+    files: ['server/**/*.js'],
+    ignores: [...TESTS, 'server/punchLog/**', 'server/db/migrations/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^(punches|days|punchChanges)$/]',
+          message: 'Only server/punchLog writes punches, days and their history.',
+        },
+      ],
+    },
+  },
 ];
