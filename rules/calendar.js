@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { addDays, FIRST_DATE, toInstant, utcDateOf } from './dates.js';
+import { FIRST_DATE, toInstant, utcDateOf } from './dates.js';
 import { DAY, MINUTE } from './limits.js';
 
 export const timeZoneNames = () => moment.tz.names();
@@ -12,20 +12,10 @@ const wallClockOf = (zone, ms) => ms - zone.utcOffset(ms) * MINUTE;
 
 const readWallClock = (date, time) => Date.parse(`${date}T${time}:00Z`);
 
-function instantOf(zone, date, time) {
+/** When the clocks of `timeZone` read `time` on `date`. A time that they skip moves on with them. */
+export function instantIn(timeZone, date, time) {
   const wallClock = readWallClock(date, time);
-  return wallClock + zone.parse(wallClock) * MINUTE;
-}
-
-function standardHoursOn(era, date) {
-  if (!era.hoursByDate.has(date)) {
-    const endDate = era.stdEnd < era.stdStart ? addDays(date, 1) : date;
-    era.hoursByDate.set(date, {
-      start: instantOf(era.zone, date, era.stdStart),
-      end: instantOf(era.zone, endDate, era.stdEnd),
-    });
-  }
-  return era.hoursByDate.get(date);
+  return wallClock + moment.tz.zone(timeZone).parse(wallClock) * MINUTE;
 }
 
 // Clamped so that dates never run backwards when a team changes zone: replays start from a date.
@@ -37,22 +27,22 @@ function dateIn(era, ms) {
 
 function readEras(hoursHistory) {
   const eras = [];
-  for (const { since, timeZone, stdStart, stdEnd } of hoursHistory) {
+  for (const entry of hoursHistory) {
     const previous = eras.at(-1);
-    const start = previous ? Date.parse(since) : -Infinity;
+    const start = previous ? Date.parse(entry.since) : -Infinity;
     const earliestDate = previous ? dateIn(previous, start - 1) : FIRST_DATE;
-    const zone = moment.tz.zone(timeZone);
-    eras.push({ start, earliestDate, zone, stdStart, stdEnd, hoursByDate: new Map() });
+    eras.push({ start, earliestDate, zone: moment.tz.zone(entry.timeZone), entry });
   }
   return eras.reverse();
 }
 
 /**
- * A team's dates, clock times and standard hours. Instants are epoch milliseconds.
- * `hoursHistory` is `[{since, timeZone, stdStart, stdEnd}]`, oldest first; the first covers all earlier time.
+ * A team's dates and clock times, from its `hoursHistory`. Instants are epoch milliseconds.
+ * It cannot count anyone's minutes: that takes their hours, from `createHours`.
  */
 export function createCalendar(hoursHistory) {
   const newestFirst = readEras(hoursHistory);
+  const zones = [...new Set(newestFirst.map(({ zone }) => zone))];
   const eraAt = (ms) => newestFirst.find((era) => era.start <= ms);
   const dateOf = (ms) => dateIn(eraAt(ms), ms);
 
@@ -65,7 +55,7 @@ export function createCalendar(hoursHistory) {
   /** The instants when the team's clock reads `time` on `date`: daylight saving makes it none or two. */
   function instantsAt(date, time) {
     const wallClock = readWallClock(date, time);
-    const candidates = newestFirst.flatMap(({ zone }) =>
+    const candidates = zones.flatMap((zone) =>
       [-DAY, DAY].map((shift) => wallClock + zone.utcOffset(wallClock + shift) * MINUTE),
     );
     return [...new Set(candidates)]
@@ -73,15 +63,15 @@ export function createCalendar(hoursHistory) {
       .sort((a, b) => a - b);
   }
 
-  /** The standard hours `{start, end}` that a shift is measured against. */
-  function standardHoursFor(shiftStart, shiftEnd) {
-    const era = eraAt(shiftStart);
-    const date = dateIn(era, shiftStart);
-    const dayBefore = standardHoursOn(eraAt(shiftStart - DAY), addDays(date, -1));
-    if (shiftStart >= dayBefore.start && shiftStart < dayBefore.end) return dayBefore;
-    const dayAfter = standardHoursOn(era, addDays(date, 1));
-    const insideDayAfter = Math.min(shiftEnd, dayAfter.end) - Math.max(shiftStart, dayAfter.start);
-    return insideDayAfter * 2 > shiftEnd - shiftStart ? dayAfter : standardHoursOn(era, date);
+  /** The first instant of `date`. Searched for, since a change of zone can begin a date at any time. */
+  function startOf(date) {
+    let [before, within] = [Date.parse(date) - DAY, Date.parse(date) + DAY];
+    while (within - before > 1) {
+      const middle = Math.floor((before + within) / 2);
+      if (dateOf(middle) < date) before = middle;
+      else within = middle;
+    }
+    return within;
   }
 
   /** The next `count` stretches `{from, aheadMs}` of the team's clock against UTC, for code with no zones. */
@@ -99,22 +89,9 @@ export function createCalendar(hoursHistory) {
     dateTimeOf,
     timeOf: (ms) => dateTimeOf(ms).slice(11),
     instantsAt,
+    startOf,
     offsetsFrom,
-    standardHoursFor,
+    /** The entry of the history that is in force at an instant. */
+    entryAt: (ms) => eraAt(ms).entry,
   };
-}
-
-/** The history after a team changes its zone or standard hours, which apply from today on. */
-export function changeHours(hoursHistory, { timeZone, stdStart, stdEnd }, now) {
-  const last = hoursHistory.at(-1);
-  if (last.timeZone === timeZone && last.stdStart === stdStart && last.stdEnd === stdEnd) {
-    return hoursHistory;
-  }
-  const midnightIn = (zone) => moment.tz(now, zone).startOf('day').toISOString();
-  const midnight = midnightIn(last.timeZone);
-  // Today in either zone, so that a mistaken zone can be undone even if it is already tomorrow there.
-  const replacesLast =
-    last.since !== null && (last.since >= midnight || last.since >= midnightIn(timeZone));
-  const kept = replacesLast ? hoursHistory.slice(0, -1) : hoursHistory;
-  return [...kept, { since: replacesLast ? last.since : midnight, timeZone, stdStart, stdEnd }];
 }

@@ -18,9 +18,9 @@ function findEditable(byId, punchId) {
 }
 
 /** The other half of a "Clock in with travel", whether or not the two were accepted. */
-function travelPartnerOf(punch, log) {
+function travelPartnerOf(punch, judged) {
   if (!SHIFT_OPENERS.includes(punch.type)) return undefined;
-  return log.find(
+  return judged.find(
     (other) =>
       other.rejectReason !== 'voided' &&
       other.deviceTime === punch.deviceTime &&
@@ -37,9 +37,9 @@ const retimed = (punch, deviceTime) => ({
   acceptedFlags: [],
 });
 
-function edit({ punchId, deviceTime, siteId }, { byId, log, now }) {
+function edit({ punchId, deviceTime, siteId }, { byId, judged, now }) {
   let punch = findEditable(byId, punchId);
-  const partner = byId.get(travelPartnerOf(punch, log)?.id);
+  const partner = byId.get(travelPartnerOf(punch, judged)?.id);
   if (deviceTime || punch.rejectReason === 'future')
     refuseFuture(deviceTime ?? punch.deviceTime, now);
   if (siteId !== undefined) punch = { ...punch, siteId };
@@ -85,19 +85,22 @@ function refuseNewRejections(replay, mustStand, calendar) {
  * Returns the new `replay`, and `changed`: `[{op, before, after}]` for the history.
  * Throws a `Refusal` coded `future_time`, `not_found` or `conflict`.
  */
-export function applyCorrection(punches, changes, { calendar, now, newId, editedBy, reason }) {
-  const log = replayLog(punches, calendar).punches;
-  const byId = new Map(log.map((punch) => [punch.id, punch]));
+export function applyCorrection(punches, changes, { hours, now, newId, editedBy, reason }) {
+  const judged = replayLog(punches, hours).punches;
+  const byId = new Map(judged.map((punch) => [punch.id, punch]));
   const changed = [];
   for (const change of changes) {
-    for (const punch of OPERATIONS[change.op](change, { byId, log, now, newId })) {
+    for (const punch of OPERATIONS[change.op](change, { byId, judged, now, newId })) {
       const after = { ...punch, editedBy, editReason: reason };
       changed.push({ op: change.op, before: byId.get(punch.id) ?? null, after });
       byId.set(punch.id, after);
     }
   }
-  const replay = replayLog([...byId.values()], calendar);
-  const mustStand = [...log.filter((punch) => !punch.rejectReason), ...changed.map((c) => c.after)];
-  refuseNewRejections(replay, new Set(mustStand.map(({ id }) => id)), calendar);
+  const replay = replayLog([...byId.values()], hours);
+  const mustStand = [
+    ...judged.filter((punch) => !punch.rejectReason),
+    ...changed.map((c) => c.after),
+  ];
+  refuseNewRejections(replay, new Set(mustStand.map(({ id }) => id)), hours.calendar);
   return { replay, changed };
 }

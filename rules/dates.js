@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import { DAY, HOUR, MINUTE } from './limits.js';
 
 const DATE_PATTERN = /^(19[7-9]\d|[2-9]\d{3})-\d{2}-\d{2}$/;
@@ -59,22 +57,3 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 
 export const datesIn = ({ from, to }) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
-
-function closingDateIn(month, closingDay) {
-  return month
-    .clone()
-    .date(closingDay || month.daysInMonth())
-    .format('YYYY-MM-DD');
-}
-
-/** The closing period that holds `date`. A `closingDay` of 0 is the end of the month. */
-export function periodOf(date, closingDay) {
-  const month = moment.utc(date).startOf('month');
-  if (date > closingDateIn(month, closingDay)) month.add(1, 'month');
-  const previousClosing = closingDateIn(month.clone().subtract(1, 'month'), closingDay);
-  return { from: addDays(previousClosing, 1), to: closingDateIn(month, closingDay) };
-}
-
-export const periodBefore = (period, closingDay) => periodOf(addDays(period.from, -1), closingDay);
-
-export const periodAfter = (period, closingDay) => periodOf(addDays(period.to, 1), closingDay);

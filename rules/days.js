@@ -1,11 +1,12 @@
 import { toInstant } from './dates.js';
-import { flagCausesOf, FLAGS } from './flags.js';
+import { FLAGS } from './flagKinds.js';
+import { flagCausesOf } from './flags.js';
 import { segmentsOf } from './segments.js';
 import { isOverdue } from './statusFlow.js';
 import { totalsOf } from './totals.js';
 
-function dayOf({ date, punches, shifts }, calendar, now) {
-  const segments = shifts.flatMap((shift) => segmentsOf(shift, calendar, now));
+function dayOf({ date, punches, shifts }, hours, now) {
+  const segments = shifts.flatMap((shift) => segmentsOf(shift, hours, now));
   const causes = flagCausesOf(punches, shifts, now);
   const lastShift = shifts.at(-1);
   return {
@@ -36,7 +37,7 @@ export function splitByDate({ punches, shifts }) {
 }
 
 /** A replay's days in date order, as they stand at `now`; with Infinity, as seen long afterwards. */
-export function daysOf(replay, calendar, now) {
+export function daysOf(replay, hours, now) {
   const byDate = splitByDate(replay);
-  return [...byDate.keys()].sort().map((date) => dayOf(byDate.get(date), calendar, now));
+  return [...byDate.keys()].sort().map((date) => dayOf(byDate.get(date), hours, now));
 }

@@ -65,14 +65,29 @@ function password(typed) {
   return text;
 }
 
-/** Reads 8, 800, 8.00, 08:00 and 5:30 pm as `HH:mm`. */
+const TIME_PATTERN =
+  /^(午前|午後|上午|下午|오전|오후)?(\d{1,2}?)(?:[:.h時时點点시]?([0-5]\d)|[時时點点시](\d|半)|[:.h時时點点시])?(?:[:.分분](?:[0-5]?\d[秒초]?)?)?(?:([ap])\.?m?\.?|uhr)?$/;
+const AFTERNOON = ['p', '午後', '下午', '오후'];
+
+/** Reads 8, 800, 8.00, 16:30:00, 5:30 pm and 17時30分 as `HH:mm`. `24:00` is the end of its date. */
 function timeOfDay(typed) {
+  const refuse = () => refuseInput('Enter a time such as 08:00 or 17:30.');
   const text = cleanNumber(typed).toLowerCase();
-  const [, hours, minutes = '00', half] =
-    /^(\d{1,2})[:.h]?([0-5]\d)?(?:([ap])\.?m?\.?)?$/.exec(text) ?? [];
-  if (!(Number(hours) <= (half ? 12 : 23))) refuseInput('Enter a time such as 08:00 or 17:30.');
-  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
-  return `${String(hour).padStart(2, '0')}:${minutes}`;
+  const [, before, hours, twoDigits, short, after] = TIME_PATTERN.exec(text) ?? refuse();
+  // "8:5" is no time, though it looks like hours and then seconds.
+  if (!twoDigits && /[:.]\d/.test(text)) refuse();
+  const half = before ?? after;
+  if (half && Number(hours) > 12) refuse();
+  const hour = half ? (Number(hours) % 12) + (AFTERNOON.includes(half) ? 12 : 0) : Number(hours);
+  const minutes = twoDigits ?? (short === '半' ? '30' : (short ?? '0'));
+  const time = `${String(hour).padStart(2, '0')}:${minutes.padStart(2, '0')}`;
+  return time <= '24:00' ? time : refuse();
+}
+
+function longestShiftHours(typed) {
+  const hours = Number(cleanNumber(typed) || NaN);
+  const isValid = Number.isInteger(hours) && hours >= 4 && hours <= 30;
+  return isValid ? hours : refuseInput('The longest normal shift is 4 to 30 whole hours.');
 }
 
 function closingDay(typed) {
@@ -105,6 +120,9 @@ export const fields = {
   reason: lineField('a reason', { max: 500 }),
   note,
   timeOfDay,
+  // Standard hours belong to no one date, and an end before the start already means the next day.
+  standardTime: (typed) => timeOfDay(typed).replace('24:', '00:'),
+  longestShiftHours,
   closingDay,
   date: (typed) => (isDate(typed) ? typed : refuseInput('Enter a date as YYYY-MM-DD.')),
   timeZone: (typed) =>

@@ -1,15 +1,13 @@
-import { CLOCK_TOLERANCE, FUTURE_LIMIT, LATE_AFTER, MINUTE, OVERDUE_AFTER } from './limits.js';
+import {
+  CLOCK_TOLERANCE,
+  FUTURE_LIMIT,
+  LATE_AFTER,
+  LONG_BREAK_AFTER,
+  LONG_TRAVEL_AFTER,
+  MINUTE,
+} from './limits.js';
 import { minutesBetween } from './segments.js';
 import { isOverdue, SHIFT_OPENERS } from './statusFlow.js';
-
-export const FLAGS = [
-  'rejected_punch',
-  'missing_clock_out',
-  'long_shift',
-  'clock_skew',
-  'time_entered',
-  'late_arrival',
-];
 
 /** What the server decides about a punch once, when it first arrives. Times are epoch milliseconds. */
 export function judgeReceipt(punch, { now, sentAt, deactivatedAt }) {
@@ -39,11 +37,29 @@ function flagsOn(punch) {
   return flags.concat(punch.receiptFlags ?? []);
 }
 
+const isOver = (limit, start, end) => minutesBetween(start, end) * MINUTE > limit;
+
+/** The flag on a punch that ends a break or a trip which has run too long. */
+function flagOnStep({ punch, time }, previous) {
+  const isAfter = (type, limit) =>
+    previous.punch.type === type && isOver(limit, previous.time, time);
+  if (isAfter('break_start', LONG_BREAK_AFTER)) return 'long_break';
+  const neverArrived = punch.type === 'clock_out' && isAfter('travel_start', LONG_TRAVEL_AFTER);
+  return neverArrived ? 'long_travel' : null;
+}
+
 function causesInShift(shift, now) {
-  const last = shift.steps.at(-1);
-  if (isOverdue(shift, now)) return [{ flag: 'missing_clock_out', punch: shift.steps[0].punch }];
-  const isLong = minutesBetween(shift.start, last.time) * MINUTE > OVERDUE_AFTER;
-  return isLong && shift.state === 'done' ? [{ flag: 'long_shift', punch: last.punch }] : [];
+  const { start, longAt, state, steps } = shift;
+  const causes = steps
+    .slice(1)
+    .map((step, at) => ({ flag: flagOnStep(step, steps[at]), punch: step.punch }))
+    .filter(({ flag }) => flag);
+  const last = steps.at(-1);
+  if (isOverdue(shift, now)) causes.push({ flag: 'missing_clock_out', punch: steps[0].punch });
+  if (state === 'done' && isOver(longAt - start, start, last.time)) {
+    causes.push({ flag: 'long_shift', punch: last.punch });
+  }
+  return causes;
 }
 
 export const isAccepted = (flag, punch) => Boolean(punch.acceptedFlags?.includes(flag));
@@ -64,5 +80,5 @@ export function flagCausesOf(punches, shifts, now) {
 /** The instant from which a cause of a replay's day applies: only a missing clock-out has to wait. */
 export function causeAppliesFrom({ flag, punchId }, { shifts }) {
   if (flag !== 'missing_clock_out') return 0;
-  return shifts.find(({ steps }) => steps[0].punch.id === punchId).start + OVERDUE_AFTER;
+  return shifts.find(({ steps }) => steps[0].punch.id === punchId).overdueAt;
 }

@@ -25,17 +25,19 @@ function groupByInstant(punches) {
 }
 
 /**
- * Replays one member's punches, given in any order.
+ * Replays one member's punches, given in any order, under their `hours` (see `createHours`).
  * Returns `punches` in replay order, with their `date` and `rejectReason` (null when accepted) set on a
- * copy where they differ, and `shifts`: `[{date, start, state, steps: [{punch, time}]}]`.
+ * copy where they differ, and `shifts`: `[{date, start, longAt, overdueAt, state, steps: [{punch, time}]}]`.
  */
-export function replayLog(log, calendar) {
+export function replayLog(log, hours) {
+  const { calendar } = hours;
   const punches = [];
   const shifts = [];
 
   function accept({ punch, time }) {
     if (effectOf(punch.type, shifts.at(-1), time) === 'opens') {
-      shifts.push({ date: calendar.dateOf(time), start: time, state: null, steps: [] });
+      const limits = hours.limitsOf(time);
+      shifts.push({ date: calendar.dateOf(time), start: time, ...limits, state: null, steps: [] });
     }
     const shift = shifts.at(-1);
     const accepted = judged(punch, shift.date, null);

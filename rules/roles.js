@@ -2,8 +2,9 @@ export const ROLES = ['owner', 'admin', 'member'];
 
 export const isOwner = (member) => Boolean(member?.active) && member.role === 'owner';
 
-/** Owners are admins too. */
-export const isAdmin = (member) => Boolean(member?.active) && member.role !== 'member';
+export const ADMIN_ROLES = ['owner', 'admin'];
+
+export const isAdmin = (member) => Boolean(member?.active) && ADMIN_ROLES.includes(member.role);
 
 /** The fields of `target` that `actor` may change. */
 export function editableMemberFields(actor, target) {
@@ -13,6 +14,7 @@ export function editableMemberFields(actor, target) {
     (isSelf || manages) && 'displayName',
     isSelf && 'notifyTeamPunches',
     manages && 'active',
+    manages && 'hours',
     isOwner(actor) && 'role',
   ].filter(Boolean);
 }

@@ -79,14 +79,14 @@ function fixOf({ lat, lng, accuracyM = null, distanceM = null }) {
  * A shift's segments. The last has no `end` until the clock-out. What belongs to the whole shift
  * stands on its first (early minutes, the clock-in's fix) and its last (overtime, the clock-out's fix).
  */
-export function segmentsOf(shift, calendar, now) {
+export function segmentsOf(shift, hours, now) {
   const { start, steps } = shift;
   const end = countedUntil(shift, now);
   const segments = stretchesOf(shift).map((stretch) => segmentOf(stretch, steps[0].punch.id, end));
   const [first, last] = [segments[0], segments.at(-1)];
 
   const workedMin = segments.reduce((sum, segment) => sum + segment.workedMin, 0);
-  const standard = calendar.standardHoursFor(start, end);
+  const standard = hours.standardHoursFor(start, end) ?? { start, end };
   const early = minutesBetween(start, Math.min(end, standard.start));
   const overtime = minutesBetween(Math.max(start, standard.end), end);
   first.earlyMin = Math.max(0, Math.min(early, workedMin));

@@ -11,6 +11,8 @@ export function standingOf({ shifts }, calendar) {
   return {
     state: shift.state,
     start: shift.start,
+    longAt: shift.longAt,
+    overdueAt: shift.overdueAt,
     date: shift.date,
     lastPunchAt,
     lastPunchDate: calendar.dateOf(lastPunchAt),

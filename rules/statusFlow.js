@@ -1,4 +1,4 @@
-import { OVERDUE_AFTER, SHIFT_LAPSES_AFTER } from './limits.js';
+import { SHIFT_LAPSES_AFTER } from './limits.js';
 
 /** In the order that settles punches with equal times. */
 export const PUNCH_TYPES = [
@@ -30,10 +30,13 @@ const CONTINUED_BY = {
   traveling: ['arrive', 'clock_out'],
 };
 
-// A `shift` here is `{start, state}`, or nothing for a member who has never punched.
+/** True for a day, a board row or a member's status that is in the middle of a shift. */
+export const isOnTheClock = ({ status }) => Object.hasOwn(CONTINUED_BY, status);
+
+// A `shift` here is `{start, state, overdueAt}`, or nothing for a member who has never punched.
 
 export const isOverdue = (shift, time) =>
-  Boolean(shift) && shift.state !== 'done' && time - shift.start >= OVERDUE_AFTER;
+  Boolean(shift) && shift.state !== 'done' && time >= shift.overdueAt;
 
 export const canContinue = (shift, time) =>
   Boolean(shift) && shift.state !== 'done' && time - shift.start < SHIFT_LAPSES_AFTER;

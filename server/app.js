@@ -42,7 +42,7 @@ export function buildApp({
     db,
     clock,
     dataDir,
-    log: app.log,
+    logger: app.log,
     photoStore: createFileStore(join(dataDir, 'photos')),
     pushLog,
     push: pushLog,

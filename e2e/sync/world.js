@@ -65,8 +65,8 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
       (await fetchOwn(person, 'days'))
         .filter((day) => day.segments.length + day.flags.length > 0)
         .map(comparable),
-    daysOnPhone: ({ ownLog: { replay, calendar } }) =>
-      daysOf(replay, calendar, scheduler.now())
+    daysOnPhone: ({ ownLog: { replay, hours } }) =>
+      daysOf(replay, hours, scheduler.now())
         .filter((day) => day.segments.length + day.flags.length > 0)
         .map(comparable),
   };

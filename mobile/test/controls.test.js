@@ -35,7 +35,14 @@ test('with no signal, the last known data shows with its age', () => {
 test('a chosen period never runs backwards', async () => {
   const onChange = jest.fn();
   const value = { from: '2026-03-02', to: '2026-03-06' };
-  render(<PeriodChooser value={value} today="2026-03-10" closingDay={25} onChange={onChange} />);
+  render(
+    <PeriodChooser
+      value={value}
+      today="2026-03-10"
+      closings={{ closingDay: 25 }}
+      onChange={onChange}
+    />,
+  );
   fireEvent.press(screen.getByRole('button', { name: /^From/ }));
   fireEvent.press(await screen.findByText('20'));
   expect(onChange).toHaveBeenLastCalledWith({ from: '2026-03-20', to: '2026-03-20' });

@@ -1,6 +1,8 @@
 import {
   addDays,
+  CALENDAR_MONTHS,
   createCalendar,
+  createHours,
   daysOf,
   periodOf,
   replayLog,
@@ -16,6 +18,7 @@ const YESTERDAY = addDays(TODAY, -1);
 const CALENDAR = createCalendar([
   { since: null, timeZone: 'UTC', stdStart: '08:00', stdEnd: '17:00' },
 ]);
+const HOURS = createHours(CALENDAR, []);
 const SITES = ['Harbour', 'Mill'].map((name, colorIndex) => ({ id: name, name, colorIndex }));
 
 const punchesOn = (date, ...punches) =>
@@ -34,8 +37,8 @@ const workedDay = (date) =>
 
 /** An admin's app, where Sam has made `punches` yesterday. */
 async function renderAdmin(punches) {
-  const replay = replayLog(punches, CALENDAR);
-  const [day] = daysOf(replay, CALENDAR, Infinity);
+  const replay = replayLog(punches, HOURS);
+  const [day] = daysOf(replay, HOURS, Infinity);
   const sam = { memberId: 'sam', displayName: 'Sam', date: YESTERDAY, flags: day.flags };
   const shares = day.sites.map((site) => ({ ...site, personDays: 1 }));
   const routes = {
@@ -60,7 +63,7 @@ async function renderAdmin(punches) {
 const expectFigure = async (name) => expect(await screen.findByLabelText(name)).toBeOnTheScreen();
 
 test('history and Day detail show the saved days with no signal', async () => {
-  const firstDay = addDays(periodOf(TODAY, 0).from, -1);
+  const firstDay = addDays(periodOf(TODAY, CALENDAR_MONTHS).from, -1);
   const server = await renderApp({ sites: SITES, punches: workedDay(firstDay) });
   server.offline = true;
   await openScreen('History');

@@ -36,8 +36,8 @@ export async function adapter(config) {
 
 function syncReply({ member, org, sites, vehicles, workTypes, punches, dayExtras, requests }) {
   if (!member) return { member: null, org: null };
-  const period = periodOf(utcDateOf(Date.now()), org.closingDay);
-  const fromDate = periodBefore(period, org.closingDay).from;
+  const period = periodOf(utcDateOf(Date.now()), org);
+  const fromDate = periodBefore(period, org).from;
   const recent = punches.filter(({ date }) => date >= fromDate);
   const version = requests.length;
   return {

@@ -23,9 +23,9 @@ for (const [date, closingDay, from, to] of [
   ['2026-01-01', 1, '2025-12-02', '2026-01-01'],
 ]) {
   test(`with closing day ${closingDay}, ${date} lies in ${from} to ${to}`, () => {
-    const period = periodOf(date, closingDay);
+    const period = periodOf(date, { closingDay });
     assert.deepEqual(period, { from, to });
-    assert.deepEqual(periodAfter(periodBefore(period, closingDay), closingDay), period);
+    assert.deepEqual(periodAfter(periodBefore(period, { closingDay }), { closingDay }), period);
   });
 }
 

@@ -10,11 +10,12 @@ import {
   standingOf,
   toInstant,
 } from '../index.js';
-import { at, calendarOf, punchesOf } from './fixtures.js';
+import { at, calendarOf, hoursIn, punchesOf } from './fixtures.js';
 
 const calendar = calendarOf();
+const hours = hoursIn(calendar);
 const newId = () => 'new';
-const standingAfter = (rows) => standingOf(replayLog(punchesOf(rows), calendar), calendar);
+const standingAfter = (rows) => standingOf(replayLog(punchesOf(rows), hours), calendar);
 
 test('an overdue shift allows a new clock-in beside its own punches, until it lapses', () => {
   const standing = standingAfter([[at('08:00'), 'clock_in']]);
@@ -54,9 +55,9 @@ const LOG = punchesOf([
 ]);
 
 function correct(changes, log = LOG) {
-  const options = { calendar, now: at('23:00'), newId, editedBy: 'admin', reason: 'Checked' };
+  const options = { hours, now: at('23:00'), newId, editedBy: 'admin', reason: 'Checked' };
   const { replay } = applyCorrection(log, changes, options);
-  return { punches: replay.punches, day: daysOf(replay, calendar, Infinity)[0] };
+  return { punches: replay.punches, day: daysOf(replay, hours, Infinity)[0] };
 }
 
 const edit = (punchId, time) => ({ op: 'edit', punchId, deviceTime: toInstant(at(time)) });

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { judgeReceipt, replayLog, standingOf, statusAt } from '../index.js';
-import { at, calendarOf, daysFrom, punchesOf } from './fixtures.js';
+import { at, calendarOf, daysFrom, hoursIn, punchesOf } from './fixtures.js';
 
 const cases = JSON.parse(readFileSync(new URL('days.json', import.meta.url)));
 
@@ -19,7 +19,7 @@ for (const { name, settings, punches, rejected, days } of cases) {
   test(name, () => {
     const calendar = calendarOf(settings);
     const log = punchesOf(punches);
-    const rejectedIds = replayLog(log, calendar)
+    const rejectedIds = replayLog(log, hoursIn(calendar))
       .punches.filter((punch) => punch.rejectReason)
       .map((punch) => Number(punch.id.slice(1)));
     assert.deepEqual(rejectedIds, rejected);
@@ -40,7 +40,7 @@ test('an open shift counts up to now, and an open break does not', () => {
 test('status follows a shift past midnight, stays done until the next, and turns overdue at 16 hours', () => {
   const calendar = calendarOf();
   const statusOf = (rows, now) => {
-    const standing = standingOf(replayLog(punchesOf(rows), calendar), calendar);
+    const standing = standingOf(replayLog(punchesOf(rows), hoursIn(calendar)), calendar);
     const { status, date, overdueSince } = statusAt(standing, now, calendar.dateOf(now));
     return [status, date, overdueSince !== null];
   };

@@ -1,4 +1,4 @@
-import { createCalendar, daysOf, replayLog } from '../index.js';
+import { createCalendar, createHours, daysOf, replayLog } from '../index.js';
 
 const NEW_YORK = { timeZone: 'America/New_York', stdStart: '08:00', stdEnd: '17:00' };
 
@@ -19,5 +19,9 @@ export const punchesOf = (rows) =>
     ...rest,
   }));
 
+/** The hours of a member who has the team's, unless they have an `ownHistory`. */
+export const hoursIn = (calendar = calendarOf(), ownHistory = []) =>
+  createHours(calendar, ownHistory);
+
 export const daysFrom = (punches, now = Infinity, calendar = calendarOf()) =>
-  daysOf(replayLog(punches, calendar), calendar, now);
+  daysOf(replayLog(punches, hoursIn(calendar)), hoursIn(calendar), now);

@@ -12,7 +12,7 @@ import {
   PUNCH_TYPES,
   replayLog,
 } from '../index.js';
-import { historyOf, punchesOf } from './fixtures.js';
+import { historyOf, hoursIn, punchesOf } from './fixtures.js';
 
 // Two days before clocks go forward in New York.
 const START = Date.parse('2026-03-06T12:00:00Z');
@@ -29,14 +29,16 @@ const logs = fc.array(tap, { minLength: 1, maxLength: 60, size: 'max' }).map((ta
   let time = START;
   return punchesOf(taps.map(([wait, type, siteId]) => [(time += wait), type, siteId]));
 });
-const hours = fc.record({
+const settings = fc.record({
   timeZone: fc.constantFrom(...ZONES),
   stdStart: fc.constantFrom('08:00', '22:00'),
   stdEnd: fc.constantFrom('17:00', '06:00'),
 });
-const calendars = fc
-  .tuple(hours, hours)
-  .map(([first, next]) => createCalendar(changeHours(historyOf(first), next, START + 96 * HOUR)));
+const anyHours = fc
+  .tuple(settings, settings)
+  .map(([first, next]) =>
+    hoursIn(createCalendar(changeHours(historyOf(first), next, START + 96 * HOUR))),
+  );
 const instants = fc.integer({ min: START, max: START + 400 * HOUR });
 
 const holds = (name, ...parts) =>
@@ -45,10 +47,10 @@ const holds = (name, ...parts) =>
 holds(
   'sites plus travel equal worked, at any moment',
   logs,
-  calendars,
+  anyHours,
   instants,
-  (log, calendar, now) => {
-    for (const day of daysOf(replayLog(log, calendar), calendar, now)) {
+  (log, hours, now) => {
+    for (const day of daysOf(replayLog(log, hours), hours, now)) {
       const bySite = day.sites.reduce((sum, site) => sum + site.onSiteMin + site.travelMin, 0);
       assert.equal(bySite, day.workedMin);
       assert.ok(day.earlyMin + day.overtimeMin <= day.workedMin);
@@ -57,11 +59,11 @@ holds(
   },
 );
 
-holds('worked plus breaks equal the time on the clock', logs, calendars, (log, calendar) => {
-  const replay = replayLog(log, calendar);
+holds('worked plus breaks equal the time on the clock', logs, anyHours, (log, hours) => {
+  const replay = replayLog(log, hours);
   const minuteOf = ({ time }) => Math.floor(time / 60_000);
   const onClock = replay.shifts.map(({ steps }) => minuteOf(steps.at(-1)) - minuteOf(steps[0]));
-  const counted = daysOf(replay, calendar, Infinity).map((day) => day.workedMin + day.breakMin);
+  const counted = daysOf(replay, hours, Infinity).map((day) => day.workedMin + day.breakMin);
   const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
   assert.equal(sum(counted), sum(onClock));
 });
@@ -73,22 +75,22 @@ const shuffledLogs = logs.chain((log) =>
 holds(
   'verdicts do not depend on the order of arrival',
   shuffledLogs,
-  calendars,
-  ([log, shuffled], calendar) => {
-    assert.deepEqual(replayLog(shuffled, calendar), replayLog(log, calendar));
+  anyHours,
+  ([log, shuffled], hours) => {
+    assert.deepEqual(replayLog(shuffled, hours), replayLog(log, hours));
   },
 );
 
 holds(
   'a late punch needs a replay only from the first date that it affects',
   shuffledLogs,
-  calendars,
-  ([, [late, ...rest]], calendar) => {
-    const stored = replayLog(rest, calendar).punches;
-    const from = firstDateAffectedBy(Date.parse(late.deviceTime), calendar);
+  anyHours,
+  ([, [late, ...rest]], hours) => {
+    const stored = replayLog(rest, hours).punches;
+    const from = firstDateAffectedBy(Date.parse(late.deviceTime), hours.calendar);
     const earlier = stored.filter(({ date }) => date < from);
-    const replayed = replayLog([...stored.filter(({ date }) => date >= from), late], calendar);
-    const whole = replayLog([...rest, late], calendar);
+    const replayed = replayLog([...stored.filter(({ date }) => date >= from), late], hours);
+    const whole = replayLog([...rest, late], hours);
     const byId = (punches) => Object.fromEntries(punches.map((punch) => [punch.id, punch]));
     assert.deepEqual(byId([...earlier, ...replayed.punches]), byId(whole.punches));
   },
@@ -97,15 +99,12 @@ holds(
 holds(
   'a day whose shifts are all closed does not change with the clock',
   logs,
-  calendars,
+  anyHours,
   instants,
-  (log, calendar, now) => {
-    const replay = replayLog(log, calendar);
+  (log, hours, now) => {
+    const replay = replayLog(log, hours);
     const open = replay.shifts.filter(({ state }) => state !== 'done').map(({ date }) => date);
     const settled = (days) => days.filter(({ date }) => !open.includes(date));
-    assert.deepEqual(
-      settled(daysOf(replay, calendar, now)),
-      settled(daysOf(replay, calendar, Infinity)),
-    );
+    assert.deepEqual(settled(daysOf(replay, hours, now)), settled(daysOf(replay, hours, Infinity)));
   },
 );

@@ -1,12 +1,11 @@
 import { existsSync } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import fs from 'node:fs/promises';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
-import { Kysely, Migrator } from 'kysely';
+import { FileMigrationProvider, Kysely, Migrator } from 'kysely';
 
 import { Refusal } from '#rules';
-
-import { migrations } from './migrations/index.js';
 
 export const SQLITE_FILE = 'attendance.sqlite';
 
@@ -15,8 +14,15 @@ async function loadDialect({ dataDir, databaseUrl }) {
   return (await import('./sqlite.js')).sqliteDialect(join(dataDir, SQLITE_FILE));
 }
 
+// Applied in the order of their names. Each is imported by URL, since Windows refuses a path.
+const provider = new FileMigrationProvider({
+  fs,
+  path: { join: (...parts) => pathToFileURL(join(...parts)).href },
+  migrationFolder: join(import.meta.dirname, 'migrations'),
+});
+
 async function migrate(db) {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const migrator = new Migrator({ db, provider });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
   // Kysely compares the lists of migrations before it changes anything.
@@ -40,7 +46,7 @@ export function refuseIfNoDatabase({ dataDir, databaseUrl }) {
 
 /** The database, created or migrated as needed. */
 export async function openDatabase(config) {
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const db = await connect(config);
   try {
     await migrate(db);

@@ -6,7 +6,7 @@ import { findCaller } from '../services/accounts/tokens.js';
 /** What a route's `config.access` may be, besides 'public'. It is 'member' unless stated. */
 const LEVELS = {
   account: () => true,
-  member: (member) => member?.active,
+  member: (membership) => membership?.active,
   admin: isAdmin,
   owner: isOwner,
 };
@@ -22,6 +22,6 @@ export function guardFor(context, access = 'member') {
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     request.caller = token && (await findCaller(context, token));
     if (!request.caller) throw new Refusal('unauthorized', 'Sign in to continue.');
-    if (!allows(request.caller.member)) throw notAllowed();
+    if (!allows(request.caller.membership)) throw notAllowed();
   };
 }

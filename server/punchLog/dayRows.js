@@ -30,13 +30,13 @@ const upsertDays = preparedForList((db, rows) =>
     ),
 );
 
-function totalsFor(part, calendar) {
+function totalsFor(part, hours) {
   if (part.shifts.some(({ state }) => state !== 'done')) return OPEN_DAY;
-  const [day] = daysOf(part, calendar, Infinity);
+  const [day] = daysOf(part, hours, Infinity);
   return { sites: JSON.stringify(day.sites), record: JSON.stringify(day) };
 }
 
-function toDayRow({ member, calendar }, part) {
+function toDayRow({ member, hours }, part) {
   const causes = flagCausesOf(part.punches, part.shifts, Infinity).map((cause) => ({
     ...cause,
     from: causeAppliesFrom(cause, part),
@@ -48,24 +48,24 @@ function toDayRow({ member, calendar }, part) {
     reviewFrom:
       causes.length > 0 ? causes.reduce((min, { from }) => Math.min(min, from), Infinity) : null,
     causes: JSON.stringify(causes),
-    ...totalsFor(part, calendar),
+    ...totalsFor(part, hours),
   };
 }
 
 /** Brings these dates' rows into line with the replay. */
-export async function storeDays(trx, log, replay, dates) {
+export async function storeDays(trx, writer, replay, dates) {
   const parts = splitByDate(replay);
   const wanted = [...parts.values()].filter(({ date }) => dates.has(date));
   await upsertDays(
     trx,
-    wanted.map((part) => toDayRow(log, part)),
+    wanted.map((part) => toDayRow(writer, part)),
   );
 
   for (const date of dates) {
     if (parts.has(date)) continue;
     await trx
       .deleteFrom('days')
-      .where((eb) => eb.and({ memberId: log.member.id, date }))
+      .where((eb) => eb.and({ memberId: writer.member.id, date }))
       .execute();
   }
 }

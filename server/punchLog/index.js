@@ -1,8 +1,8 @@
-import { firstDateAffectedBy, replayLog, standingOf } from '#rules';
+import { replayLog, standingOf } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { notFound } from '../input/refusals.js';
-import { calendarOf } from '../queries/calendars.js';
+import { calendarOf, hoursOf } from '../queries/calendars.js';
 import { createLabels } from '../queries/catalog.js';
 import { readPunches, toPunch } from '../queries/punches.js';
 import { readOrg } from '../queries/teams.js';
@@ -20,6 +20,7 @@ const selectLocked = preparedQuery((db, { memberId }) =>
   db
     .selectFrom('members')
     .select(['id', 'orgId', 'displayName', 'deactivatedAt', 'version', 'standing', 'lastSeenAt'])
+    .select('hoursHistory')
     .where('id', '=', memberId)
     .forNoKeyUpdate(),
 );
@@ -27,7 +28,7 @@ const selectLocked = preparedQuery((db, { memberId }) =>
 export async function lockMember(trx, memberId) {
   const [member] = await selectLocked(trx, { memberId });
   if (!member) throw notFound('member');
-  return member;
+  return { ...member, hoursHistory: JSON.parse(member.hoursHistory) };
 }
 
 /** Writes back what `lockMember` gave. */
@@ -45,7 +46,7 @@ export async function raiseMemberVersion(trx, memberId, now) {
 }
 
 /** What `rewriteLog` works on. `member` is from `lockMember`, and `org` was read after it. */
-export const logOf = (trx, { member, org, now }) => ({
+export const writerOf = (trx, { member, org, now }) => ({
   trx,
   member,
   org,
@@ -53,10 +54,11 @@ export const logOf = (trx, { member, org, now }) => ({
   version: nextVersion(member, now),
   standing: JSON.parse(member.standing),
   calendar: calendarOf(org),
+  hours: hoursOf(org, member),
   labels: createLabels(trx, org.id),
 });
 
-async function standingAfter({ trx, member, standing, calendar }, replay, from) {
+async function standingAfter({ trx, member, standing, calendar, hours }, replay, from) {
   if (replay.shifts.length > 0) return standingOf(replay, calendar);
   if (!standing || standing.date < from) return standing;
   // The last shift has been voided, so the one before it is the last now.
@@ -71,7 +73,7 @@ async function standingAfter({ trx, member, standing, calendar }, replay, from) 
     .executeTakeFirst();
   if (!earlier) return null;
   const punches = await readPunches(trx, member.id, { from: earlier.date, to: earlier.date });
-  return standingOf(replayLog(punches, calendar), calendar);
+  return standingOf(replayLog(punches, hours), calendar);
 }
 
 function differs(before, punch) {
@@ -83,9 +85,9 @@ function differs(before, punch) {
   return false;
 }
 
-async function storePunches(log, punches, stored) {
-  const { trx } = log;
-  const rows = punches.map((punch) => toPunchRow(punch, log));
+async function storePunches(writer, punches, stored) {
+  const { trx } = writer;
+  const rows = punches.map((punch) => toPunchRow(punch, writer));
   await insertPunchRows(
     trx,
     rows.filter(({ id }) => !stored.has(id)),
@@ -99,11 +101,11 @@ async function storePunches(log, punches, stored) {
  * Resolves with the punches that were `written`, and those of them that are newly `accepted`.
  * `everyDay` works out again even the days whose punches are as they were.
  */
-export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
-  const { trx, member, calendar, version } = log;
+export async function rewriteLog(writer, from, edit, { everyDay = false } = {}) {
+  const { trx, member, hours, version } = writer;
   const punches = await readPunches(trx, member.id, { from });
   const stored = new Map(punches.map((punch) => [punch.id, punch]));
-  const replay = replayLog(edit(punches), calendar);
+  const replay = replayLog(edit(punches), hours);
   const changed = replay.punches.filter((punch) => differs(stored.get(punch.id), punch));
 
   const dates = new Set();
@@ -112,11 +114,11 @@ export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
   }
   if (dates.size === 0) return { written: [], accepted: [] };
 
-  const measured = await measureDistances(replay, dates, log);
-  const written = await storePunches(log, [...new Set([...changed, ...measured])], stored);
-  await storeDays(trx, log, replay, dates);
-  await moveExtrasWithShifts(log, replay, stored);
-  const standing = JSON.stringify(await standingAfter(log, replay, from));
+  const measured = await measureDistances(replay, dates, writer);
+  const written = await storePunches(writer, [...new Set([...changed, ...measured])], stored);
+  await storeDays(trx, writer, replay, dates);
+  await moveExtrasWithShifts(writer, replay, stored);
+  const standing = JSON.stringify(await standingAfter(writer, replay, from));
   await saveMember(trx, { ...member, version, standing });
 
   const isNewlyAccepted = ({ id, rejectReason }) =>
@@ -124,23 +126,23 @@ export async function rewriteLog(log, from, edit, { everyDay = false } = {}) {
   return { written, accepted: written.filter(isNewlyAccepted) };
 }
 
-/** After a change of zone or standard hours, which apply from today on. The team's row is locked. */
-export async function rebuildFromToday(trx, org, now) {
-  const from = firstDateAffectedBy(Date.parse(org.hoursHistory.at(-1).since), calendarOf(org));
+/** Counts the days dated `from` on again, for one member or a whole team, whose row is locked. */
+export async function recount(trx, { org, memberId: onlyId, from, now }) {
   const members = await trx
     .selectFrom('members')
     .select('id')
     .where('orgId', '=', org.id)
+    .$if(Boolean(onlyId), (query) => query.where('id', '=', onlyId))
     .execute();
   // In the order in which a shared commit locks them.
   for (const memberId of members.map(({ id }) => id).sort()) {
-    const log = logOf(trx, { member: await lockMember(trx, memberId), org, now });
-    await rewriteLog(log, from, (punches) => punches, { everyDay: true });
+    const writer = writerOf(trx, { member: await lockMember(trx, memberId), org, now });
+    await rewriteLog(writer, from, (punches) => punches, { everyDay: true });
   }
 }
 
 /** Locks a member's log for `rewriteLog`. A change of settings takes the same lock, so they are current. */
-export async function openLog(trx, memberId, now) {
+export async function openWriter(trx, memberId, now) {
   const member = await lockMember(trx, memberId);
-  return logOf(trx, { member, org: await readOrg(trx, member.orgId), now });
+  return writerOf(trx, { member, org: await readOrg(trx, member.orgId), now });
 }

@@ -1,10 +1,9 @@
 import { daysOf, emptyDay, FLAGS, replayLog } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
-import { calendarOf } from './calendars.js';
+import { readHours } from './calendars.js';
 import { noExtras, readDayExtras } from './notesAndPhotos.js';
 import { readPunches } from './punches.js';
-import { readOrg } from './teams.js';
 
 const selectDays = preparedQuery((db, { memberId, from, to }) =>
   db
@@ -17,39 +16,40 @@ const selectDays = preparedQuery((db, { memberId, from, to }) =>
 );
 
 /** A day with an open shift is not stored, so it is replayed from its punches. */
-export const runningDay = (date, punches, calendar, now) =>
-  daysOf(replayLog(punches, calendar), calendar, now).find((day) => day.date === date) ??
-  emptyDay(date);
+export const runningDay = (date, punches, hours, now) =>
+  daysOf(replayLog(punches, hours), hours, now).find((day) => day.date === date) ?? emptyDay(date);
 
 // Days travel as JSON text: parsing a month only to write it out again took a third of the call.
 
-async function recordAt(db, member, { date, record }, now) {
+async function recordAt(db, membership, { date, record }, now) {
   if (record) return record;
-  const calendar = calendarOf(await readOrg(db, member.orgId));
-  const punches = await readPunches(db, member.id, { from: date, to: date });
-  return JSON.stringify(runningDay(date, punches, calendar, now));
+  const hours = await readHours(db, membership);
+  const punches = await readPunches(db, membership.id, { from: date, to: date });
+  return JSON.stringify(runningDay(date, punches, hours, now));
 }
 
 function withExtras(record, memberId, { note, photos } = noExtras()) {
   return `${record.slice(0, -1)},${JSON.stringify({ memberId, note, photos }).slice(1)}`;
 }
 
-export async function readDayTexts(db, member, range, now) {
-  const extras = await readDayExtras(db, member.id, range);
+export async function readDayTexts(db, membership, range, now) {
+  const extras = await readDayExtras(db, membership.id, range);
   const texts = [];
-  for (const row of await selectDays(db, { memberId: member.id, ...range })) {
-    texts.push(withExtras(await recordAt(db, member, row, now), member.id, extras.get(row.date)));
+  for (const row of await selectDays(db, { memberId: membership.id, ...range })) {
+    texts.push(
+      withExtras(await recordAt(db, membership, row, now), membership.id, extras.get(row.date)),
+    );
   }
   return { texts, extras };
 }
 
-/** A day for each of `dates`, punches or none. `member` is `{id, orgId}`. */
-export async function readDaysOn(db, member, dates, now) {
+/** A day for each of `dates`, punches or none. */
+export async function readDaysOn(db, membership, dates, now) {
   const days = [];
   for (const date of dates) {
-    const { texts, extras } = await readDayTexts(db, member, { from: date, to: date }, now);
+    const { texts, extras } = await readDayTexts(db, membership, { from: date, to: date }, now);
     const text =
-      texts[0] ?? withExtras(JSON.stringify(emptyDay(date)), member.id, extras.get(date));
+      texts[0] ?? withExtras(JSON.stringify(emptyDay(date)), membership.id, extras.get(date));
     days.push(JSON.parse(text));
   }
   return days;

@@ -3,6 +3,11 @@ import { toInstant } from '#rules';
 import { instantOrNull } from '../db/rows.js';
 import { notFound } from '../input/refusals.js';
 
+function ownHoursIn(row) {
+  const hoursHistory = JSON.parse(row.hoursHistory);
+  return { hours: hoursHistory.at(-1)?.hours ?? null, hoursHistory };
+}
+
 const toMember = (row) => ({
   id: row.id,
   orgId: row.orgId,
@@ -12,6 +17,7 @@ const toMember = (row) => ({
   active: row.active === 1,
   notifyTeamPunches: row.notifyTeamPunches === 1,
   email: row.email,
+  ...ownHoursIn(row),
   joinedAt: toInstant(row.joinedAt),
   deactivatedAt: instantOrNull(row.deactivatedAt),
 });

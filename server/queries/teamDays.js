@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { daysBetween } from '#rules';
 
-import { calendarOf } from './calendars.js';
+import { hoursOf } from './calendars.js';
 import { runningDay } from './days.js';
 import { toPunch } from './punches.js';
 
@@ -28,7 +28,8 @@ async function readPunchesOn(db, rows) {
   return (row) => byDay.get(keyOf(row));
 }
 
-async function readChunk(db, { org, memberIds, from, to, now, sitesOnly }) {
+async function readChunk(db, { org, members, from, to, now, sitesOnly }) {
+  const memberIds = members.map(({ id }) => id);
   const rows = await db
     .selectFrom('days')
     .select(['memberId', 'date', sitesOnly ? 'sites' : 'record'])
@@ -40,10 +41,10 @@ async function readChunk(db, { org, memberIds, from, to, now, sitesOnly }) {
     .execute();
   const isRunning = (row) => !(row.sites || row.record);
   const punchesOf = await readPunchesOn(db, rows.filter(isRunning));
-  const calendar = calendarOf(org);
+  const hours = new Map(members.map((member) => [member.id, hoursOf(org, member)]));
 
   function dayOf(row) {
-    if (isRunning(row)) return runningDay(row.date, punchesOf(row), calendar, now);
+    if (isRunning(row)) return runningDay(row.date, punchesOf(row), hours.get(row.memberId), now);
     return sitesOnly ? { date: row.date, sites: JSON.parse(row.sites) } : JSON.parse(row.record);
   }
   const byMember = new Map(memberIds.map((id) => [id, []]));
@@ -62,7 +63,7 @@ export async function* readTeamDays(db, { members, ...terms }) {
   for (let start = 0; start < members.length; start += size) {
     if (start > 0) await nextTurn();
     const chunk = members.slice(start, start + size);
-    const byMember = await readChunk(db, { ...terms, memberIds: chunk.map(({ id }) => id) });
+    const byMember = await readChunk(db, { ...terms, members: chunk });
     for (const member of chunk) yield { member, days: byMember.get(member.id) };
   }
 }

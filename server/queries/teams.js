@@ -1,4 +1,4 @@
-import { toInstant } from '#rules';
+import { termsOf, toInstant } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { lockRow } from '../db/rows.js';
@@ -8,14 +8,12 @@ import { notFound } from '../input/refusals.js';
 function toOrg(row) {
   if (!row) throw notFound('team');
   const hoursHistory = JSON.parse(row.hoursHistory);
-  const { timeZone, stdStart, stdEnd } = hoursHistory.at(-1);
   return {
     id: row.id,
     name: row.name,
     closingDay: row.closingDay,
-    timeZone,
-    stdStart,
-    stdEnd,
+    earlierClosings: JSON.parse(row.earlierClosings),
+    ...termsOf(hoursHistory.at(-1)),
     hoursHistory,
     scheduleEnabled: row.scheduleEnabled === 1,
     locationEnabled: row.locationEnabled === 1,

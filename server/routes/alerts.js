@@ -9,15 +9,15 @@ export function alertRoutes(app, context) {
   app.addHook('onClose', () => context.pushLog.flush());
 
   app.get('/alerts', { config, schema: {} }, async ({ caller }) => ({
-    alerts: await context.pushLog.list(caller.member.id),
+    alerts: await context.pushLog.list(caller.membership.id),
   }));
 
   app.post('/alerts/devices', { config, schema }, async ({ caller, body }, reply) => {
-    await context.push.register(body.token, caller.member.id);
+    await context.push.register(body.token, caller.membership.id);
     return reply.code(204).send();
   });
 
   app.post('/alerts/collect', { config, schema }, ({ caller, body }) =>
-    collectAlerts(context, body.token, caller.member.id),
+    collectAlerts(context, body.token, caller.membership.id),
   );
 }

@@ -15,7 +15,7 @@ export function catalogRoutes(app, context) {
     const editable = { name: text, archived: boolean, ...details };
 
     app.get(`/${plural}`, { schema: {} }, async ({ caller }) => ({
-      [plural]: await service.list(context.db, caller.member.orgId),
+      [plural]: await service.list(context.db, caller.membership.orgId),
     }));
 
     app.post(
@@ -24,13 +24,14 @@ export function catalogRoutes(app, context) {
         config: { access: 'admin' },
         schema: { body: object({ name: text }, { id: uuid, ...editable }) },
       },
-      ({ caller, body }) => service.create(context, caller.member.orgId, body),
+      ({ caller, body }) => service.create(context, caller.membership.orgId, body),
     );
 
     app.post(
       `/${plural}/:id`,
       { config: { access: 'admin' }, schema: { params: idParams, body: object({}, editable) } },
-      ({ caller, params, body }) => service.change(context, caller.member.orgId, params.id, body),
+      ({ caller, params, body }) =>
+        service.change(context, caller.membership.orgId, params.id, body),
     );
   }
 }

@@ -22,23 +22,23 @@ export function exportRoutes(app, context) {
   app.addHook('preClose', exports.stop);
 
   app.post('/exports', forAdmins({ body: REQUEST }), ({ caller, body }) =>
-    exports.create(caller.member, body),
+    exports.create(caller.membership, body),
   );
 
   app.get(
     '/exports/checks',
     forAdmins({ querystring: object({ from: text, to: text }) }),
     async ({ caller, query }) => ({
-      days: await listUnsettledDays(context, caller.member.orgId, query),
+      days: await listUnsettledDays(context, caller.membership.orgId, query),
     }),
   );
 
   app.get('/exports/:id', forAdmins({ params: idParams }), ({ caller, params }) =>
-    exports.read(caller.member.orgId, params.id),
+    exports.read(caller.membership.orgId, params.id),
   );
 
   app.get('/exports/:id/file', forAdmins({ params: idParams }), async (request, reply) => {
-    const file = await exports.openFile(request.caller.member.orgId, request.params.id);
+    const file = await exports.openFile(request.caller.membership.orgId, request.params.id);
     return reply
       .type(file.contentType)
       .header('content-length', file.size)

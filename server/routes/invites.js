@@ -4,19 +4,19 @@ import { idParams, object, text, uuid } from './schemas.js';
 
 export function inviteRoutes(app, context) {
   app.get('/invites', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => ({
-    invites: await listInvites(context, caller.member.orgId),
+    invites: await listInvites(context, caller.membership.orgId),
   }));
 
   app.post(
     '/invites',
     { config: { access: 'admin' }, schema: { body: object({}, { id: uuid }) } },
-    ({ caller, body }) => createInvite(context, caller.member, body.id),
+    ({ caller, body }) => createInvite(context, caller.membership, body.id),
   );
 
   app.post(
     '/invites/:id/revoke',
     { config: { access: 'admin' }, schema: { params: idParams } },
-    ({ caller, params }) => revokeInvite(context, caller.member.orgId, params.id),
+    ({ caller, params }) => revokeInvite(context, caller.membership.orgId, params.id),
   );
 
   app.post(

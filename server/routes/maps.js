@@ -8,7 +8,7 @@ export function mapRoutes(app, context) {
     '/places',
     { config, schema: { querystring: object({ address: text }) } },
     async ({ caller, query }) => ({
-      places: await placesForAddress(context, caller.member.orgId, query.address),
+      places: await placesForAddress(context, caller.membership.orgId, query.address),
     }),
   );
 
@@ -16,7 +16,7 @@ export function mapRoutes(app, context) {
     '/team/punches',
     { config, schema: { querystring: object({ date: text }) } },
     async ({ caller, query }) => ({
-      punches: await listMappedPunches(context, caller.member.orgId, query.date),
+      punches: await listMappedPunches(context, caller.membership.orgId, query.date),
     }),
   );
 }

@@ -1,24 +1,18 @@
-import { readOrg } from '../queries/teams.js';
-import { changeSettings, createTeam, discardTeam } from '../services/teams/teams.js';
-import { boolean, integer, object, text } from './schemas.js';
+import { fields, periodOf, SETTINGS } from '#rules';
 
-const SETTINGS = {
-  name: text,
-  timeZone: text,
-  closingDay: integer,
-  stdStart: text,
-  stdEnd: text,
-  scheduleEnabled: boolean,
-  locationEnabled: boolean,
-  travelEnabled: boolean,
-};
+import { readOrg } from '../queries/teams.js';
+import { changeSettings } from '../services/teams/settings.js';
+import { createTeam, discardTeam } from '../services/teams/teams.js';
+import { object, text, typesOf } from './schemas.js';
+
+const SETTING_TYPES = typesOf(SETTINGS);
 
 export function orgRoutes(app, context) {
   app.post(
     '/orgs',
     {
       config: { access: 'account' },
-      schema: { body: object({ name: text, displayName: text, timeZone: text }, SETTINGS) },
+      schema: { body: object({ name: text, displayName: text, timeZone: text }, SETTING_TYPES) },
     },
     ({ caller, body }) => createTeam(context, caller.userId, body),
   );
@@ -27,16 +21,28 @@ export function orgRoutes(app, context) {
     '/orgs/discard',
     { config: { access: 'owner' }, schema: {} },
     async ({ caller }, reply) => {
-      await discardTeam(context, caller.member);
+      await discardTeam(context, caller.membership);
       return reply.code(204).send();
     },
   );
 
-  app.get('/settings', { schema: {} }, ({ caller }) => readOrg(context.db, caller.member.orgId));
+  app.get('/settings', { schema: {} }, ({ caller }) =>
+    readOrg(context.db, caller.membership.orgId),
+  );
+
+  app.get(
+    '/periods',
+    { schema: { querystring: object({ date: text }) } },
+    async ({ caller, query }) =>
+      periodOf(fields.date(query.date), await readOrg(context.db, caller.membership.orgId)),
+  );
 
   app.post(
     '/settings',
-    { config: { access: 'owner' }, schema: { body: object({}, SETTINGS) } },
-    ({ caller, body }) => changeSettings(context, caller.member.orgId, body),
+    {
+      config: { access: 'owner' },
+      schema: { body: object({}, { ...SETTING_TYPES, hoursFrom: text }) },
+    },
+    ({ caller, body }) => changeSettings(context, caller.membership.orgId, body),
   );
 }

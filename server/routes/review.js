@@ -11,7 +11,7 @@ const ACCEPTANCE = object(
 );
 
 export function reviewRoutes(app, context) {
-  app.get('/review', forAdmins(), ({ caller }) => listForReview(context, caller.member.orgId));
+  app.get('/review', forAdmins(), ({ caller }) => listForReview(context, caller.membership.orgId));
 
   app.post('/review/accept', forAdmins({ body: ACCEPTANCE }), ({ caller, body }) =>
     acceptDay(context, caller, body),

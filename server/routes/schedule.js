@@ -19,33 +19,33 @@ export function scheduleRoutes(app, context) {
     '/schedule-items',
     { schema: { querystring: object({}, { siteId: uuid }) } },
     async ({ caller, query }) => ({
-      items: await listItemsOfSite(context.db, caller.member.orgId, query.siteId),
+      items: await listItemsOfSite(context.db, caller.membership.orgId, query.siteId),
     }),
   );
 
   app.post(
     '/schedule-items',
     forAdmins({ body: object(PLAN, { id: uuid, ...LOOK }) }),
-    ({ caller, body }) => createItem(context, caller.member.orgId, body),
+    ({ caller, body }) => createItem(context, caller.membership.orgId, body),
   );
 
   app.post('/schedule-items/shift', forAdmins({ body: SHIFT }), async ({ caller, body }) => ({
-    items: await shiftItems(context, caller.member.orgId, body),
+    items: await shiftItems(context, caller.membership.orgId, body),
   }));
 
   app.post(
     '/schedule-items/:id',
     forAdmins({ params: idParams, body: object({}, { ...PLAN, ...LOOK }) }),
-    ({ caller, params, body }) => changeItem(context, caller.member.orgId, params.id, body),
+    ({ caller, params, body }) => changeItem(context, caller.membership.orgId, params.id, body),
   );
 
   app.post(
     '/schedule-items/:id/duplicate',
     forAdmins({ params: idParams, body: object({}, { id: uuid, siteId: nullable(uuid) }) }),
-    ({ caller, params, body }) => duplicateItem(context, caller.member.orgId, params.id, body),
+    ({ caller, params, body }) => duplicateItem(context, caller.membership.orgId, params.id, body),
   );
 
   app.post('/schedule-items/:id/remove', forAdmins({ params: idParams }), ({ caller, params }) =>
-    removeItem(context, caller.member.orgId, params.id),
+    removeItem(context, caller.membership.orgId, params.id),
   );
 }

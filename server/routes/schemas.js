@@ -27,6 +27,12 @@ export const uuid = {
 
 export const nullable = (schema) => ({ ...schema, type: [schema.type, 'null'] });
 
+/** The schemas of a table of fields from `rules`, such as `SETTINGS`. */
+export const typesOf = (table) =>
+  Object.fromEntries(
+    Object.entries(table).map(([name, { type }]) => [name, type === 'string' ? text : { type }]),
+  );
+
 /** Properties that are not named are dropped. */
 export const object = (required = {}, optional = {}) => ({
   type: 'object',

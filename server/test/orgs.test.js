@@ -45,10 +45,13 @@ test('changed hours apply from today, and past days keep theirs', async () => {
   await ok(owner.post('/settings', { stdEnd: '16:00' }));
   const org = await ok(member.get('/settings'));
   assert.deepEqual([org.stdStart, org.stdEnd, org.closingDay], ['07:30', '16:00', 25]);
-  assert.deepEqual(org.hoursHistory, [
-    { since: null, timeZone: 'UTC', stdStart: '08:00', stdEnd: '17:00' },
-    { since: '2026-03-10T00:00:00.000Z', timeZone: 'UTC', stdStart: '07:30', stdEnd: '16:00' },
-  ]);
+  assert.deepEqual(
+    org.hoursHistory,
+    [
+      { since: null, timeZone: 'UTC', stdStart: '08:00', stdEnd: '17:00' },
+      { since: '2026-03-10T00:00:00.000Z', timeZone: 'UTC', stdStart: '07:30', stdEnd: '16:00' },
+    ].map((entry) => ({ ...entry, longestShiftHours: 12 })),
+  );
 });
 
 test('settings changed at once are all kept', async () => {

@@ -92,15 +92,16 @@ async function checkAgainstReplay(crew, phone) {
 
   const now = server.clock();
   const calendar = rules.createCalendar(pulled.org.hoursHistory);
+  const hours = rules.createHours(calendar, pulled.member.hoursHistory);
   const stored = (await ok(crew.member.get('/sync'))).punches;
-  const replay = rules.replayLog(stored, calendar);
+  const replay = rules.replayLog(stored, hours);
   assert.deepEqual(byId(stored), byId(replay.punches));
   assert.deepEqual(phone.log, byId(stored));
   assert.ok(crew.sentIds.every((id) => phone.log.has(id)));
   assert.deepEqual(await crew.punches(), replay.punches);
 
   const { memberId } = crew;
-  const days = rules.daysOf(replay, calendar, now);
+  const days = rules.daysOf(replay, hours, now);
   assert.deepEqual(
     await crew.days(),
     days.map((day) => ({ ...day, memberId, note: null, photos: [] })),

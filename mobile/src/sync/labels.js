@@ -26,10 +26,10 @@ export function nextShiftLabels(state) {
 
 /** The site, vehicle and work type that a tap gets unless the member names others. */
 export function labelsForTap(state, action) {
-  const { replay, standing, calendar } = ownLogOf(state);
+  const { replay, standing, hours } = ownLogOf(state);
   if (action.startsWith('clock_in') || !standing || standing.state === 'done') {
     return nextShiftLabels(state);
   }
-  const { siteId, vehicleId } = segmentsOf(replay.shifts.at(-1), calendar, Infinity).at(-1);
+  const { siteId, vehicleId } = segmentsOf(replay.shifts.at(-1), hours, Infinity).at(-1);
   return { siteId, vehicleId, workType: null };
 }

@@ -1,4 +1,4 @@
-import { createCalendar, replayLog, standingOf } from '@team-attendance/rules';
+import { createCalendar, createHours, replayLog, standingOf } from '@team-attendance/rules';
 
 import { withExtras } from './savedCopy.js';
 import { CHANGES_TO_DAY } from './sendChanges.js';
@@ -9,6 +9,9 @@ export function calendarOf(org) {
   if (!calendars.has(org)) calendars.set(org, createCalendar(org.hoursHistory));
   return calendars.get(org);
 }
+
+/** A member whom the first release saved has no history of their own. */
+export const hoursOf = (org, member) => createHours(calendarOf(org), member.hoursHistory ?? []);
 
 function build({ profile: { member, org }, log, entries }) {
   const isOwn = log.memberId === member.id;
@@ -33,14 +36,15 @@ function build({ profile: { member, org }, log, entries }) {
   }
 
   const calendar = calendarOf(org);
-  const replay = replayLog([...byId.values()], calendar);
-  return { calendar, replay, standing: standingOf(replay, calendar), dayExtras };
+  const hours = hoursOf(org, member);
+  const replay = replayLog([...byId.values()], hours);
+  return { calendar, hours, replay, standing: standingOf(replay, calendar), dayExtras };
 }
 
 const lastBuilt = new WeakMap();
 
 /**
- * The member's saved log with their outbox laid over it, replayed: `{calendar, replay, standing,
+ * The member's saved log with their outbox laid over it, replayed: `{calendar, hours, replay, standing,
  * dayExtras}`. What has not reached the server is marked `pending`.
  */
 export function ownLogOf(state) {

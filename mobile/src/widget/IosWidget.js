@@ -56,7 +56,7 @@ export default function IosWidget(props) {
   const onTeamClock = (ms) =>
     new Date(ms + own.offsets.filter((offset) => offset.from <= ms).pop().aheadMs).toISOString();
   const isOpen = Boolean(standing) && standing.state !== 'done';
-  const isOverdue = isOpen && now - standing.start >= limits.overdueAfter;
+  const isOverdue = isOpen && now >= standing.overdueAt;
   const isCurrent = isOpen
     ? !isOverdue
     : Boolean(standing) &&
@@ -72,7 +72,12 @@ export default function IosWidget(props) {
       action: button.action,
       madeAt: now,
       before: standing,
-      after: { state: button.next, start: button.opens ? time : standing.start, lastPunchAt: time },
+      after: {
+        state: button.next,
+        start: button.opens ? time : standing.start,
+        overdueAt: button.opens ? time + own.overdueAfter : standing.overdueAt,
+        lastPunchAt: time,
+      },
     };
     return { taps: JSON.stringify(taps.concat([tap])) };
   }

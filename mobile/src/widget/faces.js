@@ -56,12 +56,13 @@ export function faceOf(status, { member, org }) {
 export function situationOf(engine, now) {
   const state = engine?.getState();
   if (!state?.profile.member) return null;
-  const { standing, calendar } = ownLogOf(state);
+  const { standing, calendar, hours } = ownLogOf(state);
   return {
     ...statusAt(standing, now, calendar.dateOf(now)),
     profile: state.profile,
     standing,
     calendar,
+    hours,
     isWaiting: state.entries.some(({ kind }) => kind === 'punches'),
   };
 }

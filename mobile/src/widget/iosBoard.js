@@ -1,4 +1,4 @@
-import { OVERDUE_AFTER, SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
+import { SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
 
 import { colors, radii, sizes, spacing, typography } from '../constants/theme';
 import { SETTLE_MS } from '../sync/actions';
@@ -20,17 +20,18 @@ const LOOK = {
 // Over a year of daylight saving, should the app stay closed.
 const OFFSETS_AHEAD = 4;
 
-function ownPart({ status, profile, standing, calendar, isWaiting }, now) {
+function ownPart({ status, profile, standing, calendar, hours, isWaiting }, now) {
   return {
     userId: profile.member.userId,
     memberId: profile.member.id,
     standing,
+    overdueAfter: hours.limitsOf(now).overdueAt - now,
     isWaiting,
     faces: Object.fromEntries(
       Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, profile)]),
     ),
     offsets: calendar.offsetsFrom(now - SHIFT_LAPSES_AFTER, OFFSETS_AHEAD),
-    // The widget works this out itself. Its being here has midnight change the board, and so redraw.
+    // Unused by the widget, but a changed status changes the board, which makes iOS redraw at midnight.
     status,
   };
 }
@@ -41,7 +42,7 @@ export function boardOf(engine, now) {
   return {
     look: LOOK,
     words: WIDGET_WORDS,
-    limits: { overdueAfter: OVERDUE_AFTER, settle: SETTLE_MS },
+    limits: { settle: SETTLE_MS },
     own: situation && ownPart(situation, now),
   };
 }

@@ -1,7 +1,7 @@
-import { CLOCK_TOLERANCE } from '@team-attendance/rules';
+import { CLOCK_TOLERANCE, flagKindOf } from '@team-attendance/rules';
 
 import { formatDateTime, formatDistance, formatTime } from './format';
-import { FLAG_WORDS, PUNCH_WORDS } from './punches';
+import { PUNCH_WORDS } from './punches';
 
 /** "08:00 – 12:30". One with no `end` runs until "now", or else to a clock-out that never came. */
 export function describeSpan({ start, end }, { calendar, date, isRunning }) {
@@ -30,7 +30,7 @@ export function notesOnPunch(punch, calendar, date) {
   const tapGap = Math.abs(Date.parse(tappedAt) - Date.parse(originalDeviceTime ?? deviceTime));
   return [
     tapGap > CLOCK_TOLERANCE && `Tapped when the phone's clock read ${time(tappedAt)}.`,
-    receiptFlags?.includes('clock_skew') && FLAG_WORDS.clock_skew.detail,
+    receiptFlags?.includes('clock_skew') && flagKindOf('clock_skew').detail,
     receiptFlags?.includes('late_arrival') &&
       `Reached the server on ${formatDateTime(serverTime, calendar)}.`,
     punch.source === 'widget' && 'Made on the widget.',
@@ -55,7 +55,7 @@ function differences(before, after, { calendar, date, siteOf, vehicleName }) {
 /** An entry of a day's history of changes, as `{title, lines}`. */
 export function describeChange({ op, punchType, before, after }, context) {
   if (op === 'accept') {
-    return { title: 'Flag accepted', lines: after.flags.map((flag) => FLAG_WORDS[flag].title) };
+    return { title: 'Flag accepted', lines: after.flags.map((flag) => flagKindOf(flag).title) };
   }
   const name = PUNCH_WORDS[punchType];
   if (op === 'add' || op === 'void') {

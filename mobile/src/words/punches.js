@@ -41,24 +41,6 @@ export const PUNCH_WORDS = {
   clock_out: 'Clock-out',
 };
 
-export const FLAG_WORDS = {
-  rejected_punch: { title: 'Rejected punch', detail: 'A punch could not be counted.' },
-  missing_clock_out: {
-    title: 'Missing clock-out',
-    detail: 'A shift was never closed, so it counts only up to its last punch.',
-  },
-  long_shift: { title: 'Long shift', detail: 'A shift lasted over 16 hours.' },
-  clock_skew: { title: 'Phone clock wrong', detail: "The phone's clock was over 5 minutes off." },
-  time_entered: {
-    title: 'Time entered',
-    detail: 'A punch has a time other than when it was tapped.',
-  },
-  late_arrival: {
-    title: 'Sent late',
-    detail: 'A punch reached the server over 48 hours after the tap, or after deactivation.',
-  },
-};
-
 export const REJECTION_WORDS = {
   sequence: 'Not counted: it does not follow from the punch before it.',
   future: "Not counted: the phone's clock was over a day ahead.",

@@ -98,10 +98,10 @@ const selectCaller = preparedQuery((db, { digest, now }) =>
     .$call(currentMembershipFirst),
 );
 
-/** Who holds this access token: `{userId, signInId, member: {id, orgId, role, active} | null}`. */
+/** Who holds this access token: `{userId, signInId, membership: {id, orgId, role, active} | null}`. */
 export async function findCaller({ db, clock }, token) {
   const [row] = await selectCaller(db, { digest: digestOf(token), now: clock() });
   if (!row) return null;
   const { userId, signInId, id, orgId, role, active } = row;
-  return { userId, signInId, member: id && { id, orgId, role, active: active === 1 } };
+  return { userId, signInId, membership: id && { id, orgId, role, active: active === 1 } };
 }

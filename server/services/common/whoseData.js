@@ -7,15 +7,16 @@ import { readMember } from '../../queries/members.js';
 
 /** The id of the caller, or of a member of their team if the caller is an admin. */
 export async function visibleMemberId(db, caller, memberId) {
-  const { member } = caller;
-  if (!memberId || memberId === member.id) return member.id;
-  if (!isAdmin(member)) throw notAllowed();
-  return (await readMember(db, member.orgId, memberId)).id;
+  const { membership } = caller;
+  if (!memberId || memberId === membership.id) return membership.id;
+  if (!isAdmin(membership)) throw notAllowed();
+  return (await readMember(db, membership.orgId, memberId)).id;
 }
 
 /** `{id, orgId}` of one of the caller's own memberships, past or present: an outbox outlives them. */
 export async function ownMembership(db, caller, memberId) {
-  if (caller.member && (!memberId || memberId === caller.member.id)) return caller.member;
+  if (caller.membership && (!memberId || memberId === caller.membership.id))
+    return caller.membership;
   const memberships = await db
     .selectFrom('members')
     .select(['id', 'orgId'])

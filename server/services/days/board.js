@@ -1,4 +1,4 @@
-import { firstDateAffectedBy, FLAGS, foldForSearch, statusAt } from '#rules';
+import { firstDateAffectedBy, FLAGS, foldForSearch, isOnTheClock, statusAt } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
 import { instantOrNull } from '../../db/rows.js';
@@ -65,7 +65,7 @@ export async function readBoard({ db, clock }, orgId) {
   for (const row of await selectMembers(db, { orgId })) {
     const current = statusAt(JSON.parse(row.standing), now, today);
     const { status, date, siteId, clockInAt, overdueSince } = current;
-    if (!row.active && ['not_started', 'done'].includes(status)) continue;
+    if (!row.active && !isOnTheClock(current)) continue;
     members.push({
       memberId: row.id,
       displayName: row.displayName,

@@ -1,17 +1,19 @@
 import { replayLog } from '#rules';
 
 import { readRange } from '../../input/ranges.js';
-import { calendarOf } from '../../queries/calendars.js';
+import { readHours } from '../../queries/calendars.js';
 import { readDayTexts } from '../../queries/days.js';
 import { readPunches } from '../../queries/punches.js';
-import { readOrg } from '../../queries/teams.js';
 import { visibleMemberId } from '../common/whoseData.js';
 
 /** `{days}` as JSON text: those that have any punch, in date order. */
 export async function listDaysAsJson({ db, clock }, caller, query) {
   const range = readRange(query);
-  const member = { ...caller.member, id: await visibleMemberId(db, caller, query.memberId) };
-  const { texts } = await readDayTexts(db, member, range, clock());
+  const membership = {
+    ...caller.membership,
+    id: await visibleMemberId(db, caller, query.memberId),
+  };
+  const { texts } = await readDayTexts(db, membership, range, clock());
   return `{"days":[${texts.join(',')}]}`;
 }
 
@@ -19,6 +21,6 @@ export async function listDaysAsJson({ db, clock }, caller, query) {
 export async function listPunches({ db }, caller, query) {
   const range = readRange(query);
   const memberId = await visibleMemberId(db, caller, query.memberId);
-  const calendar = calendarOf(await readOrg(db, caller.member.orgId));
-  return replayLog(await readPunches(db, memberId, range), calendar).punches;
+  const hours = await readHours(db, { id: memberId, orgId: caller.membership.orgId });
+  return replayLog(await readPunches(db, memberId, range), hours).punches;
 }

@@ -14,16 +14,16 @@ const isFirstArrival = (trx, memberId, id) =>
 
 export async function writeNote({ db, clock }, caller, typedDate, body) {
   const [date, note] = [fields.date(typedDate), fields.note(body.note)];
-  const member = await ownMembership(db, caller, body.memberId);
+  const membership = await ownMembership(db, caller, body.memberId);
   return db.transaction().execute(async (trx) => {
-    await raiseMemberVersion(trx, member.id, clock());
-    if (!body.changeId || (await isFirstArrival(trx, member.id, body.changeId))) {
+    await raiseMemberVersion(trx, membership.id, clock());
+    if (!body.changeId || (await isFirstArrival(trx, membership.id, body.changeId))) {
       await trx
         .insertInto('notes')
-        .values({ memberId: member.id, date, note })
+        .values({ memberId: membership.id, date, note })
         .onConflict((conflict) => conflict.columns(['memberId', 'date']).doUpdateSet({ note }))
         .execute();
     }
-    return (await readDaysOn(trx, member, [date], clock()))[0];
+    return (await readDaysOn(trx, membership, [date], clock()))[0];
   });
 }

@@ -106,7 +106,7 @@ export async function removePhoto({ db, clock, photoStore }, caller, id) {
 /** `{contentType, bytes}`, for the photo's member and their admins. */
 export async function readPhoto({ db, photoStore }, caller, id) {
   const row = await findRow(db, id);
-  if (row?.orgId !== caller.member.orgId || row.removedAt !== null) throw notFound('photo');
+  if (row?.orgId !== caller.membership.orgId || row.removedAt !== null) throw notFound('photo');
   await visibleMemberId(db, caller, row.memberId);
   const bytes = await photoStore.read(row.storagePath);
   if (!bytes) throw notFound('photo');

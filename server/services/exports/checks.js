@@ -1,8 +1,8 @@
+import { isOnTheClock } from '#rules';
+
 import { readRange } from '../../input/ranges.js';
 import { flaggedDays, flagsAt } from '../../queries/days.js';
 import { readBoard } from '../days/board.js';
-
-const ON_THE_CLOCK = ['working', 'on_break', 'traveling'];
 
 /** The days of a period whose minutes may still change: `[{memberId, date, open, flags}]`, open ones first. */
 export async function listUnsettledDays(context, orgId, query) {
@@ -15,7 +15,7 @@ export async function listUnsettledDays(context, orgId, query) {
   }
 
   for (const { memberId, date, status } of (await readBoard(context, orgId)).members) {
-    if (ON_THE_CLOCK.includes(status) && date >= from && date <= to) {
+    if (isOnTheClock({ status }) && date >= from && date <= to) {
       note(memberId, date, { open: true });
     }
   }

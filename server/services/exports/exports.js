@@ -23,13 +23,13 @@ function toJob({ aliveAt, ...row }, now) {
 }
 
 /** The export jobs of one server. They run one at a time, which bounds their memory. */
-export function createExports({ db, clock, dataDir, log }) {
+export function createExports({ db, clock, dataDir, logger }) {
   const files = createExportFiles(dataDir);
   const stopping = new AbortController();
   let queue = Promise.resolve();
   let sweeper;
 
-  const logFailure = (what) => (error) => log.error({ stack: error.stack }, what);
+  const logFailure = (what) => (error) => logger.error({ stack: error.stack }, what);
 
   const update = (id, values) =>
     db

@@ -1,8 +1,8 @@
-import { replayLog, segmentOfPunch } from '#rules';
+import { ADMIN_ROLES, replayLog, segmentOfPunch } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
 import { notFound } from '../../input/refusals.js';
-import { calendarOf } from '../../queries/calendars.js';
+import { calendarOf, hoursOf } from '../../queries/calendars.js';
 import { createLabels } from '../../queries/catalog.js';
 import { readPunches } from '../../queries/punches.js';
 
@@ -16,7 +16,7 @@ const selectListeners = preparedQuery((db, { orgId }) =>
     // A literal, since a partial index is not used for a parameter.
     .where((eb) => eb('notifyTeamPunches', '=', eb.lit(1)))
     .where('active', '=', 1)
-    .where('role', '!=', 'member'),
+    .where('role', 'in', ADMIN_ROLES),
 );
 
 /** "Mia clocked in at Site A, 07:30", with the date if the punch is not from today. */
@@ -32,7 +32,7 @@ async function eventsFor({ db, clock }, { org, member, punches }, labels) {
   const dates = punches.map(({ date }) => date).sort();
   // A clock-out names no site: its shift does.
   const stored = await readPunches(db, member.id, { from: dates[0], to: dates.at(-1) });
-  const replay = replayLog(stored, calendar);
+  const replay = replayLog(stored, hoursOf(org, member));
   const events = [];
   for (const punch of punches) {
     const segment = segmentOfPunch(punch, replay);
@@ -44,11 +44,11 @@ async function eventsFor({ db, clock }, { org, member, punches }, labels) {
   return events;
 }
 
-async function logFailure({ log }, work) {
+async function logFailure({ logger }, work) {
   try {
     await work();
   } catch (error) {
-    log.error({ stack: error.stack }, 'Could not send an alert');
+    logger.error({ stack: error.stack }, 'Could not send an alert');
   }
 }
 

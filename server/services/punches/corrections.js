@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { applyCorrection, fields, firstDateAffectedBy, readInstant, refuseInput } from '#rules';
 
 import { idTaken, notFound } from '../../input/refusals.js';
-import { openLog, recordChanges, rewriteLog } from '../../punchLog/index.js';
+import { openWriter, recordChanges, rewriteLog } from '../../punchLog/index.js';
 import { readDaysOn } from '../../queries/days.js';
 import { findPunches } from '../../queries/punches.js';
 import { visibleMemberId } from '../common/whoseData.js';
@@ -42,20 +42,20 @@ export async function correctPunches(context, caller, body) {
   const reason = fields.reason(body.reason);
   const changes = body.changes.map(readChange);
   const memberId = await visibleMemberId(db, caller, body.memberId);
-  const editedBy = caller.member.id;
+  const editedBy = caller.membership.id;
 
   const outcome = await db.transaction().execute(async (trx) => {
-    const log = await openLog(trx, memberId, clock());
-    const { org, member, calendar, now } = log;
-    const from = firstDateAffectedBy(await earliestTimeOf(log, changes), calendar);
+    const writer = await openWriter(trx, memberId, clock());
+    const { org, member, calendar, hours, now } = writer;
+    const from = firstDateAffectedBy(await earliestTimeOf(writer, changes), calendar);
     let changed;
-    const { written, accepted } = await rewriteLog(log, from, (punches) => {
-      const terms = { calendar, now, newId: randomUUID, editedBy, reason };
+    const { written, accepted } = await rewriteLog(writer, from, (punches) => {
+      const terms = { hours, now, newId: randomUUID, editedBy, reason };
       const correction = applyCorrection(punches, changes, terms);
       changed = correction.changed;
       return correction.replay.punches;
     });
-    if (written.length > 0) await recordChanges(log, changed, { byMemberId: editedBy, reason });
+    if (written.length > 0) await recordChanges(writer, changed, { byMemberId: editedBy, reason });
 
     const touched = [...written, ...changed.map(({ before }) => before)];
     const dates = [...new Set(touched.map((punch) => punch?.date).filter(Boolean))];

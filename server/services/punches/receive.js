@@ -1,7 +1,7 @@
 import { firstDateAffectedBy, judgeReceipt, readInstant } from '#rules';
 
 import { createSharedCommit } from '../../db/sharedCommit.js';
-import { openLog, rewriteLog, saveMember } from '../../punchLog/index.js';
+import { openWriter, rewriteLog, saveMember } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
 import { ownMembership } from '../common/whoseData.js';
 import { alertAdmins } from './alerts.js';
@@ -17,14 +17,14 @@ async function admit({ member, org, labels, now }, { punch, fix }, sentAt) {
 
 /** Stores the items that are new. `known` then holds every stored punch that the batch names. */
 async function storeBatch(trx, { memberId, items, sentAt, now }) {
-  const log = await openLog(trx, memberId, now);
-  const { org, member, calendar, standing } = log;
+  const writer = await openWriter(trx, memberId, now);
+  const { org, member, calendar, standing } = writer;
   member.lastSeenAt = now;
   const known = await findPunches(trx, items.map(({ id }) => id).filter(Boolean));
   const added = new Map();
   for (const item of items) {
     if (!item.punch || known.has(item.id) || added.has(item.id)) continue;
-    added.set(item.id, await admit(log, item, sentAt));
+    added.set(item.id, await admit(writer, item, sentAt));
   }
   if (added.size === 0) {
     await saveMember(trx, member);
@@ -34,7 +34,7 @@ async function storeBatch(trx, { memberId, items, sentAt, now }) {
   const punches = [...added.values()];
   const earliest = Math.min(...punches.map(({ deviceTime }) => Date.parse(deviceTime)));
   const from = firstDateAffectedBy(earliest, calendar, standing);
-  const { written, accepted } = await rewriteLog(log, from, (stored) => stored.concat(punches));
+  const { written, accepted } = await rewriteLog(writer, from, (stored) => stored.concat(punches));
   for (const punch of written) known.set(punch.id, punch);
   return { org, member, known, accepted };
 }

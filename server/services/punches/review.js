@@ -1,7 +1,7 @@
 import { fields } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
-import { openLog, recordChanges, rewriteLog } from '../../punchLog/index.js';
+import { openWriter, recordChanges, rewriteLog } from '../../punchLog/index.js';
 import { countForReview, flaggedDays, flagsAt, readDaysOn } from '../../queries/days.js';
 import { visibleMemberId } from '../common/whoseData.js';
 
@@ -35,8 +35,8 @@ export async function acceptDay({ db, clock }, caller, body) {
     body.causes?.some((seen) => seen.flag === flag && seen.punchId === punchId) ?? true;
 
   return db.transaction().execute(async (trx) => {
-    const log = await openLog(trx, memberId, clock());
-    const readDay = async () => (await readDaysOn(trx, log.member, [date], log.now))[0];
+    const writer = await openWriter(trx, memberId, clock());
+    const readDay = async () => (await readDaysOn(trx, writer.member, [date], writer.now))[0];
     const causes = (await readDay()).causes.filter(wasSeen);
     const changes = [];
 
@@ -47,8 +47,8 @@ export async function acceptDay({ db, clock }, caller, body) {
       changes.push({ op: 'accept', before, after, flags });
       return after;
     }
-    await rewriteLog(log, date, (punches) => punches.map(accept));
-    await recordChanges(log, changes, { byMemberId: caller.member.id });
+    await rewriteLog(writer, date, (punches) => punches.map(accept));
+    await recordChanges(writer, changes, { byMemberId: caller.membership.id });
     return readDay();
   });
 }

@@ -28,13 +28,13 @@ const selectNewer = preparedQuery((db, window) =>
 );
 
 // A pull must still work when the disk is full.
-const markSeen = ({ db, log }, memberId, now) =>
+const markSeen = ({ db, logger }, memberId, now) =>
   db
     .updateTable('members')
     .set({ lastSeenAt: now })
     .where('id', '=', memberId)
     .execute()
-    .catch((error) => log.error({ stack: error.stack }, 'Could not note when a phone was seen'));
+    .catch((error) => logger.error({ stack: error.stack }, 'Could not note when a phone was seen'));
 
 const readCatalog = async (db, org) => ({
   sites: await listSites(db, org.id),
@@ -76,8 +76,8 @@ export async function pullChanges(context, userId, { since, catalog }) {
   const [{ version, lastSeenAt }] = await selectCursor(db, { memberId: member.id });
   if (Math.abs(now - lastSeenAt) >= SEEN_PRECISION) await markSeen(context, member.id, now);
 
-  const period = periodOf(calendarOf(org).dateOf(now), org.closingDay);
-  const fromDate = periodBefore(period, org.closingDay).from;
+  const period = periodOf(calendarOf(org).dateOf(now), org);
+  const fromDate = periodBefore(period, org).from;
   const window = { memberId: member.id, fromDate };
   return {
     member,

@@ -63,7 +63,7 @@ export async function listInvites({ db, clock }, orgId) {
 const findInvite = async (context, orgId, id) =>
   (await listInvites(context, orgId)).find((invite) => invite.id === id);
 
-export async function createInvite(context, member, id = randomUUID()) {
+export async function createInvite(context, membership, id = randomUUID()) {
   const now = context.clock();
   // Nothing is inserted if the id is a retry's, or, once in a blue moon, if the code is taken.
   do {
@@ -71,9 +71,9 @@ export async function createInvite(context, member, id = randomUUID()) {
       .insertInto('invites')
       .values({
         id,
-        orgId: member.orgId,
+        orgId: membership.orgId,
         code: newCode(),
-        createdBy: member.id,
+        createdBy: membership.id,
         createdAt: now,
         expiresAt: now + INVITE_LIFETIME,
         revoked: 0,
@@ -81,7 +81,7 @@ export async function createInvite(context, member, id = randomUUID()) {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   } while (!(await findRow(context.db, 'id', id)));
-  const invite = await findInvite(context, member.orgId, id);
+  const invite = await findInvite(context, membership.orgId, id);
   if (!invite) throw idTaken();
   return invite;
 }

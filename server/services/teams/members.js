@@ -6,6 +6,7 @@ import { lockRow, toRow } from '../../db/rows.js';
 import { asSent, readFields } from '../../input/fields.js';
 import { notAllowed } from '../../input/refusals.js';
 import { findCurrentMember, readMember } from '../../queries/members.js';
+import { setOwnHours } from './settings.js';
 
 const READERS = {
   displayName: fields.displayName,
@@ -66,7 +67,8 @@ export const changeMember = ({ db, clock }, caller, memberId, body) =>
 
     const editable = actor.active ? editableMemberFields(actor, target) : [];
     const forbidden = (name) => body[name] !== undefined && !editable.includes(name);
-    if (editable.length === 0 || Object.keys(READERS).some(forbidden)) throw notAllowed();
+    if (editable.length === 0 || [...Object.keys(READERS), 'hours'].some(forbidden))
+      throw notAllowed();
 
     const changes = readFields(body, READERS);
     const changed = { ...target, ...changes };
@@ -79,5 +81,6 @@ export const changeMember = ({ db, clock }, caller, memberId, body) =>
       .set(toRow({ ...changes, active: changed.active }))
       .where('id', '=', memberId)
       .execute();
+    if (body.hours !== undefined) await setOwnHours(trx, target, body, clock());
     return readMember(trx, orgId, memberId);
   });

@@ -1,45 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  changeHours,
   checkStandardHours,
   DEFAULT_SETTINGS,
   fields,
   isOwner,
+  readSettings,
   Refusal,
+  termsOf,
 } from '#rules';
 
-import { lockRow, toRow } from '../../db/rows.js';
-import { asSent, readFields } from '../../input/fields.js';
-import { rebuildFromToday } from '../../punchLog/index.js';
+import { lockRow } from '../../db/rows.js';
 import { findCurrentMember } from '../../queries/members.js';
-import { lockOrg, readOrg } from '../../queries/teams.js';
-import { raiseCatalogVersion } from '../common/catalogVersion.js';
+import { readOrg } from '../../queries/teams.js';
 import { addMember, alreadyInTeam } from './members.js';
-
-const READERS = {
-  name: fields.teamName,
-  timeZone: fields.timeZone,
-  closingDay: fields.closingDay,
-  stdStart: fields.timeOfDay,
-  stdEnd: fields.timeOfDay,
-  scheduleEnabled: asSent,
-  locationEnabled: asSent,
-  travelEnabled: asSent,
-};
-
-const settingsRow = (settings, hoursHistory) =>
-  toRow({
-    name: settings.name,
-    closingDay: settings.closingDay,
-    scheduleEnabled: settings.scheduleEnabled,
-    locationEnabled: settings.locationEnabled,
-    travelEnabled: settings.travelEnabled,
-    hoursHistory: JSON.stringify(hoursHistory),
-  });
+import { settingsRow } from './settings.js';
 
 export function createTeam({ db, clock }, userId, body) {
-  const settings = { ...DEFAULT_SETTINGS, ...readFields(body, READERS) };
+  const settings = { ...DEFAULT_SETTINGS, ...readSettings(body) };
   const displayName = fields.displayName(body.displayName);
   checkStandardHours(settings);
 
@@ -54,8 +32,7 @@ export function createTeam({ db, clock }, userId, body) {
     }
 
     const [orgId, now] = [randomUUID(), clock()];
-    const { timeZone, stdStart, stdEnd } = settings;
-    const row = settingsRow(settings, [{ since: null, timeZone, stdStart, stdEnd }]);
+    const row = settingsRow({ ...settings, hoursHistory: [{ since: null, ...termsOf(settings) }] });
     await trx
       .insertInto('orgs')
       .values({ ...row, id: orgId, catalogVersion: now, createdAt: now })
@@ -65,60 +42,40 @@ export function createTeam({ db, clock }, userId, body) {
   });
 }
 
-export const changeSettings = ({ db, clock }, orgId, body) =>
-  db.transaction().execute(async (trx) => {
-    const before = await lockOrg(trx, orgId);
-    const settings = { ...before, ...readFields(body, READERS) };
-    checkStandardHours(settings);
-    const hoursHistory = changeHours(before.hoursHistory, settings, clock());
-    await trx
-      .updateTable('orgs')
-      .set(settingsRow(settings, hoursHistory))
-      .where('id', '=', orgId)
-      .execute();
-    // The catalog that phones keep has work types only while the schedule is on.
-    if (settings.scheduleEnabled !== before.scheduleEnabled) {
-      await raiseCatalogVersion(trx, orgId, clock());
-    }
-    const org = await readOrg(trx, orgId);
-    if (hoursHistory !== before.hoursHistory) await rebuildFromToday(trx, org, clock());
-    return org;
-  });
-
-export async function canDiscardTeam(db, member) {
-  if (!isOwner(member)) return false;
+export async function canDiscardTeam(db, membership) {
+  if (!isOwner(membership)) return false;
   const colleague = await db
     .selectFrom('members')
     .select('id')
-    .where('orgId', '=', member.orgId)
-    .where('id', '!=', member.id)
+    .where('orgId', '=', membership.orgId)
+    .where('id', '!=', membership.id)
     .limit(1)
     .executeTakeFirst();
   if (colleague) return false;
   const punch = await db
     .selectFrom('punches')
     .select('id')
-    .where('memberId', '=', member.id)
+    .where('memberId', '=', membership.id)
     .limit(1)
     .executeTakeFirst();
   return !punch;
 }
 
 /** Undoes a team made by mistake. Its rows go with it by the schema's cascades, and then its photos. */
-export async function discardTeam({ db, photoStore }, member) {
+export async function discardTeam({ db, photoStore }, membership) {
   const photos = await db.transaction().execute(async (trx) => {
-    await lockRow(trx, 'orgs', member.orgId);
-    await lockRow(trx, 'members', member.id);
-    if (!(await canDiscardTeam(trx, member))) {
+    await lockRow(trx, 'orgs', membership.orgId);
+    await lockRow(trx, 'members', membership.id);
+    if (!(await canDiscardTeam(trx, membership))) {
       throw new Refusal('team_in_use', 'A team with other members or punches cannot be discarded.');
     }
     const rows = await trx
       .selectFrom('photos')
       .select('storagePath')
-      .where('memberId', '=', member.id)
+      .where('memberId', '=', membership.id)
       .where('storagePath', 'is not', null)
       .execute();
-    await trx.deleteFrom('orgs').where('id', '=', member.orgId).execute();
+    await trx.deleteFrom('orgs').where('id', '=', membership.orgId).execute();
     return rows;
   });
   for (const { storagePath } of photos) await photoStore.remove(storagePath);

@@ -1,9 +1,8 @@
-import { MINUTE } from '@team-attendance/rules';
+import { isOnTheClock, MINUTE } from '@team-attendance/rules';
 
 import { formatAge, formatDate } from '../../words/format';
 import FigureHero from '../days/FigureHero';
 import { Pill } from '../ui';
-import { isOnTheClock } from './boardItems';
 
 /** `updatedAt` is when `members` were read, and `isFailing` says that the last try failed. */
 export default function BoardHero({ members, today, now, updatedAt, isFailing }) {

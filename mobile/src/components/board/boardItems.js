@@ -1,6 +1,4 @@
-import { foldForSearch, searchFor } from '@team-attendance/rules';
-
-export const isOnTheClock = ({ status }) => status !== 'not_started' && status !== 'done';
+import { foldForSearch, isOnTheClock, searchFor } from '@team-attendance/rules';
 
 const memberItem = (row) => ({ id: row.memberId, row });
 

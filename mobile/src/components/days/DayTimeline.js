@@ -1,7 +1,7 @@
+import { isOnTheClock } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { isOnTheClock } from '../board/boardItems';
 import { Card } from '../ui';
 import SegmentItem from './SegmentItem';
 

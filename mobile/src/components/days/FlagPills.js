@@ -1,7 +1,8 @@
+import { flagKindOf } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { FLAG_WORDS, PENDING_PILL } from '../../words/punches';
+import { PENDING_PILL } from '../../words/punches';
 import { Pill, Row } from '../ui';
 
 /** A day's `flags`, and whether it is still `pending` on the phone. */
@@ -10,7 +11,7 @@ export default function FlagPills({ flags, pending }) {
   return (
     <Row wrap gap={spacing.xs} style={styles.pills}>
       {flags.map((flag) => (
-        <Pill key={flag} tone="red" icon="flag" text={FLAG_WORDS[flag].title} />
+        <Pill key={flag} tone="red" icon="flag" text={flagKindOf(flag).title} />
       ))}
       {pending && <Pill {...PENDING_PILL} />}
     </Row>

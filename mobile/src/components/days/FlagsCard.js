@@ -1,7 +1,7 @@
+import { flagKindOf } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { FLAG_WORDS } from '../../words/punches';
 import { Button, Card, ListRow, Row, Text } from '../ui';
 
 /** What is wrong with a day. An admin gets `fix` and `accept`, each Button's props. */
@@ -9,7 +9,7 @@ export default function FlagsCard({ flags, fix, accept }) {
   return (
     <Card role="group" aria-label="Flags" style={styles.card}>
       {flags.map((flag) => (
-        <ListRow key={flag} flat icon="flag" tone="red" {...FLAG_WORDS[flag]} />
+        <ListRow key={flag} flat icon="flag" tone="red" {...flagKindOf(flag)} />
       ))}
       {accept ? (
         <Row wrap gap={spacing.sm}>

@@ -1,7 +1,7 @@
+import { flagKindOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import { formatCount, formatDate } from '../../words/format';
-import { FLAG_WORDS } from '../../words/punches';
 import { Banner, Button, Card, ListRow } from '../ui';
 
 const FIRST_ROWS = 5;
@@ -16,7 +16,7 @@ function countsOf(days) {
 }
 
 const reasonsOf = ({ open, flags }) =>
-  [...(open ? ['Open shift'] : []), ...flags.map((flag) => FLAG_WORDS[flag].title)].join(', ');
+  [...(open ? ['Open shift'] : []), ...flags.map((flag) => flagKindOf(flag).title)].join(', ');
 
 /** Names the days whose minutes may still change, before they go to payroll. */
 export default function UnsettledDays({ days, members, onOpen }) {

@@ -1,10 +1,9 @@
+import { flagKindOf, isOnTheClock } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { describeDaySpan } from '../../words/days';
 import { formatDate, formatDuration } from '../../words/format';
-import { FLAG_WORDS } from '../../words/punches';
-import { isOnTheClock } from '../board/boardItems';
 import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { ListRow, Row, Text } from '../ui';
@@ -25,7 +24,7 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
     span,
     ...extras,
     ...sites.map(({ name }) => name),
-    ...flags.map((flag) => FLAG_WORDS[flag].title),
+    ...flags.map((flag) => flagKindOf(flag).title),
     pending && 'Pending',
   ];
   return (

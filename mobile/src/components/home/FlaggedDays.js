@@ -1,12 +1,14 @@
+import { flagKindOf } from '@team-attendance/rules';
+
 import { formatCount, formatDate, formatTime } from '../../words/format';
-import { FLAG_WORDS, PUNCH_WORDS, REJECTION_WORDS } from '../../words/punches';
+import { PUNCH_WORDS, REJECTION_WORDS } from '../../words/punches';
 import { Card, ListRow, Text } from '../ui';
 
 const DAYS_SHOWN = 3;
 
 function sentencesOf({ date, causes, punches }, calendar) {
   const sentences = causes.map(({ flag, punchId }) => {
-    if (flag !== 'rejected_punch') return FLAG_WORDS[flag].detail;
+    if (flag !== 'rejected_punch') return flagKindOf(flag).detail;
     const { type, deviceTime, rejectReason } = punches.find(({ id }) => id === punchId);
     const time = formatTime(deviceTime, calendar, date);
     return `${PUNCH_WORDS[type]} at ${time}. ${REJECTION_WORDS[rejectReason]}`;

@@ -1,4 +1,4 @@
-import { periodAfter, periodBefore } from '@team-attendance/rules';
+import { CALENDAR_MONTHS, periodAfter, periodBefore } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -29,8 +29,8 @@ export default function ScheduleScope({ scope, site, sites, onChange, children }
         <Stepper
           unit="month"
           title={formatDate(month.from, 'MMMM YYYY')}
-          onPrevious={() => onChange({ month: periodBefore(month, 0) })}
-          onNext={() => onChange({ month: periodAfter(month, 0) })}
+          onPrevious={() => onChange({ month: periodBefore(month, CALENDAR_MONTHS) })}
+          onNext={() => onChange({ month: periodAfter(month, CALENDAR_MONTHS) })}
         />
       ) : (
         <SiteField site={site} choices={sites} onChange={(siteId) => onChange({ siteId })} />

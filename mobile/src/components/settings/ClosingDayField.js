@@ -27,7 +27,7 @@ export default function ClosingDayField({ control, today }) {
         label="Closing day"
         icon="calendar-outline"
         text={field.value ? `The ${moment.localeData().ordinal(field.value)}` : END_OF_MONTH.title}
-        hint={`This pay period: ${formatPeriod(periodOf(today, field.value))}`}
+        hint={`This pay period: ${formatPeriod(periodOf(today, { closingDay: field.value }))}`}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -1,4 +1,4 @@
-import { fields, refuseInput } from '@team-attendance/rules';
+import { addDays, fields, refuseInput } from '@team-attendance/rules';
 
 // A clock time is `{date, time, occurrence}`: `time` as typed, and `occurrence` 0 or 1 to say
 // which is meant where daylight saving repeats it.
@@ -11,8 +11,10 @@ export function clockTimeOf(instant, calendar) {
   return { date, time, occurrence };
 }
 
-export const instantsOf = ({ date, time }, calendar) =>
-  calendar.instantsAt(fields.date(date), fields.timeOfDay(time));
+export function instantsOf(typed, calendar) {
+  const [date, time] = [fields.date(typed.date), fields.timeOfDay(typed.time)];
+  return time === '24:00' ? [calendar.startOf(addDays(date, 1))] : calendar.instantsAt(date, time);
+}
 
 /** A clock time in epoch milliseconds. Throws a `Refusal` unless it names exactly one instant. */
 export function readClockTime(clockTime, calendar) {

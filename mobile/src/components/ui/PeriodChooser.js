@@ -18,10 +18,10 @@ const OPTIONS = [
 const clamp = (date, min, max) => [min, date, max].sort()[1];
 
 /** Chooses `value`, a `{from, to}` that is always in order and never longer than the server takes. */
-export default function PeriodChooser({ value, today, closingDay, onChange }) {
+export default function PeriodChooser({ value, today, closings, onChange }) {
   const [wantsCustom, setWantsCustom] = useState(false);
-  const current = periodOf(today, closingDay);
-  const presets = { current, previous: periodBefore(current, closingDay) };
+  const current = periodOf(today, closings);
+  const presets = { current, previous: periodBefore(current, closings) };
   const matching = Object.keys(presets).find(
     (name) => presets[name].from === value.from && presets[name].to === value.to,
   );

@@ -19,7 +19,7 @@ export default function ExportScreen({ navigation }) {
   const { org } = useSession();
   const { today } = useOwnStatus();
   const [choice, setChoice] = useState(() => ({
-    period: periodOf(today, org.closingDay),
+    period: periodOf(today, org),
     type: 'attendance',
     format: 'csv',
     memberIds: [],
@@ -55,12 +55,7 @@ export default function ExportScreen({ navigation }) {
       onRefresh={unsettled.refetch}
     >
       <Card>
-        <PeriodChooser
-          value={period}
-          today={today}
-          closingDay={org.closingDay}
-          onChange={choose('period')}
-        />
+        <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
         <Chips
           label="Report"
           grow

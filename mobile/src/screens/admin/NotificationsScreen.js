@@ -20,7 +20,7 @@ const LOOKS = {
 
 export default function NotificationsScreen() {
   const { calendar } = useSession();
-  const { log, isOn, toggle, isBlocked, allow } = useAlerts();
+  const { alerts, isOn, toggle, isBlocked, allow } = useAlerts();
   const switching = useAction(toggle);
 
   const header = (
@@ -48,9 +48,9 @@ export default function NotificationsScreen() {
 
   return (
     <ListScreen
-      query={log}
+      query={alerts}
       header={header}
-      items={log.data}
+      items={alerts.data}
       keyOf={(alert) => alert.punchId}
       renderItem={({ type, text, deviceTime }) => (
         <ListRow {...LOOKS[type]} title={formatDateTime(deviceTime, calendar)}>

@@ -18,7 +18,7 @@ export default function SiteTimeScreen({ navigation }) {
   const { org } = useSession();
   const { siteOf } = useNames();
   const { today } = useOwnStatus();
-  const [period, setPeriod] = useState(() => periodOf(today, org.closingDay));
+  const [period, setPeriod] = useState(() => periodOf(today, org));
   const [open, setOpen] = useState({});
   const query = useSiteTime(period);
   const days = useDays({ memberId: open.memberId, ...period, enabled: Boolean(open.memberId) });
@@ -40,12 +40,7 @@ export default function SiteTimeScreen({ navigation }) {
 
   const header = (
     <>
-      <PeriodChooser
-        value={period}
-        today={today}
-        closingDay={org.closingDay}
-        onChange={setPeriod}
-      />
+      <PeriodChooser value={period} today={today} closings={org} onChange={setPeriod} />
       {sites.length > 0 && (
         <FigureHero
           label="Worked"

@@ -1,6 +1,6 @@
+import { isOnTheClock } from '@team-attendance/rules';
 import { useEffect } from 'react';
 
-import { isOnTheClock } from '../../components/board/boardItems';
 import JoinCard from '../../components/entry/JoinCard';
 import { Banner, confirm, EmptyState, Screen, toast } from '../../components/ui';
 import { useOutbox } from '../../store/offline/useOutbox';

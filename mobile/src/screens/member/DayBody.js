@@ -1,7 +1,6 @@
-import { canContinue, isAdmin } from '@team-attendance/rules';
+import { canContinue, isAdmin, isOnTheClock } from '@team-attendance/rules';
 import { useState } from 'react';
 
-import { isOnTheClock } from '../../components/board/boardItems';
 import ChangesCard from '../../components/days/ChangesCard';
 import DayTimeline from '../../components/days/DayTimeline';
 import FlagsCard from '../../components/days/FlagsCard';

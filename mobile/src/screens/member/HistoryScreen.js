@@ -37,7 +37,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { today } = useOwnStatus();
   const { memberId, date = today } = route.params ?? {};
   const owner = useDayOwner(memberId);
-  const period = periodOf(date, org.closingDay);
+  const period = periodOf(date, org);
   const query = useDays({ memberId: owner.id, ...period });
   const [view, setView] = useState('list');
   const [isPicking, setIsPicking] = useState(false);

@@ -1,4 +1,11 @@
-import { chartGroupsOf, isAdmin, periodOf, showsIn, windowAround } from '@team-attendance/rules';
+import {
+  CALENDAR_MONTHS,
+  chartGroupsOf,
+  isAdmin,
+  periodOf,
+  showsIn,
+  windowAround,
+} from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -44,7 +51,11 @@ export default function ScheduleScreen({ navigation }) {
   const { today, siteId: ownSiteId } = useOwnStatus();
   const sites = useSitePicker();
   const schedule = useSchedule();
-  const [scope, setScope] = useState({ allSites: false, siteId: null, month: periodOf(today, 0) });
+  const [scope, setScope] = useState({
+    allSites: false,
+    siteId: null,
+    month: periodOf(today, CALENDAR_MONTHS),
+  });
   const [selectedIds, setSelectedIds] = useState();
   const [opened, setOpened] = useState(null);
   const [shifting, setShifting] = useState(false);

@@ -59,15 +59,15 @@ function comparedDays(date, daysBefore, daysAfter) {
 }
 
 /** What saving `changes` would do: `{rows, days}`, or `{rows, conflict}` with the server's words. */
-export function previewCorrection(punches, changes, { date, calendar, now }) {
-  const before = replayLog(punches, calendar);
+export function previewCorrection(punches, changes, { date, hours, now }) {
+  const before = replayLog(punches, hours);
   const saved = before.punches.filter((punch) => punch.date === date);
   try {
     const left = outstandingChanges(changes, punches);
-    const { replay } = applyCorrection(punches, left, { calendar, now });
+    const { replay } = applyCorrection(punches, left, { hours, now });
     return {
       rows: draftRows(saved, changes, replay.punches),
-      days: comparedDays(date, daysOf(before, calendar, now), daysOf(replay, calendar, now)),
+      days: comparedDays(date, daysOf(before, hours, now), daysOf(replay, hours, now)),
     };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -6,6 +6,7 @@ import { listPunches, postAcceptance, postCorrection } from '../../api/dayCalls'
 import { useMinute } from '../offline/useMinute';
 import { useSession } from '../session/SessionContext';
 import { idOfChange, outstandingChanges, previewCorrection } from './correctionDraft';
+import { useHours } from './useHours';
 
 // A shift lasts 48 hours at most, so a change reaches no further than this either way.
 const REACH_DAYS = 3;
@@ -42,6 +43,7 @@ export function useFlagAcceptance(memberId) {
 /** An admin's unsaved changes to a member's day, one per punch, and what they would do. */
 export function useCorrection(memberId, date) {
   const { calendar } = useSession();
+  const hours = useHours(memberId);
   const refreshTime = useTimeRefresh(memberId);
   const [changes, setChanges] = useState([]);
   // An open shift's totals move with the clock.
@@ -72,9 +74,10 @@ export function useCorrection(memberId, date) {
   const without = (list, punchId) => list.filter((change) => idOfChange(change) !== punchId);
 
   return {
-    query: punches ? { data: punches } : query,
+    query: punches ? { data: hours && punches } : query,
     changes,
-    preview: punches && previewCorrection(punches, changes, { date, calendar, now: Date.now() }),
+    preview:
+      punches && hours && previewCorrection(punches, changes, { date, hours, now: Date.now() }),
     put: (change) => setChanges((list) => [...without(list, idOfChange(change)), change]),
     undo: (punchId) => setChanges((list) => without(list, punchId)),
     save,

@@ -5,10 +5,10 @@ import { ownLogOf } from '../../sync/ownLog';
 import { useEngineState } from './useEngineState';
 import { useMinute } from './useMinute';
 
-function ownDays({ replay, calendar, dayExtras }, from, to, now) {
+function ownDays({ replay, hours, dayExtras }, from, to, now) {
   const isWanted = ({ date }) => date >= from && date <= to;
   const punches = replay.punches.filter(isWanted);
-  const days = daysOf({ punches, shifts: replay.shifts.filter(isWanted) }, calendar, now);
+  const days = daysOf({ punches, shifts: replay.shifts.filter(isWanted) }, hours, now);
   const unpunched = dayExtras.filter(
     (extras) => isWanted(extras) && !days.some(({ date }) => date === extras.date),
   );

@@ -1,4 +1,11 @@
-import { addDays, allowedTaps, canContinue, emptyDay, LAST_DATE } from '@team-attendance/rules';
+import {
+  addDays,
+  allowedTaps,
+  canContinue,
+  emptyDay,
+  isOnTheClock,
+  LAST_DATE,
+} from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
 import { nextShiftLabels } from '../../sync/labels';
@@ -45,7 +52,7 @@ export function useShift() {
   const isResumed = canResume && resumedStart === standing.start;
   const status = isResumed ? standing.state : own.status;
   const date = isResumed ? standing.date : own.date;
-  const isOpen = status !== 'not_started' && status !== 'done';
+  const isOpen = isOnTheClock({ status });
 
   // A wrong clock can date a punch any time ahead, and its member has to hear of it.
   const { days } = useOwnDays(addDays(today, -RECENT_DAYS), LAST_DATE);

@@ -5,11 +5,11 @@ import { allowNotifications, areNotificationsAllowed } from '../../platform/noti
 import { useSession } from '../session/SessionContext';
 import { useMemberChange } from './useMembers';
 
-/** An admin's alert `log` as a query, their switch, and whether this phone blocks notifications. */
+/** An admin's `alerts` as a query, their switch, and whether this phone blocks notifications. */
 export function useAlerts() {
   const { member } = useSession();
   const changeMember = useMemberChange();
-  const log = useQuery({ queryKey: ['alerts'], queryFn: listAlerts });
+  const alerts = useQuery({ queryKey: ['alerts'], queryFn: listAlerts });
   const permission = useQuery({
     queryKey: ['notification-permission'],
     queryFn: areNotificationsAllowed,
@@ -25,5 +25,5 @@ export function useAlerts() {
     return changeMember(member.id, { notifyTeamPunches: !isOn });
   }
 
-  return { log, isOn, toggle, isBlocked: isOn && permission.data === false, allow };
+  return { alerts, isOn, toggle, isBlocked: isOn && permission.data === false, allow };
 }

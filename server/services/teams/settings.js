@@ -1,0 +1,82 @@
+import {
+  changeHours,
+  changeOwnHours,
+  checkStandardHours,
+  fields,
+  firstDateAffectedBy,
+  firstDifference,
+  readOwnHours,
+  readSettings,
+} from '#rules';
+
+import { toRow } from '../../db/rows.js';
+import { readFields } from '../../input/fields.js';
+import { recount } from '../../punchLog/index.js';
+import { calendarOf } from '../../queries/calendars.js';
+import { lockOrg, readOrg } from '../../queries/teams.js';
+import { raiseCatalogVersion } from '../common/catalogVersion.js';
+
+const readHoursFrom = (body) => readFields(body, { hoursFrom: fields.date });
+
+export const settingsRow = (settings) =>
+  toRow({
+    name: settings.name,
+    closingDay: settings.closingDay,
+    scheduleEnabled: settings.scheduleEnabled,
+    locationEnabled: settings.locationEnabled,
+    travelEnabled: settings.travelEnabled,
+    hoursHistory: JSON.stringify(settings.hoursHistory),
+    earlierClosings: JSON.stringify(settings.earlierClosings ?? []),
+  });
+
+// Locked, in the order of a shared commit, so that no shift begins unseen while the zone changes.
+async function lastShiftStartIn(trx, orgId) {
+  const rows = await trx
+    .selectFrom('members')
+    .select('standing')
+    .where('orgId', '=', orgId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const startOf = ({ standing }) => JSON.parse(standing)?.start ?? -Infinity;
+  return rows.reduce((last, row) => Math.max(last, startOf(row)), -Infinity);
+}
+
+export const changeSettings = ({ db, clock }, orgId, body) =>
+  db.transaction().execute(async (trx) => {
+    const now = clock();
+    const before = await lockOrg(trx, orgId);
+    const settings = { ...before, ...readSettings(body), ...readHoursFrom(body) };
+    checkStandardHours(settings);
+    const lastShiftStart = await lastShiftStartIn(trx, orgId);
+    const hoursHistory = changeHours(before.hoursHistory, settings, now, lastShiftStart);
+    await trx
+      .updateTable('orgs')
+      .set(settingsRow({ ...settings, hoursHistory }))
+      .where('id', '=', orgId)
+      .execute();
+    // The catalog that phones keep has work types only while the schedule is on.
+    if (settings.scheduleEnabled !== before.scheduleEnabled) {
+      await raiseCatalogVersion(trx, orgId, now);
+    }
+    const org = await readOrg(trx, orgId);
+    const changedAt = firstDifference(before.hoursHistory, hoursHistory);
+    if (changedAt !== null) {
+      await recount(trx, { org, from: firstDateAffectedBy(changedAt, calendarOf(org)), now });
+    }
+    return org;
+  });
+
+/** Gives a member `body.hours` from `body.hoursFrom`. The team's row is locked. */
+export async function setOwnHours(trx, member, body, now) {
+  const org = await readOrg(trx, member.orgId);
+  const change = { hours: readOwnHours(body.hours), ...readHoursFrom(body) };
+  const today = calendarOf(org).dateOf(now);
+  const { from, hoursHistory } = changeOwnHours(member.hoursHistory, change, today);
+  await trx
+    .updateTable('members')
+    .set({ hoursHistory: JSON.stringify(hoursHistory) })
+    .where('id', '=', member.id)
+    .execute();
+  await recount(trx, { org, memberId: member.id, from, now });
+}

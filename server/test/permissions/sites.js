@@ -1,0 +1,32 @@
+import { ok } from '../support/server.js';
+import { ADMINS, DATE, MEMBERS, THIS_TEAMS_ADMINS } from './callers.js';
+import { existing, named } from './requests.js';
+
+const newItem = async ({ owner }) => ({
+  siteId: (await ok(owner.post('/sites', named().body))).id,
+  ...{ workType: 'Tiling', startDate: DATE, endDate: DATE },
+});
+const existingItem = async (team) => ({
+  params: await ok(team.owner.post('/schedule-items', await newItem(team))),
+});
+
+export default [
+  ['GET /sites', MEMBERS],
+  ['POST /sites', ADMINS, named],
+  ['POST /sites/:id', THIS_TEAMS_ADMINS, existing('/sites')],
+  ['GET /vehicles', MEMBERS],
+  ['POST /vehicles', ADMINS, named],
+  ['POST /vehicles/:id', THIS_TEAMS_ADMINS, existing('/vehicles')],
+  ['GET /schedule-items', MEMBERS],
+  ['POST /schedule-items', THIS_TEAMS_ADMINS, async (team) => ({ body: await newItem(team) })],
+  ['POST /schedule-items/:id', THIS_TEAMS_ADMINS, existingItem],
+  ['POST /schedule-items/:id/duplicate', THIS_TEAMS_ADMINS, existingItem],
+  ['POST /schedule-items/:id/remove', THIS_TEAMS_ADMINS, existingItem],
+  [
+    'POST /schedule-items/shift',
+    THIS_TEAMS_ADMINS,
+    async (team) => ({ body: { ids: [(await existingItem(team)).params.id], days: 1 } }),
+  ],
+  ['GET /team/punches', ADMINS, () => ({ query: { date: DATE } })],
+  ['GET /places', ADMINS, () => ({ query: { address: 'Lyon' } })],
+];
