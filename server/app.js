@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import Fastify, { LogController } from 'fastify';
 
+import { freeBytesIn } from './gateways/disk.js';
 import { createFileStore } from './gateways/fileStore.js';
 import { createPushLog } from './gateways/pushLog.js';
 import { api } from './http/api.js';
@@ -43,6 +44,7 @@ export function buildApp({
     clock,
     dataDir,
     logger: app.log,
+    freeBytesIn,
     photoStore: createFileStore(join(dataDir, 'photos')),
     pushLog,
     push: pushLog,

@@ -1,7 +1,6 @@
 import { listDaysAsJson } from '../services/days/days.js';
 import { listChanges } from '../services/days/history.js';
-import { writeNote } from '../services/days/notes.js';
-import { memberRange, nullable, object, text, uuid } from './schemas.js';
+import { memberRange, object, text, uuid } from './schemas.js';
 
 const params = object({ date: text });
 
@@ -16,17 +15,5 @@ export function dayRoutes(app, context) {
     async (request) => ({
       changes: await listChanges(context, request.caller, request.params.date, request.query),
     }),
-  );
-
-  app.post(
-    '/days/:date/note',
-    {
-      config: { access: 'account' },
-      schema: {
-        params,
-        body: object({ note: nullable(text) }, { memberId: uuid, changeId: uuid }),
-      },
-    },
-    (request) => writeNote(context, request.caller, request.params.date, request.body),
   );
 }

@@ -7,6 +7,7 @@ import { healthRoutes } from './health.js';
 import { inviteRoutes } from './invites.js';
 import { mapRoutes } from './maps.js';
 import { memberRoutes } from './members.js';
+import { noteRoutes } from './notes.js';
 import { orgRoutes } from './orgs.js';
 import { photoRoutes } from './photos.js';
 import { punchRoutes } from './punches.js';
@@ -27,6 +28,7 @@ export const routeModules = [
   inviteRoutes,
   mapRoutes,
   memberRoutes,
+  noteRoutes,
   orgRoutes,
   photoRoutes,
   punchRoutes,

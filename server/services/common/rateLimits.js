@@ -24,6 +24,9 @@ export const passwordLimits = ({ email, passwordHash }, address) => [
 
 export const signUpLimits = (address) => [limit(600, HOUR, 'sign-up', address)];
 
+/** Twenty full days, for a phone that was long out of signal. */
+export const photoLimits = (userId) => [limit(100, 24 * HOUR, 'photo', userId)];
+
 export async function refuseIfOverLimit(db, limits, now) {
   let freeAt = now;
   for (const { key, max } of limits) {
