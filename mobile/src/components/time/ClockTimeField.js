@@ -1,11 +1,13 @@
 import { fields, problemWith } from '@team-attendance/rules';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { Chips, DateField, Field } from '../ui';
 import Input from '../ui/Input';
-import { instantsOf, readClockTime } from './clockTime';
+import { instantsOf } from './clockTime';
+import { dateThatFits, judgeClockTime, otherHalfOf } from './typedTime';
 
 const OCCURRENCES = [
   { value: 0, title: 'Before the clocks went back' },
@@ -15,30 +17,79 @@ const OCCURRENCES = [
 /**
  * A react-hook-form field for a date and a typed time on the team's clock. Its value is a clock
  * time (see clockTime.js); `min` and `max` bound the date.
+ *
+ * `within`, `usual` and `meaning` are the terms of typedTime.js. The date follows the typed time until
+ * one is chosen. `meaning(instant)` words what the time will mean, or throws a `Refusal`. Where only
+ * the other half of the clock is usual, the form cannot be saved until the person has said which.
  */
-export default function ClockTimeField({ control, name, calendar, min, max, hint, ...props }) {
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { validate: (value) => problemWith((each) => readClockTime(each, calendar), value) },
-  });
+export default function ClockTimeField({
+  control,
+  name,
+  label = 'Time',
+  hidesDate,
+  calendar,
+  within,
+  usual,
+  meaning,
+  min = within && calendar.dateOf(within.from),
+  max = within && calendar.dateOf(within.to),
+  hint,
+  ...props
+}) {
+  const terms = { calendar, within, usual, meaning };
+  const { field, fieldState } = useController({ control, name, rules: { validate: problemOf } });
+  const [firstDate] = useState(field.value.date);
   const { date, time, occurrence } = field.value;
+
+  function retyped(value, typed) {
+    const { isDateChosen } = value;
+    const fitting = isDateChosen ? value.date : (dateThatFits(typed, terms) ?? firstDate);
+    return { date: fitting, time: typed, isTyped: true, isDateChosen };
+  }
+
+  /** The value on the other half of the clock, if that is the likelier one. */
+  function likelierThan(value) {
+    const other = value.isTyped && otherHalfOf(value.time);
+    if (!other || judgeClockTime(value, terms).isUsual) return null;
+    const likelier = retyped(value, other);
+    return judgeClockTime(likelier, terms).isUsual ? likelier : null;
+  }
+
+  function problemOf(value) {
+    const likelier = !value.isMeant && likelierThan(value);
+    return likelier ? `Did you mean ${likelier.time}?` : judgeClockTime(value, terms).problem;
+  }
+
+  function optionFor(value) {
+    const words = [fields.timeOfDay(value.time), judgeClockTime(value, terms).words];
+    return { value: value.time, title: words.filter(Boolean).join(' · ') };
+  }
+
+  const likelier = likelierThan(field.value);
   const isRepeated =
     !problemWith(fields.timeOfDay, time) && instantsOf(field.value, calendar).length > 1;
 
   return (
     <View style={styles.fields}>
-      <DateField
-        label="Date"
-        value={date}
-        min={min}
-        max={max}
-        onChange={(chosen) => field.onChange({ date: chosen, time })}
-      />
-      <Field label="Time" hint={hint} error={fieldState.error?.message}>
+      {!hidesDate && (
+        <DateField
+          label="Date"
+          value={date}
+          min={min}
+          max={max}
+          onChange={(chosen) =>
+            field.onChange({ date: chosen, time, isTyped: field.value.isTyped, isDateChosen: true })
+          }
+        />
+      )}
+      <Field
+        label={label}
+        hint={(!likelier && judgeClockTime(field.value, terms).words) || hint}
+        error={fieldState.error?.message}
+      >
         <Input
           ref={field.ref}
-          label="Time"
+          label={label}
           icon="time-outline"
           placeholder="HH:MM"
           keyboardType="numbers-and-punctuation"
@@ -46,17 +97,27 @@ export default function ClockTimeField({ control, name, calendar, min, max, hint
           autoCorrect={false}
           value={time}
           invalid={fieldState.invalid}
-          onChangeText={(typed) => field.onChange({ date, time: typed })}
+          onChangeText={(typed) => field.onChange(retyped(field.value, typed))}
           onBlur={field.onBlur}
           {...props}
         />
       </Field>
+      {likelier && (
+        <Chips
+          label="Which do you mean?"
+          options={[likelier, field.value].map(optionFor)}
+          value={field.value.isMeant && time}
+          onChange={(chosen) =>
+            field.onChange({ ...(chosen === time ? field.value : likelier), isMeant: true })
+          }
+        />
+      )}
       {isRepeated && (
         <Chips
           label="This time came twice"
           options={OCCURRENCES}
           value={occurrence}
-          onChange={(chosen) => field.onChange({ date, time, occurrence: chosen })}
+          onChange={(chosen) => field.onChange({ ...field.value, occurrence: chosen })}
         />
       )}
     </View>

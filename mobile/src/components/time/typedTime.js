@@ -1,0 +1,52 @@
+import { datesIn, fields, MINUTE, problemWith, refuseInput } from '@team-attendance/rules';
+
+import { formatDateTime } from '../../words/format';
+import { instantsOf, readClockTime } from './clockTime';
+
+// What a typed time most likely means. Its `terms` are `{calendar, within?, usual?, meaning?}`: it
+// must lie `within` one span and is expected in the `usual` one, each `{from, to}` in milliseconds.
+
+/** How far an instant lies outside a span. Times are typed to the minute, so all of the first counts. */
+const distanceFrom = ({ from, to }, instant) =>
+  Math.max(0, from - (from % MINUTE) - instant, instant - to);
+
+const holds = (span, instant) => distanceFrom(span, instant) === 0;
+
+/** "17:00" for "5:00" and back, or null if what was typed leaves no doubt, as "17:00" and "5 am" do. */
+export function otherHalfOf(typed) {
+  const halves = [`${typed} am`, `${typed} pm`];
+  if ([typed, ...halves].some((text) => problemWith(fields.timeOfDay, text))) return null;
+  const time = fields.timeOfDay(typed);
+  if (time.startsWith('00')) return null;
+  return halves.map(fields.timeOfDay).find((half) => half !== time) ?? null;
+}
+
+/** The date on which a typed `time` fits the terms best, or null if it fits on none. */
+export function dateThatFits(time, { calendar, within, usual = within }) {
+  const span = within ?? usual;
+  if (!span || span.to < span.from || problemWith(fields.timeOfDay, time)) return null;
+  const [best] = datesIn({ from: calendar.dateOf(span.from), to: calendar.dateOf(span.to) })
+    .flatMap((date) => instantsOf({ date, time }, calendar).map((instant) => ({ date, instant })))
+    .filter(({ instant }) => holds(span, instant))
+    .sort((a, b) => distanceFrom(usual, a.instant) - distanceFrom(usual, b.instant));
+  return best?.date ?? null;
+}
+
+function readWithin(clockTime, { calendar, within, meaning }) {
+  const instant = readClockTime(clockTime, calendar);
+  const words = meaning?.(instant);
+  if (within && !holds(within, instant)) {
+    const [from, to] = [within.from, within.to].map((edge) => formatDateTime(edge, calendar));
+    refuseInput(`Enter a time between ${from} and ${to}.`);
+  }
+  return { instant, words };
+}
+
+/** A clock time as `{words, isUsual}`, or `{problem}` if the terms refuse it. */
+export function judgeClockTime(clockTime, terms) {
+  let reading;
+  const problem = problemWith(() => (reading = readWithin(clockTime, terms)));
+  if (problem) return { problem };
+  const { within, usual = within } = terms;
+  return { words: reading.words, isUsual: Boolean(usual) && holds(usual, reading.instant) };
+}
