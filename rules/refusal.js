@@ -1,4 +1,4 @@
-/** Input that the rules do not allow: a stable `code`, and a `message` to show to a person. */
+/** Something that cannot be done: a stable `code`, and a `message` to show to a person. */
 export class Refusal extends Error {
   constructor(code, message) {
     super(message);

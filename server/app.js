@@ -8,8 +8,8 @@ import { createFileStore } from './gateways/fileStore.js';
 import { createPushLog } from './gateways/pushLog.js';
 import { api } from './http/api.js';
 import { sendError, sendNotFound } from './http/errors.js';
-import { compilersFactory } from './http/validation.js';
 import { webApp } from './http/webApp.js';
+import { lowerCaseKeyword } from './routes/schemas.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
 // Long enough for a photo on a weak signal.
@@ -36,7 +36,9 @@ export function buildApp({
     exposeHeadRoutes: false,
     requestTimeout: REQUEST_TIMEOUT,
     frameworkErrors: sendError,
-    schemaController: { compilersFactory },
+    ajv: {
+      customOptions: { coerceTypes: false, allowUnionTypes: true, keywords: [lowerCaseKeyword] },
+    },
   });
   const pushLog = createPushLog(db);
   const context = {

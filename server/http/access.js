@@ -6,6 +6,8 @@ import { findCaller } from '../services/accounts/tokens.js';
 /** What a route's `config.access` may be, besides 'public'. It is 'member' unless stated. */
 const LEVELS = {
   account: () => true,
+  // A deactivated member can still read their own hours.
+  anyMember: Boolean,
   member: (membership) => membership?.active,
   admin: isAdmin,
   owner: isOwner,

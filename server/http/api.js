@@ -16,11 +16,18 @@ function admitRequest(request, reply, done) {
   done(request.url.includes('%00') ? new Refusal('invalid_input', NUL_PROBLEM) : undefined);
 }
 
+/** A call that needs no field may come with no body. */
+function fillEmptyBody(request, reply, done) {
+  request.body ??= {};
+  done();
+}
+
 /** Every API route, each behind its guard. A route without a schema stops the server from starting. */
 export async function api(app, { context }) {
   app.decorateRequest('caller', null);
   parseJsonStrictly(app);
   app.addHook('onRequest', admitRequest);
+  app.addHook('preValidation', fillEmptyBody);
   app.addHook('onRoute', (route) => {
     if (!route.schema) throw new Error(`${route.method} ${route.url} has no schema`);
     route.onRequest = [guardFor(context, route.config?.access), route.onRequest ?? []].flat();

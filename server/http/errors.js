@@ -14,11 +14,14 @@ const STATUS_OF_CODE = {
   email_taken: 409,
   id_taken: 409,
   last_owner: 409,
+  membership_closed: 409,
   photo_limit: 409,
   team_in_use: 409,
   expired: 410,
   too_large: 413,
   too_many_tries: 429,
+  busy: 503,
+  disk_full: 507,
 };
 
 function describe(error) {

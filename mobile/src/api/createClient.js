@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import axios from 'axios';
 
-import { apiErrorFrom, foreignReply, signedOut } from './errors.js';
+import { apiErrorFrom, asFailedWrite, foreignReply, signedOut } from './errors.js';
 
 const TIMEOUT_MS = 15_000;
 
@@ -14,13 +14,17 @@ function bodyOf({ status, data, config }) {
 /**
  * The app's one HTTP client. Calls resolve with the reply's body and reject with an ApiError.
  * `tokenStore` reads and writes `{userId, token, refreshToken}`; it is read for each call, since
- * another browser tab may have changed it. Two options join axios's own: `anonymous` sends no
- * token, and `asUser` refuses to go out under anyone else's sign-in.
+ * another browser tab may have changed it. These options join axios's own:
+ *
+ * - `anonymous` sends no token, and `asUser` refuses to go out under anyone else's sign-in.
+ * - `repeatable` marks a write that is harmless twice. With no answer, it is sent again to find out.
+ * - `savesNothing` marks a POST that is no write, so that its failure is not "may have been saved".
  */
-export function createClient({ tokenStore, ...axiosOptions }) {
+export function createClient({ tokenStore, isOffline = () => false, ...axiosOptions }) {
   const http = axios.create({ timeout: TIMEOUT_MS, ...axiosOptions });
   const tokenWrites = new Mutex();
   const refreshes = new Map();
+  const failureListeners = new Set();
   let onExpired = () => {};
 
   const send = (config, tokens) =>
@@ -79,9 +83,32 @@ export function createClient({ tokenStore, ...axiosOptions }) {
     }
   }
 
+  async function write({ repeatable, savesNothing, ...config }) {
+    const wasOffline = isOffline();
+    try {
+      return await request(config);
+    } catch (error) {
+      if (savesNothing || (wasOffline && isOffline())) throw error;
+      const failure = asFailedWrite(error);
+      if (!repeatable || !failure.mayBeSaved) throw failure;
+      return request(config).catch((again) => Promise.reject(again.status ? again : failure));
+    }
+  }
+
+  function announce(error) {
+    failureListeners.forEach((listener) => listener(error));
+    throw error;
+  }
+
   return {
-    get: (url, config) => request({ ...config, method: 'get', url }),
-    post: (url, data = {}, config) => request({ ...config, method: 'post', url, data }),
+    get: (url, config) => request({ ...config, method: 'get', url }).catch(announce),
+    post: (url, data = {}, config) =>
+      write({ ...config, method: 'post', url, data }).catch(announce),
+    /** `listener(error)` hears of every failed call. Returns a function that stops it. */
+    onFailure(listener) {
+      failureListeners.add(listener);
+      return () => failureListeners.delete(listener);
+    },
     readTokens: () => tokenStore.read(),
     setTokens: (tokens) => tokenWrites.runExclusive(() => tokenStore.write(tokens)),
     /** `listener(userId)` hears when that user's sign-in turns out to have ended. */

@@ -1,9 +1,14 @@
-/** A failed call. `message` is ready to show; `status` is set only when our server itself refused. */
-export class ApiError extends Error {
-  constructor(code, message, { status = null, retryAfter = null } = {}) {
-    super(message);
+import { Refusal } from '@team-attendance/rules';
+
+/**
+ * A failed call. `status` is set only when our server itself refused. `mayBeSaved` marks a write
+ * that got no answer, and so may have been carried out.
+ */
+export class ApiError extends Refusal {
+  constructor(code, message, { status = null, retryAfter = null, mayBeSaved = false } = {}) {
+    super(code, message);
     this.name = 'ApiError';
-    Object.assign(this, { code, status, retryAfter });
+    Object.assign(this, { status, retryAfter, mayBeSaved });
   }
 }
 
@@ -15,8 +20,22 @@ export const foreignReply = () =>
 
 export const signedOut = () => new ApiError('signed_out', 'Sign in again to go on.');
 
+const UNANSWERED = {
+  offline: 'No answer came, so this may have been saved. Try again with a signal to find out.',
+  server_error: 'The server has a problem, and this may have been saved. Try again to find out.',
+};
+
+/** The failure of a write that left the phone: unless it was refused, nobody knows what became of it. */
+export const asFailedWrite = (error) =>
+  error.code in UNANSWERED
+    ? new ApiError(error.code, UNANSWERED[error.code], { mayBeSaved: true })
+    : error;
+
 // Proxies and gateways refuse in JSON too, as in `{"error": "Not Found"}`.
 const isOurRefusal = (data) => typeof data?.error === 'string' && /^[a-z_]+$/.test(data.error);
+
+// With these the server says that it did nothing, and why.
+const PASSING_TROUBLE = ['busy', 'disk_full'];
 
 export function apiErrorFrom({ code, response }) {
   if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
@@ -24,7 +43,7 @@ export function apiErrorFrom({ code, response }) {
   }
   if (!response) return new ApiError('offline', 'No connection. This needs a signal.');
   const { status, data } = response;
-  if (status >= 500) {
+  if (status >= 500 && !PASSING_TROUBLE.includes(data?.error)) {
     return new ApiError('server_error', 'The server has a problem. Try again in a moment.');
   }
   // A call for a file gets its refusal unparsed too, and a 401 must still renew the sign-in.
@@ -35,6 +54,5 @@ export function apiErrorFrom({ code, response }) {
   if (!isOurRefusal(data)) {
     return status === 403 ? new ApiError('foreign_reply', 'Not allowed') : foreignReply();
   }
-  const message = status === 403 && data.error !== 'deactivated' ? 'Not allowed' : data.message;
-  return new ApiError(data.error, message, { status, retryAfter: data.retryAfter });
+  return new ApiError(data.error, data.message, { status, retryAfter: data.retryAfter });
 }

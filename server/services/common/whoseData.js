@@ -1,7 +1,9 @@
-import { isAdmin } from '#rules';
+import { DAY, isAdmin, Refusal } from '#rules';
 
 import { notAllowed } from '../../input/refusals.js';
 import { readMember } from '../../queries/members.js';
+
+const DAYS_TO_FINISH = 30;
 
 // Whom a call is about. With no `memberId` it is the caller.
 
@@ -13,16 +15,28 @@ export async function visibleMemberId(db, caller, memberId) {
   return (await readMember(db, membership.orgId, memberId)).id;
 }
 
-/** `{id, orgId}` of one of the caller's own memberships, past or present: an outbox outlives them. */
+/** One of the caller's own memberships, past or present: an outbox outlives them. */
 export async function ownMembership(db, caller, memberId) {
-  if (caller.membership && (!memberId || memberId === caller.membership.id))
-    return caller.membership;
-  const memberships = await db
+  const id = memberId || caller.membership?.id;
+  if (caller.membership?.active && id === caller.membership.id) return caller.membership;
+  const rows = await db
     .selectFrom('members')
-    .select(['id', 'orgId'])
+    .select(['id', 'orgId', 'role', 'active', 'deactivatedAt'])
     .where('userId', '=', caller.userId)
     .execute();
-  const membership = memberships.find(({ id }) => id === memberId);
-  if (!membership) throw notAllowed();
+  const row = rows.find((each) => each.id === id);
+  if (!row) throw notAllowed();
+  return { ...row, active: row.active === 1 };
+}
+
+/** As `ownMembership`, for every write but a punch: those end 30 days after deactivation. */
+export async function changeableMembership({ db, clock }, caller, memberId) {
+  const membership = await ownMembership(db, caller, memberId);
+  if (!membership.active && clock() >= membership.deactivatedAt + DAYS_TO_FINISH * DAY) {
+    throw new Refusal(
+      'membership_closed',
+      `You left this team over ${DAYS_TO_FINISH} days ago, so only an admin can change your days.`,
+    );
+  }
   return membership;
 }

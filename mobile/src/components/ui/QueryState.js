@@ -1,14 +1,18 @@
+import { Refusal } from '@team-attendance/rules';
+
+import { explainFailure } from '../../platform/failures';
 import { formatAge } from '../../words/format';
 import Banner from './Banner';
 import EmptyState from './EmptyState';
 import Spinner from './Spinner';
 
-const NO_SIGNAL = { code: 'offline', message: 'This needs a connection.' };
+const NO_SIGNAL = new Refusal('offline', 'This needs a connection.');
 
 /** Calls `children(data)` once a react-query `query` has data, and shows every other state itself. */
 export default function QueryState({ query, children }) {
   const failure = query.fetchStatus === 'paused' ? NO_SIGNAL : query.error;
   const isOffline = failure?.code === 'offline';
+  const message = failure && explainFailure(failure, 'query');
   const retry = { title: 'Try again', onPress: query.refetch };
 
   if (query.data === undefined) {
@@ -18,7 +22,7 @@ export default function QueryState({ query, children }) {
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         tone={isOffline ? 'amber' : 'red'}
         title={isOffline ? 'No signal' : 'Could not load this'}
-        text={failure.message}
+        text={message}
         action={retry}
       />
     );
@@ -29,7 +33,7 @@ export default function QueryState({ query, children }) {
         <Banner
           tone="amber"
           icon={isOffline ? 'cloud-offline' : undefined}
-          title={isOffline ? 'No signal' : failure.message}
+          title={isOffline ? 'No signal' : message}
           text={`Last updated ${formatAge(query.dataUpdatedAt, Date.now())}`}
           action={retry}
         />

@@ -35,6 +35,7 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as Text } from './Text';
 export { default as TextField } from './TextField';
 export { default as Touchable } from './Touchable';
+export { explainFailure } from '../../platform/failures';
 export { clearFeedback, confirm, confirmDiscard, toast } from './feedback';
 export { ScreenContext } from './ScreenContext';
 export { SIGNED_KEYPAD } from './signedKeypad';

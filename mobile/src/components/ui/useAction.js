@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { explainFailure } from '../../platform/failures';
 import { toast } from './feedback';
 
 /** Runs a button's async `action` once however often it is tapped, and toasts a failure. */
@@ -14,7 +15,7 @@ export function useAction(action) {
     try {
       await action();
     } catch (error) {
-      toast(error.message, 'red');
+      toast(explainFailure(error, 'button'), 'red');
     }
     running.current = false;
     setBusy(false);

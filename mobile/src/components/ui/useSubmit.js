@@ -1,5 +1,7 @@
 import { useRef } from 'react';
 
+import { explainFailure } from '../../platform/failures';
+
 /**
  * Runs `save(values)` for a valid react-hook-form `form`, once however often it is tapped.
  * A failure keeps the values, and its message becomes `error`.
@@ -15,7 +17,7 @@ export function useSubmit(form, save) {
       try {
         await save(values);
       } catch (error) {
-        form.setError('root', { type: error.code, message: error.message });
+        form.setError('root', { type: error.code, message: explainFailure(error, 'form') });
       }
     })();
     running.current = false;

@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { isAdmin } from '@team-attendance/rules';
+import { useMemo } from 'react';
 
 import { listMembers, postMember } from '../../api/teamCalls';
+import { distinctNames } from '../../words/namesakes';
 import { useSession } from '../session/SessionContext';
 import { useListWriter } from './useListWriter';
 
@@ -8,6 +11,16 @@ const queryKey = ['members'];
 
 /** The whole team, deactivated members too. For admins. */
 export const useMembers = (options) => useQuery({ queryKey, queryFn: listMembers, ...options });
+
+/** Returns `nameOf(memberId, fallback)`, which tells namesakes apart once an admin has the team's list. */
+export function useMemberNames() {
+  const { member } = useSession();
+  const { data } = useMembers({ enabled: isAdmin(member) });
+  return useMemo(() => {
+    const names = distinctNames(data ?? [member]);
+    return (memberId, fallback) => names.get(memberId) ?? fallback;
+  }, [data, member]);
+}
 
 /** Returns `change(memberId, changes)`. */
 export function useMemberChange() {
