@@ -33,7 +33,11 @@ const CONTINUED_BY = {
 /** True for a day, a board row or a member's status that is in the middle of a shift. */
 export const isOnTheClock = ({ status }) => Object.hasOwn(CONTINUED_BY, status);
 
-// A `shift` here is `{start, state, overdueAt}`, or nothing for a member who has never punched.
+// A `shift` here is `{start, state, longAt, overdueAt}`, or nothing for a member who has never punched.
+
+/** True for a shift that is still open past the member's longest normal one. */
+export const isLong = (shift, time) =>
+  Boolean(shift) && shift.state !== 'done' && time >= shift.longAt;
 
 export const isOverdue = (shift, time) =>
   Boolean(shift) && shift.state !== 'done' && time >= shift.overdueAt;

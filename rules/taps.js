@@ -1,58 +1,102 @@
 import { toInstant } from './dates.js';
 import { CLOCK_TOLERANCE, MINUTE, SHIFT_LAPSES_AFTER } from './limits.js';
 import { Refusal } from './refusal.js';
-import { effectOf, PUNCH_TYPES, SEGMENT_OPENERS } from './statusFlow.js';
+import { effectOf, isLong, SEGMENT_OPENERS, SHIFT_OPENERS, STATE_AFTER } from './statusFlow.js';
 
-/** A tap is a punch type, or this one, which writes two punches. */
-const WITH_TRAVEL = 'clock_in_with_travel';
+/**
+ * Every tap, for Home, the engine and both widgets, which show them in this order. `types` are the
+ * punches that it writes. `keepsWorkType` carries the last stretch's work type into the next.
+ */
+export const TAPS = {
+  arrive: { types: ['arrive'], onWidget: true, keepsWorkType: true },
+  break_end: { types: ['break_end'], onWidget: true },
+  site_switch: { types: ['site_switch'] },
+  break_start: { types: ['break_start'], onWidget: true },
+  clock_out: { types: ['clock_out'], onWidget: true, takesFix: true },
+  clock_in: { types: ['clock_in'], onWidget: true, takesFix: true, opensShift: true },
+  travel_start: { types: ['travel_start'], startsTravel: true },
+  clock_in_with_travel: {
+    types: ['clock_in', 'travel_start'],
+    onWidget: true,
+    takesFix: true,
+    opensShift: true,
+    startsTravel: true,
+  },
+};
 
-const punchTypesOf = (action) => (action === WITH_TRAVEL ? ['clock_in', 'travel_start'] : [action]);
+const ACTIONS = Object.keys(TAPS);
+
+export const statusAfter = (action) => STATE_AFTER[TAPS[action].types.at(-1)];
+
+/** The `Refusal` of a tap that this member may not make in this team, whatever their status. */
+export function refusalOfTap(action, { member, org }) {
+  const { types, startsTravel } = TAPS[action];
+  if (!member.active && types.some((type) => SHIFT_OPENERS.includes(type))) {
+    return new Refusal('deactivated', 'You have been deactivated, so you cannot start a shift.');
+  }
+  if (startsTravel && !org.travelEnabled) {
+    return new Refusal('not_allowed_now', 'Your team does not record travel.');
+  }
+  return null;
+}
 
 // A clock that has jumped back must not date a tap before the punch that it follows.
 const timeAfter = (standing, time) => (standing ? Math.max(time, standing.lastPunchAt + 1) : time);
 
-/** The taps that a member's standing (see `standingOf`) allows, an overdue shift's included. */
+/** The taps that would count after a member's standing (see `standingOf`), an overdue shift's included. */
 export function allowedTaps(standing, now) {
   const time = timeAfter(standing, now);
-  return [...PUNCH_TYPES, WITH_TRAVEL].filter((action) =>
-    effectOf(punchTypesOf(action)[0], standing, time),
-  );
+  return ACTIONS.filter((action) => effectOf(TAPS[action].types[0], standing, time));
 }
 
-function enteredClockOut(standing, at, now) {
-  if (!standing || standing.state === 'done') {
-    throw new Refusal('not_allowed_now', 'There is no open shift to close.');
+/** The taps to offer beside a `status` that is on show, for the `member` and `org` of a profile. */
+export function offeredTaps(status, profile) {
+  const shift = status === 'not_started' ? null : { state: status, start: 0 };
+  return ACTIONS.filter((action) => {
+    const { types, opensShift } = TAPS[action];
+    const effect = opensShift ? 'opens' : 'continues';
+    return effectOf(types[0], shift, 0) === effect && !refusalOfTap(action, profile);
+  });
+}
+
+function enteredTime(standing, { action, at }, now) {
+  const { opensShift } = TAPS[action];
+  if (!opensShift && (!standing || standing.state === 'done')) {
+    throw new Refusal('not_allowed_now', 'There is no open shift.');
   }
   if (at > now) throw new Refusal('future_time', 'That time is still to come.');
   // Times are typed to the minute, so the minute of the last punch still counts as after it.
-  if (at + MINUTE <= standing.lastPunchAt) {
+  if (standing && at + MINUTE <= standing.lastPunchAt) {
     throw new Refusal('before_last_punch', 'That is before your last punch of this shift.');
   }
-  if (at - standing.start >= SHIFT_LAPSES_AFTER) {
+  if ((opensShift ? now - at : at - standing.start) >= SHIFT_LAPSES_AFTER) {
     throw new Refusal('shift_too_long', 'A shift can last 48 hours at most.');
   }
   return at;
 }
 
 /**
- * The punches of a tap, or a `Refusal` if the member's standing no longer allows it.
- * `at` is the time entered for a forgotten clock-out. `aheadOfClock` says that the phone's clock
- * is well behind the punch before, which the member should be told.
+ * The punches of a tap, or a `Refusal` if the member's standing no longer allows it. `at` is the time
+ * entered for a tap that was forgotten. `opensStretch` follows it with a stretch under the tap's labels.
+ * `afterLongShift` lets a clock-in be kept although the last shift is open: it counts once that is closed.
  */
 export function planTap(standing, tap, { now, newId }) {
   const { action, at, siteId = null, vehicleId = null, workType = null, source = 'app' } = tap;
-  const types = punchTypesOf(action);
-  const time = timeAfter(standing, at === undefined ? now : enteredClockOut(standing, at, now));
-  if (!effectOf(types[0], standing, time)) {
+  const types = [...TAPS[action].types, ...(tap.opensStretch ? ['site_switch'] : [])];
+  const time = timeAfter(standing, at === undefined ? now : enteredTime(standing, tap, now));
+  const isKept = tap.afterLongShift && TAPS[action].opensShift && isLong(standing, time);
+  if (!isKept && !effectOf(types[0], standing, time)) {
     throw new Refusal('not_allowed_now', 'Your status has changed. Check it and tap again.');
   }
+  const siteName = siteId && tap.siteName;
+  const labels = { siteId, ...(siteName && { siteName }), vehicleId, workType };
   const punches = types.map((type) => ({
     id: newId(type),
     type,
     deviceTime: toInstant(time),
     source,
     ...(time !== now && { tappedAt: toInstant(now) }),
-    ...(SEGMENT_OPENERS.includes(type) && { siteId, vehicleId, workType }),
+    ...(SEGMENT_OPENERS.includes(type) && labels),
   }));
   return { punches, aheadOfClock: time - now > CLOCK_TOLERANCE };
 }

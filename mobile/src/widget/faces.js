@@ -1,4 +1,4 @@
-import { allowedTaps, STATE_AFTER, statusAt } from '@team-attendance/rules';
+import { offeredTaps, statusAfter, statusAt, TAPS } from '@team-attendance/rules';
 
 import { colors, tones } from '../constants/theme';
 import { ownLogOf } from '../sync/ownLog';
@@ -17,35 +17,19 @@ export const WIDGET_WORDS = {
   notSaved: 'Not saved. Open the app to punch',
 };
 
-// In the order of the buttons. A switch of site needs the picker, so it stays in the app.
-const ACTIONS = [
-  'clock_in',
-  'clock_in_with_travel',
-  'break_start',
-  'break_end',
-  'arrive',
-  'clock_out',
-];
-
 const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
 const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };
 
-const opensShift = (action) => action.startsWith('clock_in');
-
-export const statusAfter = (action) =>
-  STATE_AFTER[action === 'clock_in_with_travel' ? 'travel_start' : action];
+export { statusAfter };
 
 /** How both widgets show a status: `{title, color, buttons: [{action, label, opens, next, fill, color}]}`. */
-export function faceOf(status, { member, org }) {
-  const shift = status === 'not_started' ? null : { state: status, start: 0, lastPunchAt: 0 };
-  const allowed = allowedTaps(shift, 0);
-  const buttons = ACTIONS.filter((action) => allowed.includes(action))
-    .filter((action) => member.active || !opensShift(action))
-    .filter((action) => org.travelEnabled || action !== 'clock_in_with_travel')
+export function faceOf(status, profile) {
+  const buttons = offeredTaps(status, profile)
+    .filter((action) => TAPS[action].onWidget)
     .map((action, index) => ({
       action,
       label: TAP_WORDS[action],
-      opens: opensShift(action),
+      opens: Boolean(TAPS[action].opensShift),
       next: statusAfter(action),
       ...(index === 0 ? MAIN_BUTTON : OTHER_BUTTON),
     }));
