@@ -5,6 +5,7 @@ export * from './dates.js';
 export * from './days.js';
 export * from './distance.js';
 export * from './exportKinds.js';
+export * from './exportRecord.js';
 export * from './fields.js';
 export * from './flagKinds.js';
 export * from './flags.js';
