@@ -24,12 +24,12 @@ export const DRAWER_GROUPS = ['Work', 'Reports', 'Manage', 'Settings'];
 // prettier-ignore
 const SCREENS = [
   { name: 'Home', title: 'Home', icon: 'time', tab: 0, who: everyone, Body: HomeScreen },
-  { name: 'History', title: 'My history', tabTitle: 'History', icon: 'calendar', tab: -2, who: isActive, Body: HistoryScreen },
+  { name: 'History', title: 'My history', tabTitle: 'History', icon: 'calendar', tab: -2, who: everyone, Body: HistoryScreen },
   { name: 'Team', title: 'Team board', tabTitle: 'Team', icon: 'people', tab: -1, who: isAdmin, Body: lazy(() => import('../screens/admin/TeamBoardScreen')) },
-  { name: 'Today', title: 'Today', icon: 'today', tab: 1, who: isActive, Body: DayScreen },
-  { name: 'Day', title: 'Day detail', who: isActive, Body: DayScreen },
+  { name: 'Today', title: 'Today', icon: 'today', tab: 1, who: everyone, Body: DayScreen },
+  { name: 'Day', title: 'Day detail', who: everyone, Body: DayScreen },
   { name: 'MemberHistory', title: 'History', who: isAdmin, Body: HistoryScreen },
-  { name: 'Correction', title: 'Correct punches', who: isAdmin, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
+  { name: 'Correction', title: 'Correct punches', who: isActive, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
   { name: 'PunchMap', title: 'Punch map', icon: 'map', group: 'Work', who: isActive, needs: 'locationEnabled', Body: lazy(() => import('../screens/member/PunchMapScreen')) },
   { name: 'Review', title: 'Needs review', icon: 'flag', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
   { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
@@ -44,9 +44,9 @@ const SCREENS = [
 
   { name: 'TeamSettings', title: 'Team settings', icon: 'settings', group: 'Settings', who: isOwner, Body: lazy(() => import('../screens/admin/TeamSettingsScreen')) },
   { name: 'Notifications', title: 'Notifications', icon: 'notifications', group: 'Settings', who: isAdmin, Body: lazy(() => import('../screens/admin/NotificationsScreen')) },
-  { name: 'Account', title: 'Account', icon: 'person-circle', group: 'Settings', who: isActive, Body: lazy(() => import('../screens/member/AccountScreen')) },
+  { name: 'Account', title: 'Account', icon: 'person-circle', group: 'Settings', who: everyone, Body: lazy(() => import('../screens/member/AccountScreen')) },
   { name: 'JoinTeam', title: 'Join another team', icon: 'enter', group: 'Settings', who: isDeactivated, Body: JoinTeamScreen },
-  { name: 'JoinTeam', title: 'Join another team', who: isOwner, Body: JoinTeamScreen },
+  { name: 'JoinTeam', title: 'Join another team', who: isActive, Body: JoinTeamScreen },
 ];
 
 export const screensFor = (member, org) =>

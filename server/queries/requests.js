@@ -1,0 +1,66 @@
+import { toInstant } from '#rules';
+
+import { preparedQuery } from '../db/prepared.js';
+import { instantOrNull } from '../db/rows.js';
+
+const MAX_LISTED = 200;
+
+const toRequest = (row) => ({
+  id: row.id,
+  memberId: row.memberId,
+  date: row.date,
+  reason: row.reason,
+  changes: JSON.parse(row.changes),
+  state: row.state,
+  askedAt: toInstant(row.askedAt),
+  answeredAt: instantOrNull(row.answeredAt),
+  answeredBy: row.answeredBy,
+  answeredByName: row.answeredByName,
+  declineReason: row.declineReason,
+});
+
+const selectRequests = (db) =>
+  db
+    .selectFrom('requests')
+    .leftJoin('members', 'members.id', 'requests.answeredBy')
+    .selectAll('requests')
+    .select('members.displayName as answeredByName');
+
+/** The request of this id, whoever's it is, or null. */
+export async function findRequest(db, id) {
+  const row = await selectRequests(db).where('requests.id', '=', id).executeTakeFirst();
+  return row ? toRequest(row) : null;
+}
+
+const selectOwn = preparedQuery((db, { memberId, fromDate }) =>
+  selectRequests(db)
+    .where('memberId', '=', memberId)
+    .where('date', '>=', fromDate)
+    .orderBy('askedAt')
+    .orderBy('requests.id'),
+);
+
+/** A member's requests about the dates from `fromDate` on, oldest first. */
+export const listOwnRequests = async (db, memberId, fromDate) =>
+  (await selectOwn(db, { memberId, fromDate })).map(toRequest);
+
+/** A team's newest requests, narrowed by any of `memberId`, `date` and `state`. */
+export async function listTeamRequests(db, orgId, narrowing) {
+  const given = Object.entries(narrowing).filter(([, value]) => value !== undefined);
+  const rows = await selectRequests(db)
+    .where((eb) => eb.and({ 'requests.orgId': orgId, ...Object.fromEntries(given) }))
+    .orderBy('askedAt', 'desc')
+    .orderBy('requests.id')
+    .limit(MAX_LISTED)
+    .execute();
+  return rows.map(toRequest);
+}
+
+export async function countRequests(db, terms) {
+  const { count } = await db
+    .selectFrom('requests')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where((eb) => eb.and(terms))
+    .executeTakeFirst();
+  return count;
+}
