@@ -1,4 +1,5 @@
 import { toInstant } from './dates.js';
+import { formatDifference } from './durations.js';
 
 // What went to payroll for a day are its `figures`: `[workedMin, earlyMin, overtimeMin, ...sites]`,
 // where a site is `[siteId, onSiteMin, travelMin]`. They are kept for every member and date, so
@@ -42,3 +43,21 @@ export function sinceExportOf(day, mark, now) {
 /** Only attendance of all sites, up to `today`, is what people are paid from. */
 export const isPayrollExport = ({ type, siteIds, periodEnd }, today) =>
   type === 'attendance' && !siteIds?.length && periodEnd <= today;
+
+/** A day's `sinceExport` in words: "+3h 30m", "+1h 00m, overtime +1h 00m" or "early −20m". */
+export function describeChange({ workedMin, earlyMin, overtimeMin }) {
+  const parts = [
+    workedMin && formatDifference(workedMin),
+    earlyMin && `early ${formatDifference(earlyMin)}`,
+    overtimeMin && `overtime ${formatDifference(overtimeMin)}`,
+  ];
+  return parts.filter(Boolean).join(', ') || 'time moved between sites or to travel';
+}
+
+const CAUSES = {
+  open_at_export: 'The shift was still open',
+};
+
+/** Why a day changed after its export, given the `op` of the mark's cause. */
+export const describeExportCause = (op) =>
+  Object.hasOwn(CAUSES, op) ? CAUSES[op] : 'The day was changed';

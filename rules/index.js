@@ -4,6 +4,7 @@ export * from './corrections.js';
 export * from './dates.js';
 export * from './days.js';
 export * from './distance.js';
+export * from './durations.js';
 export * from './exportKinds.js';
 export * from './exportRecord.js';
 export * from './fields.js';

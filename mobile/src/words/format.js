@@ -1,11 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@team-attendance/rules';
 import moment from 'moment';
 
-/** "9h 30m", "45m" or "209h 00m": hours never roll over into days. */
-export function formatDuration(minutes) {
-  if (minutes < 60) return `${minutes}m`;
-  return `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`;
-}
+export { formatDuration } from '@team-attendance/rules';
 
 /** A `YYYY-MM-DD` date, by default as "Wed, Jan 6". */
 export const formatDate = (date, pattern = 'ddd, MMM D') => moment.utc(date).format(pattern);
