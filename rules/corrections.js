@@ -1,5 +1,6 @@
 import { Refusal } from './refusal.js';
 import { replayLog } from './replay.js';
+import { timeInItsMinute } from './sameMinute.js';
 import { SHIFT_OPENERS } from './statusFlow.js';
 
 export function refuseFuture(deviceTime, now) {
@@ -34,30 +35,47 @@ const retimed = (punch, deviceTime) => ({
   deviceTime,
   rejectReason: null,
   originalDeviceTime: punch.originalDeviceTime ?? punch.deviceTime,
-  acceptedFlags: [],
+  acceptedFlags: punch.acceptedFlags?.filter((flag) => flag === 'own_edit') ?? [],
 });
 
-function edit({ punchId, deviceTime, siteId }, { byId, judged, now }) {
-  let punch = findEditable(byId, punchId);
+/** What a correction may set besides the time. */
+export const PUNCH_LABELS = ['siteId', 'vehicleId', 'workType'];
+
+const labelsIn = (change) =>
+  Object.fromEntries(
+    PUNCH_LABELS.filter((name) => change[name] !== undefined).map((name) => [name, change[name]]),
+  );
+
+const countedBesides = (byId, punches) =>
+  [...byId.values()].filter(
+    ({ id, rejectReason }) => !rejectReason && !punches.some((punch) => punch.id === id),
+  );
+
+function edit(change, { byId, judged, now }) {
+  const { punchId, deviceTime } = change;
+  const punch = { ...findEditable(byId, punchId), ...labelsIn(change) };
   const partner = byId.get(travelPartnerOf(punch, judged)?.id);
   if (deviceTime || punch.rejectReason === 'future')
     refuseFuture(deviceTime ?? punch.deviceTime, now);
-  if (siteId !== undefined) punch = { ...punch, siteId };
   if (!deviceTime) return [{ ...punch, rejectReason: null }];
   const moving = partner && partner.rejectReason !== 'voided' ? [punch, partner] : [punch];
-  return moving.map((each) => retimed(each, deviceTime));
+  const typed = { type: moving.length > 1 ? 'clock_in' : punch.type, deviceTime };
+  const time = timeInItsMinute(typed, countedBesides(byId, moving), { isNew: false });
+  return moving.map((each) => retimed(each, time));
 }
 
-function add({ id, type, deviceTime, siteId = null, vehicleId = null }, { byId, now, newId }) {
+function add(change, { byId, now, newId }) {
+  const { id, type, deviceTime } = change;
   if (byId.has(id)) throw new Refusal('conflict', 'That punch has already been added.');
   refuseFuture(deviceTime, now);
   return [
     {
       id: id ?? newId(),
       type,
-      deviceTime,
-      siteId,
-      vehicleId,
+      deviceTime: timeInItsMinute(change, countedBesides(byId, []), { isNew: true }),
+      siteId: null,
+      vehicleId: null,
+      ...labelsIn(change),
       source: 'correction',
       rejectReason: null,
     },
@@ -80,18 +98,32 @@ function refuseNewRejections(replay, mustStand, calendar) {
   throw new Refusal('conflict', `The ${name} at ${when} would be out of sequence.`);
 }
 
+const isOtherFlag = (flag) => flag !== 'own_edit';
+
+/** Each own edit needs a second person afresh. Another's edit does not vouch for an earlier one. */
+const flaggedAsOwnEdit = (punch) => ({
+  ...punch,
+  receiptFlags: [...(punch.receiptFlags ?? []).filter(isOtherFlag), 'own_edit'],
+  acceptedFlags: (punch.acceptedFlags ?? []).filter(isOtherFlag),
+});
+
 /**
  * Applies an admin's changes to a member's punches, all or none; instants are UTC.
  * Returns the new `replay`, and `changed`: `[{op, before, after}]` for the history.
  * Throws a `Refusal` coded `future_time`, `not_found` or `conflict`.
  */
-export function applyCorrection(punches, changes, { hours, now, newId, editedBy, reason }) {
+export function applyCorrection(punches, changes, terms) {
+  const { hours, now, newId, editedBy, reason, isOwnEdit } = terms;
   const judged = replayLog(punches, hours).punches;
   const byId = new Map(judged.map((punch) => [punch.id, punch]));
   const changed = [];
   for (const change of changes) {
     for (const punch of OPERATIONS[change.op](change, { byId, judged, now, newId })) {
-      const after = { ...punch, editedBy, editReason: reason };
+      const after = {
+        ...(isOwnEdit ? flaggedAsOwnEdit(punch) : punch),
+        editedBy,
+        editReason: reason,
+      };
       changed.push({ op: change.op, before: byId.get(punch.id) ?? null, after });
       byId.set(punch.id, after);
     }

@@ -1,29 +1,94 @@
-/** Every flag, in the order in which screens list them. What raises each is in flags.js. */
+import { isAdmin, isOwner } from './roles.js';
+
+/**
+ * Every flag, in the order in which screens list them. What raises each is in flags.js.
+ *
+ * - `detail` says what happened, and `pay` what that does to the hours.
+ * - `about` is what a cause names besides its punch: the `stretch` that it ends, or its `shift`.
+ * - `lacks` is the punch that was probably forgotten, and `mend` the title of the button that adds it.
+ * - `memberMends`: the member is asked to mend it. `leavesUnpaid`: accepting it gives up time.
+ * - `needsAnswer`: it cannot be accepted.
+ */
 const FLAG_KINDS = {
-  fix_requested: { title: 'Fix requested', detail: 'A request waits for an answer.' },
+  fix_requested: {
+    title: 'Fix requested',
+    detail: 'A request waits for an answer.',
+    pay: 'Nothing moves until it is approved.',
+    needsAnswer: true,
+  },
   changed_after_export: {
     title: 'Changed after export',
     detail: 'The minutes differ from those that went to payroll.',
+    pay: 'The difference is in no file yet.',
   },
-  rejected_punch: { title: 'Rejected punch', detail: 'A punch could not be counted.' },
+  rejected_punch: {
+    title: 'Rejected punch',
+    detail: 'A punch could not be counted.',
+    pay: 'The day is paid as if it had not been made.',
+    memberMends: true,
+    leavesUnpaid: true,
+  },
   missing_clock_out: {
     title: 'Missing clock-out',
-    detail: 'A shift was never closed, so it counts only up to its last punch.',
+    detail: 'A shift was never closed.',
+    pay: 'Nothing after its last punch is paid.',
+    about: 'shift',
+    lacks: 'clock_out',
+    mend: 'Add the clock-out',
+    memberMends: true,
+    leavesUnpaid: true,
   },
-  long_shift: { title: 'Long shift', detail: 'A shift lasted longer than the longest normal one.' },
-  long_break: { title: 'Long break', detail: 'A break lasted over 2 hours.' },
-  long_travel: { title: 'Long trip', detail: 'A trip of over 3 hours ended with no arrival.' },
-  clock_skew: { title: 'Phone clock wrong', detail: "The phone's clock was over 5 minutes off." },
+  long_shift: {
+    title: 'Long shift',
+    detail: 'A shift lasted longer than the longest normal one.',
+    pay: 'All of it is paid, apart from breaks.',
+    about: 'shift',
+    memberMends: true,
+  },
+  long_break: {
+    title: 'Long break',
+    detail: 'A break lasted over 2 hours.',
+    pay: 'None of it is paid.',
+    about: 'stretch',
+    lacks: 'break_end',
+    mend: "Add the break's end",
+    memberMends: true,
+  },
+  long_travel: {
+    title: 'Long trip',
+    detail: 'A trip of over 3 hours ended with no arrival.',
+    pay: 'All of it is paid as travel, and none as time on site.',
+    about: 'stretch',
+    lacks: 'arrive',
+    mend: 'Add the arrival',
+    memberMends: true,
+  },
+  clock_skew: {
+    title: 'Phone clock wrong',
+    detail: "The phone's clock was over 5 minutes off.",
+    pay: 'The time shown is the one that is paid.',
+    memberMends: true,
+  },
   time_entered: {
     title: 'Time entered',
     detail: 'A punch has a time other than when it was tapped.',
+    pay: 'The time shown is the one that is paid.',
   },
   late_arrival: {
     title: 'Sent late',
-    detail: 'A punch reached the server over 48 hours after the tap, or after deactivation.',
+    detail: 'A punch or its labels reached the server over 48 hours late, or after deactivation.',
+    pay: 'It counts as sent.',
   },
-  own_edit: { title: 'Own correction', detail: 'An admin corrected their own day.' },
-  restored: { title: 'Sent again', detail: 'A phone sent a punch that the server had lost.' },
+  own_edit: {
+    title: 'Own correction',
+    detail: 'An admin corrected their own day.',
+    pay: 'It counts, and a second person has to accept it.',
+  },
+  restored: {
+    title: 'Sent again',
+    detail: 'A phone sent a punch that the server had lost.',
+    pay: 'It counts as the member last saw it.',
+  },
 };
 
 export const FLAGS = Object.keys(FLAG_KINDS);
@@ -33,3 +98,7 @@ const UNKNOWN_KIND = { title: 'Needs a look', detail: 'Update the app to see why
 /** A flag's row. A newer server may send one that this app does not know. */
 export const flagKindOf = (flag) =>
   Object.hasOwn(FLAG_KINDS, flag) ? FLAG_KINDS[flag] : UNKNOWN_KIND;
+
+/** Whether `viewer` may accept this member's flags and approve their requests: one's own take an owner. */
+export const mayVouchFor = (viewer, memberId) =>
+  viewer.id === memberId ? isOwner(viewer) : isAdmin(viewer);

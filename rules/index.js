@@ -1,5 +1,7 @@
 export * from './calendar.js';
+export * from './causes.js';
 export * from './codes.js';
+export * from './correctionPreview.js';
 export * from './corrections.js';
 export * from './dates.js';
 export * from './days.js';
@@ -18,6 +20,7 @@ export * from './periods.js';
 export * from './refusal.js';
 export * from './replay.js';
 export * from './roles.js';
+export * from './sameMinute.js';
 export * from './schedule.js';
 export * from './scheduleActuals.js';
 export * from './scheduleChart.js';

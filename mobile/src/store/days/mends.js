@@ -1,0 +1,39 @@
+import { flagKindOf, punchesOfCause, SHIFT_OPENERS } from '@team-attendance/rules';
+
+import { describePunch, nameOfPunch } from '../../words/flags';
+
+const timeOf = ({ deviceTime }) => Date.parse(deviceTime);
+
+/** The edits that count the punches which were refused only for their time, now that it has come. */
+export const editsThatCount = (punches, now) =>
+  punches
+    .filter((punch) => ['future', 'inactive'].includes(punch.rejectReason) && timeOf(punch) <= now)
+    .map(({ id }) => ({ op: 'edit', punchId: id }));
+
+function lacksClockIn(punch, punches) {
+  if (punch.rejectReason !== 'sequence' || SHIFT_OPENERS.includes(punch.type)) return false;
+  const before = punches.slice(0, punches.indexOf(punch)).findLast((each) => !each.rejectReason);
+  return !before;
+}
+
+/** The likeliest mend of one cause of a day's flags: a button's `title`, and the Correction screen's `start`. */
+export function mendOf(cause, day, calendar) {
+  const { punch, first, last } = punchesOfCause(cause, day);
+  if (!punch || punch.rejectReason === 'voided') return null;
+  const { lacks, mend, about } = flagKindOf(cause.flag);
+
+  if (first && lacks && punch.type !== lacks) {
+    const after = about === 'shift' ? last : first;
+    const detail = `The punch before it: ${describePunch(after, calendar, day.date)}.`;
+    return { title: mend, start: { type: lacks, afterId: after.id, detail } };
+  }
+  const changes = editsThatCount(day.punches, Date.now());
+  if (changes.some(({ punchId }) => punchId === punch.id)) {
+    return { title: changes.length > 1 ? 'Count them' : 'Count it', start: { changes } };
+  }
+  if (lacksClockIn(punch, day.punches)) {
+    return { title: 'Add the clock-in', start: { type: 'clock_in' } };
+  }
+  const title = `Change the ${nameOfPunch(punch.type).toLowerCase()}`;
+  return { title, start: { punchId: punch.id } };
+}
