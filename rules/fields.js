@@ -45,12 +45,27 @@ const degreesField = (noun, limit) => (typed) => {
   return degrees;
 };
 
-function email(typed) {
+const EMAIL_WORD = /^[^\s\p{Cc}@(),:;<>[\]\\"]+$/u;
+const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00a1-\uffff-]*[a-z0-9\u00a1-\uffff]$/;
+
+const refuseEmail = () => refuseInput('Enter an e-mail address such as name@example.com.');
+
+/** For signing in. It is looser than `email`, since a mistyped address may have an account. */
+function accountEmail(typed) {
   const address = typed.normalize('NFKC').trim().toLowerCase();
   const isValid =
     address.length <= MAX_EMAIL_LENGTH &&
     /^[^\s@\p{Cc}]+@[^\s@\p{Cc}]+\.[^\s@.\p{Cc}]+$/u.test(address);
-  return isValid ? address : refuseInput('Enter an e-mail address such as name@example.com.');
+  return isValid ? address : refuseEmail();
+}
+
+function email(typed) {
+  const address = accountEmail(typed);
+  const [words, labels] = address.split('@').map((part) => part.split('.'));
+  const isValid =
+    words.every((word) => EMAIL_WORD.test(word)) &&
+    labels.every((label) => DOMAIN_LABEL.test(label));
+  return isValid ? address : refuseEmail();
 }
 
 function password(typed) {
@@ -107,6 +122,7 @@ function note(typed) {
 
 export const fields = {
   email,
+  accountEmail,
   password,
   displayName: lineField('a name'),
   teamName: lineField('a team name'),

@@ -18,3 +18,8 @@ export function editableMemberFields(actor, target) {
     isOwner(actor) && 'role',
   ].filter(Boolean);
 }
+
+/** Admins give sign-in codes to plain members, and owners also to admins. Nobody gives an owner one. */
+export const mayGiveSignInCode = (actor, target) =>
+  target.active &&
+  (target.role === 'member' ? isAdmin(actor) : target.role === 'admin' && isOwner(actor));

@@ -17,7 +17,7 @@ const REQUEST_TIMEOUT = 120_000;
 
 /**
  * The server, not yet listening. Routes and services share one `context`: the database, the clock
- * (epoch milliseconds), `dataDir` and the gateways, which `gateways` can replace.
+ * (epoch milliseconds), `dataDir`, `newTeams` and the gateways, which `gateways` can replace.
  */
 export function buildApp({
   db,
@@ -26,6 +26,7 @@ export function buildApp({
   gateways = {},
   webDir = BUILT_WEB_APP,
   trustProxy = false,
+  newTeams = true,
   logger = false,
 }) {
   const app = Fastify({
@@ -45,6 +46,7 @@ export function buildApp({
     db,
     clock,
     dataDir,
+    newTeams,
     logger: app.log,
     freeBytesIn,
     photoStore: createFileStore(join(dataDir, 'photos')),

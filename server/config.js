@@ -15,10 +15,18 @@ function readTrustProxy(text) {
   return (address, hop) => hop < proxies;
 }
 
+// A mistyped value must not leave a server open that was meant to be closed.
+function readNewTeams(text) {
+  if (/^(1|true|on|yes)$/i.test(text)) return true;
+  if (/^(0|false|off|no)$/i.test(text)) return false;
+  return refuseInput(`NEW_TEAMS must be on or off, not "${text}".`);
+}
+
 export const readConfig = (env) => ({
   port: readPort(env.PORT || '3000'),
   host: env.HOST || '127.0.0.1',
   dataDir: resolve(env.DATA_DIR || 'data'),
   databaseUrl: env.DATABASE_URL || undefined,
+  newTeams: readNewTeams(env.NEW_TEAMS?.trim() || 'on'),
   trustProxy: readTrustProxy(env.TRUST_PROXY ?? ''),
 });

@@ -6,6 +6,7 @@ import {
   distanceBetween,
   fields,
   foldForSearch,
+  groupCode,
   problemWith,
   searchFor,
 } from '../index.js';
@@ -20,6 +21,56 @@ test('a code is read however it is typed or pasted', () => {
     'Join Dress Code Crew 2027. Code: ABCD 2345. It expires soon.',
   ]) {
     assert.equal(cleanCode(typed), 'ABCD2345', typed);
+  }
+});
+
+test('a code is found in anyone’s own words', () => {
+  const messages = [
+    'Hi, use @ to join us',
+    'here is the code for the app: @',
+    'Code - @',
+    '[10:02] Office: @',
+    'Hey team, next week we use @ then',
+    'Thursday 2345 6789 ist meine Nummer, und @ für die App',
+    'コードは@です',
+    'Код приглашения — @.',
+    'Amanhã use “@”, até 2027',
+  ];
+  for (const code of ['WT8B7CTW', 'KXWT7CTW', 'WTKB2345', 'QZKXWTMN']) {
+    for (const written of [code, groupCode(code), groupCode(code).replace(' ', '-')]) {
+      for (const message of messages) {
+        const text = message.replace('@', written);
+        assert.equal(cleanCode(text), code, text);
+      }
+    }
+  }
+  assert.equal(cleanCode('hey team wt8b 7ctw then'), 'WT8B7CTW');
+  assert.equal(cleanCode('HEY TEAM WT8B 7CTW THEN'), 'WT8B7CTW');
+  assert.equal(cleanCode('Use WT8B 7CTO please'), 'WT8B7CTO');
+  assert.equal(cleanCode('Mia, take WT8B 7CTW 9XQ2 then', 12), 'WT8B7CTW9XQ2');
+  assert.equal(cleanCode('https://crew.example/recover/WT8B7CTW9XQ2', 12), 'WT8B7CTW9XQ2');
+});
+
+test('a new e-mail address must be one that could exist', () => {
+  for (const typed of [
+    'x@example..com',
+    'x,y@example.com',
+    '.x@example.com',
+    'x..y@example.com',
+    'x@-example.com',
+    'x@example,org.uk',
+    '<x@example.com>',
+  ]) {
+    assert.match(problemWith(fields.email, typed), /such as/, typed);
+    assert.equal(fields.accountEmail(typed), typed);
+  }
+  for (const typed of [
+    "o'neil+crew@mail.example.co.uk",
+    'jörg@bäckerei.example',
+    '山田@例え.jp',
+    'a@b-c.de',
+  ]) {
+    assert.equal(fields.email(typed), typed);
   }
 });
 

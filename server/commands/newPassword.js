@@ -1,12 +1,12 @@
 import { openDatabase, refuseIfNoDatabase } from '../db/connect.js';
 import { replacePassword } from '../services/accounts/accounts.js';
-import { newCode } from '../services/teams/invites.js';
+import { randomCode } from '../services/common/randomCode.js';
 import { withDatabase } from './withDatabase.js';
 
 /** The password is made here, so it stays out of the shell's history and is easy to read aloud. */
 export async function giveNewPassword(config, email) {
   refuseIfNoDatabase(config);
-  const password = `${newCode()}-${newCode()}`.toLowerCase();
+  const password = `${randomCode()}-${randomCode()}`.toLowerCase();
   await withDatabase(openDatabase(config), (db) => replacePassword(db, email, password));
   console.log(`${email} is signed out everywhere, and can choose a password under Account.`);
   console.log(`New password: ${password}`);

@@ -17,9 +17,9 @@ function stop(app) {
 }
 
 export async function serve(config) {
-  const { dataDir, trustProxy, host, port } = config;
+  const { dataDir, trustProxy, newTeams, host, port } = config;
   const db = await openDatabase(config);
-  const app = buildApp({ db, dataDir, trustProxy, logger });
+  const app = buildApp({ db, dataDir, trustProxy, newTeams, logger });
   const address = await app.listen({ host, port });
 
   closeWithGrace({ delay: SHUTDOWN_LIMIT }, async ({ err }) => {

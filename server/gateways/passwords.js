@@ -1,6 +1,12 @@
 import { availableParallelism } from 'node:os';
 
+import { serverBusy } from '../input/refusals.js';
+
 const IDLE_TIMEOUT = 5000;
+// One core is left for punches, and each thread takes memory.
+const THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
+// More would wait for longer than any phone does.
+const MAX_WAITING = 300;
 
 let pool;
 
@@ -10,7 +16,7 @@ async function startPool() {
   return new Piscina({
     filename: new URL('./passwordWorker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: Math.max(1, availableParallelism() - 1),
+    maxThreads: THREADS,
     idleTimeout: IDLE_TIMEOUT,
     recordTiming: false,
   });
@@ -18,7 +24,9 @@ async function startPool() {
 
 async function run(name, task) {
   pool ??= startPool();
-  return (await pool).run(task, { name });
+  const workers = await pool;
+  if (workers.queueSize >= MAX_WAITING) throw serverBusy();
+  return workers.run(task, { name });
 }
 
 export const hashPassword = (password) => run('hash', password);

@@ -1,6 +1,6 @@
-import { isAdmin, isOwner, Refusal } from '#rules';
+import { isAdmin, isOwner } from '#rules';
 
-import { notAllowed } from '../input/refusals.js';
+import { notAllowed, notSignedIn } from '../input/refusals.js';
 import { findCaller } from '../services/accounts/tokens.js';
 
 /** What a route's `config.access` may be, besides 'public'. It is 'member' unless stated. */
@@ -23,7 +23,7 @@ export function guardFor(context, access = 'member') {
   return async (request) => {
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     request.caller = token && (await findCaller(context, token));
-    if (!request.caller) throw new Refusal('unauthorized', 'Sign in to continue.');
+    if (!request.caller) throw notSignedIn();
     if (!allows(request.caller.membership)) throw notAllowed();
   };
 }

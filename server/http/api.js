@@ -3,6 +3,7 @@ import { Refusal } from '#rules';
 import { routeModules } from '../routes/index.js';
 import { guardFor } from './access.js';
 import { NUL_PROBLEM, parseJsonStrictly } from './json.js';
+import { limitLargeBodies, SMALL_BODY_BYTES } from './largeBodies.js';
 
 // Replies are private data and never a page, so they need few headers; the web app has Helmet's.
 const HEADERS = {
@@ -30,7 +31,10 @@ export async function api(app, { context }) {
   app.addHook('preValidation', fillEmptyBody);
   app.addHook('onRoute', (route) => {
     if (!route.schema) throw new Error(`${route.method} ${route.url} has no schema`);
-    route.onRequest = [guardFor(context, route.config?.access), route.onRequest ?? []].flat();
+    const access = route.config?.access;
+    if (access === 'public') route.bodyLimit = SMALL_BODY_BYTES;
+    const bodyGuard = route.method === 'POST' ? limitLargeBodies() : [];
+    route.onRequest = [guardFor(context, access), bodyGuard, route.onRequest ?? []].flat();
   });
   for (const addRoutes of routeModules) addRoutes(app, context);
 }

@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 
+const PRIVACY_PAGE = readFileSync(new URL('privacy.html', import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 // No upgrade-insecure-requests: a crew's first server is often plain http on the office network.
@@ -28,7 +31,7 @@ function setCacheHeaders(response, path) {
   response.setHeader('vary', 'accept-encoding');
 }
 
-/** The built web app in `root`. */
+/** The built web app in `root`, and the privacy page. */
 export async function webApp(app, { root }) {
   await app.register(helmet, {
     contentSecurityPolicy: CONTENT_POLICY,
@@ -47,5 +50,10 @@ export async function webApp(app, { root }) {
     setHeaders: setCacheHeaders,
     suppressWarning: true,
   });
-  app.get('/join/*', (request, reply) => reply.sendFile('index.html'));
+  for (const link of ['/join/*', '/recover/*']) {
+    app.get(link, (request, reply) => reply.sendFile('index.html'));
+  }
+  app.get('/privacy', (request, reply) =>
+    reply.type('text/html; charset=utf-8').send(PRIVACY_PAGE),
+  );
 }

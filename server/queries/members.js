@@ -16,7 +16,7 @@ const toMember = (row) => ({
   role: row.role,
   active: row.active === 1,
   notifyTeamPunches: row.notifyTeamPunches === 1,
-  email: row.email,
+  email: row.accountDeletedAt ? null : row.email,
   ...ownHoursIn(row),
   joinedAt: toInstant(row.joinedAt),
   deactivatedAt: instantOrNull(row.deactivatedAt),
@@ -27,7 +27,7 @@ const selectMembers = (db) =>
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')
     .selectAll('members')
-    .select('email');
+    .select(['email', 'users.deletedAt as accountDeletedAt']);
 
 /** Orders an account's memberships: the active one, then the most recently deactivated. */
 export const currentMembershipFirst = (query) =>

@@ -1,25 +1,42 @@
-import { describeAccount, setOwnPassword, signIn, signUp } from '../services/accounts/accounts.js';
+import { PRODUCT } from '#rules';
+
+import {
+  describeAccount,
+  setOwnEmail,
+  setOwnPassword,
+  signIn,
+  signUp,
+} from '../services/accounts/accounts.js';
+import { deleteAccount } from '../services/accounts/deletion.js';
+import { recoverAccount } from '../services/accounts/signInCodes.js';
 import { renewTokens, signOut } from '../services/accounts/tokens.js';
 import { addressOf } from './address.js';
-import { object, text } from './schemas.js';
+import { object, text, uuid } from './schemas.js';
 
-const withCredentials = {
-  config: { access: 'public' },
-  schema: { body: object({ email: text, password: text }) },
-};
+const forAnyone = (body) => ({ config: { access: 'public' }, schema: { body } });
+const forAccounts = (body) => ({ config: { access: 'account' }, schema: { body } });
 
-const withRefreshToken = {
-  config: { access: 'public' },
-  schema: { body: object({ refreshToken: text }) },
-};
+const withCredentials = forAnyone(object({ email: text, password: text }));
+const withRefreshToken = forAnyone(object({ refreshToken: text }));
 
 export function accountRoutes(app, context) {
+  app.get('/about', { config: { access: 'public' }, schema: {} }, async () => ({
+    product: PRODUCT,
+    newTeams: context.newTeams,
+  }));
+
   app.post('/auth/signup', withCredentials, (request) =>
     signUp(context, request.body, addressOf(request)),
   );
 
   app.post('/auth/login', withCredentials, (request) =>
     signIn(context, request.body, addressOf(request)),
+  );
+
+  app.post(
+    '/auth/recover',
+    forAnyone(object({ code: text, password: text }, { id: uuid })),
+    (request) => recoverAccount(context, request.body, addressOf(request)),
   );
 
   app.post('/auth/refresh', withRefreshToken, ({ body }) =>
@@ -37,10 +54,16 @@ export function accountRoutes(app, context) {
 
   app.post(
     '/me/password',
-    {
-      config: { access: 'account' },
-      schema: { body: object({ currentPassword: text, newPassword: text }) },
-    },
+    forAccounts(object({ currentPassword: text, newPassword: text })),
     (request) => setOwnPassword(context, request.caller, request.body, addressOf(request)),
   );
+
+  app.post('/me/email', forAccounts(object({ email: text, password: text })), (request) =>
+    setOwnEmail(context, request.caller.userId, request.body, addressOf(request)),
+  );
+
+  app.post('/me/delete', forAccounts(object({ password: text })), async (request, reply) => {
+    await deleteAccount(context, request.caller.userId, request.body.password, addressOf(request));
+    return reply.code(204).send();
+  });
 }

@@ -1,6 +1,12 @@
-import { createInvite, joinTeam, listInvites, revokeInvite } from '../services/teams/invites.js';
+import {
+  createInvite,
+  joinTeam,
+  listInvites,
+  previewInvite,
+  revokeInvite,
+} from '../services/teams/invites.js';
 import { addressOf } from './address.js';
-import { idParams, object, text, uuid } from './schemas.js';
+import { boolean, idParams, object, text, uuid } from './schemas.js';
 
 export function inviteRoutes(app, context) {
   app.get('/invites', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => ({
@@ -20,8 +26,17 @@ export function inviteRoutes(app, context) {
   );
 
   app.post(
+    '/invites/preview',
+    { config: { access: 'public' }, schema: { body: object({ code: text }, { orgId: uuid }) } },
+    (request) => previewInvite(context, request.body, addressOf(request)),
+  );
+
+  app.post(
     '/invites/join',
-    { config: { access: 'account' }, schema: { body: object({ code: text, displayName: text }) } },
+    {
+      config: { access: 'account' },
+      schema: { body: object({ code: text, displayName: text }, { checkName: boolean }) },
+    },
     (request) => joinTeam(context, request.caller.userId, request.body, addressOf(request)),
   );
 }

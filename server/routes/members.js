@@ -1,8 +1,9 @@
 import { ROLES } from '#rules';
 
 import { listMembers } from '../queries/members.js';
-import { changeMember } from '../services/teams/members.js';
-import { boolean, idParams, integer, nullable, object, text } from './schemas.js';
+import { giveSignInCode } from '../services/accounts/signInCodes.js';
+import { changeMember, leaveTeam } from '../services/teams/members.js';
+import { boolean, forAdmins, idParams, integer, nullable, object, text } from './schemas.js';
 
 const CHANGES = {
   displayName: text,
@@ -28,4 +29,13 @@ export function memberRoutes(app, context) {
     { schema: { params: idParams, body: object({}, CHANGES) } },
     ({ caller, params, body }) => changeMember(context, caller.membership, params.id, body),
   );
+
+  app.post('/members/:id/sign-in-code', forAdmins({ params: idParams }), ({ caller, params }) =>
+    giveSignInCode(context, caller.membership, params.id),
+  );
+
+  app.post('/me/leave', { schema: {} }, async ({ caller }, reply) => {
+    await leaveTeam(context, caller);
+    return reply.code(204).send();
+  });
 }

@@ -24,6 +24,7 @@ test('an e-mail address ignores case and outer spaces', async () => {
     member: null,
     org: null,
     canDiscardTeam: false,
+    signInCodes: [],
   });
   await refused(signUp('ana@example.com'), 409, 'email_taken');
   await refused(signUp('ana.example.com'), 400, 'invalid_input');
@@ -168,4 +169,20 @@ test('one address gets 600 sign-ups an hour', async () => {
   await refused(signUp('late@example.com', PASSWORD, '192.0.2.9'), 429, 'too_many_tries');
   clock.advance(HOUR);
   await ok(signUp('late@example.com', PASSWORD, '192.0.2.9'));
+});
+
+test('a mistyped address of the first release still signs in, and can be mended', async () => {
+  const person = await server.addPerson('mia@example..com');
+  await ok(signIn('mia@example..com'));
+  await refused(signUp('sam@example..com'), 400, 'invalid_input');
+  const mend = (email, password = PASSWORD) => person.post('/me/email', { email, password });
+  await refused(mend('x,y@example.com'), 400, 'invalid_input');
+  await refused(mend('mia@example.com', 'not the one'), 400, 'wrong_password');
+  await refused(mend((await server.addPerson()).email), 409, 'email_taken');
+
+  const mended = await ok(mend(' Mia@Example.com'));
+  assert.equal(mended.user.email, 'mia@example.com');
+  assert.deepEqual(await ok(mend('mia@example.com')), mended);
+  await ok(signIn('mia@example.com'));
+  await refused(signIn('mia@example..com'), 401, 'wrong_credentials');
 });

@@ -6,7 +6,7 @@ import { HOUR, MINUTE, toInstant } from '#rules';
 
 import { atOnce, ok, refused, startServer, tally } from './support/server.js';
 
-const { addPerson, addTeam, clock } = await startServer();
+const { addPerson, addTeam, clock, signedOut } = await startServer();
 
 const join = (person, code, remoteAddress) =>
   person.post('/invites/join', { code, displayName: 'Noor' }, { remoteAddress });
@@ -170,4 +170,35 @@ test('an address gets 200 unknown codes an hour, whatever it says it forwards', 
   await refused(guess(0), 429, 'too_many_tries');
   clock.advance(1);
   await refused(guess(0), 404, 'not_found');
+});
+
+const preview = (code, more, remoteAddress) =>
+  signedOut.post('/invites/preview', { code, ...more }, { remoteAddress });
+
+test('anyone can see which team a code is for, until it ends', async () => {
+  const [{ org, admin, invite, code }, namesake] = await atOnce(2, addInvite);
+  assert.deepEqual(await ok(preview(`[10:02] Office: ${code}`)), { teamName: 'Test Crew' });
+  assert.equal((await ok(preview(code, { orgId: org.id }))).isSameTeam, true);
+  assert.equal((await ok(preview(code, { orgId: namesake.org.id }))).isSameTeam, false);
+  await refused(preview('ZZZZZZZZ'), 404, 'not_found');
+  await ok(admin.post(`/invites/${invite.id}/revoke`));
+  await refused(preview(code), 410, 'expired');
+});
+
+test('previews and joins share the address’s limit, and a text of many codes is one guess', async () => {
+  const { code } = await addInvite();
+  await refused(preview(`Z2Z2 Z2Z2: or else ${code.toLowerCase()}`), 404, 'not_found');
+  const guesses = await atOnce(205, () => preview('ZZZZZZZZ', {}, '203.0.113.7'));
+  assert.deepEqual(tally(guesses), { 404: 200, 429: 5 });
+  await refused(join(await addPerson(), code, '203.0.113.7'), 429, 'too_many_tries');
+});
+
+test('a join can ask to be refused if the name is in the team already', async () => {
+  const { code } = await addInvite();
+  const person = await addPerson();
+  const joinAs = (displayName, checkName) =>
+    person.post('/invites/join', { code, displayName, checkName });
+  await refused(joinAs(' MÍA ', true), 409, 'name_taken');
+  const { member } = await ok(joinAs('Mia'));
+  assert.equal((await ok(joinAs('Mia', true))).member.id, member.id);
 });

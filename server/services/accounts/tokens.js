@@ -13,7 +13,7 @@ const TOKEN_TABLES = ['accessTokens', 'refreshTokens'];
 const newToken = () => randomBytes(32).toString('base64url');
 
 // Only digests are stored, so a copy of the database signs nobody in.
-const digestOf = (token) => hash('sha256', token, 'base64url');
+export const digestOf = (token) => hash('sha256', token, 'base64url');
 
 async function deleteTokens(trx, userId, ...condition) {
   for (const table of TOKEN_TABLES) {

@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HOUR, MINUTE, Refusal } from '#rules';
 
-import { lockRow } from '../../db/rows.js';
+import { createTurns } from './turns.js';
 
 const limit = (max, window, ...subject) => ({
   max,
@@ -11,15 +10,24 @@ const limit = (max, window, ...subject) => ({
   key: hash('sha256', JSON.stringify(subject), 'base64url'),
 });
 
+export const previewLimits = (address) => [limit(200, HOUR, 'code', address)];
+
 export const codeLimits = (userId, address) => [
   limit(10, 15 * MINUTE, 'code', userId),
-  limit(200, HOUR, 'code', address),
+  ...previewLimits(address),
 ];
+
+const guessesFrom = (address) => limit(200, HOUR, 'password', address);
 
 /** Per account and address together, so a stranger cannot lock the owner out. A new password starts afresh. */
 export const passwordLimits = ({ email, passwordHash }, address) => [
   limit(10, 15 * MINUTE, 'password', email, passwordHash, address),
-  limit(200, HOUR, 'password', address),
+  guessesFrom(address),
+];
+
+export const signInCodeLimits = (address) => [
+  limit(10, 15 * MINUTE, 'sign-in code', address),
+  guessesFrom(address),
 ];
 
 export const signUpLimits = (address) => [limit(600, HOUR, 'sign-up', address)];
@@ -48,42 +56,51 @@ export async function refuseIfOverLimit(db, limits, now) {
   });
 }
 
-async function countAttempt(trx, limits, now) {
-  await trx.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
-  await trx
+const countAttempt = (trx, limits, now) =>
+  trx
     .insertInto('attempts')
     .values(limits.map(({ key, window }) => ({ key, expiresAt: now + window })))
     .execute();
-}
 
-// Attempts wait here and not in the database, so a crowd holds one connection and punches pass between them.
-const queues = new WeakMap();
-// Node accepts one connection per turn of its loop, so a phone behind a crowd needs many idle turns.
-const REST_MS = 2;
-
-function inTurn(db, work) {
-  const result = (queues.get(db) ?? Promise.resolve()).then(work);
-  const rest = () => sleep(REST_MS);
-  queues.set(db, result.then(rest, rest));
+/** Another process that inserts one of these keys waits for this transaction to end. */
+async function holdingKeys(trx, keys, work) {
+  await trx
+    .insertInto('locks')
+    .values(keys.map((id) => ({ id })))
+    .execute();
+  const result = await work();
+  await trx.deleteFrom('locks').where('id', 'in', keys).execute();
   return result;
 }
 
+// Attempts wait here and not in the database, so a crowd on one address holds one connection.
+const inTurn = createTurns();
+
 /**
  * Runs `attempt(trx, now)` unless a limit is used up, and counts it against the limits if it
- * resolves with nothing. One attempt runs at a time over all processes, so guessing in parallel
- * gains nothing.
+ * resolves with nothing. Attempts that share a limit run one at a time over all processes, so
+ * guessing in parallel gains nothing. Others do not wait for them.
  */
-export const attemptWithin = ({ db, clock }, limits, attempt) =>
-  inTurn(db, () =>
-    db.transaction().execute(async (trx) => {
-      await lockRow(trx, 'locks', 'attempts');
-      const now = clock();
-      await refuseIfOverLimit(trx, limits, now);
-      const result = await attempt(trx, now);
-      if (!result) await countAttempt(trx, limits, now);
-      return result;
-    }),
-  );
+export function attemptWithin({ db, clock }, limits, attempt) {
+  // Sorted, so that two processes cannot each hold a key that the other wants.
+  const keys = limits.map(({ key }) => key).sort();
+
+  async function tryOnce(trx) {
+    const now = clock();
+    await refuseIfOverLimit(trx, limits, now);
+    const result = await attempt(trx, now);
+    if (!result) await countAttempt(trx, limits, now);
+    return result;
+  }
+
+  return inTurn(keys, async () => {
+    const result = await db
+      .transaction()
+      .execute((trx) => holdingKeys(trx, keys, () => tryOnce(trx)));
+    if (!result) await db.deleteFrom('attempts').where('expiresAt', '<=', clock()).execute();
+    return result;
+  });
+}
 
 /** Counts one use against the limits, or refuses it. */
 export const spendAttempt = (context, limits) => attemptWithin(context, limits, () => undefined);

@@ -1,10 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import {
   cleanCode,
-  CODE_ALPHABET,
-  CODE_LENGTH,
   fields,
+  foldForSearch,
   INVITE_LIFETIME,
   inviteState,
   Refusal,
@@ -12,16 +11,13 @@ import {
 } from '#rules';
 
 import { lockRow } from '../../db/rows.js';
-import { idTaken, notFound } from '../../input/refusals.js';
+import { codeExpired, codeNotFound, idTaken, notFound } from '../../input/refusals.js';
 import { readMember } from '../../queries/members.js';
 import { readOrg } from '../../queries/teams.js';
-import { attemptWithin, codeLimits } from '../common/rateLimits.js';
+import { lockUser } from '../accounts/users.js';
+import { randomCode } from '../common/randomCode.js';
+import { attemptWithin, codeLimits, previewLimits } from '../common/rateLimits.js';
 import { addMember, alreadyInTeam } from './members.js';
-
-export const newCode = () =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
-    '',
-  );
 
 // The count is read from the members themselves, so no retry or race can make it wrong.
 function toInvite(row, now, members = []) {
@@ -72,7 +68,7 @@ export async function createInvite(context, membership, id = randomUUID()) {
       .values({
         id,
         orgId: membership.orgId,
-        code: newCode(),
+        code: randomCode(),
         createdBy: membership.id,
         createdAt: now,
         expiresAt: now + INVITE_LIFETIME,
@@ -101,10 +97,23 @@ function findRow(db, column, value) {
   return db.selectFrom('invites').selectAll().where(column, '=', value).executeTakeFirst();
 }
 
-const codeExpired = () => new Refusal('expired', 'Code expired');
+/** Signing up again in place of signing in would split one person's hours over two members. */
+async function refuseIfNamesake(trx, orgId, displayName) {
+  const members = await trx
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select('displayName')
+    .where('orgId', '=', orgId)
+    .where('users.deletedAt', 'is', null)
+    .execute();
+  const name = foldForSearch(displayName);
+  if (members.some((member) => foldForSearch(member.displayName) === name)) {
+    throw new Refusal('name_taken', `This team already has a member called ${displayName}.`);
+  }
+}
 
-async function admit(trx, now, { id: inviteId, orgId }, { userId, displayName }) {
-  await lockRow(trx, 'users', userId);
+async function admit(trx, now, { id: inviteId, orgId }, { userId, displayName, checkName }) {
+  await lockUser(trx, userId);
   const teamExists = await lockRow(trx, 'orgs', orgId);
   if (!teamExists) throw codeExpired();
   const invite = toInvite(await lockRow(trx, 'invites', inviteId), now);
@@ -125,6 +134,7 @@ async function admit(trx, now, { id: inviteId, orgId }, { userId, displayName })
       'You were deactivated in this team. Ask an admin to reactivate you.',
     );
   }
+  if (checkName) await refuseIfNamesake(trx, orgId, displayName);
   if (memberships.some(({ active }) => active)) throw alreadyInTeam();
   return addMember(trx, now, { orgId, userId, displayName, role: 'member', inviteId });
 }
@@ -135,9 +145,27 @@ export async function joinTeam(context, userId, body, address) {
   const joined = await attemptWithin(context, codeLimits(userId, address), async (trx, now) => {
     const invite = await findRow(trx, 'code', code);
     if (!invite) return undefined;
-    const member = await admit(trx, now, invite, { userId, displayName });
+    const member = await admit(trx, now, invite, {
+      userId,
+      displayName,
+      checkName: body.checkName,
+    });
     return { org: await readOrg(trx, member.orgId), member };
   });
-  if (!joined) throw new Refusal('not_found', 'Code not found');
+  if (!joined) throw codeNotFound();
   return joined;
+}
+
+/** Which team a code is for. Given an `orgId`, also whether it is that one: names are not unique. */
+export async function previewInvite(context, body, address) {
+  const code = cleanCode(body.code);
+  const preview = await attemptWithin(context, previewLimits(address), async (trx, now) => {
+    const row = await findRow(trx, 'code', code);
+    if (!row) return undefined;
+    if (!row.orgId || toInvite(row, now).state !== 'active') throw codeExpired();
+    const { name } = await readOrg(trx, row.orgId);
+    return { teamName: name, ...(body.orgId && { isSameTeam: body.orgId === row.orgId }) };
+  });
+  if (!preview) throw codeNotFound();
+  return preview;
 }

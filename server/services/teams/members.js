@@ -6,6 +6,7 @@ import { lockRow, toRow } from '../../db/rows.js';
 import { asSent, readFields } from '../../input/fields.js';
 import { notAllowed } from '../../input/refusals.js';
 import { findCurrentMember, readMember } from '../../queries/members.js';
+import { endSignInCodesOf } from '../accounts/signInCodes.js';
 import { setOwnHours } from './settings.js';
 
 const READERS = {
@@ -38,31 +39,58 @@ export async function addMember(trx, now, { orgId, userId, displayName, role, in
   return readMember(trx, orgId, id);
 }
 
-async function refuseIfLastOwner(trx, { id, orgId }) {
-  const otherOwner = await trx
+const findColleague = (trx, { id, orgId }, values) =>
+  trx
     .selectFrom('members')
     .select('id')
-    .where((eb) => eb.and({ orgId, role: 'owner', active: 1 }))
+    .where((eb) => eb.and({ orgId, active: 1, ...values }))
     .where('id', '!=', id)
+    .limit(1)
     .executeTakeFirst();
-  if (!otherOwner) {
+
+async function refuseIfLastOwner(trx, member) {
+  if (!(await findColleague(trx, member, { role: 'owner' }))) {
     throw new Refusal('last_owner', 'A team needs an owner. Make someone else an owner first.');
   }
 }
 
-async function refuseIfInAnotherTeam(trx, { userId, displayName }) {
+async function refuseIfCannotReturn(trx, { userId, displayName, email }) {
+  if (email === null) throw new Refusal('conflict', `${displayName} has deleted their account.`);
   if ((await findCurrentMember(trx, userId)).active) {
     throw new Refusal('already_in_team', `${displayName} has since joined another team.`);
   }
 }
 
-export const changeMember = ({ db, clock }, caller, memberId, body) =>
+/** Deactivates a member at their own wish. The caller has locked the user and the team. */
+export async function leaveLocked(trx, now, { id, orgId }) {
+  const member = await readMember(trx, orgId, id);
+  if (!member.active) return;
+  if (!(await findColleague(trx, member))) {
+    // Whoever joined now would be in a team with no owner.
+    await trx.updateTable('invites').set({ revoked: 1 }).where('orgId', '=', orgId).execute();
+  } else if (isOwner(member)) await refuseIfLastOwner(trx, member);
+  await trx
+    .updateTable('members')
+    .set({ active: 0, deactivatedAt: now })
+    .where('id', '=', id)
+    .execute();
+  await endSignInCodesOf(trx, id);
+}
+
+export const leaveTeam = ({ db, clock }, { userId, membership }) =>
   db.transaction().execute(async (trx) => {
-    const { orgId } = caller;
+    await lockRow(trx, 'users', userId);
+    await lockRow(trx, 'orgs', membership.orgId);
+    await leaveLocked(trx, clock(), membership);
+  });
+
+export const changeMember = ({ db, clock }, membership, memberId, body) =>
+  db.transaction().execute(async (trx) => {
+    const { orgId } = membership;
     await lockRow(trx, 'users', (await readMember(trx, orgId, memberId)).userId);
     await lockRow(trx, 'orgs', orgId);
     // Both are read under the lock: of two owners demoting each other, the second is one no longer.
-    const actor = await readMember(trx, orgId, caller.id);
+    const actor = await readMember(trx, orgId, membership.id);
     const target = await readMember(trx, orgId, memberId);
 
     const editable = actor.active ? editableMemberFields(actor, target) : [];
@@ -73,7 +101,7 @@ export const changeMember = ({ db, clock }, caller, memberId, body) =>
     const changes = readFields(body, READERS);
     const changed = { ...target, ...changes };
     if (isOwner(target) && !isOwner(changed)) await refuseIfLastOwner(trx, target);
-    if (changed.active && !target.active) await refuseIfInAnotherTeam(trx, target);
+    if (changed.active && !target.active) await refuseIfCannotReturn(trx, target);
     if (changed.active !== target.active) changes.deactivatedAt = changed.active ? null : clock();
 
     await trx
@@ -81,6 +109,9 @@ export const changeMember = ({ db, clock }, caller, memberId, body) =>
       .set(toRow({ ...changes, active: changed.active }))
       .where('id', '=', memberId)
       .execute();
+    if (changed.active !== target.active || changed.role !== target.role) {
+      await endSignInCodesOf(trx, memberId);
+    }
     if (body.hours !== undefined) await setOwnHours(trx, target, body, clock());
     return readMember(trx, orgId, memberId);
   });

@@ -13,22 +13,29 @@ import {
 import { lockRow } from '../../db/rows.js';
 import { findCurrentMember } from '../../queries/members.js';
 import { readOrg } from '../../queries/teams.js';
+import { lockUser } from '../accounts/users.js';
 import { addMember, alreadyInTeam } from './members.js';
 import { settingsRow } from './settings.js';
 
-export function createTeam({ db, clock }, userId, body) {
+export function createTeam({ db, clock, newTeams }, userId, body) {
   const settings = { ...DEFAULT_SETTINGS, ...readSettings(body) };
   const displayName = fields.displayName(body.displayName);
   checkStandardHours(settings);
 
   return db.transaction().execute(async (trx) => {
-    await lockRow(trx, 'users', userId);
+    await lockUser(trx, userId);
     const current = await findCurrentMember(trx, userId);
     if (current?.active) {
       const org = await readOrg(trx, current.orgId);
       const isRepeat = isOwner(current) && org.name === settings.name;
       if (!isRepeat) throw alreadyInTeam();
       return { org, member: current };
+    }
+    if (!newTeams) {
+      throw new Refusal(
+        'new_teams_off',
+        'This server takes no new teams. Join one with its invite code.',
+      );
     }
 
     const [orgId, now] = [randomUUID(), clock()];
@@ -61,22 +68,35 @@ export async function canDiscardTeam(db, membership) {
   return !punch;
 }
 
-/** Undoes a team made by mistake. Its rows go with it by the schema's cascades, and then its photos. */
-export async function discardTeam({ db, photoStore }, membership) {
-  const photos = await db.transaction().execute(async (trx) => {
+/** Deletes a locked team, whose rows go with it by the schema's cascades. Gives its photos' paths. */
+export async function eraseTeam(trx, orgId) {
+  const members = trx.selectFrom('members').select('id').where('orgId', '=', orgId);
+  // An upload under way holds its member, and its photo must be among those read next.
+  await members.forNoKeyUpdate().execute();
+  const photos = await trx
+    .selectFrom('photos')
+    .select('storagePath')
+    .where('memberId', 'in', members)
+    .where('storagePath', 'is not', null)
+    .execute();
+  await trx.deleteFrom('orgs').where('id', '=', orgId).execute();
+  return photos.map(({ storagePath }) => storagePath);
+}
+
+/** Only after `eraseTeam` has been committed. */
+export async function removePhotoFiles({ photoStore }, paths) {
+  for (const path of paths) await photoStore.remove(path);
+}
+
+/** Undoes a team made by mistake. */
+export async function discardTeam(context, membership) {
+  const photoPaths = await context.db.transaction().execute(async (trx) => {
     await lockRow(trx, 'orgs', membership.orgId);
     await lockRow(trx, 'members', membership.id);
     if (!(await canDiscardTeam(trx, membership))) {
       throw new Refusal('team_in_use', 'A team with other members or punches cannot be discarded.');
     }
-    const rows = await trx
-      .selectFrom('photos')
-      .select('storagePath')
-      .where('memberId', '=', membership.id)
-      .where('storagePath', 'is not', null)
-      .execute();
-    await trx.deleteFrom('orgs').where('id', '=', membership.orgId).execute();
-    return rows;
+    return eraseTeam(trx, membership.orgId);
   });
-  for (const { storagePath } of photos) await photoStore.remove(storagePath);
+  await removePhotoFiles(context, photoPaths);
 }

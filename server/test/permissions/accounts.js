@@ -10,7 +10,33 @@ async function refreshToken(team) {
   return { body: await ok(team.member.post('/auth/login', credentials(team).body)) };
 }
 
+const newCode = async ({ owner }) => (await ok(owner.post('/invites'))).code;
+
+/** For someone outside the cast, since using the code signs them out. */
+async function signInCode({ owner, addMember }) {
+  const { memberId } = await addMember('Rae');
+  const { code } = await ok(owner.post(`/members/${memberId}/sign-in-code`));
+  return { body: { code, password: 'another password' } };
+}
+
 export default [
+  ['GET /about', ANYONE],
+  ['GET /privacy', ANYONE],
+  ['POST /auth/recover', ANYONE, signInCode],
+  [
+    'POST /me/email',
+    ACCOUNTS,
+    () => ({ body: { email: `${randomUUID()}@example.com`, password: PASSWORD } }),
+  ],
+  // By the owner's turn the others have gone. The other team's owner still has a crew.
+  ['POST /me/leave', [401, OK, OK, OK, 403, 409]],
+  ['POST /me/delete', [401, OK, OK, OK, OK, 409], () => ({ body: { password: PASSWORD } })],
+  [
+    'POST /members/:id/sign-in-code',
+    THIS_TEAMS_ADMINS,
+    ({ member }) => ({ params: { id: member.memberId } }),
+  ],
+  ['POST /invites/preview', ANYONE, async (team) => ({ body: { code: await newCode(team) } })],
   [
     'POST /auth/signup',
     ANYONE,
@@ -43,8 +69,6 @@ export default [
   [
     'POST /invites/join',
     [401, OK, OK, OK, 403, 409],
-    async ({ owner }) => ({
-      body: { code: (await ok(owner.post('/invites'))).code, displayName: 'Sam' },
-    }),
+    async (team) => ({ body: { code: await newCode(team), displayName: 'Sam' } }),
   ],
 ];
