@@ -6,6 +6,7 @@ import { lockRow, toRow } from '../../db/rows.js';
 import { asSent, readFields } from '../../input/fields.js';
 import { notAllowed } from '../../input/refusals.js';
 import { findCurrentMember, readMember } from '../../queries/members.js';
+import { teamRecordedThrough } from '../../queries/recordedDays.js';
 import { endSignInCodesOf } from '../accounts/signInCodes.js';
 import { setOwnHours } from './settings.js';
 
@@ -34,6 +35,7 @@ export async function addMember(trx, now, { orgId, userId, displayName, role, in
       active: 1,
       notifyTeamPunches: 0,
       joinedAt: now,
+      recordedThrough: teamRecordedThrough(trx, orgId),
     })
     .execute();
   return readMember(trx, orgId, id);
