@@ -17,6 +17,7 @@ export * from './hoursHistory.js';
 export * from './limits.js';
 export * from './palette.js';
 export * from './periods.js';
+export * from './product.js';
 export * from './refusal.js';
 export * from './replay.js';
 export * from './roles.js';

@@ -4,7 +4,6 @@ import {
   fields,
   mayGiveSignInCode,
   MINUTE,
-  Refusal,
   SIGN_IN_CODE_LENGTH,
   toInstant,
 } from '#rules';
