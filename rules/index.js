@@ -1,4 +1,5 @@
 export * from './calendar.js';
+export * from './catalog.js';
 export * from './causes.js';
 export * from './codes.js';
 export * from './correctionPreview.js';
@@ -27,6 +28,8 @@ export * from './scheduleActuals.js';
 export * from './scheduleChart.js';
 export * from './segments.js';
 export * from './settings.js';
+export * from './siteDirectory.js';
+export * from './siteHabits.js';
 export * from './standing.js';
 export * from './statusFlow.js';
 export * from './taps.js';

@@ -20,10 +20,17 @@ export async function listItems(db, orgId, siteIds) {
   return withActuals(db, orgId, items);
 }
 
-/** `{siteId: [names]}`, which phones offer as tags. */
-export async function listWorkTypes(db, org) {
+/** `{siteId: [names]}`, which phones offer as tags. With `since`, of the sites changed after that version. */
+export async function listWorkTypes(db, org, since = -1) {
   const bySite = {};
-  const items = org.scheduleEnabled ? await selectItems(db, org.id).execute() : [];
+  const changed = db
+    .selectFrom('sites')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .where('version', '>', since);
+  const items = org.scheduleEnabled
+    ? await selectItems(db, org.id).where('siteId', 'in', changed).execute()
+    : [];
   for (const item of items) (bySite[item.siteId] ??= []).push(item);
   const namesIn = (ofSite) => [...groupByWorkType(ofSite).values()].map(([one]) => one.workType);
   return Object.fromEntries(Object.entries(bySite).map(([id, ofSite]) => [id, namesIn(ofSite)]));

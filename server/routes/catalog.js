@@ -1,18 +1,17 @@
 import { sites, vehicles } from '../services/teams/catalog.js';
-import { boolean, idParams, nullable, number, object, text, uuid } from './schemas.js';
+import { idParams, nullable, object, text, typesOf, uuid } from './schemas.js';
 
-const LISTS = [
-  {
-    plural: 'sites',
-    service: sites,
-    details: { address: nullable(text), lat: nullable(number), lng: nullable(number) },
-  },
-  { plural: 'vehicles', service: vehicles, details: { plate: nullable(text) } },
-];
+const schemasOf = (fields) =>
+  Object.fromEntries(
+    Object.entries(typesOf(fields)).map(([name, schema]) => [
+      name,
+      fields[name].optional ? nullable(schema) : schema,
+    ]),
+  );
 
 export function catalogRoutes(app, context) {
-  for (const { plural, service, details } of LISTS) {
-    const editable = { name: text, archived: boolean, ...details };
+  for (const [plural, service] of Object.entries({ sites, vehicles })) {
+    const editable = schemasOf(service.fields);
 
     app.get(`/${plural}`, { schema: {} }, async ({ caller }) => ({
       [plural]: await service.list(context.db, caller.membership.orgId),

@@ -1,14 +1,12 @@
 import { lockOrg } from '../../queries/teams.js';
 
 /**
- * Locks the team and tells phones that its sites, vehicles or schedule have changed. The version
- * follows the clock, so that it still rises after an older backup is restored.
+ * Locks the team and tells phones that its sites, vehicles or schedule have changed. Resolves with
+ * the new version, for the rows that change. It follows the clock, so that it still rises after an
+ * older backup is restored.
  */
 export async function raiseCatalogVersion(trx, orgId, now) {
-  const { catalogVersion } = await lockOrg(trx, orgId);
-  await trx
-    .updateTable('orgs')
-    .set({ catalogVersion: Math.max(catalogVersion + 1, now) })
-    .where('id', '=', orgId)
-    .execute();
+  const catalogVersion = Math.max((await lockOrg(trx, orgId)).catalogVersion + 1, now);
+  await trx.updateTable('orgs').set({ catalogVersion }).where('id', '=', orgId).execute();
+  return catalogVersion;
 }

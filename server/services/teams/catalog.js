@@ -1,54 +1,66 @@
 import { randomUUID } from 'node:crypto';
 
-import { fields, refuseInput } from '#rules';
+import {
+  checkPosition,
+  foldForSearch,
+  MAX_SITES,
+  MAX_VEHICLES,
+  readersOf,
+  Refusal,
+  SITE_FIELDS,
+  VEHICLE_FIELDS,
+} from '#rules';
 
 import { toRow } from '../../db/rows.js';
-import { asSent, readFields } from '../../input/fields.js';
+import { readFields } from '../../input/fields.js';
 import { idTaken, notFound } from '../../input/refusals.js';
-import { listSites, listVehicles, toSite, toVehicle } from '../../queries/catalog.js';
+import { listSites, listVehicles, nextOrdinal, toSite, toVehicle } from '../../queries/catalog.js';
 import { raiseCatalogVersion } from '../common/catalogVersion.js';
 
+// Only a phone's copy of the catalog needs these.
+const published = ({ version, mergedIntoId, ...item }) => item;
+
 /** A team's list of named things that punches point at, so they are archived and never deleted. */
-function createList({ table, noun, readers, check, toItem, list }) {
+function createList({ table, noun, fields, max, derive, check, toItem, list }) {
+  const readers = readersOf(fields);
   const findRow = (db, id) =>
     db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
   async function insertRow(trx, orgId, id, values) {
-    const { count } = await trx
-      .selectFrom(table)
-      .select((eb) => eb.fn.countAll().as('count'))
-      .where('orgId', '=', orgId)
-      .executeTakeFirst();
+    const ordinal = await nextOrdinal(trx, table, orgId);
+    if (ordinal >= max) {
+      const limit = `${max.toLocaleString('en')} ${table}`;
+      throw new Refusal('conflict', `A team can have ${limit}, archived ones included.`);
+    }
     await trx
       .insertInto(table)
-      .values({ archived: 0, ...values, id, orgId, ordinal: count })
+      .values({ archived: 0, ...values, id, orgId, ordinal })
       .execute();
   }
 
   const save = ({ db, clock }, { orgId, id, body, mayCreate }) =>
     db.transaction().execute(async (trx) => {
-      await raiseCatalogVersion(trx, orgId, clock());
+      const version = await raiseCatalogVersion(trx, orgId, clock());
       const stored = await findRow(trx, id);
       if (stored?.orgId !== orgId && !mayCreate) throw notFound(noun);
       if (stored && stored.orgId !== orgId) throw idTaken();
-
-      const values = toRow(readFields(body, { ...readers, archived: asSent }));
-      if (stored) {
-        await trx
-          .updateTable(table)
-          .set({ name: stored.name, ...values })
-          .where('id', '=', id)
-          .execute();
-      } else {
-        await insertRow(trx, orgId, id, values);
+      if (stored?.mergedIntoId) {
+        throw new Refusal('conflict', 'That site has been merged into another.');
       }
-      const item = toItem(await findRow(trx, id));
+
+      const typed = readFields(body, readers);
+      const values = toRow({ ...typed, ...derive?.({ ...stored, ...typed }), version });
+      if (stored) await trx.updateTable(table).set(values).where('id', '=', id).execute();
+      else await insertRow(trx, orgId, id, values);
+      const item = published(toItem(await findRow(trx, id)));
       check?.(item);
       return item;
     });
 
   return {
-    list,
+    fields,
+    list: async (db, orgId) =>
+      (await list(db, orgId)).filter((item) => !item.mergedIntoId).map(published),
     /** A repeated `body.id` is a retry, perhaps of a mended form: it changes the first one. */
     create: (context, orgId, body) =>
       save(context, { orgId, id: body.id ?? randomUUID(), body, mayCreate: true }),
@@ -59,10 +71,10 @@ function createList({ table, noun, readers, check, toItem, list }) {
 export const sites = createList({
   table: 'sites',
   noun: 'site',
-  readers: { name: fields.siteName, address: fields.address, lat: fields.lat, lng: fields.lng },
-  check({ lat, lng }) {
-    if ((lat === null) !== (lng === null)) refuseInput('Give both latitude and longitude.');
-  },
+  fields: SITE_FIELDS,
+  max: MAX_SITES,
+  derive: ({ name }) => ({ nameKey: foldForSearch(name) }),
+  check: checkPosition,
   toItem: toSite,
   list: listSites,
 });
@@ -70,7 +82,8 @@ export const sites = createList({
 export const vehicles = createList({
   table: 'vehicles',
   noun: 'vehicle',
-  readers: { name: fields.vehicleName, plate: fields.plate },
+  fields: VEHICLE_FIELDS,
+  max: MAX_VEHICLES,
   toItem: toVehicle,
   list: listVehicles,
 });

@@ -6,30 +6,36 @@ import { formatDistance } from '../../words/format';
 import { TAP_WORDS } from '../../words/punches';
 import { Icon, ListRow, Row, Text, Touchable } from '../ui';
 
-function detailOf({ address, distanceM }) {
+function iconOf(site) {
+  if (!site) return 'remove';
+  return site.isNew ? 'add' : 'location';
+}
+
+function detailOf({ address, distanceM, isNew }) {
+  if (isNew) return 'A new site. An admin checks it later.';
   const distance = typeof distanceM === 'number' && formatDistance(distanceM);
   return [distance, address].filter(Boolean).join(' · ');
 }
 
-/** A row of the site picker. A null `site` is "No site". */
+/** A row of the site picker. A null `site` is "No site", and one that `isNew` has only been typed. */
 export default function SiteChoice({ site, isCurrent, onPick, onTravel }) {
-  const name = site?.name ?? NO_SITE_NAME;
+  const name = site?.isNew ? `Use "${site.name}"` : (site?.name ?? NO_SITE_NAME);
   return (
     <Row role="group" aria-label={name} gap={spacing.sm}>
       <ListRow
-        icon={site ? 'location' : 'remove'}
-        color={colorOfSite(site)}
+        icon={iconOf(site)}
+        color={site?.isNew ? undefined : colorOfSite(site)}
         title={name}
         detail={site && detailOf(site)}
         selected={isCurrent}
-        onPress={() => onPick(site?.id ?? null)}
+        onPress={() => onPick(site)}
         style={styles.site}
       />
       {onTravel && site && !isCurrent && (
         <Touchable
           label={TAP_WORDS.travel_start}
           accessibilityHint={name}
-          onPress={() => onTravel(site.id)}
+          onPress={() => onTravel(site)}
           style={styles.travel}
         >
           <Icon name="navigate" size={18} />

@@ -7,7 +7,7 @@ import { SelectField } from '../ui';
 export default function SiteField({ label = 'Site', site, choices, allowNone, onChange }) {
   const [open, setOpen] = useState(false);
 
-  function pick(siteId) {
+  function choose({ siteId }) {
     setOpen(false);
     onChange(siteId);
   }
@@ -25,7 +25,7 @@ export default function SiteField({ label = 'Site', site, choices, allowNone, on
           allowNone={allowNone}
           sites={choices}
           currentId={site.id}
-          onPick={pick}
+          onChoose={choose}
           onClose={() => setOpen(false)}
         />
       )}

@@ -1,7 +1,14 @@
-import { NO_SITE_NAME, searchFor } from '@team-attendance/rules';
+import {
+  fields,
+  foldForSearch,
+  NO_SITE_NAME,
+  problemWith,
+  searchFor,
+} from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { newId } from '../../platform/ids';
 import { EmptyState, SearchField, Sheet } from '../ui';
 import SiteChoice from './SiteChoice';
 
@@ -10,11 +17,28 @@ const FIRST_ROWS = 9;
 
 const NO_MATCH = { title: 'No site matches', text: 'Try a part of its name or address.' };
 const NO_SITES = { title: 'No sites yet', text: 'An admin adds them. Punches work without one.' };
+const NAME_ONE = { title: 'No sites yet', text: 'Type the name or address of this one above.' };
+
+/** The site that `query` would name, unless one of the `found` has that name. */
+function newSiteFor(query, found) {
+  if (problemWith(fields.siteName, query)) return [];
+  const name = fields.siteName(query);
+  const key = foldForSearch(name);
+  const isNamesake = (site) => site.searchText.startsWith(key) && foldForSearch(site.name) === key;
+  const isTaken = key === foldForSearch(NO_SITE_NAME) || found.some(isNamesake);
+  return isTaken ? [] : [{ id: 'new', name, isNew: true }];
+}
+
+function choiceOf(site) {
+  if (site?.isNew) return { siteId: newId(), siteName: site.name };
+  return { siteId: site?.id ?? null };
+}
 
 /**
- * Chooses among `sites` (see useSitePicker) and marks `currentId`. `allowNone` adds "No site", which
- * is picked as null. With `onTravel`, the other sites also offer "Travel there". The caller closes it.
- * While `shielded`, its rows take no touch.
+ * Chooses among `sites` (see useSitePicker) and marks `currentId`. `onChoose` gets `{siteId}`.
+ * `allowNone` adds "No site", whose id is null. `allowNew` offers to use a typed name that is not
+ * listed, which is chosen as `{siteId, siteName}` with a fresh id. With `onTravelTo`, the other sites
+ * also offer "Travel there". The caller closes it. While `shielded`, its rows take no touch.
  */
 export default function SitePicker({
   title = 'Choose a site',
@@ -22,9 +46,12 @@ export default function SitePicker({
   sites,
   currentId,
   allowNone,
+  allowNew,
   shielded,
   onPick,
   onTravel,
+  onChoose = ({ siteId }) => onPick(siteId),
+  onTravelTo = onTravel && (({ siteId }) => onTravel(siteId)),
   onClose,
 }) {
   const [query, setQuery] = useState('');
@@ -33,8 +60,17 @@ export default function SitePicker({
     if (!isSearching) return allowNone && sites.length > 0 ? [...sites, null] : sites;
     const matches = searchFor(query);
     const found = sites.filter((site) => matches(site.searchText));
-    return allowNone && matches(NO_SITE_NAME.toLowerCase()) ? [...found, null] : found;
-  }, [sites, query, isSearching, allowNone]);
+    const none = allowNone && matches(foldForSearch(NO_SITE_NAME)) ? [null] : [];
+    return [...found, ...none, ...(allowNew ? newSiteFor(query, found) : [])];
+  }, [sites, query, isSearching, allowNone, allowNew]);
+
+  function whyEmpty() {
+    if (!isSearching) return allowNew ? NAME_ONE : NO_SITES;
+    return {
+      ...NO_MATCH,
+      text: (allowNew && problemWith(fields.siteName, query)) || NO_MATCH.text,
+    };
+  }
 
   const list = {
     data: choices,
@@ -47,13 +83,11 @@ export default function SitePicker({
       <SiteChoice
         site={site}
         isCurrent={(site?.id ?? null) === currentId}
-        onPick={onPick}
-        onTravel={onTravel}
+        onPick={(picked) => onChoose(choiceOf(picked))}
+        onTravel={onTravelTo && ((picked) => onTravelTo(choiceOf(picked)))}
       />
     ),
-    ListEmptyComponent: (
-      <EmptyState icon="location-outline" {...(isSearching ? NO_MATCH : NO_SITES)} />
-    ),
+    ListEmptyComponent: <EmptyState icon="location-outline" {...whyEmpty()} />,
   };
 
   return (

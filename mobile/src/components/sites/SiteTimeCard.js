@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { formatDuration } from '../../words/format';
 import { Card, NameAndTotal, Row, Text } from '../ui';
+import { distinctSites } from './distinctSites';
 import SiteDot from './SiteDot';
 
 function shareOf({ siteId, onSiteMin, travelMin }, siteOf) {
@@ -23,7 +24,8 @@ function shareOf({ siteId, onSiteMin, travelMin }, siteOf) {
 /** `minutes`, a day's or a period's `[{siteId, onSiteMin, travelMin}]`, as a bar and its legend. */
 export default function SiteTimeCard({ title = 'Time per site', minutes, siteOf, children }) {
   if (minutes.length === 0) return null;
-  const shares = minutes.map((each) => shareOf(each, siteOf));
+  const distinctSiteOf = distinctSites(siteOf, minutes);
+  const shares = minutes.map((each) => shareOf(each, distinctSiteOf));
   return (
     <Card role="group" aria-label={title} title={title} style={styles.split}>
       <View aria-hidden style={styles.bar}>

@@ -12,12 +12,7 @@ export default function Pill({ text, tone = 'navy', icon, dot, onDark, style }) 
     <View style={[styles.pill, { backgroundColor: onDark ? colors.glass : tint }, style]}>
       {dot && <View style={[styles.dot, { backgroundColor: mark }]} />}
       {icon && <Icon name={icon} size={14} color={mark} />}
-      <Text
-        variant="caption"
-        color={onDark ? colors.onDark : ink}
-        numberOfLines={1}
-        style={styles.text}
-      >
+      <Text variant="caption" color={onDark ? colors.onDark : ink} keepEnd style={styles.text}>
         {text}
       </Text>
     </View>

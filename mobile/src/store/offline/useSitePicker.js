@@ -1,11 +1,16 @@
-import { distanceBetween, foldForSearch } from '@team-attendance/rules';
+import {
+  foldForSearch,
+  freshFixOf,
+  pickerOrderOf,
+  siteDirectoryOf,
+  suggestedSiteIds,
+} from '@team-attendance/rules';
 import { useMemo } from 'react';
 
-import { recentSiteIds } from '../../sync/labels';
+import { ownLogOf } from '../../sync/ownLog';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
-
-const UNPLACED = Number.MAX_SAFE_INTEGER;
+import { useOwnStatus } from './useOwnTime';
 
 const searchable = (sites) =>
   sites
@@ -13,29 +18,15 @@ const searchable = (sites) =>
     .map((site) => ({ ...site, searchText: foldForSearch(`${site.name} ${site.address ?? ''}`) }))
     .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
 
-function recentFirst(sites, recentIds) {
-  const places = new Map(recentIds.map((id, place) => [id, place]));
-  const placeOf = ({ id }) => places.get(id) ?? UNPLACED;
-  return [...sites].sort((a, b) => placeOf(a) - placeOf(b));
-}
-
-const nearestFirst = (sites, fix) =>
-  sites
-    .map((site) => ({ ...site, distanceM: distanceBetween(fix, site) }))
-    .sort((a, b) => (a.distanceM ?? UNPLACED) - (b.distanceM ?? UNPLACED));
-
-/**
- * The `sites` of a SitePicker: the active ones, nearest to the last punch's fix first where there
- * is one, then by recent use, then by name.
- */
+/** The `sites` of a SitePicker: the active ones, in the order of `pickerOrderOf`. */
 export function useSitePicker() {
   const { sites, org } = useSession();
-  const fix = useEngineState(({ prefs }) => (org.locationEnabled && prefs.lastFix) || null);
-  // Joined, so that the list is sorted again only when the order of use has changed.
-  const recent = useEngineState((state) => recentSiteIds(state).join());
+  const { shifts } = useEngineState(ownLogOf).replay;
+  const { status, date, siteId, now } = useOwnStatus();
+  const fix = org.locationEnabled ? freshFixOf(shifts, now) : null;
   const byName = useMemo(() => searchable(sites), [sites]);
   return useMemo(() => {
-    const byUse = recentFirst(byName, recent.split(','));
-    return fix ? nearestFirst(byUse, fix) : byUse;
-  }, [byName, recent, fix]);
+    const { usableId } = siteDirectoryOf(sites);
+    return pickerOrderOf(byName, suggestedSiteIds(shifts, { status, date, siteId }, usableId), fix);
+  }, [sites, byName, shifts, status, date, siteId, fix]);
 }
