@@ -1,3 +1,5 @@
+const { TESTS_START_AT } = require('./test/clock');
+
 const UNTRANSPILED = [
   'react-native',
   '@react-native',
@@ -16,6 +18,7 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
+  fakeTimers: { now: TESTS_START_AT },
   // A test named like widget.ios.test.js runs on that platform only.
   testPathIgnorePatterns: PLATFORMS.filter((other) => other !== platform).map(
     (other) => `\\.${other}\\.test\\.js$`,

@@ -1,3 +1,12 @@
+// The clock runs at its real pace from a fixed moment, so that no test crosses midnight.
+const realNow = Date.now;
+const shift = require('./clock').TESTS_START_AT - realNow();
+Date.now = () => realNow() + shift;
+globalThis.Date = new Proxy(Date, {
+  construct: (RealDate, args, subclass) =>
+    Reflect.construct(RealDate, args.length > 0 ? args : [Date.now()], subclass),
+});
+
 // The phone's own modules, which jest cannot load. Everything above them is the real app.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
