@@ -11,7 +11,14 @@ export const resetPhone = () =>
     allowed: { camera: true, location: true, notifications: true },
     /** The addresses that the camera or the gallery gives next. None means backing out. */
     picked: [],
+    isLocationOn: true,
+    /** Gives the `coords` of a watch's first fix. Later ones come from `reportFix`. */
     fix: () => Promise.reject(new Error('Current location is unavailable')),
+    /** The watches that are running, each `{options, onPosition}`. */
+    watches: new Set(),
+    reportFix: (coords) => phone.watches.forEach(({ onPosition }) => onPosition({ coords })),
+    /** Runs while the system's question is on screen, which it is once. */
+    duringLocationQuestion: async () => {},
     locationRequests: 0,
     notifications: [],
   });
@@ -58,11 +65,24 @@ export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: 
 
 export const location = {
   Accuracy: { High: 4 },
-  requestForegroundPermissionsAsync() {
+  async getForegroundPermissionsAsync() {
+    const isAnswered = phone.locationRequests > 0;
+    return { granted: isAnswered && phone.allowed.location, canAskAgain: !isAnswered };
+  },
+  async requestForegroundPermissionsAsync() {
     phone.locationRequests += 1;
+    await phone.duringLocationQuestion();
     return permission('location')();
   },
-  getCurrentPositionAsync: async () => demand('location') ?? { coords: await phone.fix() },
+  hasServicesEnabledAsync: async () => phone.isLocationOn,
+  async watchPositionAsync(options, onPosition, onFailure) {
+    demand('location');
+    const { watches } = phone;
+    const watch = { options, onPosition };
+    watches.add(watch);
+    phone.fix().then((coords) => onPosition({ coords }), onFailure);
+    return { remove: () => watches.delete(watch) };
+  },
 };
 
 let handler;

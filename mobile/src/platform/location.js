@@ -1,15 +1,49 @@
 import * as Location from 'expo-location';
 
-// Without `maximumAge`, a browser repeats its first fix for ever.
-const FRESH_FIX = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+// A watch, because iOS holds a single fix back until it is within 10 m, which indoors is never.
+const EVERY_FIX = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 500,
+  distanceInterval: 0,
+  // Android would otherwise offer Google's location service again at every punch.
+  mayShowUserSettingsDialog: false,
+};
 
-/** Shows the system's question, unless it has been answered. */
-export const allowLocation = async () =>
-  (await Location.requestForegroundPermissionsAsync()).granted;
+// Enough to tell one site from the next, so a punch waits no longer for a better fix.
+const GOOD_ENOUGH_M = 30;
 
-/** One fix as `{lat, lng, accuracyM}`, or null if not allowed. It may never resolve: time it. */
-export async function locate() {
+const errorOf = (fix) => fix?.accuracyM ?? Infinity;
+
+/** Shows the system's question, unless it has been answered, and resolves with the answer. */
+export async function allowLocation() {
+  // On Android even a request with a known answer may put the app in the background for a moment.
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (granted || !canAskAgain) return granted;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
+/** Watches the phone's position for one punch. `sync/fixWait.js` has the contract. */
+export async function locate({ onStart, onFix, signal } = {}) {
   if (!(await allowLocation())) return null;
-  const { coords } = await Location.getCurrentPositionAsync(FRESH_FIX);
-  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
+  onStart?.();
+  // With location switched off, Android's watch would stay silent for the whole wait.
+  if (!(await Location.hasServicesEnabledAsync()) || signal?.aborted) return null;
+
+  let best = null;
+  let finish;
+  const finished = new Promise((resolve) => (finish = resolve));
+  signal?.addEventListener('abort', finish);
+
+  function consider({ coords }) {
+    const fix = { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
+    if (errorOf(fix) > errorOf(best)) return;
+    best = fix;
+    onFix?.(fix);
+    if (errorOf(fix) <= GOOD_ENOUGH_M) finish();
+  }
+
+  const watch = await Location.watchPositionAsync(EVERY_FIX, consider, finish);
+  await finished;
+  watch.remove();
+  return best;
 }
