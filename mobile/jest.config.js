@@ -14,6 +14,7 @@ const UNTRANSPILED = [
 const PLATFORMS = ['ios', 'android'];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

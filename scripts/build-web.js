@@ -69,7 +69,7 @@ async function addServiceWorker() {
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
-    navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/join\//],
+    navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/(join|recover)\//],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
