@@ -7,9 +7,9 @@ import {
   Refusal,
 } from '@team-attendance/rules';
 
+import { createFixWait, FIX_WAIT_MS } from './fixWait.js';
 import { labelsForTap, nextShiftLabels } from './labels.js';
 import { ownLogOf } from './ownLog.js';
-import { FIX_WAIT_MS } from './sendPunches.js';
 
 /** Longer than a double tap, and shorter than anyone's decision to punch again. */
 export const SETTLE_MS = 700;
@@ -38,15 +38,7 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     return entry;
   }
 
-  async function attachFix({ id, fixDueAt, punches: [first, ...rest] }, locate) {
-    const timeUp = new Promise((resolve) => clock.setTimeout(resolve, FIX_WAIT_MS));
-    const found = await Promise.race([locate().catch(() => null), timeUp]);
-    // Timers stand still in a pocketed phone, and a later fix would be of another place.
-    const fix = clock.now() <= fixDueAt ? found : null;
-    await outbox.amend(id, { fixDueAt: null, punches: [{ ...first, ...fix }, ...rest] });
-    send();
-    await remember({ locationMissed: !fix, ...(fix && { lastFix: fix }) });
-  }
+  const { attachFix, stopWaitingForFixes } = createFixWait({ outbox, clock, remember, send });
 
   /**
    * `request` is `{action, at?, siteId?, vehicleId?, workType?, source?}`; see `planTap`. A tap that
@@ -73,8 +65,7 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     lastTapAt = clock.now();
     state.set({ settling: true });
     clock.setTimeout(() => state.set({ settling: false }), SETTLE_MS);
-    // The punch stands without its fix, and goes when the wait runs out.
-    if (wantsFix) attachFix(entry, locate).catch(() => {});
+    if (wantsFix) attachFix(entry, locate);
     return plan;
   }
 
@@ -134,6 +125,7 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     importPunches: oneAtATime(importPunches),
     relabel: oneAtATime(relabel),
     chooseForNextShift,
+    stopWaitingForFixes,
     setNote: async (date, note) => queue({ kind: 'note', date, note: fields.note(note) }),
     addPhoto: (date, image) => photoTurns.runExclusive(() => addPhoto(date, image)),
     removePhoto,

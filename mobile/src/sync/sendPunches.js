@@ -1,11 +1,7 @@
 import { MAX_BATCH, toInstant } from '@team-attendance/rules';
 
+import { awaitsFix } from './fixWait.js';
 import { isFaultOfBody, noVerdict } from './verdicts.js';
-
-export const FIX_WAIT_MS = 10_000;
-
-// Bounded on both sides, so that a clock set back cannot hold the outbox.
-const awaitsFix = ({ fixDueAt }, now) => fixDueAt > now && fixDueAt - now <= FIX_WAIT_MS;
 
 /** Runs of whole entries of one member, each small enough for one call. */
 function batchesOf(entries) {

@@ -14,6 +14,8 @@ export function useSyncTriggers(engine, queryClient) {
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') engine.sync();
+      // Not on `inactive`, which iOS reports for its own questions and for Control Centre.
+      if (state === 'background') engine.stopWaitingForFixes();
     });
     const stopListening = onReconnect(() => {
       engine.sync();
