@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { File } from 'expo-file-system';
 
 // Stand-ins for the camera, location, notifications and maps, shaped after each library's
@@ -21,6 +23,10 @@ export const resetPhone = () =>
     duringLocationQuestion: async () => {},
     locationRequests: 0,
     notifications: [],
+    /** Notifications that wait for their time, by identifier, each its content plus `at`. */
+    scheduled: {},
+    /** What the picker found for an app that Android had closed meanwhile. */
+    pickedWhileClosed: [],
   });
 
 const permission = (name) => async () => ({ granted: phone.allowed[name] });
@@ -29,23 +35,33 @@ function demand(name) {
   if (!phone.allowed[name]) throw new Error(`Missing ${name} permission`);
 }
 
-const pick = async () =>
-  phone.picked.length > 0
-    ? { canceled: false, assets: phone.picked.map((uri) => ({ uri, width: 0, height: 0 })) }
+const assetOf = (uri) => {
+  const mimeType = uri.endsWith('.png') ? 'image/png' : 'image/jpeg';
+  return { uri, mimeType, width: 0, height: 0 };
+};
+
+const resultOf = (uris) =>
+  uris.length > 0
+    ? { canceled: false, assets: uris.map(assetOf) }
     : { canceled: true, assets: null };
+
+const pick = async () => resultOf(phone.picked);
 
 export const imagePicker = {
   requestCameraPermissionsAsync: permission('camera'),
   launchCameraAsync: async () => demand('camera') ?? pick(),
   launchImageLibraryAsync: pick,
+  getPendingResultAsync: async () =>
+    phone.pickedWhileClosed.length > 0 ? resultOf(phone.pickedWhileClosed.splice(0)) : null,
 };
 
 function manipulate(source) {
   let size = JSON.parse(new File(source).textSync());
-  async function saveAsync({ format }) {
+  const { pngBytes = 0 } = size ?? {};
+  async function saveAsync({ format, base64 }) {
     const uri = `${source}.${format}`;
     new File(uri).write(JSON.stringify({ ...size, format }));
-    return { uri, ...size };
+    return { uri, ...size, ...(base64 && { base64: Buffer.alloc(pngBytes).toString('base64') }) };
   }
   return {
     resize({ width, height }) {
@@ -61,7 +77,10 @@ function manipulate(source) {
   };
 }
 
-export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};
 
 export const location = {
   Accuracy: { High: 4 },
@@ -86,16 +105,35 @@ export const location = {
 };
 
 let handler;
+let lastResponse = null;
+const tapListeners = new Set();
+
+/** Taps a notification that was shown. With no app listening, that launches it. */
+export function tapNotification(content) {
+  lastResponse = { notification: { request: { content } } };
+  tapListeners.forEach((listener) => listener(lastResponse));
+}
 
 export const notifications = {
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: (next) => (handler = next),
   setNotificationChannelAsync: async () => null,
   getPermissionsAsync: permission('notifications'),
   requestPermissionsAsync: permission('notifications'),
-  async scheduleNotificationAsync({ content }) {
+  async scheduleNotificationAsync({ identifier, content, trigger }) {
+    if (trigger?.date) return void (phone.scheduled[identifier] = { ...content, at: trigger.date });
     const isShown = (await handler?.handleNotification())?.shouldShowBanner;
     if (isShown && phone.allowed.notifications) phone.notifications.push(content);
+    return undefined;
+  },
+  cancelScheduledNotificationAsync: async (identifier) => void delete phone.scheduled[identifier],
+  dismissNotificationAsync: async () => {},
+  getLastNotificationResponse: () => lastResponse,
+  clearLastNotificationResponse: () => (lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
+    tapListeners.add(listener);
+    return { remove: () => tapListeners.delete(listener) };
   },
 };
 

@@ -1,3 +1,4 @@
+import { statusAfter } from '@team-attendance/rules';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
 import { colors } from '../constants/theme';
@@ -5,7 +6,7 @@ import { reportError } from '../platform/crashReports';
 import { watchDevice } from '../sync/watchDevice';
 import { formatTime } from '../words/format';
 import AndroidWidget from './AndroidWidget';
-import { faceOf, situationOf, statusAfter, WIDGET_NAME, WIDGET_WORDS } from './faces';
+import { faceOf, situationOf, WIDGET_NAME, WIDGET_WORDS } from './faces';
 
 const NOBODY = {
   title: 'Team Attendance',
