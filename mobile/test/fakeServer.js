@@ -1,4 +1,10 @@
-import { DEFAULT_SETTINGS, periodBefore, periodOf, utcDateOf } from '@team-attendance/rules';
+import {
+  DEFAULT_SETTINGS,
+  periodBefore,
+  periodOf,
+  PRODUCT,
+  utcDateOf,
+} from '@team-attendance/rules';
 import { AxiosError } from 'axios';
 
 // Stands in for the network, so these tests show that screens work on iOS and Android.
@@ -85,7 +91,9 @@ export function startFakeServer({ role = 'member', member, org, routes, ...rest 
       'POST /auth/login': tokens,
       'POST /auth/signup': tokens,
       'POST /auth/logout': {},
-      'GET /me': { canDiscardTeam: false },
+      'POST /invites/preview': { teamName: 'Test Crew', isSameTeam: false },
+      'GET /about': { product: PRODUCT, newTeams: true },
+      'GET /me': { canDiscardTeam: false, signInCodes: [] },
       'GET /sync': () => syncReply(server),
       'GET /members': () => ({ members: [server.member] }),
       'GET /sites': () => ({ sites: server.sites }),

@@ -1,11 +1,14 @@
+import { createAccountCalls } from './accountCalls.js';
+
 // The sync engine is handed its network, so these take a client rather than importing the app's.
 
-const ANONYMOUS = { anonymous: true };
 // A photo on a weak signal needs longer than other calls.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 function callsAs(client, asUser) {
-  const post = (url, body, config) => client.post(url, body, { ...config, asUser });
+  // The outbox finds out by itself what became of a call that got no answer.
+  const post = (url, body, config) =>
+    client.post(url, body, { ...config, asUser, savesNothing: true });
   return {
     pull: (params) => client.get('/sync', { params, asUser }),
     sendPunches: (batch) => post('/punches', batch),
@@ -18,6 +21,8 @@ function callsAs(client, asUser) {
         timeout: UPLOAD_TIMEOUT_MS,
       }),
     removePhoto: (id) => post(`/photos/${id}/remove`),
+    askForFix: (request) => post('/requests', request),
+    withdrawRequest: (id) => post(`/requests/${id}/withdraw`),
     createTeam: (team) => post('/orgs', team),
     joinTeam: (invite) => post('/invites/join', invite),
     discardTeam: () => post('/orgs/discard'),
@@ -26,11 +31,6 @@ function callsAs(client, asUser) {
 }
 
 export const createDeviceCalls = (client) => ({
-  signIn: (credentials) => client.post('/auth/login', credentials, ANONYMOUS),
-  signUp: (credentials) => client.post('/auth/signup', credentials, ANONYMOUS),
-  endSignIn: (refreshToken) => client.post('/auth/logout', { refreshToken }, ANONYMOUS),
-  readTokens: client.readTokens,
-  setTokens: client.setTokens,
-  onExpired: client.onExpired,
+  ...createAccountCalls(client),
   as: (userId) => callsAs(client, userId),
 });

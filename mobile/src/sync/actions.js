@@ -1,30 +1,13 @@
 import { Mutex } from 'async-mutex';
-import {
-  fields,
-  MAX_PHOTOS_PER_DAY,
-  PHOTO_LIMIT_MESSAGE,
-  planTap,
-  Refusal,
-} from '@team-attendance/rules';
+import { fields, MAX_PHOTOS_PER_DAY, PHOTO_LIMIT_MESSAGE, Refusal } from '@team-attendance/rules';
 
-import { createFixWait, FIX_WAIT_MS } from './fixWait.js';
-import { labelsForTap, nextShiftLabels } from './labels.js';
+import { createFixWait } from './fixWait.js';
 import { ownLogOf } from './ownLog.js';
-
-/** Longer than a double tap, and shorter than anyone's decision to punch again. */
-export const SETTLE_MS = 700;
-
-const takesFix = ({ action, at }) => action.startsWith('clock_') && at === undefined;
+import { createTaps } from './taps.js';
 
 /** What a member does on the phone. Each resolves once it is on disk, and waits for no network. */
 export function createActions({ state, outbox, saved, clock, newId, photoFiles, send }) {
-  const turns = new Mutex();
-  const oneAtATime =
-    (action) =>
-    (...args) =>
-      turns.runExclusive(() => action(...args));
   const remember = (changes) => saved.update('prefs', (prefs) => ({ ...prefs, ...changes }));
-  let lastTapAt = null;
 
   async function queue(content) {
     const memberId = state.get().profile.member.id;
@@ -38,44 +21,6 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     return entry;
   }
 
-  const { attachFix, stopWaitingForFixes } = createFixWait({ outbox, clock, remember, send });
-
-  /**
-   * `request` is `{action, at?, siteId?, vehicleId?, workType?, source?}`; see `planTap`. A tap that
-   * reaches the app late also has `madeAt`, the clock's reading when it was made. `locate`
-   * resolves with `{lat, lng, accuracyM}` or null, and is called only where a fix is wanted.
-   * Resolves with `{punches, aheadOfClock}`, or null for the second half of a double tap.
-   */
-  async function tap(request, locate) {
-    const now = request.madeAt ?? clock.now();
-    const current = state.get();
-    // The clock is checked too, because Android holds timers back between widget taps.
-    if (current.settling && Math.abs(now - lastTapAt) < SETTLE_MS) return null;
-    const { member, org } = current.profile;
-    const { standing } = ownLogOf(current);
-    if (!member.active && request.action.startsWith('clock_in')) {
-      throw new Refusal('deactivated', 'You have been deactivated, so you cannot start a shift.');
-    }
-    const labels = labelsForTap(current, request.action);
-    const plan = planTap(standing, { ...labels, ...request }, { now, newId: () => newId() });
-    const wantsFix = Boolean(locate) && org.locationEnabled && takesFix(request);
-    const fixDueAt = wantsFix ? now + FIX_WAIT_MS : null;
-    const entry = await queue({ kind: 'punches', punches: plan.punches, fixDueAt });
-
-    lastTapAt = clock.now();
-    state.set({ settling: true });
-    clock.setTimeout(() => state.set({ settling: false }), SETTLE_MS);
-    if (wantsFix) attachFix(entry, locate);
-    return plan;
-  }
-
-  /** Queues the punches of one tap made outside the app. Their ids make a second import harmless. */
-  async function importPunches(memberId, punches) {
-    const [{ id }] = punches;
-    const isKnown = ownLogOf(state.get()).replay.punches.some((punch) => punch.id === id);
-    if (!isKnown) await queue({ id, memberId, kind: 'punches', punches });
-  }
-
   /** Changes any of a segment's `siteId`, `vehicleId` and `workType`, given its punch. */
   async function relabel(punchId, details) {
     const punch = ownLogOf(state.get()).replay.punches.find(({ id }) => id === punchId);
@@ -87,12 +32,6 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     }
     const isChange = Object.keys(details).some((name) => details[name] !== (punch[name] ?? null));
     if (isChange) await queue({ kind: 'details', punchId, details });
-  }
-
-  /** Sets any of the `siteId`, `vehicleId` and `workType` that the next Clock in will use. */
-  function chooseForNextShift(labels) {
-    const afterPunchAt = ownLogOf(state.get()).standing?.lastPunchAt ?? null;
-    return remember({ choice: { ...nextShiftLabels(state.get()), ...labels, afterPunchAt } });
   }
 
   /** `image` is whatever `photoFiles.save` takes. */
@@ -118,14 +57,14 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     await photoFiles.remove(photoId);
   }
 
+  const relabelTurns = new Mutex();
   const photoTurns = new Mutex();
+  const { attachFix, stopWaitingForFixes } = createFixWait({ outbox, clock, remember, send });
 
   return {
-    tap: oneAtATime(tap),
-    importPunches: oneAtATime(importPunches),
-    relabel: oneAtATime(relabel),
-    chooseForNextShift,
+    ...createTaps({ state, clock, newId, queue, remember, attachFix }),
     stopWaitingForFixes,
+    relabel: (punchId, details) => relabelTurns.runExclusive(() => relabel(punchId, details)),
     setNote: async (date, note) => queue({ kind: 'note', date, note: fields.note(note) }),
     addPhoto: (date, image) => photoTurns.runExclusive(() => addPhoto(date, image)),
     removePhoto,
