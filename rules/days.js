@@ -1,11 +1,18 @@
 import { toInstant } from './dates.js';
+import { CHANGED_AFTER_EXPORT, sinceExportOf } from './exportRecord.js';
 import { FLAGS } from './flagKinds.js';
 import { flagCausesOf } from './flags.js';
 import { segmentsOf } from './segments.js';
 import { isOverdue } from './statusFlow.js';
 import { totalsOf } from './totals.js';
 
-function dayOf({ date, punches, shifts }, hours, now) {
+/** Raised whenever the same punches would give other minutes or flags. The first release was 1. */
+export const RULES_VERSION = 2;
+
+const flagsOf = (causes) => FLAGS.filter((flag) => causes.some((cause) => cause.flag === flag));
+
+/** The day of one date's part of a replay (see `splitByDate`), as it stands at `now`. */
+export function dayOf({ date, punches, shifts }, hours, now) {
   const segments = shifts.flatMap((shift) => segmentsOf(shift, hours, now));
   const causes = flagCausesOf(punches, shifts, now);
   const lastShift = shifts.at(-1);
@@ -16,10 +23,31 @@ function dayOf({ date, punches, shifts }, hours, now) {
     clockOutAt: segments.at(-1)?.end ?? null,
     ...totalsOf(segments),
     segments,
-    flags: FLAGS.filter((flag) => causes.some((cause) => cause.flag === flag)),
+    flags: flagsOf(causes),
     causes,
   };
 }
+
+// A mark, `{flag, from?, cause?, ...facts}`, is a flag that comes from outside a day's punches. It
+// applies from the instant `from`, if it has one.
+
+const toCause = ({ flag, cause }) => ({ flag, punchId: null, ...(cause && { cause }) });
+
+/** The `{flags, causes}` at `now` of a day with these `causes` from its punches, and these `marks`. */
+export function flagsWith(causes, marks, now) {
+  const all = [...marks.filter(({ from = 0 }) => from <= now).map(toCause), ...causes];
+  return { flags: flagsOf(all), causes: all };
+}
+
+/** A day with the flags of its `marks`, and its `sinceExport`. */
+export function withMarks(day, marks, now) {
+  const exportMark = marks.find(({ flag }) => flag === CHANGED_AFTER_EXPORT);
+  const sinceExport = sinceExportOf(day, exportMark, now);
+  return { ...day, ...flagsWith(day.causes, marks, now), sinceExport };
+}
+
+/** One date's part in what `splitByDate` gave, punches or none. */
+export const partOn = (parts, date) => parts.get(date) ?? { date, punches: [], shifts: [] };
 
 /** A day with no punches. */
 export const emptyDay = (date) => dayOf({ date, punches: [], shifts: [] });

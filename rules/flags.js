@@ -21,20 +21,35 @@ export function judgeReceipt(punch, { now, sentAt, deactivatedAt }) {
     rejectReason = 'inactive';
   }
 
+  const isClockWrong =
+    Math.abs(sentAt - now) > CLOCK_TOLERANCE ||
+    Math.max(time, madeAt) - now > CLOCK_TOLERANCE ||
+    punch.clockWentBack;
   const receiptFlags = [];
-  if (Math.abs(sentAt - now) > CLOCK_TOLERANCE) receiptFlags.push('clock_skew');
+  if (isClockWrong) receiptFlags.push('clock_skew');
   if (now - madeAt > LATE_AFTER || isDeactivated) receiptFlags.push('late_arrival');
+  if (punch.restored) receiptFlags.push('restored');
   return { rejectReason, receiptFlags };
 }
 
+/** Whether a member's relabelling of a punch, arriving `now`, is late. */
+export const isRelabelledLate = (punch, now) => now - Date.parse(punch.deviceTime) > LATE_AFTER;
+
+// Once an admin has set a punch's time, how the phone dated and sent it no longer matters.
+const ABOUT_THE_TIME = ['clock_skew', 'late_arrival', 'time_entered'];
+
 function flagsOn(punch) {
-  if (punch.rejectReason === 'voided') return [];
-  const flags = punch.rejectReason ? ['rejected_punch'] : [];
-  // Once an admin has set the time, the phone's clock no longer matters.
-  if (punch.originalDeviceTime) return flags;
+  const { receiptFlags = [] } = punch;
+  // Voiding can add to one's own pay too, by taking out a break.
+  if (punch.rejectReason === 'voided') return receiptFlags.filter((flag) => flag === 'own_edit');
   const gap = punch.tappedAt ? Date.parse(punch.tappedAt) - Date.parse(punch.deviceTime) : 0;
-  if (Math.abs(gap) > CLOCK_TOLERANCE) flags.push('time_entered');
-  return flags.concat(punch.receiptFlags ?? []);
+  const flags = [
+    punch.rejectReason && 'rejected_punch',
+    Math.abs(gap) > CLOCK_TOLERANCE && 'time_entered',
+    ...receiptFlags,
+  ].filter((flag) => flag && !(punch.originalDeviceTime && ABOUT_THE_TIME.includes(flag)));
+  if (punch.relabelledLateAt && !flags.includes('late_arrival')) flags.push('late_arrival');
+  return flags;
 }
 
 const isOver = (limit, start, end) => minutesBetween(start, end) * MINUTE > limit;
@@ -48,18 +63,45 @@ function flagOnStep({ punch, time }, previous) {
   return neverArrived ? 'long_travel' : null;
 }
 
+/** `[{flag, punch, span}]`. The `span` of a stretch that ran too long is its start and end, as text. */
 function causesInShift(shift, now) {
   const { start, longAt, state, steps } = shift;
-  const causes = steps
-    .slice(1)
-    .map((step, at) => ({ flag: flagOnStep(step, steps[at]), punch: step.punch }))
-    .filter(({ flag }) => flag);
+  const causes = [];
+  for (let at = 1; at < steps.length; at++) {
+    const [previous, step] = [steps[at - 1], steps[at]];
+    const flag = flagOnStep(step, previous);
+    if (flag) causes.push({ flag, punch: step.punch, span: `${previous.time}-${step.time}` });
+  }
   const last = steps.at(-1);
   if (isOverdue(shift, now)) causes.push({ flag: 'missing_clock_out', punch: steps[0].punch });
   if (state === 'done' && isOver(longAt - start, start, last.time)) {
-    causes.push({ flag: 'long_shift', punch: last.punch });
+    causes.push({ flag: 'long_shift', punch: last.punch, span: `${start}-${last.time}` });
   }
   return causes;
+}
+
+const ABOUT_A_SPAN = ['long_break', 'long_travel', 'long_shift'];
+
+const spansIn = ({ shifts }) =>
+  new Map(
+    shifts
+      .flatMap((shift) => causesInShift(shift, Infinity))
+      .map(({ flag, punch, span }) => [flag + punch.id, span]),
+  );
+
+/**
+ * An admin accepts a long break, trip or shift as they saw it. Gives the replay's punches without
+ * the acceptances of those that differ from `replayBefore()`, or null if none was accepted.
+ */
+export function withoutLapsedAcceptances(replay, replayBefore) {
+  const hasAny = ({ acceptedFlags }) => acceptedFlags?.some((flag) => ABOUT_A_SPAN.includes(flag));
+  if (!replay.punches.some(hasAny)) return null;
+  const [before, after] = [spansIn(replayBefore()), spansIn(replay)];
+  return replay.punches.map((punch) => {
+    const stands = (flag) =>
+      !ABOUT_A_SPAN.includes(flag) || before.get(flag + punch.id) === after.get(flag + punch.id);
+    return hasAny(punch) ? { ...punch, acceptedFlags: punch.acceptedFlags.filter(stands) } : punch;
+  });
 }
 
 export const isAccepted = (flag, punch) => Boolean(punch.acceptedFlags?.includes(flag));

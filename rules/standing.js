@@ -1,7 +1,16 @@
 import { toInstant } from './dates.js';
 import { isAccepted } from './flags.js';
-import { stretchesOf } from './segments.js';
+import { minutesBetween, stretchesOf } from './segments.js';
 import { isOverdue } from './statusFlow.js';
+
+function workedUntilLastPunch({ steps }) {
+  let minutes = 0;
+  for (let at = 1; at < steps.length; at++) {
+    const { punch, time } = steps[at - 1];
+    if (punch.type !== 'break_start') minutes += minutesBetween(time, steps[at].time);
+  }
+  return minutes;
+}
 
 /** What a member's status depends on, apart from the time: small enough to store. Null with no shift. */
 export function standingOf({ shifts }, calendar) {
@@ -16,6 +25,10 @@ export function standingOf({ shifts }, calendar) {
     date: shift.date,
     lastPunchAt,
     lastPunchDate: calendar.dateOf(lastPunchAt),
+    // On the shift's date, up to its last punch.
+    workedMin: shifts
+      .filter(({ date }) => date === shift.date)
+      .reduce((sum, each) => sum + workedUntilLastPunch(each), 0),
     siteId: stretchesOf(shift).at(-1).siteId,
     excused: isAccepted('missing_clock_out', shift.steps[0].punch),
   };

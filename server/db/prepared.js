@@ -4,6 +4,11 @@ class Slot {
   }
 }
 
+function valueFor({ name }, values) {
+  if (values[name] === undefined) throw new TypeError(`A prepared query has no value for ${name}`);
+  return values[name];
+}
+
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 /**
@@ -19,7 +24,7 @@ export function preparedQuery(build) {
     }
     const compiled = compiledByAdapter.get(executor.adapter);
     const parameters = compiled.parameters.map((value) =>
-      value instanceof Slot ? values[value.name] : value,
+      value instanceof Slot ? valueFor(value, values) : value,
     );
     return (await executor.executeQuery({ ...compiled, parameters })).rows;
   };

@@ -1,16 +1,27 @@
-import { causeAppliesFrom, daysOf, flagCausesOf, splitByDate } from '#rules';
+import { causeAppliesFrom, dayOf, flagCausesOf } from '#rules';
 
-import { preparedForList } from '../db/prepared.js';
+import { preparedForList, preparedQuery } from '../db/prepared.js';
 
-// A row of `days` holds a finished day. Its `sites` and `causes` stand apart, so that totals and the
-// review list need not parse the rest. A day with an open shift changes with the clock, so it has
-// only `causes`, and is replayed when read. Most punches therefore leave their day's row as it is.
+// A row of `days` is `finished` or `open`. A finished day is stored whole, as `record`. Its `sites`
+// and `causes` stand apart, so that totals and the review list need not parse the rest. An open day
+// has a shift with no clock-out and changes with the clock, so it stores only `causes`, and is
+// replayed when read. Most punches therefore leave their day's row as it is.
+// All of it is derived from the punches, except `marks`.
 
-const VALUES = ['reviewFrom', 'causes', 'sites', 'record'];
+const VALUES = ['state', 'reviewFrom', 'causes', 'marks', 'sites', 'record'];
 const COLUMNS = ['memberId', 'date', 'orgId', ...VALUES];
-const OPEN_DAY = { sites: '', record: '' };
+const NO_MARKS = '[]';
 
-const upsertDays = preparedForList((db, rows) =>
+const selectRows = preparedQuery((db, { memberId, from, to }) =>
+  db
+    .selectFrom('days')
+    .select(COLUMNS)
+    .where('memberId', '=', memberId)
+    .where('date', '>=', from)
+    .where('date', '<=', to),
+);
+
+const upsertRows = preparedForList((db, rows) =>
   db
     .insertInto('days')
     .values(rows.map((row) => Object.fromEntries(COLUMNS.map((name) => [name, row[name]]))))
@@ -19,53 +30,64 @@ const upsertDays = preparedForList((db, rows) =>
         .columns(['memberId', 'date'])
         .doUpdateSet((eb) =>
           Object.fromEntries(VALUES.map((name) => [name, eb.ref(`excluded.${name}`)])),
-        )
-        .where((eb) =>
-          eb.or(
-            ['causes', 'record'].map((name) =>
-              eb(`days.${name}`, '!=', eb.ref(`excluded.${name}`)),
-            ),
-          ),
         ),
     ),
 );
 
-function totalsFor(part, hours) {
-  if (part.shifts.some(({ state }) => state !== 'done')) return OPEN_DAY;
-  const [day] = daysOf(part, hours, Infinity);
-  return { sites: JSON.stringify(day.sites), record: JSON.stringify(day) };
+const deleteRow = preparedQuery((db, { memberId, date }) =>
+  db.deleteFrom('days').where('memberId', '=', memberId).where('date', '=', date),
+);
+
+/** A map from date to row. */
+export async function readDayRows({ trx, memberId }, { from, to }) {
+  const rows = await selectRows(trx, { memberId, from, to });
+  return new Map(rows.map((row) => [row.date, row]));
 }
 
-function toDayRow({ member, hours }, part) {
+function totalsFor(part, hours) {
+  if (part.shifts.some(({ state }) => state !== 'done')) {
+    return { state: 'open', sites: '', record: '' };
+  }
+  const day = dayOf(part, hours, Infinity);
+  return { state: 'finished', sites: JSON.stringify(day.sites), record: JSON.stringify(day) };
+}
+
+/** The row for a date's `part` of a replay (see `splitByDate`), or null if it needs none. */
+export function toDayRow({ memberId, org, hours }, part, marks = NO_MARKS) {
+  if (part.punches.length === 0 && marks === NO_MARKS) return null;
   const causes = flagCausesOf(part.punches, part.shifts, Infinity).map((cause) => ({
     ...cause,
     from: causeAppliesFrom(cause, part),
   }));
+  const earliest = [...causes, ...JSON.parse(marks)].reduce(
+    (min, { from = 0 }) => Math.min(min, from),
+    Infinity,
+  );
   return {
-    memberId: member.id,
+    memberId,
     date: part.date,
-    orgId: member.orgId,
-    reviewFrom:
-      causes.length > 0 ? causes.reduce((min, { from }) => Math.min(min, from), Infinity) : null,
+    orgId: org.id,
+    reviewFrom: earliest === Infinity ? null : earliest,
     causes: JSON.stringify(causes),
+    marks,
     ...totalsFor(part, hours),
   };
 }
 
-/** Brings these dates' rows into line with the replay. */
-export async function storeDays(trx, writer, replay, dates) {
-  const parts = splitByDate(replay);
-  const wanted = [...parts.values()].filter(({ date }) => dates.has(date));
-  await upsertDays(
-    trx,
-    wanted.map((part) => toDayRow(writer, part)),
-  );
+const countOfFlagged = (row) => Number(Boolean(row) && row.reviewFrom !== null);
 
-  for (const date of dates) {
-    if (parts.has(date)) continue;
-    await trx
-      .deleteFrom('days')
-      .where((eb) => eb.and({ memberId: writer.member.id, date }))
-      .execute();
+/** Stores `wanted`, a map from date to row or null, and brings `rows`, what was stored, into line. */
+export async function storeDayRows({ trx, memberRow }, rows, wanted) {
+  const changed = [];
+  for (const [date, row] of wanted) {
+    const stored = rows.get(date);
+    memberRow.flaggedDays += countOfFlagged(row) - countOfFlagged(stored);
+    if (row) {
+      if (VALUES.some((name) => row[name] !== stored?.[name])) changed.push(row);
+      rows.set(date, row);
+    } else if (rows.delete(date)) {
+      await deleteRow(trx, stored);
+    }
   }
+  await upsertRows(trx, changed);
 }

@@ -1,13 +1,14 @@
 import { preparedForList, preparedQuery } from '../db/prepared.js';
+import { toPunch } from '../queries/punches.js';
 
 const writeList = (list) => (list?.length > 0 ? list.join(',') : null);
 const msOrNull = (instant) => (instant ? Date.parse(instant) : null);
 
-/** The row for a punch that is written to `member`'s log `now`. What the punch lacks is null. */
-export const toPunchRow = (punch, { member, version, now }) => ({
-  memberId: member.id,
+/** The row for a punch that is written to a member's log `now`. What the punch lacks is null. */
+const toPunchRow = (punch, { memberRow, now }) => ({
+  memberId: memberRow.id,
   id: punch.id,
-  orgId: member.orgId,
+  orgId: memberRow.orgId,
   type: punch.type,
   deviceTime: msOrNull(punch.deviceTime),
   serverTime: msOrNull(punch.serverTime) ?? now,
@@ -28,17 +29,30 @@ export const toPunchRow = (punch, { member, version, now }) => ({
   rejectReason: punch.rejectReason ?? null,
   receiptFlags: writeList(punch.receiptFlags),
   acceptedFlags: writeList(punch.acceptedFlags),
-  version,
+  heldLabels: writeList(punch.heldLabels),
+  relabelledLateAt: msOrNull(punch.relabelledLateAt),
+  version: memberRow.version,
 });
 
-const COLUMNS = Object.keys(toPunchRow({}, { member: {} }));
+const COLUMNS = Object.keys(toPunchRow({}, { memberRow: {} }));
 const columnsOf = (row) => Object.fromEntries(COLUMNS.map((name) => [name, row[name]]));
 
-export const insertPunchRows = preparedForList((db, rows) =>
+const insertPunchRows = preparedForList((db, rows) =>
   db.insertInto('punches').values(rows.map(columnsOf)),
 );
 
-export const updatePunchRow = preparedQuery((db, row) => {
+const updatePunchRow = preparedQuery((db, row) => {
   const { id, memberId, ...values } = columnsOf(row);
   return db.updateTable('punches').set(values).where('id', '=', id);
 });
+
+/** Writes `punches`, of which those in the map `stored` have rows, and gives them as stored. */
+export async function storePunches(writer, punches, stored) {
+  const rows = punches.map((punch) => toPunchRow(punch, writer));
+  await insertPunchRows(
+    writer.trx,
+    rows.filter(({ id }) => !stored.has(id)),
+  );
+  for (const row of rows) if (stored.has(row.id)) await updatePunchRow(writer.trx, row);
+  return rows.map(toPunch);
+}

@@ -1,73 +1,125 @@
-import { daysOf, emptyDay, FLAGS, replayLog } from '#rules';
+import { DAY, daysOf, emptyDay, flagsWith, replayLog, utcDateOf, withMarks } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { readHours } from './calendars.js';
 import { noExtras, readDayExtras } from './notesAndPhotos.js';
 import { readPunches } from './punches.js';
 
-const selectDays = preparedQuery((db, { memberId, from, to }) =>
-  db
-    .selectFrom('days')
-    .select(['date', 'record'])
-    .where('memberId', '=', memberId)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .orderBy('date'),
+const NO_MARKS = '[]';
+
+const daysFrom = (db, { memberId, from }) =>
+  db.selectFrom('days').where('memberId', '=', memberId).where('date', '>=', from).orderBy('date');
+
+const selectDays = preparedQuery((db, range) =>
+  daysFrom(db, range).select(['date', 'state', 'marks', 'record']).where('date', '<=', range.to),
 );
 
-/** A day with an open shift is not stored, so it is replayed from its punches. */
+/** An open day's figures are not stored, so it is replayed from its punches. */
 export const runningDay = (date, punches, hours, now) =>
   daysOf(replayLog(punches, hours), hours, now).find((day) => day.date === date) ?? emptyDay(date);
 
 // Days travel as JSON text: parsing a month only to write it out again took a third of the call.
 
-async function recordAt(db, membership, { date, record }, now) {
-  if (record) return record;
+const emptyRow = (date) => ({
+  date,
+  state: 'finished',
+  marks: NO_MARKS,
+  record: JSON.stringify(emptyDay(date)),
+});
+
+async function recordAt(db, membership, { date, state, record }, now) {
+  if (state === 'finished') return record;
   const hours = await readHours(db, membership);
   const punches = await readPunches(db, membership.id, { from: date, to: date });
   return JSON.stringify(runningDay(date, punches, hours, now));
 }
 
-function withExtras(record, memberId, { note, photos } = noExtras()) {
-  return `${record.slice(0, -1)},${JSON.stringify({ memberId, note, photos }).slice(1)}`;
+function toDayText(record, marks, rest, now) {
+  if (marks !== NO_MARKS) {
+    return JSON.stringify({ ...withMarks(JSON.parse(record), JSON.parse(marks), now), ...rest });
+  }
+  return `${record.slice(0, -1)},"sinceExport":null,${JSON.stringify(rest).slice(1)}`;
 }
 
-export async function readDayTexts(db, membership, range, now) {
-  const extras = await readDayExtras(db, membership.id, range);
+/** The days that have a punch, a mark, a note or a photo, and those of `alsoOn`, in date order. */
+export async function readDayTexts(db, membership, range, now, alsoOn = []) {
+  const memberId = membership.id;
+  const extras = await readDayExtras(db, memberId, range);
+  const rows = new Map(
+    (await selectDays(db, { memberId, ...range })).map((row) => [row.date, row]),
+  );
+  const withExtras = [...extras].filter(([, { note, photos }]) => note || photos.length > 0);
+  const dates = new Set([...rows.keys(), ...withExtras.map(([date]) => date), ...alsoOn]);
   const texts = [];
-  for (const row of await selectDays(db, { memberId: membership.id, ...range })) {
-    texts.push(
-      withExtras(await recordAt(db, membership, row, now), membership.id, extras.get(row.date)),
-    );
+  for (const date of [...dates].sort()) {
+    const row = rows.get(date) ?? emptyRow(date);
+    const { note, photos } = extras.get(date) ?? noExtras();
+    const record = await recordAt(db, membership, row, now);
+    texts.push(toDayText(record, row.marks, { memberId, note, photos }, now));
   }
-  return { texts, extras };
+  return texts;
 }
 
 /** A day for each of `dates`, punches or none. */
 export async function readDaysOn(db, membership, dates, now) {
   const days = [];
   for (const date of dates) {
-    const { texts, extras } = await readDayTexts(db, membership, { from: date, to: date }, now);
-    const text =
-      texts[0] ?? withExtras(JSON.stringify(emptyDay(date)), membership.id, extras.get(date));
+    const [text] = await readDayTexts(db, membership, { from: date, to: date }, now, [date]);
     days.push(JSON.parse(text));
   }
   return days;
 }
 
-/** A row's `{flags, causes}` as they stand at `now`. */
+const selectMarked = preparedQuery((db, range) =>
+  daysFrom(db, range).select(['date', 'marks']).where('marks', '!=', NO_MARKS),
+);
+
+/** A member's marks from a date on: `[{date, flag, ...facts}]`. */
+export async function listMarks(db, { memberId, fromDate }) {
+  const rows = await selectMarked(db, { memberId, from: fromDate });
+  return rows.flatMap(({ date, marks }) => JSON.parse(marks).map((mark) => ({ ...mark, date })));
+}
+
+/** The `{flags, causes}` of a row of `flaggedDays`, as they stand at `now`. */
 export function flagsAt(row, now) {
   const causes = JSON.parse(row.causes)
     .filter(({ from }) => from <= now)
     .map(({ flag, punchId }) => ({ flag, punchId }));
-  return { flags: FLAGS.filter((flag) => causes.some((cause) => cause.flag === flag)), causes };
+  return flagsWith(causes, JSON.parse(row.marks), now);
 }
 
+/** A query for a team's flagged days that selects what `flagsAt` reads. */
 export const flaggedDays = (db, { orgId, now }) =>
-  db.selectFrom('days').where('days.orgId', '=', orgId).where('reviewFrom', '<=', now);
+  db
+    .selectFrom('days')
+    .select(['days.causes', 'days.marks'])
+    .where('days.orgId', '=', orgId)
+    .where('reviewFrom', '<=', now);
 
-const selectCount = preparedQuery((db, terms) =>
-  flaggedDays(db, terms).select((eb) => eb.fn.countAll().as('count')),
+// Members count their rows that are flagged, or will be once a running shift is overdue.
+const selectCount = preparedQuery((db, { orgId, now, recentFrom }) =>
+  db.selectNoFrom([
+    db
+      .selectFrom('members')
+      .select((eb) => eb.fn.sum('flaggedDays').as('sum'))
+      .where('orgId', '=', orgId)
+      .as('ever'),
+    db
+      .selectFrom('days')
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where('orgId', '=', orgId)
+      .where('date', '>=', recentFrom)
+      .where('reviewFrom', '>', now)
+      .as('notYet'),
+  ]),
 );
 
-export const countForReview = async (db, terms) => (await selectCount(db, terms))[0].count;
+// A shift is overdue within 34 hours, and a team's date is within a day of UTC's.
+const LONGEST_WAIT = 3 * DAY;
+
+/** How many of a team's days are flagged. Its cost does not grow with their number. */
+export async function countForReview(db, { orgId, now }) {
+  const recentFrom = utcDateOf(now - LONGEST_WAIT);
+  const [{ ever, notYet }] = await selectCount(db, { orgId, now, recentFrom });
+  return ever - notYet;
+}

@@ -7,13 +7,32 @@ const readList = (text) => (text ? text.split(',') : []);
 
 /** A row of `punches` as the rules and the API have it. */
 export const toPunch = (row) => ({
-  ...row,
+  id: row.id,
+  memberId: row.memberId,
+  orgId: row.orgId,
+  type: row.type,
+  date: row.date,
   deviceTime: toInstant(row.deviceTime),
   serverTime: toInstant(row.serverTime),
   tappedAt: instantOrNull(row.tappedAt),
+  source: row.source,
+  siteId: row.siteId,
+  vehicleId: row.vehicleId,
+  workType: row.workType,
+  lat: row.lat,
+  lng: row.lng,
+  accuracyM: row.accuracyM,
+  distanceM: row.distanceM,
+  distanceSiteId: row.distanceSiteId,
   originalDeviceTime: instantOrNull(row.originalDeviceTime),
+  editedBy: row.editedBy,
+  editReason: row.editReason,
+  heldLabels: readList(row.heldLabels),
+  relabelledLateAt: instantOrNull(row.relabelledLateAt),
+  rejectReason: row.rejectReason,
   receiptFlags: readList(row.receiptFlags),
   acceptedFlags: readList(row.acceptedFlags),
+  version: row.version,
   syncState: row.rejectReason ? 'rejected' : 'synced',
 });
 

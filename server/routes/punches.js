@@ -1,12 +1,11 @@
-import { MAX_BATCH, PUNCH_TYPES } from '#rules';
+import { MAX_BATCH } from '#rules';
 
 import { listPunches } from '../services/days/days.js';
 import { correctPunches } from '../services/punches/corrections.js';
 import { createPunchReceiver } from '../services/punches/receive.js';
 import { relabelPunch } from '../services/punches/relabel.js';
+import { CORRECTION } from './changeSchemas.js';
 import { idParams, list, memberRange, nullable, object, text, uuid } from './schemas.js';
-
-const MAX_CHANGES = 100;
 
 // A batch's schema is loose: each punch is judged by itself, and a bad `sentAt` costs none of them.
 const BATCH = object(
@@ -16,24 +15,13 @@ const BATCH = object(
 
 const DETAILS = object(
   {},
-  { siteId: nullable(uuid), vehicleId: nullable(uuid), workType: nullable(text), changeId: uuid },
-);
-
-const CHANGE = object(
-  { op: { enum: ['edit', 'add', 'void'] } },
   {
-    id: uuid,
-    punchId: uuid,
-    type: { enum: PUNCH_TYPES },
-    deviceTime: text,
     siteId: nullable(uuid),
+    siteName: nullable(text),
     vehicleId: nullable(uuid),
+    workType: nullable(text),
+    changeId: uuid,
   },
-);
-
-const CORRECTION = object(
-  { reason: text, changes: { ...list(CHANGE, MAX_CHANGES), minItems: 1 } },
-  { memberId: uuid },
 );
 
 export function punchRoutes(app, context) {
@@ -45,9 +33,13 @@ export function punchRoutes(app, context) {
     async ({ caller, body }) => ({ results: await receivePunches(caller, body) }),
   );
 
-  app.get('/punches', { schema: { querystring: memberRange } }, async ({ caller, query }) => ({
-    punches: await listPunches(context, caller, query),
-  }));
+  app.get(
+    '/punches',
+    { config: { access: 'anyMember' }, schema: { querystring: memberRange } },
+    async ({ caller, query }) => ({
+      punches: await listPunches(context, caller, query),
+    }),
+  );
 
   app.post(
     '/punches/:id/details',

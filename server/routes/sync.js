@@ -9,12 +9,15 @@ export function syncRoutes(app, context) {
     '/sync',
     {
       config: { access: 'account' },
-      schema: { querystring: object({}, { since: version, catalog: version }) },
+      schema: {
+        querystring: object({}, { since: version, catalog: version, catalogSince: version }),
+      },
     },
     ({ caller, query }) =>
       pullChanges(context, caller.userId, {
         since: readVersion(query.since),
         catalog: readVersion(query.catalog),
+        catalogSince: readVersion(query.catalogSince),
       }),
   );
 }

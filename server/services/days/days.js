@@ -1,26 +1,31 @@
 import { replayLog } from '#rules';
 
 import { readRange } from '../../input/ranges.js';
+import { finishRecounts } from '../../punchLog/index.js';
 import { readHours } from '../../queries/calendars.js';
 import { readDayTexts } from '../../queries/days.js';
 import { readPunches } from '../../queries/punches.js';
 import { visibleMemberId } from '../common/whoseData.js';
 
-/** `{days}` as JSON text: those that have any punch, in date order. */
-export async function listDaysAsJson({ db, clock }, caller, query) {
+/** The `{id, orgId}` of the member whom a read is about, once their stored days are current. */
+export async function membershipToRead(context, caller, query) {
+  const memberId = await visibleMemberId(context.db, caller, query.memberId);
+  await finishRecounts(context, { memberId });
+  return { id: memberId, orgId: caller.membership.orgId };
+}
+
+/** `{days}` as JSON text, in date order. */
+export async function listDaysAsJson(context, caller, query) {
   const range = readRange(query);
-  const membership = {
-    ...caller.membership,
-    id: await visibleMemberId(db, caller, query.memberId),
-  };
-  const { texts } = await readDayTexts(db, membership, range, clock());
+  const membership = await membershipToRead(context, caller, query);
+  const texts = await readDayTexts(context.db, membership, range, context.clock());
   return `{"days":[${texts.join(',')}]}`;
 }
 
 /** The punches of those days' shifts, in the order in which they replay. */
-export async function listPunches({ db }, caller, query) {
+export async function listPunches(context, caller, query) {
   const range = readRange(query);
-  const memberId = await visibleMemberId(db, caller, query.memberId);
-  const hours = await readHours(db, { id: memberId, orgId: caller.membership.orgId });
-  return replayLog(await readPunches(db, memberId, range), hours).punches;
+  const membership = await membershipToRead(context, caller, query);
+  const hours = await readHours(context.db, membership);
+  return replayLog(await readPunches(context.db, membership.id, range), hours).punches;
 }

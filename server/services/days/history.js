@@ -1,30 +1,72 @@
 import { fields, toInstant } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
-import { visibleMemberId } from '../common/whoseData.js';
+import { membershipToRead } from './days.js';
+
+// `changes` lists only these, since the first release's app can word no others.
+const MADE_BY_HAND = ['edit', 'add', 'void', 'details', 'accept'];
+const OF_A_CORRECTION = ['edit', 'add', 'void'];
 
 // A punch that was moved to another day shows in the history of both.
-const selectChanges = preparedQuery((db, { memberId, date }) =>
+const selectChanges = preparedQuery((db, { memberId, date }) => {
+  const where = (table) =>
+    db
+      .selectFrom('punchChanges as change')
+      .innerJoin('punches', 'punches.id', 'change.punchId')
+      .innerJoin('members', 'members.id', 'change.byMemberId')
+      .select(['change.id', 'punchId', 'op', 'at', 'byMemberId', 'displayName as byName'])
+      .select(['reason', 'type as punchType', 'before', 'after'])
+      .select(['change.version as version', 'ordinal'])
+      .where(`${table}.memberId`, '=', memberId)
+      .where(`${table}.date`, '=', date);
+  return where('change').union(where('punches')).orderBy('version').orderBy('ordinal');
+});
+
+const selectEvents = preparedQuery((db, { memberId, date }) =>
   db
-    .selectFrom('punchChanges as change')
-    .innerJoin('punches', 'punches.id', 'change.punchId')
-    .innerJoin('members', 'members.id', 'change.byMemberId')
-    .select(['change.id', 'punchId', 'op', 'at', 'byMemberId', 'displayName as byName'])
-    .select(['reason', 'type as punchType', 'before', 'after'])
-    .where('change.memberId', '=', memberId)
-    .where((eb) => eb('change.date', '=', date).or('punches.date', '=', date))
-    .orderBy('change.version')
-    .orderBy('ordinal'),
+    .selectFrom('dayEvents as event')
+    .leftJoin('members', 'members.id', 'event.byMemberId')
+    .select(['event.version', 'op', 'at', 'byMemberId', 'displayName as byName'])
+    .select(['reason', 'facts', 'before', 'after'])
+    .where('memberId', '=', memberId)
+    .where('date', '=', date),
 );
 
-/** Every change to a day's punches, oldest first. */
-export async function listChanges({ db }, caller, typedDate, query) {
+const parsed = ({ version, ordinal, ...row }) => ({
+  ...row,
+  at: toInstant(row.at),
+  before: JSON.parse(row.before),
+  after: JSON.parse(row.after),
+});
+
+const toEntry = (event) => ({
+  id: String(event.version),
+  ...parsed(event),
+  facts: JSON.parse(event.facts),
+  changes: [],
+});
+
+/** For a change that has no event on this day: the first release's, or one made on another day. */
+function eventBehind({ version, op, at, byMemberId, byName, reason }) {
+  const cause = OF_A_CORRECTION.includes(op) ? 'correction' : op === 'received' ? 'punches' : op;
+  const nothing = { facts: '{}', before: 'null', after: 'null' };
+  return { version, op: cause, at, byMemberId, byName, reason, ...nothing };
+}
+
+/** A day's history, oldest first: `entries`, each with its punches' `changes`, and those by themselves. */
+export async function readHistory(context, caller, typedDate, query) {
   const date = fields.date(typedDate);
-  const memberId = await visibleMemberId(db, caller, query.memberId);
-  return (await selectChanges(db, { memberId, date })).map((row) => ({
-    ...row,
-    at: toInstant(row.at),
-    before: JSON.parse(row.before),
-    after: JSON.parse(row.after),
-  }));
+  const { id: memberId } = await membershipToRead(context, caller, query);
+  const changes = await selectChanges(context.db, { memberId, date });
+  const events = await selectEvents(context.db, { memberId, date });
+
+  const entries = new Map(events.map((event) => [event.version, toEntry(event)]));
+  for (const change of changes) {
+    if (!entries.has(change.version)) entries.set(change.version, toEntry(eventBehind(change)));
+    entries.get(change.version).changes.push(parsed(change));
+  }
+  return {
+    entries: [...entries].sort(([a], [b]) => a - b).map(([, entry]) => entry),
+    changes: changes.filter(({ op }) => MADE_BY_HAND.includes(op)).map(parsed),
+  };
 }

@@ -1,42 +1,74 @@
-import { firstDateAffectedBy, judgeReceipt, readInstant } from '#rules';
+import { DATE_IS_FULL, DAY, judgeReceipt, readInstant, surplusOf } from '#rules';
 
 import { createSharedCommit } from '../../db/sharedCommit.js';
-import { openWriter, rewriteLog, saveMember } from '../../punchLog/index.js';
+import {
+  createStretchCache,
+  datesAround,
+  finishRecounts,
+  lockLog,
+  rewriteLog,
+  saveMemberRow,
+} from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
+import { lockOrg } from '../../queries/teams.js';
+import { siteIdFor } from '../common/namedSites.js';
 import { ownMembership } from '../common/whoseData.js';
 import { alertAdmins } from './alerts.js';
 import { readSentPunch } from './sentPunch.js';
+import { countIfServerWasSlow, noteFuturePunches } from './slowClock.js';
 
-async function admit({ member, org, labels, now }, { punch, fix }, sentAt) {
-  const receipt = judgeReceipt(punch, { now, sentAt, deactivatedAt: member.deactivatedAt });
+const LONGEST_RUN = 3 * DAY;
+
+/** A batch's good items in runs of a few days, each stored by itself, so that none replays much. */
+function splitIntoRuns(items) {
+  const firstById = new Map();
+  for (const item of items) if (item.punch && !firstById.has(item.id)) firstById.set(item.id, item);
+  const runs = [[]];
+  for (const item of [...firstById.values()].sort((a, b) => a.time - b.time)) {
+    if (item.time - runs.at(-1)[0]?.time > LONGEST_RUN) runs.push([]);
+    runs.at(-1).push(item);
+  }
+  return runs;
+}
+
+async function admit(writer, { punch, fix }, sentAt) {
+  const { memberRow, org, labels, now } = writer;
+  const receipt = judgeReceipt(punch, { now, sentAt, deactivatedAt: memberRow.deactivatedAt });
   return Object.assign({}, punch, org.locationEnabled && fix, receipt, {
-    siteId: (await labels.find('site', punch.siteId))?.id ?? null,
+    siteId: await siteIdFor(writer, punch),
     vehicleId: (await labels.find('vehicle', punch.vehicleId))?.id ?? null,
   });
 }
 
-/** Stores the items that are new. `known` then holds every stored punch that the batch names. */
-async function storeBatch(trx, { memberId, items, sentAt, now }) {
-  const writer = await openWriter(trx, memberId, now);
-  const { org, member, calendar, standing } = writer;
-  member.lastSeenAt = now;
-  const known = await findPunches(trx, items.map(({ id }) => id).filter(Boolean));
-  const added = new Map();
-  for (const item of items) {
-    if (!item.punch || known.has(item.id) || added.has(item.id)) continue;
-    added.set(item.id, await admit(writer, item, sentAt));
+async function addToLog(writer, items, sentAt) {
+  const { memberId, calendar, hours, standing } = writer;
+  const punches = [];
+  for (const item of items) punches.push(await admit(writer, item, sentAt));
+  noteFuturePunches(writer, punches, sentAt);
+  function add(stored) {
+    const surplus = surplusOf(punches, stored, hours);
+    return stored.concat(punches.filter(({ id }) => !surplus.has(id)));
   }
-  if (added.size === 0) {
-    await saveMember(trx, member);
-    return { org, member, known, accepted: [] };
-  }
+  const times = items.map(({ time }) => time);
+  const cause = { op: 'punches', byMemberId: memberId };
+  return rewriteLog(writer, datesAround(times, calendar, standing), add, cause);
+}
 
-  const punches = [...added.values()];
-  const earliest = Math.min(...punches.map(({ deviceTime }) => Date.parse(deviceTime)));
-  const from = firstDateAffectedBy(earliest, calendar, standing);
-  const { written, accepted } = await rewriteLog(writer, from, (stored) => stored.concat(punches));
+/** Stores the items that are new. `known` then holds every stored punch that the run names. */
+async function storeRun(writer, items, sentAt) {
+  const { trx, org, memberRow, now } = writer;
+  await countIfServerWasSlow(writer);
+  memberRow.lastSeenAt = now;
+  const known = await findPunches(
+    trx,
+    items.map(({ id }) => id),
+  );
+  const fresh = items.filter(({ id }) => !known.has(id));
+  const { written = [], accepted = [] } =
+    fresh.length > 0 && (await addToLog(writer, fresh, sentAt));
+  if (written.length === 0) await saveMemberRow(writer);
   for (const punch of written) known.set(punch.id, punch);
-  return { org, member, known, accepted };
+  return { writer, org, member: memberRow, known, accepted };
 }
 
 function resultFor(sent, { problem }, punch, memberId) {
@@ -45,25 +77,59 @@ function resultFor(sent, { problem }, punch, memberId) {
   if (punch?.memberId === memberId) {
     return { id, syncState: punch.syncState, rejectReason: punch.rejectReason, punch };
   }
-  const message = problem ?? 'That id is already in use.';
+  const message = problem ?? (punch ? 'That id is already in use.' : DATE_IS_FULL);
   return { id, syncState: 'rejected', rejectReason: 'invalid', punch: null, message };
 }
 
 /** Gives `receive(caller, batch)`, which resolves with a result per punch once all are on disk. */
 export function createPunchReceiver(context) {
   const { db, clock } = context;
-  const commit = createSharedCommit(db, (outcomes) => alertAdmins(context, outcomes));
+  const stretches = createStretchCache();
+
+  function afterCommit(results) {
+    const outcomes = results.filter(Boolean);
+    for (const { writer } of outcomes) stretches.keep(writer);
+    return alertAdmins(context, outcomes);
+  }
+  const share = createSharedCommit(db, afterCommit);
+
+  // Naming a site locks the team, which must come before any member's lock.
+  async function commitAlone({ group: orgId }, work) {
+    const result = await db.transaction().execute(async (trx) => {
+      await lockOrg(trx, orgId);
+      return work(trx);
+    });
+    await afterCommit([result]);
+    return result;
+  }
+
+  async function receiveRun({ id: memberId, orgId }, items, { now, sentAt }) {
+    const commit = items.some(({ punch }) => punch.siteName) ? commitAlone : share;
+    for (;;) {
+      const outcome = await commit({ key: memberId, group: orgId }, async (trx) => {
+        const writer = await lockLog(trx, memberId, now);
+        // A recount can be long, so it is not done in a commit that others wait for.
+        if (writer.memberRow.recounts) return null;
+        stretches.lend(writer);
+        return storeRun(writer, items, sentAt);
+      });
+      if (outcome) return outcome.known;
+      await finishRecounts(context, { memberId });
+    }
+  }
 
   return async (caller, batch) => {
     const now = clock();
-    const { id: memberId } = await ownMembership(db, caller, batch.memberId);
+    const membership = await ownMembership(db, caller, batch.memberId);
     const items = batch.punches.map(readSentPunch);
     const sentAt = Date.parse(readInstant(batch.sentAt)) || now;
-    const { known } = await commit(memberId, (trx) =>
-      storeBatch(trx, { memberId, items, sentAt, now }),
-    );
+    const known = new Map();
+    for (const run of splitIntoRuns(items)) {
+      const stored = await receiveRun(membership, run, { now, sentAt });
+      for (const [id, punch] of stored) known.set(id, punch);
+    }
     return items.map((item, at) =>
-      resultFor(batch.punches[at], item, known.get(item.id), memberId),
+      resultFor(batch.punches[at], item, known.get(item.id), membership.id),
     );
   };
 }

@@ -1,11 +1,25 @@
-import { fields, Refusal, refuseInput, SEGMENT_OPENERS } from '#rules';
+import {
+  applyRelabelling,
+  fields,
+  isRelabelledLate,
+  labelsChangedBy,
+  mayRelabel,
+  Refusal,
+  refuseInput,
+  SEGMENT_OPENERS,
+  toInstant,
+} from '#rules';
 
 import { asSent, readFields } from '../../input/fields.js';
 import { notFound } from '../../input/refusals.js';
-import { isRecorded, openWriter, recordChanges, rewriteLog } from '../../punchLog/index.js';
+import { finishRecounts, isRecorded, openWriter, rewriteLog } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
+import { lockOrg } from '../../queries/teams.js';
+import { siteIdFor } from '../common/namedSites.js';
+import { changeableMembership } from '../common/whoseData.js';
 
 const READERS = { siteId: asSent, vehicleId: asSent, workType: fields.workType };
+const NOUNS = { siteId: 'site', vehicleId: 'vehicle', workType: 'work type' };
 
 async function ownerOf(db, userId, punchId) {
   const row = await db
@@ -19,30 +33,57 @@ async function ownerOf(db, userId, punchId) {
   return row.memberId;
 }
 
+async function detailsToStore(writer, details, siteName) {
+  if (!details.siteId || !siteName) return writer.labels.refuseUnknown(details);
+  await writer.labels.refuseUnknown({ vehicleId: details.vehicleId });
+  return { ...details, siteId: await siteIdFor(writer, { siteId: details.siteId, siteName }) };
+}
+
+function refuseHeld(punch, labels) {
+  const held = labels.find((label) => !mayRelabel(punch, label));
+  if (!held) return;
+  throw new Refusal('corrected', `An admin has set this ${NOUNS[held]}. Ask them to change it.`);
+}
+
+const flaggedAsLate = (punch, now) => ({
+  ...punch,
+  relabelledLateAt: toInstant(now),
+  acceptedFlags: punch.acceptedFlags.filter((flag) => flag !== 'late_arrival'),
+});
+
 /** A member's change to the site, vehicle or work type of a segment. No time changes. */
-export async function relabelPunch({ db, clock }, caller, punchId, body) {
-  const details = readFields(body, READERS);
+export async function relabelPunch(context, caller, punchId, body) {
+  const { db, clock } = context;
+  const sent = readFields(body, READERS);
+  const siteName = body.siteName ? fields.siteName(body.siteName) : null;
   const memberId = await ownerOf(db, caller.userId, punchId);
+  const { orgId } = await changeableMembership(context, caller, memberId);
+  await finishRecounts(context, { memberId });
 
   return db.transaction().execute(async (trx) => {
+    if (siteName) await lockOrg(trx, orgId);
     const writer = await openWriter(trx, memberId, clock());
     const before = (await findPunches(trx, [punchId])).get(punchId);
     if (body.changeId && (await isRecorded(writer, body.changeId))) return before;
     if (!SEGMENT_OPENERS.includes(before.type)) {
       refuseInput('Only a punch that begins a segment has a site, vehicle and work type.');
     }
-    if (before.editedBy) {
-      throw new Refusal('corrected', 'An admin has corrected this punch. Ask them to change it.');
-    }
-    await writer.labels.refuseUnknown(details);
+    const details = await detailsToStore(writer, sent, siteName);
+    const labels = labelsChangedBy(details, before);
+    refuseHeld(before, labels);
 
-    const { written } = await rewriteLog(writer, before.date, (punches) =>
-      punches.map((punch) => (punch.id === punchId ? { ...punch, ...details } : punch)),
+    const isLate = labels.length > 0 && isRelabelledLate(before, writer.now);
+    const edit = (punches) =>
+      applyRelabelling(punches, punchId, details).map((punch) =>
+        isLate && punch.id === punchId ? flaggedAsLate(punch, writer.now) : punch,
+      );
+    const cause = { op: 'details', byMemberId: memberId, changeId: body.changeId };
+    const { written } = await rewriteLog(
+      writer,
+      { from: before.date, to: before.date },
+      edit,
+      cause,
     );
-    const after = written.find(({ id }) => id === punchId);
-    if (!after) return before;
-    const change = { id: body.changeId, op: 'details', before, after };
-    await recordChanges(writer, [change], { byMemberId: memberId });
-    return after;
+    return written.find(({ id }) => id === punchId) ?? before;
   });
 }

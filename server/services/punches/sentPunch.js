@@ -8,9 +8,9 @@ const TAKES_A_FIX = ['clock_in', 'clock_out'];
 const readId = (value) =>
   typeof value === 'string' && UUID_PATTERN.test(value) ? value.toLowerCase() : null;
 
-function readWorkType(value) {
-  const isValid = typeof value === 'string' && !problemWith(fields.workType, value);
-  return isValid ? fields.workType(value.toWellFormed()) : null;
+function readText(field, value) {
+  const isValid = typeof value === 'string' && !problemWith(field, value);
+  return isValid ? field(value.toWellFormed()) : null;
 }
 
 function readFix(sent) {
@@ -20,7 +20,7 @@ function readFix(sent) {
 }
 
 /**
- * One item of a batch, whatever it is: `{id, punch, fix}`, or `{id, problem}` if its id, type or
+ * One item of a batch, whatever it is: `{id, time, punch, fix}`, or `{id, problem}` if its id, type or
  * time is bad. A bad optional field only becomes null, since the tap itself was real.
  */
 export function readSentPunch(sent) {
@@ -37,8 +37,11 @@ export function readSentPunch(sent) {
     tappedAt: readInstant(sent.tappedAt),
     source: SOURCES.includes(source) ? source : null,
     siteId: readId(sent.siteId),
+    siteName: readText(fields.siteName, sent.siteName),
     vehicleId: readId(sent.vehicleId),
-    workType: readWorkType(sent.workType),
+    workType: readText(fields.workType, sent.workType),
+    clockWentBack: sent.clockWentBack === true,
+    restored: sent.restored === true,
   };
-  return { id, punch, fix: readFix(sent) };
+  return { id, time: Date.parse(deviceTime), punch, fix: readFix(sent) };
 }

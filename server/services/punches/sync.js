@@ -1,19 +1,26 @@
-import { LAST_DATE, MINUTE, periodBefore, periodOf } from '#rules';
+import { LAST_DATE, MINUTE, periodBefore, periodOf, RULES_VERSION } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
+import { lockLog, saveMemberRow } from '../../punchLog/index.js';
 import { calendarOf } from '../../queries/calendars.js';
 import { listSites, listVehicles } from '../../queries/catalog.js';
+import { listMarks } from '../../queries/days.js';
 import { findCurrentMember } from '../../queries/members.js';
 import { readDayExtras } from '../../queries/notesAndPhotos.js';
+import { readPhoneCatalog } from '../../queries/phoneCatalog.js';
 import { readPunches, toPunch } from '../../queries/punches.js';
-import { listWorkTypes } from '../../queries/schedule.js';
+import { listOwnRequests } from '../../queries/requests.js';
 import { readOrg } from '../../queries/teams.js';
+import { countIfServerWasSlow, hasFutureCome } from './slowClock.js';
 
 // Every phone pulls often, and each write waits for the disk.
 const SEEN_PRECISION = MINUTE;
 
 const selectCursor = preparedQuery((db, { memberId }) =>
-  db.selectFrom('members').select(['version', 'lastSeenAt']).where('id', '=', memberId),
+  db
+    .selectFrom('members')
+    .select(['version', 'lastSeenAt', 'futureUntil'])
+    .where('id', '=', memberId),
 );
 
 const inWindow = (db, { memberId, fromDate }) =>
@@ -27,20 +34,27 @@ const selectNewer = preparedQuery((db, window) =>
   inWindow(db, window).selectAll().where('version', '>', window.since).orderBy('deviceTime'),
 );
 
-// A pull must still work when the disk is full.
-const markSeen = ({ db, logger }, memberId, now) =>
-  db
-    .updateTable('members')
-    .set({ lastSeenAt: now })
-    .where('id', '=', memberId)
-    .execute()
-    .catch((error) => logger.error({ stack: error.stack }, 'Could not note when a phone was seen'));
+const markSeen = (db, memberId, now) =>
+  db.transaction().execute(async (trx) => {
+    const writer = await lockLog(trx, memberId, now);
+    await countIfServerWasSlow(writer);
+    writer.memberRow.lastSeenAt = now;
+    await saveMemberRow(writer);
+    return writer.memberRow.version;
+  });
 
-const readCatalog = async (db, org) => ({
-  sites: await listSites(db, org.id),
-  vehicles: await listVehicles(db, org.id),
-  workTypes: await listWorkTypes(db, org),
-});
+/** Resolves with the member's version. */
+async function noteContact(context, memberId, now) {
+  const { db } = context;
+  const [cursor] = await selectCursor(db, { memberId });
+  const isStale = Math.abs(now - cursor.lastSeenAt) >= SEEN_PRECISION;
+  if (!isStale && !hasFutureCome(cursor, now)) return cursor.version;
+  // A pull must still work when the disk is full.
+  return markSeen(db, memberId, now).catch((error) => {
+    context.logger.error({ stack: error.stack }, 'Could not note when a phone was seen');
+    return cursor.version;
+  });
+}
 
 /** Someone who has left sees only the sites and vehicles that their own punches name. */
 async function readOwnCatalog(db, member, fromDate) {
@@ -50,31 +64,27 @@ async function readOwnCatalog(db, member, fromDate) {
   return { sites: await own(listSites), vehicles: await own(listVehicles), workTypes: {} };
 }
 
-async function catalogFor(db, { member, org, fromDate }, knownVersion) {
-  if (!member.active) return readOwnCatalog(db, member, fromDate);
-  return knownVersion === org.catalogVersion ? {} : readCatalog(db, org);
-}
-
 async function changesSince(db, { memberId, fromDate }, since = -1) {
   const extras = await readDayExtras(db, memberId, { from: fromDate, to: LAST_DATE });
   return {
     punches: (await selectNewer(db, { memberId, fromDate, since })).map(toPunch),
     dayExtras: [...extras].map(([date, day]) => ({ date, ...day })),
+    marks: await listMarks(db, { memberId, fromDate }),
+    requests: await listOwnRequests(db, memberId, fromDate),
   };
 }
 
 /**
  * What a phone keeps for working offline, less what it has: its log as of version `since`, and the
- * catalog as of version `catalog`. Versions are read first, so a change meanwhile is sent again.
+ * catalog as `readPhoneCatalog` says. Versions are read first, so a change meanwhile is sent again.
  */
-export async function pullChanges(context, userId, { since, catalog }) {
+export async function pullChanges(context, userId, { since, ...known }) {
   const { db, clock } = context;
   const member = await findCurrentMember(db, userId);
-  if (!member) return { member: null, org: null };
+  if (!member) return { member: null, org: null, rulesVersion: RULES_VERSION };
   const now = clock();
   const org = await readOrg(db, member.orgId);
-  const [{ version, lastSeenAt }] = await selectCursor(db, { memberId: member.id });
-  if (Math.abs(now - lastSeenAt) >= SEEN_PRECISION) await markSeen(context, member.id, now);
+  const version = await noteContact(context, member.id, now);
 
   const period = periodOf(calendarOf(org).dateOf(now), org);
   const fromDate = periodBefore(period, org).from;
@@ -82,11 +92,14 @@ export async function pullChanges(context, userId, { since, catalog }) {
   return {
     member,
     org,
+    rulesVersion: RULES_VERSION,
     version,
     fromDate,
     ...(since === version ? { punches: [] } : await changesSince(db, window, since)),
     count: (await selectCount(db, window))[0].count,
     catalogVersion: org.catalogVersion,
-    ...(await catalogFor(db, { member, org, fromDate }, catalog)),
+    ...(await (member.active
+      ? readPhoneCatalog(db, org, known)
+      : readOwnCatalog(db, member, fromDate))),
   };
 }

@@ -1,0 +1,19 @@
+import { splitByDate } from './days.js';
+import { replayLog } from './replay.js';
+
+/** Far beyond any real day. It bounds what one more punch has to replay. */
+export const MAX_PUNCHES_PER_DATE = 1000;
+export const DATE_IS_FULL = `A day can hold ${MAX_PUNCHES_PER_DATE} punches at most.`;
+
+/** The ids of those `added` punches, the latest first, for which their date has no room beside `stored`. */
+export function surplusOf(added, stored, hours) {
+  if (added.length + stored.length <= MAX_PUNCHES_PER_DATE) return new Set();
+  const addedIds = new Set(added.map(({ id }) => id));
+  const parts = splitByDate(replayLog([...stored, ...added], hours));
+  const surplusOn = ({ punches }) =>
+    punches
+      .filter(({ id }) => addedIds.has(id))
+      .reverse()
+      .slice(0, Math.max(0, punches.length - MAX_PUNCHES_PER_DATE));
+  return new Set([...parts.values()].flatMap(surplusOn).map(({ id }) => id));
+}

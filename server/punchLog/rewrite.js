@@ -1,0 +1,134 @@
+import {
+  addDays,
+  DATE_IS_FULL,
+  holdChangedLabels,
+  LAST_DATE,
+  MAX_PUNCHES_PER_DATE,
+  partOn,
+  Refusal,
+  replayLog,
+  splitByDate,
+  standingOf,
+  withoutLapsedAcceptances,
+} from '#rules';
+
+import { readPunches } from '../queries/punches.js';
+import { recordRewrite } from './audit.js';
+import { storeDayRows, toDayRow } from './dayRows.js';
+import { measureDistances } from './distances.js';
+import { moveExtrasWithShifts } from './movedShifts.js';
+import { storePunches } from './punchRows.js';
+import { compareWithRecorded } from './recordedDays.js';
+import { readStretch } from './stretches.js';
+import { raiseVersion, saveMemberRow } from './writer.js';
+
+// A shift lapses after 48 hours, so only one that began on a stretch's last three dates can take a
+// later punch. If nothing on those dates changes, the rest of the log replays as it did.
+const EDGE_DATES = 3;
+const LAST_BOUNDED_DATE = addDays(LAST_DATE, -EDGE_DATES);
+
+async function standingAfter({ trx, memberId, standing, calendar, hours }, replay, { from, to }) {
+  if (standing?.date > to) return standing;
+  if (replay.shifts.length > 0) return standingOf(replay, calendar);
+  if (!standing || standing.date < from) return standing;
+  // The last shift has been voided, so the one before it is the last now.
+  const earlier = await trx
+    .selectFrom('punches')
+    .select('date')
+    .where('memberId', '=', memberId)
+    .where('date', '<', from)
+    .where('rejectReason', 'is', null)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!earlier) return null;
+  const punches = await readPunches(trx, memberId, { from: earlier.date, to: earlier.date });
+  return standingOf(replayLog(punches, hours), calendar);
+}
+
+function differs(before, punch) {
+  if (!before || before === punch) return !before;
+  for (const name in before) {
+    const [was, is] = [before[name], punch[name]];
+    if (was !== is && !(Array.isArray(was) && was.join() === is.join())) return true;
+  }
+  return false;
+}
+
+function once(work) {
+  let result;
+  return () => (result ??= work());
+}
+
+/** The replay of a stretch once it is edited, with what follows from the edit for each punch. */
+function replayEdited({ hours }, stretch, { edit, cause, stored, oldReplay }) {
+  let punches = edit(stretch.punches);
+  if (cause?.op === 'correction') {
+    punches = punches.map((punch) => holdChangedLabels(stored.get(punch.id), punch));
+  }
+  const replay = replayLog(punches, hours);
+  const lapsed = withoutLapsedAcceptances(replay, oldReplay);
+  return lapsed ? replayLog(lapsed, hours) : replay;
+}
+
+function refuseOverfull(parts, oldParts) {
+  for (const { date, punches } of parts.values()) {
+    if (punches.length <= MAX_PUNCHES_PER_DATE) continue;
+    if (punches.length <= partOn(oldParts(), date).punches.length) continue;
+    throw new Refusal('conflict', DATE_IS_FULL);
+  }
+}
+
+/**
+ * Replaces the punches dated `from` to a few days after `to` with `edit(punches)`, and stores what
+ * then comes out differently. `everyDay` works out again even the days whose punches are as they were.
+ * `resumeFrom` is the date from which the rest of the log has to be counted again, if it has to be.
+ */
+export async function rewriteStretch(writer, range, { edit, cause, everyDay = false }) {
+  const { memberRow, hours } = writer;
+  const isBounded = range.to < LAST_BOUNDED_DATE;
+  const to = isBounded ? addDays(range.to, EDGE_DATES) : LAST_DATE;
+  const stretch = await readStretch(writer, { from: range.from, to });
+  const { rows } = stretch;
+  const stored = new Map(stretch.punches.map((punch) => [punch.id, punch]));
+  const oldReplay = once(() => replayLog(stretch.punches, hours));
+  const replay = replayEdited(writer, stretch, { edit, cause, stored, oldReplay });
+  const changed = replay.punches.filter((punch) => differs(stored.get(punch.id), punch));
+
+  const parts = splitByDate(replay);
+  const oldParts = once(() => splitByDate(oldReplay()));
+  if (cause?.op === 'correction' && !everyDay) refuseOverfull(parts, oldParts);
+  const touched = new Set(everyDay ? [...parts.keys(), ...rows.keys()] : []);
+  for (const { id, date } of changed) touched.add(date).add(stored.get(id)?.date ?? date);
+  const dates = [...touched].filter((date) => date <= range.to);
+  const goesOn = isBounded && (everyDay || dates.length < touched.size);
+  const resumeFrom = goesOn ? addDays(range.to, 1) : null;
+  if (touched.size === 0) return { written: [], accepted: [], resumeFrom };
+
+  raiseVersion(writer);
+  const measured = await measureDistances(replay, touched, writer);
+  const written = await storePunches(writer, [...new Set([...changed, ...measured])], stored);
+  if (cause) {
+    await recordRewrite(writer, cause, {
+      changed: changed.map((after) => ({ before: stored.get(after.id), after })),
+      dates,
+      parts,
+      rows,
+      oldParts,
+    });
+  }
+  const rowOn = (date) => toDayRow(writer, partOn(parts, date), rows.get(date)?.marks);
+  await storeDayRows(writer, rows, new Map(dates.map((date) => [date, rowOn(date)])));
+  await moveExtrasWithShifts(writer, replay, stored);
+  writer.standing = await standingAfter(writer, replay, stretch);
+  memberRow.standing = JSON.stringify(writer.standing);
+  await saveMemberRow(writer);
+
+  const isNewlyAccepted = ({ id, rejectReason }) =>
+    !rejectReason && stored.get(id)?.rejectReason !== null;
+  const accepted = written.filter(isNewlyAccepted);
+  for (const punch of written) stored.set(punch.id, punch);
+  writer.lastStretch = { ...stretch, punches: [...stored.values()], version: memberRow.version };
+  await compareWithRecorded(writer, dates, cause ?? { op: 'correction' });
+  return { written, accepted, resumeFrom };
+}

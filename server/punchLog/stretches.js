@@ -1,0 +1,35 @@
+import { readPunches } from '../queries/punches.js';
+import { readDayRows } from './dayRows.js';
+
+// A stretch is the `punches` and day `rows` of one member's dates `from` to `to`.
+
+const MAX_KEPT = 5000;
+const MAX_KEPT_PUNCHES = 16;
+
+/** Keeps each member's latest stretch, so that their next punch need not read it again. */
+export function createStretchCache() {
+  const kept = new Map();
+  return {
+    /** Only once it is committed: a version that was rolled back can be used again. */
+    keep({ memberId, lastStretch }) {
+      if (!lastStretch || lastStretch.punches.length > MAX_KEPT_PUNCHES) return;
+      if (kept.size >= MAX_KEPT) kept.delete(kept.keys().next().value);
+      kept.set(memberId, lastStretch);
+    },
+    lend(writer) {
+      writer.lastStretch = kept.get(writer.memberId);
+    },
+  };
+}
+
+/** Any change to a member's punches or days raises their version, in whichever process it is made. */
+export async function readStretch(writer, { from, to }) {
+  const { trx, memberId, memberRow, lastStretch: last } = writer;
+  if (last?.version === memberRow.version && last.from <= from && to <= last.to) {
+    const isInside = ({ date }) => from <= date && date <= to;
+    const rows = [...last.rows].filter(([, row]) => isInside(row));
+    return { from, to, punches: last.punches.filter(isInside), rows: new Map(rows) };
+  }
+  const punches = await readPunches(trx, memberId, { from, to });
+  return { from, to, punches, rows: await readDayRows(writer, { from, to }) };
+}
