@@ -1,7 +1,10 @@
 import { Refusal } from './refusal.js';
+import { LABELS } from './relabelling.js';
 import { replayLog } from './replay.js';
 import { timeInItsMinute } from './sameMinute.js';
 import { SHIFT_OPENERS } from './statusFlow.js';
+
+export const MAX_REQUEST_CHANGES = 20;
 
 export function refuseFuture(deviceTime, now) {
   if (Date.parse(deviceTime) > now) {
@@ -38,12 +41,9 @@ const retimed = (punch, deviceTime) => ({
   acceptedFlags: punch.acceptedFlags?.filter((flag) => flag === 'own_edit') ?? [],
 });
 
-/** What a correction may set besides the time. */
-export const PUNCH_LABELS = ['siteId', 'vehicleId', 'workType'];
-
 const labelsIn = (change) =>
   Object.fromEntries(
-    PUNCH_LABELS.filter((name) => change[name] !== undefined).map((name) => [name, change[name]]),
+    LABELS.filter((name) => change[name] !== undefined).map((name) => [name, change[name]]),
   );
 
 const countedBesides = (byId, punches) =>

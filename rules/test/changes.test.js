@@ -106,3 +106,24 @@ test('a rejected clock-in with travel moves and rejoins the replay as a pair', (
     assert.deepEqual([day.workedMin, day.travelMin], [600, 60]);
   }
 });
+
+test('a time typed in the minute of a tap lands on the side of it where it fits', () => {
+  const log = punchesOf([
+    [at('08:00:40'), 'clock_in', 'A'],
+    [at('11:00:20'), 'site_switch', 'B'],
+    [at('12:00:30'), 'clock_out'],
+  ]);
+  const timeOf = (change, id = 'new') =>
+    correct([change], log).punches.find((punch) => punch.id === id).deviceTime;
+  const add = (type, time) => ({ op: 'add', type, deviceTime: toInstant(at(time)) });
+  const justAfter = (time) => toInstant(at(time) + 1);
+
+  assert.equal(timeOf(add('site_switch', '08:00')), justAfter('08:00:40'));
+  assert.equal(timeOf(add('site_switch', '11:00')), justAfter('11:00:20'));
+  assert.equal(timeOf(add('clock_in', '12:00')), justAfter('12:00:30'));
+  assert.equal(timeOf(edit('p1', '08:00'), 'p1'), justAfter('08:00:40'));
+  assert.equal(timeOf(edit('p2', '11:00'), 'p2'), justAfter('11:00:20'));
+
+  assert.equal(timeOf(add('break_start', '12:00')), toInstant(at('12:00')));
+  assert.equal(timeOf(edit('p0', '11:00'), 'p0'), toInstant(at('11:00')));
+});

@@ -26,9 +26,12 @@ const selectRequests = (db) =>
     .selectAll('requests')
     .select('members.displayName as answeredByName');
 
-/** The request of this id, whoever's it is, or null. */
-export async function findRequest(db, id) {
-  const row = await selectRequests(db).where('requests.id', '=', id).executeTakeFirst();
+/** The request of this id, or null. With no `orgId` it may be any team's. */
+export async function findRequest(db, id, { orgId } = {}) {
+  const row = await selectRequests(db)
+    .where('requests.id', '=', id)
+    .$if(Boolean(orgId), (query) => query.where('requests.orgId', '=', orgId))
+    .executeTakeFirst();
   return row ? toRequest(row) : null;
 }
 

@@ -11,6 +11,7 @@ import { noteRoutes } from './notes.js';
 import { orgRoutes } from './orgs.js';
 import { photoRoutes } from './photos.js';
 import { punchRoutes } from './punches.js';
+import { requestRoutes } from './requests.js';
 import { reviewRoutes } from './review.js';
 import { scheduleRoutes } from './schedule.js';
 import { syncRoutes } from './sync.js';
@@ -32,6 +33,7 @@ export const routeModules = [
   orgRoutes,
   photoRoutes,
   punchRoutes,
+  requestRoutes,
   reviewRoutes,
   scheduleRoutes,
   syncRoutes,

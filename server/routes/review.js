@@ -1,13 +1,21 @@
-import { FLAGS } from '#rules';
-
-import { acceptDay, listForReview } from '../services/punches/review.js';
-import { forAdmins, list, object, text, uuid } from './schemas.js';
+import { acceptDay, acceptDays, listForReview, MAX_LISTED } from '../services/punches/review.js';
+import { forAdmins, integer, list, nullable, object, text, uuid } from './schemas.js';
 
 const MAX_CAUSES = 10_000;
+const MAX_SITES = 1000;
+
+// A flag is any text: one that this server does not know matches no cause.
+const CAUSE = object({ flag: text }, { punchId: nullable(uuid) });
+const SITE_MINUTES = object({ siteId: nullable(uuid), onSiteMin: integer, travelMin: integer });
 
 const ACCEPTANCE = object(
   { date: text },
-  { memberId: uuid, causes: list(object({ flag: { enum: FLAGS }, punchId: uuid }), MAX_CAUSES) },
+  {
+    memberId: uuid,
+    causes: list(CAUSE, MAX_CAUSES),
+    sinceExport: object({ workedMin: integer, earlyMin: integer, overtimeMin: integer }),
+    sites: list(SITE_MINUTES, MAX_SITES),
+  },
 );
 
 export function reviewRoutes(app, context) {
@@ -15,5 +23,11 @@ export function reviewRoutes(app, context) {
 
   app.post('/review/accept', forAdmins({ body: ACCEPTANCE }), ({ caller, body }) =>
     acceptDay(context, caller, body),
+  );
+
+  app.post(
+    '/review/accept-days',
+    forAdmins({ body: object({ days: list(ACCEPTANCE, MAX_LISTED) }) }),
+    async ({ caller, body }) => ({ days: await acceptDays(context, caller, body.days) }),
   );
 }

@@ -1,66 +1,96 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyCorrection, fields, firstDateAffectedBy, readInstant, refuseInput } from '#rules';
+import { applyCorrection, fields, mayVouchFor, readInstant, Refusal, refuseInput } from '#rules';
 
+import { readFields } from '../../input/fields.js';
 import { idTaken, notFound } from '../../input/refusals.js';
-import { openWriter, recordChanges, rewriteLog } from '../../punchLog/index.js';
+import { datesAround, openWriter, rewriteLog } from '../../punchLog/index.js';
 import { readDaysOn } from '../../queries/days.js';
 import { findPunches } from '../../queries/punches.js';
+import { lockOrg } from '../../queries/teams.js';
+import { siteIdFor } from '../common/namedSites.js';
 import { visibleMemberId } from '../common/whoseData.js';
-import { alertAdmins } from './alerts.js';
 
 const NEEDS = { edit: ['punchId'], void: ['punchId'], add: ['type', 'deviceTime'] };
 
-function readChange(change) {
+const READERS = {
+  deviceTime: (typed) =>
+    readInstant(typed) ?? refuseInput('Give a time such as 2026-03-10T08:00:00+01:00.'),
+  siteName: (typed) => typed && fields.siteName(typed),
+  workType: fields.workType,
+};
+
+export function readChange(change) {
   const missing = NEEDS[change.op].find((name) => change[name] === undefined);
   if (missing) refuseInput(`To ${change.op} a punch, give its ${missing}.`);
-  if (change.deviceTime === undefined) return change;
-  const deviceTime =
-    readInstant(change.deviceTime) ?? refuseInput('Give a time such as 2026-03-10T08:00:00+01:00.');
-  return { ...change, deviceTime };
+  return { ...change, ...readFields(change, READERS) };
 }
 
-/** Checks what the changes name, and gives the earliest time, old or new, that they touch. */
-async function earliestTimeOf({ trx, member, labels }, changes) {
+/** Opens a member's log for these changes. A site given by name may be made, which locks the team first. */
+export async function openWriterFor(trx, { id, orgId }, changes, now) {
+  if (changes.some(({ siteName }) => siteName)) await lockOrg(trx, orgId);
+  return openWriter(trx, id, now);
+}
+
+/**
+ * Checks what the changes name. Resolves with the `changes` as they are stored, and the `times`, old
+ * and new, that they touch.
+ */
+export async function resolveChanges(writer, given) {
+  const { trx, memberId, labels } = writer;
   const idOf = (change) => (change.op === 'add' ? change.id : change.punchId);
-  const named = await findPunches(trx, changes.map(idOf).filter(Boolean));
-  const instants = [];
-  for (const change of changes) {
-    await labels.refuseUnknown(change);
+  const named = await findPunches(trx, given.map(idOf).filter(Boolean));
+  const [changes, instants] = [[], []];
+  for (const { siteName, ...change } of given) {
+    if (siteName) change.siteId = await siteIdFor(writer, { siteId: change.siteId, siteName });
+    changes.push(await labels.refuseUnknown(change));
     const punch = named.get(idOf(change));
-    if (punch?.memberId === member.id) instants.push(punch.deviceTime);
-    else if (punch && change.op === 'add') throw idTaken();
-    if (change.deviceTime) instants.push(change.deviceTime);
+    const isTheirs = punch?.memberId === memberId;
+    if (punch && !isTheirs && change.op === 'add') throw idTaken();
+    const isAddedHere = given.some(({ op, id }) => op === 'add' && id === change.punchId);
+    if (change.op !== 'add' && !isTheirs && !isAddedHere) throw notFound('punch');
+    instants.push(isTheirs && punch.deviceTime, change.deviceTime);
   }
-  if (instants.length === 0) throw notFound('punch');
-  return Math.min(...instants.map(Date.parse));
+  return { changes, times: instants.filter(Boolean).map(Date.parse) };
 }
 
-/** Applies an admin's changes, all or none, and gives the days that they touched. */
-export async function correctPunches(context, caller, body) {
-  const { db, clock } = context;
-  const reason = fields.reason(body.reason);
+function refuseStale(punches, dates, seenVersion) {
+  if (!punches.some(({ date, version }) => dates.has(date) && version > seenVersion)) return;
+  throw new Refusal('conflict', 'This day has changed since you looked. Check it and try again.');
+}
+
+/**
+ * Applies changes as the admin `by`, all or none, and resolves with the dates that they touched.
+ * With `seenVersion` it refuses if a punch of those dates is newer. Other `facts` go into the history.
+ */
+export async function applyChanges(writer, given, { by, reason, seenVersion, ...facts }) {
+  const { memberId, calendar, hours, now } = writer;
+  const { changes, times } = await resolveChanges(writer, given);
+  const isOwnEdit = !mayVouchFor(by, memberId);
+  const dates = new Set();
+
+  function edit(punches) {
+    const terms = { hours, now, newId: randomUUID, editedBy: by.id, reason, isOwnEdit };
+    const { replay, changed } = applyCorrection(punches, changes, terms);
+    const ids = new Set(changed.map(({ after }) => after.id));
+    for (const { id, date } of [...punches, ...replay.punches]) if (ids.has(id)) dates.add(date);
+    refuseStale(punches, dates, seenVersion);
+    return replay.punches;
+  }
+  const cause = { op: 'correction', byMemberId: by.id, reason, ...facts };
+  const { written } = await rewriteLog(writer, datesAround(times, calendar), edit, cause);
+  return [...new Set([...dates, ...written.map(({ date }) => date)])].sort();
+}
+
+/** Applies an admin's changes, and gives the days that they touched. Nobody is alerted: nobody punched. */
+export async function correctPunches({ db, clock }, caller, body) {
+  const by = caller.membership;
+  const terms = { by, reason: fields.reason(body.reason), seenVersion: body.seenVersion };
   const changes = body.changes.map(readChange);
-  const memberId = await visibleMemberId(db, caller, body.memberId);
-  const editedBy = caller.membership.id;
+  const membership = { id: await visibleMemberId(db, caller, body.memberId), orgId: by.orgId };
 
-  const outcome = await db.transaction().execute(async (trx) => {
-    const writer = await openWriter(trx, memberId, clock());
-    const { org, member, calendar, hours, now } = writer;
-    const from = firstDateAffectedBy(await earliestTimeOf(writer, changes), calendar);
-    let changed;
-    const { written, accepted } = await rewriteLog(writer, from, (punches) => {
-      const terms = { hours, now, newId: randomUUID, editedBy, reason };
-      const correction = applyCorrection(punches, changes, terms);
-      changed = correction.changed;
-      return correction.replay.punches;
-    });
-    if (written.length > 0) await recordChanges(writer, changed, { byMemberId: editedBy, reason });
-
-    const touched = [...written, ...changed.map(({ before }) => before)];
-    const dates = [...new Set(touched.map((punch) => punch?.date).filter(Boolean))];
-    return { org, member, accepted, days: await readDaysOn(trx, member, dates.sort(), now) };
+  return db.transaction().execute(async (trx) => {
+    const writer = await openWriterFor(trx, membership, changes, clock());
+    return readDaysOn(trx, membership, await applyChanges(writer, changes, terms), writer.now);
   });
-  await alertAdmins(context, [outcome]);
-  return outcome.days;
 }

@@ -1,54 +1,96 @@
-import { fields } from '#rules';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { CHANGED_AFTER_EXPORT, fields, figuresOf, mayVouchFor, sameFigures } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
-import { openWriter, recordChanges, rewriteLog } from '../../punchLog/index.js';
+import { notAllowed } from '../../input/refusals.js';
+import { openWriter, recordEvent, rewriteLog, settleDay } from '../../punchLog/index.js';
 import { countForReview, flaggedDays, flagsAt, readDaysOn } from '../../queries/days.js';
 import { visibleMemberId } from '../common/whoseData.js';
 
-const MAX_LISTED = 500;
+export const MAX_LISTED = 500;
 
 const selectNewest = preparedQuery((db, terms) =>
   flaggedDays(db, terms)
     .innerJoin('members', 'members.id', 'days.memberId')
-    .select(['memberId', 'displayName', 'date', 'causes'])
+    .select(['memberId', 'displayName', 'date'])
     .orderBy('date', 'desc')
     .orderBy('displayName')
     .orderBy('memberId')
     .limit(MAX_LISTED),
 );
 
-/** The newest flagged days, and the `count` of them all. */
-export async function listForReview({ db, clock }, orgId) {
-  const now = clock();
-  const rows = await selectNewest(db, { orgId, now });
-  return {
-    days: rows.map((row) => ({ ...row, ...flagsAt(row, now) })),
-    count: await countForReview(db, { orgId, now }),
-  };
+async function toListedDay(db, { orgId, now }, row) {
+  const { memberId, displayName, date } = row;
+  const listed = { memberId, displayName, date, ...flagsAt(row, now) };
+  if (!listed.flags.includes(CHANGED_AFTER_EXPORT)) return listed;
+  await nextTurn();
+  const [{ sinceExport, sites }] = await readDaysOn(db, { id: memberId, orgId }, [date], now);
+  return { ...listed, sinceExport, sites };
 }
 
-/** Accepts a day's causes. With `body.causes`, one that arose since the admin looked stays flagged. */
-export async function acceptDay({ db, clock }, caller, body) {
+/** The newest flagged days, and the `count` of them all. */
+export async function listForReview({ db, clock }, orgId) {
+  const terms = { orgId, now: clock() };
+  const days = [];
+  for (const row of await selectNewest(db, terms)) days.push(await toListedDay(db, terms, row));
+  return { days, count: await countForReview(db, terms) };
+}
+
+/** Whether a day's change after export is the one in an acceptance, as far as that names it. */
+function isDifferenceSeen(day, { sinceExport = day.sinceExport, sites = day.sites }) {
+  const present = figuresOf({ ...day.sinceExport, sites: day.sites });
+  return sameFigures(present, figuresOf({ ...sinceExport, sites }));
+}
+
+async function readAcceptance({ db }, caller, body) {
   const date = fields.date(body.date);
   const memberId = await visibleMemberId(db, caller, body.memberId);
-  const wasSeen = ({ flag, punchId }) =>
-    body.causes?.some((seen) => seen.flag === flag && seen.punchId === punchId) ?? true;
+  if (!mayVouchFor(caller.membership, memberId)) throw notAllowed();
+  return { ...body, memberId, date };
+}
 
-  return db.transaction().execute(async (trx) => {
+const accept = ({ db, clock }, by, acceptance) =>
+  db.transaction().execute(async (trx) => {
+    const { memberId, date } = acceptance;
     const writer = await openWriter(trx, memberId, clock());
-    const readDay = async () => (await readDaysOn(trx, writer.member, [date], writer.now))[0];
-    const causes = (await readDay()).causes.filter(wasSeen);
-    const changes = [];
+    const membership = { id: memberId, orgId: by.orgId };
+    const readDay = async () => (await readDaysOn(trx, membership, [date], writer.now))[0];
+    const keyOf = ({ flag, punchId }) => `${flag} ${punchId ?? null}`;
+    const day = await readDay();
+    const seen = new Set((acceptance.causes ?? day.causes).map(keyOf));
+    const causes = day.causes.filter((cause) => seen.has(keyOf(cause)));
 
-    function accept(before) {
-      const flags = causes.filter(({ punchId }) => punchId === before.id).map(({ flag }) => flag);
-      if (flags.length === 0) return before;
-      const after = { ...before, acceptedFlags: [...before.acceptedFlags, ...flags] };
-      changes.push({ op: 'accept', before, after, flags });
-      return after;
+    function withAcceptedFlags(punch) {
+      const flags = causes.filter(({ punchId }) => punchId === punch.id).map(({ flag }) => flag);
+      if (flags.length === 0) return punch;
+      return { ...punch, acceptedFlags: [...punch.acceptedFlags, ...flags] };
     }
-    await rewriteLog(writer, date, (punches) => punches.map(accept));
-    await recordChanges(writer, changes, { byMemberId: caller.membership.id });
+    const edit = (punches) => punches.map(withAcceptedFlags);
+    await rewriteLog(writer, { from: date, to: date }, edit, { op: 'accept', byMemberId: by.id });
+
+    const isChanged = causes.some(({ flag }) => flag === CHANGED_AFTER_EXPORT);
+    if (isChanged && isDifferenceSeen(day, acceptance)) {
+      const { sinceExport } = day;
+      await settleDay(writer, date);
+      await recordEvent(writer, date, { op: 'settled', byMemberId: by.id }, { sinceExport });
+    }
     return readDay();
   });
+
+/** Accepts a day's causes. With `causes` or `sinceExport`, what arose since the admin looked stays flagged. */
+export const acceptDay = async (context, caller, body) =>
+  accept(context, caller.membership, await readAcceptance(context, caller, body));
+
+/** Accepts each as `acceptDay` does, or none if any is refused. Gives the flags that are left. */
+export async function acceptDays(context, caller, bodies) {
+  const acceptances = [];
+  for (const body of bodies) acceptances.push(await readAcceptance(context, caller, body));
+  const days = [];
+  for (const acceptance of acceptances) {
+    await nextTurn();
+    const { memberId, date, flags, causes } = await accept(context, caller.membership, acceptance);
+    days.push({ memberId, date, flags, causes });
+  }
+  return days;
 }

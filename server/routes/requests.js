@@ -1,0 +1,53 @@
+import { MAX_REQUEST_CHANGES } from '#rules';
+
+import {
+  approveRequest,
+  askForFix,
+  declineRequest,
+  listRequests,
+  withdrawRequest,
+} from '../services/punches/requests.js';
+import { CHANGE } from './changeSchemas.js';
+import { forAdmins, idParams, integer, list, object, text, uuid } from './schemas.js';
+
+const REQUEST = object(
+  { date: text, reason: text },
+  { id: uuid, memberId: uuid, changes: list(CHANGE, MAX_REQUEST_CHANGES) },
+);
+
+const NARROWING = object(
+  {},
+  { state: { enum: ['waiting', 'approved', 'declined', 'withdrawn'] }, memberId: uuid, date: text },
+);
+
+export function requestRoutes(app, context) {
+  app.post(
+    '/requests',
+    { config: { access: 'account' }, schema: { body: REQUEST } },
+    ({ caller, body }) => askForFix(context, caller, body),
+  );
+
+  app.get(
+    '/requests',
+    { config: { access: 'anyMember' }, schema: { querystring: NARROWING } },
+    async ({ caller, query }) => ({ requests: await listRequests(context, caller, query) }),
+  );
+
+  app.post(
+    '/requests/:id/approve',
+    forAdmins({ params: idParams, body: object({}, { seenVersion: integer }) }),
+    ({ caller, params, body }) => approveRequest(context, caller, params.id, body),
+  );
+
+  app.post(
+    '/requests/:id/decline',
+    forAdmins({ params: idParams, body: object({ reason: text }) }),
+    ({ caller, params, body }) => declineRequest(context, caller, params.id, body),
+  );
+
+  app.post(
+    '/requests/:id/withdraw',
+    { config: { access: 'account' }, schema: { params: idParams } },
+    ({ caller, params }) => withdrawRequest(context, caller, params.id),
+  );
+}

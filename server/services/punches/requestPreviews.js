@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { compareCorrection, newestVersionOf, rangesToPreview, totalsOf } from '#rules';
+
+import { readHours } from '../../queries/calendars.js';
+import { findPunches, readPunches } from '../../queries/punches.js';
+
+async function previewOf(db, { memberId, date, changes }, hours, now) {
+  const ids = changes.map(({ punchId }) => punchId).filter(Boolean);
+  const named = [...(await findPunches(db, ids)).values()];
+  const punches = [];
+  for (const range of rangesToPreview(date, [...changes, ...named], hours.calendar)) {
+    punches.push(...(await readPunches(db, memberId, range)));
+  }
+  const terms = { date, hours, now, newId: randomUUID };
+  const { days, conflict } = compareCorrection(punches, changes, terms);
+  return {
+    version: newestVersionOf(punches),
+    punches: named,
+    conflict: conflict ?? null,
+    days: (days ?? []).map(({ before, after }) => ({
+      date: before.date,
+      before: totalsOf(before.segments),
+      after: totalsOf(after.segments),
+    })),
+  };
+}
+
+/** Gives each waiting request a `preview` of what approving it would do now. */
+export async function withPreviews({ db, clock }, orgId, requests) {
+  const hoursById = new Map();
+  for (const request of requests.filter(({ state }) => state === 'waiting')) {
+    const id = request.memberId;
+    if (!hoursById.has(id)) hoursById.set(id, await readHours(db, { id, orgId }));
+    request.preview = await previewOf(db, request, hoursById.get(id), clock());
+    // SQLite never waits, so other teams' punches get their turn here.
+    await nextTurn();
+  }
+  return requests;
+}
