@@ -1,4 +1,11 @@
-import { flagKindOf, minutesBetween, punchesOfCause } from '@team-attendance/rules';
+import {
+  CHANGED_AFTER_EXPORT,
+  describeChange,
+  describeExportCause,
+  flagKindOf,
+  minutesBetween,
+  punchesOfCause,
+} from '@team-attendance/rules';
 
 import { formatDuration, formatTime } from './format';
 import { PUNCH_WORDS, REJECTION_WORDS } from './punches';
@@ -20,14 +27,48 @@ function describeSubject({ punch, first, last }, calendar, date) {
   return `${describe(first)} to ${lowerFirst(describe(last))}, ${formatDuration(minutes)}.`;
 }
 
-/** One cause of a day's flags as `{title, detail}`: which punch, what happened, and what is paid. */
-export function describeCause(cause, day, calendar) {
-  const { title, detail, pay } = flagKindOf(cause.flag);
-  const subject = punchesOfCause(cause, day);
+const MAX_NAMED = 4;
+
+/** "Changed after export: +3h 30m", or any other flag's title. */
+export function titleOfFlag(flag, { sinceExport }) {
+  const { title } = flagKindOf(flag);
+  const hasAmount = flag === CHANGED_AFTER_EXPORT && sinceExport;
+  return hasAmount ? `${title}: ${describeChange(sinceExport)}` : title;
+}
+
+/** Why a day changed after its export, or null if it has not. */
+export function describeWhyChanged({ causes = [] }) {
+  const { cause } = causes.find(({ flag }) => flag === CHANGED_AFTER_EXPORT) ?? {};
+  if (!cause) return null;
+  return `${describeExportCause(cause.op)}${cause.reason ? `: “${cause.reason}”` : '.'}`;
+}
+
+/** A day's `causes` of one flag as `{title, detail}`: which punches, what happened, and what is paid. */
+export function describeCauses(causes, day, calendar) {
+  const [{ flag }] = causes;
+  const { detail, pay } = flagKindOf(flag);
+  const subjects = causes.slice(0, MAX_NAMED).map((cause) => punchesOfCause(cause, day));
+  const named = subjects.filter(({ punch }) => punch);
+  const reasons = named.map(({ punch }) => describeRejection(punch.rejectReason));
   const sentences = [
-    subject.punch && describeSubject(subject, calendar, day.date),
-    cause.flag === 'rejected_punch' ? describeRejection(subject.punch?.rejectReason) : detail,
+    ...named.map((subject) => describeSubject(subject, calendar, day.date)),
+    causes.length > MAX_NAMED && `And ${causes.length - MAX_NAMED} more.`,
+    ...(flag === 'rejected_punch' ? new Set(reasons) : [detail]),
+    describeWhyChanged({ causes }),
     pay,
   ];
-  return { title, detail: sentences.filter(Boolean).join(' ') };
+  return { title: titleOfFlag(flag, day), detail: sentences.filter(Boolean).join(' ') };
+}
+
+export const describeCause = (cause, day, calendar) => describeCauses([cause], day, calendar);
+
+/** What accepting these days does about payroll, or null if none has changed since its export. */
+export function describeSettling(days) {
+  const changed = days.filter(({ sinceExport }) => sinceExport);
+  if (changed.length === 0) return null;
+  const amount =
+    changed.length === 1
+      ? `change after export (${describeChange(changed[0].sinceExport)}) counts`
+      : `${changed.length} changes after export count`;
+  return `The ${amount} as settled, and no later file will list the difference.`;
 }

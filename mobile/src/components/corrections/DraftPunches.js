@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
+import { differencesBetween } from '../../words/changes';
 import { notesOnPunch } from '../../words/days';
-import { formatTime } from '../../words/format';
 import PunchRow from '../days/PunchRow';
-import { Button, Card } from '../ui';
+import { Button, Card, Row } from '../ui';
 
 const PILLS = {
   add: { tone: 'green', text: 'New' },
@@ -12,21 +13,20 @@ const PILLS = {
 };
 
 /** The `rows` of a correction (see previewCorrection). A punch voided earlier is final. */
-export default function DraftPunches({ rows, date, calendar, siteOf, onOpen, onAdd }) {
+export default function DraftPunches({ rows, date, calendar, names, onOpen, onAdd, onAddShift }) {
   const renderRow = (row) => {
     const { saved, change, punch } = row;
-    const hasMoved = saved && saved.deviceTime !== punch.deviceTime;
-    const hasNewSite = saved && saved.siteId !== punch.siteId;
-    const notes = [
-      ...(saved ? notesOnPunch(saved, calendar, date) : []),
-      hasMoved && `Was ${formatTime(saved.deviceTime, calendar, date)}`,
-      hasNewSite && `Was at ${siteOf(saved.siteId).name}`,
-    ];
+    const notes = saved
+      ? [
+          ...notesOnPunch(saved, calendar, date),
+          ...differencesBetween(saved, punch, { calendar, date, ...names }),
+        ]
+      : [];
     return (
       <PunchRow
         key={punch.id}
-        {...{ punch, date, calendar, siteOf }}
-        notes={notes.filter(Boolean)}
+        {...{ punch, date, calendar, notes }}
+        siteOf={names.siteOf}
         pill={PILLS[change?.op]}
         onPress={change || punch.rejectReason !== 'voided' ? () => onOpen(row) : undefined}
       />
@@ -39,7 +39,10 @@ export default function DraftPunches({ rows, date, calendar, siteOf, onOpen, onA
           {rows.map(renderRow)}
         </View>
       )}
-      <Button variant="secondary" icon="add" title="Add a punch" onPress={onAdd} />
+      <Row wrap gap={spacing.sm}>
+        <Button grow variant="secondary" icon="add" title="Add a punch" onPress={onAdd} />
+        <Button grow variant="secondary" icon="add" title="Add a shift" onPress={onAddShift} />
+      </Row>
     </Card>
   );
 }

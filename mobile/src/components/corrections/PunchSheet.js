@@ -1,15 +1,15 @@
-import { DAY, SEGMENT_OPENERS, toInstant } from '@team-attendance/rules';
+import { DAY, fields, SEGMENT_OPENERS, toInstant } from '@team-attendance/rules';
 import { useController, useForm } from 'react-hook-form';
 
 import { formatDate } from '../../words/format';
 import { PUNCH_WORDS } from '../../words/punches';
-import SiteField from '../sites/SiteField';
 import { clockTimeOf, readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
 import { Button, Chips, FormSheet } from '../ui';
+import { SiteChoiceField, VehicleAndWorkFields } from './LabelFields';
+import { termsOfPunch } from './punchTerms';
 
 const TYPES = Object.entries(PUNCH_WORDS).map(([value, title]) => ({ value, title }));
-const DESTINATION = { id: null, name: 'Where the trip was heading' };
 
 /** A clock that was months or years out would otherwise mean paging through a calendar. */
 function dateReceivedIfFar({ deviceTime, serverTime }, calendar) {
@@ -17,56 +17,62 @@ function dateReceivedIfFar({ deviceTime, serverTime }, calendar) {
   return Math.abs(Date.parse(deviceTime) - received) > 31 * DAY && calendar.dateOf(received);
 }
 
+const valuesOf = (punch, { date, hours }) => ({
+  type: punch.type,
+  when: punch.deviceTime
+    ? clockTimeOf(Date.parse(punch.deviceTime), hours.calendar)
+    : { date: punch.date ?? date, time: '' },
+  site: { siteId: punch.siteId ?? null, siteName: punch.siteName },
+  vehicleId: punch.vehicleId ?? null,
+  workType: punch.workType ?? '',
+});
+
 /**
- * Enters a punch's time and site, starting from `punch`: `{type, deviceTime?, siteId?}`. With no
- * `deviceTime` it is a new one, on `date`. `onDone` gets the same three, and may throw to refuse them.
+ * Enters a punch's type, time and labels, starting from `punch`; with no `deviceTime` it is a new one.
+ * `day` is `{date, hours, others}`, the last being its other punches that count.
  */
 export default function PunchSheet({
   title,
-  detail,
   punch,
-  date,
-  today,
-  calendar,
-  sites,
-  siteOf,
-  choosesType,
+  day,
+  catalog,
   onDone,
   onVoid,
   onUndo,
   onClose,
 }) {
-  const when = punch.deviceTime
-    ? clockTimeOf(Date.parse(punch.deviceTime), calendar)
-    : { date, time: '' };
-  const form = useForm({ defaultValues: { type: punch.type, when, siteId: punch.siteId ?? null } });
+  const { calendar } = day.hours;
+  const form = useForm({ defaultValues: valuesOf(punch, day) });
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
-  const { field: site } = useController({ control, name: 'siteId' });
-  const hasSite = SEGMENT_OPENERS.includes(type.value);
+  const hasLabels = SEGMENT_OPENERS.includes(type.value);
 
-  const isArrival = type.value === 'arrive';
   const received = !punch.editedBy && dateReceivedIfFar(punch, calendar);
   const takeReceivedDate = () =>
     form.setValue(
       'when',
-      { date: received, time: form.getValues('when').time },
+      { date: received, time: form.getValues('when').time, isDateChosen: true },
       { shouldDirty: true },
     );
 
-  const finish = (values) =>
+  const finish = ({ when, site, vehicleId, workType }) =>
     onDone({
-      type: values.type,
-      deviceTime: toInstant(readClockTime(values.when, calendar)),
-      siteId: hasSite ? values.siteId : null,
+      type: type.value,
+      deviceTime: toInstant(readClockTime(when, calendar)),
+      ...(hasLabels && { ...site, vehicleId, workType: fields.workType(workType) }),
     });
 
   return (
-    <FormSheet {...{ form, title, detail, onClose }} saveTitle="Done" onSave={finish}>
-      {choosesType && (
+    <FormSheet {...{ form, title, onClose }} detail={punch.detail} saveTitle="Done" onSave={finish}>
+      {punch.choosesType && (
         <Chips label="Punch" options={TYPES} value={type.value} onChange={type.onChange} />
       )}
-      <ClockTimeField control={control} name="when" calendar={calendar} max={today} />
+      <ClockTimeField
+        {...termsOfPunch(type.value, punch, day)}
+        control={control}
+        name="when"
+        max={calendar.dateOf(Date.now())}
+      />
       {received && (
         <Button
           variant="secondary"
@@ -74,13 +80,14 @@ export default function PunchSheet({
           onPress={takeReceivedDate}
         />
       )}
-      {hasSite && (
-        <SiteField
-          site={isArrival && !site.value ? DESTINATION : siteOf(site.value)}
-          choices={sites}
-          allowNone={!isArrival}
-          onChange={site.onChange}
-        />
+      {hasLabels && (
+        <>
+          <SiteChoiceField
+            {...{ control, catalog }}
+            noneName={type.value === 'arrive' && 'Where the trip was heading'}
+          />
+          <VehicleAndWorkFields {...{ control, catalog }} />
+        </>
       )}
       {onUndo && (
         <Button variant="secondary" icon="arrow-undo" title="Undo my change" onPress={onUndo} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { formatDate, formatDuration } from '../../words/format';
 import FlagPills from '../days/FlagPills';
+import { distinctSites } from '../sites/distinctSites';
 import SiteDot from '../sites/SiteDot';
 import { Card, Icon, Row, Text } from '../ui';
 
@@ -57,14 +58,18 @@ function renderLine({ id, name, color, was, is }) {
   );
 }
 
-/** A day's totals `before` and `after` a correction. */
-export default function TotalsPreview({ before, after, siteOf }) {
+/** A day's totals `before` and `after` a change. `isBrief` keeps only Worked and what moves. */
+export function TotalsLines({ before, after, siteOf, isBrief }) {
+  const lines = linesOf(before, after, distinctSites(siteOf, [...before.sites, ...after.sites]));
+  const shown = lines.filter(({ id, was, is }) => !isBrief || was !== is || id === 'workedMin');
+  return <View style={styles.lines}>{shown.map(renderLine)}</View>;
+}
+
+export default function TotalsPreview({ before, after, siteOf, isRequest }) {
   return (
-    <Card title="After saving" detail={formatDate(after.date)}>
-      <View style={styles.lines}>
-        {linesOf(before, after, siteOf).map(renderLine)}
-        <FlagPills flags={after.flags} />
-      </View>
+    <Card title={isRequest ? 'Once approved' : 'After saving'} detail={formatDate(after.date)}>
+      <TotalsLines {...{ before, after, siteOf }} />
+      <FlagPills flags={after.flags} />
     </Card>
   );
 }

@@ -1,23 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { describeChange } from '../../words/days';
+import { describeEntry } from '../../words/changes';
 import { formatDateTime } from '../../words/format';
+import { TotalsLines } from '../corrections/TotalsPreview';
 import { Card, Text } from '../ui';
 
-/** A day's history of `changes`, the newest first. */
-export default function ChangesCard({ changes, date, calendar, names }) {
-  const renderChange = (change) => {
-    const { title, lines } = describeChange(change, { calendar, date, ...names });
+/** A day's history, the newest of its `entries` first. `nameOf` is what useMemberNames gives. */
+export default function ChangesCard({ entries, date, calendar, names, nameOf }) {
+  const renderEntry = (entry) => {
+    const { id, reason, before, after, byMemberId, byName, at } = entry;
+    const { title, lines } = describeEntry(entry, { calendar, date, ...names });
+    const hasMoved = before && after && JSON.stringify(before) !== JSON.stringify(after);
     return (
-      <View key={change.id} role="listitem" style={styles.change}>
+      <View key={id} role="listitem" style={styles.change}>
         <Text variant="strong">{title}</Text>
-        {lines.map((line) => (
-          <Text key={line}>{line}</Text>
-        ))}
-        {Boolean(change.reason) && <Text>“{change.reason}”</Text>}
+        {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
+        {Boolean(reason) && <Text>“{reason}”</Text>}
+        {hasMoved && <TotalsLines isBrief {...{ before, after }} siteOf={names.siteOf} />}
         <Text variant="detail">
-          {change.byName} · {formatDateTime(change.at, calendar)}
+          {[nameOf(byMemberId, byName), formatDateTime(at, calendar)].filter(Boolean).join(' · ')}
         </Text>
       </View>
     );
@@ -25,7 +27,7 @@ export default function ChangesCard({ changes, date, calendar, names }) {
   return (
     <Card title="History of changes">
       <View role="list" aria-label="History of changes" style={styles.list}>
-        {changes.map(renderChange).reverse()}
+        {entries.map(renderEntry).reverse()}
       </View>
     </Card>
   );
@@ -34,7 +36,7 @@ export default function ChangesCard({ changes, date, calendar, names }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.lg },
   change: {
-    gap: 2,
+    gap: spacing.xs,
     paddingLeft: spacing.md,
     borderLeftWidth: 3,
     borderLeftColor: tones.navy.border,

@@ -2,12 +2,14 @@ import { isOnTheClock } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { distinctSites } from '../sites/distinctSites';
 import { Card } from '../ui';
 import SegmentItem from './SegmentItem';
 
 /** A day's segments in order, a rail to each shift. `names` is what useNames gives. */
 export default function DayTimeline({ day, calendar, names, detail, onOpen }) {
   const { segments, date } = day;
+  const siteOf = distinctSites(names.siteOf, day.sites);
   const shiftIds = [...new Set(segments.map(({ shiftId }) => shiftId))];
   const renderShift = (shiftId) => {
     const isRunning = isOnTheClock(day) && shiftId === shiftIds.at(-1);
@@ -18,7 +20,7 @@ export default function DayTimeline({ day, calendar, names, detail, onOpen }) {
           <SegmentItem
             key={segment.punchId}
             segment={segment}
-            site={names.siteOf(segment.siteId)}
+            site={siteOf(segment.siteId)}
             vehicle={names.vehicleName(segment.vehicleId)}
             clock={{ calendar, date, isRunning }}
             joinsNext={segment !== inShift.at(-1)}

@@ -1,23 +1,25 @@
-import { flagKindOf } from '@team-attendance/rules';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { Button, Card, ListRow, Row, Text } from '../ui';
+import { Button, Card, ListRow, Text } from '../ui';
 
-/** What is wrong with a day. An admin gets `fix` and `accept`, each Button's props. */
-export default function FlagsCard({ flags, fix, accept }) {
+/**
+ * What is wrong with a day: `flags` are `[{flag, title, detail, mend?}]`. `mend` and `accept` are
+ * Button's props, and `footnote` stands in for an `accept` that the viewer does not have.
+ */
+export default function FlagsCard({ flags, accept, footnote }) {
   return (
     <Card role="group" aria-label="Flags" style={styles.card}>
-      {flags.map((flag) => (
-        <ListRow key={flag} flat icon="flag" tone="red" {...flagKindOf(flag)} />
+      {flags.map(({ flag, mend, ...words }) => (
+        <View key={flag} style={styles.flag}>
+          <ListRow flat icon="flag" tone="red" style={styles.words} {...words} />
+          {mend && <Button {...mend} />}
+        </View>
       ))}
       {accept ? (
-        <Row wrap gap={spacing.sm}>
-          <Button style={styles.button} {...fix} />
-          <Button variant="secondary" title="Accept" style={styles.button} {...accept} />
-        </Row>
+        <Button variant="secondary" title="Accept" {...accept} />
       ) : (
-        <Text variant="detail">Your admins see this too, and can fix or accept it.</Text>
+        <Text variant="detail">{footnote}</Text>
       )}
     </Card>
   );
@@ -25,5 +27,6 @@ export default function FlagsCard({ flags, fix, accept }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, borderColor: tones.red.border },
-  button: { flexGrow: 1 },
+  flag: { gap: spacing.md },
+  words: { alignItems: 'flex-start' },
 });

@@ -2,8 +2,8 @@ import { SEGMENT_OPENERS } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { describeRejection, nameOfPunch } from '../../words/flags';
 import { formatDate, formatTime } from '../../words/format';
-import { PUNCH_WORDS, REJECTION_WORDS } from '../../words/punches';
 import { Icon, Pill, Row, Text, Touchable } from '../ui';
 
 /** A punch as seen from the day of `date`, with `notes` beneath it and `pill` (Pill's props) beside. */
@@ -28,7 +28,7 @@ export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, o
         <View style={styles.words}>
           <Row spread wrap gap={spacing.xs}>
             <Text variant="strong" style={struck}>
-              {PUNCH_WORDS[type]}
+              {nameOfPunch(type)}
             </Text>
             {pill && <Pill {...pill} />}
           </Row>
@@ -37,7 +37,7 @@ export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, o
           )}
           {Boolean(rejectReason) && (
             <Text variant="detail" color={rejectReason === 'voided' ? colors.detail : colors.red}>
-              {REJECTION_WORDS[rejectReason]}
+              {describeRejection(rejectReason)}
             </Text>
           )}
           {notes.map((note) => (

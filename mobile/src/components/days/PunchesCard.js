@@ -5,8 +5,8 @@ import { PENDING_PILL } from '../../words/punches';
 import { Button, Card } from '../ui';
 import PunchRow from './PunchRow';
 
-/** Every punch of a day, counted or not. */
-export default function PunchesCard({ day: { punches, date }, calendar, siteOf, onCorrect }) {
+/** Every punch of a day, counted or not. `correct` is Button's props. */
+export default function PunchesCard({ day: { punches, date }, calendar, siteOf, correct }) {
   return (
     <Card title="Punches">
       <View role="list" aria-label="Punches">
@@ -19,14 +19,7 @@ export default function PunchesCard({ day: { punches, date }, calendar, siteOf, 
           />
         ))}
       </View>
-      {onCorrect && (
-        <Button
-          variant="secondary"
-          icon="create-outline"
-          title="Correct punches"
-          onPress={onCorrect}
-        />
-      )}
+      {correct && <Button variant="secondary" icon="create-outline" {...correct} />}
     </Card>
   );
 }

@@ -27,6 +27,7 @@ export default function ClockTimeField({
   name,
   label = 'Time',
   hidesDate,
+  grow,
   calendar,
   within,
   usual,
@@ -34,10 +35,15 @@ export default function ClockTimeField({
   min = within && calendar.dateOf(within.from),
   max = within && calendar.dateOf(within.to),
   hint,
+  onChange,
   ...props
 }) {
   const terms = { calendar, within, usual, meaning };
-  const { field, fieldState } = useController({ control, name, rules: { validate: problemOf } });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: problemOf, onChange },
+  });
   const [firstDate] = useState(field.value.date);
   const { date, time, occurrence } = field.value;
 
@@ -70,7 +76,7 @@ export default function ClockTimeField({
     !problemWith(fields.timeOfDay, time) && instantsOf(field.value, calendar).length > 1;
 
   return (
-    <View style={styles.fields}>
+    <View style={[styles.fields, grow && styles.grow]}>
       {!hidesDate && (
         <DateField
           label="Date"
@@ -126,4 +132,5 @@ export default function ClockTimeField({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
+  grow: { flex: 1, alignSelf: 'flex-start' },
 });

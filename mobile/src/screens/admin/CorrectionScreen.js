@@ -1,9 +1,8 @@
-import { fields, refuseFuture } from '@team-attendance/rules';
-import { useEffect, useState } from 'react';
+import { fields, isAdmin, MAX_REQUEST_CHANGES, Refusal } from '@team-attendance/rules';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import DraftPunches from '../../components/corrections/DraftPunches';
-import PunchSheet from '../../components/corrections/PunchSheet';
 import TotalsPreview from '../../components/corrections/TotalsPreview';
 import {
   Banner,
@@ -16,134 +15,169 @@ import {
   useLeaveGuard,
   useSubmit,
 } from '../../components/ui';
-import { newId } from '../../platform/ids';
-import { editOf, likelyNextType } from '../../store/days/correctionDraft';
+import { likelyNextType } from '../../store/days/correctionDraft';
 import { useCorrection } from '../../store/days/useCorrection';
+import { useCorrectionCatalog } from '../../store/days/useCorrectionCatalog';
 import { useDayOwner } from '../../store/days/useDays';
-import { useNames } from '../../store/offline/useNames';
 import { useOwnDays } from '../../store/offline/useOwnTime';
-import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
+import { describePunchChange } from '../../words/changes';
 import { formatCount, formatDate } from '../../words/format';
-import { PUNCH_WORDS } from '../../words/punches';
+import { DraftPunchSheet, DraftShiftSheet } from './DraftSheets';
+
+const AS_CORRECTION = {
+  title: 'Correct',
+  reasonHint: 'The member sees this, with the original times.',
+  saveTitle: (count) => `Save ${formatCount(count, 'change')}`,
+  saveShiftTitle: 'Save the shift',
+  done: 'Correction saved',
+};
+
+const AS_REQUEST = {
+  title: 'Ask to fix',
+  reasonHint: 'Nothing moves until an admin approves.',
+  saveTitle: () => 'Send request',
+  saveShiftTitle: 'Send request',
+  done: 'Request saved',
+};
+
+const TOO_MANY = `A request holds up to ${MAX_REQUEST_CHANGES} changes.`;
 
 /**
- * An admin's changes to one day, saved together. The route's `start` opens a punch at once:
- * `{punchId}` for a saved one, or `{type, date?, detail?, vehicleId?}` for a new one.
+ * Changes to one day, saved together: an admin's correction, or a member's request. The route's `start`
+ * is where to begin: `{punchId}` for a saved punch, `{type, ...}` for a new one (see PunchSheet),
+ * `{shift: true}` for a whole shift, or `{changes}` that are already made. `asks` makes it a request.
  */
 export default function CorrectionScreen({ navigation, route }) {
-  const { memberId, date, start = null } = route.params;
-  const { calendar } = useSession();
-  const { siteOf } = useNames();
-  const sites = useSitePicker();
-  const owner = useDayOwner(memberId);
-  const { query, changes, preview, put, undo, save } = useCorrection(memberId, date);
-  const isUnsent =
-    useOwnDays(date, date).days[0]?.punches.some(({ pending }) => pending) && owner.isOwn;
-  const [opened, setOpened] = useState(start);
+  const { date, start, asks } = route.params;
+  const { member, calendar } = useSession();
+  const owner = useDayOwner(route.params.memberId);
+  const isRequest = Boolean(asks) || !isAdmin(member);
+  const words = isRequest ? AS_REQUEST : AS_CORRECTION;
+  const [opened, setOpened] = useState(start?.changes ? null : start);
   const [isSaved, setIsSaved] = useState(false);
-  const form = useForm({ defaultValues: { reason: '' } });
-  const { submit, busy, error } = useSubmit(form, async ({ reason }) => {
-    await save(reason);
-    toast('Correction saved');
-    setIsSaved(true);
+  const draft = useCorrection({
+    ...{ memberId: owner.id, date, isRequest },
+    ...{ firstChanges: start?.changes, isSheetOpen: Boolean(opened) },
   });
+  const { query, changes, preview, byOthers } = draft;
+  const catalog = useCorrectionCatalog(changes, query.data);
+  const [ownDay] = useOwnDays(date, date).days;
+  const shiftToSave = useRef([]);
+  const form = useForm({ defaultValues: { reason: '' } });
+  const { submit, busy, error } = useSubmit(form, async ({ reason }) =>
+    setIsSaved(await draft.save(reason, shiftToSave.current.splice(0))),
+  );
 
-  useLeaveGuard(changes.length > 0 && !isSaved);
+  const isDone = isSaved || (draft.hasArrived && !busy && !opened);
+  useLeaveGuard((changes.length > 0 || form.formState.isDirty) && !isDone);
   // Leaves a render later, once the guard has been lifted.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (!isDone) return;
+    toast(words.done);
+    navigation.goBack();
+  }, [isDone, words, navigation]);
+
+  // The shift joins the draft, so that after a failure the screen carries on with it.
+  function saveShift(reason, shiftChanges) {
+    const { conflict } = draft.previewWith(shiftChanges);
+    if (conflict) throw new Refusal('conflict', conflict);
+    form.setValue('reason', reason);
+    shiftToSave.current = shiftChanges;
+    return submit();
+  }
 
   function renderSheet() {
-    const row = preview.rows.find(({ punch }) => punch.id === opened.punchId);
-    if (opened.punchId && !row) return null;
-    const close = () => setOpened(null);
-    const closing = (action) => () => {
-      action();
-      close();
-    };
-    function enter(entered) {
-      refuseFuture(entered.deviceTime, Date.now());
-      if (!row?.saved) {
-        const { id = newId(), vehicleId } = row?.punch ?? opened;
-        return put({ op: 'add', id, vehicleId, ...entered });
-      }
-      const edit = editOf(row.saved, entered);
-      return edit ? put(edit) : undo(row.saved.id);
-    }
-    const newTitle = () =>
-      opened.choosesType ? 'Add a punch' : `Add ${PUNCH_WORDS[opened.type].toLowerCase()}`;
-    const canVoid = row?.saved && row.change?.op !== 'void';
+    const shared = { draft, date, catalog, onClose: () => setOpened(null) };
+    if (!opened.shift) return <DraftPunchSheet {...shared} opened={opened} />;
     return (
-      <PunchSheet
-        {...{ calendar, sites, siteOf }}
-        title={row ? PUNCH_WORDS[row.punch.type] : newTitle()}
-        detail={opened.detail}
-        punch={row?.punch ?? opened}
-        choosesType={opened.choosesType}
-        date={opened.date ?? date}
-        today={calendar.dateOf(Date.now())}
-        onDone={enter}
-        onUndo={row?.change && closing(() => undo(row.punch.id))}
-        onVoid={canVoid && closing(() => put({ op: 'void', punchId: row.punch.id }))}
-        onClose={close}
+      <DraftShiftSheet
+        {...{ ...shared, isRequest }}
+        detail={`${owner.name} · ${formatDate(date)}`}
+        saving={opened === start ? { title: words.saveShiftTitle, onSave: saveShift } : undefined}
       />
     );
   }
 
   const renderDraft = () => (
     <>
-      {isUnsent && (
-        <Banner
-          tone="amber"
-          text="This phone has yet to send part of this day. What it still holds is not shown here."
-        />
+      {isRequest && ownDay?.requests?.some(({ state }) => state === 'waiting') && (
+        <Banner text="A request for this day is waiting. What it asks for is not shown here." />
       )}
       <DraftPunches
-        {...{ date, calendar, siteOf }}
+        {...{ date, calendar }}
+        names={catalog}
         rows={preview.rows}
         onOpen={({ punch }) => setOpened({ punchId: punch.id })}
         onAdd={() => setOpened({ type: likelyNextType(preview.rows), choosesType: true })}
+        onAddShift={() => setOpened({ shift: true })}
       />
-      {changes.length > 0 && (
-        <>
-          {preview.days?.map((compared) => (
-            <TotalsPreview key={compared.after.date} {...compared} siteOf={siteOf} />
-          ))}
-          <Card>
-            <TextField
-              control={form.control}
-              name="reason"
-              label="Reason"
-              rule={fields.reason}
-              hint="The member sees this, with the original times."
-            />
-          </Card>
-        </>
+      {changes.length > 0 &&
+        preview.days?.map((compared) => (
+          <TotalsPreview
+            key={compared.after.date}
+            {...{ ...compared, isRequest }}
+            siteOf={catalog.siteOf}
+          />
+        ))}
+      {canSave && (
+        <Card>
+          <TextField
+            control={form.control}
+            name="reason"
+            label="Reason"
+            rule={fields.reason}
+            hint={words.reasonHint}
+          />
+        </Card>
       )}
       {opened && renderSheet()}
     </>
   );
 
-  const footer = preview && changes.length > 0 && (
+  // A request with no changes is a plain message.
+  const canSave = Boolean(preview) && (isRequest || changes.length > 0);
+  const problem =
+    preview?.conflict ?? (isRequest && changes.length > MAX_REQUEST_CHANGES && TOO_MANY);
+  const isStale = byOthers.length > 0 && changes.length > 0;
+  const footer = canSave && (
     <Button
       grow
       icon="checkmark"
-      title={`Save ${formatCount(changes.length, 'change')}`}
-      disabled={Boolean(preview.conflict)}
+      title={words.saveTitle(changes.length)}
+      disabled={Boolean(problem) || isStale}
       busy={busy}
       onPress={submit}
     />
   );
 
+  const notice = isStale ? (
+    <Banner
+      tone="red"
+      title="Changed since you opened this"
+      text={byOthers
+        .map((each) => describePunchChange(each, { calendar, date, ...catalog }))
+        .join('\n')}
+      action={{ title: 'Keep mine', onPress: draft.keepMine }}
+    />
+  ) : (
+    <Banner tone="red" text={isDone ? null : problem || error} />
+  );
+
+  const isCutOff = ownDay?.punches.some(({ pending }) => pending) || query.error || query.isPaused;
   return (
     <Screen
       eyebrow={owner.name}
-      title={`Correct ${formatDate(date)}`}
-      notice={<Banner tone="red" text={isSaved ? null : (preview?.conflict ?? error)} />}
-      footer={footer}
+      title={`${words.title} ${formatDate(date)}`}
+      {...{ notice, footer }}
     >
+      {owner.isOwn && !isRequest && Boolean(isCutOff) && (
+        <Banner
+          tone="amber"
+          text="A correction needs a signal, and leaves out what this phone has yet to send."
+          action={{ title: 'Ask for a fix', onPress: () => navigation.setParams({ asks: true }) }}
+        />
+      )}
       <QueryState query={query}>{renderDraft}</QueryState>
     </Screen>
   );

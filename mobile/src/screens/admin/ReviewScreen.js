@@ -1,23 +1,127 @@
+import { CHANGED_AFTER_EXPORT, flagKindOf, mayVouchFor } from '@team-attendance/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import FlagPills from '../../components/days/FlagPills';
 import DateTile from '../../components/history/DateTile';
-import { EmptyState, Heading, ListRow, ListScreen } from '../../components/ui';
-import { useReview } from '../../store/online/useBoard';
+import {
+  Button,
+  confirm,
+  EmptyState,
+  Heading,
+  ListRow,
+  ListScreen,
+  Text,
+  toast,
+  useAction,
+} from '../../components/ui';
+import { colors, spacing, surfaces } from '../../constants/theme';
+import { acceptableCauses, useAnswers, useReview } from '../../store/days/useReview';
+import { useMemberNames } from '../../store/online/useMembers';
+import { useSession } from '../../store/session/SessionContext';
+import { describeSettling, describeWhyChanged, titleOfFlag } from '../../words/flags';
 import { formatCount, formatDate } from '../../words/format';
+import DayRequest from '../member/DayRequest';
+
+const MAX_NAMED = 5;
+
+const keyOf = ({ memberId, date }) => `${memberId} ${date}`;
+
+function describeUnpaid(days, nameOf) {
+  const unpaid = days.filter(({ flags }) => flags.some((flag) => flagKindOf(flag).leavesUnpaid));
+  if (unpaid.length === 0) return null;
+  const named = unpaid
+    .slice(0, MAX_NAMED)
+    .map((day) => `${nameOf(day.memberId, day.displayName)}, ${formatDate(day.date, 'MMM D')}`);
+  const more = unpaid.length > MAX_NAMED ? ` and ${unpaid.length - MAX_NAMED} more` : '';
+  return (
+    `Uncounted punches, and the time after the last punch of an unclosed shift, stay unpaid: ` +
+    `${named.join('; ')}${more}. Open a day to count them.`
+  );
+}
 
 export default function ReviewScreen({ navigation }) {
+  const { member } = useSession();
   const query = useReview();
-  const { days, count } = query.data ?? {};
-  const cutShort = count > days?.length ? ` The newest ${days.length} are listed.` : '';
+  const nameOf = useMemberNames();
+  const answers = useAnswers();
+  // Each day as it was when it was ticked, so that a cause which arises later is not accepted unseen.
+  const [ticked, setTicked] = useState(null);
+  const { days = [], count } = query.data ?? {};
+  const cutShort = count > days.length ? ` The newest ${days.length} are listed.` : '';
 
-  const renderDay = ({ memberId, displayName, date, flags }) => (
-    <ListRow
-      leading={<DateTile date={date} />}
-      title={displayName}
-      detail={formatDate(date, 'ddd, MMM D, YYYY')}
-      onPress={() => navigation.navigate('Day', { memberId, date })}
-    >
-      <FlagPills flags={flags} />
-    </ListRow>
+  const isAcceptable = (day) =>
+    mayVouchFor(member, day.memberId) && acceptableCauses(day).length > 0;
+  const acceptable = days.filter(isAcceptable);
+  const chosen = acceptable.map((day) => ticked?.[keyOf(day)]).filter(Boolean);
+  const toggle = (day) => setTicked({ ...ticked, [keyOf(day)]: ticked[keyOf(day)] ? null : day });
+  const tickAll = () => setTicked(Object.fromEntries(acceptable.map((day) => [keyOf(day), day])));
+
+  const accept = useAction(async () => {
+    const unpaid = describeUnpaid(chosen, nameOf);
+    const agreed = await confirm({
+      title: `Accept ${formatCount(chosen.length, 'day')}?`,
+      text: ['The hours stay as they are.', unpaid, describeSettling(chosen)]
+        .filter(Boolean)
+        .join(' '),
+      confirmTitle: 'Accept',
+      danger: Boolean(unpaid),
+    });
+    if (!agreed) return;
+    const changed = await answers.accept(chosen);
+    setTicked(null);
+    if (changed > 0) toast(`${formatCount(changed, 'day')} changed meanwhile. Look again.`, 'red');
+    else toast(`${formatCount(chosen.length, 'day')} accepted`);
+  });
+
+  function renderDay(day) {
+    const { memberId, displayName, date, flags, sinceExport, requests = [] } = day;
+    const open = () => navigation.navigate('Day', { memberId, date });
+    const tick = isAcceptable(day) ? () => toggle(day) : undefined;
+    const isTicked = Boolean(ticked?.[keyOf(day)]);
+    return (
+      <View style={[surfaces.row, styles.day, isTicked && styles.ticked]}>
+        <ListRow
+          flat
+          leading={<DateTile date={date} />}
+          title={nameOf(memberId, displayName)}
+          detail={formatDate(date, 'ddd, MMM D, YYYY')}
+          selected={ticked ? isTicked : undefined}
+          onPress={ticked ? tick : open}
+        >
+          <FlagPills
+            flags={flags.filter((flag) => !sinceExport || flag !== CHANGED_AFTER_EXPORT)}
+          />
+          {Boolean(sinceExport) && (
+            <>
+              <Text color={colors.red}>{titleOfFlag(CHANGED_AFTER_EXPORT, day)}</Text>
+              <Text variant="detail">{describeWhyChanged(day)}</Text>
+            </>
+          )}
+        </ListRow>
+        {!ticked && requests.map((request) => <DayRequest key={request.id} request={request} />)}
+      </View>
+    );
+  }
+
+  const switchMode = (ticked || acceptable.length > 1) && (
+    <Button
+      variant="secondary"
+      title={ticked ? 'Cancel' : 'Select'}
+      onPress={() => setTicked(ticked ? null : {})}
+    />
+  );
+
+  const footer = ticked && (
+    <>
+      <Button variant="secondary" title="Select all" onPress={tickAll} />
+      <Button
+        grow
+        title={`Accept ${formatCount(chosen.length, 'day')}`}
+        disabled={chosen.length === 0}
+        {...accept}
+      />
+    </>
   );
 
   return (
@@ -27,21 +131,30 @@ export default function ReviewScreen({ navigation }) {
         count > 0 && (
           <Heading
             title={formatCount(count, 'day')}
-            detail={`Open a day to fix or accept it.${cutShort}`}
+            detail={
+              ticked ? 'Tap the days to accept.' : `Open a day to fix or accept it.${cutShort}`
+            }
+            trailing={switchMode}
           />
         )
       }
       items={days}
-      keyOf={({ memberId, date }) => `${memberId} ${date}`}
+      keyOf={keyOf}
       renderItem={renderDay}
+      footer={count > 0 && footer}
       empty={
         <EmptyState
           icon="checkmark-done"
           tone="green"
           title="Nothing to review"
-          text="Days with a rejected punch, a missing clock-out or a doubtful time show up here."
+          text="Requests for a fix, and days whose hours may be wrong, show up here."
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  day: { gap: spacing.md },
+  ticked: { borderColor: colors.primary },
+});

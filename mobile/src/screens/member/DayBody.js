@@ -3,21 +3,20 @@ import { useState } from 'react';
 
 import ChangesCard from '../../components/days/ChangesCard';
 import DayTimeline from '../../components/days/DayTimeline';
-import FlagsCard from '../../components/days/FlagsCard';
 import PunchesCard from '../../components/days/PunchesCard';
 import WorkedHero from '../../components/days/WorkedHero';
 import SiteTimeCard from '../../components/sites/SiteTimeCard';
-import { Banner, Card, confirm, EmptyState, Pill, toast, useAction } from '../../components/ui';
-import { missingClockOut } from '../../store/days/correctionDraft';
-import { useFlagAcceptance } from '../../store/days/useCorrection';
-import { useDayChanges } from '../../store/days/useDays';
+import { Banner, Button, Card, EmptyState, explainFailure, Pill } from '../../components/ui';
+import { useDayChanges, useDayRequests } from '../../store/days/useDays';
 import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { describeDaySpan } from '../../words/days';
-import { formatDuration } from '../../words/format';
 import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import DayExtras from './DayExtras';
+import DayFlags from './DayFlags';
+import DayRequest from './DayRequest';
 import SegmentActions from './SegmentActions';
 
 /** A member relabels today's segments and those of their open shift. */
@@ -39,13 +38,15 @@ export default function DayBody({ day, owner, navigation }) {
   const names = useNames();
   const ownStatus = useOwnStatus();
   const changes = useDayChanges(owner.id, day);
-  const acceptFlags = useFlagAcceptance(owner.id);
+  const requests = useDayRequests(owner.id, day).filter(({ state }) => state !== 'withdrawn');
+  const nameOf = useMemberNames();
   const [openId, setOpenId] = useState(null);
-  const { date, segments, punches, flags } = day;
+  const { date, segments, punches } = day;
   const opened = segments.find(({ punchId }) => punchId === openId);
   const isRunning = isOnTheClock(day);
-  const canCorrect = isAdmin(member);
-  const canRelabel = owner.isOwn && isPresentDay(date, ownStatus);
+  const isRequest = !isAdmin(member);
+  const canCorrect = member.active;
+  const canRelabel = owner.isOwn && member.active && isPresentDay(date, ownStatus);
   const canOpen = canCorrect || canRelabel;
   const pill = pillOf(day);
 
@@ -54,34 +55,28 @@ export default function DayBody({ day, owner, navigation }) {
     navigation.navigate('Correction', { memberId: owner.id, date, start });
   }
 
-  const accept = useAction(async () => {
-    const agreed = await confirm({
-      title: 'Accept this day as it is?',
-      text: `It keeps its ${formatDuration(day.workedMin)} worked, and leaves "Needs review".`,
-      confirmTitle: 'Accept',
-    });
-    if (!agreed) return;
-    await acceptFlags(day);
-    toast('Day accepted');
-  });
-
-  const clockOut = missingClockOut(day, calendar);
-  const fix = clockOut
-    ? { title: 'Add the clock-out', onPress: () => correct(clockOut) }
-    : { title: 'Fix', onPress: correct };
-  const addPunches = { title: 'Add punches', onPress: () => correct({ type: 'clock_in' }) };
+  const addShift = { title: 'Add a shift', onPress: () => correct({ shift: true }) };
+  const fix = { title: isRequest ? 'Ask for a fix' : 'Correct punches', onPress: correct };
 
   return (
     <>
-      {flags.length > 0 && <FlagsCard flags={flags} {...(canCorrect && { fix, accept })} />}
+      {requests.length > 0 && (
+        <Card title="Requests">
+          {requests.map((request) => (
+            <DayRequest key={request.id} {...{ request, punches }} />
+          ))}
+        </Card>
+      )}
+      <DayFlags {...{ day, owner }} onMend={canCorrect && correct} />
       {punches.length === 0 ? (
         <Card>
           <EmptyState
             icon="time-outline"
             title="No punches on this day"
             text={canRelabel && 'Clock in on Home, and your day builds up here.'}
-            action={canCorrect && addPunches}
+            action={canCorrect && addShift}
           />
+          {canCorrect && <Button variant="quiet" {...fix} />}
         </Card>
       ) : (
         <WorkedHero
@@ -100,20 +95,16 @@ export default function DayBody({ day, owner, navigation }) {
       <SiteTimeCard minutes={day.sites} siteOf={names.siteOf} />
       <DayExtras day={day} isOwn={owner.isOwn} />
       {punches.length > 0 && (
-        <PunchesCard
-          {...{ day, calendar }}
-          siteOf={names.siteOf}
-          onCorrect={canCorrect ? correct : undefined}
-        />
+        <PunchesCard {...{ day, calendar }} siteOf={names.siteOf} correct={canCorrect && fix} />
       )}
       {changes.data?.length > 0 && (
-        <ChangesCard changes={changes.data} {...{ date, calendar, names }} />
+        <ChangesCard entries={changes.data} {...{ date, calendar, names, nameOf }} />
       )}
       {changes.error && !changes.data && punches.some(({ editedBy }) => editedBy) && (
         <Banner
           tone="amber"
           title="History of changes"
-          text={changes.error.message}
+          text={explainFailure(changes.error)}
           action={{ title: 'Try again', onPress: changes.refetch }}
         />
       )}
@@ -122,7 +113,7 @@ export default function DayBody({ day, owner, navigation }) {
           segment={opened}
           sitePunch={punches.find(({ id }) => id === opened.sitePunchId)}
           clock={{ calendar, date, isRunning }}
-          canRelabel={canRelabel}
+          {...{ canRelabel, isRequest }}
           onCorrect={canCorrect && correct}
           onClose={() => setOpenId(null)}
         />

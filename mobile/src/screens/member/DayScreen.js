@@ -1,6 +1,6 @@
-import { addDays } from '@team-attendance/rules';
+import { addDays, isOnTheClock } from '@team-attendance/rules';
 
-import { IconButton, QueryState, Screen, Stepper } from '../../components/ui';
+import { Banner, IconButton, QueryState, Screen, Stepper } from '../../components/ui';
 import { useDay, useDayOwner } from '../../store/days/useDays';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { formatDate } from '../../words/format';
@@ -12,10 +12,11 @@ function eyebrowOf(date, today) {
   return date === addDays(today, -1) ? 'Yesterday' : formatDate(date, 'YYYY');
 }
 
-/** The route's `date` and `memberId` default to the signed-in member's present day. */
+/** The route's `date` and `memberId` default to the signed-in member's running shift, or else today. */
 export default function DayScreen({ navigation, route }) {
   const status = useOwnStatus();
-  const { memberId, date = status.date } = route.params ?? {};
+  const presentDate = isOnTheClock(status) ? status.date : status.today;
+  const { memberId, date = presentDate } = route.params ?? {};
   const owner = useDayOwner(memberId);
   const query = useDay(owner.id, date);
   const stepBy = (days) => () => navigation.setParams({ date: addDays(date, days) });
@@ -43,6 +44,13 @@ export default function DayScreen({ navigation, route }) {
         onPrevious={stepBy(-1)}
         onNext={date < status.today ? stepBy(1) : undefined}
       />
+      {owner.isOwn && date === status.today && status.date !== date && (
+        <Banner
+          icon="moon"
+          text={`Your night shift counts on ${formatDate(status.date)}, when it began.`}
+          action={{ title: 'Show', onPress: () => navigation.setParams({ date: status.date }) }}
+        />
+      )}
       <QueryState query={query}>
         {(day) => <DayBody key={`${owner.id} ${date}`} {...{ day, owner, navigation }} />}
       </QueryState>

@@ -1,22 +1,27 @@
 import {
-  applyCorrection,
-  daysOf,
-  emptyDay,
+  compareCorrection,
+  LABELS,
+  MINUTE,
   minutesBetween,
-  Refusal,
   replayLog,
   SEGMENT_OPENERS,
+  toInstant,
 } from '@team-attendance/rules';
-
-import { formatDateTime } from '../../words/format';
 
 export const idOfChange = (change) => change.punchId ?? change.id;
 
-function isDone({ op, deviceTime, siteId }, punch) {
-  if (op === 'void') return punch.rejectReason === 'voided';
-  const hasTime = deviceTime === undefined || deviceTime === punch.deviceTime;
-  const hasSite = siteId === undefined || siteId === punch.siteId;
-  return hasTime && hasSite && !punch.rejectReason;
+// Times are typed to the minute, and a stored one may have seconds.
+const isSameMinute = (a, b) => minutesBetween(Date.parse(a), Date.parse(b)) === 0;
+
+const labelsThatDiffer = (wanted, punch) =>
+  LABELS.filter((name) => wanted[name] !== undefined && wanted[name] !== (punch[name] ?? null));
+
+function isDone(change, punch) {
+  if (change.op === 'void') return punch.rejectReason === 'voided';
+  const hasTime = !change.deviceTime || isSameMinute(change.deviceTime, punch.deviceTime);
+  // The server may have stored a site that was given by name under another id.
+  const wanted = change.siteName && punch.editedBy ? { ...change, siteId: undefined } : change;
+  return hasTime && labelsThatDiffer(wanted, punch).length === 0 && !punch.rejectReason;
 }
 
 /** The changes that `punches` do not show yet. An add that has arrived is from then on an edit. */
@@ -25,8 +30,8 @@ export const outstandingChanges = (changes, punches) =>
     const punch = punches.find(({ id }) => id === idOfChange(change));
     if (!punch || (change.op === 'add' && change.type !== punch.type)) return [change];
     if (isDone(change, punch)) return [];
-    const { id, deviceTime, siteId } = change;
-    return [change.op === 'add' ? { op: 'edit', punchId: id, deviceTime, siteId } : change];
+    const { id, type, ...entered } = change;
+    return [change.op === 'add' ? { ...entered, op: 'edit', punchId: id } : change];
   });
 
 /** The day's punches and the added ones, each as `{saved, change, punch}`, in their new order. */
@@ -46,67 +51,74 @@ function draftRows(saved, changes, corrected) {
     .sort((a, b) => a.punch.deviceTime.localeCompare(b.punch.deviceTime));
 }
 
-const summaryOf = ({ workedMin, breakMin, earlyMin, overtimeMin, sites }) =>
-  JSON.stringify([workedMin, breakMin, earlyMin, overtimeMin, sites]);
-
-/** `{before, after}` for `date`, and then for any other day whose totals would move. */
-function comparedDays(date, daysBefore, daysAfter) {
-  const dates = new Set([date, ...[...daysBefore, ...daysAfter].map((day) => day.date)]);
-  const dayIn = (days, wanted) => days.find((day) => day.date === wanted) ?? emptyDay(wanted);
-  return [...dates]
-    .map((each) => ({ before: dayIn(daysBefore, each), after: dayIn(daysAfter, each) }))
-    .filter(({ before, after }) => before.date === date || summaryOf(before) !== summaryOf(after));
-}
-
 /** What saving `changes` would do: `{rows, days}`, or `{rows, conflict}` with the server's words. */
-export function previewCorrection(punches, changes, { date, hours, now }) {
-  const before = replayLog(punches, hours);
-  const saved = before.punches.filter((punch) => punch.date === date);
-  try {
-    const left = outstandingChanges(changes, punches);
-    const { replay } = applyCorrection(punches, left, { hours, now });
-    return {
-      rows: draftRows(saved, changes, replay.punches),
-      days: comparedDays(date, daysOf(before, hours, now), daysOf(replay, hours, now)),
-    };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return { rows: draftRows(saved, changes), conflict: error.message };
-  }
+export function previewCorrection(punches, changes, terms) {
+  const saved = replayLog(punches, terms.hours).punches.filter(({ date }) => date === terms.date);
+  const left = outstandingChanges(changes, punches);
+  const { replay, days, conflict } = compareCorrection(punches, left, terms);
+  return { rows: draftRows(saved, changes, replay?.punches), days, conflict };
 }
 
-/** The edit that gives a saved punch the time and site entered for it, or null if it has them. */
-export function editOf(saved, { deviceTime, siteId }) {
-  // Times are typed to the minute, and an untouched one keeps its seconds.
-  const hasMoved = minutesBetween(Date.parse(saved.deviceTime), Date.parse(deviceTime)) !== 0;
-  const hasNewSite = SEGMENT_OPENERS.includes(saved.type) && siteId !== saved.siteId;
+/** The edit that gives a saved punch the time and labels entered for it, or null if it has them. */
+export function editOf(saved, entered) {
+  const { deviceTime, siteName } = entered;
+  const hasMoved = !isSameMinute(saved.deviceTime, deviceTime);
+  const labels = SEGMENT_OPENERS.includes(saved.type) ? labelsThatDiffer(entered, saved) : [];
   const rejoins = ['future', 'inactive'].includes(saved.rejectReason);
-  if (!hasMoved && !hasNewSite && !rejoins) return null;
+  if (!hasMoved && labels.length === 0 && !rejoins) return null;
   return {
     op: 'edit',
     punchId: saved.id,
     ...(hasMoved && { deviceTime }),
-    ...((hasNewSite || rejoins) && { siteId }),
+    ...Object.fromEntries(labels.map((name) => [name, entered[name]])),
+    ...(siteName && { siteName }),
   };
+}
+
+/** The changes that add a whole shift. A break of `breakMin` is put in its middle. */
+export function changesForShift({ start, end, breakMin, site }, newId) {
+  const breakStart = start + Math.floor((minutesBetween(start, end) - breakMin) / 2) * MINUTE;
+  const pause = [
+    ['break_start', breakStart],
+    ['break_end', breakStart + breakMin * MINUTE],
+  ];
+  return [['clock_in', start, site], ...(breakMin > 0 ? pause : []), ['clock_out', end]].map(
+    ([type, time, labels]) => ({
+      op: 'add',
+      id: newId(),
+      type,
+      deviceTime: toInstant(time),
+      ...labels,
+    }),
+  );
+}
+
+function changeBetween(before, after) {
+  if (!before) return after.editedBy ? 'add' : null;
+  if (after.rejectReason === 'voided') return before.rejectReason === 'voided' ? null : 'void';
+  const isSame = before.deviceTime === after.deviceTime && !labelsThatDiffer(after, before).length;
+  return isSame ? null : 'edit';
+}
+
+/**
+ * What others have done to the day of `date` since its punches were `seen`, as entries of a history.
+ * A new tap is none: it only moves the preview. Nor is what the draft's own `changes` would do.
+ */
+export function changesByOthers(seen, punches, { date, changes }) {
+  const seenById = new Map(seen.map((punch) => [punch.id, punch]));
+  return punches.flatMap((after) => {
+    const before = seenById.get(after.id);
+    const op = [before?.date, after.date].includes(date) && changeBetween(before, after);
+    const own = changes.find((change) => idOfChange(change) === after.id);
+    if (!op || (own && (own.op === 'add' || isDone(own, after)))) return [];
+    return [{ op, punchType: after.type, before, after }];
+  });
 }
 
 const USUAL_NEXT = { break_start: 'break_end', travel_start: 'arrive', clock_out: 'clock_in' };
 
-/** The kind of punch that an admin most likely wants to add after `rows`. */
+/** The kind of punch that someone most likely wants to add after `rows`. */
 export function likelyNextType(rows) {
   const last = rows.findLast(({ punch }) => !punch.rejectReason)?.punch;
   return last ? (USUAL_NEXT[last.type] ?? 'clock_out') : 'clock_in';
-}
-
-/** How to start adding the clock-out that a day is flagged for, or null if none is missing. */
-export function missingClockOut({ causes, segments }, calendar) {
-  const cause = causes.find(({ flag }) => flag === 'missing_clock_out');
-  if (!cause) return null;
-  const { start, breaks } = segments.findLast(({ shiftId }) => shiftId === cause.punchId);
-  const lastPunchAt = breaks.at(-1)?.end ?? breaks.at(-1)?.start ?? start;
-  return {
-    type: 'clock_out',
-    date: calendar.dateOf(Date.parse(lastPunchAt)),
-    detail: `The shift's last punch was on ${formatDateTime(lastPunchAt, calendar)}.`,
-  };
 }

@@ -1,85 +1,114 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { addDays } from '@team-attendance/rules';
+import { newestVersionOf, rangesToPreview } from '@team-attendance/rules';
 import { useState } from 'react';
 
-import { listPunches, postAcceptance, postCorrection } from '../../api/dayCalls';
+import { listPunches, postCorrection } from '../../api/dayCalls';
+import { ownLogOf } from '../../sync/ownLog';
+import { useEngineState } from '../offline/useEngineState';
 import { useMinute } from '../offline/useMinute';
+import { useLiveQuery } from '../online/useLiveQuery';
 import { useSession } from '../session/SessionContext';
-import { idOfChange, outstandingChanges, previewCorrection } from './correctionDraft';
+import {
+  changesByOthers,
+  idOfChange,
+  outstandingChanges,
+  previewCorrection,
+} from './correctionDraft';
 import { useHours } from './useHours';
+import { useTimeRefresh } from './useTimeRefresh';
 
-// A shift lasts 48 hours at most, so a change reaches no further than this either way.
-const REACH_DAYS = 3;
-
-async function fetchPunchesAround(memberId, dates) {
-  const lists = await Promise.all(
-    dates.map((date) =>
-      listPunches({ memberId, from: addDays(date, -REACH_DAYS), to: addDays(date, REACH_DAYS) }),
-    ),
-  );
-  return [...new Map(lists.flat().map((punch) => [punch.id, punch])).values()];
+async function fetchPunches(memberId, ranges) {
+  const lists = await Promise.all(ranges.map((range) => listPunches({ memberId, ...range })));
+  return lists.flat();
 }
 
-/** Has every screen, and the phone's own log, catch up with a change to a member's time. */
-function useTimeRefresh(memberId) {
-  const { member, refresh } = useSession();
-  const queryClient = useQueryClient();
-  return () =>
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: ['time'] }),
-      memberId === member.id && refresh(),
-    ]);
-}
-
-/** Returns `accept(day)`, which accepts only the causes that the admin was shown. */
-export function useFlagAcceptance(memberId) {
-  const refreshTime = useTimeRefresh(memberId);
-  return async ({ date, causes }) => {
-    await postAcceptance({ memberId, date, causes });
-    await refreshTime();
-  };
-}
-
-/** An admin's unsaved changes to a member's day, one per punch, and what they would do. */
-export function useCorrection(memberId, date) {
+/** The punches that a draft is laid over. A request takes the phone's own, the pending ones too. */
+function usePunchesAround({ memberId, date, isRequest }, changes) {
   const { calendar } = useSession();
-  const hours = useHours(memberId);
-  const refreshTime = useTimeRefresh(memberId);
-  const [changes, setChanges] = useState([]);
-  // An open shift's totals move with the clock.
-  useMinute();
-
-  const timed = changes.filter(({ deviceTime }) => deviceTime);
-  const dates = [
-    ...new Set([date, ...timed.map(({ deviceTime }) => calendar.dateOf(Date.parse(deviceTime)))]),
-  ];
-  const query = useQuery({
-    queryKey: ['correction', memberId, dates],
-    queryFn: () => fetchPunchesAround(memberId, dates),
+  const own = useEngineState(ownLogOf).replay.punches;
+  const savedFrom = useEngineState(({ log }) => log.fromDate);
+  const isOnPhone = isRequest && (!savedFrom || date >= savedFrom);
+  const ranges = rangesToPreview(date, changes, calendar);
+  const query = useLiveQuery({
+    queryKey: ['correction', memberId, ranges],
+    queryFn: () => fetchPunches(memberId, ranges),
+    enabled: !isOnPhone,
     gcTime: 0,
     meta: { saved: false },
   });
   // Kept while a newly entered date is read, so that the changes made so far stay in view.
-  const [punches, setPunches] = useState(query.data);
-  if (query.data && query.data !== punches) setPunches(query.data);
+  const [fetched, setFetched] = useState(query.data);
+  if (query.data && query.data !== fetched) setFetched(query.data);
+  return { query, punches: isOnPhone ? own : fetched };
+}
 
-  async function save(reason) {
+const without = (list, ids) => list.filter((change) => !ids.includes(idOfChange(change)));
+const joined = (list, more) => [...without(list, more.map(idOfChange)), ...more];
+
+/**
+ * Unsaved changes to a member's day, one per punch, and what they would do: an admin's correction, or
+ * with `isRequest` the member's request. `byOthers` is what has been changed elsewhere since the
+ * editing began; nothing is saved until `keepMine()` says that it has been seen.
+ */
+export function useCorrection({ firstChanges = [], isSheetOpen, ...subject }) {
+  const { memberId, date, isRequest } = subject;
+  const { engine } = useSession();
+  const hours = useHours(memberId);
+  const refreshTime = useTimeRefresh();
+  const [changes, setChanges] = useState(firstChanges);
+  const [isSent, setIsSent] = useState(false);
+  const { query, punches } = usePunchesAround(subject, changes);
+  const [seen, setSeen] = useState(punches);
+  const isEditing = isSheetOpen || changes.length > 0;
+  if (seen !== punches && (!seen || !isEditing)) setSeen(punches);
+  // An open shift's totals move with the clock.
+  useMinute();
+
+  const readAgain = async () => (await query.refetch({ throwOnError: true })).data;
+
+  async function correct(reason, all) {
     // An earlier try may have arrived without its reply.
-    const latest = await query.refetch({ throwOnError: true });
-    const left = outstandingChanges(changes, latest.data);
-    if (left.length > 0) await postCorrection({ memberId, reason, changes: left });
-    await refreshTime();
+    const latest = await readAgain();
+    const left = outstandingChanges(all, latest);
+    if (left.length === 0) return true;
+    if (changesByOthers(seen, latest, { date, changes: all }).length > 0) return false;
+    setIsSent(true);
+    const seenVersion = newestVersionOf(latest);
+    await postCorrection({ memberId, reason, changes: left, seenVersion }).catch(async (error) => {
+      const { data } = await query.refetch();
+      if (outstandingChanges(all, data ?? latest).length > 0) throw error;
+    });
+    return true;
   }
 
-  const without = (list, punchId) => list.filter((change) => idOfChange(change) !== punchId);
+  /** Saves the draft with any `more` changes. Resolves with false if others have changed the day. */
+  async function save(reason, more = []) {
+    const all = joined(changes, more);
+    setChanges(all);
+    if (isRequest) {
+      await engine.askForFix({ date, reason, changes: all });
+      return true;
+    }
+    const isSaved = await correct(reason, all);
+    if (isSaved) await refreshTime(memberId);
+    return isSaved;
+  }
+
+  const isReady = Boolean(punches && hours && seen);
+  const previewWith = (more) =>
+    previewCorrection(punches, joined(changes, more), { date, hours, now: Date.now() });
 
   return {
-    query: punches ? { data: hours && punches } : query,
+    query: punches ? { data: isReady ? punches : undefined } : query,
+    hours,
     changes,
-    preview:
-      punches && hours && previewCorrection(punches, changes, { date, hours, now: Date.now() }),
-    put: (change) => setChanges((list) => [...without(list, idOfChange(change)), change]),
-    undo: (punchId) => setChanges((list) => without(list, punchId)),
+    preview: isReady && previewWith([]),
+    previewWith,
+    byOthers: isReady && !isRequest ? changesByOthers(seen, punches, { date, changes }) : [],
+    keepMine: () => setSeen(punches),
+    /** True once a save that got no answer turns out to have been made. */
+    hasArrived: isSent && changes.length > 0 && outstandingChanges(changes, punches).length === 0,
+    put: (...more) => setChanges((list) => joined(list, more)),
+    undo: (punchId) => setChanges((list) => without(list, [punchId])),
     save,
   };
 }

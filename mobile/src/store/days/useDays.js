@@ -1,9 +1,9 @@
-import { addDays, emptyDay, MINUTE } from '@team-attendance/rules';
+import { addDays, emptyDay, mayVouchFor, MINUTE, newestVersionOf } from '@team-attendance/rules';
 
-import { listDayChanges, listDays, listPunches } from '../../api/dayCalls';
+import { listDayChanges, listDays, listPunches, listRequests } from '../../api/dayCalls';
 import { useOwnDays } from '../offline/useOwnTime';
-import { POLL_MS, useLiveQuery } from '../online/useLiveQuery';
-import { useMembers } from '../online/useMembers';
+import { useLiveQuery } from '../online/useLiveQuery';
+import { useMemberNames } from '../online/useMembers';
 import { useSession } from '../session/SessionContext';
 
 const blankDay = (date) => ({ ...emptyDay(date), note: null, photos: [], punches: [] });
@@ -13,9 +13,9 @@ const byDate = (a, b) => a.date.localeCompare(b.date);
 export function useDayOwner(memberId) {
   const { member } = useSession();
   const isOwn = !memberId || memberId === member.id;
-  const { data: members } = useMembers({ enabled: !isOwn });
-  const owner = isOwn ? member : members?.find(({ id }) => id === memberId);
-  return { id: memberId ?? member.id, name: owner?.displayName, isOwn };
+  const nameOf = useMemberNames();
+  const id = memberId ?? member.id;
+  return { id, name: nameOf(id, isOwn ? member.displayName : undefined), isOwn };
 }
 
 /** What the phone itself knows of a range: its `days` there, if it holds any part of it. */
@@ -54,19 +54,39 @@ export function useDay(memberId, date) {
     queryKey: ['time', 'day', memberId, date],
     queryFn: () => fetchDay(memberId, date),
     enabled: !saved.holds(date),
-    refetchInterval: POLL_MS,
   });
   return saved.holds(date)
-    ? { data: saved.days[0] ?? blankDay(date), refetch: saved.refetch }
+    ? { data: saved.days[0] ?? { ...blankDay(date), requests: [] }, refetch: saved.refetch }
     : query;
 }
 
-/** The changes made to a day, read again whenever one of its punches has a new version. */
-export function useDayChanges(memberId, { date, punches }) {
-  const version = Math.max(0, ...punches.map((punch) => punch.version ?? 0));
+/** The changes made to a day, read again as soon as the day shows one. */
+export function useDayChanges(memberId, { date, punches, flags, note, photos, workedMin, status }) {
+  const signs = [
+    newestVersionOf(punches),
+    flags,
+    note,
+    photos.length,
+    status === 'done' && workedMin,
+  ];
   return useLiveQuery({
-    queryKey: ['time', 'changes', memberId, date, version],
+    queryKey: ['time', 'changes', memberId, date, signs],
     queryFn: () => listDayChanges(memberId, date),
     placeholderData: (previous) => previous,
+    refetchInterval: MINUTE,
+    gcTime: MINUTE,
   });
+}
+
+/** A day's requests, oldest first. One's own are on the phone; only the server's have a `preview`. */
+export function useDayRequests(memberId, { date, flags, requests }) {
+  const { member } = useSession();
+  const isAnswerable = flags.includes('fix_requested') && mayVouchFor(member, memberId);
+  const { data = [] } = useLiveQuery({
+    queryKey: ['time', 'requests', memberId, date],
+    queryFn: () => listRequests({ memberId, date }),
+    enabled: !requests || isAnswerable,
+  });
+  const previewOf = (id) => data.find((request) => request.id === id)?.preview;
+  return requests?.map((own) => ({ ...own, preview: previewOf(own.id) })) ?? [...data].reverse();
 }

@@ -1,0 +1,171 @@
+import { scan } from './support/axe.js';
+import {
+  enterTime,
+  expectFigures,
+  figure,
+  itemsOf,
+  openDayOf,
+  saveCorrection,
+  sheet,
+} from './support/days.js';
+import {
+  answer,
+  button,
+  expect,
+  field,
+  loseNextReply,
+  openScreen,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures.js';
+import { at, daysOf, punchesOf, setUpCrew } from './support/punching.js';
+
+const YESTERDAY = '2027-03-09';
+const shiftOn = (date, end) => [
+  ['clock_in', at('08:00', date)],
+  ['clock_out', at(end, date)],
+];
+
+test("a night shift's missing clock-out says what stays unpaid, and lands on the next morning", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  await mia.punch(['clock_in', at('22:00', YESTERDAY)]);
+  await setTime(at('15:00'));
+  await signIn(page, team.owner);
+  await openScreen(page, 'Needs review');
+  await button(page, /^Mia/).click();
+  await button(page, 'Accept').click();
+  const warning = sheet(page, 'Some time stays unpaid');
+  await expect(warning).toContainText('Nothing after its last punch is paid.');
+  await scan(page, 'Accepting unpaid time');
+  await button(warning, 'Add the clock-out').click();
+  await field(page, 'Time').fill('06:00');
+  await expect(button(page, 'Date: Wed, Mar 10')).toBeVisible();
+  await expect(shown(page, 'Shift of 8h 00m')).toBeVisible();
+  await button(page, 'Done').click();
+  await saveCorrection(page, 'Asked Mia');
+  expect(await daysOf(mia)).toMatchObject([{ date: YESTERDAY, workedMin: 480, flags: [] }]);
+});
+
+test('accepting punches that were not counted offers to count them', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  await team.owner.post(`/members/${mia.memberId}`, { active: false });
+  await setTime(at('18:00'));
+  await mia.punch(['clock_in', at('09:00')], ['clock_out', at('17:00')]);
+  await signIn(page, team.owner);
+  await openScreen(page, 'Needs review');
+  await button(page, /^Mia/).click();
+  await button(page, 'Accept').click();
+  const warning = sheet(page, 'Some time stays unpaid');
+  await expect(warning).toContainText('8h 00m more stays unpaid');
+  await button(warning, 'Count it').click();
+  await expectFigures(page, 'Worked: from 0m to 8h 00m');
+  await saveCorrection(page, 'She did work');
+  expect(await daysOf(mia)).toMatchObject([{ workedMin: 480 }]);
+});
+
+test("a second admin's draft shows the first's edit, and is saved only once that is seen", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  const adam = await team.addMember('Adam', 'admin');
+  await mia.punch(...shiftOn(YESTERDAY, '17:00'));
+  await signIn(page, team.owner);
+  await openScreen(page, 'Team');
+  await openDayOf(page, 'Mia', 1);
+  await button(page, 'Correct punches').click();
+  await button(page, /^17:00/).click();
+  await enterTime(page, '16:00');
+  await field(page, 'Reason').fill('Left early');
+
+  const edit = { op: 'edit', punchId: (await punchesOf(mia))[1].id };
+  const changes = [{ ...edit, deviceTime: at('18:00', YESTERDAY) }];
+  await adam.post('/corrections', { memberId: mia.memberId, reason: 'Stayed on', changes });
+  await button(page, 'Save 1 change').click();
+  await expect(page.getByRole('alert')).toContainText(
+    /Changed since you opened this.*Time: 17:00 → 18:00/,
+  );
+  expect(await daysOf(mia)).toMatchObject([{ workedMin: 600 }]);
+  await button(page, 'Keep mine').click();
+  await expectFigures(page, 'Worked: from 10h 00m to 8h 00m');
+  await saveCorrection(page, 'Left early');
+  expect(await daysOf(mia)).toMatchObject([{ workedMin: 480 }]);
+});
+
+test("several days are accepted at once, namesakes are told apart, and one's own are left", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  const [otherMia, adam] = [await team.addMember('Mia'), await team.addMember('Adam', 'admin')];
+  for (const person of [mia, otherMia, adam]) await person.punch(...shiftOn(YESTERDAY, '22:00'));
+  await signIn(page, adam);
+  await openScreen(page, 'Needs review');
+  await button(page, new RegExp(`^Mia \\(${otherMia.email}`)).click();
+  await button(page, 'Correct punches').click();
+  await expect(shown(page, `Mia (${otherMia.email})`)).toBeVisible();
+
+  await openScreen(page, 'Needs review');
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await scan(page, 'Selecting days');
+  await loseNextReply(page, '/review/accept-days');
+  await button(page, 'Accept 2 days').click();
+  await answer(page, 'Accept');
+  await expect(shown(page, '2 days accepted')).toBeVisible();
+  await button(page, /^Adam/).click();
+  await expect(figure(page, 'Flags')).toContainText('an owner or another admin has to accept it');
+  await expect(button(page, 'Accept')).toBeHidden();
+});
+
+test('a change after export is listed with its cause, shows in the history, and is settled', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  await mia.punch(...shiftOn(YESTERDAY, '12:00'));
+  const range = { periodStart: YESTERDAY, periodEnd: YESTERDAY };
+  const { id } = await team.owner.post('/exports', { type: 'attendance', format: 'csv', ...range });
+  await expect.poll(async () => (await team.owner.get(`/exports/${id}`)).state).toBe('done');
+  await mia.punch(['clock_in', at('13:00', YESTERDAY)], ['clock_out', at('16:30', YESTERDAY)]);
+
+  await signIn(page, team.owner);
+  await openScreen(page, 'Needs review');
+  await button(page, /^Mia.*Changed after export: \+3h 30m.*late/i).click();
+  await expectFigures(itemsOf(page, 'History of changes'), 'Worked: from 4h 00m to 7h 30m');
+  await button(page, 'Accept').click();
+  await expect(page.getByRole('alertdialog')).toContainText('(+3h 30m) counts as settled');
+  await answer(page, 'Accept');
+  await expect(itemsOf(page, 'History of changes')).toHaveText([
+    /Change after export settled.*\+3h 30m.*Olive/,
+    /Punches arrived late.*Clock-in at 13:00 received/,
+  ]);
+  expect((await team.owner.get('/review')).count).toBe(0);
+});
+
+test("after a night shift, Today shows today, and leads to the night's hours", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { mia } = await setUpCrew({ server, setTime });
+  await mia.punch(['clock_in', at('22:00', YESTERDAY)], ['clock_out', at('06:00')]);
+  await signIn(page, mia);
+  await openScreen(page, 'Today');
+  await expect(shown(page, 'No punches on this day')).toBeVisible();
+  await button(page, 'Show').click();
+  await expect(shown(page, 'Yesterday')).toBeVisible();
+  await expectFigures(page, 'Worked: 8h 00m');
+});

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { formatDate } from '../../words/format';
+import { describeAnswer, linesOfRequest, pillOfRequest } from '../../words/requests';
+import { TotalsLines } from '../corrections/TotalsPreview';
+import { Banner, Pill, Row, Text } from '../ui';
+
+/** A request for a fix, with the hours before and after while it has a `preview`. `children` are its buttons. */
+export default function RequestItem({ request, punches = [], calendar, names, children }) {
+  const { date, state, reason } = request;
+  const preview = state === 'waiting' ? request.preview : undefined;
+  const named = [...(preview?.punches ?? []), ...punches];
+  // Once approved, the changes are in the day's history.
+  const lines =
+    state === 'approved' ? [] : linesOfRequest(request, named, { calendar, date, ...names });
+  const answer = describeAnswer(request, calendar);
+  return (
+    <View role="group" aria-label={`Request: ${reason}`} style={styles.request}>
+      <Row spread wrap gap={spacing.xs}>
+        <Text variant="strong" style={styles.reason}>
+          “{reason}”
+        </Text>
+        <Pill {...pillOfRequest(request)} />
+      </Row>
+      {lines.length > 0 && <Text variant="detail">{lines.join('\n')}</Text>}
+      {preview?.days?.map((compared) => (
+        <View key={compared.date}>
+          {compared.date !== date && <Text variant="label">{formatDate(compared.date)}</Text>}
+          <TotalsLines isBrief {...compared} siteOf={names.siteOf} />
+        </View>
+      ))}
+      <Banner tone="amber" text={preview?.conflict && `It no longer fits. ${preview.conflict}`} />
+      {answer && <Text>{answer}</Text>}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  request: { gap: spacing.sm },
+  reason: { flexShrink: 1 },
+});

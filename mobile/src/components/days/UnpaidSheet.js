@@ -1,0 +1,19 @@
+import { Button, ListRow, Sheet } from '../ui';
+
+/** Asks before time is given up for good. `flags` are as for FlagsCard; `accept` is Button's props. */
+export default function UnpaidSheet({ detail, flags, accept, onClose }) {
+  return (
+    <Sheet
+      icon="warning-outline"
+      title="Some time stays unpaid"
+      detail={detail}
+      footer={<Button grow variant="caution" title="Accept, and leave it unpaid" {...accept} />}
+      onClose={onClose}
+    >
+      {flags.flatMap(({ flag, mend, ...words }) => [
+        <ListRow key={flag} flat {...words} />,
+        mend && <Button key={`mend ${flag}`} {...mend} />,
+      ])}
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { compareCorrection, flagKindOf, isAdmin, mayVouchFor } from '@team-attendance/rules';
+import { useState } from 'react';
+
+import FlagsCard from '../../components/days/FlagsCard';
+import UnpaidSheet from '../../components/days/UnpaidSheet';
+import { confirm, toast, useAction } from '../../components/ui';
+import { editsThatCount, mendOf } from '../../store/days/mends';
+import { useHours } from '../../store/days/useHours';
+import { acceptableCauses, useAnswers } from '../../store/days/useReview';
+import { useSession } from '../../store/session/SessionContext';
+import { describeCauses, describeSettling } from '../../words/flags';
+import { formatDuration } from '../../words/format';
+
+/** The minutes that counting the punches refused for their time would add. */
+function minutesUncounted({ date, punches }, hours) {
+  const now = Date.now();
+  const { days } = compareCorrection(punches, editsThatCount(punches, now), { date, hours, now });
+  return days ? days[0].after.workedMin - days[0].before.workedMin : 0;
+}
+
+/** A day's flags, each with its mend, and Accept for whoever may. `onMend` gets the mend's `start`. */
+export default function DayFlags({ day, owner, onMend }) {
+  const { member, calendar } = useSession();
+  const hours = useHours(owner.id);
+  const answers = useAnswers();
+  const [isWarning, setIsWarning] = useState(false);
+  const causes = acceptableCauses(day);
+  const kept = `It keeps its ${formatDuration(day.workedMin)} worked`;
+
+  function rowOf(flag) {
+    const ofFlag = causes.filter((cause) => cause.flag === flag);
+    const [cause] = ofFlag;
+    const mend = onMend && flagKindOf(flag).memberMends && mendOf(cause, day, calendar);
+    function onPress() {
+      setIsWarning(false);
+      onMend(mend.start);
+    }
+    return {
+      flag,
+      ...describeCauses(ofFlag, day, calendar),
+      mend: mend && { title: mend.title, onPress },
+    };
+  }
+  const rows = [...new Set(causes.map(({ flag }) => flag))].map(rowOf);
+  const unpaid = rows.filter(({ flag }) => flagKindOf(flag).leavesUnpaid);
+
+  async function acceptShown() {
+    const changed = await answers.accept([{ ...day, memberId: owner.id }]);
+    setIsWarning(false);
+    if (changed > 0) toast('This day has changed. Look at it again.', 'red');
+    else toast('Day accepted');
+  }
+  const acceptUnpaid = useAction(acceptShown);
+  const accept = useAction(async () => {
+    if (unpaid.length > 0) return setIsWarning(true);
+    const text = [`${kept}.`, describeSettling([day])].filter(Boolean).join(' ');
+    if (await confirm({ title: 'Accept this day as it is?', text, confirmTitle: 'Accept' })) {
+      await acceptShown();
+    }
+  });
+
+  function describeUnpaid() {
+    const minutes = hours ? minutesUncounted(day, hours) : 0;
+    const lost = minutes > 0 ? `, and ${formatDuration(minutes)} more stays unpaid` : '';
+    return [`${kept}${lost}.`, describeSettling([day])].filter(Boolean).join(' ');
+  }
+
+  if (rows.length === 0) return null;
+  return (
+    <>
+      <FlagsCard
+        flags={rows}
+        accept={mayVouchFor(member, owner.id) && accept}
+        footnote={
+          isAdmin(member)
+            ? 'This is your own day, so an owner or another admin has to accept it.'
+            : 'Your admins see this too.'
+        }
+      />
+      {isWarning && (
+        <UnpaidSheet
+          detail={describeUnpaid()}
+          flags={unpaid}
+          accept={acceptUnpaid}
+          onClose={() => setIsWarning(false)}
+        />
+      )}
+    </>
+  );
+}

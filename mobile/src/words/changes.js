@@ -1,0 +1,77 @@
+import { describeChange as describeDifference, flagKindOf } from '@team-attendance/rules';
+
+import { describePunch, nameOfPunch } from './flags';
+import { formatTime } from './format';
+
+// A `context` is `{calendar, date, siteOf, vehicleName}`.
+
+/** What differs between two states of a punch, a line each. */
+export function differencesBetween(before, after, { calendar, date, siteOf, vehicleName }) {
+  const wordings = {
+    deviceTime: ['Time', ({ deviceTime }) => formatTime(deviceTime, calendar, date)],
+    siteId: ['Site', ({ siteId }) => siteOf(siteId).name],
+    vehicleId: ['Vehicle', ({ vehicleId }) => vehicleName(vehicleId) ?? 'None'],
+    workType: ['Work type', ({ workType }) => workType ?? 'None'],
+  };
+  return Object.entries(wordings)
+    .filter(([key]) => (before[key] ?? null) !== (after[key] ?? null))
+    .map(([, [noun, word]]) => `${noun}: ${word(before)} → ${word(after)}`);
+}
+
+const WHOLE_PUNCH_VERBS = { add: 'added', void: 'voided', received: 'received' };
+const EDIT_VERBS = { edit: 'corrected', details: 'relabelled', clock_mended: 'counted' };
+
+/** What was done to one punch, in a line. */
+export function describePunchChange({ op, punchType, before, after }, context) {
+  const punch = describePunch({ ...after, type: punchType }, context.calendar, context.date);
+  if (op === 'accept') {
+    return `${punch}: ${after.flags.map((flag) => flagKindOf(flag).title).join(', ')}`;
+  }
+  if (WHOLE_PUNCH_VERBS[op]) {
+    const site = after.siteId ? `, ${context.siteOf(after.siteId).name}` : '';
+    return `${punch} ${WHOLE_PUNCH_VERBS[op]}${site}`;
+  }
+  const differences = before ? differencesBetween(before, after, context) : [];
+  const subject = `${nameOfPunch(punchType)} ${EDIT_VERBS[op] ?? 'changed'}`;
+  return [subject, ...differences].join('. ');
+}
+
+const quoted = (text) => (text ? `“${text}”` : 'none');
+
+/** Each cause of a change to a day: its `title`, and `linesOf(facts)` where it has more to say. */
+const ENTRY_KINDS = {
+  correction: { title: 'Corrected' },
+  punches: { title: 'Punches arrived late' },
+  details: { title: 'Relabelled' },
+  accept: { title: 'Flag accepted' },
+  settled: {
+    title: 'Change after export settled',
+    linesOf: ({ sinceExport }) => [describeDifference(sinceExport)],
+  },
+  hours: { title: 'Standard hours changed' },
+  merge: { title: 'Sites merged' },
+  remeasure: { title: 'Distances measured again' },
+  clock_mended: { title: "Counted once the server's clock was right" },
+  rebuild: { title: 'Counted again after an upgrade' },
+  note: {
+    title: 'Note changed',
+    linesOf: ({ from, to }) => [`Was ${quoted(from)}`, `Now ${quoted(to)}`],
+  },
+  photo_removed: { title: 'Photo removed' },
+  request_asked: { title: 'Fix asked for' },
+  request_approved: { title: 'Request approved' },
+  request_declined: { title: 'Request declined' },
+  request_withdrawn: { title: 'Request withdrawn' },
+};
+
+/** An entry of a day's history as `{title, lines}`. A newer server may send a cause that is not listed. */
+export function describeEntry({ op, facts = {}, changes = [] }, context) {
+  const { title, linesOf } = ENTRY_KINDS[op] ?? {};
+  return {
+    title: op === 'correction' && facts.requestId ? 'Corrected as asked' : (title ?? 'Changed'),
+    lines: [
+      ...changes.map((each) => describePunchChange(each, context)),
+      ...(linesOf?.(facts) ?? []),
+    ],
+  };
+}
