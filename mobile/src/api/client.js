@@ -1,11 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { serverAddress } from '../platform/serverAddress';
+import { isBlockedAsPlainHttp, readServer } from '../platform/serverAddress';
 import { tokenStore } from '../platform/tokenStore';
 import { createClient } from './createClient';
 
 export const client = createClient({
-  baseURL: serverAddress,
+  readServer,
+  isBlockedAsPlainHttp,
   tokenStore,
   isOffline: () => !onlineManager.isOnline(),
 });

@@ -1,9 +1,11 @@
 import { Mutex } from 'async-mutex';
 import axios from 'axios';
 
-import { apiErrorFrom, asFailedWrite, foreignReply, signedOut } from './errors.js';
+import { apiErrorFrom, asFailedWrite, foreignReply, plainHttp, signedOut } from './errors.js';
 
 const TIMEOUT_MS = 15_000;
+// These would have met the first try too. A 403 would not, if that try took the caller's own rights.
+const REFUSALS_OF_THE_BODY = [400, 404, 409, 410];
 
 function bodyOf({ status, data, config }) {
   const expectsJson = status !== 204 && !config.responseType;
@@ -13,105 +15,124 @@ function bodyOf({ status, data, config }) {
 
 /**
  * The app's one HTTP client. Calls resolve with the reply's body and reject with an ApiError.
- * `tokenStore` reads and writes `{userId, token, refreshToken}`; it is read for each call, since
- * another browser tab may have changed it. These options join axios's own:
+ * `readServer()` gives the chosen server, and `tokenStore` reads and writes that server's
+ * `{userId, token, refreshToken}`. A call keeps to the server that it began with, so no token or
+ * body reaches another. Tokens are read for each call, since another browser tab may have changed
+ * them. These options join axios's own:
  *
+ * - `server` sends the call to another than the chosen one.
  * - `anonymous` sends no token, and `asUser` refuses to go out under anyone else's sign-in.
  * - `repeatable` marks a write that is harmless twice. With no answer, it is sent again to find out.
  * - `savesNothing` marks a POST that is no write, so that its failure is not "may have been saved".
  */
-export function createClient({ tokenStore, isOffline = () => false, ...axiosOptions }) {
+export function createClient({
+  tokenStore,
+  readServer = async () => ({}),
+  isOffline = () => false,
+  isBlockedAsPlainHttp = () => false,
+  ...axiosOptions
+}) {
   const http = axios.create({ timeout: TIMEOUT_MS, ...axiosOptions });
   const tokenWrites = new Mutex();
   const refreshes = new Map();
   const failureListeners = new Set();
   let onExpired = () => {};
 
-  const send = (config, tokens) =>
+  const send = ({ address }, config, tokens) =>
     http
       .request({
         ...config,
+        ...(address && { baseURL: address }),
         headers: { ...config.headers, ...(tokens && { Authorization: `Bearer ${tokens.token}` }) },
       })
-      .then(bodyOf, (error) => Promise.reject(apiErrorFrom(error)));
+      .then(bodyOf, (error) => {
+        throw !error.response && isBlockedAsPlainHttp(address) ? plainHttp() : apiErrorFrom(error);
+      });
 
-  async function tokensOf(userId) {
-    const tokens = await tokenStore.read();
+  async function tokensOf(server, userId) {
+    const tokens = await tokenStore.read(server);
     if (tokens && (!userId || tokens.userId === userId)) return tokens;
     if (userId) onExpired(userId);
     throw signedOut();
   }
 
   // A sign-out or a new sign-in during the refresh must not be overwritten by its reply.
-  const replaceTokens = (old, next) =>
+  const replaceTokens = (server, old, next) =>
     tokenWrites.runExclusive(async () => {
-      const stored = await tokenStore.read();
-      if (stored?.refreshToken === old.refreshToken) await tokenStore.write(next);
+      const stored = await tokenStore.read(server);
+      if (stored?.refreshToken === old.refreshToken) await tokenStore.write(next, server);
     });
 
-  async function renew(old) {
-    const stored = await tokensOf(old.userId);
+  async function renew(server, old) {
+    const stored = await tokensOf(server, old.userId);
     if (stored.token !== old.token) return stored;
     const data = { refreshToken: old.refreshToken };
     // Only our server's own word ends a sign-in: a gateway in front of it can answer 401 too.
-    const next = await send({ method: 'post', url: '/auth/refresh', data }).catch((error) =>
-      error.code === 'invalid_token' ? null : Promise.reject(error),
+    const next = await send(server, { method: 'post', url: '/auth/refresh', data }).catch(
+      (error) => (error.code === 'invalid_token' ? null : Promise.reject(error)),
     );
     if (next && !next.refreshToken) throw foreignReply();
-    await replaceTokens(old, next);
-    return tokensOf(old.userId);
+    await replaceTokens(server, old, next);
+    return tokensOf(server, old.userId);
   }
 
-  function renewOnce(old) {
+  function renewOnce(server, old) {
     if (!refreshes.has(old.token)) {
       refreshes.set(
         old.token,
-        renew(old).finally(() => refreshes.delete(old.token)),
+        renew(server, old).finally(() => refreshes.delete(old.token)),
       );
     }
     return refreshes.get(old.token);
   }
 
-  async function request({ anonymous, asUser, ...config }) {
-    if (anonymous) return send(config);
-    const tokens = await tokensOf(asUser);
+  async function request(server, { anonymous, asUser, ...config }) {
+    if (anonymous) return send(server, config);
+    const tokens = await tokensOf(server, asUser);
     try {
-      return await send(config, tokens);
+      return await send(server, config, tokens);
     } catch (error) {
       if (error.status !== 401) throw error;
-      return send(config, await renewOnce(tokens));
+      return send(server, config, await renewOnce(server, tokens));
     }
   }
 
-  async function write({ repeatable, savesNothing, ...config }) {
+  async function write(server, { repeatable, savesNothing, ...config }) {
     const wasOffline = isOffline();
     try {
-      return await request(config);
+      return await request(server, config);
     } catch (error) {
       if (savesNothing || (wasOffline && isOffline())) throw error;
       const failure = asFailedWrite(error);
       if (!repeatable || !failure.mayBeSaved) throw failure;
-      return request(config).catch((again) => Promise.reject(again.status ? again : failure));
+      return request(server, config).catch((again) => {
+        throw REFUSALS_OF_THE_BODY.includes(again.status) ? again : failure;
+      });
     }
   }
 
-  function announce(error) {
-    failureListeners.forEach((listener) => listener(error));
-    throw error;
+  async function call(how, { server, ...config }) {
+    try {
+      return await how(server ?? (await readServer()), config);
+    } catch (error) {
+      failureListeners.forEach((listener) => listener(error, config));
+      throw error;
+    }
   }
 
   return {
-    get: (url, config) => request({ ...config, method: 'get', url }).catch(announce),
-    post: (url, data = {}, config) =>
-      write({ ...config, method: 'post', url, data }).catch(announce),
-    /** `listener(error)` hears of every failed call. Returns a function that stops it. */
+    get: (url, config) => call(request, { ...config, method: 'get', url }),
+    post: (url, data = {}, config) => call(write, { ...config, method: 'post', url, data }),
+    readServer,
+    readTokens: async () => tokenStore.read(await readServer()),
+    setTokens: (tokens) =>
+      tokenWrites.runExclusive(async () => tokenStore.write(tokens, await readServer())),
+    /** `listener(userId)` hears when that user's sign-in turns out to have ended. */
+    onExpired: (listener) => (onExpired = listener),
+    /** `listener(error, config)` hears of every failed call. Returns a function that stops it. */
     onFailure(listener) {
       failureListeners.add(listener);
       return () => failureListeners.delete(listener);
     },
-    readTokens: () => tokenStore.read(),
-    setTokens: (tokens) => tokenWrites.runExclusive(() => tokenStore.write(tokens)),
-    /** `listener(userId)` hears when that user's sign-in turns out to have ended. */
-    onExpired: (listener) => (onExpired = listener),
   };
 }

@@ -20,6 +20,12 @@ export const foreignReply = () =>
 
 export const signedOut = () => new ApiError('signed_out', 'Sign in again to go on.');
 
+export const plainHttp = () =>
+  new ApiError(
+    'plain_http',
+    'The server’s address starts with http, and this app only reaches https. Use the address in a browser, or ask whoever runs the server to turn on https.',
+  );
+
 const UNANSWERED = {
   offline: 'No answer came, so this may have been saved. Try again with a signal to find out.',
   server_error: 'The server has a problem, and this may have been saved. Try again to find out.',

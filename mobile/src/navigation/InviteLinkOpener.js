@@ -1,25 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { isAdmin } from '@team-attendance/rules';
+import { useEffect, useEffectEvent } from 'react';
 
-import { toast } from '../components/ui';
-import { useCanChangeTeam } from '../store/online/useCanChangeTeam';
-import { useInviteLink } from '../store/session/InviteLinkContext';
+import { explainFailure, toast } from '../components/ui';
+import { useInvitePreview } from '../store/online/useInvitePreview';
+import { useOpenedLink } from '../store/session/OpenedLinkContext';
 import { useSession } from '../store/session/SessionContext';
+
+function wordsOnOwnTeam(member, { name }) {
+  if (isAdmin(member)) return [`This link works: it lets anyone join ${name}`];
+  if (member.active) return [`You are already in ${name}`];
+  return [`Only an admin can bring you back into ${name}`, 'red'];
+}
 
 /** Answers an invite link opened by someone who has a team already. Most of them just want Home. */
 export default function InviteLinkOpener() {
   const navigation = useNavigation();
-  const { org } = useSession();
-  const { forget } = useInviteLink();
-  const canChangeTeam = useCanChangeTeam();
+  const { member, org } = useSession();
+  const { code, forget } = useOpenedLink();
+  const { data, error } = useInvitePreview(code);
+  const isAnswered = Boolean(data || error);
 
+  const answer = useEffectEvent(() => {
+    if (data && !data.isSameTeam) return navigation.navigate('JoinTeam');
+    if (data) toast(...wordsOnOwnTeam(member, org));
+    else toast(`That invite could not be used. ${explainFailure(error)}`, 'red');
+    return forget();
+  });
   useEffect(() => {
-    if (canChangeTeam) navigation.navigate('JoinTeam');
-    if (canChangeTeam === false) {
-      toast(`You are already in ${org.name}`);
-      forget();
-    }
-  }, [canChangeTeam, navigation, org.name, forget]);
+    if (isAnswered) answer();
+  }, [isAnswered]);
 
   return null;
 }

@@ -2,16 +2,17 @@ import { lazy } from 'react';
 
 import { Deferred } from '../components/ui';
 import SignInScreen from '../screens/entry/SignInScreen';
-import { InviteLinkProvider } from '../store/session/InviteLinkContext';
+import { OpenedLinkProvider } from '../store/session/OpenedLinkContext';
 import { useSession } from '../store/session/SessionContext';
+import SignOutForLink from './SignOutForLink';
 import TeamNavigator from './TeamNavigator';
 
 const JoinOrCreateScreen = lazy(() => import('../screens/entry/JoinOrCreateScreen'));
 
 export default function Root() {
-  const { phase, member, org } = useSession();
+  const { phase, user, member, org } = useSession();
   return (
-    <InviteLinkProvider>
+    <OpenedLinkProvider>
       {phase === 'signed_out' && <SignInScreen />}
       {phase === 'no_team' && (
         <Deferred>
@@ -19,6 +20,7 @@ export default function Root() {
         </Deferred>
       )}
       {phase === 'ready' && <TeamNavigator key={member.id} member={member} org={org} />}
-    </InviteLinkProvider>
+      {user && <SignOutForLink />}
+    </OpenedLinkProvider>
   );
 }

@@ -4,7 +4,10 @@ const KEY = 'tokens';
 // Background sync reads the tokens while an iPhone is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** Each server's own tokens. Those of an unknown server are sent nowhere. */
 export const tokenStore = {
-  read: async () => JSON.parse(await SecureStore.getItemAsync(KEY, OPTIONS)),
-  write: (tokens) => SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS),
+  read: async ({ address, scope }) =>
+    address && JSON.parse(await SecureStore.getItemAsync(scope + KEY, OPTIONS)),
+  write: (tokens, { scope }) =>
+    SecureStore.setItemAsync(scope + KEY, JSON.stringify(tokens), OPTIONS),
 };

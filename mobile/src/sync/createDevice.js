@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { fields } from '@team-attendance/rules';
+import { fields, Refusal } from '@team-attendance/rules';
 
+import * as changes from './accountChanges.js';
 import { createEngine } from './createEngine.js';
 import { createObservable } from './observable.js';
 import { wipeSavedCopies } from './savedCopy.js';
@@ -11,11 +12,11 @@ const USER_KEY = 'signed-in-user';
 
 /**
  * Who is signed in on this phone, and their engine (see `createEngine`).
- * Its state is `{loaded, user, engine, signInExpired}`.
+ * Its state is `{loaded, server, user, engine, signInExpired}`. `storage` is the chosen server's own.
  */
 export function createDevice({ storage, calls, ...engineParts }) {
   const state = createObservable(
-    { loaded: false, user: null, engine: null, signInExpired: false },
+    { loaded: false, server: null, user: null, engine: null, signInExpired: false },
     (error) => engineParts.onSyncFailure(error, 'listener'),
   );
   const turns = new Mutex();
@@ -26,19 +27,19 @@ export function createDevice({ storage, calls, ...engineParts }) {
     return engine;
   }
 
-  async function pullOrThrow(engine) {
-    const error = await engine.pull();
-    if (error) throw error;
-  }
+  // The scope tells a widget's taps from those of the same account on a copy of the server.
+  const showUser = (user, server = state.get().server) => user && { ...user, scope: server?.scope };
 
   /** Reads the phone's storage: at launch, and again when another tab has written to it. */
   const load = () =>
     turns.runExclusive(async () => {
+      const server = await calls.readServer();
       const user = readJson(await storage.get(USER_KEY));
       const current = state.get();
       if (current.engine && current.user.id === user?.id) return current.engine.load();
       await current.engine?.stop();
-      state.set({ loaded: true, user, engine: user && (await loadEngine(user.id)) });
+      const engine = user && (await loadEngine(user.id));
+      state.set({ loaded: true, server, user: showUser(user, server), engine });
     });
 
   async function wipe(leavingUserId) {
@@ -55,24 +56,27 @@ export function createDevice({ storage, calls, ...engineParts }) {
     await wipe(signInExpired ? null : user?.id);
   }
 
-  async function enter(tokens, email) {
+  async function enter({ email, ...tokens }, onEntering) {
     await wipe(null);
     await calls.setTokens(tokens);
-    const user = { id: tokens.userId, email: fields.email(email) };
+    const user = { id: tokens.userId, email: fields.accountEmail(email) };
     const engine = await loadEngine(user.id);
     try {
-      await pullOrThrow(engine);
+      await changes.pullOrThrow(engine);
       await storage.set(USER_KEY, JSON.stringify(user));
     } catch (error) {
       await engine.stop();
       throw error;
     }
-    state.set({ user, engine, signInExpired: false });
+    onEntering?.();
+    state.set({ user: showUser(user), engine, signInExpired: false });
     engine.sync();
   }
 
-  const signIn = (credentials) =>
-    turns.runExclusive(async () => enter(await calls.signIn(credentials), credentials.email));
+  const enterBy = (call) => (credentials) =>
+    turns.runExclusive(async () =>
+      enter({ ...(await call(credentials)), email: credentials.email }),
+    );
 
   // If an earlier try made the account but lost the reply, the same password signs in to it.
   const signUpOrIn = (credentials) =>
@@ -81,8 +85,13 @@ export function createDevice({ storage, calls, ...engineParts }) {
       return calls.signIn(credentials).catch(() => Promise.reject(error));
     });
 
-  const signUp = (credentials) =>
-    turns.runExclusive(async () => enter(await signUpOrIn(credentials), credentials.email));
+  /** Resolves with the account's address. `onEntering()` runs just before the user is signed in. */
+  const recover = (proof, onEntering) =>
+    turns.runExclusive(async () => {
+      const reply = await calls.recover(proof);
+      await enter(reply, onEntering);
+      return reply.email;
+    });
 
   const signOut = () =>
     turns.runExclusive(async () => {
@@ -104,19 +113,43 @@ export function createDevice({ storage, calls, ...engineParts }) {
       .catch(() => {}),
   );
 
-  /** Resolves only once the team's settings, sites and vehicles are saved for use offline. */
-  const changeTeam = (name) => async (body) => {
-    const { user, engine } = state.get();
-    const reply = await calls.as(user.id)[name](body);
-    await pullOrThrow(engine);
-    return reply;
-  };
+  /** `store()` makes another server the chosen one. The outboxes of each stay where they are. */
+  const changeServer = (store) =>
+    turns.runExclusive(async () => {
+      if (state.get().user)
+        throw new Refusal('signed_in', 'Sign out before you change the server.');
+      await store();
+      state.set({ server: await calls.readServer(), signInExpired: false });
+    });
+
+  const signedIn = () => ({
+    engine: state.get().engine,
+    calls: calls.accountOf(state.get().user.id),
+  });
 
   // In turn, so that a call refused with the old tokens cannot sign out before the new ones are saved.
   const setPassword = (passwords) =>
     turns.runExclusive(async () =>
-      calls.setTokens(await calls.as(state.get().user.id).setPassword(passwords)),
+      calls.setTokens(await changes.setPassword(signedIn(), passwords)),
     );
+
+  /** Resolves with the address as it was stored. */
+  const setEmail = (credentials) =>
+    turns.runExclusive(async () => {
+      const { user } = await signedIn().calls.setEmail(credentials);
+      await storage.set(USER_KEY, JSON.stringify(user));
+      state.set({ user: showUser(user) });
+      await state.get().engine.pull();
+      return user.email;
+    });
+
+  // In turn, so that the end of this sign-in is not taken for an expiry.
+  const deleteAccount = (password) =>
+    turns.runExclusive(async () => {
+      await changes.deleteAccount(signedIn(), password);
+      await leave(false);
+      await calls.setTokens(null);
+    });
 
   /** The signed-in user's engine, or null. For widgets and background work, which have no screen. */
   async function openEngine() {
@@ -129,12 +162,17 @@ export function createDevice({ storage, calls, ...engineParts }) {
     subscribe: state.subscribe,
     load,
     openEngine,
-    signIn,
-    signUp,
+    changeServer,
+    signIn: enterBy(calls.signIn),
+    signUp: enterBy(signUpOrIn),
+    recover,
     signOut,
     setPassword,
-    createTeam: changeTeam('createTeam'),
-    joinTeam: changeTeam('joinTeam'),
-    discardTeam: changeTeam('discardTeam'),
+    setEmail,
+    deleteAccount,
+    createTeam: (team) => changes.createTeam(signedIn(), team),
+    joinTeam: (invite) => changes.joinTeam(signedIn(), invite),
+    leaveTeam: () => changes.leaveTeam(signedIn()),
+    discardTeam: () => changes.discardTeam(signedIn()),
   };
 }

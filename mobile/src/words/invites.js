@@ -5,9 +5,6 @@ import { formatDateTime, formatSpan } from './format';
 /** Cleaned first and cut second, so that a pasted link or message gives its code. */
 export const codeIn = (typed) => cleanCode(typed).slice(0, CODE_LENGTH);
 
-/** The code in a web or app-scheme invite link; '' for any other address. */
-export const codeInLink = (url) => codeIn(/\/join\/([\w-]+)/i.exec(url ?? '')?.[1] ?? '');
-
 export const describeUsage = ({ useCount }) => (useCount ? `${useCount} joined` : 'Not used yet');
 
 /** Pill props. `state` is the server's, since a phone's clock may be wrong. */
@@ -19,10 +16,21 @@ export function describeInvite({ state, expiresAt }, now) {
   return { text: `${formatSpan(left > 2 * DAY ? left + HOUR : left)} left`, tone: 'green' };
 }
 
+const codeLines = ({ code, expiresAt }, link, calendar) => [
+  `Code: ${groupCode(code)}`,
+  `Valid until ${formatDateTime(expiresAt, calendar)}.`,
+  link,
+];
+
 export const inviteMessage = ({ invite, teamName, link, calendar }) =>
-  [
-    `Join ${teamName} on Team Attendance.`,
-    `Code: ${groupCode(invite.code)}`,
-    `Valid until ${formatDateTime(invite.expiresAt, calendar)}.`,
-    link,
-  ].join('\n');
+  [`Join ${teamName} on Team Attendance.`, ...codeLines(invite, link, calendar)].join('\n');
+
+export const signInCodeMessage = (given, calendar) =>
+  ['Choose a new password for Team Attendance.', ...codeLines(given, given.link, calendar)].join(
+    '\n',
+  );
+
+/** What a member is told of a sign-in code that was made for their account. */
+export const describeSignInCode = ({ issuerName, issuedAt, usedAt }, calendar) =>
+  `${issuerName} made a sign-in code for you on ${formatDateTime(issuedAt, calendar)}. ` +
+  (usedAt ? `It was used on ${formatDateTime(usedAt, calendar)}.` : 'It has not been used.');

@@ -21,3 +21,5 @@ export function describeRole({ active, role }) {
   const { text, tone } = active ? ROLE_WORDS[role] : { text: 'Deactivated', tone: 'red' };
   return { text, tone };
 }
+
+export const addressOf = ({ email }) => email ?? 'Account deleted';

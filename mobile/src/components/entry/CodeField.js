@@ -13,16 +13,23 @@ const LABEL = 'Invite code';
 const validate = (code) =>
   code.length === CODE_LENGTH || `Enter all ${CODE_LENGTH} letters and digits of the code.`;
 
-/** A whole code that is pasted after a wrong one replaces it. */
-function codeAfter(previous, typed) {
-  const added = typed.startsWith(previous) ? codeIn(typed.slice(previous.length)) : '';
-  return added.length === CODE_LENGTH ? added : codeIn(typed);
+/** A whole code that is pasted replaces the one there, and so does any typing after a refused one. */
+function codeAfter(previous, typed, isRefused) {
+  const isAddedTo = typed.startsWith(previous) || typed.endsWith(previous);
+  const added = isAddedTo ? codeIn(typed.replace(previous, '')) : '';
+  return added.length === CODE_LENGTH || (isRefused && added) ? added : codeIn(typed);
 }
 
-export default function CodeField({ control, onFilled }) {
+/** `onType(text)` gets what was typed or pasted, as it came. */
+export default function CodeField({ control, isRefused, onType, onFilled }) {
   const boxes = useRef(null);
   const { field, fieldState } = useController({ control, name: 'code', rules: { validate } });
   useEffect(() => boxes.current.setValue(field.value), [field.value]);
+
+  function change(typed) {
+    field.onChange(codeAfter(field.value, typed, isRefused));
+    onType(typed.startsWith(field.value) ? typed.slice(field.value.length) : typed);
+  }
 
   return (
     <Field
@@ -42,7 +49,7 @@ export default function CodeField({ control, onFilled }) {
           'aria-label': LABEL,
           maxLength: undefined,
           value: field.value,
-          onChangeText: (typed) => field.onChange(codeAfter(field.value, typed)),
+          onChangeText: change,
           onSubmitEditing: onFilled,
           enterKeyHint: 'next',
           autoCapitalize: 'characters',

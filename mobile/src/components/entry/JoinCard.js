@@ -1,12 +1,30 @@
+import { useWatch } from 'react-hook-form';
+
 import { Banner, Button, Card, useSubmit } from '../ui';
 import CodeField from './CodeField';
+import InviteNotice from './InviteNotice';
 import NameField from './NameField';
 
-export default function JoinCard({ form, onJoin }) {
+/** `linkCode` is the code that came by link, and `preview` the query about it. */
+export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
   const { submit, busy, error } = useSubmit(form, onJoin);
+  const isFromLink = useWatch({ control: form.control, name: 'code' }) === linkCode;
+  const refusal = form.formState.errors.root?.type ?? (isFromLink && preview.error?.code);
+
+  function onType(typed) {
+    form.clearErrors('root');
+    onPaste(typed);
+  }
+
   return (
     <Card title="Join your crew" detail="Ask your foreman for the invite code.">
-      <CodeField control={form.control} onFilled={() => form.setFocus('displayName')} />
+      {isFromLink && <InviteNotice code={linkCode} preview={preview} />}
+      <CodeField
+        control={form.control}
+        isRefused={refusal === 'not_found' || refusal === 'expired'}
+        onType={onType}
+        onFilled={() => form.setFocus('displayName')}
+      />
       <NameField
         control={form.control}
         hint="As it should appear on timesheets."

@@ -1,22 +1,15 @@
 import { groupCode } from '@team-attendance/rules';
 
-import { copyText } from '../../platform/clipboard';
-import { shareText } from '../../platform/shareText';
 import { formatDateTime } from '../../words/format';
 import { describeUsage, inviteMessage } from '../../words/invites';
-import { Banner, Button, confirm, Heading, ListRow, Sheet, toast, useAction } from '../ui';
+import { Banner, Button, confirm, Heading, ListRow, Sheet, useAction } from '../ui';
 import InviteTicket from './InviteTicket';
+import ShareButtons from './ShareButtons';
 
 export default function InviteSheet({ invite, link, teamName, calendar, onRevoke, onClose }) {
   const isActive = invite.state === 'active';
   const message = inviteMessage({ invite, teamName, link, calendar });
 
-  async function copy() {
-    if (await copyText(message)) toast('Invite copied. Paste it into a message.');
-    else toast('Could not copy. Select the code instead.', 'red');
-  }
-  const copying = useAction(copy);
-  const sharing = useAction(async () => (await shareText(message)) || copy());
   const revoking = useAction(async () => {
     const agreed = await confirm({
       title: `Revoke ${groupCode(invite.code)}?`,
@@ -32,14 +25,7 @@ export default function InviteSheet({ invite, link, teamName, calendar, onRevoke
       title={isActive ? 'Invite your crew' : groupCode(invite.code)}
       icon="ticket-outline"
       onClose={onClose}
-      footer={
-        isActive && (
-          <>
-            <Button grow variant="secondary" icon="copy-outline" title="Copy" {...copying} />
-            <Button grow icon="share-outline" title="Share" {...sharing} />
-          </>
-        )
-      }
+      footer={isActive && <ShareButtons noun="Invite" message={message} />}
     >
       {isActive ? (
         <InviteTicket

@@ -8,7 +8,7 @@ import QrCode from './QrCode';
 const QR_SIZE = 168;
 
 /** What a foreman holds up for the crew to type or scan. */
-export default function InviteTicket({ code, link, validUntil }) {
+export default function InviteTicket({ code, link, noun = 'invite', validUntil }) {
   return (
     <Hero style={styles.ticket}>
       <Text
@@ -21,7 +21,7 @@ export default function InviteTicket({ code, link, validUntil }) {
       >
         {groupCode(code)}
       </Text>
-      <View accessible role="img" aria-label="QR code of the invite link" style={styles.qr}>
+      <View accessible role="img" aria-label={`QR code of the ${noun} link`} style={styles.qr}>
         <QrCode text={link} size={QR_SIZE} />
       </View>
       <Text color={colors.onDarkDetail} centered>

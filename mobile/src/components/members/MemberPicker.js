@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { describeRole } from '../../words/roles';
+import { addressOf, describeRole } from '../../words/roles';
 import { EmptyState, ListRow, Pill, QueryState, SearchField, Sheet } from '../ui';
 import { findMembers, NOBODY_MATCHES } from './findMembers';
 
@@ -18,7 +18,7 @@ export default function MemberPicker({ query, chosenIds, onPick, ...sheet }) {
         {...(chosenIds && { role: 'checkbox', 'aria-checked': isChosen })}
         avatar={member.displayName}
         title={member.displayName}
-        detail={member.email}
+        detail={addressOf(member)}
         trailing={!member.active && <Pill {...describeRole(member)} />}
         selected={isChosen}
         onPress={() => onPick(member.id)}

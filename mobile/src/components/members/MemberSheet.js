@@ -1,15 +1,15 @@
 import { fields, ROLES } from '@team-attendance/rules';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
-import { ROLE_WORDS } from '../../words/roles';
-import { Button, Chips, FormSheet, Text, TextField, useAction } from '../ui';
+import { addressOf, ROLE_WORDS } from '../../words/roles';
+import { Button, Chips, FormSheet, Text, TextField, useAction, useLiveForm } from '../ui';
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].text }));
 
 /** `editable` lists the fields that the viewer may change. Only changed ones are saved. */
-export default function MemberSheet({ member, editable, onSave, onSetActive, onClose }) {
-  const form = useForm({ defaultValues: { displayName: member.displayName, role: member.role } });
+export default function MemberSheet({ member, editable, onSave, onSetActive, onClose, children }) {
+  const form = useLiveForm({ displayName: member.displayName, role: member.role });
   const { field: role } = useController({ control: form.control, name: 'role' });
   const changesIn = (values) => changesBetween(form.formState.defaultValues, values);
   const toggling = useAction(() => onSetActive(!member.active, changesIn(form.getValues())));
@@ -18,7 +18,7 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
     <FormSheet
       form={form}
       title={member.displayName}
-      detail={member.email}
+      detail={addressOf(member)}
       onSave={(values) => onSave(changesIn(values))}
       onClose={onClose}
     >
@@ -41,7 +41,8 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
           <Text variant="detail">{ROLE_WORDS[role.value].can}</Text>
         </>
       )}
-      {editable.includes('active') && (
+      {children}
+      {editable.includes('active') && member.email !== null && (
         <Button
           variant={member.active ? 'caution' : 'secondary'}
           icon={member.active ? 'person-remove-outline' : 'person-add-outline'}

@@ -6,7 +6,7 @@ import Button from './Button';
 import Card from './Card';
 import Text from './Text';
 
-/** Shown through `confirm`. */
+/** Shown through `confirm`. With `cancelTitle: null` it only tells. */
 export default function Dialog({
   title,
   text,
@@ -35,7 +35,9 @@ export default function Dialog({
             variant={danger ? 'danger' : 'primary'}
             onPress={() => answer(true)}
           />
-          <Button title={cancelTitle} variant="secondary" onPress={() => answer(false)} />
+          {cancelTitle && (
+            <Button title={cancelTitle} variant="secondary" onPress={() => answer(false)} />
+          )}
         </View>
       </Card>
     </ScrollView>

@@ -3,18 +3,25 @@ import Button from './Button';
 import Sheet from './Sheet';
 import { useSubmit } from './useSubmit';
 
-/** A sheet for a react-hook-form `form`. It closes once `onSave(values)` has succeeded. */
-export default function FormSheet({ form, saveTitle = 'Save', onSave, onClose, ...props }) {
+/** A sheet for a react-hook-form `form`. It closes once `onSave(values)` has succeeded, unless that gives false. */
+export default function FormSheet({ form, saveTitle = 'Save', danger, onSave, onClose, ...props }) {
   const { submit, busy, error } = useSubmit(form, async (values) => {
-    await onSave(values);
-    onClose();
+    if ((await onSave(values)) !== false) onClose();
   });
   return (
     <Sheet
       dirty={form.formState.isDirty}
       onClose={onClose}
       header={<Banner tone="red" text={error} />}
-      footer={<Button grow title={saveTitle} busy={busy} onPress={submit} />}
+      footer={
+        <Button
+          grow
+          variant={danger ? 'danger' : 'primary'}
+          title={saveTitle}
+          busy={busy}
+          onPress={submit}
+        />
+      }
       {...props}
     />
   );

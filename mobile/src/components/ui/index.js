@@ -41,5 +41,6 @@ export { ScreenContext } from './ScreenContext';
 export { SIGNED_KEYPAD } from './signedKeypad';
 export { useAction } from './useAction';
 export { useLeaveGuard } from './useLeaveGuard';
+export { useLiveForm } from './useLiveForm';
 export { useRoom } from './useRoom';
 export { useSubmit } from './useSubmit';

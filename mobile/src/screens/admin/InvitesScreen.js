@@ -14,12 +14,13 @@ import {
   useAction,
 } from '../../components/ui';
 import { useMinute } from '../../store/offline/useMinute';
-import { inviteLinkOf, useInviteRevoking, useInvites } from '../../store/online/useInvites';
+import { useInviteRevoking, useInvites } from '../../store/online/useInvites';
 import { useSession } from '../../store/session/SessionContext';
 import { describeInvite, describeUsage } from '../../words/invites';
+import { webLinkOf } from '../../words/links';
 
 export default function InvitesScreen() {
-  const { org, calendar } = useSession();
+  const { server, org, calendar } = useSession();
   const { query, create } = useInvites(useIsFocused());
   const { revoke } = useInviteRevoking();
   const [openId, setOpenId] = useState(null);
@@ -66,7 +67,7 @@ export default function InvitesScreen() {
       {opened && (
         <InviteSheet
           invite={opened}
-          link={inviteLinkOf(opened)}
+          link={webLinkOf({ kind: 'join', code: opened.code, address: server.address })}
           teamName={org.name}
           calendar={calendar}
           onRevoke={revokeOpened}

@@ -1,9 +1,11 @@
-import { editableMemberFields } from '@team-attendance/rules';
+import { editableMemberFields, isAdmin, mayGiveSignInCode } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import { findMembers, NOBODY_MATCHES } from '../../components/members/findMembers';
 import MemberSheet from '../../components/members/MemberSheet';
+import SignInCodeSheet from '../../components/members/SignInCodeSheet';
 import {
+  Button,
   confirm,
   EmptyState,
   Figures,
@@ -13,15 +15,24 @@ import {
   Pill,
   SearchField,
   toast,
+  useAction,
 } from '../../components/ui';
 import { useInviteRevoking } from '../../store/online/useInvites';
-import { useMemberChange, useMembers } from '../../store/online/useMembers';
+import {
+  useLiveMembers,
+  useMemberChange,
+  useMemberNames,
+  useSignInCodes,
+} from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
-import { describeRole } from '../../words/roles';
+import { addressOf, describeRole } from '../../words/roles';
 
 export default function MembersScreen() {
-  const { member: me } = useSession();
-  const query = useMembers({ refetchOnMount: 'always' });
+  const { member: me, calendar } = useSession();
+  const query = useLiveMembers();
+  const nameOf = useMemberNames();
+  const giveSignInCode = useSignInCodes();
+  const [givenCode, setGivenCode] = useState(null);
   const change = useMemberChange();
   const { listLive, revoke } = useInviteRevoking();
   const [search, setSearch] = useState('');
@@ -29,6 +40,20 @@ export default function MembersScreen() {
   const members = query.data ?? [];
   const active = members.filter((member) => member.active);
   const opened = members.find(({ id }) => id === openId);
+
+  const givingCode = useAction(async () => setGivenCode(await giveSignInCode(openId)));
+
+  /** Resolves with false if the owner thinks better of it. */
+  async function save(changes) {
+    const question = {
+      title: `Make ${nameOf(openId)} an owner?`,
+      text: 'An owner can change every setting and role, and can demote or deactivate you.',
+      confirmTitle: 'Make owner',
+      danger: true,
+    };
+    if (changes.role === 'owner' && !(await confirm(question))) return false;
+    return change(openId, changes);
+  }
 
   async function offerToRevokeCodes() {
     const live = await listLive();
@@ -46,13 +71,13 @@ export default function MembersScreen() {
 
   async function setActive(isActive, otherChanges) {
     const question = {
-      title: `Deactivate ${opened.displayName}?`,
+      title: `Deactivate ${nameOf(openId)}?`,
       text: 'Their hours are kept. They can finish an open shift, but not start another.',
       confirmTitle: 'Deactivate',
       danger: true,
     };
     if (!isActive && !(await confirm(question))) return;
-    await change(openId, { ...otherChanges, active: isActive });
+    if (!(await save({ ...otherChanges, active: isActive }))) return;
     setOpenId(null);
     toast(`${opened.displayName} is ${isActive ? 'active again' : 'deactivated'}`);
     if (!isActive && openId !== me.id) await offerToRevokeCodes();
@@ -62,7 +87,7 @@ export default function MembersScreen() {
     <ListRow
       avatar={member.displayName}
       title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
-      detail={member.email}
+      detail={addressOf(member)}
       trailing={<Pill {...describeRole(member)} />}
       onPress={editableMemberFields(me, member).length > 0 ? () => setOpenId(member.id) : undefined}
     />
@@ -75,7 +100,7 @@ export default function MembersScreen() {
           onDark
           figures={{
             Active: active.length,
-            Admins: active.filter(({ role }) => role !== 'member').length,
+            Admins: active.filter(isAdmin).length,
             Deactivated: members.length - active.length,
           }}
         />
@@ -96,10 +121,27 @@ export default function MembersScreen() {
         <MemberSheet
           member={opened}
           editable={editableMemberFields(me, opened)}
-          onSave={(changes) => change(openId, changes)}
+          onSave={save}
           onSetActive={setActive}
           onClose={() => setOpenId(null)}
-        />
+        >
+          {mayGiveSignInCode(me, opened) && (
+            <Button
+              variant="secondary"
+              icon="key-outline"
+              title="Give a sign-in code"
+              {...givingCode}
+            />
+          )}
+          {givenCode && (
+            <SignInCodeSheet
+              given={givenCode}
+              name={nameOf(openId)}
+              calendar={calendar}
+              onClose={() => setGivenCode(null)}
+            />
+          )}
+        </MemberSheet>
       )}
     </ListScreen>
   );

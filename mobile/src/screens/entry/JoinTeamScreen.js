@@ -1,28 +1,30 @@
-import { isOnTheClock } from '@team-attendance/rules';
 import { useEffect } from 'react';
 
 import JoinCard from '../../components/entry/JoinCard';
-import { Banner, confirm, EmptyState, Screen, toast } from '../../components/ui';
-import { useOutbox } from '../../store/offline/useOutbox';
-import { useOwnStatus } from '../../store/offline/useOwnTime';
-import { useInviteLink } from '../../store/session/InviteLinkContext';
+import { Banner, confirm, EmptyState, explainFailure, Screen, toast } from '../../components/ui';
+import { useAccount } from '../../store/online/useAccount';
+import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
+import { leavingQuestion } from '../../words/leaving';
+import { useFinishFirst } from './useFinishFirst';
 import { useJoinForm } from './useJoinForm';
+import WaysIn from './WaysIn';
 
-/** For a deactivated member, and for someone who created a team when they meant to join one. */
+/** Moves to another team. An account is in one at a time, so an active member leaves theirs on the way. */
 export default function JoinTeamScreen({ navigation }) {
-  const { member, org, discardTeam } = useSession();
-  const { status, overdueSince } = useOwnStatus();
-  const { waiting } = useOutbox();
-  const link = useInviteLink();
-  const { form, join } = useJoinForm(member.displayName);
+  const { member, org, leaveTeam, discardTeam } = useSession();
+  const account = useAccount({ enabled: member.active });
+  const unfinished = useFinishFirst();
+  const link = useOpenedLink();
+  const joining = useJoinForm(member.displayName);
+  const { onJoin: join, preview } = joining;
 
   useEffect(() => navigation.addListener('beforeRemove', link.forget), [navigation, link.forget]);
 
-  async function replaceTeam(values) {
+  async function discardAndJoin(values) {
     const agreed = await confirm({
       title: `Discard ${org.name}?`,
-      text: 'An account is in one team at a time. Its sites and settings will be deleted.',
+      text: 'It has no punches and nobody else. Its sites and settings will be deleted.',
       confirmTitle: 'Discard and join',
       danger: true,
     });
@@ -30,9 +32,15 @@ export default function JoinTeamScreen({ navigation }) {
     await discardTeam();
     // This screen has gone with the team, so a failure is handed to Join or Create.
     await join(values).catch((error) => {
-      link.keep(values.code);
-      toast(error.message, 'red');
+      link.keep({ kind: 'join', code: values.code });
+      toast(explainFailure(error), 'red');
     });
+  }
+
+  async function leaveAndJoin(values) {
+    if (!(await confirm({ ...leavingQuestion(org), confirmTitle: 'Leave and join' }))) return;
+    await leaveTeam();
+    await join(values);
   }
 
   async function joinInstead(values) {
@@ -40,20 +48,21 @@ export default function JoinTeamScreen({ navigation }) {
       await join(values);
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
-      // The server checks the code first, so no team is discarded for a mistyped one.
+      // The server checks the code first, so no team is left for a mistyped one.
       if (error.code !== 'already_in_team') throw error;
-      await replaceTeam(values);
+      const { data } = await account.refetch({ throwOnError: true });
+      await (data.canDiscardTeam ? discardAndJoin(values) : leaveAndJoin(values));
     }
   }
 
-  // After leaving, nobody could close this shift from the phone or see what is still unsent.
-  if (isOnTheClock({ status }) || overdueSince || waiting.length > 0) {
+  if (unfinished) {
+    const team = preview.data?.teamName ?? 'another team';
     return (
       <Screen>
         <EmptyState
           icon="time-outline"
-          title="Finish here first"
-          text={`Clock out of ${org.name} and let everything be sent. Then you can join another team.`}
+          title={unfinished.title}
+          text={`${unfinished.text} Then you can join ${team}.`}
         />
       </Screen>
     );
@@ -64,11 +73,15 @@ export default function JoinTeamScreen({ navigation }) {
       <Banner
         text={
           member.active
-            ? `Created ${org.name} by mistake? Joining another team discards it.`
-            : `Your hours with ${org.name} are kept.`
+            ? `You are in ${org.name}. An account is in one team at a time, so joining another leaves it.`
+            : `${org.name} keeps your hours. Once you are in another team, this app shows only that one’s.`
         }
       />
-      <JoinCard form={form} onJoin={joinInstead} />
+      {member.active ? (
+        <JoinCard {...joining} onJoin={joinInstead} />
+      ) : (
+        <WaysIn joining={joining} />
+      )}
     </Screen>
   );
 }

@@ -1,85 +1,70 @@
-import { fields, groupCode, lineField } from '@team-attendance/rules';
+import { groupCode } from '@team-attendance/rules';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import EntryPage from '../../components/entry/EntryPage';
-import { Banner, Button, Card, Text, TextField, useSubmit } from '../../components/ui';
-import { useInviteLink } from '../../store/session/InviteLinkContext';
+import RecoverCard from '../../components/entry/RecoverCard';
+import { Button, confirm } from '../../components/ui';
+import { newId } from '../../platform/ids';
+import { canChooseServer } from '../../platform/serverAddress';
+import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
+import { hostOf } from '../../words/links';
+import CredentialsCard from './CredentialsCard';
+import OpenInApp from './OpenInApp';
+import ServerCard from './ServerCard';
 
-const SIGN_IN = {
-  action: 'Sign in',
-  title: 'Welcome back',
-  detail: 'Sign in once, and clock in with or without signal.',
-  invitation: 'Already have an account?',
-  password: { rule: lineField('your password'), autoComplete: 'current-password' },
-};
-const SIGN_UP = {
-  action: 'Sign up',
-  title: 'Create your account',
-  detail: 'Next you join your crew, or start a team.',
-  invitation: 'New here?',
-  password: { rule: fields.password, autoComplete: 'new-password', hint: 'At least 8 characters.' },
-};
+function cardFor(link, server, chosen) {
+  if (!server.address || link.otherServer || chosen === 'server') return 'server';
+  return link.signInCode ? 'recover' : chosen;
+}
 
 export default function SignInScreen() {
-  const { signIn, signUp, signInExpired } = useSession();
-  const { code } = useInviteLink();
-  const [chosenMode, setChosenMode] = useState(null);
-  const mode = chosenMode ?? (code && !signInExpired ? SIGN_UP : SIGN_IN);
-  const otherMode = mode === SIGN_IN ? SIGN_UP : SIGN_IN;
-  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { server, recover } = useSession();
+  const link = useOpenedLink();
+  const [chosen, setChosen] = useState('credentials');
+  // A code works once. With this id, a try whose reply was lost can be made again.
+  const [recoveryId] = useState(newId);
+  const card = cardFor(link, server, chosen);
 
-  const { submit, busy, error } = useSubmit(form, mode === SIGN_IN ? signIn : signUp);
+  function leaveRecovery() {
+    if (link.signInCode) link.forget();
+    setChosen('credentials');
+  }
 
-  function switchMode() {
-    form.clearErrors();
-    setChosenMode(otherMode);
+  async function getBackIn(values) {
+    const email = await recover({ ...values, id: recoveryId }, leaveRecovery);
+    confirm({
+      title: 'You are back in',
+      text: `Your e-mail address is ${email}. Next time, sign in with it and your new password.`,
+      confirmTitle: 'OK',
+      cancelTitle: null,
+    });
   }
 
   return (
     <EntryPage icon="time" title="Team Attendance" detail="Every minute, on every site">
-      <Card title={mode.title} detail={mode.detail}>
-        {signInExpired && (
-          <Banner
-            tone="amber"
-            title="Your sign-in has expired"
-            text="Sign in again. Anything not yet sent is safe on this device."
-          />
-        )}
-        {code !== '' && (
-          <Banner icon="ticket" text={`Invite ${groupCode(code)} is ready for you.`} />
-        )}
-        <TextField
-          control={form.control}
-          name="email"
-          label="E-mail"
-          icon="mail-outline"
-          rule={fields.email}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
+      <OpenInApp />
+      {card === 'server' && (
+        <ServerCard key={link.otherServer} onClose={() => setChosen('credentials')} />
+      )}
+      {card === 'credentials' && <CredentialsCard onForgot={() => setChosen('recover')} />}
+      {card === 'recover' && (
+        <RecoverCard
+          key={link.signInCode}
+          code={groupCode(link.signInCode)}
+          onPaste={link.noticePasted}
+          onRecover={getBackIn}
+          onBack={leaveRecovery}
         />
-        <TextField
-          control={form.control}
-          name="password"
-          label="Password"
-          icon="lock-closed-outline"
-          secret
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-          {...mode.password}
+      )}
+      {canChooseServer && card !== 'server' && (
+        <Button
+          variant="onDark"
+          icon="globe-outline"
+          title={`Server: ${hostOf(server.address)}`}
+          onPress={() => setChosen('server')}
         />
-        <Banner tone="red" text={error} />
-        <Button title={mode.action} busy={busy} onPress={submit} />
-        <Text variant="detail" centered>
-          {otherMode.invitation}
-        </Text>
-        <Button variant="secondary" title={otherMode.action} disabled={busy} onPress={switchMode} />
-      </Card>
+      )}
     </EntryPage>
   );
 }

@@ -1,28 +1,56 @@
-import { useEffect } from 'react';
+import { Refusal } from '@team-attendance/rules';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { toast } from '../../components/ui';
-import { useInviteLink } from '../../store/session/InviteLinkContext';
+import { confirm, toast } from '../../components/ui';
+import { useInvitePreview } from '../../store/online/useInvitePreview';
+import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
 
-/** The joining form, filled in from an invite link, and what submits it. */
+const confirmIsNew = (displayName) =>
+  confirm({
+    title: 'Have you been in this team before?',
+    text: `It already has a member called ${displayName.trim()}. If that is you, a second account would split your hours in two.`,
+    confirmTitle: 'No, I am new here',
+    cancelTitle: 'Yes, that is me',
+  });
+
+const BEEN_HERE = new Refusal(
+  'been_here',
+  'Sign out, and sign in to your earlier account. If you forgot its address or password, ask an admin for a sign-in code and choose “Forgot password?”.',
+);
+
+/** JoinCard's props: the joining form, filled in from an invite link, and what submits it. */
 export function useJoinForm(displayName = '') {
   const { joinTeam } = useSession();
-  const link = useInviteLink();
+  const link = useOpenedLink();
+  const preview = useInvitePreview(link.code);
   const form = useForm({ defaultValues: { code: link.code, displayName } });
   const { setValue } = form;
+  const isNewHere = useRef(false);
 
   useEffect(() => {
     if (link.code) setValue('code', link.code);
   }, [link.code, setValue]);
 
-  async function join(values) {
+  async function joinAsNewcomer(values) {
+    try {
+      return await joinTeam({ ...values, checkName: !isNewHere.current });
+    } catch (error) {
+      if (error.code !== 'name_taken') throw error;
+      isNewHere.current = await confirmIsNew(values.displayName);
+      if (!isNewHere.current) throw BEEN_HERE;
+      return joinAsNewcomer(values);
+    }
+  }
+
+  async function onJoin(values) {
     // Let go first, or Home would answer the link that has just been used.
-    link.keep('');
-    const { org } = await joinTeam(values);
+    link.keep(null);
+    const { org } = await joinAsNewcomer(values);
     link.forget();
     toast(`You joined ${org.name}`);
   }
 
-  return { form, join };
+  return { form, onJoin, onPaste: link.noticePasted, linkCode: link.code, preview };
 }

@@ -1,24 +1,35 @@
 import { clearFeedback, confirm } from '../../components/ui';
-import { useEngineState } from '../../store/offline/useEngineState';
 import { useSession } from '../../store/session/SessionContext';
-import { formatCount } from '../../words/format';
+import { countOf } from '../../words/outbox';
 
-/** Signs out after asking, since signing in again needs a signal. */
+const NEEDS_SIGNAL = 'You will need a connection to sign in again.';
+
+function questionAbout({ email }, entries) {
+  if (entries.length === 0) return { text: NEEDS_SIGNAL, confirmTitle: 'Sign out' };
+  // Counted and named as Home's badge does.
+  const unsent = Object.entries({
+    pending: countOf(entries.filter(({ problem }) => !problem)),
+    'set aside': countOf(entries.filter(({ problem }) => problem)),
+  })
+    .filter(([, count]) => count > 0)
+    .map(([state, count]) => `${count} ${state}`);
+  return {
+    text: `Not yet sent: ${unsent.join(', ')}. Nothing is lost, but your team will only get it when ${email} signs in here again. ${NEEDS_SIGNAL}`,
+    confirmTitle: 'Sign out anyway',
+    cancelTitle: 'Stay signed in',
+    danger: true,
+  };
+}
+
+/** Returns `signOut({title, reason}?)`, which asks first, and resolves with whether it signed out. */
 export function useSignOut() {
-  const { user, signOut } = useSession();
-  const unsent = useEngineState((state) => state.entries.length);
-  const question =
-    unsent === 0
-      ? { text: 'You will need a connection to sign in again.', confirmTitle: 'Sign out' }
-      : {
-          text: `${formatCount(unsent, 'entry has', 'entries have')} not been sent. Nothing is lost, but your team will only get it when ${user.email} signs in here again.`,
-          confirmTitle: 'Sign out anyway',
-          cancelTitle: 'Stay signed in',
-          danger: true,
-        };
-  return async () => {
-    if (!(await confirm({ title: 'Sign out?', ...question }))) return;
+  const { user, engine, signOut } = useSession();
+  return async ({ title = 'Sign out?', reason } = {}) => {
+    const question = questionAbout(user, engine.getState().entries);
+    const text = reason ? `${reason} ${question.text}` : question.text;
+    if (!(await confirm({ ...question, title, text }))) return false;
     clearFeedback();
     await signOut();
+    return true;
   };
 }

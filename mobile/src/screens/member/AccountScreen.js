@@ -1,90 +1,94 @@
-import { fields, lineField } from '@team-attendance/rules';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import NameField from '../../components/entry/NameField';
+import EmailSheet from '../../components/account/EmailSheet';
+import NameCard from '../../components/account/NameCard';
+import PasswordCard from '../../components/account/PasswordCard';
+import PrivacyLink from '../../components/entry/PrivacyLink';
 import {
   Banner,
   Button,
-  Card,
+  confirm,
   ListRow,
   Pill,
   Screen,
-  TextField,
   toast,
+  useAction,
   useLeaveGuard,
-  useSubmit,
+  useLiveForm,
 } from '../../components/ui';
-import { useCanChangeTeam } from '../../store/online/useCanChangeTeam';
+import { useAccount } from '../../store/online/useAccount';
 import { useMemberChange } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
+import { describeSignInCode } from '../../words/invites';
+import { leavingQuestion } from '../../words/leaving';
 import { describeRole } from '../../words/roles';
+import DeleteAccountSheet from '../entry/DeleteAccountSheet';
+import { useFinishFirst } from '../entry/useFinishFirst';
 
-const currentPassword = lineField('your current password');
+const CODES_SHOWN = 3;
 
 export default function AccountScreen({ navigation }) {
-  const { user, member, setPassword } = useSession();
+  const { server, user, member, org, calendar, setPassword, setEmail, leaveTeam } = useSession();
   const changeMember = useMemberChange();
-  const canChangeTeam = useCanChangeTeam();
-  const nameForm = useForm({ defaultValues: { displayName: member.displayName } });
+  const signInCodes = useAccount().data?.signInCodes ?? [];
+  const unfinished = useFinishFirst();
+  const [sheet, setSheet] = useState(null);
+  const nameForm = useLiveForm({ displayName: member.displayName });
   const passwordForm = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   useLeaveGuard([nameForm.formState.isDirty, passwordForm.formState.isDirty].includes(true));
 
-  const naming = useSubmit(nameForm, async (values) => {
-    await changeMember(member.id, values);
-    nameForm.reset(values);
-    toast('Name saved');
-  });
-  const securing = useSubmit(passwordForm, async (values) => {
-    await setPassword(values);
-    passwordForm.reset();
-    toast('Password changed. Other devices are signed out.');
-  });
+  const onceFinished = (action) => () =>
+    unfinished ? confirm({ ...unfinished, confirmTitle: 'OK', cancelTitle: null }) : action();
+
+  const leaving = useAction(
+    onceFinished(async () => {
+      if (!(await confirm(leavingQuestion(org)))) return;
+      await leaveTeam();
+      toast(`You left ${org.name}`);
+    }),
+  );
 
   return (
     <Screen>
       <ListRow
         avatar={member.displayName}
         title={member.displayName}
-        detail={user.email}
         trailing={<Pill {...describeRole(member)} />}
       />
-      <Card title="Name" icon="person">
-        <NameField control={nameForm.control} onSubmitEditing={naming.submit} />
-        <Banner tone="red" text={naming.error} />
-        <Button title="Save name" busy={naming.busy} onPress={naming.submit} />
-      </Card>
-      <Card title="Password" icon="lock-closed">
-        <TextField
-          control={passwordForm.control}
-          name="currentPassword"
-          label="Current password"
-          secret
-          rule={currentPassword}
-          autoComplete="current-password"
-          enterKeyHint="next"
-          onSubmitEditing={() => passwordForm.setFocus('newPassword')}
-        />
-        <TextField
-          control={passwordForm.control}
-          name="newPassword"
-          label="New password"
-          hint="At least 8 characters. Changing it signs out your other devices."
-          secret
-          rule={fields.password}
-          autoComplete="new-password"
-          onSubmitEditing={securing.submit}
-        />
-        <Banner tone="red" text={securing.error} />
-        <Button title="Change password" busy={securing.busy} onPress={securing.submit} />
-      </Card>
-      {canChangeTeam && (
-        <ListRow
-          icon="enter-outline"
-          title="Join another team"
-          detail="If you created this one by mistake"
-          onPress={() => navigation.navigate('JoinTeam')}
-        />
+      <ListRow
+        icon="mail-outline"
+        title="E-mail address"
+        detail={user.email}
+        onPress={() => setSheet('email')}
+      />
+      {member.active && (
+        <NameCard form={nameForm} onSave={(values) => changeMember(member.id, values)} />
       )}
+      <PasswordCard form={passwordForm} onSave={setPassword}>
+        {signInCodes.slice(0, CODES_SHOWN).map((given) => (
+          <Banner key={given.issuedAt} icon="key" text={describeSignInCode(given, calendar)} />
+        ))}
+      </PasswordCard>
+      <ListRow
+        icon="enter-outline"
+        title="Join another team"
+        onPress={() => navigation.navigate('JoinTeam')}
+      />
+      {member.active && (
+        <Button variant="caution" icon="exit-outline" title="Leave team" {...leaving} />
+      )}
+      <Button
+        variant="caution"
+        icon="trash-outline"
+        title="Delete account"
+        onPress={onceFinished(() => setSheet('delete'))}
+      />
+      <PrivacyLink address={server.address} />
+      {sheet === 'email' && (
+        <EmailSheet email={user.email} onSave={setEmail} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

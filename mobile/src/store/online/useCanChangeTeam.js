@@ -1,21 +1,11 @@
 import { isOwner } from '@team-attendance/rules';
-import { useQuery } from '@tanstack/react-query';
 
-import { getCanDiscardTeam } from '../../api/teamCalls';
 import { useSession } from '../session/SessionContext';
+import { useAccount } from './useAccount';
 
-/**
- * Whether the member is free to join another team: deactivated, or alone in one that has no
- * punches. Undefined until the server has said.
- */
+/** Whether the member owns a team with nobody else and no punches, as the server has just said. */
 export function useCanChangeTeam() {
   const { member } = useSession();
-  const { data, isFetchedAfterMount, isError } = useQuery({
-    queryKey: ['canDiscardTeam', member.id],
-    queryFn: getCanDiscardTeam,
-    enabled: isOwner(member),
-    refetchOnMount: 'always',
-  });
-  if (!isOwner(member)) return !member.active;
-  return isFetchedAfterMount && !isError ? data : undefined;
+  const { data, isFetchedAfterMount, isError } = useAccount({ enabled: isOwner(member) });
+  return isOwner(member) && isFetchedAfterMount && !isError && data.canDiscardTeam;
 }

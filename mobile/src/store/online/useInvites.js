@@ -3,13 +3,10 @@ import { useRef } from 'react';
 
 import { listInvites, postInvite, postInviteRevocation } from '../../api/inviteCalls';
 import { newId } from '../../platform/ids';
-import { serverAddress } from '../../platform/serverAddress';
 import { useListWriter } from './useListWriter';
 
 const queryKey = ['invites'];
 const POLL_MS = 5000;
-
-export const inviteLinkOf = ({ code }) => `${serverAddress}/join/${code}`;
 
 /** While `isShown`, polling keeps the counts moving while a foreman watches the crew join. */
 export function useInvites(isShown) {

@@ -12,12 +12,20 @@ import { storage } from '../../platform/storage';
 import { calendarOf } from '../../sync/ownLog';
 import { emptySavedCopy } from '../../sync/savedCopy';
 import { device } from './device';
-import { createQueryClient, keepQueriesSaved, QUERY_CACHE_SUFFIX } from './queryCache';
+import { createQueryClient, keepQueriesSaved, QUERY_CACHE_SUFFIX, readerOf } from './queryCache';
+import { useFailureFollowUp } from './useFailureFollowUp';
 import { useSyncTriggers } from './useSyncTriggers';
 
 const SessionContext = createContext(null);
 const NO_PROFILE = emptySavedCopy().profile;
 const subscribeToNothing = () => () => {};
+
+const { signIn, signUp, recover, signOut, setPassword, setEmail, deleteAccount } = device;
+const { createTeam, joinTeam, leaveTeam, discardTeam } = device;
+const ACTIONS = {
+  ...{ signIn, signUp, recover, signOut, setPassword, setEmail, deleteAccount },
+  ...{ createTeam, joinTeam, leaveTeam, discardTeam },
+};
 
 function phaseOf(loaded, user, member) {
   if (!loaded) return 'loading';
@@ -40,43 +48,45 @@ function useLoadedDevice() {
   return state;
 }
 
-/** Emptied for each user and team, so that nobody sees what was fetched for another. */
-function useMemberQueryClient(userId, memberId) {
+/** Emptied for each user, team and role, so that nobody sees what was fetched for another. */
+function useMemberQueryClient(userId, reader) {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => {
-    const stopSaving = memberId && keepQueriesSaved(queryClient, { userId, id: memberId });
+    const stopSaving = reader && keepQueriesSaved(queryClient, userId, reader);
     return () => {
       stopSaving?.();
       queryClient.removeQueries({ type: 'inactive' });
       queryClient.resetQueries();
     };
-  }, [queryClient, userId, memberId]);
+  }, [queryClient, userId, reader]);
   return queryClient;
 }
 
 export function SessionProvider({ children }) {
-  const { loaded, user, engine, signInExpired } = useLoadedDevice();
+  const { loaded, server, user, engine, signInExpired } = useLoadedDevice();
   const profile = useSyncExternalStore(
     engine?.subscribe ?? subscribeToNothing,
     () => engine?.getState().profile ?? NO_PROFILE,
   );
-  const queryClient = useMemberQueryClient(user?.id, profile.member?.id);
+  const queryClient = useMemberQueryClient(user?.id, readerOf(profile.member));
   useSyncTriggers(engine, queryClient);
+  useFailureFollowUp(engine, queryClient);
 
   const session = useMemo(() => {
-    const { signIn, signUp, signOut, createTeam, joinTeam, discardTeam, setPassword } = device;
     return {
       ...profile,
+      ...ACTIONS,
       phase: phaseOf(loaded, user, profile.member),
       calendar: profile.org && calendarOf(profile.org),
-      user,
+      server,
+      // The member's address follows a change made on another phone.
+      user: user && { ...user, email: profile.member?.email ?? user.email },
       engine,
       signInExpired,
-      ...{ signIn, signUp, signOut, createTeam, joinTeam, discardTeam, setPassword },
       /** Fetches the member, team, sites and vehicles again. Resolves with the error, or null. */
       refresh: engine?.pull,
     };
-  }, [loaded, user, engine, signInExpired, profile]);
+  }, [loaded, server, user, engine, signInExpired, profile]);
 
   return (
     <SessionContext value={session}>

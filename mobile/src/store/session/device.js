@@ -3,7 +3,7 @@ import { createDeviceCalls } from '../../api/deviceCalls';
 import { reportError, setReportedMember } from '../../platform/crashReports';
 import { newId } from '../../platform/ids';
 import { photoFiles } from '../../platform/photoFiles';
-import { storage } from '../../platform/storage';
+import { serverStorage } from '../../platform/serverStorage';
 import { createDevice } from '../../sync/createDevice';
 import { watchDevice } from '../../sync/watchDevice';
 import { deliverAlerts } from './alertDelivery';
@@ -17,7 +17,7 @@ const clock = {
 
 /** The one device that the screens, the widgets and background work all share. */
 export const device = createDevice({
-  storage,
+  storage: serverStorage,
   calls: createDeviceCalls(client),
   clock,
   newId,

@@ -1,9 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { DAY } from '@team-attendance/rules';
+import { DAY, isAdmin } from '@team-attendance/rules';
 
-import { storage } from '../../platform/storage';
+import { serverStorage as storage } from '../../platform/serverStorage';
 import { SAVED_PREFIX } from '../../sync/savedCopy';
 
 const KEPT_FOR = 14 * DAY;
@@ -14,6 +14,10 @@ export const QUERY_CACHE_SUFFIX = '/queries';
 
 export const createQueryClient = () =>
   new QueryClient({
+    queryCache: new QueryCache({
+      // Old data stays in view through a lost signal, but not once the server has refused it.
+      onError: (error, query) => error.status === 403 && query.setState({ data: undefined }),
+    }),
     defaultOptions: {
       // 'always' lets a call fail and say that it needs a signal, instead of pausing unseen.
       queries: {
@@ -24,6 +28,15 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always' },
     },
   });
+
+/** Who replies are fetched for. When it changes they are all dropped, so a demoted admin keeps none. */
+export const readerOf = (member) => member && `${member.id}/${member.active}/${isAdmin(member)}`;
+
+function readSaved(text, reader) {
+  const saved = JSON.parse(text);
+  // The first release marked its replies with the member's id alone.
+  return reader.startsWith(`${saved.buster}/`) ? { ...saved, buster: reader } : saved;
+}
 
 function newestThatFit({ clientState, ...rest }) {
   let room = MAX_SAVED_CHARACTERS;
@@ -46,11 +59,12 @@ function newestThatFit({ clientState, ...rest }) {
  * Keeps a member's last known replies on the phone, except queries with `meta: {saved: false}`.
  * Returns a function that stops it.
  */
-export function keepQueriesSaved(queryClient, { userId, id: memberId }) {
+export function keepQueriesSaved(queryClient, userId, reader) {
   let stopped = false;
   const persister = createAsyncStoragePersister({
     key: SAVED_PREFIX + userId + QUERY_CACHE_SUFFIX,
     serialize: newestThatFit,
+    deserialize: (text) => readSaved(text, reader),
     storage: {
       getItem: storage.get,
       // A throttled write can fall due after signing out.
@@ -62,7 +76,7 @@ export function keepQueriesSaved(queryClient, { userId, id: memberId }) {
     queryClient,
     persister,
     maxAge: KEPT_FOR,
-    buster: memberId,
+    buster: reader,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
     },

@@ -1,0 +1,32 @@
+import PasswordField from '../entry/PasswordField';
+import { Banner, Button, Card, toast, useSubmit } from '../ui';
+
+export default function PasswordCard({ form, onSave, children }) {
+  const { submit, busy, error } = useSubmit(form, async (values) => {
+    await onSave(values);
+    form.reset();
+    toast('Password changed. Other devices are signed out.');
+  });
+  return (
+    <Card title="Password" icon="lock-closed">
+      {children}
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint="At least 8 characters. Changing it signs out your other devices."
+        onSubmitEditing={submit}
+      />
+      <Banner tone="red" text={error} />
+      <Button title="Change password" busy={busy} onPress={submit} />
+    </Card>
+  );
+}

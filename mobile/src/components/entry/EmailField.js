@@ -1,0 +1,20 @@
+import { fields } from '@team-attendance/rules';
+
+import { TextField } from '../ui';
+
+export default function EmailField(props) {
+  return (
+    <TextField
+      name="email"
+      label="E-mail"
+      icon="mail-outline"
+      rule={fields.email}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { fields } from '@team-attendance/rules';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import EmailField from '../../components/entry/EmailField';
+import InviteNotice from '../../components/entry/InviteNotice';
+import PasswordField from '../../components/entry/PasswordField';
+import PrivacyLink from '../../components/entry/PrivacyLink';
+import { Banner, Button, Card, Text, useSubmit } from '../../components/ui';
+import { useInvitePreview } from '../../store/online/useInvitePreview';
+import { useOpenedLink } from '../../store/session/OpenedLinkContext';
+import { useSession } from '../../store/session/SessionContext';
+
+const SIGN_IN = {
+  action: 'Sign in',
+  title: 'Welcome back',
+  detail: 'Sign in once, and clock in with or without signal.',
+  invitation: 'Already have an account?',
+};
+const SIGN_UP = {
+  action: 'Sign up',
+  title: 'Create your account',
+  detail: 'Next you join your crew, or start a team.',
+  invitation: 'New here?',
+};
+
+export default function CredentialsCard({ onForgot }) {
+  const { server, signIn, signUp, signInExpired } = useSession();
+  const { code } = useOpenedLink();
+  const preview = useInvitePreview(code);
+  const [chosenMode, setChosenMode] = useState(null);
+  const mode = chosenMode ?? (code && !signInExpired ? SIGN_UP : SIGN_IN);
+  const isNew = mode === SIGN_UP;
+  const otherMode = isNew ? SIGN_IN : SIGN_UP;
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { submit, busy, error } = useSubmit(form, isNew ? signUp : signIn);
+
+  function switchMode() {
+    form.clearErrors();
+    setChosenMode(otherMode);
+  }
+
+  return (
+    <Card title={mode.title} detail={mode.detail}>
+      {signInExpired && (
+        <Banner
+          tone="amber"
+          title="Your sign-in has expired"
+          text="Sign in again. Anything not yet sent is safe on this device."
+        />
+      )}
+      <InviteNotice code={code} preview={preview} />
+      <EmailField
+        control={form.control}
+        rule={isNew ? fields.email : fields.accountEmail}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        isNew={isNew}
+        control={form.control}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Banner tone="red" text={error} />
+      <Button title={mode.action} busy={busy} onPress={submit} />
+      {isNew ? (
+        <PrivacyLink address={server.address} />
+      ) : (
+        <Button variant="quiet" title="Forgot password?" disabled={busy} onPress={onForgot} />
+      )}
+      <Text variant="detail" centered>
+        {otherMode.invitation}
+      </Text>
+      <Button variant="secondary" title={otherMode.action} disabled={busy} onPress={switchMode} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import CreateCard from '../../components/entry/CreateCard';
+import JoinCard from '../../components/entry/JoinCard';
+import { Chips, toast } from '../../components/ui';
+import { deviceTimeZone } from '../../platform/timeZone';
+import { useOpenedLink } from '../../store/session/OpenedLinkContext';
+import { useSession } from '../../store/session/SessionContext';
+
+const WAYS = [
+  { value: 'join', title: 'Join a team', icon: 'enter-outline' },
+  { value: 'create', title: 'Create a team', icon: 'add-circle-outline' },
+];
+
+/** Joining or creating, for someone in no team. `joining` is from `useJoinForm`. */
+export default function WaysIn({ joining, onDark }) {
+  const { createTeam } = useSession();
+  const link = useOpenedLink();
+  const [way, setWay] = useState('join');
+  const createForm = useForm({ defaultValues: { name: '', displayName: '' } });
+  const forms = { join: joining.form, create: createForm };
+
+  function chooseWay(next) {
+    forms[next].setValue('displayName', forms[way].getValues('displayName'));
+    setWay(next);
+  }
+
+  async function create(values) {
+    link.forget();
+    const { org } = await createTeam({ ...values, timeZone: deviceTimeZone() });
+    toast(`${org.name} is ready`);
+  }
+
+  return (
+    <>
+      <Chips
+        label="Join or create"
+        hideLabel
+        onDark={onDark}
+        grow
+        options={WAYS}
+        value={way}
+        onChange={chooseWay}
+      />
+      {way === 'join' ? (
+        <JoinCard {...joining} />
+      ) : (
+        <CreateCard form={createForm} onCreate={create} />
+      )}
+    </>
+  );
+}

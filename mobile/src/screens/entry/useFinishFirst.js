@@ -1,0 +1,24 @@
+import { isOnTheClock } from '@team-attendance/rules';
+
+import { useOutbox } from '../../store/offline/useOutbox';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useSession } from '../../store/session/SessionContext';
+
+/**
+ * What the member must do before they leave the team, as `{title, text}`, or null. Afterwards nobody
+ * could close their shift from this phone, or see what it has not sent.
+ */
+export function useFinishFirst() {
+  const { org } = useSession();
+  const { status, overdueSince } = useOwnStatus();
+  const { waiting } = useOutbox();
+  const title = 'Finish here first';
+  if (isOnTheClock({ status }) || overdueSince) {
+    return { title, text: `Clock out of ${org.name}, and let everything be sent.` };
+  }
+  if (waiting.length === 0) return null;
+  return {
+    title,
+    text: 'Not everything has been sent. Find a signal, and wait until Home says “All sent”.',
+  };
+}

@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getAccount } from '../../api/teamCalls';
+
+/** What `GET /me` knows and the saved profile does not: `{canDiscardTeam, signInCodes}`. */
+export const useAccount = (options) =>
+  useQuery({ queryKey: ['account'], queryFn: getAccount, refetchOnMount: 'always', ...options });
