@@ -1,6 +1,6 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashGuard, FeedbackLayer } from './src/components/ui';
+import { CrashGuard, FeedbackLayer } from './src/components/ui/basics';
 import Root from './src/navigation/Root';
 import { SessionProvider } from './src/store/session/SessionContext';
 

@@ -95,7 +95,14 @@ test('a site keeps what a change leaves out, and stays listed when archived', as
   const { org, admin, member } = await addTeam();
   const sent = { name: "O'Brien <b>", address: '1-2 丸の内', lat: 35.681236, lng: 139.767125 };
   const site = await ok(admin.post('/sites', sent));
-  assert.deepEqual(site, { ...sent, id: site.id, orgId: org.id, archived: false, colorIndex: 0 });
+  assert.deepEqual(site, {
+    ...sent,
+    id: site.id,
+    orgId: org.id,
+    archived: false,
+    provisional: false,
+    colorIndex: 0,
+  });
   await ok(admin.post(`/sites/${site.id.toUpperCase()}`, { archived: true }));
   assert.deepEqual((await ok(member.get('/sites'))).sites, [{ ...site, archived: true }]);
 

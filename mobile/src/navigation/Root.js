@@ -1,26 +1,31 @@
 import { lazy } from 'react';
 
-import { Deferred } from '../components/ui';
+import { Deferred } from '../components/ui/basics';
+import { readOpenedLink } from '../platform/openedLink';
+import { loadSharedCode } from '../platform/sharedCode';
 import SignInScreen from '../screens/entry/SignInScreen';
 import { OpenedLinkProvider } from '../store/session/OpenedLinkContext';
 import { useSession } from '../store/session/SessionContext';
-import SignOutForLink from './SignOutForLink';
-import TeamNavigator from './TeamNavigator';
+import { linkIn } from '../words/links';
 
-const JoinOrCreateScreen = lazy(() => import('../screens/entry/JoinOrCreateScreen'));
+const importSignedIn = () => loadSharedCode().then(() => import('./SignedIn'));
+const SignedIn = lazy(importSignedIn);
+// If this fails, `lazy` tries again and shows why.
+const fetchAhead = () => void importSignedIn().catch(() => {});
+
+// A link is often a first visit, on a weak signal. There the rest waits until the form is in use.
+if (!linkIn(readOpenedLink())) fetchAhead();
 
 export default function Root() {
-  const { phase, user, member, org } = useSession();
+  const { phase, user } = useSession();
   return (
     <OpenedLinkProvider>
-      {phase === 'signed_out' && <SignInScreen />}
-      {phase === 'no_team' && (
+      {phase === 'signed_out' && <SignInScreen onUse={fetchAhead} />}
+      {user && (
         <Deferred>
-          <JoinOrCreateScreen />
+          <SignedIn />
         </Deferred>
       )}
-      {phase === 'ready' && <TeamNavigator key={member.id} member={member} org={org} />}
-      {user && <SignOutForLink />}
     </OpenedLinkProvider>
   );
 }

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { reloadAppAsync } from 'expo';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { CrashGuard, Deferred, Screen, ScreenContext, Spinner } from '../components/ui';
@@ -11,14 +10,10 @@ import { isTab } from './screens';
 export default function ScreenFrame({ screen, navigation, route }) {
   const { org } = useSession();
   const isFocused = useIsFocused();
-  const lastError = useRef(null);
   const info = useMemo(
     () => ({ title: screen.title, teamName: org?.name, isTab: isTab(screen) }),
     [screen, org?.name],
   );
-
-  // React remembers a failed import, so only a reload can fetch the screen again.
-  const recover = () => lastError.current.name === 'AsyncRequireError' && reloadAppAsync();
 
   const body = <screen.Body navigation={navigation} route={route} />;
   const loading = (
@@ -30,11 +25,7 @@ export default function ScreenFrame({ screen, navigation, route }) {
   return (
     <View testID={`screen ${screen.name}`} style={isFocused ? styles.shown : styles.covered}>
       <ScreenContext value={info}>
-        <CrashGuard
-          onError={(error) => (lastError.current = error)}
-          onReset={recover}
-          onLeave={info.isTab ? undefined : navigation.goBack}
-        >
+        <CrashGuard onLeave={info.isTab ? undefined : navigation.goBack}>
           {screen.name === 'Home' ? body : <Deferred fallback={loading}>{body}</Deferred>}
         </CrashGuard>
       </ScreenContext>

@@ -1,6 +1,6 @@
 import { fields } from '@team-attendance/rules';
 
-import { TextField } from '../ui';
+import { TextField } from '../ui/basics';
 
 export default function EmailField(props) {
   return (

@@ -4,17 +4,17 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, gradients, radii, shadows, spacing } from '../../constants/theme';
-import { Icon, Text, useRoom } from '../ui';
+import { Icon, Text, useRoom } from '../ui/basics';
 
 const LOGO_SIZE = 68;
 
 /** The page of the screens that come before a team. */
-export default function EntryPage({ icon, title, detail, children }) {
+export default function EntryPage({ icon, title, detail, onFocus, children }) {
   const { isShort, gutter } = useRoom();
   return (
     <LinearGradient colors={gradients.entry} style={styles.fill}>
       <StatusBar style="light" />
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView style={styles.fill} onFocus={onFocus}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <ScrollView
             keyboardShouldPersistTaps="handled"

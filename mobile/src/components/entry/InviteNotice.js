@@ -1,6 +1,6 @@
 import { groupCode } from '@team-attendance/rules';
 
-import { Banner, explainFailure } from '../ui';
+import { Banner, explainFailure } from '../ui/basics';
 
 /** What the server says of the `code` in an invite link. `preview` is the query that asked it. */
 export default function InviteNotice({ code, preview: { data, error } }) {

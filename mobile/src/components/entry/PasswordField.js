@@ -1,6 +1,6 @@
 import { fields, lineField } from '@team-attendance/rules';
 
-import { TextField } from '../ui';
+import { TextField } from '../ui/basics';
 
 const KNOWN = { rule: lineField('your password'), autoComplete: 'current-password' };
 const NEW = { rule: fields.password, autoComplete: 'new-password', hint: 'At least 8 characters.' };

@@ -1,5 +1,5 @@
 import { openPage } from '../../platform/otherApps';
-import { Button, useAction } from '../ui';
+import { Button, useAction } from '../ui/basics';
 
 export default function PrivacyLink({ address }) {
   const opening = useAction(() => openPage(`${address}/privacy`));

@@ -1,7 +1,7 @@
 import { cleanCode, refuseInput, SIGN_IN_CODE_LENGTH } from '@team-attendance/rules';
 import { useForm } from 'react-hook-form';
 
-import { Banner, Button, Card, Text, TextField, useSubmit } from '../ui';
+import { Banner, Button, Card, Text, TextField, useSubmit } from '../ui/basics';
 import PasswordField from './PasswordField';
 
 function signInCodeIn(typed) {

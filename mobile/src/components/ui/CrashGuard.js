@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,15 +7,21 @@ import { reportError } from '../../platform/crashReports';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
+// React remembers a failed import, so only a reload can fetch the screen again.
+const isUnfetched = (error) => error?.name === 'AsyncRequireError';
+
 /** Keeps a crash from blanking the app. `onLeave` offers a way out of a screen that keeps failing. */
-export default function CrashGuard({ onLeave, children, ...props }) {
-  const renderFallback = ({ resetErrorBoundary }) => (
+export default function CrashGuard({ onLeave, children }) {
+  const renderFallback = ({ error, resetErrorBoundary }) => (
     <View role="alert" style={styles.page}>
       <EmptyState
         icon="construct-outline"
         title="Something went wrong"
         text="Your punches are safe on this device."
-        action={{ title: 'Try again', onPress: resetErrorBoundary }}
+        action={{
+          title: 'Try again',
+          onPress: isUnfetched(error) ? reloadAppAsync : resetErrorBoundary,
+        }}
       />
       {onLeave && <Button variant="quiet" title="Back" onPress={onLeave} />}
     </View>
@@ -23,7 +30,6 @@ export default function CrashGuard({ onLeave, children, ...props }) {
     <ErrorBoundary
       fallbackRender={renderFallback}
       onError={(error) => reportError(error, 'screen')}
-      {...props}
     >
       {children}
     </ErrorBoundary>

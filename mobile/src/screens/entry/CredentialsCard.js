@@ -6,7 +6,7 @@ import EmailField from '../../components/entry/EmailField';
 import InviteNotice from '../../components/entry/InviteNotice';
 import PasswordField from '../../components/entry/PasswordField';
 import PrivacyLink from '../../components/entry/PrivacyLink';
-import { Banner, Button, Card, Text, useSubmit } from '../../components/ui';
+import { Banner, Button, Card, Text, useSubmit } from '../../components/ui/basics';
 import { useInvitePreview } from '../../store/online/useInvitePreview';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';

@@ -1,4 +1,4 @@
-import { Button, useAction } from '../../components/ui';
+import { Button, useAction } from '../../components/ui/basics';
 import { mayHaveTheApp, openTheApp } from '../../platform/otherApps';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';

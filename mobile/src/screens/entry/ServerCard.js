@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner, Button, Card, confirm, TextField, useSubmit } from '../../components/ui';
+import { Banner, Button, Card, confirm, TextField, useSubmit } from '../../components/ui/basics';
 import { chooseServer } from '../../store/session/chooseServer';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import EntryPage from '../../components/entry/EntryPage';
 import RecoverCard from '../../components/entry/RecoverCard';
-import { Button, confirm } from '../../components/ui';
+import { Button, confirm } from '../../components/ui/basics';
 import { newId } from '../../platform/ids';
 import { canChooseServer } from '../../platform/serverAddress';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
@@ -18,7 +18,8 @@ function cardFor(link, server, chosen) {
   return link.signInCode ? 'recover' : chosen;
 }
 
-export default function SignInScreen() {
+/** `onUse()` is called when any of its controls gets the focus. */
+export default function SignInScreen({ onUse }) {
   const { server, recover } = useSession();
   const link = useOpenedLink();
   const [chosen, setChosen] = useState('credentials');
@@ -42,7 +43,12 @@ export default function SignInScreen() {
   }
 
   return (
-    <EntryPage icon="time" title="Team Attendance" detail="Every minute, on every site">
+    <EntryPage
+      icon="time"
+      title="Team Attendance"
+      detail="Every minute, on every site"
+      onFocus={onUse}
+    >
       <OpenInApp />
       {card === 'server' && (
         <ServerCard key={link.otherServer} onClose={() => setChosen('credentials')} />
