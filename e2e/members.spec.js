@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '#rules';
+import { DAY, groupCode, HOUR } from '#rules';
 
 import {
   answer,
@@ -7,12 +7,21 @@ import {
   expect,
   expectHome,
   field,
+  loseNextReply,
   openScreen,
   shown,
   signIn,
   signOut,
   test,
 } from './support/fixtures.js';
+
+const storedText = (page) =>
+  page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('team-attendance'));
+    return (await done(database.transaction('entries').objectStore('entries').getAll())).join();
+  });
 
 test('an owner renames and promotes one of two namesakes', async ({ page, server }) => {
   const team = await server.addTeam();
@@ -28,6 +37,52 @@ test('an owner renames and promotes one of two namesakes', async ({ page, server
   await button(page, 'Save').click();
   await expect(button(page, /^José Luis .* Admin/)).toBeVisible();
   expect((await first.get('/me')).member).toMatchObject({ displayName: 'José', role: 'member' });
+});
+
+test('making an owner asks first, and the open form follows a change made elsewhere', async ({
+  page,
+  server,
+}) => {
+  const team = await server.addTeam();
+  const mia = await team.addMember('Mia');
+  await signIn(page, team.owner);
+  await openScreen(page, 'Members');
+  await button(page, /^Mia/).click();
+  await page.getByRole('radio', { name: 'Owner' }).click();
+  await mia.post(`/members/${mia.memberId}`, { displayName: 'Mia Chen' });
+  await expect(field(page, 'Name')).toHaveValue('Mia Chen');
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alertdialog', { name: 'Make Mia Chen an owner?' })).toBeVisible();
+  await answer(page, 'Cancel');
+  expect((await mia.get('/me')).member.role).toBe('member');
+  await loseNextReply(page, `/members/${mia.memberId}`);
+  await button(page, 'Save').click();
+  await answer(page, 'Make owner');
+  await expect(button(page, /^Mia Chen .* Owner/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a demoted admin’s first refusal drops the admin screens and what they held', async ({
+  page,
+  server,
+}) => {
+  const team = await server.addTeam();
+  const adam = await team.addMember('Adam', 'admin');
+  const [{ code }] = (await team.owner.get('/invites')).invites;
+  await signIn(page, adam);
+  await openScreen(page, 'Members');
+  await expect(shown(page, team.owner.email)).toBeVisible();
+  await openScreen(page, 'Invites');
+  await expect(shown(page, groupCode(code))).toBeVisible();
+  await expect.poll(() => storedText(page)).toContain(code);
+
+  const refusal = page.waitForResponse((response) => response.status() === 403);
+  await team.owner.post(`/members/${adam.memberId}`, { role: 'member' });
+  await refusal;
+  await expect(page.getByRole('tab', { name: 'Invites' })).toBeHidden({ timeout: 5000 });
+  await expect(page.locator('body')).not.toContainText(groupCode(code));
+  await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`${code}|${team.owner.email}`));
 });
 
 test('the last owner is told why they cannot step down', async ({ page, server }) => {
@@ -60,13 +115,14 @@ test('an admin deactivates a member, revokes live codes, and reactivates them', 
 
   const hers = await newPhone();
   await signIn(hers, mia);
-  await expect(hers.getByRole('tab')).toHaveCount(1);
+  await expect(hers.getByRole('tab')).toHaveCount(3);
+  await expect(button(hers, 'Clock in')).toBeHidden();
 
   await button(page, /^Mia .* Deactivated/).click();
   await button(page, 'Reactivate').click();
   await expect(button(page, /^Mia .* Member/)).toBeVisible();
   await hers.reload();
-  await openScreen(hers, 'Account');
+  await expect(button(hers, 'Clock in')).toBeVisible();
 });
 
 test('a deactivated member can join another team, but not come back by code', async ({
@@ -120,6 +176,7 @@ test('a new password ends other sign-ins, which say why', async ({ page, server,
   await button(page, 'Change password').click();
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await field(page, 'Current password').fill(mia.password);
+  await loseNextReply(page, '/me/password');
   await button(page, 'Change password').click();
   await expect(page.getByText('Password changed')).toBeVisible();
   await page.reload();

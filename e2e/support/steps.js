@@ -67,6 +67,17 @@ export async function loseNextReply(page, path) {
   );
 }
 
+/** As `loseNextReply`, for every POST to `path` until the function that it resolves with is called. */
+export async function loseReplies(page, path) {
+  const matches = (url) => url.pathname === path;
+  await page.route(matches, async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  return () => page.unroute(matches);
+}
+
 /** Waits until the app has been saved for opening with no signal. Needs `serviceWorkers: 'allow'`. */
 export const waitForOfflineCopy = (page) =>
   expect.poll(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller))).toBe(true);

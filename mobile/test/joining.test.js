@@ -93,7 +93,9 @@ test('signing out warns about a punch that has not been sent', async () => {
   await act(() => device.getState().engine.tap({ action: 'clock_in' }));
   await press('Menu');
   await press('Sign out');
-  expect(await screen.findByText(/1 entry has not been sent/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Not yet sent: 1 pending\..*You will need a connection/),
+  ).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
 });

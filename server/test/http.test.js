@@ -15,6 +15,7 @@ const webDir = await mkdtemp(join(tmpdir(), 'team-attendance-web-'));
 after(() => rm(webDir, { recursive: true }));
 const files = {
   'index.html': PAGE,
+  'link.html': PAGE,
   'sw.js': '// worker',
   [BUNDLE]: '// bundle',
   [`${BUNDLE}.br`]: brotliCompressSync('// bundle'),

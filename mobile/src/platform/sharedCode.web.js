@@ -1,5 +1,5 @@
-// Expo puts what the lazy screens share into one script, and has the page load it before all else.
-// scripts/build-web.js leaves only its address there, so that signing up does not wait for it.
+// Expo puts what the lazy screens share into one script. The page of a link holds only its address,
+// so that signing up does not wait for it: see scripts/web-pages.js.
 const address = document.querySelector('meta[name="shared-code"]')?.content;
 
 let loading;
@@ -15,7 +15,7 @@ const addScript = (src) =>
     );
   });
 
-/** Must resolve before the first lazy import. The development server splits off no such script. */
+/** Must resolve before the first lazy import. Any other page has loaded the script already. */
 export async function loadSharedCode() {
   if (address) await (loading ??= addScript(address));
 }

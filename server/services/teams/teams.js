@@ -17,7 +17,7 @@ import { lockUser } from '../accounts/users.js';
 import { addMember, alreadyInTeam } from './members.js';
 import { settingsRow } from './settings.js';
 
-export function createTeam({ db, clock, newTeams }, userId, body) {
+export function createTeam({ db, clock, newTeams = true }, userId, body) {
   const settings = { ...DEFAULT_SETTINGS, ...readSettings(body) };
   const displayName = fields.displayName(body.displayName);
   checkStandardHours(settings);
