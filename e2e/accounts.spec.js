@@ -19,7 +19,7 @@ import {
 const NEW_PASSWORD = 'a better password';
 
 async function addMia(server) {
-  const team = await server.addTeam();
+  const team = await server.addTeam({ travelEnabled: true });
   const mia = await team.addMember('Mia');
   const ago = (ms) => new Date(server.now() - ms).toISOString();
   await mia.punch(['clock_in', ago(DAY + HOUR)], ['clock_out', ago(DAY - 6 * HOUR)]);
