@@ -53,15 +53,14 @@ test('a link’s first visit fetches little script before its form is used', asy
   page,
   server,
 }) => {
+  const scripts = [];
+  page.on('request', (request) => request.resourceType() === 'script' && scripts.push(request));
   await page.goto((await addInvite(server)).link, { waitUntil: 'networkidle' });
   await expect(field(page, 'E-mail')).toBeVisible();
-  const sizes = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .filter(({ name }) => name.endsWith('.js'))
-      .map(({ encodedBodySize }) => encodedBodySize),
-  );
-  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(MAX_FIRST_SCRIPT_BYTES);
+  const sizes = await Promise.all(scripts.map((request) => request.sizes()));
+  const bytes = sizes.reduce((sum, { responseBodySize }) => sum + responseBodySize, 0);
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThanOrEqual(MAX_FIRST_SCRIPT_BYTES);
 });
 
 test('a dead link says so before anyone signs up', async ({ page, server, setTime }) => {

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { fields, Refusal } from '@team-attendance/rules';
 
-import * as changes from './accountChanges.js';
+import * as changes from '../account/accountChanges.js';
 import { createEngine } from './createEngine.js';
 import { createObservable } from './observable.js';
 import { wipeSavedCopies } from './savedCopy.js';

@@ -12,7 +12,7 @@ export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
   const refusal = form.formState.errors.root?.type ?? (isFromLink && preview.error?.code);
 
   function onType(typed) {
-    form.clearErrors('root');
+    form.clearErrors(['root', 'code']);
     onPaste(typed);
   }
 
@@ -28,6 +28,7 @@ export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
       <NameField
         control={form.control}
         hint="As it should appear on timesheets."
+        onChange={() => form.clearErrors('displayName')}
         onSubmitEditing={submit}
       />
       <Banner tone="red" text={error} />

@@ -25,7 +25,10 @@ export function useJoinForm(displayName = '') {
   const { joinTeam } = useSession();
   const link = useOpenedLink();
   const preview = useInvitePreview(link.code);
-  const form = useForm({ defaultValues: { code: link.code, displayName } });
+  const form = useForm({
+    defaultValues: { code: link.code, displayName },
+    reValidateMode: 'onSubmit',
+  });
   const { setValue } = form;
   const isNewHere = useRef(false);
 
