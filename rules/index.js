@@ -19,6 +19,7 @@ export * from './hoursHistory.js';
 export * from './limits.js';
 export * from './palette.js';
 export * from './periods.js';
+export * from './positions.js';
 export * from './product.js';
 export * from './refusal.js';
 export * from './relabelling.js';

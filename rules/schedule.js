@@ -18,6 +18,9 @@ export const MARK_COLORS = {
   Pink: '#DB2777',
 };
 
+export const MAX_ITEMS_PER_SITE = 500;
+export const MAX_SCHEDULE_ITEMS = 5000;
+
 const MAX_SHIFT_DAYS = 365;
 const MAX_SORT_ORDER = 1_000_000_000;
 const COPY_SUFFIX = ' (copy)';
@@ -69,12 +72,18 @@ export const copyNameOf = (workType) =>
     .join('')
     .trimEnd() + COPY_SUFFIX;
 
+/** The tag that an item's work type stands for: a copy's is its original's. */
+export const tagOf = (workType) => workType.replace(/( \(copy\))+$/i, '');
+
+/** The same for all the ways of writing one tag. */
+export const tagKeyOf = (workType) => foldForSearch(tagOf(workType));
+
 /** One site's items by work type, whatever its case, accents or width: a Map in `sortOrder`. */
 export function groupByWorkType(items) {
   const groups = new Map();
   const inOrder = (a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1);
   for (const item of [...items].sort(inOrder)) {
-    const key = foldForSearch(item.workType);
+    const key = tagKeyOf(item.workType);
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(item);
   }

@@ -1,22 +1,24 @@
-const IDLE_TIMEOUT = 5000;
+import { linesNaming, loadPlaceIndex } from './placeList.js';
+import { matchOf, phrasesIn } from './placeMatching.js';
 
-let pool;
+const MAX_PLACES = 8;
 
-// Reading the list takes a second or so, which the event loop and its punches cannot spare.
-async function startPool() {
-  const { Piscina } = await import('piscina');
-  return new Piscina({
-    filename: new URL('./placeWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT,
-    niceIncrement: 10,
-    recordTiming: false,
-  });
-}
+let loading;
 
 /** The towns that `address` may name, the likeliest first. Those in `timeZone` are preferred. */
 export async function findPlaces(address, timeZone) {
-  pool ??= startPool();
-  return (await pool).run({ address, timeZone });
+  loading ??= loadPlaceIndex().catch((error) => {
+    loading = undefined;
+    throw error;
+  });
+  const phrases = phrasesIn(address);
+  const matches = [];
+  for await (const line of linesNaming(await loading, [...phrases.keys()])) {
+    const match = matchOf(line, phrases, timeZone);
+    if (match) matches.push(match);
+  }
+  return matches
+    .sort((a, b) => b.points - a.points)
+    .slice(0, MAX_PLACES)
+    .map(({ place }) => place);
 }

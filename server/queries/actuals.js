@@ -1,11 +1,24 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
-import { dateClaimsOf, foldForSearch, groupByWorkType } from '#rules';
+import { dateClaimsOf, tagKeyOf } from '#rules';
 
 // Every query here seeks in an index of tagged punches, so years of history cost no more than a week.
 
 const SEEKS_PER_STATEMENT = 500;
+const MS_BETWEEN_PAUSES = 10;
 const ACCEPTED_TAGS = sql`punches."workType" is not null and punches."rejectReason" is null`;
+
+/** SQLite answers at once, so a long run of queries has to let other requests in by itself. */
+function pauseWhenSlow() {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since < MS_BETWEEN_PAUSES) return;
+    await nextTurn();
+    since = performance.now();
+  };
+}
 
 /** Each way that a work type has been written at a site: a hop through the index for each. */
 async function spellingsAt(db, siteId) {
@@ -36,40 +49,48 @@ async function seekDates(db, seeks) {
   return rows.filter(({ firstDate }) => firstDate);
 }
 
-/** An arrival that names no site is at its travel's destination, which only its day's record knows. */
+/** An arrival that names no site is at the destination of the trip that it ends, if that has one. */
 async function tagsOfSitelessArrivals(db, orgId) {
+  const destination = sql`
+    select trip."siteId" from punches as trip
+    where trip."memberId" = punches."memberId" and trip.date = punches.date
+      and trip.type = 'travel_start' and trip."rejectReason" is null
+      and trip."deviceTime" <= punches."deviceTime"
+    order by trip."deviceTime" desc limit 1`;
   const { rows } = await sql`
-    select punches.id, punches.date, record from punches
-    join days on days."memberId" = punches."memberId" and days.date = punches.date
-    where punches."orgId" = ${orgId} and "siteId" is null and type = 'arrive' and ${ACCEPTED_TAGS}
+    select (${destination}) as "siteId", "workType", date from punches
+    where "orgId" = ${orgId} and "siteId" is null and type = 'arrive' and ${ACCEPTED_TAGS}
   `.execute(db);
-  return rows.flatMap(({ id, date, record }) =>
-    JSON.parse(record)
-      .segments.filter(({ punchId }) => punchId === id)
-      .map(({ siteId, workType }) => ({ siteId, workType, date })),
-  );
+  return rows;
 }
 
-/** `claimsOf(siteId, workType)`: the dates that belong to each item with that work type. */
+/** `claimsOf(siteId, workType)`: the dates that belong to each item that answers to that tag. */
 function claimsAmong(items) {
-  const bySite = new Map(items.map(({ siteId }) => [siteId, []]));
-  for (const item of items) bySite.get(item.siteId).push(item);
-  const claims = new Map();
-  for (const [siteId, ofSite] of bySite) {
-    for (const [key, group] of groupByWorkType(ofSite))
-      claims.set(siteId + key, dateClaimsOf(group));
+  const keyOf = (siteId, workType) => siteId + tagKeyOf(workType);
+  const groups = new Map();
+  for (const item of items) {
+    const names = [item.workType, ...JSON.parse(item.otherNames)];
+    for (const key of new Set(names.map((name) => keyOf(item.siteId, name)))) {
+      if (!groups.has(key)) groups.set(key, { items: [] });
+      groups.get(key).items.push(item);
+    }
   }
-  return (siteId, workType) => claims.get(siteId + foldForSearch(workType)) ?? [];
+  return (siteId, workType) => {
+    const group = groups.get(keyOf(siteId, workType));
+    return group ? (group.claims ??= dateClaimsOf(group.items)) : [];
+  };
 }
 
-/** `items`, which are all of their sites' items, each with its `actual` span or null. */
+/** `items`, which are all of their sites' items in `sortOrder`, each with its `actual` span or null. */
 export async function withActuals(db, orgId, items) {
   const claimsOf = claimsAmong(items);
   const seeks = [];
+  const pause = pauseWhenSlow();
   for (const siteId of new Set(items.map((item) => item.siteId))) {
     for (const spelling of await spellingsAt(db, siteId)) {
       seeks.push(...claimsOf(siteId, spelling).map((claim) => ({ ...claim, siteId, spelling })));
     }
+    await pause();
   }
 
   const dates = new Map(items.map(({ id }) => [id, []]));
@@ -77,13 +98,14 @@ export async function withActuals(db, orgId, items) {
     for (const found of await seekDates(db, seeks.splice(0, SEEKS_PER_STATEMENT))) {
       dates.get(found.itemId).push(found.firstDate, found.lastDate);
     }
+    await pause();
   }
   for (const { siteId, workType, date } of await tagsOfSitelessArrivals(db, orgId)) {
     const claim = claimsOf(siteId, workType).find(({ from, to }) => from <= date && date <= to);
     if (claim) dates.get(claim.itemId).push(date);
   }
 
-  return items.map((item) => {
+  return items.map(({ otherNames, ...item }) => {
     const tagged = dates.get(item.id).sort();
     const actual = tagged.length > 0 ? { firstDate: tagged[0], lastDate: tagged.at(-1) } : null;
     return { ...item, actual };

@@ -1,4 +1,4 @@
-import { groupByWorkType, scheduleFields } from '#rules';
+import { groupByWorkType, scheduleFields, tagOf } from '#rules';
 
 import { withActuals } from './actuals.js';
 
@@ -15,6 +15,7 @@ const selectItems = (db, orgId) =>
 /** The items of `siteIds`, or of every site, each with its `actual` span. */
 export async function listItems(db, orgId, siteIds) {
   const items = await selectItems(db, orgId)
+    .select('otherNames')
     .$if(Boolean(siteIds), (query) => query.where('siteId', 'in', siteIds))
     .execute();
   return withActuals(db, orgId, items);
@@ -32,6 +33,7 @@ export async function listWorkTypes(db, org, since = -1) {
     ? await selectItems(db, org.id).where('siteId', 'in', changed).execute()
     : [];
   for (const item of items) (bySite[item.siteId] ??= []).push(item);
-  const namesIn = (ofSite) => [...groupByWorkType(ofSite).values()].map(([one]) => one.workType);
+  const namesIn = (ofSite) =>
+    [...groupByWorkType(ofSite).values()].map(([one]) => tagOf(one.workType));
   return Object.fromEntries(Object.entries(bySite).map(([id, ofSite]) => [id, namesIn(ofSite)]));
 }

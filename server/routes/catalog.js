@@ -1,5 +1,6 @@
 import { sites, vehicles } from '../services/teams/catalog.js';
-import { idParams, nullable, object, text, typesOf, uuid } from './schemas.js';
+import { measureAgain, mergeSite, readSiteFixes } from '../services/teams/sitePunches.js';
+import { forAdmins, idParams, nullable, object, text, typesOf, uuid } from './schemas.js';
 
 const schemasOf = (fields) =>
   Object.fromEntries(
@@ -33,4 +34,18 @@ export function catalogRoutes(app, context) {
         service.change(context, caller.membership.orgId, params.id, body),
     );
   }
+
+  app.post(
+    '/sites/:id/merge',
+    forAdmins({ params: idParams, body: object({ intoId: uuid }) }),
+    ({ caller, params, body }) => mergeSite(context, caller.membership, params.id, body.intoId),
+  );
+
+  app.get('/sites/:id/fixes', forAdmins({ params: idParams }), ({ caller, params }) =>
+    readSiteFixes(context.db, caller.membership.orgId, params.id),
+  );
+
+  app.post('/sites/:id/measure', forAdmins({ params: idParams }), ({ caller, params }) =>
+    measureAgain(context, caller.membership, params.id),
+  );
 }

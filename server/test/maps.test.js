@@ -30,7 +30,8 @@ for (const [address, [name, lat, lng]] of Object.entries(ADDRESSES)) {
 
 test("of namesakes, the one in the team's time zone comes first", async () => {
   const { owner } = await server.addTeam({ timeZone: 'America/Toronto' });
-  assert.equal((await firstFor('London', owner)).country, 'Canada');
+  const { country, timeZone } = await firstFor('London', owner);
+  assert.deepEqual([country, timeZone], ['Canada', 'America/Toronto']);
 });
 
 test('an unknown place finds nothing, and an empty address is refused', async () => {

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { MAX_ITEMS_PER_SITE } from '#rules';
+
 import { sendPunches } from './support/reports.js';
 import { ok, refused, startServer } from './support/server.js';
 
@@ -101,15 +103,16 @@ test('a retried shift counts once, and shifts made together all count', async ()
   assert.deepEqual(await dates(), [[march(7), march(9)]]);
 });
 
-test('a copy goes to the same site or a chosen one', async () => {
+test('a copy starts as planned, and goes to the same site or a chosen one', async () => {
   const { admin, add, items, otherSiteId } = await setUp();
   const item = await add('Roof', 2, 4, { status: 'done', color: '#123456' });
   const duplicate = (body) => ok(admin.post(`/schedule-items/${item.id}/duplicate`, body));
   const here = await duplicate();
-  assert.deepEqual(here, { ...item, id: here.id, workType: 'Roof (copy)', sortOrder: 1 });
+  const copy = { ...item, workType: 'Roof (copy)', status: 'planned' };
+  assert.deepEqual(here, { ...copy, id: here.id, sortOrder: 1 });
   const there = { id: randomUUID(), siteId: otherSiteId };
   await duplicate(there);
-  assert.deepEqual(await duplicate(there), { ...item, ...there, workType: 'Roof (copy)' });
+  assert.deepEqual(await duplicate(there), { ...copy, ...there });
   assert.equal((await items()).length, 3);
 });
 
@@ -180,4 +183,90 @@ test('phones hear of work types, but not while the schedule is off', async () =>
   await ok(owner.post('/settings', { scheduleEnabled: true }));
   assert.deepEqual(await pull(), { [siteId]: ['Paint', 'Roof'] });
   assert.equal((await items()).length, 3);
+});
+
+test('a tagged arrival with no site, in a shift that is still open, leaves the schedule readable', async () => {
+  const { member, add, actuals, siteId } = await setUp();
+  await add('Paint', 30, 31);
+  await sendPunches(server, member, [
+    ['clock_in', `${march(31)}T08:00Z`],
+    ['travel_start', `${march(31)}T08:00Z`],
+    ['arrive', `${march(31)}T08:30Z`, { workType: 'Paint' }],
+  ]);
+  assert.deepEqual(await actuals(), [null]);
+  await sendPunches(server, member, [
+    ['travel_start', `${march(31)}T10:00Z`, { siteId }],
+    ['arrive', `${march(31)}T10:30Z`, { workType: 'Paint' }],
+  ]);
+  assert.deepEqual(await actuals(), [[march(31), march(31)]]);
+});
+
+test('a renamed item keeps its actual bar, under each name that it has had', async () => {
+  const { admin, add, work, actuals } = await setUp();
+  const { id } = await add('Framng', 2, 6);
+  const rename = (workType) => ok(admin.post(`/schedule-items/${id}`, { workType }));
+  await work(2, 'Framng');
+  assert.deepEqual((await rename('Framing')).actual, { firstDate: march(2), lastDate: march(2) });
+  await work(4, 'Framing');
+  await rename('Framing, east wing');
+  await add('Framing', 20, 24);
+  await work(21, 'Framing');
+  assert.deepEqual(await actuals(), [
+    [march(2), march(4)],
+    [march(21), march(21)],
+  ]);
+});
+
+for (const name of ['Roof', 'R'.repeat(100)]) {
+  test(`a copy gets the actual bar of its work type (${name.length} letters), until it is given another`, async () => {
+    const { admin, add, work, actuals, otherSiteId } = await setUp();
+    const { id } = await add(name, 2, 4);
+    const copyOf = (body) => ok(admin.post(`/schedule-items/${id}/duplicate`, body));
+    const [here, there] = [await copyOf(), await copyOf({ siteId: otherSiteId })];
+    const reused = await copyOf();
+    await ok(admin.post('/schedule-items/shift', { ids: [here.id], days: 18 }));
+    await ok(admin.post(`/schedule-items/${reused.id}`, { workType: 'Gutters' }));
+    await ok(admin.post('/schedule-items/shift', { ids: [reused.id], days: 2 }));
+    for (const day of [3, 5, 21]) await work(day, name);
+    await work(9, name, { siteId: otherSiteId });
+    const { items } = await ok(admin.get('/schedule-items'));
+    const spans = await actuals();
+    const spanOf = (item) => spans[items.findIndex((each) => each.id === item.id)];
+    assert.deepEqual([{ id }, here, there, reused].map(spanOf), [
+      [march(3), march(5)],
+      [march(21), march(21)],
+      [march(9), march(9)],
+      null,
+    ]);
+  });
+}
+
+test('members are offered a copy under its own work type', async () => {
+  const { admin, member, add, siteId, otherSiteId } = await setUp();
+  const { id } = await add('Roof', 2, 4);
+  for (const to of [siteId, otherSiteId]) {
+    await ok(admin.post(`/schedule-items/${id}/duplicate`, { siteId: to }));
+  }
+  const { workTypes } = await ok(member.get('/sync'));
+  assert.deepEqual(workTypes, { [siteId]: ['Roof'], [otherSiteId]: ['Roof'] });
+});
+
+test("a full site's schedule takes no more, by any way in", async () => {
+  const { admin, org, add, itemOf, siteId, otherSiteId } = await setUp();
+  const rowOf = (_, sortOrder) => ({
+    ...itemOf('Paint', 2, 4),
+    ...{ id: randomUUID(), orgId: org.id, status: 'planned', sortOrder },
+  });
+  const rows = Array.from({ length: MAX_ITEMS_PER_SITE }, rowOf);
+  await server.db.insertInto('scheduleItems').values(rows).execute();
+  const other = await add('Roof', 2, 4, { siteId: otherSiteId });
+  for (const [path, body] of [
+    ['/schedule-items', itemOf('Roof', 2, 4)],
+    [`/schedule-items/${other.id}`, { siteId }],
+    [`/schedule-items/${other.id}/duplicate`, { siteId }],
+    [`/sites/${otherSiteId}/merge`, { intoId: siteId }],
+  ]) {
+    await refused(admin.post(path, body), 409, 'conflict');
+  }
+  await ok(admin.post(`/schedule-items/${rows[0].id}`, { status: 'done' }));
 });

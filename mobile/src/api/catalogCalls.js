@@ -1,9 +1,16 @@
 import { client } from './client';
 
-// `kind` is 'sites' or 'vehicles'.
+// `kind` is 'sites' or 'vehicles'. Each write names its item and sets values, so it can be sent twice.
+const post = (url, body) => client.post(url, body, { repeatable: true });
 
 export const listCatalog = async (kind) => (await client.get(`/${kind}`))[kind];
 
-export const postCatalogItem = (kind, item) => client.post(`/${kind}`, item);
+export const postCatalogItem = (kind, item) => post(`/${kind}`, item);
 
-export const postCatalogChanges = (kind, id, changes) => client.post(`/${kind}/${id}`, changes);
+export const postCatalogChanges = (kind, id, changes) => post(`/${kind}/${id}`, changes);
+
+export const postSiteMerge = (id, intoId) => post(`/sites/${id}/merge`, { intoId });
+
+export const getSiteFixes = (id) => client.get(`/sites/${id}/fixes`);
+
+export const postSiteMeasuring = (id) => post(`/sites/${id}/measure`);

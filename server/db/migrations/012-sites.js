@@ -34,8 +34,16 @@ export async function up(db) {
     .execute();
 
   await addColumn(db, 'sites', 'mergedIntoId', 'text');
-  // The admin whose merge has yet to move all of the site's time. Null once it has.
-  await addColumn(db, 'sites', 'mergingBy', 'text');
+
+  // Partial, so that a punch with no fix pays nothing for it.
+  await createIndex(db, 'punches', ['distanceSiteId', 'date'])
+    .where(sql.ref('distanceSiteId'), 'is not', null)
+    .execute();
+
+  // A JSON list of the tags, besides its work type, that draw an item's actual bar.
+  await addColumn(db, 'scheduleItems', 'otherNames', 'text', (column) =>
+    column.notNull().defaultTo('[]'),
+  );
 
   // The ids that phones have made up for sites which are stored under another.
   await db.schema

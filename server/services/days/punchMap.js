@@ -23,5 +23,5 @@ export async function listMappedPunches({ db }, orgId, typedDate) {
     .orderBy('deviceTime')
     .orderBy('punches.id')
     .execute();
-  return rows.map(toPunch);
+  return rows.map((row) => ({ ...toPunch(row), displayName: row.displayName }));
 }

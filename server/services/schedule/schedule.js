@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { checkPlannedDates, copyNameOf, scheduleFields, shiftedDates } from '#rules';
+import {
+  checkPlannedDates,
+  copyNameOf,
+  MAX_ITEMS_PER_SITE,
+  MAX_SCHEDULE_ITEMS,
+  Refusal,
+  scheduleFields,
+  shiftedDates,
+  tagKeyOf,
+} from '#rules';
 
 import { asSent, readFields } from '../../input/fields.js';
 import { idTaken, notFound } from '../../input/refusals.js';
@@ -10,22 +19,35 @@ import { raiseCatalogVersion } from '../common/catalogVersion.js';
 
 const { shiftDays, ...ITEM_FIELDS } = scheduleFields;
 const READERS = { siteId: asSent, ...ITEM_FIELDS };
+const MAX_OTHER_NAMES = 10;
 
-export async function listItemsOfSite(db, orgId, siteId) {
-  await createLabels(db, orgId).refuseUnknown({ siteId });
+export async function listItemsOfSite(db, orgId, askedId) {
+  const { siteId } = await createLabels(db, orgId).refuseUnknown({ siteId: askedId });
   return listItems(db, orgId, siteId && [siteId]);
 }
 
-/** Runs `change(trx)` under the team's lock. It gives the rows that it saved, and this their items. */
+/**
+ * Runs `change(trx, touch)` under the team's lock. It gives the rows that it saved, and this their
+ * items. Their sites, and those passed to `touch`, have their work types sent to phones again.
+ */
 async function changeSchedule({ db, clock }, orgId, change) {
+  const siteIds = new Set();
   const saved = await db.transaction().execute(async (trx) => {
-    await raiseCatalogVersion(trx, orgId, clock());
-    return change(trx);
+    const version = await raiseCatalogVersion(trx, orgId, clock());
+    const rows = await change(trx, (siteId) => siteIds.add(siteId));
+    for (const { siteId } of rows) siteIds.add(siteId);
+    if (siteIds.size > 0) {
+      await trx
+        .updateTable('sites')
+        .set({ version })
+        .where('id', 'in', [...siteIds])
+        .execute();
+    }
+    return rows;
   });
   if (saved.length === 0) return [];
   const ids = new Set(saved.map(({ id }) => id));
-  const items = await listItems(db, orgId, [...new Set(saved.map(({ siteId }) => siteId))]);
-  return items.filter(({ id }) => ids.has(id));
+  return (await listItems(db, orgId, [...siteIds])).filter(({ id }) => ids.has(id));
 }
 
 const findRow = (trx, id) =>
@@ -47,46 +69,77 @@ async function saveRow(trx, row) {
   return row;
 }
 
-async function nextSortOrder(trx, orgId, siteId) {
-  const { last } = await trx
+/** How many items there are, and the `last` sort order among them. */
+const measure = (trx, where) =>
+  trx
     .selectFrom('scheduleItems')
-    .select((eb) => eb.fn.max('sortOrder').as('last'))
-    .where((eb) => eb.and({ orgId, siteId }))
+    .select((eb) => [eb.fn.countAll().as('count'), eb.fn.max('sortOrder').as('last')])
+    .where((eb) => eb.and(where))
     .executeTakeFirst();
-  return (last ?? -1) + 1;
+
+async function refuseUnlessRoom(trx, where, adding = 1) {
+  const [max, whose] = where.siteId ? [MAX_ITEMS_PER_SITE, 'site'] : [MAX_SCHEDULE_ITEMS, 'team'];
+  if (adding > 0 && (await measure(trx, where)).count + adding > max) {
+    const limit = `${max.toLocaleString('en')} schedule items`;
+    throw new Refusal('conflict', `A ${whose} can have ${limit}. Delete some that are over.`);
+  }
 }
 
 /** A repeated `id` is a retry, perhaps of a mended form: it changes the first one. */
-async function addRow(trx, orgId, id = randomUUID(), values) {
-  await createLabels(trx, orgId).refuseUnknown(values);
+async function addRow(trx, touch, { orgId, id = randomUUID(), ...sent }) {
+  const values = await createLabels(trx, orgId).refuseUnknown(sent);
+  const { siteId } = values;
   const stored = await findRow(trx, id);
   if (stored && stored.orgId !== orgId) throw idTaken();
-  const sortOrder = await nextSortOrder(trx, orgId, values.siteId);
+  if (stored) touch(stored.siteId);
+  else await refuseUnlessRoom(trx, { orgId });
+  if (stored?.siteId !== siteId) await refuseUnlessRoom(trx, { orgId, siteId });
+  const sortOrder = ((await measure(trx, { orgId, siteId })).last ?? -1) + 1;
   return saveRow(trx, { id, orgId, status: 'planned', sortOrder, ...stored, ...values });
 }
 
 async function changeOne(context, orgId, change) {
-  const [item] = await changeSchedule(context, orgId, async (trx) => [await change(trx)]);
+  const [item] = await changeSchedule(context, orgId, async (...tools) => [await change(...tools)]);
   if (!item) throw notFound('schedule item');
   return item;
 }
 
 export const createItem = (context, orgId, body) =>
-  changeOne(context, orgId, (trx) => addRow(trx, orgId, body.id, readFields(body, READERS)));
+  changeOne(context, orgId, (trx, touch) =>
+    addRow(trx, touch, { orgId, id: body.id, ...readFields(body, READERS) }),
+  );
+
+/** A renamed item that has been worked on still answers to its old tags. Any other starts afresh. */
+async function otherNamesAfter(trx, stored, next) {
+  if (next.siteId !== stored.siteId) return '[]';
+  if (tagKeyOf(next.workType) === tagKeyOf(stored.workType)) return stored.otherNames;
+  const items = await listItems(trx, stored.orgId, [stored.siteId]);
+  if (!items.find(({ id }) => id === stored.id).actual) return '[]';
+  const names = new Set([...JSON.parse(stored.otherNames), stored.workType]);
+  if (names.size > MAX_OTHER_NAMES) names.delete([...names].at(-2));
+  return JSON.stringify([...names]);
+}
 
 export const changeItem = (context, orgId, id, body) =>
-  changeOne(context, orgId, async (trx) => {
+  changeOne(context, orgId, async (trx, touch) => {
     const stored = await readRow(trx, orgId, id);
-    await createLabels(trx, orgId).refuseUnknown(body);
-    return saveRow(trx, { ...stored, ...readFields(body, READERS) });
+    const changes = await createLabels(trx, orgId).refuseUnknown(readFields(body, READERS));
+    const next = { ...stored, ...changes };
+    if (next.siteId !== stored.siteId) await refuseUnlessRoom(trx, { orgId, siteId: next.siteId });
+    touch(stored.siteId);
+    return saveRow(trx, { ...next, otherNames: await otherNamesAfter(trx, stored, next) });
   });
 
 export const duplicateItem = (context, orgId, id, body) =>
-  changeOne(context, orgId, async (trx) => {
+  changeOne(context, orgId, async (trx, touch) => {
     if (body.id === id) throw idTaken();
-    const { siteId, workType, startDate, endDate, status, color } = await readRow(trx, orgId, id);
-    const copy = { startDate, endDate, status, color, workType: copyNameOf(workType) };
-    return addRow(trx, orgId, body.id, { ...copy, siteId: body.siteId ?? siteId });
+    const { siteId, workType, startDate, endDate, color } = await readRow(trx, orgId, id);
+    return addRow(trx, touch, {
+      ...{ orgId, id: body.id, siteId: body.siteId ?? siteId, startDate, endDate, color },
+      workType: copyNameOf(workType),
+      // A long name is cut to make room for the suffix.
+      otherNames: JSON.stringify([workType]),
+    });
   });
 
 /** All or none. A repeated `changeId` replaces its first attempt, so that a retry moves nothing twice. */
@@ -97,10 +150,13 @@ export function shiftItems(context, orgId, { ids, days: typedDays, changeId = nu
     for (const id of new Set(ids)) {
       const row = await readRow(trx, orgId, id);
       const moved = changeId && row.lastShiftId === changeId ? row.lastShiftDays : 0;
-      const dates = shiftedDates(row, days - moved);
-      saved.push(
-        await saveRow(trx, { ...row, ...dates, lastShiftId: changeId, lastShiftDays: days }),
-      );
+      const changes = { ...shiftedDates(row, days - moved), lastShiftId: changeId };
+      await trx
+        .updateTable('scheduleItems')
+        .set({ ...changes, lastShiftDays: days })
+        .where('id', '=', id)
+        .execute();
+      saved.push(row);
     }
     return saved;
   });
@@ -108,13 +164,32 @@ export function shiftItems(context, orgId, { ids, days: typedDays, changeId = nu
 
 /** Removing what is already gone succeeds, as a retry must. */
 export async function removeItem(context, orgId, id) {
-  await changeSchedule(context, orgId, async (trx) => {
-    await trx
-      .deleteFrom('scheduleItems')
-      .where((eb) => eb.and({ id, orgId }))
-      .execute();
-    if (await findRow(trx, id)) throw notFound('schedule item');
+  await changeSchedule(context, orgId, async (trx, touch) => {
+    if (!(await findRow(trx, id))) return [];
+    touch((await readRow(trx, orgId, id)).siteId);
+    await trx.deleteFrom('scheduleItems').where('id', '=', id).execute();
     return [];
   });
   return { id };
+}
+
+/** Puts one site's items after another's, in a transaction that holds the team's lock. */
+export async function moveItems(trx, orgId, { fromId, intoId }) {
+  const from = { orgId, siteId: fromId };
+  const into = { orgId, siteId: intoId };
+  await refuseUnlessRoom(trx, into, (await measure(trx, from)).count);
+  let sortOrder = (await measure(trx, into)).last ?? -1;
+  const items = await trx
+    .selectFrom('scheduleItems')
+    .select('id')
+    .where((eb) => eb.and(from))
+    .orderBy('sortOrder')
+    .execute();
+  for (const { id } of items) {
+    await trx
+      .updateTable('scheduleItems')
+      .set({ siteId: intoId, sortOrder: ++sortOrder })
+      .where('id', '=', id)
+      .execute();
+  }
 }

@@ -26,6 +26,8 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
   const findRow = (db, id) =>
     db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
+  const read = async (db, id) => published(toItem(await findRow(db, id)));
+
   async function insertRow(trx, orgId, id, values) {
     const ordinal = await nextOrdinal(trx, table, orgId);
     if (ordinal >= max) {
@@ -52,13 +54,14 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
       const values = toRow({ ...typed, ...derive?.({ ...stored, ...typed }), version });
       if (stored) await trx.updateTable(table).set(values).where('id', '=', id).execute();
       else await insertRow(trx, orgId, id, values);
-      const item = published(toItem(await findRow(trx, id)));
+      const item = await read(trx, id);
       check?.(item);
       return item;
     });
 
   return {
     fields,
+    read,
     list: async (db, orgId) =>
       (await list(db, orgId)).filter((item) => !item.mergedIntoId).map(published),
     /** A repeated `body.id` is a retry, perhaps of a mended form: it changes the first one. */

@@ -2,6 +2,7 @@ import { ok } from '../support/server.js';
 import { ADMINS, DATE, MEMBERS, THIS_TEAMS_ADMINS } from './callers.js';
 import { existing, named } from './requests.js';
 
+const aSite = existing('/sites');
 const newItem = async ({ owner }) => ({
   siteId: (await ok(owner.post('/sites', named().body))).id,
   ...{ workType: 'Tiling', startDate: DATE, endDate: DATE },
@@ -14,6 +15,17 @@ export default [
   ['GET /sites', MEMBERS],
   ['POST /sites', ADMINS, named],
   ['POST /sites/:id', THIS_TEAMS_ADMINS, existing('/sites')],
+  [
+    'POST /sites/:id/merge',
+    THIS_TEAMS_ADMINS,
+    async (team) => ({ ...(await aSite(team)), body: { intoId: (await aSite(team)).params.id } }),
+  ],
+  [
+    'GET /sites/:id/fixes',
+    THIS_TEAMS_ADMINS,
+    async (team) => ({ params: (await aSite(team)).params }),
+  ],
+  ['POST /sites/:id/measure', THIS_TEAMS_ADMINS, aSite],
   ['GET /vehicles', MEMBERS],
   ['POST /vehicles', ADMINS, named],
   ['POST /vehicles/:id', THIS_TEAMS_ADMINS, existing('/vehicles')],

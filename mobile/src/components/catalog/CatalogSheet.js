@@ -6,11 +6,16 @@ import { Button, FormSheet, Text, useAction } from '../ui';
 const mapRules = (rules, convert) =>
   Object.fromEntries(Object.entries(rules).map(([name, rule]) => [name, convert(name, rule)]));
 
-/** Adds or edits a site or a vehicle. A new `item` has only its id. See CatalogScreen for `kind`. */
+/**
+ * Adds or edits a site or a vehicle. A new `item` has only its id. Fields that have not been typed
+ * in follow `item`, which another admin may change. See CatalogScreen for `kind`.
+ */
 export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, onClose }) {
-  const form = useForm({ defaultValues: mapRules(kind.rules, (name) => String(item[name] ?? '')) });
+  const values = mapRules(kind.rules, (name) => String(item[name] ?? ''));
+  const form = useForm({ values, resetOptions: { keepDirtyValues: true, keepErrors: true } });
   const read = (typed) => mapRules(kind.rules, (name, rule) => rule(typed[name]));
-  const changesIn = (typed) => changesBetween(read(form.formState.defaultValues), read(typed));
+  const changesIn = (typed) => changesBetween(read(values), read(typed));
+  const keeping = item.provisional && { provisional: false };
 
   const archiving = useAction(
     form.handleSubmit(async (typed) => {
@@ -24,10 +29,13 @@ export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, on
       form={form}
       title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
       icon={kind.icon}
-      onSave={(typed) => (isNew ? onCreate(read(typed)) : onChange(changesIn(typed)))}
+      saveTitle={keeping ? 'Keep this site' : 'Save'}
+      onSave={(typed) =>
+        isNew ? onCreate(read(typed)) : onChange({ ...changesIn(typed), ...keeping })
+      }
       onClose={onClose}
     >
-      <kind.Fields form={form} />
+      <kind.Fields {...{ form, item, isNew, onClose }} />
       {!isNew && (
         <>
           <Button

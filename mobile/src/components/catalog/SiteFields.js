@@ -1,8 +1,12 @@
-import { fields } from '@team-attendance/rules';
+import { fields, foldForSearch } from '@team-attendance/rules';
+import { useWatch } from 'react-hook-form';
 
-import { TextField } from '../ui';
+import { Banner, TextField } from '../ui';
 
-export default function SiteFields({ form }) {
+/** `others` are the team's other active sites (see useSitePicker). */
+export default function SiteFields({ form, others }) {
+  const nameKey = foldForSearch(useWatch({ control: form.control, name: 'name' }));
+  const namesake = others.find((site) => site.nameKey === nameKey);
   return (
     <>
       <TextField
@@ -14,6 +18,13 @@ export default function SiteFields({ form }) {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('address')}
       />
+      {namesake && (
+        <Banner
+          tone="amber"
+          title="Another site has this name"
+          text={`${namesake.name}${namesake.address ? `, ${namesake.address},` : ''} is listed already. Change the name, or give an address that tells them apart.`}
+        />
+      )}
       <TextField
         control={form.control}
         name="address"

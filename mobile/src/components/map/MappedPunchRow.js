@@ -4,9 +4,11 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { formatDistance } from '../../words/format';
 import { ListRow, Text } from '../ui';
 
-function detailOf({ distanceM, accuracyM, pending }) {
+function detailOf({ siteName, distanceM, isPinMoved, accuracyM, pending }) {
   const facts = [
-    Number.isFinite(distanceM) && `${formatDistance(distanceM)} from the site`,
+    siteName,
+    Number.isFinite(distanceM) &&
+      `${formatDistance(distanceM)} from ${isPinMoved ? "the site's earlier pin" : 'the site'}`,
     Number.isFinite(accuracyM) && `Accurate to ${formatDistance(Math.round(accuracyM))}`,
     pending && 'Pending',
   ];

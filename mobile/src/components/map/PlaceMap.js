@@ -14,16 +14,17 @@ const SITE_RADIUS_M = 100;
 
 /**
  * `pins` (`{id, lat, lng, color, title, mark?}`) and a circle for each of `sites`, framed around the
- * positions in `focus`. With `onMove(position)` the first pin can be dragged.
+ * positions in `focus`. With `onMove(position)` the first pin can be dragged. `onOpen(pins)`
+ * gets a tapped pin, or all those that lie too close together to draw apart.
  */
-export default function PlaceMap({ label, pins, sites, focus, onMove }) {
+export default function PlaceMap({ label, pins, sites, focus, onMove, onOpen }) {
   const [tilesFailed, setTilesFailed] = useState(false);
   const giveUpOnTiles = useCallback(() => setTilesFailed(true), []);
   const maps = tilesFailed ? null : loadStreetMaps();
   const circles = sites
     .filter(hasPosition)
     .map((site) => ({ ...site, color: colorOfSite(site), radiusM: SITE_RADIUS_M }));
-  const scene = { label, pins, circles, region: regionAround(focus), onMove };
+  const scene = { label, pins, circles, region: regionAround(focus), onMove, onOpen };
 
   return (
     <View style={styles.map}>

@@ -1,4 +1,10 @@
-import { fields, hasPosition, problemWith, refuseInput } from '@team-attendance/rules';
+import {
+  fields,
+  hasPosition,
+  problemWith,
+  readPosition,
+  refuseInput,
+} from '@team-attendance/rules';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -10,22 +16,35 @@ import PlaceMap from './PlaceMap';
 
 const AXES = { lat: 'Latitude', lng: 'Longitude' };
 const OTHER_AXIS = { lat: 'lng', lng: 'lat' };
+const START_WORDS = {
+  crew: () => 'This is where the crew has clocked in.',
+  town: ({ name }) => `This is the centre of ${name}.`,
+  site: ({ name }) => `With no address to go by, the map starts at ${name}.`,
+};
 
 const readAxis = (axis, typed) => (problemWith(fields[axis], typed) ? null : fields[axis](typed));
 
-/** A site form's `lat` and `lng`: found from its `address`, dragged, or typed. */
-export default function PositionFields({ form, sites, startFrom, onFindPlaces }) {
+/**
+ * A site form's `lat` and `lng`: found from its `address`, dragged, pasted or typed. A dropped pin
+ * waits at what `onFindStart(address)` gives, and is no position until someone places it.
+ */
+export default function PositionFields({ form, sites, onFindPlaces, onFindStart }) {
   const { control } = form;
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
   const [places, setPlaces] = useState(null);
   const [town, setTown] = useState(null);
+  const [start, setStart] = useState(null);
   const position = { lat: readAxis('lat', lat), lng: readAxis('lng', lng) };
+  const isPlaced = hasPosition(position);
+  const pin = isPlaced ? position : start;
+  const typedAddress = () => fields.address(form.getValues('address'));
 
   function moveTo(place) {
     const rounded = (axis) => String(Number(place[axis].toFixed(6)));
     Object.keys(AXES).forEach((axis) => form.setValue(axis, rounded(axis), { shouldDirty: true }));
     form.clearErrors(Object.keys(AXES));
     setPlaces(null);
+    setStart(null);
   }
 
   function chooseTown(place) {
@@ -33,10 +52,31 @@ export default function PositionFields({ form, sites, startFrom, onFindPlaces })
     setTown(place);
   }
 
+  /** True if `text` was a whole position, which the pin now has. */
+  function takePosition(text) {
+    const place = readPosition(text);
+    if (place) moveTo(place);
+    return Boolean(place);
+  }
+
+  function type(axis, text) {
+    // Typed a key at a time, "53.5, 9" is not yet the whole of it.
+    const isPasted = Math.abs(text.length - form.getValues(axis).length) > 1;
+    if (isPasted && takePosition(text)) return;
+    form.setValue(axis, text, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  }
+
   const search = useAction(async () => {
     Keyboard.dismiss();
-    const address = fields.address(form.getValues('address'));
-    setPlaces(await onFindPlaces(address ?? refuseInput('Enter the address first.')));
+    const address = typedAddress() ?? refuseInput('Enter the address first.');
+    if (!takePosition(address)) setPlaces(await onFindPlaces(address));
+  });
+
+  const drop = useAction(async () => {
+    Keyboard.dismiss();
+    const found = await onFindStart(typedAddress());
+    setStart(found ?? refuseInput('Enter an address with its town, or paste the position.'));
+    setPlaces(null);
   });
 
   const ruleFor = (axis) => (typed) => {
@@ -48,24 +88,30 @@ export default function PositionFields({ form, sites, startFrom, onFindPlaces })
     <>
       <Row gap={spacing.sm}>
         <Button grow variant="secondary" title="Find address" {...search} />
-        {!hasPosition(position) && (
-          <Button grow variant="secondary" title="Drop a pin" onPress={() => moveTo(startFrom)} />
-        )}
+        {!isPlaced && <Button grow variant="secondary" title="Drop a pin" {...drop} />}
       </Row>
       {places && <PlaceChoices places={places} onChoose={chooseTown} />}
       {town?.lat === position.lat && town.lng === position.lng && (
         <Banner
           tone="amber"
-          text={`This is the centre of ${town.name}. Drag the pin to the site, or type its position.`}
+          text={`${START_WORDS.town(town)} Drag the pin to the site, or type its position.`}
         />
       )}
-      {hasPosition(position) && (
+      {pin && (
         <PlaceMap
           label="The site's pin. Drag it, or type the position below."
-          pins={[{ id: 'site', ...position, color: colors.red }]}
+          pins={[{ id: 'site', ...pin, color: isPlaced ? colors.red : colors.detail }]}
           sites={sites}
-          focus={[position]}
+          focus={[pin]}
           onMove={moveTo}
+        />
+      )}
+      {!isPlaced && start && (
+        <Banner
+          tone="amber"
+          title="Not placed yet"
+          text={`${START_WORDS[start.from](start)} Drag the pin to the site.`}
+          action={start.from === 'crew' && { title: 'Put it here', onPress: () => moveTo(start) }}
         />
       )}
       <Row style={styles.axes}>
@@ -79,10 +125,14 @@ export default function PositionFields({ form, sites, startFrom, onFindPlaces })
             placeholder="Optional"
             rule={ruleFor(axis)}
             keyboardType={SIGNED_KEYPAD}
+            onChangeText={(text) => type(axis, text)}
+            onBlur={() => takePosition(form.getValues(axis))}
           />
         ))}
       </Row>
-      <Text variant="detail">A punch's distance is measured from this position.</Text>
+      <Text variant="detail">
+        A punch's distance is measured from here. You can paste both numbers into either field.
+      </Text>
     </>
   );
 }

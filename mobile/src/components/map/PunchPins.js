@@ -1,25 +1,22 @@
-import { distanceBetween, hasPosition } from '@team-attendance/rules';
+import { hasPosition } from '@team-attendance/rules';
 
 import PlaceMap from './PlaceMap';
 
-/** The site that a punch was measured to, or else the nearest. */
-const siteFor = (pin, sites) =>
-  sites.find(({ id }) => id === pin.distanceSiteId) ??
-  [...sites].sort((a, b) => distanceBetween(pin, a) - distanceBetween(pin, b))[0];
-
-/** Punches framed with their sites; with none, the active sites. Nothing if there is neither. */
-export default function PunchPins({ label, pins, sites }) {
+/** Punches framed with their sites (`atSiteId`); with none, the active sites. Nothing if there is neither. */
+export default function PunchPins({ label, pins, sites, onOpen }) {
   const placed = sites.filter(hasPosition);
   const active = placed.filter(({ archived }) => !archived);
-  const theirs = pins.map((pin) => siteFor(pin, placed)).filter(Boolean);
+  const theirIds = new Set(pins.map(({ atSiteId }) => atSiteId));
+  const theirs = placed.filter(({ id }) => theirIds.has(id));
   const focus = pins.length > 0 ? [...pins, ...theirs] : active;
   if (focus.length === 0) return null;
   return (
     <PlaceMap
       label={label}
       pins={pins}
-      sites={[...new Set([...active, ...theirs])]}
+      sites={[...new Set([...theirs, ...active])]}
       focus={focus}
+      onOpen={onOpen}
     />
   );
 }

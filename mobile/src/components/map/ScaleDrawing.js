@@ -2,17 +2,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { colors, spacing, tones } from '../../constants/theme';
+import { colors, sizes, spacing, tones } from '../../constants/theme';
 import { formatDistance } from '../../words/format';
 import { Row, Text } from '../ui';
 import DrawnPin from './DrawnPin';
 import { projectionOf, roundLengthWithin } from './mapFrame';
+import { clustersOf, labelsOf } from './mapLayout';
 
 const LONGEST_RULER = 90;
 const RULER_ROOM = 28;
 const LEAST_RADIUS = 4;
 const NAME_WIDTH = 140;
 const NAME_HEIGHT = 18;
+const LETTER_WIDTH = 9;
+const PIN = { width: 28, height: 38 };
 
 function gridOf(width, height, step) {
   const lines = (length, draw) =>
@@ -22,7 +25,7 @@ function gridOf(width, height, step) {
 }
 
 /** The map without streets, for a browser, a build with no key, and no signal. See PlaceMap. */
-export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
+export default function ScaleDrawing({ label, region, pins, circles, onMove, onOpen }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const measure = ({ nativeEvent }) => setSize(nativeEvent.layout);
   if (width === 0) return <View style={styles.drawing} onLayout={measure} />;
@@ -41,29 +44,36 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
 
   const isInView = ({ x, y }) => x > 0 && x < width && y > 0 && y < height - RULER_ROOM;
 
-  /** Under its circle, or over it where the ruler is in the way, and never past a side. */
-  function renderName({ id, x, y, radius, name }) {
-    const fitsBelow = y + radius + NAME_HEIGHT < height - RULER_ROOM;
-    const place = {
-      left: Math.max(0, Math.min(x - NAME_WIDTH / 2, width - NAME_WIDTH)),
-      top: fitsBelow ? y + radius : y - radius - NAME_HEIGHT,
+  const clusters = clustersOf(placed(pins), sizes.target);
+  const labels = labelsOf(rings.filter(isInView), {
+    frame: { width, height: height - RULER_ROOM },
+    taken: clusters.map(({ x, y }) => ({ ...PIN, left: x - PIN.width / 2, top: y - PIN.height })),
+    sizeOf: ({ name }) => ({
+      width: Math.min(NAME_WIDTH, (name.length + 1) * LETTER_WIDTH),
+      height: NAME_HEIGHT,
+    }),
+  });
+
+  function renderCluster({ x, y, pins: held }) {
+    const several = {
+      color: colors.text,
+      mark: `×${held.length}`,
+      title: `${held.length} punches`,
     };
+    const { color, mark, title } = held.length > 1 ? several : held[0];
     return (
-      <Text
-        key={id}
-        variant="caption"
-        centered
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={[styles.name, place]}
-      >
-        {name}
-      </Text>
+      <DrawnPin
+        key={held[0].id}
+        {...{ x, y, color, mark }}
+        title={`Pin: ${title}`}
+        onPress={onOpen && (() => onOpen(held))}
+        onDrop={onMove && ((point) => onMove(toPosition(point)))}
+      />
     );
   }
 
   return (
-    <View role="img" aria-label={label} style={styles.drawing} onLayout={measure}>
+    <View role="group" aria-label={label} style={styles.drawing} onLayout={measure}>
       <Svg width={width} height={height}>
         <Path d={gridOf(width, height, ruler)} stroke={tones.navy.border} />
         {rings.map(({ id, x, y, radius, color }) => (
@@ -79,21 +89,25 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove }) {
           />
         ))}
       </Svg>
-      {rings.filter(isInView).map(renderName)}
+      {labels.map(({ ring, box }) => (
+        <View key={ring.id} testID="site-label" style={[styles.name, box]}>
+          <Text variant="caption" keepEnd allowFontScaling={false}>
+            {ring.name}
+          </Text>
+        </View>
+      ))}
       <Row gap={spacing.sm} style={styles.legend}>
         <View style={[styles.ruler, { width: ruler }]} />
         <Text variant="caption">{formatDistance(rulerM)}</Text>
       </Row>
-      {placed(pins).map((pin) => (
-        <DrawnPin key={pin.id} {...pin} onDrop={onMove && ((point) => onMove(toPosition(point)))} />
-      ))}
+      {clusters.map(renderCluster)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { flex: 1, userSelect: 'none' },
-  name: { position: 'absolute', width: NAME_WIDTH, lineHeight: NAME_HEIGHT },
+  name: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   legend: {
     position: 'absolute',
     bottom: 0,

@@ -8,7 +8,16 @@ const FAINT = '26';
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 /** Google's map, from the loaded `maps` library. See PlaceMap. */
-export default function StreetMap({ maps, label, region, pins, circles, onMove, onTilesFailed }) {
+export default function StreetMap({
+  maps,
+  label,
+  region,
+  pins,
+  circles,
+  onMove,
+  onOpen,
+  onTilesFailed,
+}) {
   const { default: MapView, Circle, Marker, PROVIDER_GOOGLE } = maps;
   const map = useRef(null);
   const [hasTiles, setHasTiles] = useState(false);
@@ -60,6 +69,7 @@ export default function StreetMap({ maps, label, region, pins, circles, onMove, 
           coordinate={coordinateOf(pin)}
           title={pin.title}
           pinColor={pin.color}
+          onCalloutPress={onOpen && (() => onOpen([pin]))}
           draggable={Boolean(onMove)}
           onDragEnd={onMove && move}
         />

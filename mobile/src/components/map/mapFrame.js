@@ -3,8 +3,11 @@ const MARGIN = 1.7;
 const LEAST_SPAN_M = 500;
 
 const wrap = (degrees) => ((((degrees + 180) % 360) + 360) % 360) - 180;
-const middleOf = (values) => (Math.min(...values) + Math.max(...values)) / 2;
-const spanOf = (values) => Math.max(...values) - Math.min(...values);
+// Not Math.min(...values): a team can have more sites than a call can have arguments.
+const lowest = (values) => values.reduce((a, b) => Math.min(a, b));
+const highest = (values) => values.reduce((a, b) => Math.max(a, b));
+const middleOf = (values) => (lowest(values) + highest(values)) / 2;
+const spanOf = (values) => highest(values) - lowest(values);
 // Never quite 0, so that a pole divides by something.
 const metresPerDegreeEast = (lat) =>
   METRES_PER_DEGREE * Math.max(0.01, Math.cos((lat * Math.PI) / 180));

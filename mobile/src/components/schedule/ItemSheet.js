@@ -54,7 +54,10 @@ export default function ItemSheet({
   onClose,
 }) {
   const [copying, setCopying] = useState(false);
-  const form = useForm({ defaultValues: editableOf(item) });
+  const form = useForm({
+    values: editableOf(item),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
   const { control } = form;
   const values = form.watch();
   const set = (name) => (value) => form.setValue(name, value, { shouldDirty: true });

@@ -54,7 +54,7 @@ export default function ScheduleChart({ groups, showsSites, window, today, selec
     row.site ? (
       <Row key={row.site.id} gap={spacing.sm} style={[styles.across, styles.site, row.place]}>
         <SiteDot color={colorOfSite(row.site)} />
-        <Text variant="strong" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
+        <Text variant="strong" role="heading" aria-level={2} keepEnd style={styles.fill}>
           {row.site.name}
         </Text>
       </Row>

@@ -1,4 +1,4 @@
-import { colorOfSite, NO_SITE_NAME } from '@team-attendance/rules';
+import { colorOfSite } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -11,15 +11,15 @@ function iconOf(site) {
   return site.isNew ? 'add' : 'location';
 }
 
-function detailOf({ address, distanceM, isNew }) {
+function detailOf({ address, archived, distanceM, isNew }) {
   if (isNew) return 'A new site. An admin checks it later.';
   const distance = typeof distanceM === 'number' && formatDistance(distanceM);
-  return [distance, address].filter(Boolean).join(' · ');
+  return [archived && 'Archived', distance, address].filter(Boolean).join(' · ');
 }
 
 /** A row of the site picker. A null `site` is "No site", and one that `isNew` has only been typed. */
-export default function SiteChoice({ site, isCurrent, onPick, onTravel }) {
-  const name = site?.isNew ? `Use "${site.name}"` : (site?.name ?? NO_SITE_NAME);
+export default function SiteChoice({ site, noneLabel, isCurrent, onPick, onTravel }) {
+  const name = site?.isNew ? `Use "${site.name}"` : (site?.name ?? noneLabel);
   return (
     <Row role="group" aria-label={name} gap={spacing.sm}>
       <ListRow

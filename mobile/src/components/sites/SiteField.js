@@ -4,7 +4,14 @@ import SitePicker from './SitePicker';
 import { SelectField } from '../ui';
 
 /** Shows the chosen `site`, and opens the picker over `choices` (see useSitePicker). */
-export default function SiteField({ label = 'Site', site, choices, allowNone, onChange }) {
+export default function SiteField({
+  label = 'Site',
+  site,
+  choices,
+  allowNone,
+  noneLabel,
+  onChange,
+}) {
   const [open, setOpen] = useState(false);
 
   function choose({ siteId }) {
@@ -17,12 +24,13 @@ export default function SiteField({ label = 'Site', site, choices, allowNone, on
       <SelectField
         label={label}
         icon="location-outline"
-        text={site.name}
+        text={(!site.id && noneLabel) || site.name}
         onPress={() => setOpen(true)}
       />
       {open && (
         <SitePicker
           allowNone={allowNone}
+          noneLabel={noneLabel}
           sites={choices}
           currentId={site.id}
           onChoose={choose}

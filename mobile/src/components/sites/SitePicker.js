@@ -24,8 +24,7 @@ function newSiteFor(query, found) {
   if (problemWith(fields.siteName, query)) return [];
   const name = fields.siteName(query);
   const key = foldForSearch(name);
-  const isNamesake = (site) => site.searchText.startsWith(key) && foldForSearch(site.name) === key;
-  const isTaken = key === foldForSearch(NO_SITE_NAME) || found.some(isNamesake);
+  const isTaken = key === foldForSearch(NO_SITE_NAME) || found.some((site) => site.nameKey === key);
   return isTaken ? [] : [{ id: 'new', name, isNew: true }];
 }
 
@@ -36,7 +35,7 @@ function choiceOf(site) {
 
 /**
  * Chooses among `sites` (see useSitePicker) and marks `currentId`. `onChoose` gets `{siteId}`.
- * `allowNone` adds "No site", whose id is null. `allowNew` offers to use a typed name that is not
+ * `allowNone` adds "No site" (or `noneLabel`), whose id is null. `allowNew` offers to use a typed name that is not
  * listed, which is chosen as `{siteId, siteName}` with a fresh id. With `onTravelTo`, the other sites
  * also offer "Travel there". The caller closes it. While `shielded`, its rows take no touch.
  */
@@ -46,6 +45,7 @@ export default function SitePicker({
   sites,
   currentId,
   allowNone,
+  noneLabel = NO_SITE_NAME,
   allowNew,
   shielded,
   onPick,
@@ -60,9 +60,9 @@ export default function SitePicker({
     if (!isSearching) return allowNone && sites.length > 0 ? [...sites, null] : sites;
     const matches = searchFor(query);
     const found = sites.filter((site) => matches(site.searchText));
-    const none = allowNone && matches(foldForSearch(NO_SITE_NAME)) ? [null] : [];
+    const none = allowNone && matches(foldForSearch(noneLabel)) ? [null] : [];
     return [...found, ...none, ...(allowNew ? newSiteFor(query, found) : [])];
-  }, [sites, query, isSearching, allowNone, allowNew]);
+  }, [sites, query, isSearching, allowNone, noneLabel, allowNew]);
 
   function whyEmpty() {
     if (!isSearching) return allowNew ? NAME_ONE : NO_SITES;
@@ -82,6 +82,7 @@ export default function SitePicker({
     renderItem: ({ item: site }) => (
       <SiteChoice
         site={site}
+        noneLabel={noneLabel}
         isCurrent={(site?.id ?? null) === currentId}
         onPick={(picked) => onChoose(choiceOf(picked))}
         onTravel={onTravelTo && ((picked) => onTravelTo(choiceOf(picked)))}

@@ -1,4 +1,4 @@
-import { useEffect, useId, useState, useSyncExternalStore } from 'react';
+import { createContext, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import {
   Animated,
   FlatList,
@@ -22,6 +22,12 @@ import { useBrowserBack } from './useBrowserBack';
 const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
 /**
+ * Gives `holdStill(isHeld)`, which stops the sheet's body from scrolling while something in it is
+ * dragged. iOS's scroll view yields only to a responder above it, never to one inside.
+ */
+export const SheetHoldContext = createContext(() => {});
+
+/**
  * A bottom sheet, open for as long as it is mounted. The body is `children`, which scroll, or a
  * virtualised `list` (FlatList's props). `header` stays above the body and `footer` below it, as a
  * row. `tall` keeps its height while a search shortens the list; `dirty` asks before closing.
@@ -42,6 +48,7 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const id = useId();
   const isCovered = useSyncExternalStore(watchFeedback, () => isUnderSheet(id));
+  const [isHeld, holdStill] = useState(false);
   const [drop] = useState(() => new Animated.Value(spacing.xxl));
   useEffect(() => {
     const rise = Animated.timing(drop, RISE);
@@ -99,8 +106,12 @@ export default function Sheet({
                 {children}
               </>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+                scrollEnabled={!isHeld}
+              >
+                <SheetHoldContext value={holdStill}>{children}</SheetHoldContext>
               </ScrollView>
             )}
             {footer && <Row style={styles.footer}>{footer}</Row>}

@@ -1,20 +1,25 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import CatalogSheet from '../../components/catalog/CatalogSheet';
 import {
   AddButton,
+  Banner,
   Chips,
   EmptyState,
   ListRow,
   ListScreen,
+  Pill,
   SearchField,
   toast,
 } from '../../components/ui';
 import { newId } from '../../platform/ids';
 import { useCatalog } from '../../store/online/useCatalog';
 import { searchItems } from '../../utils/searchItems';
+import { formatCount } from '../../words/format';
 
-const byName = (a, b) => a.name.localeCompare(b.name, undefined, { numeric: true });
+const collator = new Intl.Collator(undefined, { numeric: true });
+const isUnchecked = (item) => Boolean(item.provisional) && !item.archived;
+const inListOrder = (a, b) => isUnchecked(b) - isUnchecked(a) || collator.compare(a.name, b.name);
 
 // The id is made when the form opens, so that a retry after a lost reply adds nothing twice.
 const blankDraft = () => ({ item: { id: newId() }, isNew: true });
@@ -22,16 +27,18 @@ const blankDraft = () => ({ item: { id: newId() }, isNew: true });
 /**
  * Sites and Vehicles. `kind` is `{plural, noun, icon, purpose, rules, Fields, detailOf, colorOf?}`:
  * `rules` maps each of the form's values to its shared field, and `Fields` draws them.
+ * `onChanged(item, changes)` hears of a saved edit.
  */
-export default function CatalogScreen({ kind, startAdding }) {
+export default function CatalogScreen({ kind, startAdding, onChanged }) {
   const { query, create, change } = useCatalog(kind.plural);
   const [search, setSearch] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
   const [draft, setDraft] = useState(() => (startAdding ? blankDraft() : null));
-  const all = query.data ?? [];
+  const all = useMemo(() => [...(query.data ?? [])].sort(inListOrder), [query.data]);
+  const uncheckedCount = all.filter(isUnchecked).length;
   const archivedCount = all.filter((item) => item.archived).length;
   const showsArchived = wantsArchived && archivedCount > 0;
-  const shelf = all.filter((item) => item.archived === showsArchived).sort(byName);
+  const shelf = all.filter((item) => item.archived === showsArchived);
 
   async function add(values) {
     await create(draft.item.id, values);
@@ -42,12 +49,20 @@ export default function CatalogScreen({ kind, startAdding }) {
 
   async function edit(changes) {
     await change(draft.item.id, changes);
+    onChanged?.({ ...draft.item, ...changes }, changes);
     if (changes.archived === undefined) toast('Saved');
     else toast(changes.archived ? 'Archived' : 'Restored');
   }
 
   const header = all.length > 0 && (
     <>
+      {uncheckedCount > 0 && (
+        <Banner
+          tone="amber"
+          title={`${formatCount(uncheckedCount, 'new site')} to check`}
+          text="Named by the crew at a punch. Keep, rename or merge each one."
+        />
+      )}
       <SearchField label={`Search ${kind.plural}`} value={search} onChange={setSearch} />
       {archivedCount > 0 && (
         <Chips
@@ -71,6 +86,7 @@ export default function CatalogScreen({ kind, startAdding }) {
       color={item.archived ? undefined : kind.colorOf?.(item)}
       title={item.name}
       detail={kind.detailOf(item)}
+      trailing={isUnchecked(item) && <Pill tone="amber" text="New" />}
       onPress={() => setDraft({ item, isNew: false })}
     />
   );
@@ -93,7 +109,8 @@ export default function CatalogScreen({ kind, startAdding }) {
       {draft && (
         <CatalogSheet
           kind={kind}
-          {...draft}
+          isNew={draft.isNew}
+          item={(!draft.isNew && all.find(({ id }) => id === draft.item.id)) || draft.item}
           onCreate={add}
           onChange={edit}
           onClose={() => setDraft(null)}

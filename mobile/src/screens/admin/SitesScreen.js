@@ -1,5 +1,9 @@
 import { colorOfSite, fields } from '@team-attendance/rules';
 
+import { confirm, explainFailure, toast } from '../../components/ui';
+import { useSitePunches } from '../../store/online/useCatalog';
+import { useSession } from '../../store/session/SessionContext';
+import { formatCount } from '../../words/format';
 import CatalogScreen from './CatalogScreen';
 import SiteForm from './SiteForm';
 
@@ -15,5 +19,30 @@ const SITES = {
 };
 
 export default function SitesScreen({ route }) {
-  return <CatalogScreen kind={SITES} startAdding={route.params?.adding} />;
+  const { org } = useSession();
+  const { fixesAt, measure } = useSitePunches();
+
+  async function offerToMeasure(site) {
+    const { count } = await fixesAt(site.id);
+    if (count === 0) return;
+    const agreed = await confirm({
+      title: 'Measure past punches again?',
+      text: `${formatCount(count, 'punch', 'punches')} at ${site.name} can be measured from the new pin. If the site itself has moved, keep them as they are. No hours change.`,
+      confirmTitle: 'Measure again',
+      cancelTitle: 'Keep as they are',
+    });
+    if (!agreed) return;
+    await measure(site.id);
+    toast('Distances measured again');
+  }
+
+  function onChanged(site, { lat, lng }) {
+    const isPinMoved = typeof (lat ?? lng) === 'number';
+    if (!isPinMoved || !org.locationEnabled) return;
+    offerToMeasure(site).catch((error) =>
+      toast(`The pin is saved. Past punches: ${explainFailure(error)}`, 'red'),
+    );
+  }
+
+  return <CatalogScreen kind={SITES} startAdding={route.params?.adding} onChanged={onChanged} />;
 }

@@ -1,4 +1,4 @@
-import { addDays, isAdmin } from '@team-attendance/rules';
+import { addDays, distanceBetween, isAdmin, siteDirectoryOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import MappedPunchRow from '../../components/map/MappedPunchRow';
@@ -15,19 +15,25 @@ export default function PunchMapScreen() {
   const { member, calendar, sites } = useSession();
   const status = useOwnStatus();
   const [date, setDate] = useState(status.today);
-  const [chosenId, setChosenId] = useState(null);
+  const [chosenIds, setChosenIds] = useState([]);
   const query = useMappedPunches(date);
+  const { find, siteOf } = siteDirectoryOf(sites);
 
   const pins = (query.data ?? []).map((punch, index) => {
     const event = `${PUNCH_WORDS[punch.type]} ${formatTime(punch.deviceTime, calendar, date)}`;
+    const { atSiteId, distanceM } = punch;
     return {
       ...punch,
+      siteName: siteOf(atSiteId).name,
+      isPinMoved: distanceM !== distanceBetween(punch, find(atSiteId)),
       mark: String(index + 1),
       color: punch.type === 'clock_in' ? colors.green : colors.primary,
       title: punch.displayName ? `${punch.displayName} · ${event}` : event,
     };
   });
-  const chosen = pins.find(({ id }) => id === chosenId);
+  const chosen = pins.filter(({ id }) => chosenIds.includes(id));
+  const open = (some) => setChosenIds(some.map(({ id }) => id));
+  const renderRow = (pin) => <MappedPunchRow pin={pin} onPress={() => open([pin])} />;
 
   const header = (
     <>
@@ -38,7 +44,7 @@ export default function PunchMapScreen() {
         onPrevious={() => setDate(addDays(date, -1))}
         onNext={date < status.today ? () => setDate(addDays(date, 1)) : undefined}
       />
-      <PunchPins label="Map of the punches listed below" pins={pins} sites={sites} />
+      <PunchPins label="Map of the punches listed below" pins={pins} sites={sites} onOpen={open} />
     </>
   );
 
@@ -47,7 +53,7 @@ export default function PunchMapScreen() {
       query={query}
       header={header}
       items={pins}
-      renderItem={(pin) => <MappedPunchRow pin={pin} onPress={() => setChosenId(pin.id)} />}
+      renderItem={renderRow}
       empty={
         <EmptyState
           icon="location-outline"
@@ -56,10 +62,19 @@ export default function PunchMapScreen() {
         />
       }
     >
-      {chosen && (
-        <Sheet title={chosen.title} icon="location-outline" onClose={() => setChosenId(null)}>
-          <PunchPins label="Map of this punch and its site" pins={[chosen]} sites={sites} />
-        </Sheet>
+      {chosen.length > 0 && (
+        <Sheet
+          title={chosen.length > 1 ? `${chosen.length} punches here` : chosen[0].title}
+          icon="location-outline"
+          list={{
+            data: chosen,
+            renderItem: ({ item }) => renderRow(item),
+            ListHeaderComponent: (
+              <PunchPins label="Closer map, with the sites" pins={chosen} sites={sites} />
+            ),
+          }}
+          onClose={() => open([])}
+        />
       )}
     </ListScreen>
   );

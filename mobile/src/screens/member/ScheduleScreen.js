@@ -27,10 +27,17 @@ const NO_ITEMS = [];
 
 const dayOnly = (date) => ({ startDate: date, endDate: date });
 
-/** The site that was picked, else one with a schedule: the member's own if it has one. */
-function siteToShow(sites, items, pickedId, ownId) {
+/** The active sites, and the archived ones that have a schedule to read. */
+function readableSites(sites, items) {
   const plannedIds = new Set(items.map(({ siteId }) => siteId));
-  const planned = sites.filter(({ id }) => plannedIds.has(id));
+  return sites
+    .map((site) => ({ ...site, isPlanned: plannedIds.has(site.id) }))
+    .filter(({ archived, isPlanned }) => isPlanned || !archived);
+}
+
+/** The site that was picked, else an active one with a schedule: the member's own if it has one. */
+function siteToShow(sites, pickedId, ownId) {
+  const planned = sites.filter(({ archived, isPlanned }) => isPlanned && !archived);
   const likely = planned.length > 0 ? planned : sites;
   return (
     sites.find(({ id }) => id === pickedId) ?? likely.find(({ id }) => id === ownId) ?? likely[0]
@@ -49,7 +56,7 @@ function chartOf({ allSites, month }, { sites, site, items, today }) {
 export default function ScheduleScreen({ navigation }) {
   const canEdit = isAdmin(useSession().member);
   const { today, siteId: ownSiteId } = useOwnStatus();
-  const sites = useSitePicker();
+  const allSites = useSitePicker({ withArchived: true });
   const schedule = useSchedule();
   const [scope, setScope] = useState({
     allSites: false,
@@ -61,7 +68,8 @@ export default function ScheduleScreen({ navigation }) {
   const [shifting, setShifting] = useState(false);
 
   const items = schedule.query.data ?? NO_ITEMS;
-  const site = siteToShow(sites, items, scope.siteId, ownSiteId);
+  const sites = useMemo(() => readableSites(allSites, items), [allSites, items]);
+  const site = siteToShow(sites, scope.siteId, ownSiteId);
   const { groups, window } = useMemo(
     () => chartOf(scope, { sites, site, items, today }),
     [scope, sites, site, items, today],
@@ -133,6 +141,8 @@ export default function ScheduleScreen({ navigation }) {
     </>
   );
 
+  // As it is now, should another admin have changed it since it was opened.
+  const item = (!opened?.isNew && items.find(({ id }) => id === opened?.item.id)) || opened?.item;
   const isLoaded = schedule.query.data !== undefined;
   return (
     <Screen
@@ -163,11 +173,12 @@ export default function ScheduleScreen({ navigation }) {
           />
         </ScrollView>
       )}
-      {opened && !canEdit && <ItemFacts item={opened.item} onClose={() => setOpened(null)} />}
+      {opened && !canEdit && <ItemFacts item={item} onClose={() => setOpened(null)} />}
       {opened && canEdit && (
         <ItemSheet
-          {...opened}
-          sites={sites}
+          item={item}
+          isNew={opened.isNew}
+          sites={sites.filter(({ id, archived }) => !archived || id === item.siteId)}
           onCreate={saving('Item added', (id, values) => schedule.create({ id, ...values }))}
           onChange={saving('Saved', schedule.change)}
           onDuplicate={saving('Copy made', schedule.duplicate)}

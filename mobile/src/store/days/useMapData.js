@@ -1,33 +1,42 @@
 import { hasPosition, isAdmin } from '@team-attendance/rules';
 
+import { getSiteFixes } from '../../api/catalogCalls';
 import { listPlaces, listTeamPunches } from '../../api/mapCalls';
-import { useEngineState } from '../offline/useEngineState';
-import { POLL_MS, useLiveQuery } from '../online/useLiveQuery';
+import { useLiveQuery } from '../online/useLiveQuery';
 import { useSession } from '../session/SessionContext';
 import { useDay } from './useDays';
 
-/** A date's punches that have a position, as a query: the team's for an admin, else one's own. */
+const withMeasuredSites = (punches) =>
+  punches.map((punch) => ({ ...punch, atSiteId: punch.distanceSiteId }));
+
+const segmentAt = ({ id, type, deviceTime }, { segments }) =>
+  segments.find(({ shiftId, end }) => (type === 'clock_in' ? shiftId === id : end === deviceTime));
+
+/** A date's punches that have a position, each with its `atSiteId`, as a query: the team's for an admin, else one's own. */
 export function useMappedPunches(date) {
   const { member } = useSession();
   const own = useDay(member.id, date);
   const team = useLiveQuery({
     queryKey: ['time', 'map', date],
     queryFn: () => listTeamPunches(date),
+    select: withMeasuredSites,
     enabled: isAdmin(member),
-    refetchInterval: POLL_MS,
   });
   if (isAdmin(member)) return team;
   const isMapped = (punch) => hasPosition(punch) && !punch.rejectReason;
-  return { ...own, data: own.data?.punches.filter(isMapped) };
+  const withSite = (punch) => ({ ...punch, atSiteId: segmentAt(punch, own.data)?.siteId ?? null });
+  return { ...own, data: own.data?.punches.filter(isMapped).map(withSite) };
 }
 
-/** For placing a site: the team's `sites`, a position to `startFrom`, and the address search. */
-export function useSitePlacing() {
-  const { sites } = useSession();
-  const lastFix = useEngineState(({ prefs }) => prefs.lastFix);
-  return {
-    sites: sites.filter(({ archived }) => !archived),
-    startFrom: lastFix ?? sites.findLast(hasPosition) ?? { lat: 0, lng: 0 },
-    findPlaces: listPlaces,
-  };
+/** For placing the site `siteId` (null for a new one) among the team's `others`. */
+export function useSitePlacing(siteId, others) {
+  /** Where a dropped pin waits: `{lat, lng, from, name}`, or undefined with nothing to go by. */
+  async function findStart(address) {
+    const crew = siteId && (await getSiteFixes(siteId)).position;
+    if (crew) return { ...crew, from: 'crew' };
+    const [town] = address ? await listPlaces(address) : [];
+    const near = town ?? others.find(hasPosition);
+    return near && { lat: near.lat, lng: near.lng, name: near.name, from: town ? 'town' : 'site' };
+  }
+  return { findPlaces: listPlaces, findStart };
 }

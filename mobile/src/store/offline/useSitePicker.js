@@ -12,19 +12,24 @@ import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 import { useOwnStatus } from './useOwnTime';
 
-const searchable = (sites) =>
-  sites
-    .filter((site) => !site.archived)
-    .map((site) => ({ ...site, searchText: foldForSearch(`${site.name} ${site.address ?? ''}`) }))
-    .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+function searchable(site) {
+  const nameKey = foldForSearch(site.name);
+  return { ...site, nameKey, searchText: `${nameKey} ${foldForSearch(site.address ?? '')}` };
+}
 
-/** The `sites` of a SitePicker: the active ones, in the order of `pickerOrderOf`. */
-export function useSitePicker() {
+const listed = (sites, withArchived) =>
+  sites
+    .filter((site) => (withArchived ? !site.mergedIntoId : !site.archived))
+    .map(searchable)
+    .sort((a, b) => a.archived - b.archived || (a.searchText < b.searchText ? -1 : 1));
+
+/** The `sites` of a SitePicker, in the order of `pickerOrderOf`: the active ones, unless `withArchived`. */
+export function useSitePicker({ withArchived = false } = {}) {
   const { sites, org } = useSession();
   const { shifts } = useEngineState(ownLogOf).replay;
   const { status, date, siteId, now } = useOwnStatus();
   const fix = org.locationEnabled ? freshFixOf(shifts, now) : null;
-  const byName = useMemo(() => searchable(sites), [sites]);
+  const byName = useMemo(() => listed(sites, withArchived), [sites, withArchived]);
   return useMemo(() => {
     const { usableId } = siteDirectoryOf(sites);
     return pickerOrderOf(byName, suggestedSiteIds(shifts, { status, date, siteId }, usableId), fix);

@@ -1,13 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { listCatalog, postCatalogChanges, postCatalogItem } from '../../api/catalogCalls';
+import {
+  getSiteFixes,
+  listCatalog,
+  postCatalogChanges,
+  postCatalogItem,
+  postSiteMeasuring,
+  postSiteMerge,
+} from '../../api/catalogCalls';
 import { useSession } from '../session/SessionContext';
 import { useListWriter } from './useListWriter';
+import { useLiveList } from './useLiveList';
 
 /** The team's 'sites' or 'vehicles', for managing them. Pickers use the session's saved copies. */
 export function useCatalog(kind) {
   const { refresh } = useSession();
-  const query = useQuery({ queryKey: [kind], queryFn: () => listCatalog(kind) });
+  const query = useLiveList({ queryKey: [kind], queryFn: () => listCatalog(kind) });
   const write = useListWriter([kind]);
 
   async function keep(item) {
@@ -19,4 +27,24 @@ export function useCatalog(kind) {
   const create = async (id, values) => keep(await postCatalogItem(kind, { id, ...values }));
 
   return { query, create, change };
+}
+
+/** What an admin can do to the punches of a site. */
+export function useSitePunches() {
+  const { refresh } = useSession();
+  const queryClient = useQueryClient();
+
+  async function readAgain() {
+    queryClient.invalidateQueries();
+    await refresh();
+  }
+
+  async function merge(id, intoId) {
+    await postSiteMerge(id, intoId);
+    await queryClient.cancelQueries({ queryKey: ['sites'] });
+    queryClient.setQueryData(['sites'], (sites) => sites?.filter((site) => site.id !== id));
+    await readAgain();
+  }
+
+  return { merge, fixesAt: getSiteFixes, measure: (id) => postSiteMeasuring(id).then(readAgain) };
 }

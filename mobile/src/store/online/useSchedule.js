@@ -1,4 +1,6 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { siteDirectoryOf } from '@team-attendance/rules';
+import { useEffect } from 'react';
 
 import {
   listScheduleItems,
@@ -9,14 +11,33 @@ import {
   postScheduleItem,
 } from '../../api/scheduleCalls';
 import { useSession } from '../session/SessionContext';
+import { useLiveList } from './useLiveList';
 
 const queryKey = ['schedule-items'];
+
+// A longer schedule does not fit the phone's saved replies, so fetching it ahead would be wasted.
+const MAX_SAVED_ITEMS = 2000;
+
+/** Fetches the schedule at launch and when it changes, so that it can be opened with no signal. */
+export function useSavedSchedule() {
+  const { org, sites, workTypes } = useSession();
+  const queryClient = useQueryClient();
+  const isOn = Boolean(org?.scheduleEnabled);
+  // A change to an item raises its site's version.
+  const versions = Object.keys(workTypes)
+    .map((siteId) => siteDirectoryOf(sites).find(siteId)?.version)
+    .join();
+  useEffect(() => {
+    if (!isOn || queryClient.getQueryData(queryKey)?.length > MAX_SAVED_ITEMS) return;
+    queryClient.prefetchQuery({ queryKey, queryFn: listScheduleItems });
+  }, [queryClient, isOn, versions]);
+}
 
 /** Every site's schedule items as `query`, and an admin's ways to change them. */
 export function useSchedule() {
   const { refresh } = useSession();
   const queryClient = useQueryClient();
-  const query = useQuery({ queryKey, queryFn: listScheduleItems });
+  const query = useLiveList({ queryKey, queryFn: listScheduleItems });
 
   // The reply goes straight into the chart, so that it shows even if the signal then drops.
   async function show(saved, replacedIds = saved.map(({ id }) => id)) {
