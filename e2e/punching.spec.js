@@ -80,18 +80,38 @@ test('a failed save says so and changes nothing', async ({ page, server, setTime
   expect(await typesOf(mia)).toEqual(['clock_in']);
 });
 
-test('a mistaken clock-out is mended by clocking in again', async ({ page, server, setTime }) => {
-  const { mia, sites } = await setUpCrew({ server, setTime }, { siteNames: ['Depot'] });
-  await mia.punch(['clock_in', at('08:00'), { siteId: sites[0].id }]);
+test('a mistaken clock-out is mended by clocking in again, with the same labels', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia, sites } = await setUpCrew(
+    { server, setTime },
+    { siteNames: ['Depot', 'Yard'] },
+  );
+  const van = await team.addVehicle('Blue van');
+  const labels = { siteId: sites[1].id, vehicleId: van.id, workType: 'Paving' };
+  await mia.punch(
+    ['clock_in', at('07:00'), { siteId: sites[0].id }],
+    ['site_switch', at('08:00'), labels],
+  );
   await signIn(page, mia);
   await setTime(at('10:00'));
   await punch(page, 'Clock out', 'Done');
   await punch(page, 'Clock in', 'Working');
   await expectPending(page, 0);
   await setTime(at('12:00'));
-  await expectFigures(page, 'Today: 4h 00m');
-  await expectFigures(page, 'Depot: 4h 00m');
-  expect(await daysOf(mia)).toMatchObject([{ workedMin: 240, flags: [] }]);
+  await expectFigures(page, 'Today: 5h 00m');
+  await expectFigures(page, 'Yard: 4h 00m');
+  expect(await daysOf(mia)).toMatchObject([
+    { workedMin: 300, flags: [], segments: [{}, labels, labels] },
+  ]);
+
+  await punch(page, 'Clock out', 'Done');
+  await setTime(at('07:00', NEXT_DAY));
+  await expect(button(page, 'Site: Depot')).toBeVisible();
+  await expect(button(page, 'Vehicle: None')).toBeVisible();
+  await expect(button(page, /^Work type/)).toBeHidden();
 });
 
 test('a forgotten clock-out asks for the time', async ({ page, server, setTime }) => {
@@ -101,61 +121,79 @@ test('a forgotten clock-out asks for the time', async ({ page, server, setTime }
   await signIn(page, mia);
   await expectStatus(page, 'Not started');
 
-  await button(page, 'I forgot to clock out').click();
+  await button(page, 'I finished earlier').click();
   for (const [typed, problem] of [
     ['', 'Enter a time such as 08:00 or 17:30.'],
-    ['8:30', 'That is before your last punch of this shift.'],
+    ['8:30 am', 'That is before your last punch of this shift.'],
+    ['5:30', 'Did you mean 17:30?'],
   ]) {
     await field(page, 'Time').fill(typed);
     await button(page, 'Save').click();
     await expect(shown(page, problem)).toBeVisible();
   }
   await field(page, 'Time').fill('５:３０ pm');
+  await expect(shown(page, 'Shift of 8h 30m')).toBeVisible();
   await button(page, 'Save').click();
 
-  await expect(button(page, /A punch has a time other than when it was tapped/)).toBeVisible();
-  await expect(button(page, 'I forgot to clock out')).toBeHidden();
+  await expect(button(page, 'I finished earlier')).toBeHidden();
   await expectPending(page, 0);
+  await expect(shown(page, 'Worth a look')).toBeHidden();
   expect(await daysOf(mia)).toMatchObject([
     { clockOutAt: at('08:30'), workedMin: 510, flags: ['time_entered'] },
   ]);
 });
 
-test('next morning, Clock in is still one tap', async ({ page, server, setTime }) => {
-  const { mia } = await setUpCrew({ server, setTime });
-  await mia.punch(['clock_in', at('08:00')]);
-  await setTime(at('07:55', NEXT_DAY));
-  await signIn(page, mia);
-  await expect(button(page, 'Still working')).toBeVisible();
-  await expect(button(page, 'Clock in')).toBeInViewport({ ratio: 1 });
-
-  await punch(page, 'Clock in', 'Working');
-  await expect(button(page, /^Wed, Mar 10.*never closed/)).toBeVisible();
-  await expectPending(page, 0);
-  expect(await daysOf(mia)).toMatchObject([
-    { workedMin: 0, flags: ['missing_clock_out'] },
-    { date: NEXT_DAY, status: 'working' },
-  ]);
-});
-
-test('"Still working" writes nothing, and lets a 24-hour shift end', async ({
+test('"Still working" writes nothing, survives a restart, and lets a 24-hour shift end', async ({
   page,
   server,
   setTime,
 }) => {
   const { mia } = await setUpCrew({ server, setTime });
   await mia.punch(['clock_in', at('08:00')]);
-  await setTime(at('08:00', NEXT_DAY));
+  await setTime(at('02:00', NEXT_DAY));
   await signIn(page, mia);
 
   await punch(page, 'Still working', 'Working');
   await expect(button(page, 'Clock in')).toBeHidden();
   await punch(page, 'Undo', 'Not started');
   await punch(page, 'Still working', 'Working');
+  await page.reload();
+  await punch(page, 'Start break', 'On break');
+  await setTime(at('02:30', NEXT_DAY));
+  await page.reload();
+  await punch(page, 'End break', 'Working');
+
+  await setTime(at('08:00', NEXT_DAY));
+  await expect(shown(page, 'Are you still working?')).toBeVisible();
+  await expectStatus(page, 'Working');
+  await button(page, 'Still working').click();
   await punch(page, 'Clock out', 'Done');
   await expectPending(page, 0);
-  expect(await typesOf(mia)).toEqual(['clock_in', 'clock_out']);
-  expect(await daysOf(mia)).toMatchObject([{ workedMin: 1440, flags: ['long_shift'] }]);
+  expect(await typesOf(mia)).toEqual(['clock_in', 'break_start', 'break_end', 'clock_out']);
+  expect(await daysOf(mia)).toMatchObject([{ workedMin: 1410, flags: ['long_shift'] }]);
+});
+
+test('with a longest shift of 25 hours, a guard at hour 18 is working', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  const hours = { stdStart: null, stdEnd: null, longestShiftHours: 25 };
+  await team.owner.post(`/members/${mia.memberId}`, { hours });
+  await mia.punch(['clock_in', at('08:00')]);
+  await setTime(at('02:00', NEXT_DAY));
+  await signIn(page, mia);
+
+  await expectStatus(page, 'Working');
+  await expectFigures(page, 'Wed, Mar 10: 18h 00m');
+  await expect(button(page, 'Still working')).toBeHidden();
+  await setTime(at('08:00', NEXT_DAY));
+  await punch(page, 'Clock out', 'Done');
+  await expect(shown(page, 'Wed, Mar 10 by site')).toBeVisible();
+  await expect(shown(page, 'Today')).toHaveCount(1);
+  await expectPending(page, 0);
+  expect(await daysOf(mia)).toMatchObject([{ workedMin: 1440, overtimeMin: 0, flags: [] }]);
 });
 
 test('a clock that has jumped back is warned about', async ({ page, server, setTime }) => {

@@ -8,6 +8,7 @@ import {
   expectStatus,
   pickSite,
   punch,
+  punchesOf,
   setUpCrew,
   typesOf,
 } from './support/punching.js';
@@ -139,6 +140,107 @@ test('site, vehicle and work type are relabelled offline, and no time moves', as
   ]);
 });
 
+test('"Wrong site?" on a trip changes its clock-in too, and says what moves', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { mia, sites } = await setUpCrew({ server, setTime }, { siteNames, travelEnabled: true });
+  const depot = { siteId: sites[0].id };
+  await mia.punch(['clock_in', at('07:00'), depot], ['travel_start', at('07:00'), depot]);
+  await signIn(page, mia);
+  const sitesOfPunches = async () => (await punchesOf(mia)).map(({ siteId }) => siteId);
+
+  await pickSite(page, 'Wrong site?', 'Harbour');
+  await expect.poll(sitesOfPunches).toEqual([sites[1].id, sites[1].id]);
+  await punch(page, 'Arrive at site', 'Working');
+  await setTime(at('09:30'));
+  await button(page, 'Wrong site?').click();
+  await expect(
+    shown(page, 'The 2h 30m since 07:00 will count for it, the trip there too.'),
+  ).toBeVisible();
+  await button(page, /^School/).click();
+  await expect.poll(sitesOfPunches).toEqual([sites[2].id, sites[2].id, sites[2].id]);
+});
+
+test('a new work type begins a stretch, unless it is meant for the whole one', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { mia, sites } = await setUpCrew({ server, setTime }, { siteNames });
+  await mia.punch(['clock_in', at('08:00'), { siteId: sites[0].id, workType: 'Framing' }]);
+  await signIn(page, mia);
+  await page.context().setOffline(true);
+  async function change(from, to, reach) {
+    await button(page, `Work type: ${from}`).click();
+    if (reach) await page.getByRole('radio', { name: reach }).click();
+    await field(page, 'Work type').fill(to);
+    await button(page, 'Save').click();
+    await expect(button(page, `Work type: ${to}`)).toBeVisible();
+  }
+
+  await setTime(at('11:00'));
+  await expectFigures(page, 'Here: 3h 00m');
+  await change('Framing', 'Sanding');
+  await setTime(at('12:00'));
+  await expectFigures(page, 'Here: 4h 00m');
+  await change('Sanding', 'Filling', 'Since 11:00');
+  await punch(page, 'Start break', 'On break');
+  await change('Filling', 'Painting');
+  await setTime(at('13:00'));
+  await punch(page, 'End break', 'Working');
+  await pickSite(page, 'Wrong site?', 'Harbour');
+
+  await page.context().setOffline(false);
+  await expectPending(page, 0);
+  const siteId = sites[1].id;
+  expect((await daysOf(mia))[0].segments).toMatchObject([
+    { siteId, workType: 'Framing', workedMin: 180 },
+    { siteId, workType: 'Filling', workedMin: 60 },
+    { siteId, workType: 'Painting', start: expect.stringContaining('T13:00') },
+  ]);
+});
+
+test('a corrected time leaves the labels free, and an archived vehicle stays behind', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia, sites } = await setUpCrew({ server, setTime }, { siteNames });
+  const van = await team.addVehicle('Blue van');
+  await mia.punch(['clock_in', at('07:30'), { siteId: sites[0].id }]);
+  const [{ id: punchId }] = await punchesOf(mia);
+  const correct = (change) =>
+    team.owner.post('/corrections', {
+      memberId: mia.memberId,
+      reason: 'As agreed',
+      changes: [{ op: 'edit', punchId, ...change }],
+    });
+  await correct({ deviceTime: at('07:00') });
+  await signIn(page, mia);
+
+  await button(page, 'Vehicle: None').click();
+  await button(page, /^Blue van/).click();
+  await pickSite(page, 'Wrong site?', 'Harbour');
+  await expect
+    .poll(() => punchesOf(mia))
+    .toMatchObject([{ siteId: sites[1].id, vehicleId: van.id }]);
+
+  await correct({ siteId: sites[0].id });
+  await team.owner.post(`/vehicles/${van.id}`, { archived: true });
+  await syncNow(page);
+  await button(page, 'Wrong site?').click();
+  await expect(page.getByRole('alert')).toContainText('An admin has set this');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await pickSite(page, 'Switch site', 'School');
+  await expect(button(page, /^Vehicle/)).toBeHidden();
+  await expect
+    .poll(() => punchesOf(mia))
+    .toMatchObject([{}, { siteId: sites[2].id, vehicleId: null }]);
+});
+
 test('a renamed or archived site keeps its minutes, and its crew can go on', async ({
   page,
   server,
@@ -182,8 +284,8 @@ test('search ignores case, accents and character width', async ({ page, server, 
     ['さくら', /ｻｸﾗ工場/],
   ]) {
     await field(page, 'Search sites').fill(typed);
-    await expect(rowsOf(page)).toHaveText([name]);
+    await expect(rowsOf(page).filter({ hasNotText: /^Use "/ })).toHaveText([name]);
   }
   await field(page, 'Search sites').fill('(.*');
-  await expect(shown(page, 'No site matches')).toBeVisible();
+  await expect(rowsOf(page)).toHaveText([/^Use "\(\.\*"/]);
 });

@@ -1,35 +1,87 @@
-import { segmentsOf } from '@team-attendance/rules';
+import {
+  minutesBetween,
+  siteDirectoryOf,
+  siteHabitsOf,
+  stretchesOf,
+  TAPS,
+} from '@team-attendance/rules';
 
 import { ownLogOf } from './ownLog.js';
 
-/** Site ids, the most recently used first. */
-export function recentSiteIds(state) {
-  const used = ownLogOf(state).replay.punches.filter(
-    (punch) => punch.siteId && !punch.rejectReason,
-  );
-  return [...new Set(used.map((punch) => punch.siteId).reverse())];
+// Labels are `{siteId, siteName?, vehicleId, workType}`. `siteName` goes with a site that was typed in.
+
+/** A clock-in this soon after a clock-out takes that to have been a mistake. */
+const RESUMES_WITHIN_MIN = 15;
+
+/** The labels of a shift's last stretch. */
+function lastLabelsOf(shift) {
+  const { siteId, opener } = stretchesOf(shift).at(-1);
+  const { siteName, vehicleId = null, workType = null } = opener;
+  return { siteId, ...(siteName && { siteName }), vehicleId, workType };
 }
 
-/** What Clock in will use: the member's choice since their last punch, else the last site used. */
-export function nextShiftLabels(state) {
-  const { profile, prefs } = state;
-  const usable = (records, id) =>
-    records.some((each) => each.id === id && !each.archived) ? id : null;
-  const isFresh = prefs.choice?.afterPunchAt === (ownLogOf(state).standing?.lastPunchAt ?? null);
-  const labels = { siteId: recentSiteIds(state)[0], workType: null, ...(isFresh && prefs.choice) };
+const usableVehicleId = ({ vehicles }, id) =>
+  vehicles.some((vehicle) => vehicle.id === id && !vehicle.archived) ? id : null;
+
+/** `labels` with the member's `chosen` ones. A site's typed name and its work do not pass to another. */
+export function withChoice({ siteName, ...labels }, { siteId = labels.siteId, ...chosen }) {
+  const ofSite = siteId === labels.siteId ? siteName && { siteName } : { workType: null };
+  return { ...labels, siteId, ...ofSite, ...chosen };
+}
+
+/** What the member has chosen since their last punch, under this name in `prefs`. */
+function choiceIn(state, name) {
+  const { afterPunchAt, ...choice } = state.prefs[name] ?? {};
+  return afterPunchAt === (ownLogOf(state).standing?.lastPunchAt ?? null) ? choice : null;
+}
+
+/** The work type that will begin when the running break ends, as `{workType}`, or null. */
+export const choiceAfterBreak = (state) => choiceIn(state, 'afterBreak');
+
+/** What Clock in will use: the member's choice, what they have just left, or where they usually start. */
+export function nextShiftLabels(state, now) {
+  const { replay, standing, calendar } = ownLogOf(state);
+  const { find, usableId } = siteDirectoryOf(state.profile.sites);
+  const hasJustLeft =
+    standing?.state === 'done' && minutesBetween(standing.lastPunchAt, now) <= RESUMES_WITHIN_MIN;
+  const {
+    siteId = siteHabitsOf(replay.shifts, calendar.dateOf(now), usableId).usualStart(),
+    siteName,
+    vehicleId,
+    workType = null,
+  } = choiceIn(state, 'choice') ?? (hasJustLeft ? lastLabelsOf(replay.shifts.at(-1)) : {});
   return {
-    siteId: usable(profile.sites, labels.siteId),
-    vehicleId: usable(profile.vehicles, labels.vehicleId),
-    workType: labels.workType,
+    ...(siteName && !find(siteId) ? { siteId, siteName } : { siteId: usableId(siteId) }),
+    vehicleId: usableVehicleId(state.profile, vehicleId),
+    workType,
   };
 }
 
-/** The site, vehicle and work type that a tap gets unless the member names others. */
-export function labelsForTap(state, action) {
-  const { replay, standing, hours } = ownLogOf(state);
-  if (action.startsWith('clock_in') || !standing || standing.state === 'done') {
-    return nextShiftLabels(state);
+const chosenIn = (tap) =>
+  Object.fromEntries(
+    ['siteId', 'siteName', 'vehicleId', 'workType']
+      .filter((name) => tap[name] !== undefined)
+      .map((name) => [name, tap[name]]),
+  );
+
+/** The labels of a `tap` that continues `shift`, with any that the tap names. */
+export function labelsWithin(shift, tap, profile) {
+  const last = lastLabelsOf(shift);
+  const carried = {
+    ...last,
+    vehicleId: usableVehicleId(profile, last.vehicleId),
+    workType: TAPS[tap.action].keepsWorkType ? last.workType : null,
+  };
+  return withChoice(carried, chosenIn(tap));
+}
+
+/** The labels of a `tap` made at `now`, with any that it names, and `opensStretch` (see `planTap`). */
+export function labelsForTap(state, tap, now) {
+  const { replay, standing } = ownLogOf(state);
+  if (TAPS[tap.action].opensShift || !standing || standing.state === 'done') {
+    return withChoice(nextShiftLabels(state, now), chosenIn(tap));
   }
-  const { siteId, vehicleId } = segmentsOf(replay.shifts.at(-1), hours, Infinity).at(-1);
-  return { siteId, vehicleId, workType: null };
+  const afterBreak = tap.action === 'break_end' && choiceAfterBreak(state);
+  const labels = labelsWithin(replay.shifts.at(-1), tap, state.profile);
+  return { ...labels, ...(afterBreak && { ...afterBreak, opensStretch: true }) };
 }

@@ -1,14 +1,13 @@
 import { Mutex } from 'async-mutex';
-import { planTap, Refusal } from '@team-attendance/rules';
+import { TAPS } from '@team-attendance/rules';
 
+import { planOwnTap } from '../taps/planning.js';
 import { FIX_WAIT_MS } from './fixWait.js';
-import { labelsForTap, nextShiftLabels } from './labels.js';
+import { nextShiftLabels, withChoice } from './labels.js';
 import { ownLogOf } from './ownLog.js';
 
 /** Longer than a double tap, and shorter than anyone's decision to punch again. */
 export const SETTLE_MS = 700;
-
-const takesFix = ({ action, at }) => action.startsWith('clock_') && at === undefined;
 
 /** Turns taps into outbox entries. Each resolves once it is on disk, and waits for no network. */
 export function createTaps({ state, clock, newId, queue, remember, attachFix }) {
@@ -16,7 +15,7 @@ export function createTaps({ state, clock, newId, queue, remember, attachFix }) 
   let lastTapAt = null;
 
   /**
-   * `request` is `{action, at?, siteId?, vehicleId?, workType?, source?}`; see `planTap`. A tap that
+   * `request` is an `action` with any labels, `at` and `source`; see `planOwnTap`. A tap that
    * reaches the app late also has `madeAt`, the clock's reading when it was made. `locate`
    * is called only where a fix is wanted; see `createFixWait`.
    * Resolves with `{punches, aheadOfClock}`, or null for the second half of a double tap.
@@ -24,16 +23,12 @@ export function createTaps({ state, clock, newId, queue, remember, attachFix }) 
   async function tap(request, locate) {
     const now = request.madeAt ?? clock.now();
     const current = state.get();
+    const isLive = request.at === undefined;
     // The clock is checked too, because Android holds timers back between widget taps.
-    if (current.settling && Math.abs(now - lastTapAt) < SETTLE_MS) return null;
-    const { member, org } = current.profile;
-    const { standing } = ownLogOf(current);
-    if (!member.active && request.action.startsWith('clock_in')) {
-      throw new Refusal('deactivated', 'You have been deactivated, so you cannot start a shift.');
-    }
-    const labels = labelsForTap(current, request.action);
-    const plan = planTap(standing, { ...labels, ...request }, { now, newId: () => newId() });
-    const wantsFix = Boolean(locate) && org.locationEnabled && takesFix(request);
+    if (isLive && current.settling && Math.abs(now - lastTapAt) < SETTLE_MS) return null;
+    const plan = planOwnTap(current, request, { now, newId: () => newId() });
+    const wantsFix =
+      isLive && locate && current.profile.org.locationEnabled && TAPS[request.action].takesFix;
     const fixDueAt = wantsFix ? now + FIX_WAIT_MS : null;
     const entry = await queue({ kind: 'punches', punches: plan.punches, fixDueAt });
 
@@ -51,10 +46,13 @@ export function createTaps({ state, clock, newId, queue, remember, attachFix }) 
     if (!isKnown) await queue({ id, memberId, kind: 'punches', punches });
   }
 
-  /** Sets any of the `siteId`, `vehicleId` and `workType` that the next Clock in will use. */
+  const standing = () => ownLogOf(state.get()).standing;
+  const untilNextPunch = (choice) => ({ ...choice, afterPunchAt: standing()?.lastPunchAt ?? null });
+
+  /** Sets any of the labels that the next Clock in will use. */
   function chooseForNextShift(labels) {
-    const afterPunchAt = ownLogOf(state.get()).standing?.lastPunchAt ?? null;
-    return remember({ choice: { ...nextShiftLabels(state.get()), ...labels, afterPunchAt } });
+    const choice = withChoice(nextShiftLabels(state.get(), clock.now()), labels);
+    return remember({ choice: untilNextPunch(choice) });
   }
 
   return {
@@ -62,5 +60,10 @@ export function createTaps({ state, clock, newId, queue, remember, attachFix }) 
     importPunches: (memberId, punches) =>
       turns.runExclusive(() => importPunches(memberId, punches)),
     chooseForNextShift,
+    /** Has the end of the running break begin a stretch of `{workType}`. Null takes that back. */
+    chooseForAfterBreak: (choice) => remember({ afterBreak: choice && untilNextPunch(choice) }),
+    /** Changes what is offered for a long shift, and writes no punch; see `shownStandingOf`. */
+    sayStillWorking: (isSo) =>
+      remember({ stillWorking: isSo ? { start: standing().start, at: clock.now() } : null }),
   };
 }

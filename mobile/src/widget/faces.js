@@ -1,4 +1,11 @@
-import { offeredTaps, statusAfter, statusAt, TAPS } from '@team-attendance/rules';
+import {
+  offeredTaps,
+  remindersEndedBy,
+  shownStandingOf,
+  statusAfter,
+  statusAt,
+  TAPS,
+} from '@team-attendance/rules';
 
 import { colors, tones } from '../constants/theme';
 import { ownLogOf } from '../sync/ownLog';
@@ -20,9 +27,7 @@ export const WIDGET_WORDS = {
 const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
 const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };
 
-export { statusAfter };
-
-/** How both widgets show a status: `{title, color, buttons: [{action, label, opens, next, fill, color}]}`. */
+/** How both widgets show a status: `{title, color, buttons: [{action, label, opens, next, ends, fill, color}]}`. */
 export function faceOf(status, profile) {
   const buttons = offeredTaps(status, profile)
     .filter((action) => TAPS[action].onWidget)
@@ -31,6 +36,7 @@ export function faceOf(status, profile) {
       label: TAP_WORDS[action],
       opens: Boolean(TAPS[action].opensShift),
       next: statusAfter(action),
+      ends: remindersEndedBy(action),
       ...(index === 0 ? MAIN_BUTTON : OTHER_BUTTON),
     }));
   return { title: STATUS_WORDS[status], color: tones[STATUS_TONES[status]].bright, buttons };
@@ -40,7 +46,8 @@ export function faceOf(status, profile) {
 export function situationOf(engine, now) {
   const state = engine?.getState();
   if (!state?.profile.member) return null;
-  const { standing, calendar, hours } = ownLogOf(state);
+  const { calendar, hours, ...ownLog } = ownLogOf(state);
+  const standing = shownStandingOf(ownLog.standing, state.prefs);
   return {
     ...statusAt(standing, now, calendar.dateOf(now)),
     profile: state.profile,

@@ -23,7 +23,8 @@ function stateBefore(state, time) {
 export function punchesOfTap(tap, state) {
   const { memberId, action, madeAt, before, after } = tap;
   const isSameTeam = memberId === state.profile.member.id;
-  const labels = isSameTeam && labelsForTap(stateBefore(state, after.lastPunchAt), action);
+  const earlier = stateBefore(state, after.lastPunchAt);
+  const labels = isSameTeam && labelsForTap(earlier, { action }, madeAt);
   const newId = (type) => v5(`${keyOfTap(tap)}/${type}`, v5.URL);
   return planTap(before, { ...labels, action, source: 'widget' }, { now: madeAt, newId }).punches;
 }

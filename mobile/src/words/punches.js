@@ -1,3 +1,8 @@
+import { formatDate } from './format';
+
+/** "Today", or the date of a day that a night shift has carried past midnight. */
+export const nameOfDay = (date, today) => (date === today ? 'Today' : formatDate(date));
+
 export const STATUS_WORDS = {
   not_started: 'Not started',
   working: 'Working',
@@ -30,6 +35,16 @@ export const TAP_WORDS = {
   clock_out: 'Clock out',
 };
 
+export const TAP_ICONS = {
+  clock_in: 'log-in-outline',
+  clock_in_with_travel: 'navigate-outline',
+  break_start: 'cafe-outline',
+  break_end: 'play',
+  arrive: 'flag',
+  site_switch: 'swap-horizontal',
+  clock_out: 'log-out-outline',
+};
+
 /** What a punch is called once it is made. */
 export const PUNCH_WORDS = {
   clock_in: 'Clock-in',
@@ -47,6 +62,9 @@ export const REJECTION_WORDS = {
   inactive: 'Not counted: it was made after deactivation.',
   voided: 'Voided by an admin.',
 };
+
+export const HELD_BY_ADMIN =
+  'An admin has set this. To change it, ask for a fix under "Forgot to tap?".';
 
 export const LOCATION_EXPLANATION =
   'Your team records your location when you clock in and out, and at no other time.';

@@ -1,15 +1,20 @@
 import { spacing } from '../../constants/theme';
 import { formatDuration } from '../../words/format';
+import { nameOfDay } from '../../words/punches';
 import SiteTimeCard from '../sites/SiteTimeCard';
 import { Button, Pill, Row } from '../ui';
 
 const EXTRAS = { travelMin: 'Travel', earlyMin: 'Early', overtimeMin: 'Overtime' };
 
 /** Where the `day`'s minutes went. Draws nothing until there is one. */
-export default function DaySoFar({ day, siteOf, onOpen }) {
+export default function DaySoFar({ day, today, siteOf, onOpen }) {
   const extras = Object.entries(EXTRAS).filter(([key]) => day[key] > 0);
   return (
-    <SiteTimeCard title="Today by site" minutes={day.sites} siteOf={siteOf}>
+    <SiteTimeCard
+      title={`${nameOfDay(day.date, today)} by site`}
+      minutes={day.sites}
+      siteOf={siteOf}
+    >
       {extras.length > 0 && (
         <Row wrap gap={spacing.sm}>
           {extras.map(([key, name]) => (
@@ -17,14 +22,12 @@ export default function DaySoFar({ day, siteOf, onOpen }) {
           ))}
         </Row>
       )}
-      {onOpen && (
-        <Button
-          variant="secondary"
-          icon="document-text-outline"
-          title="Timeline, note and photos"
-          onPress={() => onOpen(day.date)}
-        />
-      )}
+      <Button
+        variant="secondary"
+        icon="document-text-outline"
+        title="Timeline, note and photos"
+        onPress={() => onOpen(day.date)}
+      />
     </SiteTimeCard>
   );
 }

@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { TAP_WORDS } from '../../words/punches';
+import { TAP_ICONS, TAP_WORDS } from '../../words/punches';
 import { Button, Row } from '../ui';
 
 // In order of rank: the first that applies is the main button. One with a `sheet` asks first.
 const BUTTONS = [
-  { action: 'clock_in', icon: 'log-in-outline' },
-  { action: 'break_end', icon: 'play' },
-  { action: 'arrive', icon: 'flag' },
+  { action: 'clock_in' },
+  { action: 'break_end' },
+  { action: 'arrive' },
   { action: 'arrive', icon: 'location-outline', sheet: 'arrive', title: 'Somewhere else' },
-  { action: 'clock_out', icon: 'log-out-outline', main: 'danger', other: 'caution' },
-  { action: 'clock_in_with_travel', icon: 'navigate-outline' },
-  { action: 'break_start', icon: 'cafe-outline' },
-  { action: 'site_switch', icon: 'swap-horizontal', sheet: 'switch' },
+  { action: 'clock_out', main: 'danger', other: 'caution' },
+  { action: 'clock_in_with_travel' },
+  { action: 'break_start' },
+  { action: 'site_switch', sheet: 'switch' },
 ];
 
 /** The buttons of the allowed `taps`. `onOpen` gets the name of the sheet that a button needs. */
 export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
   const [main, ...others] = BUTTONS.filter(({ action }) => taps.includes(action));
   if (!main) return null;
-  const propsOf = ({ action, icon, sheet, title = TAP_WORDS[action] }) => ({
+  const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = TAP_WORDS[action] }) => ({
     title,
     icon,
     disabled,
@@ -42,15 +42,13 @@ export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
           ))}
         </Row>
       )}
-      {taps.includes('clock_out') && (
-        <Button
-          variant="quiet"
-          title="I forgot to clock out"
-          disabled={disabled}
-          onPress={() => onOpen('forgot')}
-          style={styles.forgot}
-        />
-      )}
+      <Button
+        variant="quiet"
+        title="Forgot to tap?"
+        disabled={disabled}
+        onPress={() => onOpen('earlier')}
+        style={styles.earlier}
+      />
     </View>
   );
 }
@@ -58,5 +56,5 @@ export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
 const styles = StyleSheet.create({
   buttons: { gap: spacing.md },
   other: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-  forgot: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  earlier: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -2,14 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatDuration } from '../../words/format';
+import { nameOfDay } from '../../words/punches';
 import { Figures } from '../ui';
 
-/** The running minutes of the `day`, and of its open `segment` if there is one. */
-export default function ShiftFigures({ day, segment }) {
-  const here = segment?.kind === 'travel' ? 'This trip' : 'Here';
+/** The running minutes of the `day`, and of the present trip or `stay` if there is one. */
+export default function ShiftFigures({ day, today, stay }) {
+  const kind = stay?.segments.at(-1).kind;
+  const minutes = stay?.segments
+    .filter((segment) => segment.kind === kind)
+    .reduce((sum, { workedMin }) => sum + workedMin, 0);
   const figures = {
-    Today: formatDuration(day.workedMin),
-    [here]: segment ? formatDuration(segment.workedMin) : '–',
+    [nameOfDay(day.date, today)]: formatDuration(day.workedMin),
+    [kind === 'travel' ? 'This trip' : 'Here']: stay ? formatDuration(minutes) : '–',
     Break: formatDuration(day.breakMin),
   };
   return <Figures figures={figures} style={styles.panel} />;

@@ -4,25 +4,27 @@ import { spacing } from '../../constants/theme';
 import { useRoom } from '../ui';
 import LabelButton from './LabelButton';
 
-/** The optional labels of a segment. `onChange` gets the name of the one to change. */
-export default function ShiftLabels({ vehicle, workType, onChange }) {
+const LABELS = {
+  vehicle: { icon: 'car-outline', label: 'Vehicle' },
+  workType: { icon: 'hammer-outline', label: 'Work type' },
+};
+
+/** A segment's `vehicle` and `workType`, each hidden while undefined. `onChange` gets the name of one. */
+export default function ShiftLabels({ onChange, ...values }) {
   const { isCramped } = useRoom();
+  const shown = Object.keys(LABELS).filter((name) => values[name] !== undefined);
+  if (shown.length === 0) return null;
   return (
     <View style={[styles.labels, !isCramped && styles.beside]}>
-      <LabelButton
-        grow={!isCramped}
-        icon="car-outline"
-        label="Vehicle"
-        value={vehicle}
-        onPress={() => onChange('vehicle')}
-      />
-      <LabelButton
-        grow={!isCramped}
-        icon="hammer-outline"
-        label="Work type"
-        value={workType}
-        onPress={() => onChange('workType')}
-      />
+      {shown.map((name) => (
+        <LabelButton
+          key={name}
+          {...LABELS[name]}
+          grow={!isCramped}
+          value={values[name]}
+          onPress={() => onChange(name)}
+        />
+      ))}
     </View>
   );
 }

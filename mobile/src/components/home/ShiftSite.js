@@ -5,10 +5,13 @@ import { Button, Icon, IconTile, Text, Touchable, useRoom } from '../ui';
 
 // A longer name is set smaller, since its end is often what tells two sites apart.
 const SHORT_NAME = 20;
+// A name that would take over three lines loses its middle, and leaves the buttons in view.
+const NARROW_LINES = 36;
+const WIDE_LINES = 54;
 
 /** The `site` of the open `segment`, or of the next shift if there is none. */
 export default function ShiftSite({ site, segment, onChange }) {
-  const { isCramped } = useRoom();
+  const { isNarrow, isCramped } = useRoom();
   const isTravel = segment?.kind === 'travel';
   const words = (
     <>
@@ -17,7 +20,7 @@ export default function ShiftSite({ site, segment, onChange }) {
         <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
         <Text
           variant={site.name.length > SHORT_NAME ? 'strong' : 'heading'}
-          numberOfLines={3}
+          keepEnd={site.name.length > (isNarrow ? NARROW_LINES : WIDE_LINES)}
           maxFontSizeMultiplier={1.6}
         >
           {site.name}

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../../constants/theme';
+import { explainFailure } from '../../platform/failures';
 import { toast } from './feedback';
 import Row from './Row';
 import { ScreenContext } from './ScreenContext';
@@ -21,7 +22,8 @@ import { useRoom } from './useRoom';
  * `bare` leaves the header out. The body scrolls; it is `children` spaced as cards, a virtualised
  * `list` (see ListScreen), or with `scroll={false}` a plain box that fills the page.
  * `actions` sit in the header, `floating` over the bottom corner and `footer` under the body, with
- * a `notice` above it that so stays in view however long the body is.
+ * a `notice` above it that so stays in view however long the body is. `pinned` stays in view too, with
+ * no footer. `maxWidth` lets a body grow wider than a column of cards.
  */
 export default function Screen({
   title,
@@ -33,13 +35,14 @@ export default function Screen({
   floating,
   footer,
   notice,
+  pinned,
+  maxWidth = sizes.content,
   onRefresh,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const { isTab } = useContext(ScreenContext);
   const { gutter } = useRoom();
-  const margins = { paddingHorizontal: gutter };
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -47,7 +50,7 @@ export default function Screen({
     try {
       await onRefresh();
     } catch (error) {
-      toast(error.message, 'red');
+      toast(explainFailure(error), 'red');
     }
     setRefreshing(false);
   }
@@ -57,7 +60,7 @@ export default function Screen({
     refreshControl: onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />,
     contentContainerStyle: [
       styles.content,
-      { padding: gutter },
+      { padding: gutter, maxWidth },
       list && styles.list,
       floating && styles.underFloating,
     ],
@@ -72,10 +75,13 @@ export default function Screen({
         {scroll && !list ? <ScrollView {...scrolling}>{children}</ScrollView> : children}
         {floating && <View style={styles.floating}>{floating}</View>}
       </View>
+      {pinned}
       {footer && (
-        <View style={[styles.footer, margins]}>
-          {notice}
-          <Row>{footer}</Row>
+        <View style={styles.footer}>
+          <View style={[styles.inFooter, { paddingHorizontal: gutter, maxWidth }]}>
+            {notice}
+            <Row>{footer}</Row>
+          </View>
         </View>
       )}
       {!isTab && <View style={[footer && styles.white, { height: insets.bottom }]} />}
@@ -89,7 +95,6 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: {
     width: '100%',
-    maxWidth: sizes.content,
     alignSelf: 'center',
     gap: spacing.lg,
     paddingBottom: spacing.xxl + spacing.sm,
@@ -97,8 +102,8 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   underFloating: { paddingBottom: sizes.largeTarget + spacing.xxl + spacing.sm },
   floating: { position: 'absolute', right: spacing.page, bottom: spacing.xl },
+  inFooter: { width: '100%', alignSelf: 'center', gap: spacing.md },
   footer: {
-    gap: spacing.md,
     paddingVertical: spacing.md,
     backgroundColor: colors.card,
     borderTopWidth: 1,

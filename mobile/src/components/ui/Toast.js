@@ -7,16 +7,14 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
-const ABOVE_TAB_BAR = 96;
-
-/** Shown through `toast`. Taps pass through it. */
+/** Shown through `toast`, over the header, where no screen or sheet has a field. Taps pass through it. */
 export default function Toast({ text, tone }) {
   const insets = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
   return (
-    <View style={[styles.place, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+    <View style={[styles.place, { top: insets.top + spacing.xs }]}>
       <Row role="status" gap={spacing.sm} style={styles.toast}>
         <Icon
           name={tone === 'green' ? 'checkmark-circle' : 'alert-circle'}
@@ -33,13 +31,13 @@ export default function Toast({ text, tone }) {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    insetInline: spacing.page,
+    insetInline: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
     backgroundColor: colors.night,
     borderRadius: radii.control,

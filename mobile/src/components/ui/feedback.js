@@ -41,7 +41,7 @@ export function confirm(question) {
 export const confirmDiscard = () =>
   confirm({
     title: 'Discard your changes?',
-    text: 'What you entered has not been saved.',
+    text: 'Anything not yet saved will be lost.',
     confirmTitle: 'Discard',
     cancelTitle: 'Keep editing',
     danger: true,

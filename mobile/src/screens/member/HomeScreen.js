@@ -1,24 +1,17 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
-import DaySoFar from '../../components/home/DaySoFar';
-import FlaggedDays from '../../components/home/FlaggedDays';
 import HomeHero from '../../components/home/HomeHero';
-import OverdueNotice from '../../components/home/OverdueNotice';
-import ShiftFigures from '../../components/home/ShiftFigures';
-import ShiftLabels from '../../components/home/ShiftLabels';
-import ShiftSite from '../../components/home/ShiftSite';
 import { useJustChanged } from '../../components/home/useJustChanged';
 import OutboxBanners from '../../components/outbox/OutboxBanners';
 import OutboxSheet from '../../components/outbox/OutboxSheet';
 import SyncBadge from '../../components/outbox/SyncBadge';
-import { Banner, Screen, useRoom } from '../../components/ui';
-import { useLocationNotice } from '../../store/offline/useLocationNotice';
-import { useNames } from '../../store/offline/useNames';
+import { Banner, Screen } from '../../components/ui';
 import { useOutbox } from '../../store/offline/useOutbox';
 import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { formatTime } from '../../words/format';
-import TeamSetup from '../admin/TeamSetup';
+import HomeExtras from './HomeExtras';
+import HomeNotice from './HomeNotice';
 import HomeSheets from './HomeSheets';
 import LocationNotice from './LocationNotice';
 import PunchCard from './PunchCard';
@@ -34,39 +27,25 @@ function timesOf({ status, standing, today }, calendar) {
 
 export default function HomeScreen({ navigation }) {
   const { member, org, sites, calendar } = useSession();
-  const { siteOf, vehicleName } = useNames();
   const shift = useShift();
-  const { day, segment, labels, overdue } = shift;
-  const actions = useHomeActions(shift);
+  // The status and the buttons are drawn first, and what lies beneath them just after.
+  const laterShift = useDeferredValue(shift, null);
+  const [sheet, openSheet] = useState(null);
+  const actions = useHomeActions(shift, openSheet);
   const outbox = useOutbox();
-  const [sheet, setSheet] = useState(null);
-  const { isShort, isCramped } = useRoom();
-  const isNoticeOnTop = useLocationNotice().notice === 'missed' && isShort;
   // Whatever appears or goes puts something else under the thumb.
-  const shielded = useJustChanged(`${sheet} ${Boolean(overdue?.isResumed)} ${isNoticeOnTop}`);
-  const closeSheet = () => setSheet(null);
-  const openOutbox = () => setSheet('outbox');
-  const openDay = member.active && ((date) => navigation.navigate('Day', { date }));
-
-  const canPunch = shift.taps.length > 0;
-  const figures = !overdue && <ShiftFigures day={day} segment={segment} />;
-  const optionalLabels = canPunch && (
-    <ShiftLabels
-      vehicle={vehicleName(labels.vehicleId)}
-      workType={labels.workType}
-      onChange={setSheet}
-    />
-  );
-  // What a punch does not need goes under the buttons, where it would push them out of view.
-  const below = (
-    <>
-      {isCramped && figures}
-      {isShort && optionalLabels}
-    </>
-  );
+  const shielded = useJustChanged(`${sheet?.name} ${Boolean(shift.question)}`);
+  const closeSheet = () => openSheet(null);
+  const openOutbox = () => openSheet({ name: 'outbox' });
+  const askForFix = () =>
+    navigation.navigate('Correction', { memberId: member.id, date: shift.day.date });
 
   return (
-    <Screen bare onRefresh={outbox.syncNow}>
+    <Screen
+      bare
+      onRefresh={outbox.syncNow}
+      pinned={<HomeNotice {...{ shift, actions, openSheet }} />}
+    >
       <HomeHero
         teamName={org.name}
         name={member.displayName}
@@ -80,53 +59,26 @@ export default function HomeScreen({ navigation }) {
           tone="amber"
           title="You have been deactivated"
           text={
-            segment
+            shift.segment
               ? 'You can finish this shift, and it will count.'
               : 'Your hours are kept. Ask an admin to reactivate you, or join another team from the menu.'
           }
         />
       )}
-      {isNoticeOnTop && <LocationNotice brief />}
-      <PunchCard
-        taps={shift.taps}
-        shielded={shielded}
-        below={below}
-        onTap={actions.tap}
-        onOpen={setSheet}
-      >
-        {overdue && (
-          <OverdueNotice
-            overdue={overdue}
-            calendar={calendar}
-            onForgot={() => setSheet('forgot')}
-          />
-        )}
-        {!isCramped && figures}
-        {canPunch && (
-          <ShiftSite
-            site={siteOf(labels.siteId)}
-            segment={segment}
-            onChange={() => setSheet('site')}
-          />
-        )}
-        {!isShort && optionalLabels}
-        <Banner {...actions.notice} />
-      </PunchCard>
-      {!isNoticeOnTop && <LocationNotice />}
+      <PunchCard {...{ shift, actions, shielded, openSheet }} />
+      <LocationNotice />
       <OutboxBanners outbox={outbox} onOpen={openOutbox} />
-      <FlaggedDays days={shift.flagged} calendar={calendar} onOpen={openDay} />
-      <TeamSetup />
-      {!overdue?.isResumed && <DaySoFar day={day} siteOf={siteOf} onOpen={openDay} />}
+      {laterShift && <HomeExtras shift={laterShift} {...{ navigation, openSheet }} />}
 
-      <HomeSheets
-        name={sheet}
-        shift={shift}
-        actions={actions}
-        shielded={shielded}
-        onClose={closeSheet}
-      />
-      {sheet === 'outbox' && (
+      {sheet?.name === 'outbox' && (
         <OutboxSheet outbox={outbox} sites={sites} calendar={calendar} onClose={closeSheet} />
+      )}
+      {sheet && sheet.name !== 'outbox' && (
+        <HomeSheets
+          {...{ sheet, shift, actions, shielded }}
+          onAskForFix={member.active && askForFix}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

@@ -1,88 +1,136 @@
-import ForgotClockOutSheet from '../../components/home/ForgotClockOutSheet';
+import { openEndOf } from '@team-attendance/rules';
+import { useState } from 'react';
+
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
 import SitePicker from '../../components/sites/SitePicker';
 import VehiclePicker from '../../components/sites/VehiclePicker';
+import { earlierOptions, wrongClockOption } from '../../store/offline/earlierOptions';
+import { useNames } from '../../store/offline/useNames';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
+import { describePunch } from '../../words/flags';
+import { formatDuration, formatTime } from '../../words/format';
+import ClockOutSheet from './ClockOutSheet';
+import EarlierSheet from './EarlierSheet';
 
-function sitePickersFor({ segment, day, taps }, { tap, setLabels }) {
-  const sitePunch = segment && day.punches.find(({ id }) => id === segment.sitePunchId);
-  return {
-    site: {
-      ...(segment && {
-        title: 'Which site was it?',
-        detail: 'Only the site changes. No time moves.',
-      }),
-      // An arrival with no site means its destination.
-      allowNone: sitePunch?.type !== 'arrive',
-      onPick: (siteId) => setLabels({ siteId }),
-    },
-    switch: {
-      title: 'Where are you now?',
-      allowNone: true,
-      onPick: (siteId) => siteId !== segment?.siteId && tap('site_switch', { siteId }),
-      onTravel: taps.includes('travel_start') && ((siteId) => tap('travel_start', { siteId })),
-    },
-    arrive: {
-      title: 'Where have you arrived?',
-      onPick: (siteId) => tap('arrive', { siteId }),
-    },
-  };
-}
+// Each sheet gets Home's `shift` and `actions`. `closing(choose)` closes it before `choose` runs.
 
-/** The picker or form that Home has open, by `name`. A choice closes it and goes to `actions`. */
-export default function HomeSheets({ name, shift, actions, shielded, onClose }) {
-  const { vehicles, workTypes, calendar } = useSession();
-  const sites = useSitePicker();
-  const { labels } = shift;
-  const closing = (choose) => (choice) => {
-    onClose();
-    choose(choice);
-  };
-
-  if (name === 'forgot') {
-    return (
-      <ForgotClockOutSheet
-        standing={shift.standing}
-        now={shift.now}
-        calendar={calendar}
-        onSave={actions.clockOutAt}
-        onClose={onClose}
-      />
-    );
-  }
-  if (name === 'vehicle') {
-    return (
-      <VehiclePicker
-        vehicles={vehicles}
-        currentId={labels.vehicleId}
-        onPick={closing((vehicleId) => actions.setLabels({ vehicleId }))}
-        onClose={onClose}
-      />
-    );
-  }
-  if (name === 'workType') {
-    return (
-      <WorkTypeSheet
-        current={labels.workType}
-        offered={workTypes[labels.siteId] ?? []}
-        onPick={closing((workType) => actions.setLabels({ workType }))}
-        onSave={actions.saveWorkType}
-        onClose={onClose}
-      />
-    );
-  }
-  const picker = sitePickersFor(shift, actions)[name];
-  if (!picker) return null;
+function Sites({ shift, shielded, closing, onChoose, onTravelTo, onClose, ...picker }) {
+  const { siteOf } = useNames();
   return (
     <SitePicker
+      allowNew
       {...picker}
-      sites={sites}
-      currentId={labels.siteId}
+      sites={useSitePicker()}
+      currentId={siteOf(shift.labels.siteId).id}
       shielded={shielded}
-      onPick={closing(picker.onPick)}
-      onTravel={picker.onTravel && closing(picker.onTravel)}
+      onChoose={closing(onChoose)}
+      onTravelTo={onTravelTo && closing(onTravelTo)}
       onClose={onClose}
     />
   );
+}
+
+function describeStay({ segments }, calendar) {
+  const minutes = segments.reduce((sum, { workedMin }) => sum + workedMin, 0);
+  const hasTripToo = segments[0].kind !== segments.at(-1).kind;
+  const since = `The ${formatDuration(minutes)} since ${formatTime(segments[0].start, calendar)}`;
+  return `${since} will count for it${hasTripToo ? ', the trip there too' : ''}.`;
+}
+
+function Site({ actions, ...props }) {
+  const { calendar } = useSession();
+  const { stay } = props.shift;
+  const words = stay && { title: 'Which site was it?', detail: describeStay(stay, calendar) };
+  return <Sites allowNone {...words} {...props} onChoose={actions.setSite} />;
+}
+
+function Switch({ actions: { tap }, ...props }) {
+  const { siteOf } = useNames();
+  const { labels, taps } = props.shift;
+  return (
+    <Sites
+      allowNone
+      title="Where are you now?"
+      {...props}
+      onChoose={(site) => site.siteId !== siteOf(labels.siteId).id && tap('site_switch', site)}
+      onTravelTo={taps.includes('travel_start') && ((site) => tap('travel_start', site))}
+    />
+  );
+}
+
+const Arrive = ({ actions: { tap }, ...props }) => (
+  <Sites title="Where have you arrived?" {...props} onChoose={(site) => tap('arrive', site)} />
+);
+
+function Vehicle({ shift, actions, closing, onClose }) {
+  const { vehicles } = useSession();
+  return (
+    <VehiclePicker
+      vehicles={vehicles}
+      currentId={shift.labels.vehicleId}
+      onPick={closing(actions.setVehicle)}
+      onClose={onClose}
+    />
+  );
+}
+
+function WorkType({ shift: { status, segment, labels }, sheet, actions, closing, onClose }) {
+  const { workTypes, calendar } = useSession();
+  const hasWorked = segment?.kind === 'work' && segment.workType !== null && segment.workedMin > 0;
+  return (
+    <WorkTypeSheet
+      current={hasWorked ? segment.workType : labels.workType}
+      offered={workTypes[labels.siteId] ?? []}
+      since={hasWorked && formatTime(segment.start, calendar)}
+      isHeld={sheet.isHeld}
+      from={status === 'on_break' ? 'After this break' : 'From now'}
+      onPick={closing(actions.pickWorkType)}
+      onSave={actions.saveWorkType}
+      onClose={onClose}
+    />
+  );
+}
+
+function Earlier({ shift: { replay, status, now }, sheet, closing, onAskForFix, onClose }) {
+  const options = earlierOptions(replay, status, now);
+  const first = options.find(({ name }) => name === sheet.option);
+  return (
+    <EarlierSheet {...{ first, options, onClose }} onOther={onAskForFix && closing(onAskForFix)} />
+  );
+}
+
+function ClockOut({ shift, sheet, onClose }) {
+  const [end] = useState(() => openEndOf(shift.replay, sheet.shiftId));
+  return end && <ClockOutSheet end={end} onClose={onClose} />;
+}
+
+function WrongClock({ shift, sheet: { steps }, onClose }) {
+  const { calendar } = useSession();
+  const punch = describePunch(steps[0].punch, calendar, shift.today);
+  const detail = `${punch}.${steps.length > 1 ? ' The taps after it get their true times too.' : ''}`;
+  return <EarlierSheet first={wrongClockOption(steps, shift.now)} {...{ detail, onClose }} />;
+}
+
+const SHEETS = {
+  site: Site,
+  switch: Switch,
+  arrive: Arrive,
+  vehicle: Vehicle,
+  workType: WorkType,
+  earlier: Earlier,
+  clockOut: ClockOut,
+  wrongClock: WrongClock,
+};
+
+/** The picker or form that Home has open: its `sheet` is `{name}` with what that one needs. */
+export default function HomeSheets(props) {
+  const Sheet = SHEETS[props.sheet.name];
+  const closing =
+    (choose) =>
+    (...choice) => {
+      props.onClose();
+      choose(...choice);
+    };
+  return <Sheet {...props} closing={closing} />;
 }

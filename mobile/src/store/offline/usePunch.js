@@ -1,7 +1,7 @@
 import { locate } from '../../platform/location';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
-import { useLocationNotice } from './useLocationNotice';
+import { locationNoticeOf } from './useLocationNotice';
 
 /** True just after a tap, while another would be the second half of a double tap. */
 export const useSettling = () => useEngineState((state) => state.settling);
@@ -12,16 +12,15 @@ export const useSettling = () => useEngineState((state) => state.settling);
  */
 export function usePunch({ onFirstLocate }) {
   const { engine } = useSession();
-  const { notice } = useLocationNotice();
 
-  function explainAndLocate() {
-    if (notice === 'explanation') onFirstLocate();
-    return locate();
+  function explainAndLocate(watch) {
+    if (locationNoticeOf(engine.getState()) === 'explanation') onFirstLocate();
+    return locate(watch);
   }
 
+  const { relabel, chooseForNextShift, chooseForAfterBreak, sayStillWorking } = engine;
   return {
     tap: (request) => engine.tap(request, explainAndLocate),
-    relabel: engine.relabel,
-    chooseForNextShift: engine.chooseForNextShift,
+    ...{ relabel, chooseForNextShift, chooseForAfterBreak, sayStillWorking },
   };
 }

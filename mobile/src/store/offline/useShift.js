@@ -1,78 +1,84 @@
 import {
-  addDays,
-  allowedTaps,
   canContinue,
   emptyDay,
+  idOfShift,
+  isLong,
   isOnTheClock,
-  LAST_DATE,
+  isOverdue,
+  offeredTaps,
+  openEndOf,
+  saidStillWorkingAt,
+  shownStandingOf,
+  statusAt,
+  stayOf,
 } from '@team-attendance/rules';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { nextShiftLabels } from '../../sync/labels';
-import { useSession } from '../session/SessionContext';
+import { choiceAfterBreak, nextShiftLabels } from '../../sync/labels';
+import { ownLogOf } from '../../sync/ownLog';
 import { useEngineState } from './useEngineState';
-import { useOwnDays, useOwnStatus } from './useOwnTime';
+import { useMinute } from './useMinute';
+import { useOwnDays } from './useOwnTime';
 
-const RECENT_DAYS = 14;
-
-function tapsFor({ standing, now, isOpen, member, org }) {
-  const opensShift = (action) => action.startsWith('clock_in');
-  return allowedTaps(standing, now).filter((action) => {
-    const isTravel = action.includes('travel');
-    if (isTravel && !org.travelEnabled) return false;
-    if (!member.active && (isTravel || opensShift(action))) return false;
-    // An overdue shift allows both kinds, but Home offers one at a time.
-    return opensShift(action) !== isOpen;
-  });
+/** What Home asks about a shift that is open past the longest normal one, or null. */
+function questionOf({ replay, standing }, prefs, now) {
+  if (!isLong(standing, now) && !isLong(standing, standing?.lastPunchAt)) return null;
+  const end = openEndOf(replay, idOfShift(replay.shifts.at(-1)));
+  const isWaiting = end.clockInAt > (saidStillWorkingAt(standing, prefs) ?? 0);
+  const isAsked = isWaiting || (isLong(shownStandingOf(standing, prefs), now) && !standing.excused);
+  if (!isAsked) return null;
+  return {
+    end,
+    clockInAt: isWaiting ? end.clockInAt : null,
+    canResume: canContinue(standing, now),
+  };
 }
 
-/** The recent days with something to tell, newest first. The overdue shift has a notice of its own. */
-const flaggedDays = (days, overdueShiftId) =>
-  days
-    .map((day) => ({
-      ...day,
-      causes: day.causes.filter(
-        ({ flag, punchId }) => flag !== 'missing_clock_out' || punchId !== overdueShiftId,
-      ),
-    }))
-    .filter(({ causes }) => causes.length > 0)
-    .reverse();
+/** The visit to the present site (see `stayOf`), with its `segments` in the `day`. */
+function stayIn(day, shift) {
+  const stay = stayOf(shift, day.segments.at(-1).punchId);
+  return {
+    ...stay,
+    segments: day.segments.filter(({ punchId }) => stay.punchIds.includes(punchId)),
+  };
+}
+
+function shiftOf(state, { days, status, date, now, today }) {
+  const { profile, prefs } = state;
+  const ownLog = ownLogOf(state);
+  const { replay, standing, hours, requests = [] } = ownLog;
+  const question = questionOf(ownLog, prefs, now);
+  const isOpen = isOnTheClock({ status }) && !question;
+  const day = days[0] ?? emptyDay(date);
+  const segment = isOpen ? day.segments.at(-1) : null;
+  const canUndo = saidStillWorkingAt(standing, prefs) > standing?.lastPunchAt;
+  const isCounting = !isOverdue(standing, now);
+  return {
+    ...{ status, standing, replay, hours, requests, now, today, day, segment, question },
+    stay: segment && stayIn(day, replay.shifts.at(-1)),
+    labels: isOpen ? { ...segment, ...choiceAfterBreak(state) } : nextShiftLabels(state, now),
+    taps: question?.clockInAt ? [] : offeredTaps(isOpen ? status : 'not_started', profile),
+    resumed: isOpen && (canUndo || !isCounting) ? { canUndo, isCounting } : null,
+  };
+}
 
 /**
- * The member's shift as Home shows it: its `status`, `day`, open `segment` (or null), the `labels`
- * that it has or the next one will get, and the `taps` on offer. `overdue` describes a shift that
- * lacks its clock-out; resuming it only changes what is offered, and writes nothing.
+ * The member's shift as Home shows it: its `status`, `day`, open `segment` and `stay` (or null), the
+ * `labels` that it has or the next one will get, and the `taps` on offer. While there is a `question`
+ * about a long shift, those are the next shift's. `resumed` describes a long one that goes on.
  */
 export function useShift() {
-  const { member, org } = useSession();
-  const own = useOwnStatus();
-  const { standing, now, today } = own;
-  const [resumedStart, setResumedStart] = useState(null);
-  const canResume = own.overdueSince !== null && canContinue(standing, now);
-  const isResumed = canResume && resumedStart === standing.start;
-  const status = isResumed ? standing.state : own.status;
-  const date = isResumed ? standing.date : own.date;
-  const isOpen = isOnTheClock({ status });
-
-  // A wrong clock can date a punch any time ahead, and its member has to hear of it.
-  const { days } = useOwnDays(addDays(today, -RECENT_DAYS), LAST_DATE);
-  const dayOn = (wanted) => days.find((each) => each.date === wanted) ?? emptyDay(wanted);
-  const day = dayOn(date);
-  const segment = isOpen ? day.segments.at(-1) : null;
-  const overdueShiftId = own.overdueSince && dayOn(standing.date).segments.at(-1)?.shiftId;
-  const flagged = useMemo(() => flaggedDays(days, overdueShiftId), [days, overdueShiftId]);
-  // As text, so that Home is drawn again only when a label has changed.
-  const nextLabels = useEngineState((state) => JSON.stringify(nextShiftLabels(state)));
-
-  return {
-    ...{ status, standing, now, today, day, segment, flagged },
-    labels: segment ?? JSON.parse(nextLabels),
-    taps: tapsFor({ standing, now, isOpen, member, org }),
-    overdue: own.overdueSince && {
-      since: own.overdueSince,
-      canResume,
-      isResumed,
-      setResumed: (resumed) => setResumedStart(resumed ? standing.start : null),
-    },
-  };
+  const profile = useEngineState((state) => state.profile);
+  const log = useEngineState((state) => state.log);
+  const entries = useEngineState((state) => state.entries);
+  const prefs = useEngineState((state) => state.prefs);
+  const { standing, calendar } = useEngineState(ownLogOf);
+  const now = useMinute();
+  const today = calendar.dateOf(now);
+  const { status, date } = statusAt(shownStandingOf(standing, prefs), now, today);
+  const { days } = useOwnDays(date, date);
+  return useMemo(
+    () => shiftOf({ profile, log, entries, prefs }, { days, status, date, now, today }),
+    [profile, log, entries, prefs, days, status, date, now, today],
+  );
 }

@@ -1,0 +1,43 @@
+import { describeCause } from '../../words/flags';
+import { formatCount, formatDate, formatTime } from '../../words/format';
+import { Card, ListRow, Text } from '../ui';
+
+const ROWS_SHOWN = 3;
+
+function rowOf({ date, end, request, cause, day }, calendar) {
+  if (end) {
+    const since = formatTime(end.from, calendar, date);
+    const detail = `Nothing after ${since} is paid until you enter it.`;
+    return { icon: 'time', tone: 'amber', title: 'Enter the clock-out', detail };
+  }
+  if (request) {
+    const title = request.pending ? 'Fix waits to be sent' : 'Fix waits for an admin';
+    return { icon: 'hourglass', tone: 'navy', title, detail: request.reason };
+  }
+  return { icon: 'flag', tone: 'amber', ...describeCause(cause, day, calendar) };
+}
+
+/** What the member can still put right (see `looseEndsOf`). `onOpen` gets the one that is tapped. */
+export default function LooseEnds({ items, calendar, onOpen }) {
+  if (items.length === 0) return null;
+  const hidden = items.slice(ROWS_SHOWN);
+  return (
+    <Card title="Worth a look">
+      {items.slice(0, ROWS_SHOWN).map((item) => {
+        const { title, ...row } = rowOf(item, calendar);
+        return (
+          <ListRow
+            key={item.key}
+            flat
+            {...row}
+            title={`${formatDate(item.date)}: ${title}`}
+            onPress={() => onOpen(item)}
+          />
+        );
+      })}
+      {hidden.length > 0 && (
+        <Text variant="detail">{`${formatCount(hidden.length, 'more', 'more')} in History`}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+
+import DaySoFar from '../../components/home/DaySoFar';
+import LooseEnds from '../../components/home/LooseEnds';
+import { mendOf } from '../../store/days/mends';
+import { looseEndsOf } from '../../store/offline/homeQuestions';
+import { useDismissed } from '../../store/offline/useDismissed';
+import { useNames } from '../../store/offline/useNames';
+import { useSession } from '../../store/session/SessionContext';
+import TeamSetup from '../admin/TeamSetup';
+
+/** What a punch does not need, under Home's buttons. */
+export default memo(function HomeExtras({ shift, navigation, openSheet }) {
+  const { member, calendar } = useSession();
+  const { siteOf } = useNames();
+  const items = looseEndsOf(shift, useDismissed());
+  const openDay = (date) => navigation.navigate('Day', { date });
+
+  function open({ date, end, cause, day }) {
+    if (end) return openSheet({ name: 'clockOut', shiftId: end.id });
+    if (!cause || !member.active) return openDay(date);
+    const { start } = mendOf(cause, day, calendar) ?? {};
+    return navigation.navigate('Correction', { memberId: member.id, date, start });
+  }
+
+  return (
+    <>
+      <LooseEnds items={items} calendar={calendar} onOpen={open} />
+      <TeamSetup />
+      {shift.resumed?.isCounting !== false && (
+        <DaySoFar day={shift.day} today={shift.today} siteOf={siteOf} onOpen={openDay} />
+      )}
+    </>
+  );
+});

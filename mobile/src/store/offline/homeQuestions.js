@@ -1,0 +1,116 @@
+import {
+  addDays,
+  DAY,
+  daysOf,
+  flagKindOf,
+  LONG_BREAK_AFTER,
+  mayRelabel,
+  MINUTE,
+  minutesBetween,
+  punchesOfCause,
+  siteAtFix,
+  stepsAheadOfClock,
+} from '@team-attendance/rules';
+
+import { keyOfCause } from './useDismissed';
+import { unclosedShiftsOf } from './useUnclosedShifts';
+
+// What Home has to ask or tell a member, from their `shift` (see useShift).
+
+const RECENT_DAYS = 14;
+
+const isWaiting = ({ state }) => state === 'waiting';
+const isRecent = (instant, now) => now - Date.parse(instant) < RECENT_DAYS * DAY;
+
+function wrongClock({ replay, requests, now }) {
+  const steps = stepsAheadOfClock(replay, now);
+  const changes = requests.filter(isWaiting).flatMap((request) => request.changes ?? []);
+  const isAskedFor = ({ punch }) => changes.some(({ punchId }) => punchId === punch.id);
+  if (steps.every(isAskedFor) || !isRecent(steps[0].punch.deviceTime, now)) return [];
+  return [{ kind: 'wrong_clock', key: `clock/${steps.at(-1).punch.id}`, steps }];
+}
+
+/** Only while nothing but a break has followed the clock-in. */
+function otherSite({ segment, stay, day }, { sites, siteOf }) {
+  const isFirstStay = stay?.punchIds[0] === segment?.shiftId && stay?.segments[0].kind === 'work';
+  const site =
+    isFirstStay &&
+    siteAtFix(
+      day.punches.find(({ id }) => id === segment.shiftId),
+      sites,
+    );
+  if (!site || site.id === siteOf(segment.siteId).id) return [];
+  if (!stay.punches.every((punch) => mayRelabel(punch, 'siteId'))) return [];
+  return [{ kind: 'other_site', key: keyOfOtherSite(segment), site: siteOf(site.id) }];
+}
+
+export const keyOfOtherSite = ({ shiftId }) => `site/${shiftId}`;
+
+function longBreaks({ status, standing, day, now, question, replay, requests }) {
+  if (question) return [];
+  if (status === 'on_break') {
+    const minutes = minutesBetween(standing.lastPunchAt, now);
+    const key = `on_break/${standing.lastPunchAt}`;
+    return minutes * MINUTE > LONG_BREAK_AFTER ? [{ kind: 'running_break', key, minutes }] : [];
+  }
+  if (requests.some((request) => isWaiting(request) && request.date === day.date)) return [];
+  const isOfLastShift = ({ punchId }) =>
+    replay.shifts.at(-1).steps.some(({ punch }) => punch.id === punchId);
+  return day.causes
+    .filter((cause) => cause.flag === 'long_break' && isOfLastShift(cause))
+    .map((cause) => {
+      const { first, last } = punchesOfCause(cause, day);
+      const minutes = minutesBetween(Date.parse(first.deviceTime), Date.parse(last.deviceTime));
+      return { kind: 'ended_break', key: keyOfCause(cause), minutes };
+    });
+}
+
+const answers = ({ requests, now }) =>
+  requests
+    .filter(
+      ({ state, answeredAt }) =>
+        ['approved', 'declined'].includes(state) && isRecent(answeredAt, now),
+    )
+    .map((request) => ({ kind: 'answer', key: `answer/${request.id}`, request }));
+
+/** Each question as `{kind, key}` with its facts, the most pressing first. */
+export const questionsOf = (shift, context) =>
+  [wrongClock, otherSite, longBreaks, answers].flatMap((ask) => ask(shift, context));
+
+export const hasMended = (replay, requests) =>
+  requests.length > 0 ||
+  replay.punches.some(({ tappedAt, deviceTime }) => Date.parse(tappedAt) > Date.parse(deviceTime));
+
+/**
+ * What the member can still put right, newest first: `{date, key}` with an unclosed shift's `end`, a
+ * waiting `request`, or a flag's `cause` and its `day`.
+ */
+export function looseEndsOf(shift, dismissed) {
+  const { replay, requests, hours, now, today, question, segment } = shift;
+  const told = new Set([...dismissed, ...longBreaks(shift).map(({ key }) => key)]);
+  const unclosed = unclosedShiftsOf(replay, now);
+  const waiting = requests.filter(isWaiting);
+  // A wrong clock can date a punch any time ahead, and its member has to hear of it.
+  const isShown = ({ date }) => date >= addDays(today, -RECENT_DAYS);
+  const recent = { punches: replay.punches.filter(isShown), shifts: replay.shifts.filter(isShown) };
+  const isAnsweredElsewhere = ({ flag, punchId }, day) =>
+    flag === 'missing_clock_out' ||
+    waiting.some(({ date }) => date === day.date) ||
+    unclosed.some(({ clockInId }) => clockInId === punchId);
+
+  const causes = daysOf(recent, hours, now).flatMap((bare) => {
+    const day = { ...bare, punches: recent.punches.filter(({ date }) => date === bare.date) };
+    return day.causes
+      .filter((cause) => flagKindOf(cause.flag).memberMends && !isAnsweredElsewhere(cause, day))
+      .map((cause) => ({ date: day.date, key: keyOfCause(cause), cause, day }));
+  });
+  const isOnTheCard = ({ id }) => id === question?.end.id || id === segment?.shiftId;
+  return [
+    ...unclosed
+      .filter((end) => !isOnTheCard(end))
+      .map((end) => ({ date: end.date, key: end.id, end }))
+      .reverse(),
+    ...waiting.map((request) => ({ date: request.date, key: request.id, request })),
+    ...causes.filter(({ key }) => !told.has(key)).reverse(),
+  ];
+}

@@ -1,0 +1,40 @@
+import { Mutex } from 'async-mutex';
+import { REMINDER_IDS, remindersFor } from '@team-attendance/rules';
+
+import { reportError } from '../../platform/crashReports';
+import { cancelReminder, setReminder } from '../../platform/reminders';
+import { ownLogOf } from '../../sync/ownLog';
+import { watchDevice } from '../../sync/watchDevice';
+import { REMINDER_TEXTS } from '../../words/reminders';
+
+function wantedBy(engine) {
+  const state = engine?.getState();
+  if (!state?.profile.member || !state.prefs.reminders) return {};
+  const { standing, hours } = ownLogOf(state);
+  return remindersFor(standing, hours);
+}
+
+/**
+ * Keeps the phone's reminders in step with the member's punches, from the app, a widget or another
+ * phone. Call it as the bundle loads, so that it also runs when only a widget has woken the app.
+ */
+export function startReminders(device) {
+  const turns = new Mutex();
+  // Each id's instant, or null for none. What an earlier launch left behind is unknown.
+  const held = {};
+
+  async function follow() {
+    const wanted = wantedBy(device.getState().engine);
+    for (const id of REMINDER_IDS) {
+      const at = wanted[id] ?? null;
+      if (at === held[id]) continue;
+      await cancelReminder(id);
+      if (at > Date.now()) await setReminder(id, at, REMINDER_TEXTS[id]);
+      held[id] = at;
+    }
+  }
+
+  watchDevice(device, () =>
+    turns.runExclusive(follow).catch((error) => reportError(error, 'reminders')),
+  );
+}

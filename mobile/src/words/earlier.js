@@ -1,0 +1,35 @@
+import { minutesBetween } from '@team-attendance/rules';
+
+import { formatDuration } from './format';
+
+/** For each mend: what the member `says`, which is also a request's reason, and what is then `asked`. */
+export const EARLIER_WORDS = {
+  clock_in: { says: 'I started earlier', asked: 'When did you start?' },
+  break_end: { says: 'My break ended earlier', asked: 'When did your break end?' },
+  arrive: { says: 'I arrived earlier', asked: 'When did you arrive?' },
+  site_switch: { says: 'I switched site earlier', asked: 'When did you switch?' },
+  clock_out: { says: 'I finished earlier', asked: 'When did you finish?' },
+  wrong_clock: { says: "My phone's clock was wrong", asked: 'When was it really?' },
+};
+
+export const COUNTS_AT_ONCE = 'This counts at once. Your admin will see that the time was entered.';
+export const NEEDS_APPROVAL = 'This goes to an admin. Nothing moves until it is approved.';
+
+const isAt = (instant, at) => minutesBetween(Date.parse(instant), at) === 0;
+const lengthOf = (segments) =>
+  formatDuration(segments.reduce((sum, each) => sum + each.workedMin + each.breakMin, 0));
+
+/** What an entered time `at` makes of the break, trip, stay or shift that it bounds in the mended `day`. */
+export function describeEntered(name, at, { segments }) {
+  const begun = segments.findLast(({ start }) => isAt(start, at));
+  const ended = segments.find(({ end }) => isAt(end, at));
+  const pause = segments.flatMap(({ breaks }) => breaks).find(({ end }) => isAt(end, at));
+  if (name === 'break_end') {
+    return pause && `Break of ${formatDuration(minutesBetween(Date.parse(pause.start), at))}`;
+  }
+  if (name === 'arrive') return ended && `Trip of ${lengthOf([ended])}`;
+  if (name === 'site_switch') return begun && `${lengthOf([begun])} there`;
+  const { shiftId } = (name === 'clock_out' ? ended : begun) ?? {};
+  const shift = segments.filter((segment) => segment.shiftId === shiftId);
+  return shiftId && `Shift of ${lengthOf(shift)}${shift.at(-1).end ? '' : ' so far'}`;
+}
