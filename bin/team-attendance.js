@@ -11,7 +11,8 @@ Settings, from the environment:
   HOST          address to listen on (default: 127.0.0.1)
   DATA_DIR      folder for the database, photos and exports (default: ./data)
   DATABASE_URL  PostgreSQL to use in place of SQLite
-  TRUST_PROXY   number of proxies in front, or their addresses (default: off)`;
+  TRUST_PROXY   number of proxies in front, or their addresses (default: off)
+  NEW_TEAMS     off refuses new teams; joining by code still works (default: on)`;
 
 /** Each command loads only the code that it runs. */
 const run = (file, name) => async (argument) => {
@@ -37,6 +38,11 @@ program
   .command('copy-to-postgres')
   .description('copy the SQLite database in DATA_DIR to the empty one at DATABASE_URL')
   .action(run('copyToPostgres', 'copyToPostgres'));
+
+program
+  .command('rebuild-days')
+  .description('work out every stored day again from its punches; the server may be running')
+  .action(run('rebuildDays', 'rebuildDays'));
 
 program
   .command('reset-password <email>')

@@ -84,8 +84,10 @@ test('a punch is judged on receipt by the clocks and by deactivation', () => {
   const now = at('12:00');
   const judge = (time, type, receipt) =>
     Object.values(judgeReceipt(punchesOf([[time, type]])[0], { now, sentAt: now, ...receipt }));
-  assert.deepEqual(judge(at('12:00', 11), 'clock_in'), [null, []]);
-  assert.deepEqual(judge(at('12:01', 11), 'clock_in'), ['future', []]);
+  assert.deepEqual(judge(at('12:00', 11), 'clock_in'), [null, ['clock_skew']]);
+  assert.deepEqual(judge(at('12:01', 11), 'clock_in'), ['future', ['clock_skew']]);
+  assert.deepEqual(judge(at('12:05'), 'clock_in'), [null, []]);
+  assert.deepEqual(judge(at('12:06'), 'clock_in'), [null, ['clock_skew']]);
   assert.deepEqual(judge(now, 'clock_in', { sentAt: at('12:06') }), [null, ['clock_skew']]);
   assert.deepEqual(judge(at('11:59', '08'), 'clock_in'), [null, ['late_arrival']]);
   const deactivated = { deactivatedAt: at('10:00') };

@@ -89,12 +89,13 @@ function toChangeRow(shared, { op, before, after }, ordinal) {
   };
 }
 
-const figuresOf = ({ segments }) => JSON.stringify(totalsOf(segments));
+const figuresOf = ({ workedMin, breakMin, travelMin, earlyMin, overtimeMin, sites }) =>
+  JSON.stringify({ workedMin, breakMin, travelMin, earlyMin, overtimeMin, sites });
 
 /** A day's figures before a change, or null while it is still under way. */
 function figuresBefore({ hours, calendar, standing, now }, date, { rows, oldParts }) {
   const row = rows.get(date);
-  if (!row) return date < calendar.dateOf(now) ? figuresOf({ segments: [] }) : null;
+  if (!row) return date < calendar.dateOf(now) ? figuresOf(totalsOf([])) : null;
   if (row.state === 'finished') return figuresOf(JSON.parse(row.record));
   if (standing?.date === date && isRunning(standing, now)) return null;
   return figuresOf(dayOf(partOn(oldParts(), date), hours, Infinity));

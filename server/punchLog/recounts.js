@@ -6,7 +6,7 @@ import { addDays, FIRST_DATE, LAST_DATE, RULES_VERSION } from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { rewriteStretch } from './rewrite.js';
-import { lockLog } from './writer.js';
+import { lockLog, saveMemberRow } from './writer.js';
 
 // Work on much of a log is too long for one transaction. It is noted in `members.recounts`, a line
 // of JSON `{from, cause}` for each job, and done in steps, each of which stores how far it came. So
@@ -99,13 +99,15 @@ async function alterSite(writer, from, cause) {
 }
 
 // The count is kept by differences, so only this would mend it after rows were changed by hand.
-async function countFlaggedDays({ trx, memberId, memberRow }) {
+async function countFlaggedDays(writer) {
+  const { trx, memberId, memberRow } = writer;
   const { count } = await trx
     .selectFrom('days')
     .select((eb) => eb.fn.count('reviewFrom').as('count'))
     .where('memberId', '=', memberId)
     .executeTakeFirstOrThrow();
   memberRow.flaggedDays = count;
+  await saveMemberRow(writer);
 }
 
 async function takeStep(writer) {

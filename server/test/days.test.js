@@ -79,6 +79,7 @@ test('an open shift counts up to now everywhere, until it is overdue', async () 
     ...[60, 'not_started', ['missing_clock_out'], '2026-03-11', at('18:00'), 1],
   ]);
 
+  server.clock.set(at('10:30', 11));
   assert.deepEqual(verdictsOf(await send(punch('clock_out', at('10:30', 11)))), [null]);
   assert.deepEqual(await seenAt('23:59'), [960, 'done', ['long_shift'], TODAY, null, 1]);
   server.clock.set(at('00:00', 12));

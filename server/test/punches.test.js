@@ -205,7 +205,7 @@ test('a job that fails in a shared commit leaves nothing, and the others go thro
   const announced = [];
   const commit = createSharedCommit(db, (results) => announced.push(results));
   const mark = (name) =>
-    commit(name, async (trx) => {
+    commit({ key: name, group: name }, async (trx) => {
       await sql`insert into marks values (${name})`.execute(trx);
       if (name === 'b') await sql`select missing from marks`.execute(trx);
       return name;

@@ -1,7 +1,35 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertAnswersAsReleased, copyReleasedData, openReleasedData } from './support/release.js';
+import { assertAnswersAsReleased, copyReleasedData, openReleasedData, released } from './support/release.js';
+import { ok } from './support/server.js';
 
 test("the first release's data folder opens with every figure unchanged", async () => {
   await assertAnswersAsReleased(await openReleasedData(await copyReleasedData()));
+});
+
+test("the upgrade raises this release's flags on the days that were stored", async () => {
+  const { owner } = await openReleasedData(await copyReleasedData());
+  const { days, count } = await ok(owner.get('/review'));
+  const longBreaks = days.filter(({ flags }) => flags.includes('long_break'));
+  assert.deepEqual(
+    [longBreaks.map(({ displayName }) => displayName), count],
+    [['Noor'], days.length],
+  );
+  const [{ memberId, date }] = longBreaks;
+  const [day] = (await ok(owner.get(`/days?from=${date}&to=${date}&memberId=${memberId}`))).days;
+  assert.ok(day.flags.includes('long_break'));
+});
+
+test("the first release's history reads as entries", async () => {
+  const { owner } = await openReleasedData(await copyReleasedData());
+  const histories = Object.entries(released.answers).filter(([, { changes }]) => changes?.length);
+  assert.ok(histories.length > 0);
+  for (const [url] of histories) {
+    const { entries, changes } = await ok(owner.get(url));
+    assert.deepEqual(
+      entries.flatMap((entry) => entry.changes),
+      changes,
+    );
+  }
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 
 import fc from 'fast-check';
 
@@ -50,6 +51,8 @@ const steps = fc.array(
         'America/New_York',
       ),
       stdStart: fc.constantFrom('08:00', '22:00'),
+      longestShiftHours: fc.constantFrom(4, 12, 30),
+      hoursFrom: fc.constantFrom(undefined, '2026-03-05'),
     }),
   ),
   { minLength: 10, maxLength: 25 },
@@ -78,11 +81,28 @@ const ACTIONS = {
   accept: ({ admin, memberId }, _, known) =>
     known && ok(admin.post('/review/accept', { memberId, date: known.date })),
   wait: (crew, { hours }) => server.clock.advance(hours * HOUR),
-  settings: ({ owner }, { timeZone, stdStart }) =>
-    ok(owner.post('/settings', { timeZone, stdStart })),
+  settings: ({ owner }, { kind, ...settings }) => ok(owner.post('/settings', settings)),
 };
 
 const byId = (punches) => new Map(punches.map((punch) => [punch.id, punch]));
+
+const figuresOf = (day) => rules.totalsOf(day?.segments ?? []);
+
+/** A day that was finished and now has other minutes has a new entry that says so. */
+async function checkHistory(crew, days, phone) {
+  for (const [date, { figures, entries }] of phone.finished) {
+    const day = days.find((each) => each.date === date);
+    if (isDeepStrictEqual(figuresOf(day), figures) || rules.isOnTheClock(day ?? {})) continue;
+    const added = (await crew.entries(date)).slice(entries).filter(({ before }) => before);
+    assert.deepEqual(added[0]?.before, figures);
+  }
+  phone.finished = new Map();
+  for (const day of days.filter(({ segments }) => segments.every(({ end }) => end))) {
+    if (day.segments.length === 0 || day.flags.includes('missing_clock_out')) continue;
+    const entries = (await crew.entries(day.date)).length;
+    phone.finished.set(day.date, { figures: figuresOf(day), entries });
+  }
+}
 
 /** Pulls as a phone does, checks everything against a fresh replay, and gives the log. */
 async function checkAgainstReplay(crew, phone) {
@@ -119,6 +139,8 @@ async function checkAgainstReplay(crew, phone) {
     count: flagged.length,
   });
 
+  await checkHistory(crew, days, phone);
+
   const row = await crew.boardRow();
   const status = rules.statusAt(rules.standingOf(replay, calendar), now, calendar.dateOf(now));
   assert.deepEqual(row, { ...row, ...status });
@@ -136,7 +158,7 @@ test('stored verdicts, days, status and review always equal a replay of the whol
   fc.assert(
     fc.asyncProperty(steps, async (story) => {
       const crew = { ...(await addCrew(server)), sentIds: [] };
-      const phone = { version: 0, log: new Map() };
+      const phone = { version: 0, log: new Map(), finished: new Map() };
       let log = [];
       for (const each of story) {
         await ACTIONS[each.kind](crew, each, log[each.pick % log.length]);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { RULES_VERSION } from '#rules';
+
 import { addCrew, at, punch, TODAY } from './support/log.js';
 import { ok, startServer } from './support/server.js';
 
@@ -11,7 +13,7 @@ const pull = (person, last) =>
 const idsOf = (items) => items.map(({ id }) => id);
 
 test('someone with no team pulls nothing', async () => {
-  assert.deepEqual(await pull(await server.addPerson()), { member: null, org: null });
+  assert.deepEqual(await pull(await server.addPerson()), { member: null, org: null, rulesVersion: RULES_VERSION });
 });
 
 test('a first pull brings this closing period and the one before', async () => {

@@ -11,6 +11,11 @@ export const at = (time, day = 10) => `2026-03-${String(day).padStart(2, '0')}T$
 
 export const punch = (type, deviceTime, rest) => ({ id: randomUUID(), type, deviceTime, ...rest });
 
+export const shiftOn = (day, from = '08:00', to = '17:00', labels = {}) => [
+  punch('clock_in', at(from, day), labels),
+  punch('clock_out', at(to, day)),
+];
+
 export const verdictsOf = (results) => results.map(({ rejectReason }) => rejectReason);
 
 /** A team at 20:00 today, with sites `A` and `B`, and its member's log at hand. */
@@ -44,6 +49,9 @@ export async function addCrew(server, settings) {
     punches: (...range) => read('punches', ...range),
     review: () => ok(admin.get('/review')),
     history: async (date = TODAY) => (await ok(member.get(`/days/${date}/history`))).changes,
+    entries: async (date = TODAY) => (await ok(member.get(`/days/${date}/history`))).entries,
+    accept: (date = TODAY) => ok(admin.post('/review/accept', { memberId, date })),
+    relabel: ({ id }, details) => member.post(`/punches/${id}/details`, details),
     correct: (...changes) => admin.post('/corrections', { memberId, reason: 'Asked to', changes }),
   };
 }
