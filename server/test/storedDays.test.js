@@ -90,17 +90,17 @@ const figuresOf = (day) => rules.totalsOf(day?.segments ?? []);
 
 /** A day that was finished and now has other minutes has a new entry that says so. */
 async function checkHistory(crew, days, phone) {
-  for (const [date, { figures, entries }] of phone.finished) {
+  for (const [date, { figures, seenIds }] of phone.finished) {
     const day = days.find((each) => each.date === date);
     if (isDeepStrictEqual(figuresOf(day), figures) || rules.isOnTheClock(day ?? {})) continue;
-    const added = (await crew.entries(date)).slice(entries).filter(({ before }) => before);
+    const added = (await crew.entries(date)).filter(({ id, before }) => before && !seenIds.includes(id));
     assert.deepEqual(added[0]?.before, figures);
   }
   phone.finished = new Map();
   for (const day of days.filter(({ segments }) => segments.every(({ end }) => end))) {
     if (day.segments.length === 0 || day.flags.includes('missing_clock_out')) continue;
-    const entries = (await crew.entries(day.date)).length;
-    phone.finished.set(day.date, { figures: figuresOf(day), entries });
+    const seenIds = (await crew.entries(day.date)).map(({ id }) => id);
+    phone.finished.set(day.date, { figures: figuresOf(day), seenIds });
   }
 }
 

@@ -1,6 +1,7 @@
 import { DATE_IS_FULL, DAY, judgeReceipt, readInstant, surplusOf } from '#rules';
 
 import { createSharedCommit } from '../../db/sharedCommit.js';
+import { idTaken } from '../../input/refusals.js';
 import {
   createStretchCache,
   datesAround,
@@ -71,14 +72,19 @@ async function storeRun(writer, items, sentAt) {
   return { writer, org, member: memberRow, known, accepted };
 }
 
+function refusalOf(problem, othersPunch) {
+  if (problem) return { code: 'invalid_input', message: problem };
+  return othersPunch ? idTaken() : { code: 'date_full', message: DATE_IS_FULL };
+}
+
 function resultFor(sent, { problem }, punch, memberId) {
   // As it was sent, in whichever case: the phone finds its entry by it.
   const id = typeof sent?.id === 'string' ? sent.id : null;
   if (punch?.memberId === memberId) {
     return { id, syncState: punch.syncState, rejectReason: punch.rejectReason, punch };
   }
-  const message = problem ?? (punch ? 'That id is already in use.' : DATE_IS_FULL);
-  return { id, syncState: 'rejected', rejectReason: 'invalid', punch: null, message };
+  const { code, message } = refusalOf(problem, punch);
+  return { id, syncState: 'rejected', rejectReason: 'invalid', punch: null, code, message };
 }
 
 /** Gives `receive(caller, batch)`, which resolves with a result per punch once all are on disk. */

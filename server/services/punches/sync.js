@@ -1,4 +1,6 @@
-import { LAST_DATE, MINUTE, periodBefore, periodOf, RULES_VERSION } from '#rules';
+import { sql } from 'kysely';
+
+import { CHECKSUM_MODULUS, LAST_DATE, MINUTE, periodBefore, periodOf, RULES_VERSION } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
 import { lockLog, saveMemberRow } from '../../punchLog/index.js';
@@ -26,8 +28,9 @@ const selectCursor = preparedQuery((db, { memberId }) =>
 const inWindow = (db, { memberId, fromDate }) =>
   db.selectFrom('punches').where('memberId', '=', memberId).where('date', '>=', fromDate);
 
+// The count shows a phone that it lacks a punch, and the checksum that a restore undid a change.
 const selectCount = preparedQuery((db, window) =>
-  inWindow(db, window).select((eb) => eb.fn.countAll().as('count')),
+  inWindow(db, window).select((eb) => [eb.fn.countAll().as('count'), sql`coalesce(sum(version % ${sql.lit(CHECKSUM_MODULUS)} + 1), 0)`.as('checksum')]),
 );
 
 const selectNewer = preparedQuery((db, window) =>
@@ -96,7 +99,7 @@ export async function pullChanges(context, userId, { since, ...known }) {
     version,
     fromDate,
     ...(since === version ? { punches: [] } : await changesSince(db, window, since)),
-    count: (await selectCount(db, window))[0].count,
+    ...(await selectCount(db, window))[0],
     catalogVersion: org.catalogVersion,
     ...(await (member.active
       ? readPhoneCatalog(db, org, known)
