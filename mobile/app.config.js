@@ -17,7 +17,9 @@ const LOCATION_PERMISSIONS = {
     'Your team records your location when you clock in and out, and at no other time.',
   locationAlwaysAndWhenInUsePermission: false,
   locationAlwaysPermission: false,
-  motionUsagePermission: false,
+  // Never shown. App Store Connect refuses an app that links CoreMotion, as expo-location does, without it.
+  motionUsagePermission:
+    'Team Attendance does not read your motion activity, and never asks for it.',
 };
 
 const WIDGET = { name: 'PunchWidget', description: "Today's status, and punches in one tap." };
@@ -25,6 +27,7 @@ const WIDGET = { name: 'PunchWidget', description: "Today's status, and punches 
 const androidWidget = {
   ...WIDGET,
   label: 'Punch',
+  previewImage: './assets/widget-preview.png',
   minWidth: '250dp',
   minHeight: '110dp',
   targetCellWidth: 4,
@@ -35,6 +38,11 @@ const androidWidget = {
 };
 
 const iosWidget = { ...WIDGET, displayName: 'Punch', ios: { supportedFamilies: ['systemMedium'] } };
+
+const SPLASH = { backgroundColor: NAVY, image: './assets/icon-foreground.png', imageWidth: 288 };
+
+// One entry only, since a second would reset the first's properties. iOS 27 ends an app that has no scenes.
+const BUILD_PROPERTIES = { ios: { enableSceneSupport: true, ...firebase.iosLinking } };
 
 module.exports = {
   name: 'Team Attendance',
@@ -65,12 +73,17 @@ module.exports = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   plugins: [
     'expo-background-task',
+    ['expo-build-properties', BUILD_PROPERTIES],
     ['expo-image-picker', PHOTO_PERMISSIONS],
-    'expo-localization',
+    // The chart and the code boxes are laid out from left to right, like the app's English.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-location', LOCATION_PERMISSIONS],
     ['expo-notifications', { color: NAVY, icon: './assets/icon-notification.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],
+    ['expo-splash-screen', SPLASH],
+    // Plugins change the Xcode project last to first, and this one needs the widget's target.
+    './native/withWidgetPrivacyManifest',
     [
       'expo-widgets',
       {

@@ -38,3 +38,18 @@ await save(draw({ size: 1024, share: 0.66, behind: ground(0) }).removeAlpha(), '
 await save(draw({ size: 432, share: 0.44 }), 'icon-foreground.png');
 await save(draw({ size: 96, share: 0.92 }), 'icon-notification.png');
 await save(draw({ size: 96, share: 0.8, behind: ground(22) }), 'favicon.png');
+
+const previewButton = (x, label, fill, color) => `
+  <rect x="${x}" y="70" width="124" height="48" rx="14" fill="${fill}"/>
+  <text x="${x + 62}" y="99" font-size="15" text-anchor="middle" fill="${color}">${label}</text>`;
+
+// What Android's list of widgets shows.
+const WIDGET = `<svg xmlns="http://www.w3.org/2000/svg" width="840" height="390" viewBox="0 0 280 130"
+    font-family="Roboto, sans-serif" font-weight="700">
+  <rect width="280" height="130" rx="24" fill="${colors.navy}"/>
+  <text x="16" y="46" font-size="24" fill="${tones.green.bright}">Working</text>
+  <text x="264" y="44" font-size="15" text-anchor="end" fill="${colors.onDark}">In at 07:58</text>
+  ${previewButton(12, 'Start break', colors.card, colors.navy)}
+  ${previewButton(144, 'Clock out', colors.primary, colors.onDark)}
+</svg>`;
+await save(sharp(Buffer.from(WIDGET)), 'widget-preview.png');

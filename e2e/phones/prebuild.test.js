@@ -3,9 +3,15 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 
-import { copyProject, linkedPackages, requireFromExpo, runExpo } from './project.js';
+import {
+  askAutolinking,
+  copyProject,
+  linkedPackages,
+  requireFromExpo,
+  runExpo,
+} from './project.js';
 
-const { AndroidConfig } = requireFromExpo('@expo/config-plugins');
+const { AndroidConfig, IOSConfig } = requireFromExpo('@expo/config-plugins');
 const plist = requireFromExpo('@expo/plist').default;
 
 const ANDROID_PERMISSIONS = [
@@ -25,6 +31,7 @@ const IOS_PERMISSIONS = [
   // expo-dev-launcher's, which a build step of its own removes from releases.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -36,7 +43,7 @@ const FIREBASE_FILES = {
 };
 
 const BUILDS = [
-  { name: 'with no keys', id: 'app.teamattendance', hasKeys: false, settings: SERVER },
+  { name: 'with no keys and no server', id: 'app.teamattendance', hasKeys: false, settings: {} },
   {
     name: 'with Firebase, a Maps key and its own id',
     id: 'com.example.crew',
@@ -106,6 +113,78 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
       assert.match(provider, /putDouble\("madeAt"/);
     });
 
+    test("shows the Android widget's picture in the list of widgets", () => {
+      const resources = 'android/app/src/main/res';
+      assert.match(
+        read(`${resources}/xml/widgetprovider_punchwidget.xml`),
+        /previewImage="@drawable\/punchwidget_preview"/,
+      );
+      assert.ok(fs.existsSync(path.join(folder, resources, 'drawable/punchwidget_preview.png')));
+    });
+
+    test('starts in a scene, as iOS 27 demands', () => {
+      const { UISceneConfigurations: scenes } = info.UIApplicationSceneManifest;
+      assert.equal(
+        scenes.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+        'EXExpoAppSceneDelegate',
+      );
+      const delegate = read('ios/TeamAttendance/AppDelegate.swift');
+      assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+      assert.doesNotMatch(delegate, /startReactNative/);
+    });
+
+    test("launches with the app's own mark", () => {
+      const styles = read('android/app/src/main/res/values/styles.xml');
+      assert.match(styles, /"Theme.App.SplashScreen" parent="Theme.SplashScreen"/);
+      assert.match(
+        read('android/app/src/main/res/values/colors.xml'),
+        /splashscreen_background">#0B2253/,
+      );
+      assert.match(read('ios/TeamAttendance/SplashScreen.storyboard'), /SplashScreenLogo/);
+    });
+
+    test('is laid out from left to right in every language', () => {
+      assert.equal(info.ExpoLocalization_supportsRTL, false);
+      assert.match(
+        read('android/app/src/main/res/values/strings.xml'),
+        /ExpoLocalization_supportsRTL"[^>]*>false</,
+      );
+    });
+
+    test("declares the iOS widget's use of shared defaults, in the widget itself", () => {
+      const project = IOSConfig.XcodeUtils.getPbxproj(folder);
+      const resourcesOf = (target) => {
+        const [uuid] = IOSConfig.Target.findNativeTargetByName(project, target);
+        return project.pbxResourcesBuildPhaseObj(uuid).files.map(({ comment }) => comment);
+      };
+      assert.deepEqual(resourcesOf('ExpoWidgetsTarget'), ['PrivacyInfo.xcprivacy in Resources']);
+      assert.ok(!resourcesOf('TeamAttendance').includes('PrivacyInfo.xcprivacy in Resources'));
+      const privacy = plist.parse(read('ios/ExpoWidgetsTarget/PrivacyInfo.xcprivacy'));
+      assert.deepEqual(privacy.NSPrivacyAccessedAPITypes[0].NSPrivacyAccessedAPITypeReasons, [
+        '1C8F.1',
+      ]);
+    });
+
+    test('compiles both widget libraries with their patches', async () => {
+      const source = (platform, name, file) =>
+        fs.readFileSync(path.join(linked[platform][name], file), 'utf8');
+      assert.match(
+        source(
+          'android',
+          'react-native-android-widget',
+          'android/src/main/java/com/reactnativeandroidwidget/RNWidget.java',
+        ),
+        /getBroadcast\(\s+appContext,\s+nextRequestCode\.getAndIncrement\(\)/,
+      );
+      assert.match(
+        source('ios', 'expo-widgets', 'ios/Widgets/AppIntent.swift'),
+        /cancelsReminders/,
+      );
+      // A precompiled copy would lack the patch.
+      const { configuration } = await askAutolinking(folder, 'resolve', 'apple');
+      assert.deepEqual(configuration.buildFromSource, ['expo-widgets']);
+    });
+
     test("raises Android's 6 MB limit on storage", () => {
       assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
     });
@@ -172,6 +251,7 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
         fs.existsSync(path.join(folder, 'android/app/google-services.json')),
         read('ios/TeamAttendance/AppDelegate.swift').includes('FirebaseApp.configure()'),
         JSON.parse(read('ios/Podfile.properties.json'))['ios.useFrameworks'] === 'static',
+        read('ios/Podfile.properties.json').includes('RNFBCrashlytics'),
         read('ios/Podfile').includes('$RNFirebaseDisableSPM = true'),
       ];
       assert.deepEqual(
@@ -202,6 +282,9 @@ test("Android's Firebase file alone serves Android alone", async () => {
   );
 });
 
-test('a build with no server address is refused', async () => {
-  await assert.rejects(prebuild(copyProject(), {}), /Set SERVER_URL/);
+test('a build with a mistyped server address is refused', async () => {
+  await assert.rejects(
+    prebuild(copyProject(), { SERVER_URL: 'crew.example' }),
+    /SERVER_URL in mobile/,
+  );
 });

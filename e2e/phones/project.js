@@ -56,12 +56,16 @@ export function copyProject(files = {}) {
   return mobile;
 }
 
+export async function askAutolinking(cwd, command, platform) {
+  const { stdout } = await runExpo('autolinking', [command, '--json', '--platform', platform], {
+    cwd,
+  });
+  return JSON.parse(stdout);
+}
+
 /** The folders of the packages whose native code goes into a build, by name. */
 export async function linkedPackages(cwd, platform) {
-  const list = async (command) =>
-    JSON.parse(
-      (await runExpo('autolinking', [command, '--json', '--platform', platform], { cwd })).stdout,
-    );
+  const list = (command) => askAutolinking(cwd, command, platform);
   const [expoModules, others] = await Promise.all([list('search'), list('react-native-config')]);
   return Object.fromEntries([
     ...Object.entries(expoModules).map(([name, module]) => [name, module.path]),

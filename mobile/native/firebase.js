@@ -12,4 +12,10 @@ const files = {
 const isSetUp = { android: Boolean(files.android), ios: Boolean(files.ios) };
 const packages = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
-module.exports = { files, isSetUp, packages };
+// From CocoaPods, as static frameworks. Firebase's Swift packages need dynamic ones, and CocoaPods
+// refuses those for react-native-maps, whose Google Maps SDK is a static binary.
+const iosLinking = isSetUp.ios
+  ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+  : {};
+
+module.exports = { files, iosLinking, isSetUp, packages };

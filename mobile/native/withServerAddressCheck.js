@@ -2,9 +2,10 @@ const { WarningAggregator, withDangerousMod } = require('expo/config-plugins');
 
 function check(config) {
   const { serverUrl } = config.extra;
-  if (!/^https?:\/\/\S+$/.test(serverUrl ?? '')) {
+  if (!serverUrl) return config;
+  if (!/^https?:\/\/\S+$/.test(serverUrl)) {
     throw new Error(
-      "Set SERVER_URL in mobile/.env to your server's address, such as https://crew.example.com",
+      "SERVER_URL in mobile/.env must be your server's address, such as https://crew.example.com",
     );
   }
   if (serverUrl.startsWith('http:')) {
@@ -14,6 +15,6 @@ function check(config) {
   return config;
 }
 
-/** Stops a phone build that has no server. As a mod it runs in prebuild only, so the web build needs none. */
+/** Stops a phone build whose default server is mistyped. As a mod it runs in prebuild only. */
 module.exports = (config) =>
   withDangerousMod(withDangerousMod(config, ['android', check]), ['ios', check]);
