@@ -1,21 +1,49 @@
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
-import { colors, radii, sizes, spacing, typography } from '../constants/theme';
+import { colors, radii, sizes, spacing, tones, typography } from '../constants/theme';
 
-/** Drawn to a picture outside React, so it can use no hooks. `shown` comes back with each tap. */
-export default function AndroidWidget({ title, color, clockIn, note, buttons, shown }) {
+// The height, in dp, from which a heading and two lines of enlarged text fit above the buttons.
+const ROOMY_FROM = 170;
+
+/**
+ * Drawn to a picture outside React, so it can use no hooks. `shown` comes back with each tap. In a
+ * low widget the text keeps its size, and an urgent `notice` takes the heading's place.
+ */
+export default function AndroidWidget({
+  title,
+  color,
+  clockIn,
+  note,
+  notice,
+  buttons,
+  shown,
+  height,
+}) {
+  const isRoomy = height >= ROOMY_FROM;
+  const words = notice || note;
+  const text = (content, style, maxLines = 1) => (
+    <TextWidget
+      text={content}
+      style={style}
+      maxLines={maxLines}
+      truncate="END"
+      allowFontScaling={isRoomy}
+    />
+  );
   return (
-    <FlexWidget style={styles.card}>
+    <FlexWidget style={{ ...styles.card, ...(isRoomy ? styles.roomy : styles.low) }}>
       <FlexWidget
         style={styles.summary}
         clickAction="OPEN_APP"
-        accessibilityLabel={[title, clockIn, note].filter(Boolean).join('. ')}
+        accessibilityLabel={[title, clockIn, words].filter(Boolean).join('. ')}
       >
-        <FlexWidget style={styles.heading}>
-          <TextWidget text={title} maxLines={1} style={{ ...styles.title, color }} />
-          <TextWidget text={clockIn} maxLines={1} style={styles.clockIn} />
-        </FlexWidget>
-        <TextWidget text={note} maxLines={2} truncate="END" style={styles.note} />
+        {(isRoomy || !notice) && (
+          <FlexWidget style={styles.heading}>
+            {text(title, { ...styles.title, color })}
+            {text(clockIn, styles.clockIn)}
+          </FlexWidget>
+        )}
+        {notice ? text(notice, styles.notice, 2) : text(note, styles.note, isRoomy ? 2 : 1)}
       </FlexWidget>
       <FlexWidget style={styles.buttons}>
         {buttons.map((button) => (
@@ -26,11 +54,7 @@ export default function AndroidWidget({ title, color, clockIn, note, buttons, sh
             accessibilityLabel={button.label}
             style={{ ...styles.button, backgroundColor: button.fill }}
           >
-            <TextWidget
-              text={button.label}
-              maxLines={2}
-              style={{ ...styles.label, color: button.color }}
-            />
+            {text(button.label, { ...styles.label, color: button.color }, 2)}
           </FlexWidget>
         ))}
       </FlexWidget>
@@ -45,10 +69,12 @@ const styles = {
   card: {
     width: 'match_parent',
     height: 'match_parent',
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.navy,
   },
+  roomy: { paddingTop: spacing.md, paddingBottom: spacing.md },
+  low: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   summary: {
     width: 'match_parent',
     height: 0,
@@ -65,6 +91,7 @@ const styles = {
   title: fontOf(typography.title),
   clockIn: { ...fontOf(typography.strong), color: colors.onDark },
   note: { ...fontOf(typography.detail), color: colors.onDarkDetail },
+  notice: { ...fontOf(typography.strong), color: tones.amber.bright },
   buttons: { width: 'match_parent', flexDirection: 'row', flexGap: spacing.sm },
   button: {
     width: 0,

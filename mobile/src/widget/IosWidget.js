@@ -8,6 +8,7 @@ import {
   foregroundStyle,
   frame,
   minimumScaleFactor,
+  padding,
 } from '@expo/ui/swift-ui/modifiers';
 
 /**
@@ -16,12 +17,12 @@ import {
  * for spreads or array patterns. `board` comes from `boardOf`; a tap is added to `taps`. Both are
  * JSON text, because iOS keeps props in UserDefaults, which throws on a null.
  */
-export default function IosWidget(props) {
+export default function IosWidget(props, environment) {
   'widget';
   if (!props.board) {
     return <Text modifiers={[containerBackground('clear', 'widget')]}>Team Attendance</Text>;
   }
-  const { look, words, limits, own } = JSON.parse(props.board);
+  const { look, words, limits, own, scope } = JSON.parse(props.board);
   const taps = JSON.parse(props.taps);
   const now = Date.now();
 
@@ -30,12 +31,14 @@ export default function IosWidget(props) {
     foregroundStyle(color),
     minimumScaleFactor(0.7),
   ];
+  // iOS 16 gives a widget neither margins nor a container to colour.
+  const ground = environment.widgetContentMargins
+    ? [containerBackground(look.ground, 'widget')]
+    : [padding({ all: look.gap * 2 }), background(look.ground)];
+  // A tinted home screen keeps only opacity, so a label would vanish into a solid button.
+  const isTinted = environment.widgetRenderingMode !== 'fullColor';
   const card = (face, clockIn, note, buttons) => (
-    <VStack
-      alignment="leading"
-      spacing={look.gap}
-      modifiers={[containerBackground(look.ground, 'widget')]}
-    >
+    <VStack alignment="leading" spacing={look.gap} modifiers={ground}>
       <HStack>
         <Text modifiers={textStyle(look.titleSize, 'heavy', face.color)}>{face.title}</Text>
         <Spacer />
@@ -48,7 +51,9 @@ export default function IosWidget(props) {
   );
   if (!own) return card({ title: 'Team Attendance', color: look.text }, '', words.signedOut, []);
 
-  const lastTap = taps.filter((tap) => tap.memberId === own.memberId).pop();
+  const lastTap = taps
+    .filter((tap) => tap.memberId === own.memberId && (tap.scope || '') === scope)
+    .pop();
   const knownUntil = own.standing ? own.standing.lastPunchAt : 0;
   const standing = lastTap && lastTap.after.lastPunchAt > knownUntil ? lastTap.after : own.standing;
 
@@ -67,6 +72,7 @@ export default function IosWidget(props) {
     if (lastTap && Math.abs(now - lastTap.madeAt) < limits.settle) return undefined;
     const time = standing ? Math.max(now, standing.lastPunchAt + 1) : now;
     const tap = {
+      scope,
       userId: own.userId,
       memberId: own.memberId,
       action: button.action,
@@ -79,7 +85,8 @@ export default function IosWidget(props) {
         lastPunchAt: time,
       },
     };
-    return { taps: JSON.stringify(taps.concat([tap])) };
+    // The patch to expo-widgets reads `cancelsReminders`.
+    return { taps: JSON.stringify(taps.concat([tap])), cancelsReminders: button.ends || [] };
   }
 
   // iOS draws afresh at each tap and looks for the tapped target, so a stale button finds none.
@@ -92,9 +99,9 @@ export default function IosWidget(props) {
       modifiers={[buttonStyle('plain')]}
     >
       <Text
-        modifiers={textStyle(look.labelSize, 'bold', button.color).concat([
+        modifiers={textStyle(look.labelSize, 'bold', isTinted ? look.text : button.color).concat([
           frame({ maxWidth: Infinity, minHeight: look.buttonHeight }),
-          background(button.fill),
+          background(isTinted ? '#FFFFFF33' : button.fill),
           cornerRadius(look.radius),
         ])}
       >

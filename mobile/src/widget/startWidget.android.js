@@ -19,11 +19,11 @@ const NOBODY = {
 function viewOf(situation) {
   if (!situation) return NOBODY;
   const { status, clockInAt, overdueSince, isWaiting, profile, standing, calendar } = situation;
-  const waiting = isWaiting ? WIDGET_WORDS.waiting : '';
   return {
     ...faceOf(status, profile),
     clockIn: clockInAt ? `${WIDGET_WORDS.clockedIn} ${formatTime(clockInAt, calendar)}` : '',
-    note: overdueSince ? WIDGET_WORDS.overdue : waiting,
+    note: isWaiting ? WIDGET_WORDS.waiting : '',
+    notice: overdueSince ? WIDGET_WORDS.overdue : null,
     shown: `${profile.member.id}/${standing?.lastPunchAt ?? 0}`,
   };
 }
@@ -47,12 +47,13 @@ async function punch(engine, action, { shown, madeAt }) {
 /** Answers the home screen's widgets, and keeps them in step with `device`. Call it as the bundle loads. */
 export function startWidget(device) {
   const currentView = () => viewOf(situationOf(device.getState().engine, Date.now()));
+  const draw = ({ height }, more) => <AndroidWidget {...currentView()} {...more} height={height} />;
   const report = (error) => reportError(error, 'widget');
   let drawn;
   let redrawing;
 
   registerWidgetTaskHandler(
-    async ({ widgetAction, clickAction, clickActionData, renderWidget }) => {
+    async ({ widgetAction, clickAction, clickActionData, widgetInfo, renderWidget }) => {
       if (widgetAction === 'WIDGET_DELETED') return;
       let notice = null;
       try {
@@ -66,7 +67,7 @@ export function startWidget(device) {
       // A redraw that is under way would wipe the notice.
       await redrawing;
       // Drawn before sending: the task has 30 seconds, and a weak signal can take them all.
-      renderWidget(<AndroidWidget {...currentView()} {...(notice && { note: notice })} />);
+      renderWidget(draw(widgetInfo, notice && { notice }));
       await device.getState().engine?.sync();
     },
   );
@@ -75,7 +76,6 @@ export function startWidget(device) {
     const view = JSON.stringify(currentView());
     if (view === drawn) return;
     drawn = view;
-    const renderWidget = () => <AndroidWidget {...currentView()} />;
-    redrawing = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget }).catch(report);
+    redrawing = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: draw }).catch(report);
   });
 }

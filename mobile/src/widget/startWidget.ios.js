@@ -8,6 +8,9 @@ import { boardOf } from './iosBoard';
 import { keyOfTap, punchesOfTap } from './iosTaps';
 import IosWidget from './IosWidget';
 
+/** Which server a user or a tap belongs to. That of the phone's first server is empty. */
+const scopeOf = (owner) => owner?.scope ?? '';
+
 /**
  * Moves the widget's taps into the outbox, and keeps it in step with `device`. Call it as the bundle
  * loads. The timeline has one entry only: a tap changes just the entry on show, so one scheduled
@@ -28,7 +31,7 @@ export function startWidget(device) {
     const { user, engine } = device.getState();
     if (!engine?.getState().profile.member) return;
     for (const tap of JSON.parse((await readProps()).taps)) {
-      if (tap.userId !== user.id) continue;
+      if (tap.userId !== user.id || scopeOf(tap) !== scopeOf(user)) continue;
       await engine.importPunches(tap.memberId, punchesOfTap(tap, engine.getState()));
       queued.add(keyOfTap(tap));
     }
@@ -37,7 +40,8 @@ export function startWidget(device) {
   async function exchange() {
     const queued = new Set();
     await importTaps(queued).catch(report);
-    const board = JSON.stringify(boardOf(device.getState().engine, Date.now()));
+    const { user, engine } = device.getState();
+    const board = JSON.stringify({ ...boardOf(engine, Date.now()), scope: scopeOf(user) });
     // Read again, with no wait before the write: it overwrites whatever was tapped meanwhile.
     const stored = await readProps();
     const taps = JSON.stringify(

@@ -43,6 +43,12 @@ export function buildIosRuntime(mobileFolder) {
   }
 }
 
+/** What Utils.swift tells a widget about an untinted home screen, from iOS 17 on. */
+export const HOME_SCREEN = {
+  widgetRenderingMode: 'fullColor',
+  widgetContentMargins: { top: 16, bottom: 16, leading: 16, trailing: 16 },
+};
+
 const nodesOf = (node) => (node ? [node, ...[node.props.children].flat().flatMap(nodesOf)] : []);
 
 const textsOf = (node) =>
@@ -55,15 +61,15 @@ export function runIosWidget(runtime, layout) {
   const context = vm.createContext({ hostNow: () => Date.now() });
   vm.runInContext(`Date.now = hostNow; ${runtime}\n;__expoWidgetLayout = (${layout})`, context);
   return {
-    draw(props) {
-      const root = context.__expoWidgetRender(props, {});
+    draw(props, environment = HOME_SCREEN) {
+      const root = context.__expoWidgetRender(props, environment);
       const buttons = nodesOf(root).filter(({ type }) => type === 'Button');
       const targets = Object.fromEntries(
         buttons.map((each) => [textsOf(each)[0], each.props.target]),
       );
-      return { texts: textsOf(root), targets };
+      return { texts: textsOf(root), targets, root, buttons };
     },
     /** The props that the tap changes, if any. */
-    press: (props, target) => context.__expoWidgetHandlePress(props, { target }),
+    press: (props, target) => context.__expoWidgetHandlePress(props, { ...HOME_SCREEN, target }),
   };
 }

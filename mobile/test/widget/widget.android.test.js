@@ -1,18 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
+import { buildWidgetTree } from 'react-native-android-widget/lib/commonjs/api/build-widget-tree';
 
 import { device } from '../../src/store/session/device';
+import AndroidWidget from '../../src/widget/AndroidWidget';
 import { startWidget } from '../../src/widget/startWidget';
 import { testAsWidget } from './bothWidgets';
 import { engine, idle, punchesOn, setClock, signIn } from './phone';
 
-const INFO = { widgetName: 'PunchWidget', widgetId: 1 };
+const INFO = { widgetName: 'PunchWidget', widgetId: 1, height: 180 };
 let mockPicture;
 
 // The library's Java side. Its JavaScript runs as it does on a phone.
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
+    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1, height: 180 }],
     drawWidgetById: ({ light }) => (mockPicture = light),
   },
 }));
@@ -108,4 +110,32 @@ test('signed out, a tap opens the app', async () => {
     opensApp: true,
     texts: ['Team Attendance', 'Open the app to sign in'],
   });
+});
+
+/** The most that a node can need, in dp, with the phone's text at `fontScale`. */
+function heightOf({ type, props, children }, fontScale) {
+  // Roboto's line, with the padding that a TextView adds to the first and the last.
+  const lineHeight = props.fontSize * (props.allowFontScaling ? fontScale : 1);
+  if (type === 'TextWidget') return lineHeight * (1.17 * props.maxLines + 0.16);
+  if (props.height > 0) return props.height;
+  const heights = children.map((child) => heightOf(child, fontScale));
+  const content =
+    props.orientation === 'HORIZONTAL' ? Math.max(...heights) : heights.reduce((a, b) => a + b, 0);
+  return content + (props.padding?.top ?? 0) + (props.padding?.bottom ?? 0);
+}
+
+test.each([110, 169, 170])('nothing is clipped in a widget %i dp high', (height) => {
+  const view = {
+    title: 'Working',
+    color: '#FFFFFF',
+    clockIn: 'In at 08:00',
+    note: 'Waiting to send',
+  };
+  const buttons = [{ action: 'clock_out', label: 'Clock out', fill: '#FFFFFF', color: '#000000' }];
+  for (const notice of [null, 'Not saved. Open the app to punch']) {
+    const tree = buildWidgetTree(<AndroidWidget {...{ ...view, buttons, notice, height }} />);
+    expect(nodesOf(tree).map(({ props }) => props.text)).toContain(notice ?? view.note);
+    expect(heightOf(tree, 1.3)).toBeGreaterThan(80);
+    expect(heightOf(tree, 1.3)).toBeLessThanOrEqual(height);
+  }
 });
