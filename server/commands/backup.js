@@ -8,7 +8,7 @@ import { refuseInput } from '#rules';
 
 import { connect, openDatabase, refuseIfNoDatabase, SQLITE_FILE } from '../db/connect.js';
 import { copyPostgresToSqlite } from '../db/copy.js';
-import { withDatabase } from './withDatabase.js';
+import { withDatabase } from '../db/withDatabase.js';
 
 async function copyNewFiles(dataDir, target) {
   for (const entry of await readdir(dataDir, { recursive: true, withFileTypes: true })) {

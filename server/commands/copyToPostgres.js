@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 
 import { Refusal, refuseInput } from '#rules';
 
-import { openDatabase, refuseIfNoDatabase } from '../db/connect.js';
+import { markAsMoved, openDatabase, refuseIfNoDatabase } from '../db/connect.js';
 import { copySqliteToPostgres } from '../db/copy.js';
-import { withDatabase } from './withDatabase.js';
+import { withDatabase } from '../db/withDatabase.js';
 
 // A server that kept running would confirm punches that the copy does not have.
 async function holdAlone(sqlite) {
@@ -21,11 +21,13 @@ async function holdAlone(sqlite) {
 export async function copyToPostgres({ dataDir, databaseUrl }) {
   if (!databaseUrl) refuseInput('Set DATABASE_URL to an empty PostgreSQL database.');
   refuseIfNoDatabase({ dataDir });
-  const count = await withDatabase(openDatabase({ dataDir }), async (sqlite) => {
-    await holdAlone(sqlite);
-    return withDatabase(openDatabase({ dataDir, databaseUrl }), (postgres) =>
-      copySqliteToPostgres(sqlite, postgres),
-    );
-  });
+  const count = await withDatabase(openDatabase({ dataDir, databaseUrl }), (postgres) =>
+    withDatabase(openDatabase({ dataDir }), async (sqlite) => {
+      await holdAlone(sqlite);
+      const copied = await copySqliteToPostgres(sqlite, postgres);
+      await markAsMoved(dataDir);
+      return copied;
+    }),
+  );
   console.log(`Copied ${count} rows. Start the server with DATABASE_URL and the same DATA_DIR.`);
 }

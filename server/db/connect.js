@@ -7,10 +7,31 @@ import { FileMigrationProvider, Kysely, Migrator } from 'kysely';
 
 import { Refusal } from '#rules';
 
+import { withDatabase } from './withDatabase.js';
+
 export const SQLITE_FILE = 'attendance.sqlite';
 
-async function loadDialect({ dataDir, databaseUrl }) {
-  if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
+// Its presence says that the SQLite file beside it is out of date. A backup leaves it behind.
+const movedMarkIn = (dataDir) => join(dataDir, `${SQLITE_FILE}.moved`);
+
+function refuseIfMoved(dataDir) {
+  if (!existsSync(movedMarkIn(dataDir))) return;
+  throw new Refusal(
+    'moved_database',
+    `The data in ${dataDir} has moved to PostgreSQL, and its SQLite file is out of date. Set DATABASE_URL.
+To return to SQLite, run "team-attendance backup FOLDER" with DATABASE_URL set, and use FOLDER as DATA_DIR.
+To use the old file and lose all that came after the move, delete ${movedMarkIn(dataDir)}.`,
+  );
+}
+
+export const markAsMoved = (dataDir) =>
+  fs.writeFile(movedMarkIn(dataDir), 'This database has moved to PostgreSQL.\n', { flush: true });
+
+async function loadDialect({ dataDir, databaseUrl, queryTimeout }) {
+  if (databaseUrl) {
+    return (await import('./postgres.js')).postgresDialect(databaseUrl, queryTimeout);
+  }
+  refuseIfMoved(dataDir);
   return (await import('./sqlite.js')).sqliteDialect(join(dataDir, SQLITE_FILE));
 }
 
@@ -40,19 +61,30 @@ export const connect = async (config) => new Kysely({ dialect: await loadDialect
 
 /** For commands, which would otherwise work on a new, empty database after a slip in DATA_DIR. */
 export function refuseIfNoDatabase({ dataDir, databaseUrl }) {
-  if (databaseUrl || existsSync(join(dataDir, SQLITE_FILE))) return;
+  if (databaseUrl) return;
+  refuseIfMoved(dataDir);
+  if (existsSync(join(dataDir, SQLITE_FILE))) return;
   throw new Refusal('not_found', `There is no database in ${dataDir}. Set DATA_DIR.`);
+}
+
+/** Marks a file that the first release moved, or whose move was killed just after its commit. */
+async function markIfMoved(dataDir, postgres) {
+  if (!existsSync(join(dataDir, SQLITE_FILE)) || existsSync(movedMarkIn(dataDir))) return;
+  const someUsers = (db) => db.selectFrom('users').select('id').limit(100);
+  const users = await withDatabase(connect({ dataDir }), (sqlite) => someUsers(sqlite).execute());
+  if (users.length === 0) return;
+  const ids = users.map(({ id }) => id);
+  if (await someUsers(postgres).where('id', 'in', ids).executeTakeFirst())
+    await markAsMoved(dataDir);
 }
 
 /** The database, created or migrated as needed. */
 export async function openDatabase(config) {
   await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const db = await connect(config);
-  try {
+  // On a connection of its own, since a migration may take longer than a query is given.
+  await withDatabase(connect({ ...config, queryTimeout: null }), async (db) => {
     await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+    if (config.databaseUrl) await markIfMoved(config.dataDir, db);
+  });
+  return connect(config);
 }

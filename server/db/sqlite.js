@@ -85,6 +85,8 @@ export function sqliteDialect(file) {
   database.pragma('journal_mode = WAL');
   // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered punches.
   database.pragma('synchronous = FULL');
+  // On a Mac, an ordinary sync leaves the write in the drive's cache.
+  database.pragma('fullfsync = ON');
   // A punch rewrites about seven pages, mostly the same ones. Rarer checkpoints copy each less often.
   database.pragma('wal_autocheckpoint = 4000');
   const config = { database: withStatementCache(database) };

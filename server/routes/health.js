@@ -1,11 +1,12 @@
-import { checkDatabase } from '../services/common/health.js';
+import { createHealthCheck } from '../services/common/health.js';
 
 export function healthRoutes(app, { db }) {
+  const check = createHealthCheck(db);
   app.get(
     '/health',
     { config: { access: 'public' }, schema: {}, exposeHeadRoute: true },
     async () => {
-      await checkDatabase(db);
+      await check();
       return { status: 'ok' };
     },
   );

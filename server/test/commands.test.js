@@ -8,7 +8,7 @@ import { test } from 'node:test';
 
 import { sql } from 'kysely';
 
-import { withDatabase } from '../commands/withDatabase.js';
+import { withDatabase } from '../db/withDatabase.js';
 import { connect, openDatabase, SQLITE_FILE } from '../db/connect.js';
 import { runCommand, startProcess, temporaryStorage } from './support/processes.js';
 import { atOnce, ok, PASSWORD, refused, tally } from './support/server.js';

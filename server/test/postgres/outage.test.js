@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { sql } from 'kysely';
+
+import { connect } from '../../db/connect.js';
 import { administer } from '../support/database.js';
 import { startProcess, temporaryStorage } from '../support/processes.js';
 import { newPunch, sendPunches, storedPunches } from '../support/records.js';
@@ -52,4 +55,15 @@ test('connections cut in mid-transaction lose no confirmed punch', async () => {
 
   const storedIds = new Set((await storedPunches(owner)).map(({ id }) => id));
   assert.ok(confirmed.every((id) => storedIds.has(id)));
+});
+
+test('a query that gets no answer fails, and its transaction goes with its connection', async (t) => {
+  const db = await connect({ ...storage, queryTimeout: 2000 });
+  t.after(() => db.destroy());
+  const silent = db.transaction().execute(async (trx) => {
+    await trx.insertInto('trialWrites').values({ filler: 'half done' }).execute();
+    await sql`select pg_sleep(30)`.execute(trx);
+  });
+  await assert.rejects(silent);
+  assert.deepEqual(await db.selectFrom('trialWrites').selectAll().execute(), []);
 });
