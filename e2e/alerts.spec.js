@@ -1,4 +1,12 @@
-import { button, expect, openScreen, shown, signIn, test } from './support/fixtures.js';
+import {
+  button,
+  expect,
+  loseNextReply,
+  openScreen,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures.js';
 
 const DATE = '2026-03-10';
 const ONE_POLL = { timeout: 30_000 };
@@ -12,6 +20,7 @@ async function watchNotifications(context) {
       static permission = 'granted';
       static requestPermission = async () => 'granted';
       constructor(title, { body }) {
+        window.lastNotification = this;
         window.onNotification({ title, body });
       }
     };
@@ -59,7 +68,7 @@ test('Acceptance check 12: team push', async ({ server, page, context, setTime, 
   await expect(button(phone, 'Notifications')).toHaveCount(0);
 });
 
-test('a backlog comes as one notification, and the log outlasts the switch', async ({
+test('a backlog comes as one notification that opens the board, and the log outlasts the switch', async ({
   server,
   page,
   context,
@@ -72,15 +81,11 @@ test('a backlog comes as one notification, and the log outlasts the switch', asy
   );
   const raised = await watchNotifications(context);
   await signIn(page, admin);
-  await expect
-    .poll(() => raised)
-    .toEqual([
-      {
-        title: '4 clock-ins and clock-outs',
-        body: 'Mia clocked out, 08:00\nMia clocked in, 07:00\nMia clocked out, 06:00\nand 1 more',
-      },
-    ]);
-  await expect(shown(page, '4 clock-ins and clock-outs')).toBeVisible();
+  const body = 'Mia clocked out, 08:00\nMia clocked in, 07:00\nMia clocked out, 06:00\nand 1 more';
+  await expect.poll(() => raised).toEqual([{ title: 'Team Attendance', body }]);
+  await expect(page.getByRole('status').getByText(body)).toBeVisible();
+  await page.evaluate(() => window.lastNotification.onclick());
+  await expect(page.getByRole('tab', { name: 'Team', selected: true })).toBeVisible();
 
   await openScreen(page, 'Notifications');
   await page.getByRole('switch').click();
@@ -88,4 +93,29 @@ test('a backlog comes as one notification, and the log outlasts the switch', asy
   await mia.punch(['clock_in', `${DATE}T09:00:00Z`]);
   await expect(shown(page, 'Mia clocked in, 05:00')).toBeVisible();
   expect((await admin.get('/alerts')).alerts).toHaveLength(4);
+});
+
+test('a notification tapped with the app closed opens the board', async ({
+  server,
+  page,
+  setTime,
+}) => {
+  const { admin } = await addCrew(server, setTime);
+  await signIn(page, admin);
+  await page.goto('/?opens=Team');
+  await expect(page.getByRole('tab', { name: 'Team', selected: true })).toBeVisible();
+});
+
+test('the switch shows what the server saved, though the reply was lost', async ({
+  server,
+  page,
+  setTime,
+}) => {
+  const { admin } = await addCrew(server, setTime);
+  await signIn(page, admin);
+  await openScreen(page, 'Notifications');
+  await loseNextReply(page, `/members/${admin.memberId}`);
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(page.getByText(/not been saved|No connection/)).toHaveCount(0);
 });

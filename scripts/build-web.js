@@ -70,6 +70,7 @@ async function addServiceWorker() {
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/(join|recover)\//],
+    importScripts: ['notification-taps.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { device, syncDevice } from '../src/store/session/device';
 import { startFakeServer } from './fakeServer';
-import { phone } from './phoneHardware';
+import { phone, tapNotification } from './phoneHardware';
 import { openScreen, press, refusal, renderApp } from './renderApp';
 
 const TEXT = 'Mia clocked in at Site A, 07:30';
-const NOTIFICATION = { title: 'Team Attendance', body: TEXT };
+const NOTIFICATION = { title: 'Team Attendance', body: TEXT, data: { opens: 'Team' } };
 
 /** An admin for whom one alert waits. */
-function alertedAdmin(notifyTeamPunches = true) {
-  const waiting = [{ text: TEXT }];
+function alertedAdmin(notifyTeamPunches = true, texts = [TEXT]) {
+  const waiting = texts.map((text) => ({ text }));
   const tokens = new Set();
   const routes = {
+    'GET /team/status': () => new Promise(() => {}),
     'GET /alerts': { alerts: [] },
     'POST /alerts/devices': ({ body }) => tokens.add(body.token) && {},
     'POST /alerts/collect': ({ body }) => {
@@ -53,4 +54,21 @@ test('background work raises an alert once, when there is a signal', async () =>
   await syncDevice();
   await syncDevice();
   expect(phone.notifications).toEqual([NOTIFICATION]);
+});
+
+const openBoard = () => screen.findByRole('tab', { name: 'Team', selected: true });
+
+test('several alerts at once each name who and where, and a tap opens the board', async () => {
+  const texts = ['Sam clocked in at Depot, 07:31', TEXT];
+  await renderApp(alertedAdmin(true, texts));
+  await waitFor(() => expect(phone.notifications).toMatchObject([{ body: texts.join('\n') }]));
+  await openScreen('Notifications');
+  await act(async () => tapNotification(phone.notifications[0]));
+  expect(await openBoard()).toBeOnTheScreen();
+});
+
+test('a tap that launches the app opens the board too', async () => {
+  tapNotification(NOTIFICATION);
+  await renderApp(alertedAdmin(false));
+  expect(await openBoard()).toBeOnTheScreen();
 });

@@ -1,18 +1,22 @@
 import { toInstant } from '#rules';
 
-import { lockRow } from '../db/rows.js';
+import { lockRow, toRow } from '../db/rows.js';
 
 // Events gather this long and share one commit, so that a punch never waits for its alert's.
 const GATHER_MS = 250;
 const KEPT_PER_ADMIN = 500;
 const NAMED_IN_BACKLOG = 3;
 
-const toAlert = ({ punchId, memberId, type, deviceTime, text }) => ({
-  punchId,
-  memberId,
-  type,
-  deviceTime: toInstant(deviceTime),
-  text,
+const toAlert = (row) => ({
+  punchId: row.punchId,
+  memberId: row.memberId,
+  memberName: row.memberName,
+  type: row.type,
+  deviceTime: toInstant(row.deviceTime),
+  siteName: row.siteName,
+  onTheWay: Boolean(row.onTheWay),
+  // Only an alert that the first release stored has words, and it has no names.
+  text: row.oldText,
 });
 
 const alertsOf = (db, recipientId) =>
@@ -27,11 +31,11 @@ async function highest(query, column) {
 async function append(trx, recipientId, events) {
   await lockRow(trx, 'members', recipientId);
   const last = await highest(alertsOf(trx, recipientId), 'ordinal');
-  const rows = events.slice(-KEPT_PER_ADMIN).map(({ recipientIds, ...alert }, index) => ({
-    ...alert,
+  const rows = events.slice(-KEPT_PER_ADMIN).map(({ recipientIds, text, ...facts }, index) => ({
+    ...toRow(facts),
     recipientId,
     ordinal: last + index + 1,
-    deviceTime: Date.parse(alert.deviceTime),
+    deviceTime: Date.parse(facts.deviceTime),
   }));
   await trx
     .insertInto('alerts')
@@ -47,8 +51,8 @@ async function append(trx, recipientId, events) {
 
 /**
  * The local PushGateway. A PushGateway has `register(token, memberId)` and `notifyTeam(event)`,
- * where an event is `{recipientIds, punchId, memberId, type, deviceTime, text}`. With no vendor to
- * send through, this one keeps a log for each admin, which their phones `collect` from.
+ * where an event is an alert's facts with `recipientIds` and `text`. With no vendor to send through,
+ * this one keeps a log of the facts for each admin, which their phones `collect` from.
  */
 export function createPushLog(db) {
   let gathering = null;

@@ -1,4 +1,4 @@
-import { collectAlerts } from '../services/punches/alerts.js';
+import { collectAlerts, listAlerts } from '../services/punches/alerts.js';
 import { object } from './schemas.js';
 
 const config = { access: 'admin' };
@@ -9,7 +9,7 @@ export function alertRoutes(app, context) {
   app.addHook('onClose', () => context.pushLog.flush());
 
   app.get('/alerts', { config, schema: {} }, async ({ caller }) => ({
-    alerts: await context.pushLog.list(caller.membership.id),
+    alerts: await listAlerts(context, caller.membership),
   }));
 
   app.post('/alerts/devices', { config, schema }, async ({ caller, body }, reply) => {
@@ -18,6 +18,6 @@ export function alertRoutes(app, context) {
   });
 
   app.post('/alerts/collect', { config, schema }, ({ caller, body }) =>
-    collectAlerts(context, body.token, caller.membership.id),
+    collectAlerts(context, body.token, caller.membership),
   );
 }

@@ -13,11 +13,12 @@ const setAlerts = (person, notifyTeamPunches) =>
 const textsFor = async (admin) => (await ok(admin.get('/alerts'))).alerts.map(({ text }) => text);
 
 async function setUp({ timeZone = 'UTC', ...options } = {}) {
-  const team = await (await startServer(options)).addTeam({ timeZone });
+  const server = await startServer(options);
+  const team = await server.addTeam({ timeZone });
   await setAlerts(team.admin, true);
   const addSite = async (name) => ({ siteId: (await ok(team.owner.post('/sites', { name }))).id });
   const send = (...punches) => ok(team.member.post('/punches', { punches }));
-  return { ...team, addSite, send };
+  return { ...team, server, addSite, send };
 }
 
 test("an alert names the member, the site and the punch's own time on the team's clock", async () => {
@@ -28,7 +29,10 @@ test("an alert names the member, the site and the punch's own time on the team's
     {
       punchId: clockIn.id,
       memberId: member.memberId,
+      memberName: 'Mia',
       type: 'clock_in',
+      siteName: 'Site A',
+      onTheWay: false,
       deviceTime: clockIn.deviceTime,
       text: 'Mia clocked in at Site A, 07:30',
     },
@@ -47,6 +51,22 @@ test('an earlier day, no site and travel are each worded as such', async () => {
     'Mia clocked in on the way to Site A, 07:00',
     'Mia clocked in, 2026-03-08 08:00',
   ]);
+});
+
+test("an alert is worded when it is read, on the team's clock of that moment", async () => {
+  const { server, admin, send } = await setUp();
+  await send(punchAt('clock_in', '2026-03-10T08:00Z'));
+  assert.deepEqual(await textsFor(admin), ['Mia clocked in, 08:00']);
+  server.clock.set('2026-03-11T08:00Z');
+  assert.deepEqual(await textsFor(admin), ['Mia clocked in, 2026-03-10 08:00']);
+});
+
+test('a correction raises no alert as if the member had punched', async () => {
+  const { owner, admin, member, send } = await setUp();
+  await send(punchAt('clock_in', '2026-03-10T08:00Z'));
+  const changes = [{ op: 'add', type: 'clock_out', deviceTime: '2026-03-10T11:00:00Z' }];
+  await ok(owner.post('/corrections', { memberId: member.memberId, reason: 'Forgot', changes }));
+  assert.deepEqual(await textsFor(admin), ['Mia clocked in, 08:00']);
 });
 
 test('a retry or a rejected punch alerts nobody, and one accepted late alerts once', async () => {

@@ -1,14 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
+import { useCallback, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { toast } from '../components/ui';
 import { colors } from '../constants/theme';
+import { useLostPhotos } from '../store/offline/lostPhotos';
 import { useInviteLink } from '../store/session/InviteLinkContext';
-import { useAlertDelivery } from '../store/session/useAlertDelivery';
+import { useAlertDelivery, useNotificationTaps } from '../store/session/useAlertDelivery';
 import DrawerMenu from './DrawerMenu';
 import InviteLinkOpener from './InviteLinkOpener';
 import ScreenFrame from './ScreenFrame';
@@ -36,10 +42,28 @@ const routesOf = (Navigator, screens) =>
     </Navigator.Screen>
   ));
 
+/** Gives the props of a NavigationContainer in which a tapped notification opens its tab. */
+function useOpeningOfTabs(member, org) {
+  const ref = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const open = useCallback(
+    (name) => {
+      // The member may have lost the role since the notification came.
+      if (!screensFor(member, org).some((screen) => isTab(screen) && screen.name === name)) return;
+      ref.navigate('Main', { screen: 'Tabs', params: { screen: name } }, { pop: true });
+    },
+    [ref, member, org],
+  );
+  useNotificationTaps(isReady ? open : null);
+  return { ref, onReady: () => setIsReady(true) };
+}
+
 /** A drawer around the tabs, under a stack. It has only the screens that this member may open. */
 export default function TeamNavigator({ member, org }) {
   const { code } = useInviteLink();
   useAlertDelivery(toast);
+  useLostPhotos(toast);
+  const opening = useOpeningOfTabs(member, org);
   const screens = screensFor(member, org);
   const tabs = screens.filter(isTab).sort((a, b) => a.tab - b.tab);
   const pages = screens.filter((screen) => !isTab(screen));
@@ -72,7 +96,11 @@ export default function TeamNavigator({ member, org }) {
   );
 
   return (
-    <NavigationContainer theme={THEME} linking={Platform.OS === 'web' ? LINKING : undefined}>
+    <NavigationContainer
+      {...opening}
+      theme={THEME}
+      linking={Platform.OS === 'web' ? LINKING : undefined}
+    >
       <StatusBar style="dark" />
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
         <Stack.Screen name="Main">{renderDrawer}</Stack.Screen>

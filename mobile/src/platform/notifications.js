@@ -28,13 +28,29 @@ export async function allowNotifications() {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** Resolves with whether it is sure to be seen; if not, an open app should show it too. */
-export async function showNotification({ title, body }) {
+/**
+ * Resolves with whether it is sure to be seen; if not, an open app should show it too.
+ * `opens` names the tab that a tap on it opens.
+ */
+export async function showNotification({ title, body, opens }) {
   if (!(await areNotificationsAllowed())) return false;
   await openChannel();
   await Notifications.scheduleNotificationAsync({
-    content: { title, body },
+    content: { title, body, data: { opens } },
     trigger: { channelId: CHANNEL },
   });
   return true;
+}
+
+/** Calls `open` with the `opens` of each tapped notification, also of one that launched the app. */
+export function onNotificationTap(open) {
+  function answer(response) {
+    const opens = response?.notification.request.content.data?.opens;
+    if (!opens) return;
+    Notifications.clearLastNotificationResponse();
+    open(opens);
+  }
+  answer(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(answer);
+  return () => subscription.remove();
 }

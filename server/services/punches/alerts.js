@@ -5,8 +5,13 @@ import { notFound } from '../../input/refusals.js';
 import { calendarOf, hoursOf } from '../../queries/calendars.js';
 import { createLabels } from '../../queries/catalog.js';
 import { readPunches } from '../../queries/punches.js';
+import { readOrg } from '../../queries/teams.js';
 
 const VERBS = { clock_in: 'clocked in', clock_out: 'clocked out' };
+
+// An admin's punch, or one sent again after a restore, is not the member punching now.
+const isNews = ({ type, editedBy, receiptFlags }) =>
+  type in VERBS && !editedBy && !receiptFlags.includes('restored');
 
 const selectListeners = preparedQuery((db, { orgId }) =>
   db
@@ -20,28 +25,36 @@ const selectListeners = preparedQuery((db, { orgId }) =>
 );
 
 /** "Mia clocked in at Site A, 07:30", with the date if the punch is not from today. */
-function describe({ member, punch, segment, site, calendar, now }) {
-  const place = site ? `${segment.kind === 'travel' ? ' on the way to' : ' at'} ${site.name}` : '';
-  const [date, time] = calendar.dateTimeOf(Date.parse(punch.deviceTime)).split(' ');
+function describe({ memberName, type, deviceTime, siteName, onTheWay }, calendar, now) {
+  const place = siteName ? `${onTheWay ? ' on the way to' : ' at'} ${siteName}` : '';
+  const [date, time] = calendar.dateTimeOf(Date.parse(deviceTime)).split(' ');
   const when = date === calendar.dateOf(now) ? time : `${date} ${time}`;
-  return `${member.displayName} ${VERBS[punch.type]}${place}, ${when}`;
+  return `${memberName} ${VERBS[type]}${place}, ${when}`;
 }
 
+const worded = (alerts, org, now) =>
+  alerts.map((alert) => ({ ...alert, text: alert.text ?? describe(alert, calendarOf(org), now) }));
+
 async function eventsFor({ db, clock }, { org, member, punches }, labels) {
-  const calendar = calendarOf(org);
   const dates = punches.map(({ date }) => date).sort();
   // A clock-out names no site: its shift does.
   const stored = await readPunches(db, member.id, { from: dates[0], to: dates.at(-1) });
   const replay = replayLog(stored, hoursOf(org, member));
-  const events = [];
+  const alerts = [];
   for (const punch of punches) {
     const segment = segmentOfPunch(punch, replay);
     const site = await labels.find('site', segment?.siteId);
-    const text = describe({ member, punch, segment, site, calendar, now: clock() });
-    const { id: punchId, type, deviceTime } = punch;
-    events.push({ punchId, memberId: member.id, type, deviceTime, text });
+    alerts.push({
+      punchId: punch.id,
+      memberId: member.id,
+      memberName: member.displayName,
+      type: punch.type,
+      deviceTime: punch.deviceTime,
+      siteName: site?.name ?? null,
+      onTheWay: segment?.kind === 'travel',
+    });
   }
-  return events;
+  return worded(alerts, org, clock());
 }
 
 async function logFailure({ logger }, work) {
@@ -55,7 +68,7 @@ async function logFailure({ logger }, work) {
 async function announce(context, outcomes) {
   const teams = new Map();
   for (const { org, member, accepted } of outcomes) {
-    const punches = accepted.filter(({ type }) => type in VERBS);
+    const punches = accepted.filter(isNews);
     if (punches.length === 0) continue;
     if (!teams.has(org.id)) {
       const listeners = await selectListeners(context.db, { orgId: org.id });
@@ -79,8 +92,14 @@ async function announce(context, outcomes) {
 export const alertAdmins = (context, outcomes) =>
   logFailure(context, () => announce(context, outcomes));
 
-export async function collectAlerts({ pushLog }, token, memberId) {
-  const backlog = await pushLog.collect(token, memberId);
+export async function listAlerts({ db, clock, pushLog }, membership) {
+  return worded(await pushLog.list(membership.id), await readOrg(db, membership.orgId), clock());
+}
+
+export async function collectAlerts({ db, clock, pushLog }, token, membership) {
+  const backlog = await pushLog.collect(token, membership.id);
   if (!backlog) throw notFound('device');
-  return backlog;
+  if (backlog.count === 0) return backlog;
+  const org = await readOrg(db, membership.orgId);
+  return { ...backlog, newest: worded(backlog.newest, org, clock()) };
 }

@@ -30,9 +30,8 @@ async function collect({ id, userId }) {
 
 function notificationOf({ count, newest }) {
   const lines = newest.map(({ text }) => text);
-  if (count === 1) return { title: 'Team Attendance', body: lines[0] };
   if (count > lines.length) lines.push(`and ${count - lines.length} more`);
-  return { title: `${count} clock-ins and clock-outs`, body: lines.join('\n') };
+  return { title: 'Team Attendance', body: lines.join('\n'), opens: 'Team' };
 }
 
 /**
@@ -46,5 +45,5 @@ export async function deliverAlerts(member) {
   if (!backlog?.count) return null;
   const notification = notificationOf(backlog);
   const wasSeen = await showNotification(notification).catch(() => false);
-  return { text: backlog.count === 1 ? notification.body : notification.title, wasSeen };
+  return { text: notification.body, wasSeen };
 }

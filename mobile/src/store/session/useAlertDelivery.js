@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { onNotificationTap } from '../../platform/notifications';
 import { deliverAlerts, wantsAlerts } from './alertDelivery';
 import { useSession } from './SessionContext';
 
@@ -22,4 +23,9 @@ export function useAlertDelivery(showInApp) {
     const timer = setInterval(poll, POLL_MS);
     return () => clearInterval(timer);
   }, [member, queryClient, showInApp]);
+}
+
+/** Calls `open(tab)` when a notification is tapped. Give null until a tab can be opened. */
+export function useNotificationTaps(open) {
+  useEffect(() => (open ? onNotificationTap(open) : undefined), [open]);
 }
