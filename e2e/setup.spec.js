@@ -15,6 +15,10 @@ import {
 test('a new owner is led to add a site and invite the crew', async ({ page, server }) => {
   const team = await server.addTeam();
   await signIn(page, team.owner);
+  await button(page, /^Set hours and closing day/).click();
+  await button(page, 'Save settings').click();
+  await expect(shown(page, 'Settings saved')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, /^Add a site/).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a site name.');

@@ -36,6 +36,7 @@ export * from './settings.js';
 export * from './shownStanding.js';
 export * from './siteDirectory.js';
 export * from './siteHabits.js';
+export * from './standardDay.js';
 export * from './standing.js';
 export * from './statusFlow.js';
 export * from './stays.js';

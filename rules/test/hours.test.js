@@ -11,6 +11,7 @@ import {
   daysOf,
   fields,
   HOUR,
+  likelierStandardHours,
   readOwnHours,
   replayLog,
 } from '../index.js';
@@ -130,4 +131,12 @@ test('times are read with seconds, in Japanese, Chinese and Korean, and as the e
     assert.equal(fields.timeOfDay(typed), time, typed);
   }
   assert.equal(fields.standardTime('24:00'), '00:00');
+});
+
+test('standard hours of over 14 hours were likelier meant for the other half of the clock', () => {
+  const likelier = (stdStart, stdEnd) =>
+    Object.values(likelierStandardHours({ stdStart, stdEnd }) ?? {});
+  assert.deepEqual(likelier('08:00', '05:00'), ['08:00', '17:00']);
+  assert.deepEqual(likelier('02:00', '22:00'), ['14:00', '22:00']);
+  assert.deepEqual([likelier('22:00', '06:00'), likelier('06:00', '20:00')], [[], []]);
 });

@@ -43,6 +43,6 @@ export function orgRoutes(app, context) {
       config: { access: 'owner' },
       schema: { body: object({}, { ...SETTING_TYPES, hoursFrom: text }) },
     },
-    ({ caller, body }) => changeSettings(context, caller.membership.orgId, body),
+    ({ caller, body }) => changeSettings(context, caller.membership, body),
   );
 }

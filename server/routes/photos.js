@@ -2,6 +2,7 @@ import { MAX_PHOTO_BYTES } from '#rules';
 
 import { addPhoto, readPhoto, removePhoto } from '../services/days/photos.js';
 import { idParams, object, text, uuid } from './schemas.js';
+import { createUploadRoom } from './uploadRoom.js';
 
 // A deactivated member may still empty their outbox.
 const config = { access: 'account' };
@@ -14,15 +15,24 @@ export function photoRoutes(app, context) {
     uploads.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
     uploads.post(
       '/photos',
-      { config, bodyLimit: MAX_PHOTO_BYTES, schema: { querystring: UPLOAD } },
+      {
+        config,
+        bodyLimit: MAX_PHOTO_BYTES,
+        onRequest: createUploadRoom(),
+        schema: { querystring: UPLOAD },
+      },
       ({ caller, query, body }) => addPhoto(context, caller, query, body ?? Buffer.alloc(0)),
     );
   });
 
-  app.get('/photos/:id', { schema: { params: idParams } }, async ({ caller, params }, reply) => {
-    const { contentType, bytes } = await readPhoto(context, caller, params.id);
-    return reply.type(contentType).send(bytes);
-  });
+  app.get(
+    '/photos/:id',
+    { config: { access: 'anyMember' }, schema: { params: idParams } },
+    async ({ caller, params }, reply) => {
+      const { contentType, bytes } = await readPhoto(context, caller, params.id);
+      return reply.type(contentType).send(bytes);
+    },
+  );
 
   app.post('/photos/:id/remove', { config, schema: { params: idParams } }, ({ caller, params }) =>
     removePhoto(context, caller, params.id),

@@ -6,10 +6,10 @@ import { test } from 'node:test';
 
 import sharp from 'sharp';
 
-import { MAX_PHOTO_BYTES } from '#rules';
+import { addDays, DAY, MAX_PHOTO_BYTES } from '#rules';
 
 import { drawPhoto, picture } from './support/photos.js';
-import { ok, refused, startServer } from './support/server.js';
+import { ok, refused, startServer, tally } from './support/server.js';
 
 const DATE = '2026-03-10';
 const JPEG = await drawPhoto();
@@ -146,4 +146,46 @@ test('discarding a team deletes its photos and no others', async () => {
   await ok(person.post(`/photos/${randomUUID()}/remove`));
   await ok(person.post('/orgs/discard'));
   assert.deepEqual(await files(), kept);
+});
+
+test('a photo with too many pixels is refused for its size, and not as no photo', async () => {
+  const { send } = await setUp();
+  const huge = [await drawPhoto(10_000, 6500), await picture(4000, 4000).png().toBuffer()];
+  for (const bytes of huge) {
+    assert.match((await refused(send(bytes), 413, 'too_large')).message, /megapixels or less/);
+  }
+});
+
+test('a photo is taken for tomorrow, and for no later date', async () => {
+  const { send } = await setUp();
+  await ok(send(JPEG, { date: '2026-03-11' }));
+  await refused(send(JPEG, { date: '2026-03-12' }), 400, 'invalid_input');
+});
+
+test('a member sends 100 photos a day, and the rest on the next', async () => {
+  const { server, admin, send } = await setUp();
+  for (let day = 1; day <= 100; day++) await ok(send(JPEG, { date: addDays(DATE, -day) }));
+  await refused(send(), 429, 'too_many_tries');
+  await ok(send(JPEG, {}, admin));
+  server.clock.advance(DAY);
+  await ok(send());
+});
+
+test('uploads held at once are bounded for each member, and their room comes back', async () => {
+  const { admin, send } = await setUp();
+  const largest = Buffer.concat([JPEG], MAX_PHOTO_BYTES);
+  const [others, ...own] = await Promise.all([
+    send(JPEG, {}, admin),
+    ...[1, 2, 3].map(() => send(largest)),
+  ]);
+  assert.deepEqual([others.status, tally(own)], [200, { 200: 2, 429: 1 }]);
+  await ok(send(largest));
+});
+
+test('with the disk nearly full a photo waits, and a punch is still taken', async () => {
+  const { member, send, files } = await setUp({ gateways: { freeBytesIn: () => 100e6 } });
+  await refused(send(), 507, 'disk_full');
+  const punches = [{ id: randomUUID(), type: 'clock_in', deviceTime: `${DATE}T08:00:00Z` }];
+  assert.equal((await ok(member.post('/punches', { punches }))).results[0].syncState, 'synced');
+  assert.deepEqual(await files(), []);
 });

@@ -1,8 +1,8 @@
-import { fields } from '#rules';
+import { fields, readInstant, refuseInput } from '#rules';
 
-import { raiseMemberVersion } from '../../punchLog/index.js';
+import { openWriter, raiseMemberVersion, recordEvent } from '../../punchLog/index.js';
 import { readDaysOn } from '../../queries/days.js';
-import { ownMembership } from '../common/whoseData.js';
+import { changeableMembership } from '../common/whoseData.js';
 
 const isFirstArrival = (trx, memberId, id) =>
   trx
@@ -12,17 +12,47 @@ const isFirstArrival = (trx, memberId, id) =>
     .returning('id')
     .executeTakeFirst();
 
-export async function writeNote({ db, clock }, caller, typedDate, body) {
-  const [date, note] = [fields.date(typedDate), fields.note(body.note)];
-  const membership = await ownMembership(db, caller, body.memberId);
+// Never later than now, or a phone whose clock runs ahead would keep out every later note.
+function readWrittenAt(typed, now) {
+  if (typed === undefined) return now;
+  return Math.min(now, Date.parse(readInstant(typed) ?? refuseInput('writtenAt is not a time.')));
+}
+
+async function storeIfNewest(writer, date, { note, writtenAt }) {
+  const { trx, memberId } = writer;
+  const stored = await trx
+    .selectFrom('notes')
+    .select(['note', 'writtenAt'])
+    .where((eb) => eb.and({ memberId, date }))
+    .executeTakeFirst();
+  if (stored?.writtenAt > writtenAt) return;
+  await trx
+    .insertInto('notes')
+    .values({ memberId, date, note, writtenAt })
+    .onConflict((conflict) =>
+      conflict.columns(['memberId', 'date']).doUpdateSet({ note, writtenAt }),
+    )
+    .execute();
+  // A day's first note replaces nothing, and so is no change to tell of.
+  if (!stored?.note || stored.note === note) return;
+  const cause = { op: 'note', byMemberId: memberId };
+  await recordEvent(writer, date, cause, { from: stored.note, to: note });
+}
+
+/** The note that was written last stands, in whatever order phones deliver them. */
+export async function writeNote(context, caller, typedDate, body) {
+  const { db, clock } = context;
+  const date = fields.date(typedDate);
+  const written = {
+    note: fields.note(body.note),
+    writtenAt: readWrittenAt(body.writtenAt, clock()),
+  };
+  const membership = await changeableMembership(context, caller, body.memberId);
   return db.transaction().execute(async (trx) => {
+    // Also for a note that loses, so that its phone pulls the one that stands.
     await raiseMemberVersion(trx, membership.id, clock());
     if (!body.changeId || (await isFirstArrival(trx, membership.id, body.changeId))) {
-      await trx
-        .insertInto('notes')
-        .values({ memberId: membership.id, date, note })
-        .onConflict((conflict) => conflict.columns(['memberId', 'date']).doUpdateSet({ note }))
-        .execute();
+      await storeIfNewest(await openWriter(trx, membership.id, clock()), date, written);
     }
     return (await readDaysOn(trx, membership, [date], clock()))[0];
   });

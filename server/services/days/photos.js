@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  addDays,
   fields,
   MAX_PHOTOS_PER_DAY,
   PHOTO_LIMIT_MESSAGE,
@@ -11,9 +12,13 @@ import {
 
 import { cleanPhoto, mediaTypeOf } from '../../gateways/images.js';
 import { idTaken, notFound } from '../../input/refusals.js';
-import { raiseMemberVersion } from '../../punchLog/index.js';
+import { openWriter, raiseMemberVersion, recordEvent } from '../../punchLog/index.js';
+import { calendarOf } from '../../queries/calendars.js';
 import { readDayExtras, toPhoto } from '../../queries/notesAndPhotos.js';
-import { ownMembership, visibleMemberId } from '../common/whoseData.js';
+import { readOrg } from '../../queries/teams.js';
+import { refuseIfDiskIsLow } from '../common/diskRoom.js';
+import { photoLimits, spendAttempt } from '../common/rateLimits.js';
+import { changeableMembership, visibleMemberId } from '../common/whoseData.js';
 
 const findRow = (db, id) =>
   db
@@ -47,9 +52,16 @@ const record = ({ db, clock }, photo) =>
     return stored;
   });
 
-async function store(context, details, upload) {
+async function refuseIfNotDue({ db, clock }, { orgId, date }) {
+  const today = calendarOf(await readOrg(db, orgId)).dateOf(clock());
+  if (date > addDays(today, 1)) refuseInput('A photo cannot be added to a day after tomorrow.');
+}
+
+async function store(context, userId, details, upload) {
+  await refuseIfNotDue(context, details);
+  await refuseIfDiskIsLow(context);
+  await spendAttempt(context, photoLimits(userId));
   const bytes = await cleanPhoto(upload);
-  if (!bytes) throw new Refusal('not_an_image', 'That file is not a JPEG or PNG photo.');
   const contentType = mediaTypeOf(bytes);
   // A name of its own for each attempt, so that a retry can never overwrite or remove the first.
   const storagePath = `${randomUUID()}.${contentType.split('/')[1]}`;
@@ -79,24 +91,28 @@ export async function addPhoto(context, caller, query, upload) {
     date: fields.date(query.date),
     takenAt: readTakenAt(query.takenAt, clock()),
   };
-  const { id: memberId, orgId } = await ownMembership(db, caller, query.memberId);
+  const { id: memberId, orgId } = await changeableMembership(context, caller, query.memberId);
   const stored =
-    (await findRow(db, photo.id)) ?? (await store(context, { ...photo, memberId, orgId }, upload));
+    (await findRow(db, photo.id)) ??
+    (await store(context, caller.userId, { ...photo, memberId, orgId }, upload));
   if (stored.userId !== caller.userId) throw idTaken();
   return toPhoto(stored.date ? stored : photo);
 }
 
 /** An unknown id is remembered as removed, since its upload may still be on the way. */
-export async function removePhoto({ db, clock, photoStore }, caller, id) {
+export async function removePhoto(context, caller, id) {
+  const { db, clock, photoStore } = context;
   const known = await findRow(db, id);
   if (known && known.userId !== caller.userId) throw notFound('photo');
-  const { id: memberId, orgId } = await ownMembership(db, caller, known?.memberId);
+  const { id: memberId, orgId } = await changeableMembership(context, caller, known?.memberId);
   const { storagePath } = await db.transaction().execute(async (trx) => {
     const removedAt = clock();
-    await raiseMemberVersion(trx, memberId, removedAt);
+    const writer = await openWriter(trx, memberId, removedAt);
     const stored = await insertOnce(trx, { id, memberId, orgId, removedAt });
     if (stored.userId !== caller.userId) throw notFound('photo');
+    if (stored.removedAt !== null) return stored;
     await trx.updateTable('photos').set({ removedAt }).where('id', '=', id).execute();
+    await recordEvent(writer, stored.date, { op: 'photo_removed', byMemberId: memberId });
     return stored;
   });
   if (storagePath) await photoStore.remove(storagePath);

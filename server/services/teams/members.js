@@ -5,6 +5,7 @@ import { editableMemberFields, fields, isOwner, Refusal } from '#rules';
 import { lockRow, toRow } from '../../db/rows.js';
 import { asSent, readFields } from '../../input/fields.js';
 import { notAllowed } from '../../input/refusals.js';
+import { finishRecounts } from '../../punchLog/index.js';
 import { findCurrentMember, readMember } from '../../queries/members.js';
 import { teamRecordedThrough } from '../../queries/recordedDays.js';
 import { endSignInCodesOf } from '../accounts/signInCodes.js';
@@ -86,7 +87,7 @@ export const leaveTeam = ({ db, clock }, { userId, membership }) =>
     await leaveLocked(trx, clock(), membership);
   });
 
-export const changeMember = ({ db, clock }, membership, memberId, body) =>
+const storeChanges = ({ db, clock }, membership, memberId, body) =>
   db.transaction().execute(async (trx) => {
     const { orgId } = membership;
     await lockRow(trx, 'users', (await readMember(trx, orgId, memberId)).userId);
@@ -114,6 +115,14 @@ export const changeMember = ({ db, clock }, membership, memberId, body) =>
     if (changed.active !== target.active || changed.role !== target.role) {
       await endSignInCodesOf(trx, memberId);
     }
-    if (body.hours !== undefined) await setOwnHours(trx, target, body, clock());
+    if (body.hours !== undefined) {
+      await setOwnHours(trx, target, body, { now: clock(), byMemberId: actor.id });
+    }
     return readMember(trx, orgId, memberId);
   });
+
+export async function changeMember(context, membership, memberId, body) {
+  const member = await storeChanges(context, membership, memberId, body);
+  await finishRecounts(context, { memberId });
+  return member;
+}

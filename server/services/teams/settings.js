@@ -1,4 +1,5 @@
 import {
+  changeClosingDay,
   changeHours,
   changeOwnHours,
   checkStandardHours,
@@ -11,8 +12,9 @@ import {
 
 import { toRow } from '../../db/rows.js';
 import { readFields } from '../../input/fields.js';
-import { recount } from '../../punchLog/index.js';
+import { finishRecounts, requestRecount } from '../../punchLog/index.js';
 import { calendarOf } from '../../queries/calendars.js';
+import { lastRecordedPeriodEnd } from '../../queries/recordedDays.js';
 import { lockOrg, readOrg } from '../../queries/teams.js';
 import { raiseCatalogVersion } from '../common/catalogVersion.js';
 
@@ -42,7 +44,12 @@ async function lastShiftStartIn(trx, orgId) {
   return rows.reduce((last, row) => Math.max(last, startOf(row)), -Infinity);
 }
 
-export const changeSettings = ({ db, clock }, orgId, body) =>
+async function closingsAfter(trx, before, closingDay) {
+  if (closingDay === before.closingDay) return {};
+  return changeClosingDay(before, closingDay, await lastRecordedPeriodEnd(trx, before));
+}
+
+const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>
   db.transaction().execute(async (trx) => {
     const now = clock();
     const before = await lockOrg(trx, orgId);
@@ -50,9 +57,10 @@ export const changeSettings = ({ db, clock }, orgId, body) =>
     checkStandardHours(settings);
     const lastShiftStart = await lastShiftStartIn(trx, orgId);
     const hoursHistory = changeHours(before.hoursHistory, settings, now, lastShiftStart);
+    const closings = await closingsAfter(trx, before, settings.closingDay);
     await trx
       .updateTable('orgs')
-      .set(settingsRow({ ...settings, hoursHistory }))
+      .set(settingsRow({ ...settings, ...closings, hoursHistory }))
       .where('id', '=', orgId)
       .execute();
     // The catalog that phones keep has work types only while the schedule is on.
@@ -62,13 +70,21 @@ export const changeSettings = ({ db, clock }, orgId, body) =>
     const org = await readOrg(trx, orgId);
     const changedAt = firstDifference(before.hoursHistory, hoursHistory);
     if (changedAt !== null) {
-      await recount(trx, { org, from: firstDateAffectedBy(changedAt, calendarOf(org)), now });
+      const from = firstDateAffectedBy(changedAt, calendarOf(org));
+      await requestRecount(trx, { orgId, from }, { op: 'hours', byMemberId });
     }
     return org;
   });
 
-/** Gives a member `body.hours` from `body.hoursFrom`. The team's row is locked. */
-export async function setOwnHours(trx, member, body, now) {
+/** Resolves with the team, once its days have been counted again. */
+export async function changeSettings(context, membership, body) {
+  const org = await storeSettings(context, membership, body);
+  await finishRecounts(context, { orgId: org.id });
+  return org;
+}
+
+/** Gives a member `body.hours` from `body.hoursFrom`. The team's row is locked; `finishRecounts` follows. */
+export async function setOwnHours(trx, member, body, { now, byMemberId }) {
   const org = await readOrg(trx, member.orgId);
   const change = { hours: readOwnHours(body.hours), ...readHoursFrom(body) };
   const today = calendarOf(org).dateOf(now);
@@ -78,5 +94,5 @@ export async function setOwnHours(trx, member, body, now) {
     .set({ hoursHistory: JSON.stringify(hoursHistory) })
     .where('id', '=', member.id)
     .execute();
-  await recount(trx, { org, memberId: member.id, from, now });
+  await requestRecount(trx, { memberId: member.id, from }, { op: 'hours', byMemberId });
 }

@@ -1,12 +1,13 @@
 import { flagKindOf, isOnTheClock } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { describeDaySpan } from '../../words/days';
-import { formatDate, formatDuration } from '../../words/format';
+import { formatCount, formatDate, formatDuration } from '../../words/format';
 import FlagPills from '../days/FlagPills';
+import { distinctSites } from '../sites/distinctSites';
 import SiteDot from '../sites/SiteDot';
-import { ListRow, Row, Text } from '../ui';
+import { Icon, ListRow, Row, Text } from '../ui';
 import DateTile from './DateTile';
 
 const EXTRAS = { Break: 'breakMin', Early: 'earlyMin', Overtime: 'overtimeMin' };
@@ -15,15 +16,21 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
   const { date, flags, pending } = day;
   const worked = formatDuration(day.workedMin);
   const span = describeDaySpan(day, calendar, isOnTheClock(day)) ?? 'No shift';
-  const sites = day.sites.map(({ siteId }) => siteOf(siteId));
+  const daySiteOf = distinctSites(siteOf, day.sites);
+  const sites = day.sites.map(({ siteId }) => daySiteOf(siteId));
   const extras = Object.entries(EXTRAS)
     .filter(([, key]) => day[key] > 0)
     .map(([name, key]) => `${name} ${formatDuration(day[key])}`);
+  const attached = [
+    day.note && 'Note',
+    day.photos.length > 0 && formatCount(day.photos.length, 'photo'),
+  ].filter(Boolean);
   const spoken = [
     `${formatDate(date)}: ${worked}`,
     span,
     ...extras,
     ...sites.map(({ name }) => name),
+    ...attached,
     ...flags.map((flag) => flagKindOf(flag).title),
     pending && 'Pending',
   ];
@@ -48,12 +55,18 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
         {sites.map(({ id, name, color }) => (
           <Row key={id} gap={spacing.xs} style={[styles.item, styles.shrinks]}>
             <SiteDot color={color} />
-            <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
+            <Text variant="detail" keepEnd style={styles.shrinks}>
               {name}
             </Text>
           </Row>
         ))}
       </Row>
+      {attached.length > 0 && (
+        <Row gap={spacing.xs}>
+          <Icon name="attach" size={16} color={colors.detail} />
+          <Text variant="detail">{attached.join(' · ')}</Text>
+        </Row>
+      )}
       <FlagPills flags={flags} pending={pending} />
     </ListRow>
   );

@@ -20,9 +20,14 @@ export default function PeriodCalendar({ period, days, today, onOpen }) {
     const day = days.find((each) => each.date === date);
     const isFlagged = day?.flags.length > 0;
     const worked = day ? formatDuration(day.workedMin) : 'no punches';
+    const hasExtras = Boolean(day?.note) || day?.photos.length > 0;
+    const remarks = [worked, isFlagged && 'flagged', hasExtras && 'with a note or photo'];
     return {
-      label: `${formatDate(date)}: ${worked}${isFlagged ? ', flagged' : ''}`,
-      ...(day && { note: hoursOf(day.workedMin), tone: isFlagged ? 'red' : 'green' }),
+      label: `${formatDate(date)}: ${remarks.filter(Boolean).join(', ')}`,
+      ...(day && {
+        note: day.clockInAt || !hasExtras ? hoursOf(day.workedMin) : 'Note',
+        tone: isFlagged ? 'red' : 'green',
+      }),
       isToday: date === today,
       onPress: day || date <= today ? () => onOpen(date) : undefined,
     };

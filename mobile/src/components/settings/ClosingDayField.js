@@ -12,9 +12,14 @@ const DAYS = Array.from({ length: 28 }, (_, index) => ({
   title: `${index + 1}`,
 }));
 
-export default function ClosingDayField({ control, today }) {
+export default function ClosingDayField({ control, today, org }) {
   const { field } = useController({ control, name: 'closingDay' });
   const [open, setOpen] = useState(false);
+  // Only the server knows which periods have been exported, and so where the next one will begin.
+  const hint =
+    field.value === org.closingDay
+      ? `This pay period: ${formatPeriod(periodOf(today, org))}`
+      : 'Periods that have been exported keep their dates. The next one ends on this day.';
 
   function choose(day) {
     field.onChange(day);
@@ -27,7 +32,7 @@ export default function ClosingDayField({ control, today }) {
         label="Closing day"
         icon="calendar-outline"
         text={field.value ? `The ${moment.localeData().ordinal(field.value)}` : END_OF_MONTH.title}
-        hint={`This pay period: ${formatPeriod(periodOf(today, { closingDay: field.value }))}`}
+        hint={hint}
         onPress={() => setOpen(true)}
       />
       {open && (

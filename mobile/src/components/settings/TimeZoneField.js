@@ -1,39 +1,53 @@
-import { timeZoneNames } from '@team-attendance/rules';
-import { useState } from 'react';
+import { canonicalTimeZone, timeZoneNames } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
 import { searchItems } from '../../utils/searchItems';
-import { EmptyState, ListRow, SearchField, SelectField, Sheet } from '../ui';
+import { EmptyState, ListRow, QueryState, SearchField, SelectField, Sheet } from '../ui';
 
 const spaced = (zone) => zone.replaceAll('_', ' ');
 
-export default function TimeZoneField({ control, deviceZone }) {
+/** `[zone, detail]` for the zones whose names match, and then for those of the towns that do. */
+function zonesFor(search, { chosen, deviceZone, towns = [] }) {
+  const names = [...new Set([chosen, deviceZone, ...timeZoneNames()])];
+  const zones = new Map(
+    searchItems(names, search, (zone) => [zone, spaced(zone)]).map((zone) => [
+      zone,
+      zone === deviceZone && 'This device',
+    ]),
+  );
+  for (const { name, country, timeZone } of towns) {
+    const zone = canonicalTimeZone(timeZone);
+    if (zone && !zones.has(zone)) zones.set(zone, `${name}, ${country}`);
+  }
+  return [...zones];
+}
+
+/** `search` is null while the sheet is closed, and `towns` is the query for the towns that it names. */
+export default function TimeZoneField({ control, deviceZone, search, onSearch, towns }) {
   const { field } = useController({ control, name: 'timeZone' });
-  // Null while the sheet is closed.
-  const [search, setSearch] = useState(null);
 
   function choose(zone) {
     field.onChange(zone);
-    setSearch(null);
+    onSearch(null);
   }
 
-  const listOf = (query) => ({
-    data: searchItems(
-      [...new Set([field.value, deviceZone, ...timeZoneNames()])],
-      query,
-      (zone) => [zone, spaced(zone)],
-    ),
-    keyExtractor: (zone) => zone,
-    renderItem: ({ item: zone }) => (
+  const listOf = () => ({
+    data: zonesFor(search, { chosen: field.value, deviceZone, towns: towns.data }),
+    keyExtractor: ([zone]) => zone,
+    renderItem: ({ item: [zone, detail] }) => (
       <ListRow
         title={spaced(zone)}
-        detail={zone === deviceZone && 'This device'}
+        detail={detail}
         selected={zone === field.value}
         onPress={() => choose(zone)}
       />
     ),
     ListEmptyComponent: (
-      <EmptyState icon="search" title="No zone matches" text="Try the nearest large city." />
+      <QueryState query={towns}>
+        {() => (
+          <EmptyState icon="search" title="No zone matches" text="Try the nearest large city." />
+        )}
+      </QueryState>
     ),
   });
 
@@ -43,16 +57,16 @@ export default function TimeZoneField({ control, deviceZone }) {
         label="Time zone"
         icon="globe-outline"
         text={spaced(field.value)}
-        hint="New hours or a new zone apply from today. Past days keep theirs."
-        onPress={() => setSearch('')}
+        hint="A new zone applies to the shifts that begin after it is saved."
+        onPress={() => onSearch('')}
       />
       {search !== null && (
         <Sheet
           tall
           title="Time zone"
-          header={<SearchField label="Search cities" value={search} onChange={setSearch} />}
-          list={listOf(search)}
-          onClose={() => setSearch(null)}
+          header={<SearchField label="Search cities" value={search} onChange={onSearch} />}
+          list={listOf()}
+          onClose={() => onSearch(null)}
         />
       )}
     </>

@@ -1,13 +1,17 @@
-import { checkStandardHours, DEFAULT_SETTINGS, fields } from '@team-attendance/rules';
+import { fields, readSettings, SETTINGS } from '@team-attendance/rules';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import ClosingDayField from '../../components/settings/ClosingDayField';
+import HoursFromField from '../../components/settings/HoursFromField';
+import LongestShiftField from '../../components/settings/LongestShiftField';
+import { confirmTypedHours } from '../../components/settings/standardHours';
+import StandardHoursFields from '../../components/settings/StandardHoursFields';
 import TimeZoneField from '../../components/settings/TimeZoneField';
 import {
   Banner,
   Button,
   Card,
-  Row,
   Screen,
   SwitchRow,
   TextField,
@@ -16,15 +20,12 @@ import {
   useSubmit,
 } from '../../components/ui';
 import { deviceTimeZone } from '../../platform/timeZone';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useSettingsChange } from '../../store/online/useSettingsChange';
+import { useTowns } from '../../store/online/useTowns';
 import { useSession } from '../../store/session/SessionContext';
 import { changesBetween } from '../../utils/changesBetween';
 
-const SETTINGS = ['name', 'timeZone', ...Object.keys(DEFAULT_SETTINGS)];
-const HOURS = [
-  { name: 'stdStart', label: 'Start time' },
-  { name: 'stdEnd', label: 'End time' },
-];
 const SWITCHES = [
   { name: 'travelEnabled', title: 'Travel punches', detail: 'Record the drive to each site.' },
   {
@@ -35,25 +36,32 @@ const SWITCHES = [
   { name: 'scheduleEnabled', title: 'Schedule', detail: 'A chart of planned work for each site.' },
 ];
 
-const settingsOf = (org) => Object.fromEntries(SETTINGS.map((name) => [name, org[name]]));
+const settingsOf = (org) =>
+  Object.fromEntries(Object.keys(SETTINGS).map((name) => [name, org[name]]));
+
+const valuesOf = (org) => ({
+  ...settingsOf(org),
+  longestShiftHours: String(org.longestShiftHours),
+  hoursFrom: null,
+});
 
 export default function TeamSettingsScreen() {
-  const { org, calendar } = useSession();
+  const { org } = useSession();
+  const { today } = useOwnStatus();
   const change = useSettingsChange();
-  const form = useForm({ defaultValues: settingsOf(org) });
+  const [zoneSearch, setZoneSearch] = useState(null);
+  const towns = useTowns(zoneSearch);
+  // What has not been typed over follows a change made elsewhere.
+  const form = useForm({ values: valuesOf(org), resetOptions: { keepDirtyValues: true } });
   const { control } = form;
-  useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  useLeaveGuard(isDirty);
 
   const { submit, busy, error } = useSubmit(form, async (typed) => {
-    const hours = {
-      stdStart: fields.timeOfDay(typed.stdStart),
-      stdEnd: fields.timeOfDay(typed.stdEnd),
-    };
-    checkStandardHours(hours);
-    const saved = await change(
-      changesBetween(form.formState.defaultValues, { ...typed, ...hours }),
-    );
-    form.reset(settingsOf(saved));
+    const settings = { ...readSettings(typed), ...(await confirmTypedHours(typed, org)) };
+    const changes = changesBetween(settingsOf(org), settings);
+    const saved = await change({ ...changes, hoursFrom: typed.hoursFrom ?? undefined });
+    form.reset(valuesOf(saved), { keepDirtyValues: false });
     toast('Settings saved');
   });
 
@@ -64,26 +72,23 @@ export default function TeamSettingsScreen() {
     >
       <Card title="Team" icon="business">
         <TextField control={control} name="name" label="Team name" rule={fields.teamName} />
-        <ClosingDayField control={control} today={calendar.dateOf(Date.now())} />
+        <ClosingDayField control={control} today={today} org={org} />
+        <TimeZoneField
+          control={control}
+          deviceZone={deviceTimeZone()}
+          search={zoneSearch}
+          onSearch={setZoneSearch}
+          towns={towns}
+        />
       </Card>
       <Card
         title="Standard hours"
-        detail="Time before them is early; time after them is overtime."
+        detail="Time before them is early; time after them is overtime. Members can have their own."
         icon="time"
       >
-        <Row>
-          {HOURS.map((field) => (
-            <TextField
-              key={field.name}
-              grow
-              control={control}
-              rule={fields.timeOfDay}
-              keyboardType="numbers-and-punctuation"
-              {...field}
-            />
-          ))}
-        </Row>
-        <TimeZoneField control={control} deviceZone={deviceTimeZone()} />
+        <StandardHoursFields control={control} />
+        <LongestShiftField control={control} />
+        <HoursFromField control={control} today={today} />
       </Card>
       <Card title="Features" detail="Switching one off hides it and keeps its data." icon="toggle">
         {SWITCHES.map(({ name, ...words }) => (

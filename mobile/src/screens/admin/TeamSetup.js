@@ -1,17 +1,24 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { isOwner } from '@team-attendance/rules';
+import { DAY, DEFAULT_SETTINGS, isOwner } from '@team-attendance/rules';
 
+import { formatHours } from '../../components/settings/standardHours';
 import { Button, Card, ListRow } from '../../components/ui';
+import { useEngineState } from '../../store/offline/useEngineState';
 import { useCanChangeTeam } from '../../store/online/useCanChangeTeam';
 import { useMembers } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 
 const DONE = { icon: 'checkmark-circle', tone: 'green', detail: 'Done' };
+const ASKS_FOR_HOURS = 7 * DAY;
 
-/** Leads a new owner to a first site and a first crew member. Draws nothing for anyone else. */
+const hasOwnHours = (org) =>
+  ['stdStart', 'stdEnd', 'closingDay'].some((name) => org[name] !== DEFAULT_SETTINGS[name]);
+
+/** Leads a new owner to their hours, a first site and a first crew member. Draws nothing for anyone else. */
 export default function TeamSetup() {
   const navigation = useNavigation();
-  const { member, sites } = useSession();
+  const { member, org, sites } = useSession();
+  const hasSaved = useEngineState(({ prefs }) => prefs.settingsSavedFor === org.id);
   const members = useMembers({
     enabled: (query) => isOwner(member) && !(query.state.data?.length > 1),
     subscribed: useIsFocused(),
@@ -19,10 +26,20 @@ export default function TeamSetup() {
   const canChangeTeam = useCanChangeTeam();
   const hasSite = sites.length > 0;
   const hasCrew = members.data?.length > 1;
-  if (!isOwner(member) || !members.data || (hasSite && hasCrew)) return null;
+  const hasHours = hasSaved || hasOwnHours(org);
+  const wantsHours = !hasHours && Date.now() - Date.parse(org.createdAt) < ASKS_FOR_HOURS;
+  if (!isOwner(member) || !members.data || (hasSite && hasCrew && !wantsHours)) return null;
 
   return (
     <Card title="Set up your team" icon="flag">
+      <ListRow
+        flat
+        title="Set hours and closing day"
+        detail={`Now ${formatHours(org)}, closing at the month's end`}
+        icon="time"
+        {...(hasHours && DONE)}
+        onPress={() => navigation.navigate('TeamSettings')}
+      />
       <ListRow
         flat
         title="Add a site"

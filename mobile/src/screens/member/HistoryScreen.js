@@ -57,7 +57,7 @@ export default function HistoryScreen({ navigation, route }) {
       <EmptyState
         icon="calendar-outline"
         title="No days in this period"
-        text="Each day with a punch shows up here. The arrows above step to other periods."
+        text="Each day with a punch, note or photo shows up here. The arrows above step to other periods."
       />
     ) : (
       [...days]

@@ -1,0 +1,17 @@
+import { useController } from 'react-hook-form';
+
+import { DateField } from '../ui';
+
+/** Its value is null for today, so that a form left open past midnight still means today. */
+export default function HoursFromField({ control, today }) {
+  const { field } = useController({ control, name: 'hoursFrom' });
+  return (
+    <DateField
+      label="Apply from"
+      hint="Days from this date on are counted with these hours. Earlier days keep theirs."
+      value={field.value ?? today}
+      max={today}
+      onChange={(date) => field.onChange(date === today ? null : date)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { fields } from '@team-attendance/rules';
+import { useController, useForm } from 'react-hook-form';
+
+import { Chips, FormSheet, Text } from '../ui';
+import HoursFromField from './HoursFromField';
+import LongestShiftField from './LongestShiftField';
+import { confirmTypedHours, formatHours } from './standardHours';
+import StandardHoursFields from './StandardHoursFields';
+
+const KINDS = [
+  { value: 'team', title: "Team's" },
+  { value: 'own', title: 'Their own' },
+  { value: 'none', title: 'None' },
+];
+const NO_TIMES = { stdStart: null, stdEnd: null };
+
+function valuesOf({ hours }, org) {
+  const { stdStart, stdEnd } = hours?.stdStart ? hours : org;
+  const kind = hours ? (hours.stdStart ? 'own' : 'none') : 'team';
+  const longestShiftHours = String(hours?.longestShiftHours ?? org.longestShiftHours);
+  return { kind, stdStart, stdEnd, longestShiftHours, hoursFrom: null };
+}
+
+/** Gives a member the team's hours, their own or none. `onSave` gets `{hours, hoursFrom}`. */
+export default function OwnHoursSheet({ member, org, today, onSave, onClose }) {
+  const saved = valuesOf(member, org);
+  const form = useForm({ values: saved, resetOptions: { keepDirtyValues: true } });
+  const { control } = form;
+  const { field: kind } = useController({ control, name: 'kind' });
+
+  async function save(typed) {
+    const hoursFrom = typed.hoursFrom ?? undefined;
+    if (typed.kind === 'team') return onSave({ hours: null, hoursFrom });
+    const times = typed.kind === 'own' ? await confirmTypedHours(typed, saved) : NO_TIMES;
+    const longest = fields.longestShiftHours(typed.longestShiftHours);
+    // Left out where it is the team's, so that it follows the team's.
+    const longestShiftHours = longest === org.longestShiftHours ? undefined : longest;
+    return onSave({ hours: { ...times, longestShiftHours }, hoursFrom });
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title="Hours"
+      detail={member.displayName}
+      icon="time-outline"
+      saveTitle="Save hours"
+      onSave={save}
+      onClose={onClose}
+    >
+      <Chips
+        label="Standard hours"
+        grow
+        options={KINDS}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      {kind.value === 'team' && (
+        <Text variant="detail">
+          {formatHours(org)}, and shifts of up to {org.longestShiftHours} hours.
+        </Text>
+      )}
+      {kind.value === 'own' && <StandardHoursFields control={control} />}
+      {kind.value === 'none' && <Text variant="detail">No time counts as early or overtime.</Text>}
+      {kind.value !== 'team' && <LongestShiftField control={control} />}
+      <HoursFromField control={control} today={today} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import OwnHoursSheet from '../../components/settings/OwnHoursSheet';
+import { formatHours } from '../../components/settings/standardHours';
+import { SelectField } from '../../components/ui';
+import { useOwnStatus } from '../../store/offline/useOwnTime';
+import { useMemberChange } from '../../store/online/useMembers';
+import { useTeamRefresh } from '../../store/online/useSettingsChange';
+import { useSession } from '../../store/session/SessionContext';
+
+function describe(hours, org) {
+  if (!hours) return `Team's, ${formatHours(org)}`;
+  return hours.stdStart ? formatHours(hours) : 'No standard hours';
+}
+
+/** A member's hours, on their sheet in Members. */
+export default function OwnHoursField({ member }) {
+  const { org } = useSession();
+  const { today } = useOwnStatus();
+  const change = useMemberChange();
+  const refreshTeam = useTeamRefresh();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function save(changes) {
+    await change(member.id, changes);
+    await refreshTeam();
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Hours"
+        icon="time-outline"
+        text={describe(member.hours, org)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OwnHoursSheet {...{ member, org, today }} onSave={save} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
