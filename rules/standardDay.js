@@ -5,7 +5,7 @@ const LIKELY_MINUTES = 14 * 60;
 
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
-const otherHalfOf = (time) =>
+const twelveHoursOff = (time) =>
   `${String((Number(time.slice(0, 2)) + 12) % 24).padStart(2, '0')}${time.slice(2)}`;
 
 /** How long a day of these standard hours is. An end before the start is on the next day. */
@@ -18,6 +18,6 @@ export function likelierStandardHours({ stdStart, stdEnd }) {
   const isMorning = (time) => minutesOf(time) < HALF_A_DAY;
   const movesStart = isMorning(stdStart) && !isMorning(stdEnd);
   return movesStart
-    ? { stdStart: otherHalfOf(stdStart), stdEnd }
-    : { stdStart, stdEnd: otherHalfOf(stdEnd) };
+    ? { stdStart: twelveHoursOff(stdStart), stdEnd }
+    : { stdStart, stdEnd: twelveHoursOff(stdEnd) };
 }

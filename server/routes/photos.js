@@ -2,7 +2,6 @@ import { MAX_PHOTO_BYTES } from '#rules';
 
 import { addPhoto, readPhoto, removePhoto } from '../services/days/photos.js';
 import { idParams, object, text, uuid } from './schemas.js';
-import { createUploadRoom } from './uploadRoom.js';
 
 // A deactivated member may still empty their outbox.
 const config = { access: 'account' };
@@ -15,12 +14,7 @@ export function photoRoutes(app, context) {
     uploads.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
     uploads.post(
       '/photos',
-      {
-        config,
-        bodyLimit: MAX_PHOTO_BYTES,
-        onRequest: createUploadRoom(),
-        schema: { querystring: UPLOAD },
-      },
+      { config, bodyLimit: MAX_PHOTO_BYTES, schema: { querystring: UPLOAD } },
       ({ caller, query, body }) => addPhoto(context, caller, query, body ?? Buffer.alloc(0)),
     );
   });

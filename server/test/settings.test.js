@@ -48,7 +48,9 @@ test("a member's own hours count from the date given, and leave colleagues alone
 
 test("the team's hours and longest shift can apply from an earlier date", async () => {
   const { owner, send, days } = await addCrew(server);
+  server.clock.set(at('21:00', 9));
   for (const day of [8, 9]) await send(...shift(at('08:00', day), at('21:00', day)));
+  server.clock.set(at('20:00'));
   await ok(
     owner.post('/settings', { stdEnd: '20:00', longestShiftHours: 13, hoursFrom: '2026-03-09' }),
   );

@@ -44,5 +44,6 @@ export default function PhotoSheet({ photo, name, onRemove, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: radii.control, backgroundColor: colors.night },
+  // A light ground, on which a transparent picture's dark writing can be read.
+  picture: { borderRadius: radii.control, backgroundColor: colors.tint },
 });

@@ -1,7 +1,7 @@
 import { fields } from '@team-attendance/rules';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
-import { Chips, FormSheet, Text } from '../ui';
+import { Chips, FormSheet, Text, useLiveForm } from '../ui';
 import HoursFromField from './HoursFromField';
 import LongestShiftField from './LongestShiftField';
 import { confirmTypedHours, formatHours } from './standardHours';
@@ -24,7 +24,7 @@ function valuesOf({ hours }, org) {
 /** Gives a member the team's hours, their own or none. `onSave` gets `{hours, hoursFrom}`. */
 export default function OwnHoursSheet({ member, org, today, onSave, onClose }) {
   const saved = valuesOf(member, org);
-  const form = useForm({ values: saved, resetOptions: { keepDirtyValues: true } });
+  const form = useLiveForm(saved);
   const { control } = form;
   const { field: kind } = useController({ control, name: 'kind' });
 

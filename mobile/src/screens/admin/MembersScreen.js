@@ -26,6 +26,7 @@ import {
 } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { addressOf, describeRole } from '../../words/roles';
+import OwnHoursField from './OwnHoursField';
 
 export default function MembersScreen() {
   const { member: me, calendar } = useSession();
@@ -40,6 +41,7 @@ export default function MembersScreen() {
   const members = query.data ?? [];
   const active = members.filter((member) => member.active);
   const opened = members.find(({ id }) => id === openId);
+  const editable = opened ? editableMemberFields(me, opened) : [];
 
   const givingCode = useAction(async () => setGivenCode(await giveSignInCode(openId)));
 
@@ -120,11 +122,12 @@ export default function MembersScreen() {
       {opened && (
         <MemberSheet
           member={opened}
-          editable={editableMemberFields(me, opened)}
+          editable={editable}
           onSave={save}
           onSetActive={setActive}
           onClose={() => setOpenId(null)}
         >
+          {editable.includes('hours') && <OwnHoursField member={opened} />}
           {mayGiveSignInCode(me, opened) && (
             <Button
               variant="secondary"

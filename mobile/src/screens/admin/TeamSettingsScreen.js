@@ -1,6 +1,6 @@
 import { fields, readSettings, SETTINGS } from '@team-attendance/rules';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
 import ClosingDayField from '../../components/settings/ClosingDayField';
 import HoursFromField from '../../components/settings/HoursFromField';
@@ -17,6 +17,7 @@ import {
   TextField,
   toast,
   useLeaveGuard,
+  useLiveForm,
   useSubmit,
 } from '../../components/ui';
 import { deviceTimeZone } from '../../platform/timeZone';
@@ -51,8 +52,7 @@ export default function TeamSettingsScreen() {
   const change = useSettingsChange();
   const [zoneSearch, setZoneSearch] = useState(null);
   const towns = useTowns(zoneSearch);
-  // What has not been typed over follows a change made elsewhere.
-  const form = useForm({ values: valuesOf(org), resetOptions: { keepDirtyValues: true } });
+  const form = useLiveForm(valuesOf(org));
   const { control } = form;
   const { isDirty } = form.formState;
   useLeaveGuard(isDirty);
