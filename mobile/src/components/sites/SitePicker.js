@@ -35,9 +35,9 @@ function choiceOf(site) {
 
 /**
  * Chooses among `sites` (see useSitePicker) and marks `currentId`. `onChoose` gets `{siteId}`.
- * `allowNone` adds "No site" (or `noneLabel`), whose id is null. `allowNew` offers to use a typed name that is not
- * listed, which is chosen as `{siteId, siteName}` with a fresh id. With `onTravelTo`, the other sites
- * also offer "Travel there". The caller closes it. While `shielded`, its rows take no touch.
+ * `allowNone` adds "No site" (or `noneLabel`), whose id is null. `allowNew` offers a typed name that
+ * is not listed, as `{siteId, siteName}` with a fresh id. With `onTravelTo`, the other sites also
+ * offer "Travel there". The caller closes it. While `shielded`, its rows take no touch.
  */
 export default function SitePicker({
   title = 'Choose a site',
@@ -48,10 +48,8 @@ export default function SitePicker({
   noneLabel = NO_SITE_NAME,
   allowNew,
   shielded,
-  onPick,
-  onTravel,
-  onChoose = ({ siteId }) => onPick(siteId),
-  onTravelTo = onTravel && (({ siteId }) => onTravel(siteId)),
+  onChoose,
+  onTravelTo,
   onClose,
 }) {
   const [query, setQuery] = useState('');

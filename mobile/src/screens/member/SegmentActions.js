@@ -1,26 +1,46 @@
+import { mayRelabel } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import SegmentSheet from '../../components/days/SegmentSheet';
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
 import SitePicker from '../../components/sites/SitePicker';
 import VehiclePicker from '../../components/sites/VehiclePicker';
-import { toast } from '../../components/ui';
+import { explainFailure, toast } from '../../components/ui';
 import { useNames } from '../../store/offline/useNames';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
 import { describeSpan } from '../../words/days';
+import { formatDuration } from '../../words/format';
 
-function correctionRows(segment, clock, onCorrect) {
-  const split = {
-    type: 'site_switch',
-    vehicleId: segment.vehicleId,
-    date: clock.calendar.dateOf(Date.parse(segment.start)),
+/** A trip and the stay that it leads to have one site. Gives the other half of such a pair, if any. */
+function partnerOf(segment, { segments }, punchOf) {
+  const place = segments.indexOf(segment);
+  const isTrip = segment.kind === 'travel';
+  const [trip, stay] = isTrip ? [segment, segments[place + 1]] : [segments[place - 1], segment];
+  const isPair = trip?.kind === 'travel' && stay && punchOf(stay.punchId).type === 'arrive';
+  if (!isPair) return null;
+  return isTrip ? stay : trip;
+}
+
+function describeMove(partner) {
+  if (!partner) return undefined;
+  const what = partner.kind === 'travel' ? 'trip before it' : 'stay after it';
+  return `This also moves the ${formatDuration(partner.workedMin)} ${what}.`;
+}
+
+function correctionRows(segment, partner, clock, onCorrect) {
+  const { siteId, vehicleId, workType, start, end } = segment;
+  const split = () => ({
+    ...{ type: 'site_switch', siteId, vehicleId, workType },
+    date: clock.calendar.dateOf(Date.parse(start)),
+    within: { from: Date.parse(start), to: end ? Date.parse(end) : Date.now() },
     detail: `Splits ${describeSpan(segment, clock)}. The later part goes to the site you choose.`,
-  };
+  });
   return [
     {
       icon: 'location-outline',
-      title: segment.siteId ? 'Change the site' : 'Assign to a site',
+      title: siteId ? 'Change the site' : 'Assign to a site',
+      detail: describeMove(partner),
       onPress: () => onCorrect({ punchId: segment.sitePunchId }),
     },
     {
@@ -31,17 +51,22 @@ function correctionRows(segment, clock, onCorrect) {
     segment.kind === 'work' && {
       icon: 'cut-outline',
       title: 'Split between two sites',
-      onPress: () => onCorrect(split),
+      onPress: () => onCorrect(split()),
     },
   ].filter(Boolean);
 }
 
-/** The sheet of a segment: its member relabels it with no signal, and an admin starts a correction. */
+/**
+ * The sheet of one of a `day`'s segments. Its member relabels it with no signal: any label while the
+ * day `isPresent`, and afterwards only time with no site. `onCorrect` starts a correction or a request.
+ */
 export default function SegmentActions({
   segment,
-  sitePunch,
+  day,
   clock,
   canRelabel,
+  isPresent,
+  isRequest,
   onCorrect,
   onClose,
 }) {
@@ -49,52 +74,75 @@ export default function SegmentActions({
   const { siteOf, vehicleName } = useNames();
   const sites = useSitePicker();
   const [picking, setPicking] = useState(null);
-  const site = siteOf(segment.siteId);
   const closePicker = () => setPicking(null);
+  const punchOf = (punchId) => day.punches.find(({ id }) => id === punchId);
+  const site = siteOf(segment.siteId);
+  const partner = partnerOf(segment, day, punchOf);
 
-  async function relabel(punchId, details) {
+  const punchIdsFor = (label) =>
+    label === 'siteId' && partner ? [segment.punchId, partner.punchId] : [segment.punchId];
+
+  async function relabel(label, details) {
     closePicker();
-    await engine.relabel(punchId, details).catch((error) => toast(error.message, 'red'));
+    try {
+      for (const punchId of punchIdsFor(label)) await engine.relabel(punchId, details);
+    } catch (error) {
+      toast(explainFailure(error), 'red');
+    }
   }
 
+  const vehicle = vehicleName(segment.vehicleId) ?? 'None';
   const labelRows = [
-    { icon: 'location-outline', title: 'Site', detail: site.name },
-    { icon: 'car-outline', title: 'Vehicle', detail: vehicleName(segment.vehicleId) ?? 'None' },
-    { icon: 'hammer-outline', title: 'Work type', detail: segment.workType ?? 'None' },
-  ].map((row) => ({ ...row, onPress: () => setPicking(row.title) }));
+    { label: 'siteId', icon: 'location-outline', title: 'Site', detail: site.name },
+    { label: 'vehicleId', icon: 'car-outline', title: 'Vehicle', detail: vehicle },
+    {
+      label: 'workType',
+      icon: 'hammer-outline',
+      title: 'Work type',
+      detail: segment.workType ?? 'None',
+    },
+  ]
+    .filter(({ label }) => isPresent || (label === 'siteId' && !segment.siteId))
+    .map(({ label, ...row }) =>
+      punchIdsFor(label).every((punchId) => mayRelabel(punchOf(punchId), label))
+        ? { ...row, onPress: () => setPicking(label) }
+        : { ...row, detail: `${row.detail} · Set by an admin` },
+    );
 
   const groups = [
-    canRelabel && { label: 'Relabel, keeping the times', rows: labelRows },
+    canRelabel && labelRows.length > 0 && { label: 'Relabel, keeping the times', rows: labelRows },
     onCorrect && {
-      label: 'Correct, with a reason',
-      rows: correctionRows(segment, clock, onCorrect),
+      label: isRequest ? 'Ask for a fix' : 'Correct, with a reason',
+      rows: correctionRows(segment, partner, clock, onCorrect),
     },
   ].filter(Boolean);
 
   return (
     <SegmentSheet {...{ segment, site, clock, groups, onClose }}>
-      {picking === 'Site' && (
+      {picking === 'siteId' && (
         <SitePicker
-          allowNone={sitePunch?.type !== 'arrive'}
+          allowNew
+          allowNone
+          detail={describeMove(partner)}
           sites={sites}
-          currentId={segment.siteId}
-          onPick={(siteId) => relabel(segment.sitePunchId, { siteId })}
+          currentId={site.id}
+          onChoose={(choice) => relabel('siteId', choice)}
           onClose={closePicker}
         />
       )}
-      {picking === 'Vehicle' && (
+      {picking === 'vehicleId' && (
         <VehiclePicker
           vehicles={vehicles}
           currentId={segment.vehicleId}
-          onPick={(vehicleId) => relabel(segment.punchId, { vehicleId })}
+          onPick={(vehicleId) => relabel('vehicleId', { vehicleId })}
           onClose={closePicker}
         />
       )}
-      {picking === 'Work type' && (
+      {picking === 'workType' && (
         <WorkTypeSheet
-          offered={workTypes[segment.siteId] ?? []}
+          offered={workTypes[site.id] ?? []}
           current={segment.workType}
-          onPick={(workType) => relabel(segment.punchId, { workType })}
+          onPick={(workType) => relabel('workType', { workType })}
           onSave={(workType) => engine.relabel(segment.punchId, { workType })}
           onClose={closePicker}
         />
