@@ -64,7 +64,6 @@ export default function ShiftSheet({
   hours,
   detail,
   catalog,
-
   saveTitle,
   renderPreview,
   onDone,

@@ -1,6 +1,7 @@
 import {
   addDays,
   HOUR,
+  MINUTE,
   minutesBetween,
   refuseFuture,
   STATE_AFTER,
@@ -96,13 +97,17 @@ function usualFor(type, punch, day) {
   return { from: timeOf(first), to: end };
 }
 
+/** A time typed in the minute of the punch that ends a span would land just after that punch. */
+const beforeLastMinute = ({ from, to }) => ({ from, to: to - (to % MINUTE) - 1 });
+
 /** ClockTimeField's terms for a punch of `type`. `day` is `{others, date, hours}`. */
 export function termsOfPunch(type, punch, day) {
   const { calendar } = day.hours;
+  const within = punch.within && beforeLastMinute(punch.within);
   return {
     calendar,
-    within: punch.within,
-    usual: punch.within ?? usualFor(type, punch, day),
+    within,
+    usual: within ?? usualFor(type, punch, day),
     meaning(time) {
       refuseFuture(toInstant(time), Date.now());
       return meaningOf(type, time, { ...day, calendar });

@@ -1,4 +1,4 @@
-import { fields, isAdmin, MAX_REQUEST_CHANGES, Refusal } from '@team-attendance/rules';
+import { addDays, fields, isAdmin, MAX_REQUEST_CHANGES, Refusal } from '@team-attendance/rules';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -10,6 +10,7 @@ import {
   Card,
   QueryState,
   Screen,
+  Stepper,
   TextField,
   toast,
   useLeaveGuard,
@@ -26,7 +27,7 @@ import { formatCount, formatDate } from '../../words/format';
 import { DraftPunchSheet, DraftShiftSheet } from './DraftSheets';
 
 const AS_CORRECTION = {
-  title: 'Correct',
+  title: 'Correct punches',
   reasonHint: 'The member sees this, with the original times.',
   saveTitle: (count) => `Save ${formatCount(count, 'change')}`,
   saveShiftTitle: 'Save the shift',
@@ -34,7 +35,7 @@ const AS_CORRECTION = {
 };
 
 const AS_REQUEST = {
-  title: 'Ask to fix',
+  title: 'Ask for a fix',
   reasonHint: 'Nothing moves until an admin approves.',
   saveTitle: () => 'Send request',
   saveShiftTitle: 'Send request',
@@ -49,6 +50,10 @@ const TOO_MANY = `A request holds up to ${MAX_REQUEST_CHANGES} changes.`;
  * `{shift: true}` for a whole shift, or `{changes}` that are already made. `asks` makes it a request.
  */
 export default function CorrectionScreen({ navigation, route }) {
+  return <DayDraft key={route.params.date} {...{ navigation, route }} />;
+}
+
+function DayDraft({ navigation, route }) {
   const { date, start, asks } = route.params;
   const { member, calendar } = useSession();
   const owner = useDayOwner(route.params.memberId);
@@ -70,7 +75,8 @@ export default function CorrectionScreen({ navigation, route }) {
   );
 
   const isDone = isSaved || (draft.hasArrived && !busy && !opened);
-  useLeaveGuard((changes.length > 0 || form.formState.isDirty) && !isDone);
+  const isBegun = changes.length > 0 || form.formState.isDirty;
+  useLeaveGuard(isBegun && !isDone);
   // Leaves a render later, once the guard has been lifted.
   useEffect(() => {
     if (!isDone) return;
@@ -165,12 +171,19 @@ export default function CorrectionScreen({ navigation, route }) {
   );
 
   const isCutOff = ownDay?.punches.some(({ pending }) => pending) || query.error || query.isPaused;
+  const stepBy = (days) =>
+    isBegun
+      ? undefined
+      : () => navigation.setParams({ date: addDays(date, days), start: undefined });
   return (
-    <Screen
-      eyebrow={owner.name}
-      title={`${words.title} ${formatDate(date)}`}
-      {...{ notice, footer }}
-    >
+    <Screen title={words.title} {...{ notice, footer }}>
+      <Stepper
+        unit="date"
+        eyebrow={owner.name}
+        title={formatDate(date)}
+        onPrevious={stepBy(-1)}
+        onNext={date < calendar.dateOf(Date.now()) ? stepBy(1) : undefined}
+      />
       {owner.isOwn && !isRequest && Boolean(isCutOff) && (
         <Banner
           tone="amber"

@@ -17,6 +17,7 @@ import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import DayExtras from './DayExtras';
 import DayFlags from './DayFlags';
 import DayRequest from './DayRequest';
+import MissingClockOut from './MissingClockOut';
 import SegmentActions from './SegmentActions';
 
 /** A member relabels today's segments and those of their open shift. */
@@ -46,8 +47,8 @@ export default function DayBody({ day, owner, navigation }) {
   const isRunning = isOnTheClock(day);
   const isRequest = !isAdmin(member);
   const canCorrect = member.active;
-  const canRelabel = owner.isOwn && member.active && isPresentDay(date, ownStatus);
-  const canOpen = canCorrect || canRelabel;
+  const canRelabel = Boolean(day.isOnPhone) && member.active;
+  const isPresent = isPresentDay(date, ownStatus);
   const pill = pillOf(day);
 
   function correct(start) {
@@ -56,7 +57,7 @@ export default function DayBody({ day, owner, navigation }) {
   }
 
   const addShift = { title: 'Add a shift', onPress: () => correct({ shift: true }) };
-  const fix = { title: isRequest ? 'Ask for a fix' : 'Correct punches', onPress: correct };
+  const fix = { title: isRequest ? 'Ask for a fix' : 'Correct punches', onPress: () => correct() };
 
   return (
     <>
@@ -67,13 +68,14 @@ export default function DayBody({ day, owner, navigation }) {
           ))}
         </Card>
       )}
+      {canRelabel && <MissingClockOut date={date} />}
       <DayFlags {...{ day, owner }} onMend={canCorrect && correct} />
       {punches.length === 0 ? (
         <Card>
           <EmptyState
             icon="time-outline"
             title="No punches on this day"
-            text={canRelabel && 'Clock in on Home, and your day builds up here.'}
+            text={canRelabel && isPresent && 'Clock in on Home, and your day builds up here.'}
             action={canCorrect && addShift}
           />
           {canCorrect && <Button variant="quiet" {...fix} />}
@@ -88,8 +90,8 @@ export default function DayBody({ day, owner, navigation }) {
       {segments.length > 0 && (
         <DayTimeline
           {...{ day, calendar, names }}
-          detail={canOpen && 'Tap a segment to change it.'}
-          onOpen={canOpen ? ({ punchId }) => setOpenId(punchId) : undefined}
+          detail={canCorrect && 'Tap a segment to change it.'}
+          onOpen={canCorrect ? ({ punchId }) => setOpenId(punchId) : undefined}
         />
       )}
       <SiteTimeCard minutes={day.sites} siteOf={names.siteOf} />
@@ -108,13 +110,12 @@ export default function DayBody({ day, owner, navigation }) {
           action={{ title: 'Try again', onPress: changes.refetch }}
         />
       )}
-      {opened && canOpen && (
+      {opened && canCorrect && (
         <SegmentActions
           segment={opened}
-          sitePunch={punches.find(({ id }) => id === opened.sitePunchId)}
           clock={{ calendar, date, isRunning }}
-          {...{ canRelabel, isRequest }}
-          onCorrect={canCorrect && correct}
+          {...{ day, canRelabel, isPresent, isRequest }}
+          onCorrect={correct}
           onClose={() => setOpenId(null)}
         />
       )}

@@ -24,24 +24,22 @@ export default function DayFlags({ day, owner, onMend }) {
   const hours = useHours(owner.id);
   const answers = useAnswers();
   const [isWarning, setIsWarning] = useState(false);
-  const causes = acceptableCauses(day);
   const kept = `It keeps its ${formatDuration(day.workedMin)} worked`;
 
   function rowOf(flag) {
-    const ofFlag = causes.filter((cause) => cause.flag === flag);
-    const [cause] = ofFlag;
-    const mend = onMend && flagKindOf(flag).memberMends && mendOf(cause, day, calendar);
+    const causes = day.causes.filter((cause) => cause.flag === flag);
+    const mend = onMend && flagKindOf(flag).memberMends && mendOf(causes[0], day, calendar);
     function onPress() {
       setIsWarning(false);
       onMend(mend.start);
     }
     return {
       flag,
-      ...describeCauses(ofFlag, day, calendar),
+      ...describeCauses(causes, day, calendar),
       mend: mend && { title: mend.title, onPress },
     };
   }
-  const rows = [...new Set(causes.map(({ flag }) => flag))].map(rowOf);
+  const rows = [...new Set(acceptableCauses(day).map(({ flag }) => flag))].map(rowOf);
   const unpaid = rows.filter(({ flag }) => flagKindOf(flag).leavesUnpaid);
 
   async function acceptShown() {
@@ -65,11 +63,15 @@ export default function DayFlags({ day, owner, onMend }) {
     return [`${kept}${lost}.`, describeSettling([day])].filter(Boolean).join(' ');
   }
 
+  // One's own clock-out is entered with the button above these, and needs no approval.
+  const withoutOwnClockOut = (row) =>
+    day.isOnPhone && row.flag === 'missing_clock_out' ? { ...row, mend: null } : row;
+
   if (rows.length === 0) return null;
   return (
     <>
       <FlagsCard
-        flags={rows}
+        flags={rows.map(withoutOwnClockOut)}
         accept={mayVouchFor(member, owner.id) && accept}
         footnote={
           isAdmin(member)

@@ -47,7 +47,7 @@ async function fetchDay(memberId, date) {
   return { ...blankDay(date), ...days[0], punches };
 }
 
-/** One day with its `punches`, as a query. */
+/** One day with its `punches`, as a query. It `isOnPhone` if it comes from the phone's own log. */
 export function useDay(memberId, date) {
   const saved = useSavedPart(memberId, date, date);
   const query = useLiveQuery({
@@ -55,9 +55,9 @@ export function useDay(memberId, date) {
     queryFn: () => fetchDay(memberId, date),
     enabled: !saved.holds(date),
   });
-  return saved.holds(date)
-    ? { data: saved.days[0] ?? { ...blankDay(date), requests: [] }, refetch: saved.refetch }
-    : query;
+  if (!saved.holds(date)) return query;
+  const data = { ...blankDay(date), requests: [], ...saved.days[0], isOnPhone: true };
+  return { data, refetch: saved.refetch };
 }
 
 /** The changes made to a day, read again as soon as the day shows one. */
