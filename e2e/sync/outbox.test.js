@@ -166,7 +166,7 @@ test('2,000 queued punches go in order, in four calls', async () => {
   const { phone, person, finish, punchesOnServer } = await signedInPhone(server);
   const ids = Array.from({ length: 2000 }, () => crypto.randomUUID());
   ids.forEach((id, order) => {
-    const deviceTime = toInstant(phone.now() - (2000 - order) * MINUTE);
+    const deviceTime = toInstant(phone.now() - (2000 - order) * 3 * MINUTE);
     const punches = [{ id, type: order % 2 ? 'clock_out' : 'clock_in', deviceTime }];
     const entry = { format: 1, order, kind: 'punches', memberId: person.memberId, punches };
     phone.disk.set(`outbox/${person.userId}/${id}`, JSON.stringify(entry));

@@ -1,8 +1,10 @@
 import {
+  CHECKSUM_MODULUS,
   DEFAULT_SETTINGS,
   periodBefore,
   periodOf,
   PRODUCT,
+  RULES_VERSION,
   utcDateOf,
 } from '@team-attendance/rules';
 import { AxiosError } from 'axios';
@@ -40,7 +42,8 @@ export async function adapter(config) {
   }
 }
 
-function syncReply({ member, org, sites, vehicles, workTypes, punches, dayExtras, requests }) {
+function syncReply(server) {
+  const { member, org, sites, vehicles, workTypes, punches, dayExtras, requests } = server;
   if (!member) return { member: null, org: null };
   const period = periodOf(utcDateOf(Date.now()), org);
   const fromDate = periodBefore(period, org).from;
@@ -51,6 +54,10 @@ function syncReply({ member, org, sites, vehicles, workTypes, punches, dayExtras
     catalogVersion: version,
     punches: recent,
     count: recent.length,
+    checksum: recent.reduce((sum, punch) => sum + (punch.version % CHECKSUM_MODULUS) + 1, 0),
+    rulesVersion: server.rulesVersion,
+    marks: server.marks,
+    requests: server.fixRequests,
   };
 }
 
@@ -68,6 +75,13 @@ function receivePunches(server, { memberId, punches }) {
   return { results };
 }
 
+function storeRequest(server, request) {
+  const known = server.fixRequests.find(({ id }) => id === request.id);
+  const stored = { ...known, ...request };
+  server.fixRequests = [...server.fixRequests.filter((each) => each !== known), stored];
+  return stored;
+}
+
 /**
  * A server that knows one person, Mia, in Test Crew (UTC). Its fields can be changed mid-test, such
  * as `offline`. `routes` maps 'POST /sites/:id' to a reply, or to `({body, params, ids}) => reply`.
@@ -83,6 +97,7 @@ export function startFakeServer({ role = 'member', member, org, routes, ...rest 
       ...{ email: 'mia@example.com', notifyTeamPunches: false, deactivatedAt: null, ...member },
     },
     ...{ sites: [], vehicles: [], workTypes: {}, punches: [], dayExtras: [], offline: false },
+    ...{ marks: [], fixRequests: [], rulesVersion: RULES_VERSION },
     requests: [],
     /** The bodies posted to `url` so far. */
     posted: (url) =>
@@ -99,6 +114,9 @@ export function startFakeServer({ role = 'member', member, org, routes, ...rest 
       'GET /sites': () => ({ sites: server.sites }),
       'GET /vehicles': () => ({ vehicles: server.vehicles }),
       'POST /punches': ({ body }) => receivePunches(server, body),
+      'POST /requests': ({ body }) => storeRequest(server, { ...body, state: 'waiting' }),
+      'POST /requests/:id/withdraw': ({ ids: [id] }) =>
+        storeRequest(server, { id, state: 'withdrawn' }),
       ...routes,
     },
     ...rest,

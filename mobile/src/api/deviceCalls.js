@@ -1,3 +1,4 @@
+import { imageTypeOf } from '../platform/imageType.js';
 import { createAccountCalls } from './accountCalls.js';
 
 // The sync engine is handed its network, so these take a client rather than importing the app's.
@@ -17,16 +18,12 @@ function callsAs(client, asUser) {
     sendPhoto: (params, bytes) =>
       post('/photos', bytes, {
         params,
-        headers: { 'Content-Type': 'image/jpeg' },
+        headers: { 'Content-Type': imageTypeOf(bytes) },
         timeout: UPLOAD_TIMEOUT_MS,
       }),
     removePhoto: (id) => post(`/photos/${id}/remove`),
     askForFix: (request) => post('/requests', request),
     withdrawRequest: (id) => post(`/requests/${id}/withdraw`),
-    createTeam: (team) => post('/orgs', team),
-    joinTeam: (invite) => post('/invites/join', invite),
-    discardTeam: () => post('/orgs/discard'),
-    setPassword: (passwords) => post('/me/password', passwords),
   };
 }
 

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { imageTypeOf } from './imageType';
+
 // The OS may empty the cache folder, which does no harm only once a photo has been sent.
 const waitingFolder = () => new Directory(Paths.document, 'photos');
 const sentFolder = () => new Directory(Paths.cache, 'sent-photos');
@@ -21,7 +23,7 @@ export const photoFiles = {
   // Not the file's own address, since the file moves once it is sent.
   async readAsUri(id) {
     const file = fileOf(id);
-    return file ? `data:image/jpeg;base64,${await file.base64()}` : null;
+    return file ? `data:${imageTypeOf(await file.bytes())};base64,${await file.base64()}` : null;
   },
   remove: async (id) => fileOf(id)?.delete(),
   /** Keeps a photo that the server has, so that it can still be viewed with no signal. */

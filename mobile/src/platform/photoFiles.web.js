@@ -1,6 +1,7 @@
 import { openDB } from 'idb';
 
 import { dataUriOf } from './dataUri';
+import { imageTypeOf } from './imageType';
 
 const STORE = 'photos';
 // A browser that runs short of space drops all of a site's data, the outbox included.
@@ -36,7 +37,7 @@ export const photoFiles = {
   read,
   async readAsUri(id) {
     const bytes = await read(id);
-    return bytes && dataUriOf(new Blob([bytes], { type: 'image/jpeg' }));
+    return bytes && dataUriOf(new Blob([bytes], { type: imageTypeOf(bytes) }));
   },
   remove: (id) => write((store) => store.delete(id)),
   markSent: (id) =>

@@ -1,8 +1,20 @@
 import { Mutex } from 'async-mutex';
-import { fields, MAX_PHOTOS_PER_DAY, PHOTO_LIMIT_MESSAGE, Refusal } from '@team-attendance/rules';
+import {
+  fields,
+  labelsChangedBy,
+  MAX_PHOTOS_PER_DAY,
+  MAX_REQUEST_CHANGES,
+  mayRelabel,
+  refuseInput,
+  siteDirectoryOf,
+  PHOTO_LIMIT_MESSAGE,
+  Refusal,
+} from '@team-attendance/rules';
 
+import { ENTRY_KINDS } from './entryKinds.js';
 import { createFixWait } from './fixWait.js';
 import { ownLogOf } from './ownLog.js';
+import { ownerOf } from './savedCopy.js';
 import { createTaps } from './taps.js';
 
 /** What a member does on the phone. Each resolves once it is on disk, and waits for no network. */
@@ -10,8 +22,16 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
   const remember = (changes) => saved.update('prefs', (prefs) => ({ ...prefs, ...changes }));
 
   async function queue(content) {
-    const memberId = state.get().profile.member.id;
-    const entry = await outbox.add({ id: newId(), memberId, ...content }).catch(() => {
+    const { member, sites } = state.get().profile;
+    const siteId = (content.punches?.at(-1) ?? content.details)?.siteId;
+    // The owner and the site's name are for a server that loses them in a restore.
+    const head = {
+      id: newId(),
+      memberId: member.id,
+      owner: (content.memberId ?? member.id) === member.id ? ownerOf(member) : undefined,
+      siteName: siteId ? siteDirectoryOf(sites).find(siteId)?.name : undefined,
+    };
+    const entry = await outbox.add({ ...head, ...content }).catch(() => {
       throw new Refusal(
         'not_saved',
         'Not saved. The phone could not store this; free some space and try again.',
@@ -21,17 +41,38 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     return entry;
   }
 
-  /** Changes any of a segment's `siteId`, `vehicleId` and `workType`, given its punch. */
+  /** Changes any of a segment's `siteId`, `vehicleId` and `workType`, given its punch. A new site has a `siteName`. */
   async function relabel(punchId, details) {
     const punch = ownLogOf(state.get()).replay.punches.find(({ id }) => id === punchId);
-    if (punch.editedBy) {
-      throw new Refusal(
-        'corrected',
-        'An admin has corrected this punch, so only an admin can change it.',
-      );
+    const labels = labelsChangedBy(details, punch);
+    if (!labels.every((label) => mayRelabel(punch, label))) {
+      throw new Refusal('corrected', 'An admin has set this, so only an admin can change it.');
     }
-    const isChange = Object.keys(details).some((name) => details[name] !== (punch[name] ?? null));
-    if (isChange) await queue({ kind: 'details', punchId, details });
+    if (labels.length > 0) await queue({ kind: 'details', punchId, details });
+  }
+
+  /** Asks an admin for the `changes` of a correction; with none it is a plain message. Resolves with its id. */
+  async function askForFix({ date, reason, changes = [] }) {
+    if (changes.length > MAX_REQUEST_CHANGES) {
+      refuseInput(`A request holds up to ${MAX_REQUEST_CHANGES} changes.`);
+    }
+    const request = { date: fields.date(date), reason: fields.reason(reason), changes };
+    return (await queue({ kind: 'request', ...request })).id;
+  }
+
+  async function withdrawRequest(requestId) {
+    const unsent = state.get().entries.find(({ id }) => id === requestId);
+    // It waits for the punches that its request waits for, or it would overtake the request.
+    const punchIds = unsent && ENTRY_KINDS.request.punchIdsOf(unsent).filter(Boolean);
+    await queue({ kind: 'request_withdrawal', requestId, punchIds });
+  }
+
+  async function setNote(date, note) {
+    const day = ownLogOf(state.get()).dayExtras.find((extras) => extras.date === date);
+    // Later than the note that it replaces, whatever the phone's clock says. A version is a time.
+    const replacedAt = Math.max(day?.noteWrittenAt ?? 0, state.get().log.version ?? 0);
+    const writtenAt = Math.max(clock.now(), replacedAt + 1);
+    await queue({ kind: 'note', date, note: fields.note(note), writtenAt });
   }
 
   /** `image` is whatever `photoFiles.save` takes. */
@@ -65,9 +106,11 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
     ...createTaps({ state, clock, newId, queue, remember, attachFix }),
     stopWaitingForFixes,
     relabel: (punchId, details) => relabelTurns.runExclusive(() => relabel(punchId, details)),
-    setNote: async (date, note) => queue({ kind: 'note', date, note: fields.note(note) }),
+    setNote,
     addPhoto: (date, image) => photoTurns.runExclusive(() => addPhoto(date, image)),
     removePhoto,
+    askForFix,
+    withdrawRequest,
     /** For an entry that was set aside, once the member has read why. */
     discard,
     remember,

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createActions } from './actions.js';
 import { createObservable } from './observable.js';
 import { createOutbox } from './outbox.js';
-import { pull } from './pull.js';
+import { pull } from './pull/index.js';
 import { createRetryLoop } from './retryLoop.js';
 import { createSavedCopy, emptySavedCopy } from './savedCopy.js';
 import { sendChanges } from './sendChanges.js';
@@ -25,7 +25,7 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     writes.runExclusive(() => (stopped ? Promise.reject(new Error('Signed out')) : write()));
   const outbox = createOutbox({ userId, storage, state, clock, inTurn });
   const saved = createSavedCopy({ userId, storage, state, inTurn });
-  const parts = { state, outbox, saved, calls, clock, photoFiles };
+  const parts = { userId, storage, state, outbox, saved, calls, clock, photoFiles };
 
   const errors = {};
   function lane(name, work) {
@@ -53,12 +53,12 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     punches: sendingLane('punches', async () => {
       const fixWait = await sendPunches(parts);
       if (fixWait !== null) clock.setTimeout(lanes.punches.run, fixWait + 1);
-      if (outbox.waiting('details').length > 0) lanes.changes.run();
+      if (outbox.waiting('changes').length > 0) lanes.changes.run();
     }),
-    changes: sendingLane('changes', () => sendChanges(['details', 'note'], parts)),
-    photos: sendingLane('photos', () => sendChanges(['photo', 'photo_removal'], parts)),
+    changes: sendingLane('changes', () => sendChanges('changes', parts)),
+    photos: sendingLane('photos', () => sendChanges('photos', parts)),
     pull: lane('pull', async () => {
-      if (await pull(parts)) lanes.punches.run();
+      if (await pull(parts)) send();
     }),
   };
 
@@ -92,6 +92,12 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     await sync();
   }
 
+  /** Saves the `org` or `member` that a write answered with, so that it shows with no signal. */
+  async function confirmProfile(reply) {
+    await saved.confirmProfile(reply);
+    lanes.pull.run();
+  }
+
   // The outbox is read first: another tab confirms an entry in the log before dropping it.
   const load = () =>
     inTurn(async () => state.set({ entries: await outbox.read(), ...(await saved.read()) }));
@@ -114,6 +120,7 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     load,
     sync,
     syncEverything,
+    confirmProfile,
     /** Resolves with the error, or null. */
     pull: lanes.pull.run,
     stop,

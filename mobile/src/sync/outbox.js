@@ -1,33 +1,40 @@
-import { isDate, PUNCH_TYPES, readInstant } from '@team-attendance/rules';
-
+import { ENTRY_KINDS, isKnownKind } from './entryKinds.js';
 import { readJson } from './storedJson.js';
 
 // Every later release must still read this format: see docs/sync.md.
 const FORMAT = 1;
+const PREFIX = 'outbox/';
 
-const isText = (value) => typeof value === 'string';
-const isPunch = (punch) =>
-  isText(punch?.id) && PUNCH_TYPES.includes(punch.type) && readInstant(punch.deviceTime) !== null;
+const DAMAGED = { code: 'unreadable', message: 'This entry is damaged and cannot be read.' };
+const FROM_NEWER_APP = { code: 'newer_app', message: 'Update the app to send this entry.' };
 
-const IS_WHOLE = {
-  punches: ({ punches }) => Array.isArray(punches) && punches.length > 0 && punches.every(isPunch),
-  details: ({ punchId, details }) => isText(punchId) && Boolean(details),
-  note: ({ date }) => isDate(date),
-  photo: ({ date }) => isDate(date),
-  photo_removal: ({ date, photoId }) => isDate(date) && isText(photoId),
-};
+/** The `problem` of an entry that waits for its member's word; see pull/formerMembership.js. */
+export const OFFERED = { code: 'offered', message: 'The server lost this when it was restored.' };
 
-const UNREADABLE = { code: 'unreadable', message: 'This entry is damaged and cannot be read.' };
-
+/** What cannot be used is listed as `unreadable`, and stays in storage as it is. */
 function readEntry(id, text) {
   const entry = readJson(text);
-  const isWhole =
+  const unreadable = (problem) => ({ id, kind: 'unreadable', order: 0, problem });
+  if (entry?.format > FORMAT) return unreadable(FROM_NEWER_APP);
+  const hasHead =
     entry?.format === FORMAT &&
-    isText(entry.memberId) &&
-    Number.isFinite(entry.order) &&
-    Object.hasOwn(IS_WHOLE, entry.kind) &&
-    IS_WHOLE[entry.kind](entry);
-  return isWhole ? { ...entry, id } : { id, kind: 'unreadable', order: 0, problem: UNREADABLE };
+    typeof entry.memberId === 'string' &&
+    typeof entry.kind === 'string' &&
+    Number.isFinite(entry.order);
+  if (!hasHead) return unreadable(DAMAGED);
+  if (!isKnownKind(entry.kind)) return unreadable(FROM_NEWER_APP);
+  return ENTRY_KINDS[entry.kind].isWhole(entry) ? { ...entry, id } : unreadable(DAMAGED);
+}
+
+const inOrder = (entries) => entries.sort((a, b) => a.order - b.order);
+
+/** Every entry on the phone, each with its `userId` and its `key` in storage. */
+export async function readEntriesOfAll(storage) {
+  const entries = (await storage.list(PREFIX)).map(([key, text]) => {
+    const [, userId, id] = key.split('/');
+    return { ...readEntry(id, text), key, userId };
+  });
+  return inOrder(entries);
 }
 
 /**
@@ -36,15 +43,13 @@ function readEntry(id, text) {
  * `inTurn` keeps a reload from overtaking a write.
  */
 export function createOutbox({ userId, storage, state, clock, inTurn }) {
-  const prefix = `outbox/${userId}/`;
+  const prefix = `${PREFIX}${userId}/`;
   const without = (ids) => state.get().entries.filter(({ id }) => !ids.has(id));
-  const show = (entries) => state.set({ entries: entries.sort((a, b) => a.order - b.order) });
+  const show = (entries) => state.set({ entries: inOrder(entries) });
 
   async function read() {
     const stored = await storage.list(prefix);
-    return stored
-      .map(([key, text]) => readEntry(key.slice(prefix.length), text))
-      .sort((a, b) => a.order - b.order);
+    return inOrder(stored.map(([key, text]) => readEntry(key.slice(prefix.length), text)));
   }
 
   const add = (content) =>
@@ -78,8 +83,8 @@ export function createOutbox({ userId, storage, state, clock, inTurn }) {
       show(without(new Set(ids)));
     });
 
-  const waiting = (...kinds) =>
-    state.get().entries.filter(({ kind, problem }) => !problem && kinds.includes(kind));
+  const waiting = (lane) =>
+    state.get().entries.filter(({ kind, problem }) => !problem && ENTRY_KINDS[kind].lane === lane);
 
   const setAside = (id, { code, message }) => amend(id, { problem: { code, message } });
 

@@ -1,7 +1,7 @@
 import { createCalendar, createHours, replayLog, standingOf } from '@team-attendance/rules';
 
-import { withExtras } from './savedCopy.js';
-import { CHANGES_TO_DAY } from './sendChanges.js';
+import { ENTRY_KINDS } from './entryKinds.js';
+import { emptySavedCopy } from './savedCopy.js';
 
 const calendars = new WeakMap();
 
@@ -13,39 +13,36 @@ export function calendarOf(org) {
 /** A member whom the first release saved has no history of their own. */
 export const hoursOf = (org, member) => createHours(calendarOf(org), member.hoursHistory ?? []);
 
-function build({ profile: { member, org }, log, entries }) {
-  const isOwn = log.memberId === member.id;
-  const byId = new Map(isOwn ? log.punches.map((punch) => [punch.id, punch]) : []);
-  let dayExtras = isOwn ? log.dayExtras : [];
+/** The server's marks, with `fix_requested` as the phone's own requests have it. */
+function marksWith(marks, requests) {
+  const asked = new Set(requests.filter(({ state }) => state === 'waiting').map((r) => r.date));
+  return [
+    ...marks.filter(({ flag }) => flag !== 'fix_requested'),
+    ...[...asked].map((date) => ({ flag: 'fix_requested', date })),
+  ];
+}
 
+function build({ profile: { member, org }, log, entries }) {
+  const saved = log.memberId === member.id ? log : emptySavedCopy().log;
+  const own = { ...saved, punches: new Map(saved.punches.map((punch) => [punch.id, punch])) };
   for (const entry of entries) {
-    if (entry.problem || entry.memberId !== member.id) continue;
-    if (entry.kind === 'punches') {
-      const unconfirmed = entry.punches.filter(({ id }) => !byId.has(id));
-      unconfirmed.forEach((punch) => byId.set(punch.id, { ...punch, pending: true }));
-    } else if (entry.kind === 'details') {
-      const punch = byId.get(entry.punchId);
-      if (punch && !punch.editedBy)
-        byId.set(punch.id, { ...punch, ...entry.details, pending: true });
-    } else {
-      dayExtras = withExtras(dayExtras, entry.date, (day) => ({
-        ...CHANGES_TO_DAY[entry.kind](entry, day, 'pending'),
-        pending: true,
-      }));
-    }
+    if (!entry.problem && entry.memberId === member.id) ENTRY_KINDS[entry.kind].layOver(own, entry);
   }
 
+  const { dayExtras, requests } = own;
   const calendar = calendarOf(org);
   const hours = hoursOf(org, member);
-  const replay = replayLog([...byId.values()], hours);
-  return { calendar, hours, replay, standing: standingOf(replay, calendar), dayExtras };
+  const replay = replayLog([...own.punches.values()], hours);
+  const standing = standingOf(replay, calendar);
+  const marks = marksWith(saved.marks, requests);
+  return { calendar, hours, replay, standing, dayExtras, requests, marks };
 }
 
 const lastBuilt = new WeakMap();
 
 /**
  * The member's saved log with their outbox laid over it, replayed: `{calendar, hours, replay, standing,
- * dayExtras}`. What has not reached the server is marked `pending`.
+ * dayExtras, requests, marks}`. What has not reached the server is marked `pending`.
  */
 export function ownLogOf(state) {
   const last = lastBuilt.get(state.entries);

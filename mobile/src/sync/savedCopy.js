@@ -1,22 +1,49 @@
+import { siteDirectoryOf } from '@team-attendance/rules';
+
 import { readJson } from './storedJson.js';
 
 export const SAVED_PREFIX = 'saved/';
 
 const EMPTY = {
-  profile: { member: null, org: null, sites: [], vehicles: [], workTypes: {} },
-  log: { memberId: null, revision: 0, fromDate: null, punches: [], dayExtras: [] },
+  profile: { member: null, org: null, sites: [], vehicles: [], workTypes: {}, revision: 0 },
+  log: {
+    ...{ memberId: null, revision: 0, fromDate: null, siteNames: {} },
+    ...{ punches: [], dayExtras: [], requests: [], marks: [] },
+  },
   prefs: {},
 };
 
 export const emptySavedCopy = () => ({ ...EMPTY });
+
+const readPart = (part, text) => ({ ...EMPTY[part], ...readJson(text) });
+const isLogKey = (key) => key.endsWith('/log');
+
+/** What tells whose a log or an entry is, should a restore erase their member and their account. */
+export const ownerOf = ({ email, orgId }) => ({ email, orgId });
+
+/** The names of the sites that `punches` name, by id. They outlive `sites` when the server loses one. */
+export function siteNamesFor(punches, sites, knownNames) {
+  const { find } = siteDirectoryOf(sites);
+  const ids = new Set(punches.map(({ siteId }) => siteId).filter(Boolean));
+  return Object.fromEntries([...ids].map((id) => [id, find(id)?.name ?? knownNames[id]]));
+}
 
 /**
  * Wipes all but the logs of those who did not choose to leave. Restoring the server from a backup
  * ends sign-ins, and a phone's log is then the only copy of the punches made since.
  */
 export async function wipeSavedCopies(storage, leavingUserId) {
-  const isKept = (key) => key.endsWith('/log') && key !== `${SAVED_PREFIX}${leavingUserId}/log`;
+  const isKept = (key) => isLogKey(key) && !key.startsWith(`${SAVED_PREFIX}${leavingUserId}/`);
   await storage.remove((await storage.keys(SAVED_PREFIX)).filter((key) => !isKept(key)));
+}
+
+/** Every log on the phone, each with its `userId` and its `key` in storage. */
+export async function readLogsOfAll(storage) {
+  const logs = [];
+  for (const key of (await storage.keys(SAVED_PREFIX)).filter(isLogKey)) {
+    logs.push({ ...readPart('log', await storage.get(key)), key, userId: key.split('/')[1] });
+  }
+  return logs;
 }
 
 /**
@@ -25,23 +52,29 @@ export async function wipeSavedCopies(storage, leavingUserId) {
  */
 export function createSavedCopy({ userId, storage, state, inTurn }) {
   const keyOf = (part) => `${SAVED_PREFIX}${userId}/${part}`;
-  const readPart = (part, text) => ({ ...EMPTY[part], ...readJson(text) });
+  const lastSeen = {};
+
+  // Parsing a log is slow on a cheap phone, and the text is nearly always the one that we wrote.
+  function valueOf(part, text) {
+    if (lastSeen[part]?.text !== text) lastSeen[part] = { text, value: readPart(part, text) };
+    return lastSeen[part].value;
+  }
 
   async function read() {
     const parts = Object.keys(EMPTY);
     const texts = await Promise.all(parts.map((part) => storage.get(keyOf(part))));
-    return Object.fromEntries(parts.map((part, index) => [part, readPart(part, texts[index])]));
+    return Object.fromEntries(parts.map((part, index) => [part, valueOf(part, texts[index])]));
   }
 
   /** `change` gets the stored value, which another tab may have made newer than ours. */
   const update = (part, change) =>
     inTurn(async () => {
-      let next;
       await storage.update(keyOf(part), (text) => {
-        next = change(readPart(part, text));
-        return JSON.stringify(next);
+        const value = change(valueOf(part, text));
+        lastSeen[part] = { text: JSON.stringify(value), value };
+        return lastSeen[part].text;
       });
-      state.set({ [part]: next });
+      state.set({ [part]: lastSeen[part].value });
     });
 
   /** Records what the server has just confirmed, unless the saved log is another membership's. */
@@ -52,17 +85,38 @@ export function createSavedCopy({ userId, storage, state, inTurn }) {
         : log,
     );
 
-  const confirmPunches = (memberId, punches) =>
-    confirm(memberId, (log) => ({ punches: newestOf(log.punches, punches) }));
+  const confirmPunches = (memberId, arrivals) =>
+    confirm(memberId, (log) => {
+      const punches = newestOf(log.punches, arrivals);
+      const siteNames = siteNamesFor(punches, state.get().profile.sites, log.siteNames);
+      return { punches, siteNames };
+    });
 
-  const confirmExtras = (memberId, date, change) =>
-    confirm(memberId, (log) => ({
-      dayExtras: withExtras(log.dayExtras, date, change),
-      // Stepping back makes the next pull bring the server's notes and photos, should they be newer.
-      version: log.version && log.version - 1,
-    }));
+  /** For notes, photos and requests. Stepping back makes the next pull bring the server's, should they be newer. */
+  const confirmBesidePunches = (memberId, change) =>
+    confirm(memberId, (log) => ({ ...change(log), version: log.version && log.version - 1 }));
 
-  return { read, update, confirmPunches, confirmExtras };
+  /** Records the `org` or `member` of a reply, if it is the profile's own. */
+  const confirmProfile = (reply) =>
+    update('profile', (profile) => {
+      const [member, org] = ['member', 'org'].map((name) =>
+        reply[name] && reply[name].id === profile[name]?.id
+          ? { ...profile[name], ...reply[name] }
+          : profile[name],
+      );
+      // These two decide what the catalog holds, so it has to be fetched whole.
+      const isCatalogStale =
+        member?.active !== profile.member?.active ||
+        org?.scheduleEnabled !== profile.org?.scheduleEnabled;
+      const catalogVersion = isCatalogStale ? undefined : profile.catalogVersion;
+      return { ...profile, member, org, catalogVersion, revision: profile.revision + 1 };
+    });
+
+  /** Puts by the log of a membership that another has replaced; see pull/formerMembership.js. */
+  const keepFormerLog = (log) =>
+    inTurn(() => storage.set(keyOf(`${log.memberId}/log`), JSON.stringify(log)));
+
+  return { read, update, confirmPunches, confirmBesidePunches, confirmProfile, keepFormerLog };
 }
 
 /** Replies can arrive out of order, so each punch keeps its highest version. */
@@ -72,9 +126,4 @@ export function newestOf(punches, arrivals) {
     if (!(byId.get(punch.id)?.version > punch.version)) byId.set(punch.id, punch);
   }
   return [...byId.values()];
-}
-
-export function withExtras(dayExtras, date, change) {
-  const extras = dayExtras.find((day) => day.date === date) ?? { date, note: null, photos: [] };
-  return [...dayExtras.filter((day) => day !== extras), { ...extras, ...change(extras) }];
 }

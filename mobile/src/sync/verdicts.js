@@ -6,3 +6,8 @@ export const isFaultOfBody = (error) => [400, 413].includes(error.status);
 
 export const noVerdict = () =>
   Object.assign(new Error('The server did not confirm this yet.'), { code: 'no_verdict' });
+
+/** A reply confirms an entry only by naming it: a gateway's empty success does not. */
+export function expectNamed(named, wanted) {
+  if (named !== wanted) throw noVerdict();
+}

@@ -7,7 +7,7 @@ import { Button, confirm, ListRow, Text, useAction } from '../ui';
 
 /** An unsent entry. One that was set aside gives its reason, and can be discarded. */
 export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
-  const { title, icon, time, siteId } = describeEntry(entry);
+  const { title, time, siteId } = describeEntry(entry);
   const site = siteId && sites.find(({ id }) => id === siteId);
   const detail = [time && formatDateTime(time, calendar), site?.name].filter(Boolean).join(' · ');
   const discard = useAction(async () => {
@@ -22,7 +22,7 @@ export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
   });
 
   return (
-    <ListRow icon={icon} tone={entry.problem ? 'red' : 'amber'} title={title} detail={detail}>
+    <ListRow icon={entry.icon} tone={entry.problem ? 'red' : 'amber'} title={title} detail={detail}>
       {entry.problem && (
         <>
           <Text variant="detail" color={colors.red}>

@@ -6,7 +6,8 @@ import { getPhotoBlob } from '../../api/photoCalls';
 import { dataUriOf } from '../../platform/dataUri';
 import { photoFiles } from '../../platform/photoFiles';
 import { choosePhotos, shrinkPhoto, takePhoto } from '../../platform/photoPicker';
-import { CHANGES_TO_DAY } from '../../sync/sendChanges';
+import { ENTRY_KINDS } from '../../sync/entryKinds';
+import { expectPhotosFor } from '../offline/lostPhotos';
 import { useOutbox } from '../offline/useOutbox';
 import { useSession } from '../session/SessionContext';
 
@@ -34,7 +35,7 @@ function useWithOutbox(day, isOwn) {
 
   const apply = (extras, entry) => ({
     ...extras,
-    ...CHANGES_TO_DAY[entry.kind](entry, extras, 'pending'),
+    ...ENTRY_KINDS[entry.kind].changeDay?.(entry, extras, 'pending'),
   });
   return {
     ...entries.reduce(apply, { note: day.note, photos: day.photos }),
@@ -54,6 +55,7 @@ export function useDayExtras(day, isOwn) {
     let failure;
     const full = new Refusal('photo_limit', PHOTO_LIMIT_MESSAGE);
     if (room <= 0) throw full;
+    expectPhotosFor(engine, day.date);
     for (const uri of await pick(room)) {
       if (room === 0) throw full;
       try {

@@ -1,7 +1,15 @@
 import { useMemo } from 'react';
 
+import { ENTRY_KINDS } from '../../sync/entryKinds';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
+
+const UNREADABLE = { title: 'Unreadable entry', icon: 'help' };
+
+function listed(entry) {
+  const { title, icon } = ENTRY_KINDS[entry.kind] ?? UNREADABLE;
+  return { ...entry, title, icon };
+}
 
 /**
  * The user's unsent entries (see sync/outbox.js): those `waiting`, those `setAside` with a
@@ -13,8 +21,8 @@ export function useOutbox() {
   const waitReason = useEngineState((state) => state.waitReason);
   return useMemo(
     () => ({
-      waiting: entries.filter((entry) => !entry.problem),
-      setAside: entries.filter((entry) => entry.problem),
+      waiting: entries.filter((entry) => !entry.problem).map(listed),
+      setAside: entries.filter((entry) => entry.problem).map(listed),
       waitReason,
       syncNow: engine.syncEverything,
       discard: engine.discard,
