@@ -39,7 +39,8 @@ export function checkPosition({ lat, lng }) {
 /** Keeps the sum over every row exact in a JavaScript number. */
 export const CHECKSUM_MODULUS = 1_000_000_007;
 
-const checksumOf = (items) =>
+/** Of rows that each have a `version`. The server works out the same sum in SQL. */
+export const checksumOf = (items) =>
   items.reduce((sum, { version }) => sum + (version % CHECKSUM_MODULUS) + 1, 0);
 
 function withChanges(items, changes) {

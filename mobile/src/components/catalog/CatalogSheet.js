@@ -3,17 +3,22 @@ import { useForm } from 'react-hook-form';
 import { changesBetween } from '../../utils/changesBetween';
 import { Button, FormSheet, Text, useAction } from '../ui';
 
-const mapRules = (rules, convert) =>
-  Object.fromEntries(Object.entries(rules).map(([name, rule]) => [name, convert(name, rule)]));
+/** Of the fields that are typed. Buttons set the others. */
+const mapTyped = (fields, convert) =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([, { type }]) => type !== 'boolean')
+      .map(([name, { read }]) => [name, convert(name, read)]),
+  );
 
 /**
  * Adds or edits a site or a vehicle. A new `item` has only its id. Fields that have not been typed
  * in follow `item`, which another admin may change. See CatalogScreen for `kind`.
  */
 export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, onClose }) {
-  const values = mapRules(kind.rules, (name) => String(item[name] ?? ''));
+  const values = mapTyped(kind.fields, (name) => String(item[name] ?? ''));
   const form = useForm({ values, resetOptions: { keepDirtyValues: true, keepErrors: true } });
-  const read = (typed) => mapRules(kind.rules, (name, rule) => rule(typed[name]));
+  const read = (typed) => mapTyped(kind.fields, (name, rule) => rule(typed[name]));
   const changesIn = (typed) => changesBetween(read(values), read(typed));
   const keeping = item.provisional && { provisional: false };
 

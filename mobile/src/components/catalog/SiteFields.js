@@ -1,4 +1,4 @@
-import { fields, foldForSearch } from '@team-attendance/rules';
+import { foldForSearch, SITE_FIELDS } from '@team-attendance/rules';
 import { useWatch } from 'react-hook-form';
 
 import { Banner, TextField } from '../ui';
@@ -13,7 +13,7 @@ export default function SiteFields({ form, others }) {
         control={form.control}
         name="name"
         label="Site name"
-        rule={fields.siteName}
+        rule={SITE_FIELDS.name.read}
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('address')}
@@ -22,7 +22,7 @@ export default function SiteFields({ form, others }) {
         <Banner
           tone="amber"
           title="Another site has this name"
-          text={`${namesake.name}${namesake.address ? `, ${namesake.address},` : ''} is listed already. Change the name, or give an address that tells them apart.`}
+          text={`${namesake.address ? `It is at ${namesake.address}. ` : ''}Change the name, or give an address that tells them apart.`}
         />
       )}
       <TextField
@@ -30,7 +30,7 @@ export default function SiteFields({ form, others }) {
         name="address"
         label="Address"
         placeholder="Optional"
-        rule={fields.address}
+        rule={SITE_FIELDS.address.read}
       />
     </>
   );

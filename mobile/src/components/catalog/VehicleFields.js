@@ -1,4 +1,4 @@
-import { fields } from '@team-attendance/rules';
+import { VEHICLE_FIELDS } from '@team-attendance/rules';
 
 import { TextField } from '../ui';
 
@@ -9,7 +9,7 @@ export default function VehicleFields({ form }) {
         control={form.control}
         name="name"
         label="Vehicle name"
-        rule={fields.vehicleName}
+        rule={VEHICLE_FIELDS.name.read}
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('plate')}
@@ -21,7 +21,7 @@ export default function VehicleFields({ form }) {
         autoCapitalize="characters"
         autoCorrect={false}
         placeholder="Optional"
-        rule={fields.plate}
+        rule={VEHICLE_FIELDS.plate.read}
       />
     </>
   );

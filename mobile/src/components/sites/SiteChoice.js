@@ -11,10 +11,11 @@ function iconOf(site) {
   return site.isNew ? 'add' : 'location';
 }
 
-function detailOf({ address, archived, distanceM, isNew }) {
+function detailOf({ name, address, archived, distanceM, isNew }) {
   if (isNew) return 'A new site. An admin checks it later.';
   const distance = typeof distanceM === 'number' && formatDistance(distanceM);
-  return [archived && 'Archived', distance, address].filter(Boolean).join(' · ');
+  const isInName = name.endsWith(`(${address})`);
+  return [archived && 'Archived', distance, !isInName && address].filter(Boolean).join(' · ');
 }
 
 /** A row of the site picker. A null `site` is "No site", and one that `isNew` has only been typed. */

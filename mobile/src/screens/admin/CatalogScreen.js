@@ -25,8 +25,8 @@ const inListOrder = (a, b) => isUnchecked(b) - isUnchecked(a) || collator.compar
 const blankDraft = () => ({ item: { id: newId() }, isNew: true });
 
 /**
- * Sites and Vehicles. `kind` is `{plural, noun, icon, purpose, rules, Fields, detailOf, colorOf?}`:
- * `rules` maps each of the form's values to its shared field, and `Fields` draws them.
+ * Sites and Vehicles. `kind` is `{plural, noun, icon, purpose, fields, Fields, detailOf, colorOf?}`:
+ * `fields` is the shared table of what can be set, and `Fields` draws them.
  * `onChanged(item, changes)` hears of a saved edit.
  */
 export default function CatalogScreen({ kind, startAdding, onChanged }) {

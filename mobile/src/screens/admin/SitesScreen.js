@@ -1,4 +1,4 @@
-import { colorOfSite, fields } from '@team-attendance/rules';
+import { colorOfSite, SITE_FIELDS } from '@team-attendance/rules';
 
 import { confirm, explainFailure, toast } from '../../components/ui';
 import { useSitePunches } from '../../store/online/useCatalog';
@@ -12,7 +12,7 @@ const SITES = {
   noun: 'site',
   icon: 'location',
   purpose: 'Add the places where your crew works, and their hours are totalled for each one.',
-  rules: { name: fields.siteName, address: fields.address, lat: fields.lat, lng: fields.lng },
+  fields: SITE_FIELDS,
   Fields: SiteForm,
   detailOf: (site) => site.address,
   colorOf: colorOfSite,

@@ -1,4 +1,4 @@
-import { fields } from '@team-attendance/rules';
+import { VEHICLE_FIELDS } from '@team-attendance/rules';
 
 import VehicleFields from '../../components/catalog/VehicleFields';
 import CatalogScreen from './CatalogScreen';
@@ -8,7 +8,7 @@ const VEHICLES = {
   noun: 'vehicle',
   icon: 'car',
   purpose: 'Add your vans and trucks, and the crew can record which one they used.',
-  rules: { name: fields.vehicleName, plate: fields.plate },
+  fields: VEHICLE_FIELDS,
   Fields: VehicleFields,
   detailOf: (vehicle) => vehicle.plate,
 };

@@ -12,15 +12,16 @@ import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 import { useOwnStatus } from './useOwnTime';
 
-function searchable(site) {
-  const nameKey = foldForSearch(site.name);
-  return { ...site, nameKey, searchText: `${nameKey} ${foldForSearch(site.address ?? '')}` };
+/** `name` is the one to show, which tells it from a site of the same name. */
+function searchable(site, { name }) {
+  const searchText = foldForSearch(`${name} ${site.address ?? ''}`);
+  return { ...site, name, nameKey: foldForSearch(site.name), searchText };
 }
 
 const listed = (sites, withArchived) =>
   sites
     .filter((site) => (withArchived ? !site.mergedIntoId : !site.archived))
-    .map(searchable)
+    .map((site) => searchable(site, siteDirectoryOf(sites).siteOf(site.id)))
     .sort((a, b) => a.archived - b.archived || (a.searchText < b.searchText ? -1 : 1));
 
 /** The `sites` of a SitePicker, in the order of `pickerOrderOf`: the active ones, unless `withArchived`. */

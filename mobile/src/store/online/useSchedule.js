@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { siteDirectoryOf } from '@team-attendance/rules';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { HOUR, siteDirectoryOf } from '@team-attendance/rules';
 import { useEffect } from 'react';
 
 import {
@@ -18,19 +18,25 @@ const queryKey = ['schedule-items'];
 // A longer schedule does not fit the phone's saved replies, so fetching it ahead would be wasted.
 const MAX_SAVED_ITEMS = 2000;
 
-/** Fetches the schedule at launch and when it changes, so that it can be opened with no signal. */
+/** Keeps the phone's copy of the schedule current, so that it can be opened with no signal. */
 export function useSavedSchedule() {
   const { org, sites, workTypes } = useSession();
   const queryClient = useQueryClient();
-  const isOn = Boolean(org?.scheduleEnabled);
   // A change to an item raises its site's version.
   const versions = Object.keys(workTypes)
     .map((siteId) => siteDirectoryOf(sites).find(siteId)?.version)
     .join();
+  useQuery({
+    queryKey,
+    queryFn: listScheduleItems,
+    enabled: ({ state }) => org.scheduleEnabled && !(state.data?.length > MAX_SAVED_ITEMS),
+    staleTime: HOUR,
+    refetchOnReconnect: true,
+    notifyOnChangeProps: [],
+  });
   useEffect(() => {
-    if (!isOn || queryClient.getQueryData(queryKey)?.length > MAX_SAVED_ITEMS) return;
-    queryClient.prefetchQuery({ queryKey, queryFn: listScheduleItems });
-  }, [queryClient, isOn, versions]);
+    queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }, [queryClient, versions]);
 }
 
 /** Every site's schedule items as `query`, and an admin's ways to change them. */
