@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { scan } from './support/axe.js';
 import {
   answer,
@@ -16,7 +14,10 @@ import { at, DATE } from './support/punching.js';
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
-const punch = (type, time) => ({ id: randomUUID(), type, deviceTime: at(time) });
+async function addCrew(server) {
+  const { addMember } = await server.addTeam();
+  return { admin: await addMember('Adam', 'admin'), member: await addMember('Mia') };
+}
 
 async function openSettings(page, server) {
   const team = await server.addTeam();
@@ -100,10 +101,8 @@ test('an evening cleaner is given no standard hours, from an earlier date', asyn
   setTime,
 }) => {
   await setTime(at('23:00'));
-  const { admin, member } = await server.addTeam();
-  await member.post('/punches', {
-    punches: [punch('clock_in', '18:00'), punch('clock_out', '22:00')],
-  });
+  const { admin, member } = await addCrew(server);
+  await member.punch(['clock_in', at('18:00')], ['clock_out', at('22:00')]);
   const overtime = async () =>
     (await member.get(`/days?from=${DATE}&to=${DATE}`)).days[0].overtimeMin;
   expect(await overtime()).toBe(240);
@@ -127,7 +126,7 @@ test('a note on a day with no punch is listed and marked for an admin', async ({
   page,
   server,
 }) => {
-  const { admin, member } = await server.addTeam();
+  const { admin, member } = await addCrew(server);
   await member.post('/days/2027-03-09/note', { note: 'Rained off' });
   await signIn(page, admin);
   await openScreen(page, 'History');

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import OwnHoursSheet from '../../components/settings/OwnHoursSheet';
 import { formatHours } from '../../components/settings/standardHours';
 import { SelectField } from '../../components/ui';
+import { useTimeRefresh } from '../../store/days/useTimeRefresh';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useMemberChange } from '../../store/online/useMembers';
-import { useTeamRefresh } from '../../store/online/useSettingsChange';
 import { useSession } from '../../store/session/SessionContext';
 
 function describe(hours, org) {
@@ -18,12 +18,12 @@ export default function OwnHoursField({ member }) {
   const { org } = useSession();
   const { today } = useOwnStatus();
   const change = useMemberChange();
-  const refreshTeam = useTeamRefresh();
+  const refreshTime = useTimeRefresh();
   const [isOpen, setIsOpen] = useState(false);
 
   async function save(changes) {
     await change(member.id, changes);
-    await refreshTeam();
+    await refreshTime(member.id);
   }
 
   return (

@@ -28,11 +28,11 @@ export function useMemberNames() {
 
 /** Returns `change(memberId, changes)`, which resolves with the member. */
 export function useMemberChange() {
-  const { member, refresh } = useSession();
+  const { member, engine } = useSession();
   const write = useListWriter(queryKey);
   return async (id, changes) => {
     const saved = await write(await postMember(id, changes));
-    if (id === member.id) await refresh();
+    if (id === member.id) await engine.confirmProfile({ member: saved });
     return saved;
   };
 }

@@ -3,24 +3,16 @@ import { useQueryClient } from '@tanstack/react-query';
 import { postSettings } from '../../api/teamCalls';
 import { useSession } from '../session/SessionContext';
 
-/** Returns a function that reads everything again: hours, zone and closing day shape nearly every reply. */
-export function useTeamRefresh() {
-  const { refresh } = useSession();
-  const queryClient = useQueryClient();
-  return async () => {
-    await refresh();
-    queryClient.invalidateQueries();
-  };
-}
-
 /** Returns `change(settings)`, which resolves with the organization. */
 export function useSettingsChange() {
   const { engine } = useSession();
-  const refreshTeam = useTeamRefresh();
+  const queryClient = useQueryClient();
   return async (changes) => {
     const org = await postSettings(changes);
+    await engine.confirmProfile({ org });
     await engine.remember({ settingsSavedFor: org.id });
-    await refreshTeam();
+    // Hours, zone and closing day shape nearly every reply.
+    queryClient.invalidateQueries();
     return org;
   };
 }
