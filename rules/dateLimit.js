@@ -17,3 +17,6 @@ export function surplusOf(added, stored, hours) {
       .slice(0, Math.max(0, punches.length - MAX_PUNCHES_PER_DATE));
   return new Set([...parts.values()].flatMap(surplusOn).map(({ id }) => id));
 }
+
+/** Over fifty a day for a year. It bounds the time and memory that one read of a member's log takes. */
+export const MAX_PUNCHES_PER_READ = 20_000;

@@ -7,7 +7,8 @@ import { isAdmin, isOwner } from './roles.js';
  * - `about` is what a cause names besides its punch: the `stretch` that it ends, or its `shift`.
  * - `lacks` is the punch that was probably forgotten, and `mend` the title of the button that adds it.
  * - `memberMends`: the member is asked to mend it. `leavesUnpaid`: accepting it gives up time.
- * - `needsAnswer`: it cannot be accepted.
+ * - `needsAnswer`: it cannot be accepted. `lapses`: its acceptance ends when its start or end moves.
+ * - `doubtsTime`: it goes once an admin has set the punch's time.
  */
 const FLAG_KINDS = {
   fix_requested: {
@@ -44,6 +45,7 @@ const FLAG_KINDS = {
     pay: 'All of it is paid, apart from breaks.',
     about: 'shift',
     memberMends: true,
+    lapses: true,
   },
   long_break: {
     title: 'Long break',
@@ -53,6 +55,7 @@ const FLAG_KINDS = {
     lacks: 'break_end',
     mend: "Add the break's end",
     memberMends: true,
+    lapses: true,
   },
   long_travel: {
     title: 'Long trip',
@@ -62,22 +65,26 @@ const FLAG_KINDS = {
     lacks: 'arrive',
     mend: 'Add the arrival',
     memberMends: true,
+    lapses: true,
   },
   clock_skew: {
     title: 'Phone clock wrong',
     detail: "The phone's clock was over 5 minutes off.",
     pay: 'The time shown is the one that is paid.',
     memberMends: true,
+    doubtsTime: true,
   },
   time_entered: {
     title: 'Time entered',
     detail: 'A punch has a time other than when it was tapped.',
     pay: 'The time shown is the one that is paid.',
+    doubtsTime: true,
   },
   late_arrival: {
     title: 'Sent late',
     detail: 'A punch or its labels reached the server over 48 hours late, or after deactivation.',
     pay: 'It counts as sent.',
+    doubtsTime: true,
   },
   own_edit: {
     title: 'Own correction',

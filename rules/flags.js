@@ -1,3 +1,4 @@
+import { flagKindOf } from './flagKinds.js';
 import {
   CLOCK_TOLERANCE,
   FUTURE_LIMIT,
@@ -35,9 +36,6 @@ export function judgeReceipt(punch, { now, sentAt, deactivatedAt }) {
 /** Whether a member's relabelling of a punch, arriving `now`, is late. */
 export const isRelabelledLate = (punch, now) => now - Date.parse(punch.deviceTime) > LATE_AFTER;
 
-// Once an admin has set a punch's time, how the phone dated and sent it no longer matters.
-const ABOUT_THE_TIME = ['clock_skew', 'late_arrival', 'time_entered'];
-
 function flagsOn(punch) {
   const { receiptFlags = [] } = punch;
   // Voiding can add to one's own pay too, by taking out a break.
@@ -47,7 +45,7 @@ function flagsOn(punch) {
     punch.rejectReason && 'rejected_punch',
     Math.abs(gap) > CLOCK_TOLERANCE && 'time_entered',
     ...receiptFlags,
-  ].filter((flag) => flag && !(punch.originalDeviceTime && ABOUT_THE_TIME.includes(flag)));
+  ].filter((flag) => flag && !(punch.originalDeviceTime && flagKindOf(flag).doubtsTime));
   if (punch.relabelledLateAt && !flags.includes('late_arrival')) flags.push('late_arrival');
   return flags;
 }
@@ -80,7 +78,7 @@ function causesInShift(shift, now) {
   return causes;
 }
 
-const ABOUT_A_SPAN = ['long_break', 'long_travel', 'long_shift'];
+const lapses = (flag) => flagKindOf(flag).lapses;
 
 const spansIn = ({ shifts }) =>
   new Map(
@@ -91,15 +89,15 @@ const spansIn = ({ shifts }) =>
 
 /**
  * An admin accepts a long break, trip or shift as they saw it. Gives the replay's punches without
- * the acceptances of those that differ from `replayBefore()`, or null if none was accepted.
+ * the acceptances of those that are gone or differ from `replayBefore()`, or null if none was accepted.
  */
 export function withoutLapsedAcceptances(replay, replayBefore) {
-  const hasAny = ({ acceptedFlags }) => acceptedFlags?.some((flag) => ABOUT_A_SPAN.includes(flag));
+  const hasAny = ({ acceptedFlags }) => acceptedFlags?.some(lapses);
   if (!replay.punches.some(hasAny)) return null;
   const [before, after] = [spansIn(replayBefore()), spansIn(replay)];
   return replay.punches.map((punch) => {
-    const stands = (flag) =>
-      !ABOUT_A_SPAN.includes(flag) || before.get(flag + punch.id) === after.get(flag + punch.id);
+    const isAsSeen = (key) => after.has(key) && before.get(key) === after.get(key);
+    const stands = (flag) => !lapses(flag) || isAsSeen(flag + punch.id);
     return hasAny(punch) ? { ...punch, acceptedFlags: punch.acceptedFlags.filter(stands) } : punch;
   });
 }

@@ -29,7 +29,7 @@ function groupByInstant(punches) {
  * Returns `punches` in replay order, with their `date` and `rejectReason` (null when accepted) set on a
  * copy where they differ, and `shifts`: `[{date, start, longAt, overdueAt, state, steps: [{punch, time}]}]`.
  */
-export function replayLog(log, hours) {
+export function replayLog(given, hours) {
   const { calendar } = hours;
   const punches = [];
   const shifts = [];
@@ -55,7 +55,7 @@ export function replayLog(log, hours) {
   const isAllowed = ({ punch, time }) =>
     takesPart(punch) && effectOf(punch.type, shifts.at(-1), time) !== null;
 
-  for (const group of groupByInstant(log)) {
+  for (const group of groupByInstant(given)) {
     for (let next = group.findIndex(isAllowed); next >= 0; next = group.findIndex(isAllowed)) {
       accept(group.splice(next, 1)[0]);
     }

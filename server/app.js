@@ -8,6 +8,7 @@ import { createFileStore } from './gateways/fileStore.js';
 import { createPushLog } from './gateways/pushLog.js';
 import { api } from './http/api.js';
 import { sendError, sendNotFound } from './http/errors.js';
+import { takeTeamTurns } from './http/teamTurns.js';
 import { webApp } from './http/webApp.js';
 import { lowerCaseKeyword } from './routes/schemas.js';
 
@@ -56,6 +57,7 @@ export function buildApp({
   };
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
+  app.addHook('preHandler', takeTeamTurns());
   app.register(api, { context });
   app.register(webApp, { root: webDir });
   return app;

@@ -1,6 +1,6 @@
 import { openDatabase, refuseIfNoDatabase } from '../db/connect.js';
+import { withDatabase } from '../db/withDatabase.js';
 import { finishRecounts, requestRebuild } from '../punchLog/index.js';
-import { withDatabase } from './withDatabase.js';
 
 /** Servers may be running. If this is cut short, they finish what it began. */
 export async function rebuildDays(config) {

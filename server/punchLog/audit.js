@@ -138,13 +138,6 @@ export async function recordRewrite(writer, cause, { changed, dates, parts, ...o
   );
 }
 
-/** For callers that give `rewriteLog` no cause yet. */
-export const recordChanges = (writer, changes, cause) =>
-  insertChanges(
-    writer.trx,
-    changes.map((change, ordinal) => toChangeRow(rowFor(writer, cause), change, ordinal)),
-  );
-
 /** Whether a change with this `changeId` has been made. */
 export const isRecorded = async ({ trx, memberId }, id) =>
   Boolean(

@@ -1,13 +1,13 @@
-import { firstDateAffectedBy, LAST_DATE, SHIFT_LAPSES_AFTER } from '#rules';
+import { firstDateAffectedBy, SHIFT_LAPSES_AFTER } from '#rules';
 
-import { catchUp, requestRecount, saveRecounts } from './recounts.js';
+import { catchUp, saveRecounts } from './recounts.js';
 import { rewriteStretch } from './rewrite.js';
 import { lockLog, raiseVersion, saveMemberRow } from './writer.js';
 
 // The only writer of punches, days, their history and a member's standing. Each change replays a
 // stretch of the member's log, under the lock on their row, and stores what came out differently.
 
-export { isRecorded, recordChanges, recordEvent } from './audit.js';
+export { isRecorded, recordEvent } from './audit.js';
 export { markDay } from './marks.js';
 export { compareWithRecorded, settleDay, storeRecords } from './recordedDays.js';
 export { finishRecounts, requestRebuild, requestRecount, upgradeDays } from './recounts.js';
@@ -39,14 +39,10 @@ export const datesAround = (times, calendar, standing) => ({
  * and alter but not drop, and records the `cause` (see audit.js) in the history of each day.
  * Resolves with the punches that were `written`, and those of them that are newly `accepted`.
  */
-export async function rewriteLog(writer, dates, edit, cause) {
-  const range = typeof dates === 'string' ? { from: dates, to: LAST_DATE } : dates;
+export async function rewriteLog(writer, range, edit, cause) {
+  if (!cause?.op) throw new TypeError('A change to a log needs a cause');
   await catchUp(writer);
   const { written, accepted, resumeFrom } = await rewriteStretch(writer, range, { edit, cause });
   if (resumeFrom) await saveRecounts(writer, { from: resumeFrom, cause });
   return { written, accepted };
 }
-
-/** For callers that have yet to move to `requestRecount`. */
-export const recount = (trx, { org, memberId, from }) =>
-  requestRecount(trx, { orgId: org.id, memberId, from }, { op: 'hours', byMemberId: null });

@@ -22,10 +22,10 @@ async function moveExtras(trx, memberId, from, to) {
  * A note and photos follow a shift to its new date, unless another shift stays on the old one.
  * What the new date has no room for stays. `stored` maps ids to the punches before the change.
  */
-export async function moveExtrasWithShifts({ trx, member }, { shifts }, stored) {
+export async function moveExtrasWithShifts({ trx, memberId }, { shifts }, stored) {
   for (const { date, steps } of shifts) {
     const oldDate = stored.get(steps[0].punch.id)?.date ?? date;
     if (oldDate === date || shifts.some((shift) => shift.date === oldDate)) continue;
-    await moveExtras(trx, member.id, oldDate, date);
+    await moveExtras(trx, memberId, oldDate, date);
   }
 }

@@ -63,7 +63,7 @@ function once(work) {
 /** The replay of a stretch once it is edited, with what follows from the edit for each punch. */
 function replayEdited({ hours }, stretch, { edit, cause, stored, oldReplay }) {
   let punches = edit(stretch.punches);
-  if (cause?.op === 'correction') {
+  if (cause.op === 'correction') {
     punches = punches.map((punch) => holdChangedLabels(stored.get(punch.id), punch));
   }
   const replay = replayLog(punches, hours);
@@ -97,7 +97,7 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
 
   const parts = splitByDate(replay);
   const oldParts = once(() => splitByDate(oldReplay()));
-  if (cause?.op === 'correction' && !everyDay) refuseOverfull(parts, oldParts);
+  if (cause.op === 'correction' && !everyDay) refuseOverfull(parts, oldParts);
   const touched = new Set(everyDay ? [...parts.keys(), ...rows.keys()] : []);
   for (const { id, date } of changed) touched.add(date).add(stored.get(id)?.date ?? date);
   const dates = [...touched].filter((date) => date <= range.to);
@@ -108,15 +108,13 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
   raiseVersion(writer);
   const measured = await measureDistances(replay, touched, writer);
   const written = await storePunches(writer, [...new Set([...changed, ...measured])], stored);
-  if (cause) {
-    await recordRewrite(writer, cause, {
-      changed: changed.map((after) => ({ before: stored.get(after.id), after })),
-      dates,
-      parts,
-      rows,
-      oldParts,
-    });
-  }
+  await recordRewrite(writer, cause, {
+    changed: changed.map((after) => ({ before: stored.get(after.id), after })),
+    dates,
+    parts,
+    rows,
+    oldParts,
+  });
   const rowOn = (date) => toDayRow(writer, partOn(parts, date), rows.get(date)?.marks);
   await storeDayRows(writer, rows, new Map(dates.map((date) => [date, rowOn(date)])));
   await moveExtrasWithShifts(writer, replay, stored);
@@ -129,6 +127,6 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
   const accepted = written.filter(isNewlyAccepted);
   for (const punch of written) stored.set(punch.id, punch);
   writer.lastStretch = { ...stretch, punches: [...stored.values()], version: memberRow.version };
-  await compareWithRecorded(writer, dates, cause ?? { op: 'correction' });
+  await compareWithRecorded(writer, dates, cause);
   return { written, accepted, resumeFrom };
 }

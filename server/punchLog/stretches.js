@@ -16,8 +16,10 @@ export function createStretchCache() {
       if (kept.size >= MAX_KEPT) kept.delete(kept.keys().next().value);
       kept.set(memberId, lastStretch);
     },
+    /** The writer may alter it, so it is gone if the transaction fails. */
     lend(writer) {
       writer.lastStretch = kept.get(writer.memberId);
+      kept.delete(writer.memberId);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { LAST_DATE, toInstant } from '#rules';
+import { LAST_DATE, MAX_PUNCHES_PER_READ, Refusal, toInstant } from '#rules';
 
 import { preparedForList, preparedQuery } from '../db/prepared.js';
 import { instantOrNull } from '../db/rows.js';
@@ -56,14 +56,27 @@ export async function findPunches(db, ids) {
   return new Map(rows.map((row) => [row.id, toPunch(row)]));
 }
 
-const selectInRange = preparedQuery((db, { memberId, from, to }) =>
+const inRange = (db, { memberId, from, to }) =>
   db
     .selectFrom('punches')
-    .selectAll()
     .where('memberId', '=', memberId)
     .where('date', '>=', from)
-    .where('date', '<=', to),
+    .where('date', '<=', to);
+
+const selectInRange = preparedQuery((db, range) => inRange(db, range).selectAll());
+
+const selectPastLimit = preparedQuery((db, range) =>
+  inRange(db, range).select('date').limit(1).offset(MAX_PUNCHES_PER_READ),
 );
+
+export async function refuseIfTooManyToRead(db, memberId, { from, to = LAST_DATE }) {
+  if ((await selectPastLimit(db, { memberId, from, to })).length === 0) return;
+  const limit = MAX_PUNCHES_PER_READ.toLocaleString('en');
+  throw new Refusal(
+    'too_large',
+    `Those dates hold over ${limit} punches, too many to read at once.`,
+  );
+}
 
 /** A member's punches of these dates, in no order. */
 export const readPunches = async (db, memberId, { from, to = LAST_DATE }) =>

@@ -29,7 +29,10 @@ export function punchRoutes(app, context) {
 
   app.post(
     '/punches',
-    { config: { access: 'account', allowsNul: true }, schema: { body: BATCH } },
+    {
+      config: { access: 'account', allowsNul: true, takesOwnTurns: true },
+      schema: { body: BATCH },
+    },
     async ({ caller, body }) => ({ results: await receivePunches(caller, body) }),
   );
 

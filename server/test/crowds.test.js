@@ -45,6 +45,16 @@ test('work waits only for work that shares a key, and a full line refuses', asyn
   assert.equal(await inTurn(['a', 'b'], () => order.length), 1000);
 });
 
+test("a team's crowd of calls lets another team's call past", async () => {
+  const { addTeam } = await startServer();
+  const [crowded, other] = [await addTeam(), await addTeam()];
+  let answered = 0;
+  const crowd = atOnce(200, () => ok(crowded.member.get('/me')).then(() => answered++));
+  await ok(other.member.get('/me'));
+  assert.ok(answered < 100, `${answered} went first`);
+  await crowd;
+});
+
 test('a call with no sign-in may send 64 kB', async () => {
   const { signedOut } = await startServer();
   const body = { email: 'a@example.com', password: 'x', padding: 'x'.repeat(64 * 1024) };

@@ -110,8 +110,23 @@ test('an accepted long break or shift is flagged again once its start moves', as
   }
   assert.deepEqual((await days())[0].flags, ['long_shift', 'long_break']);
   assert.deepEqual(await flagsAfter({ punchId: start.id, siteId: B }), []);
-  assert.deepEqual(await flagsAfter({ punchId: pause.id, deviceTime: at('10:00') }), ['long_break']);
-  assert.deepEqual(await flagsAfter({ punchId: start.id, deviceTime: at('04:00') }), ['long_shift']);
+  assert.deepEqual(await flagsAfter({ punchId: pause.id, deviceTime: at('10:00') }), [
+    'long_break',
+  ]);
+  assert.deepEqual(await flagsAfter({ punchId: start.id, deviceTime: at('04:00') }), [
+    'long_shift',
+  ]);
+});
+
+test('an accepted long shift that moved while it was not long is flagged when it is long again', async () => {
+  const { owner, send, correct, accept, days } = await addCrew(server);
+  const [start, end] = shiftOn(10, '05:00', '19:00');
+  await send(start, end);
+  await accept();
+  await ok(owner.post('/settings', { longestShiftHours: 20 }));
+  await ok(correct({ op: 'edit', punchId: start.id, deviceTime: at('01:00') }));
+  await ok(owner.post('/settings', { longestShiftHours: 12 }));
+  assert.deepEqual((await days())[0].flags, ['long_shift']);
 });
 
 test('an accepted long trip is flagged again when a late punch makes it another trip', async () => {

@@ -37,7 +37,9 @@ async function assertEqualsReplay({ member, days, review }) {
 test('one punch that changes every later verdict is followed to the end of the log', async () => {
   const crew = await addCrew(server);
   // Every other one is refused, since a shift is overdue only after 16 hours.
-  const log = Array.from({ length: 150 }, (_, n) => punch('clock_in', toInstant(START + n * 10 * HOUR)));
+  const log = Array.from({ length: 150 }, (_, n) =>
+    punch('clock_in', toInstant(START + n * 10 * HOUR)),
+  );
   await sendAll(crew, log.slice(1));
   assert.equal((await crew.boardRow()).overdueSince, log.at(-1).deviceTime);
   await crew.send(log[0]);
@@ -59,7 +61,10 @@ test('a change of hours that is counted in many steps equals one replay', async 
 
 test("a punch dated 1970 is kept, and leaves today's shift alone", async () => {
   const { send, days, boardRow } = await addCrew(server);
-  const results = await send(punch('clock_in', at('19:00')), punch('clock_in', '1970-01-01T00:00:05Z'));
+  const results = await send(
+    punch('clock_in', at('19:00')),
+    punch('clock_in', '1970-01-01T00:00:05Z'),
+  );
   assert.deepEqual(verdictsOf(results), [null, null]);
   assert.equal((await boardRow()).status, 'working');
   assert.deepEqual((await days('1970-01-01', '1970-01-02'))[0].flags, [
@@ -77,6 +82,22 @@ test('a date takes a thousand punches and no more, and can still be mended', asy
   assert.match(results.at(-2).message, /1000 punches at most/);
   await refused(crew.correct({ op: 'add', ...log.at(-1) }), 409, 'conflict');
   await ok(crew.correct({ op: 'edit', punchId: log[0].id, deviceTime: at('07:00', 9) }));
+});
+
+test('a read of over 20,000 punches is refused, while fewer dates and new punches still work', async () => {
+  const { member, send, days } = await addCrew(server);
+  const timeOf = (n) => START + (30 + Math.floor(n / MAX_PUNCHES_PER_DATE)) * rules.DAY + n * 1000;
+  const punches = Array.from({ length: rules.MAX_PUNCHES_PER_READ }, (_, n) =>
+    punch(n % 2 ? 'clock_out' : 'clock_in', toInstant(timeOf(n))),
+  );
+  await sendAll({ send }, punches);
+  assert.equal((await days()).length, 20);
+  assert.deepEqual(verdictsOf(await send(punch('clock_in', at('19:00')))), [null]);
+  const year = 'from=2026-01-01&to=2026-12-31';
+  for (const path of ['/sync', `/days?${year}`, `/punches?${year}`]) {
+    await refused(member.get(path), 413, 'too_large');
+  }
+  assert.equal((await days('2026-03-01', '2026-03-31')).length, 1);
 });
 
 test("a team's slow jobs let another team's job past", async () => {

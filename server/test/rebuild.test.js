@@ -33,7 +33,8 @@ async function startWithHistory() {
     await db.deleteFrom('days').where('date', '=', '2026-03-01').execute();
   }
   const countWaiting = async () =>
-    (await db.selectFrom('members').select('id').where('recounts', 'is not', null).execute()).length;
+    (await db.selectFrom('members').select('id').where('recounts', 'is not', null).execute())
+      .length;
   return { ...server, crew, rows: await readRows(), readRows, spoil, countWaiting };
 }
 

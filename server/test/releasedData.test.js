@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertAnswersAsReleased, copyReleasedData, openReleasedData, released } from './support/release.js';
+import {
+  assertAnswersAsReleased,
+  copyReleasedData,
+  openReleasedData,
+  released,
+} from './support/release.js';
 import { ok } from './support/server.js';
 
 test("the first release's data folder opens with every figure unchanged", async () => {

@@ -93,7 +93,9 @@ async function checkHistory(crew, days, phone) {
   for (const [date, { figures, seenIds }] of phone.finished) {
     const day = days.find((each) => each.date === date);
     if (isDeepStrictEqual(figuresOf(day), figures) || rules.isOnTheClock(day ?? {})) continue;
-    const added = (await crew.entries(date)).filter(({ id, before }) => before && !seenIds.includes(id));
+    const added = (await crew.entries(date)).filter(
+      ({ id, before }) => before && !seenIds.includes(id),
+    );
     assert.deepEqual(added[0]?.before, figures);
   }
   phone.finished = new Map();

@@ -13,7 +13,11 @@ const pull = (person, last) =>
 const idsOf = (items) => items.map(({ id }) => id);
 
 test('someone with no team pulls nothing', async () => {
-  assert.deepEqual(await pull(await server.addPerson()), { member: null, org: null, rulesVersion: RULES_VERSION });
+  assert.deepEqual(await pull(await server.addPerson()), {
+    member: null,
+    org: null,
+    rulesVersion: RULES_VERSION,
+  });
 });
 
 test('a first pull brings this closing period and the one before', async () => {

@@ -31,7 +31,9 @@ async function workTwoDaysAhead() {
   for (const each of shiftOn(12)) {
     server.clock.set(each.deviceTime.replace('03-12', '03-10'));
     const batch = { sentAt: each.deviceTime, punches: [each] };
-    assert.deepEqual(verdictsOf((await ok(crew.member.post('/punches', batch))).results), ['future']);
+    assert.deepEqual(verdictsOf((await ok(crew.member.post('/punches', batch))).results), [
+      'future',
+    ]);
   }
   async function pullAt(instant) {
     server.clock.set(instant);

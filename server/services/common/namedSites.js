@@ -17,8 +17,8 @@ const findByName = (trx, orgId, name) =>
     .executeTakeFirst();
 
 /** Resolves with its `{id}`, which is `wantedId` unless another team has that. Null past a limit. */
-async function addProvisionalSite({ trx, org, member, calendar, now }, wantedId, name) {
-  const naming = { namedBy: member.id, namedOn: calendar.dateOf(now) };
+async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedId, name) {
+  const naming = { namedBy: memberId, namedOn: calendar.dateOf(now) };
   const { count } = await trx
     .selectFrom('sites')
     .select((eb) => eb.fn.countAll().as('count'))

@@ -1,6 +1,7 @@
 import { DAY, isAdmin, Refusal } from '#rules';
 
 import { notAllowed } from '../../input/refusals.js';
+import { finishRecounts } from '../../punchLog/index.js';
 import { readMember } from '../../queries/members.js';
 
 const DAYS_TO_FINISH = 30;
@@ -29,7 +30,10 @@ export async function ownMembership(db, caller, memberId) {
   return { ...row, active: row.active === 1 };
 }
 
-/** As `ownMembership`, for every write but a punch: those end 30 days after deactivation. */
+/**
+ * As `ownMembership`, for every write but a punch: those end 30 days after deactivation. A recount
+ * that waits is done first, in steps, so that the write's own transaction stays short.
+ */
 export async function changeableMembership({ db, clock }, caller, memberId) {
   const membership = await ownMembership(db, caller, memberId);
   if (!membership.active && clock() >= membership.deactivatedAt + DAYS_TO_FINISH * DAY) {
@@ -38,5 +42,6 @@ export async function changeableMembership({ db, clock }, caller, memberId) {
       `You left this team over ${DAYS_TO_FINISH} days ago, so only an admin can change your days.`,
     );
   }
+  await finishRecounts({ db, clock }, { memberId: membership.id });
   return membership;
 }

@@ -13,6 +13,7 @@ import {
 import { findPunches } from '../../queries/punches.js';
 import { lockOrg } from '../../queries/teams.js';
 import { siteIdFor } from '../common/namedSites.js';
+import { createTurns } from '../common/turns.js';
 import { ownMembership } from '../common/whoseData.js';
 import { alertAdmins } from './alerts.js';
 import { readSentPunch } from './sentPunch.js';
@@ -100,11 +101,14 @@ export function createPunchReceiver(context) {
   const share = createSharedCommit(db, afterCommit);
 
   // Naming a site locks the team, which must come before any member's lock.
+  const inTurn = createTurns();
   async function commitAlone({ group: orgId }, work) {
-    const result = await db.transaction().execute(async (trx) => {
-      await lockOrg(trx, orgId);
-      return work(trx);
-    });
+    const result = await inTurn([orgId], () =>
+      db.transaction().execute(async (trx) => {
+        await lockOrg(trx, orgId);
+        return work(trx);
+      }),
+    );
     await afterCommit([result]);
     return result;
   }

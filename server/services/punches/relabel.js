@@ -12,7 +12,7 @@ import {
 
 import { asSent, readFields } from '../../input/fields.js';
 import { notFound } from '../../input/refusals.js';
-import { finishRecounts, isRecorded, openWriter, rewriteLog } from '../../punchLog/index.js';
+import { isRecorded, openWriter, rewriteLog } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
 import { lockOrg } from '../../queries/teams.js';
 import { siteIdFor } from '../common/namedSites.js';
@@ -58,7 +58,6 @@ export async function relabelPunch(context, caller, punchId, body) {
   const siteName = body.siteName ? fields.siteName(body.siteName) : null;
   const memberId = await ownerOf(db, caller.userId, punchId);
   const { orgId } = await changeableMembership(context, caller, memberId);
-  await finishRecounts(context, { memberId });
 
   return db.transaction().execute(async (trx) => {
     if (siteName) await lockOrg(trx, orgId);

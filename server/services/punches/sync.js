@@ -10,7 +10,7 @@ import { listMarks } from '../../queries/days.js';
 import { findCurrentMember } from '../../queries/members.js';
 import { readDayExtras } from '../../queries/notesAndPhotos.js';
 import { readPhoneCatalog } from '../../queries/phoneCatalog.js';
-import { readPunches, toPunch } from '../../queries/punches.js';
+import { readPunches, refuseIfTooManyToRead, toPunch } from '../../queries/punches.js';
 import { listOwnRequests } from '../../queries/requests.js';
 import { readOrg } from '../../queries/teams.js';
 import { countIfServerWasSlow, hasFutureCome } from './slowClock.js';
@@ -30,7 +30,10 @@ const inWindow = (db, { memberId, fromDate }) =>
 
 // The count shows a phone that it lacks a punch, and the checksum that a restore undid a change.
 const selectCount = preparedQuery((db, window) =>
-  inWindow(db, window).select((eb) => [eb.fn.countAll().as('count'), sql`coalesce(sum(version % ${sql.lit(CHECKSUM_MODULUS)} + 1), 0)`.as('checksum')]),
+  inWindow(db, window).select((eb) => [
+    eb.fn.countAll().as('count'),
+    sql`coalesce(sum(version % ${sql.lit(CHECKSUM_MODULUS)} + 1), 0)`.as('checksum'),
+  ]),
 );
 
 const selectNewer = preparedQuery((db, window) =>
@@ -92,6 +95,7 @@ export async function pullChanges(context, userId, { since, ...known }) {
   const period = periodOf(calendarOf(org).dateOf(now), org);
   const fromDate = periodBefore(period, org).from;
   const window = { memberId: member.id, fromDate };
+  await refuseIfTooManyToRead(db, member.id, { from: fromDate });
   return {
     member,
     org,
