@@ -5,15 +5,29 @@ export const EXPORT_TYPES = {
   schedule: { title: 'Schedule', needs: 'scheduleEnabled' },
 };
 
-/** What the server writes. For PDF that is a print-ready page, which the app turns into the file. */
+/**
+ * What the server writes. For PDF that is a print-ready page, which the app turns into the file.
+ * `maxCells` keeps a file within what the server, a spreadsheet and a phone's printer can hold.
+ */
 export const EXPORT_FORMATS = {
-  csv: { title: 'CSV', extension: 'csv', contentType: 'text/csv; charset=utf-8' },
+  csv: {
+    title: 'CSV',
+    maxCells: 20_000_000,
+    extension: 'csv',
+    contentType: 'text/csv; charset=utf-8',
+  },
   xlsx: {
     title: 'Excel',
+    maxCells: 8_000_000,
     extension: 'xlsx',
     contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   },
-  pdf: { title: 'PDF', extension: 'html', contentType: 'text/html; charset=utf-8' },
+  pdf: {
+    title: 'PDF',
+    maxCells: 1_000_000,
+    extension: 'html',
+    contentType: 'text/html; charset=utf-8',
+  },
 };
 
 export const NO_RECORDS = 'No records';

@@ -7,6 +7,9 @@ import { formatDifference } from './durations.js';
 
 export const CHANGED_AFTER_EXPORT = 'changed_after_export';
 
+/** The cause of a change to a day that was open, or took a punch, as its file was being made. */
+export const OPEN_AT_EXPORT = { op: 'open_at_export' };
+
 export const NO_FIGURES = [0, 0, 0];
 
 const bySiteId = ([a], [b]) => ((a ?? '') < (b ?? '') ? -1 : 1);
@@ -55,7 +58,14 @@ export function describeChange({ workedMin, earlyMin, overtimeMin }) {
 }
 
 const CAUSES = {
-  open_at_export: 'The shift was still open',
+  open_at_export: 'It was still under way when the file was made',
+  punches: 'Punches arrived after the export',
+  details: 'A site was changed',
+  correction: 'An admin corrected it',
+  hours: 'Standard hours were changed',
+  merge: 'Two sites were merged',
+  rebuild: 'An upgrade counts it differently',
+  clock_mended: "The server's clock was put right",
 };
 
 /** Why a day changed after its export, given the `op` of the mark's cause. */

@@ -24,3 +24,29 @@ export function totalsOf(segments) {
 
 /** A person-day is a day on which one member spent any on-site minutes at the site. */
 export const personDaysOf = ({ onSiteMin }) => (onSiteMin > 0 ? 1 : 0);
+
+/** Hands `minutes` out over `segments` in turn, each taking what `roomIn` it. */
+function handOut(minutes, segments, name, roomIn) {
+  for (const segment of segments) {
+    segment[name] = Math.min(minutes, roomIn(segment));
+    minutes -= segment[name];
+  }
+}
+
+/**
+ * A day's segments with each shift's early and overtime minutes on the segments in which they fell,
+ * instead of all on its first and last. The sums stay the same.
+ */
+export function shareEarlyAndOvertime(segments) {
+  const shared = segments.map((segment) => ({ ...segment }));
+  for (const shiftId of new Set(shared.map((segment) => segment.shiftId))) {
+    const shift = shared.filter((segment) => segment.shiftId === shiftId);
+    const { workedMin, earlyMin, overtimeMin } = totalsOf(shift);
+    // Breaks count toward them, unless that would make them more than was worked.
+    const countsBreaks = earlyMin + overtimeMin < workedMin;
+    const lengthOf = (segment) => segment.workedMin + (countsBreaks ? segment.breakMin : 0);
+    handOut(earlyMin, shift, 'earlyMin', lengthOf);
+    handOut(overtimeMin, shift.reverse(), 'overtimeMin', (one) => lengthOf(one) - one.earlyMin);
+  }
+  return shared;
+}

@@ -1,16 +1,20 @@
 import {
   CHANGED_AFTER_EXPORT,
-  daysOf,
-  emptyDay,
+  datesIn,
+  dayOf,
   figuresOf,
   MINUTE,
   minutesInFigures,
+  NO_FIGURES,
+  OPEN_AT_EXPORT,
+  partOn,
   replayLog,
   sameFigures,
   splitByDate,
 } from '#rules';
 
 import { preparedForList } from '../db/prepared.js';
+import { listExportMarks } from '../queries/changesAfterExport.js';
 import { readPunches } from '../queries/punches.js';
 import {
   impliedRecord,
@@ -19,8 +23,6 @@ import {
   readStoredRecords,
 } from '../queries/recordedDays.js';
 import { markDay } from './marks.js';
-
-const STILL_OPEN = { op: 'open_at_export', byMemberId: null, reason: null };
 
 const upsertMonths = preparedForList((db, rows) =>
   db
@@ -34,7 +36,7 @@ const upsertMonths = preparedForList((db, rows) =>
 );
 
 /** Writes back what `readStoredRecords` gave, for members who are locked. */
-export function storeRecords(trx, recordsByMember) {
+function writeMonths(trx, recordsByMember) {
   const rows = [];
   for (const [memberId, records] of recordsByMember) {
     const months = {};
@@ -47,14 +49,11 @@ export function storeRecords(trx, recordsByMember) {
 }
 
 /** Gives `dayOn(date)`: that day's `shifts`, and its `figuresAt(time)`. */
-async function replayDays({ trx, member, hours }, range) {
-  const parts = splitByDate(replayLog(await readPunches(trx, member.id, range), hours));
+async function replayDays({ trx, memberId, hours }, range) {
+  const parts = splitByDate(replayLog(await readPunches(trx, memberId, range), hours));
   return (date) => {
-    const part = parts.get(date);
-    return {
-      shifts: part?.shifts ?? [],
-      figuresAt: (time) => figuresOf(part ? daysOf(part, hours, time)[0] : emptyDay(date)),
-    };
+    const part = partOn(parts, date);
+    return { shifts: part.shifts, figuresAt: (time) => figuresOf(dayOf(part, hours, time)) };
   };
 }
 
@@ -78,40 +77,86 @@ function differsFrom({ shifts, figuresAt }, figures, now) {
   return different * MINUTE;
 }
 
-function factsOf(day, [exportedAt, figures], { op, byMemberId = null, reason = null }, now) {
+/** The facts of a day's mark, or null for none. A change that moves no minute leaves the `earlier` cause. */
+function factsOf(day, { record: [exportedAt, figures], cause, earlier, now }) {
   const from = differsFrom(day, figures, now);
   if (from === null) return null;
-  // What changes a day that is equal now is only the clock.
-  const cause = from > 0 ? STILL_OPEN : { op, byMemberId, reason };
-  return { exportedAt, exported: minutesInFigures(figures), cause, from };
+  const changedTo = day.figuresAt(Infinity);
+  const isAsEarlier =
+    earlier?.exportedAt === exportedAt && sameFigures(earlier.changedTo, changedTo);
+  const latest = isAsEarlier ? earlier.cause : cause;
+  // A day that is equal now will differ only because the clock runs.
+  const { op, byMemberId = null, reason = null } = from > 0 ? OPEN_AT_EXPORT : latest;
+  const exported = minutesInFigures(figures);
+  return { exportedAt, exported, changedTo, cause: { op, byMemberId, reason }, from };
 }
 
 /** Flags those of `dates` that differ from what payroll was given, and clears the others. */
 export async function compareWithRecorded(writer, dates, cause) {
-  const { trx, member, org, now } = writer;
-  const recorded = [...dates].filter((date) => date <= (member.recordedThrough ?? '')).sort();
+  const { trx, memberId, memberRow, org, now } = writer;
+  const recorded = [...dates].filter((date) => date <= (memberRow.recordedThrough ?? '')).sort();
   if (recorded.length === 0) return;
 
   const range = { from: recorded[0], to: recorded.at(-1) };
-  const records = (await readStoredRecords(trx, [member.id], range)).get(member.id);
+  const records = (await readStoredRecords(trx, [memberId], range)).get(memberId);
   const isStored = recorded.every((date) => records[date]);
   const ranges = isStored ? [] : await listRecordedRanges(trx, org.id, range);
+  const marks = await listExportMarks(trx, [memberId], range);
   const dayOn = await replayDays(writer, range);
   for (const date of recorded) {
-    const record = records[date] ?? impliedRecord(ranges, date);
-    if (!record) continue;
-    await markDay(writer, date, CHANGED_AFTER_EXPORT, factsOf(dayOn(date), record, cause, now));
+    const record = records[date] ?? impliedRecord(ranges, memberRow, date);
+    const earlier = marks.find((marked) => marked.date === date)?.mark;
+    const facts = record && factsOf(dayOn(date), { record, cause, earlier, now });
+    if (facts || earlier) await markDay(writer, date, CHANGED_AFTER_EXPORT, facts);
   }
 }
 
 /** Records a flagged day's present figures, as when its difference has been paid. */
 export async function settleDay(writer, date) {
-  const { trx, member, now } = writer;
+  const { trx, memberId, now } = writer;
   const range = { from: date, to: date };
   const day = (await replayDays(writer, range))(date);
   const record = [now, day.figuresAt(now)];
-  const recordsByMember = await readStoredRecords(trx, [member.id], range);
-  recordsByMember.get(member.id)[date] = record;
-  await storeRecords(trx, recordsByMember);
-  await markDay(writer, date, CHANGED_AFTER_EXPORT, factsOf(day, record, STILL_OPEN, now));
+  const recordsByMember = await readStoredRecords(trx, [memberId], range);
+  recordsByMember.get(memberId)[date] = record;
+  await writeMonths(trx, recordsByMember);
+  await markDay(writer, date, CHANGED_AFTER_EXPORT, factsOf(day, { record, now }));
+}
+
+/**
+ * Stores what an export gave for each date of its `range` (a row of `recordedRanges`). `entries` are
+ * `[{id, figures}]`, with a member's figures by date. Later changes are compared with them; the
+ * caller compares the days that changed before this commits.
+ */
+export async function storeRecords(trx, range, entries) {
+  const { orgId, periodStart: from, periodEnd: to, exportedAt, settles } = range;
+  const memberIds = entries.map(({ id }) => id);
+  const members = await trx
+    .selectFrom('members')
+    .select(['id', 'joinedAt'])
+    .where('id', 'in', memberIds)
+    // In the order in which a shared commit locks them.
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const others = (await listRecordedRanges(trx, orgId, { from, to })).filter(
+    ({ id }) => id !== range.id,
+  );
+  const recordsByMember = await readStoredRecords(trx, memberIds, { from, to });
+  const figuresById = new Map(entries.map(({ id, figures }) => [id, figures]));
+  const dates = datesIn({ from, to });
+  for (const member of members) {
+    const [records, figures] = [recordsByMember.get(member.id), figuresById.get(member.id)];
+    for (const date of dates) {
+      const first = !settles && (records[date] ?? impliedRecord(others, member, date));
+      records[date] = first || [exportedAt, figures[date] ?? NO_FIGURES];
+    }
+  }
+  await writeMonths(trx, recordsByMember);
+  await trx
+    .updateTable('members')
+    .set({ recordedThrough: to })
+    .where('id', 'in', memberIds)
+    .where((eb) => eb('recordedThrough', 'is', null).or('recordedThrough', '<', to))
+    .execute();
 }

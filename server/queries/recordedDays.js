@@ -9,7 +9,7 @@ const rangesOf = (db, orgId) => db.selectFrom('recordedRanges').where('orgId', '
 /** The recording exports that hold any date from `from` to `to`, oldest first. */
 export const listRecordedRanges = (db, orgId, { from, to }) =>
   rangesOf(db, orgId)
-    .select(['periodStart', 'periodEnd', 'exportedAt', 'isWholeTeam'])
+    .select(['id', 'periodStart', 'periodEnd', 'exportedAt', 'isWholeTeam'])
     .where('periodEnd', '>=', from)
     .where('periodStart', '<=', to)
     .orderBy('exportedAt')
@@ -20,6 +20,11 @@ export const teamRecordedThrough = (db, orgId) =>
   rangesOf(db, orgId)
     .select((eb) => eb.fn.max('periodEnd').as('date'))
     .where('isWholeTeam', '=', 1);
+
+export async function firstRecordedDate(db, orgId) {
+  const query = rangesOf(db, orgId).select((eb) => eb.fn.min('periodStart').as('date'));
+  return (await query.executeTakeFirstOrThrow()).date;
+}
 
 /** The end of the last closing period whose last date is recorded, or null. */
 export async function lastRecordedPeriodEnd(db, org) {
@@ -48,10 +53,10 @@ export async function readStoredRecords(db, memberIds, { from, to }) {
 }
 
 /** A whole team's file also says that those who joined later had no hours. */
-export function impliedRecord(ranges, date) {
+export function impliedRecord(ranges, { joinedAt }, date) {
   const range = ranges.find(
-    ({ isWholeTeam, periodStart, periodEnd }) =>
-      isWholeTeam && periodStart <= date && date <= periodEnd,
+    ({ isWholeTeam, exportedAt, periodStart, periodEnd }) =>
+      isWholeTeam && exportedAt <= joinedAt && periodStart <= date && date <= periodEnd,
   );
   return range && [range.exportedAt, NO_FIGURES];
 }

@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { daysBetween } from '#rules';
+import { daysBetween, emptyDay } from '#rules';
 
 import { hoursOf } from './calendars.js';
-import { runningDay } from './days.js';
+import { flaggedDays, runningDay } from './days.js';
 import { toPunch } from './punches.js';
 
 const DAYS_PER_CHUNK = 1000;
@@ -28,34 +28,54 @@ async function readPunchesOn(db, rows) {
   return (row) => byDay.get(keyOf(row));
 }
 
-async function readChunk(db, { org, members, from, to, now, sitesOnly }) {
-  const memberIds = members.map(({ id }) => id);
-  const rows = await db
-    .selectFrom('days')
-    .select(['memberId', 'date', sitesOnly ? 'sites' : 'record'])
-    .where('memberId', 'in', memberIds)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .orderBy('memberId')
-    .orderBy('date')
-    .execute();
-  const isRunning = (row) => !(row.sites || row.record);
-  const punchesOf = await readPunchesOn(db, rows.filter(isRunning));
+/** The days that `rows` of these `members` stand for. A finished row has its `record` or its `sites`. */
+export async function daysInRows(db, { org, members, now }, rows) {
+  const isOpen = ({ state }) => state === 'open';
+  const punchesOf = await readPunchesOn(db, rows.filter(isOpen));
   const hours = new Map(members.map((member) => [member.id, hoursOf(org, member)]));
+  return rows.map((row) => {
+    if (isOpen(row)) return runningDay(row.date, punchesOf(row), hours.get(row.memberId), now);
+    return row.record ? JSON.parse(row.record) : { date: row.date, sites: JSON.parse(row.sites) };
+  });
+}
 
-  function dayOf(row) {
-    if (isRunning(row)) return runningDay(row.date, punchesOf(row), hours.get(row.memberId), now);
-    return sitesOnly ? { date: row.date, sites: JSON.parse(row.sites) } : JSON.parse(row.record);
+const rowsOfChunk = (db, table, { members, from, to }) =>
+  db
+    .selectFrom(table)
+    .select(['memberId', 'date'])
+    .where('memberId', 'in', distinct(members, 'id'))
+    .where((eb) => eb.between('date', from, to))
+    .orderBy('memberId')
+    .orderBy('date');
+
+async function addNotes(db, terms, byMember) {
+  const notes = await rowsOfChunk(db, 'notes', terms)
+    .select('note')
+    .where('note', '!=', '')
+    .execute();
+  for (const { memberId, date, note } of notes) {
+    const days = byMember.get(memberId);
+    const at = days.findLastIndex((day) => day.date <= date);
+    if (days[at]?.date === date) days[at].note = note;
+    else days.splice(at + 1, 0, { ...emptyDay(date), note });
   }
-  const byMember = new Map(memberIds.map((id) => [id, []]));
-  for (const row of rows) byMember.get(row.memberId).push(dayOf(row));
+}
+
+async function readChunk(db, terms) {
+  const rows = await rowsOfChunk(db, 'days', terms)
+    .select(['state', terms.sitesOnly ? 'sites' : 'record'])
+    .execute();
+  const days = await daysInRows(db, terms, rows);
+  const byMember = new Map(terms.members.map(({ id }) => [id, []]));
+  rows.forEach(({ memberId }, at) => byMember.get(memberId).push(days[at]));
+  if (terms.withNotes) await addNotes(db, terms, byMember);
   return byMember;
 }
 
 /**
  * Yields `{member, days}` for each of `members`, who are of `org`, in their order. Days are in date
- * order, as they stand at `now`, without notes and photos; `sitesOnly` leaves `date` and `sites`.
- * It reads a thousand days at a time and lets other requests in between.
+ * order, as they stand at `now`. `sitesOnly` leaves a finished day only its `date` and `sites`, and
+ * `withNotes` adds each `note`. It reads a thousand days at a time and lets other requests in between.
  */
 export async function* readTeamDays(db, { members, ...terms }) {
   const dates = daysBetween(terms.from, terms.to) + 1;
@@ -65,5 +85,22 @@ export async function* readTeamDays(db, { members, ...terms }) {
     const chunk = members.slice(start, start + size);
     const byMember = await readChunk(db, { ...terms, members: chunk });
     for (const member of chunk) yield { member, days: byMember.get(member.id) };
+  }
+}
+
+/** Yields the rows of `flaggedDays` from `from` to `to` in date order, likewise a thousand at a time. */
+export async function* readFlaggedRows(db, { orgId, now, from, to }) {
+  for (let last = { date: from, memberId: '' }; last; await nextTurn()) {
+    const { date, memberId } = last;
+    const rows = await flaggedDays(db, { orgId, now })
+      .select(['memberId', 'date'])
+      .where((eb) => eb.between('date', date, to))
+      .where((eb) => eb('date', '>', date).or('memberId', '>', memberId))
+      .orderBy('date')
+      .orderBy('memberId')
+      .limit(DAYS_PER_CHUNK)
+      .execute();
+    yield* rows;
+    last = rows[DAYS_PER_CHUNK - 1];
   }
 }

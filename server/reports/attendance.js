@@ -1,28 +1,28 @@
-import { NO_SITE_NAME, totalsOf } from '#rules';
+import { NO_SITE_NAME, shareEarlyAndOvertime, totalsOf, VAGUE_FIX_OVER_M } from '#rules';
 
 import { calendarOf } from '../queries/calendars.js';
 import { readTeamDays } from '../queries/teamDays.js';
-import { column } from './columns.js';
+import { column, decimalColumn, totalRowOf } from './columns.js';
+import { earlierChangeParts } from './earlierChanges.js';
 import { readVehicleNames } from './scope.js';
 
 const DURATIONS = ['break', 'worked', 'early', 'overtime'];
+const PAID = DURATIONS.slice(1);
 const durationColumn = (title) => column(title, 'minutes');
-const durationsOf = (part) => DURATIONS.map((name) => part[`${name}Min`]);
+const minutesOf = (part, names) => names.map((name) => part[`${name}Min`]);
 
-const ROWS = {
-  name: 'Attendance',
-  columns: [
-    column('date', 'date'),
-    column('member', 'text'),
-    column('site', 'text'),
-    column('vehicle', 'text'),
-    column('in', 'dateTime'),
-    column('out', 'dateTime'),
-    ...DURATIONS.map(durationColumn),
-    column('punch location', 'position'),
-    column('distance', 'number'),
-  ],
-};
+const COLUMNS = [
+  column('date', 'date'),
+  column('member', 'text'),
+  column('site', 'text'),
+  column('vehicle', 'text'),
+  column('in', 'dateTime'),
+  column('out', 'dateTime'),
+  ...DURATIONS.map(durationColumn),
+  column('punch location', 'position'),
+  column('distance', 'number'),
+];
+const NOTE = column('note', 'text', { width: 60 });
 
 const TOTALS = {
   name: 'Totals',
@@ -32,38 +32,53 @@ const TOTALS = {
     column('days', 'number'),
     ...DURATIONS.map(durationColumn),
     column('of which travel', 'minutes', { width: 16 }),
+    ...PAID.map(decimalColumn),
   ],
 };
 
 // Five decimals are about a metre.
 const positionOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
+const positionWithAccuracyOf = (fix) =>
+  fix.accuracyM > VAGUE_FIX_OVER_M
+    ? `${positionOf(fix)} ±${Math.round(fix.accuracyM)} m`
+    : positionOf(fix);
+
 /** The location and distance of a row: its one fix, or `in; out` for two. */
-function fixCellsOf({ clockInFix, clockOutFix }) {
+function fixCellsOf({ clockInFix, clockOutFix }, describe) {
   const fixes = [clockInFix, clockOutFix].filter(Boolean);
   if (fixes.length === 0) return [null, null];
   const distances = fixes.map(({ distanceM }) => distanceM);
   const isPair = fixes.length === 2 && distances.some((metres) => metres !== null);
-  return [fixes.map(positionOf).join('; '), isPair ? distances.join('; ') : distances[0]];
+  return [fixes.map(describe).join('; '), isPair ? distances.join('; ') : distances[0]];
 }
 
 function totalsRowOf(name, days) {
   const totals = totalsOf(days.flatMap(({ segments }) => segments));
-  return { cells: [name, days.length, ...durationsOf(totals), totals.travelMin] };
+  const minutes = minutesOf(totals, [...DURATIONS, 'travel', ...PAID]);
+  return { cells: [name, days.length, ...minutes] };
 }
 
-function teamRowOf(memberRows) {
-  const sumAt = (at) => memberRows.reduce((sum, { cells }) => sum + cells[at], 0);
-  return { kind: 'total', cells: TOTALS.columns.map((_, at) => (at === 0 ? 'Total' : sumAt(at))) };
-}
-
-/** A row for each segment, by member and then by time; then each member's totals. */
+/**
+ * A row for each segment, by member and then by time; then each member's totals, and what has changed
+ * in earlier periods. `scope.onDays(member, days)` hears of exactly the days that the rows come from.
+ */
 export async function* attendanceParts(db, scope) {
+  const { format, isEverySite } = scope;
   const calendar = calendarOf(scope.org);
   const siteNames = new Map(scope.sites.map(({ id, name }) => [id, name]));
   const vehicleNames = await readVehicleNames(db, scope.org.id);
-  const isWanted = ({ siteId }) => scope.isEverySite || siteNames.has(siteId);
   const clockTime = (instant) => instant && calendar.dateTimeOf(Date.parse(instant));
+  // Programs read a CSV file's positions.
+  const describeFix = format === 'csv' ? positionOf : positionWithAccuracyOf;
+  // A note is about the whole day, so it stays out of one client's file.
+  const withNotes = format === 'xlsx' && isEverySite;
+  const table = { name: 'Attendance', columns: withNotes ? [...COLUMNS, NOTE] : COLUMNS };
+
+  const atChosenSites = (day) => ({
+    ...day,
+    segments: shareEarlyAndOvertime(day.segments).filter(({ siteId }) => siteNames.has(siteId)),
+  });
 
   function rowOf(member, date, segment) {
     const site = siteNames.get(segment.siteId) ?? NO_SITE_NAME;
@@ -75,22 +90,30 @@ export async function* attendanceParts(db, scope) {
         vehicleNames.get(segment.vehicleId) ?? null,
         clockTime(segment.start),
         clockTime(segment.end),
-        ...durationsOf(segment),
-        ...fixCellsOf(segment),
+        ...minutesOf(segment, DURATIONS),
+        ...fixCellsOf(segment, describeFix),
       ],
     };
   }
 
-  yield { table: ROWS, rows: [] };
-  const totals = [];
-  for await (const { member, days: allDays } of readTeamDays(db, scope)) {
-    const days = allDays
-      .map(({ date, segments }) => ({ date, segments: segments.filter(isWanted) }))
-      .filter(({ segments }) => segments.length > 0);
-    if (days.length === 0) continue;
-    totals.push(totalsRowOf(member.name, days));
-    const rows = days.flatMap(({ date, segments }) => segments.map((s) => rowOf(member, date, s)));
-    yield { table: ROWS, rows };
+  function rowsOf(member, { date, segments, note }) {
+    const rows = segments.map((segment) => rowOf(member, date, segment));
+    if (!note) return rows;
+    rows[0] ??= { kind: 'note', cells: [date, member.name] };
+    rows[0].cells[COLUMNS.length] = note;
+    return rows;
   }
-  yield { table: TOTALS, rows: totals.length > 0 ? [...totals, teamRowOf(totals)] : [] };
+
+  yield { table, rows: [] };
+  const totals = [];
+  for await (const { member, days: wholeDays } of readTeamDays(db, { ...scope, withNotes })) {
+    await scope.onDays?.(member, wholeDays);
+    const days = isEverySite ? wholeDays : wholeDays.map(atChosenSites);
+    const worked = days.filter(({ segments }) => segments.length > 0);
+    if (worked.length > 0) totals.push(totalsRowOf(member.name, worked));
+    const rows = days.flatMap((day) => rowsOf(member, day));
+    if (rows.length > 0) yield { table, rows };
+  }
+  yield { table: TOTALS, rows: totals.length > 0 ? [...totals, totalRowOf(totals)] : [] };
+  if (isEverySite && format !== 'csv') yield* earlierChangeParts(db, scope);
 }

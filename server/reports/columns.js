@@ -1,16 +1,44 @@
-import { datesIn } from '#rules';
+import { datesIn, EXPORT_FORMATS, Refusal } from '#rules';
 
 // A report is a sequence of parts, `{table, rows, site?}`, which every writer takes alike.
 //
-// - A table is `{name, columns, frozen?, isSummary?}`. Its first part may have no rows.
+// - A table is `{name, columns, frozen?, isSummary?, isSigned?}`. Its first part may have no rows.
+//   An `isSigned` table gives each site a printed sheet of its own, for its client.
 // - A row is `{cells, fills?, kind?}`, with values and colours in the order of the columns. A row of
-//   `kind` 'total' or 'bar' only restates the others.
-// - A part with a `site` holds all of that site's rows, whose first cell is its name.
+//   `kind` 'total', 'bar' or 'note' has no minutes of its own.
+// - The parts of one `site` follow each other, and their rows' first cell is its name.
 
 /** Widths in characters, by type. Days are of type 'minutes', or 'bar': a colour and no value. */
-const WIDTHS = { text: 30, date: 14, dateTime: 20, minutes: 11, number: 13, position: 46 };
+const WIDTHS = {
+  text: 30,
+  date: 14,
+  dateTime: 20,
+  minutes: 11,
+  decimal: 17,
+  number: 13,
+  position: 46,
+};
 
 export const column = (title, type, rest) => ({ title, type, width: WIDTHS[type], ...rest });
 
 export const dayColumns = (range, type) =>
   datesIn(range).map((date) => column(date, type, { isDay: true, width: 8 }));
+
+/** Its cells hold minutes, so that a total is rounded once. The writers show them as hours. */
+export const decimalColumn = (title) => column(`${title} (hours)`, 'decimal');
+
+/** A last row that adds up the `rows`, whose first `labelCount` cells are words. */
+export function totalRowOf(rows, labelCount = 1) {
+  const sumAt = (at) => rows.reduce((sum, { cells }) => sum + cells[at], 0);
+  const cellAt = (_, at) => (at < labelCount ? null : sumAt(at));
+  return { kind: 'total', cells: rows[0].cells.map(cellAt).with(0, 'Total') };
+}
+
+export function refuseIfTooLarge(format, cellCount) {
+  const { title, maxCells } = EXPORT_FORMATS[format];
+  if (cellCount <= maxCells) return;
+  throw new Refusal(
+    'too_large',
+    `That is more than the ${maxCells.toLocaleString('en')} cells that one ${title} file holds. Choose fewer dates, members or sites.`,
+  );
+}

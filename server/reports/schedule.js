@@ -57,7 +57,7 @@ export async function* scheduleParts(db, scope) {
 
   const shown = (await listItems(db, scope.org.id)).filter((item) => showsIn(item, scope));
   for (const group of chartGroupsOf(scope.sites, shown)) {
-    const site = { name: group.site.name, color: colorOfSite(group.site) };
+    const site = { id: group.site.id, name: group.site.name, color: colorOfSite(group.site) };
     yield { table, site, rows: group.items.flatMap((item) => rowsOf(site, item, scope)) };
   }
 }

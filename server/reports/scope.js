@@ -1,4 +1,4 @@
-import { foldForSearch } from '#rules';
+import { foldForSearch, siteDirectoryOf } from '#rules';
 
 import { readRange } from '../input/ranges.js';
 import { notFound } from '../input/refusals.js';
@@ -29,6 +29,7 @@ function chosen(things, ids, noun) {
   return found;
 }
 
+const isUnmerged = ({ mergedIntoId }) => !mergedIntoId;
 const ownName = ({ name }) => name;
 
 /**
@@ -40,14 +41,18 @@ export async function readScope(db, orgId, { periodStart, periodEnd, memberIds, 
   const members = withDistinctNames(
     await listMembers(db, orgId),
     ({ displayName }) => displayName,
-    ({ email }) => email,
+    // A deleted account has no address.
+    ({ email, joinedAt }) => email ?? `joined ${joinedAt.slice(0, 10)}`,
   );
-  const sites = withDistinctNames(await listSites(db, orgId), ownName, (site) => site.address);
+  const stored = await listSites(db, orgId);
+  const sites = withDistinctNames(stored.filter(isUnmerged), ownName, (site) => site.address);
+  const { find } = siteDirectoryOf(stored);
+  const survivorIds = siteIds?.map((id) => find(id)?.id ?? id);
   return {
     ...range,
     org: await readOrg(db, orgId),
     members: chosen(members, memberIds, 'member'),
-    sites: chosen(sites, siteIds, 'site'),
+    sites: chosen(sites, survivorIds, 'site'),
     isEverySite: !siteIds?.length,
   };
 }

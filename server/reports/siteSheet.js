@@ -1,63 +1,84 @@
 import { colorOfSite, daysBetween, NO_SITE_NAME, personDaysOf } from '#rules';
 
 import { readTeamDays } from '../queries/teamDays.js';
-import { column, dayColumns } from './columns.js';
+import { column, dayColumns, decimalColumn, refuseIfTooLarge } from './columns.js';
 import { tintOf } from './writers/look.js';
 
 const SUMS = [
   column('on site', 'minutes'),
   column('travel', 'minutes'),
   column('person-days', 'number'),
+  decimalColumn('on site'),
+  decimalColumn('travel'),
 ];
+const ROWS_PER_PART = 100;
 
-/** A Map from site id to a Map from member to figures: on-site minutes for each date, then SUMS. */
-async function readFigures(db, scope, dayCount) {
-  const bySite = new Map();
+/** A Map from each of `siteIds` to a Map from member to their visits, `[day, onSiteMin, travelMin]`. */
+async function readVisits(db, scope, { siteIds, columnCount }) {
+  const bySite = new Map(siteIds.map((id) => [id, new Map()]));
+  let rowCount = 0;
   for await (const { member, days } of readTeamDays(db, { ...scope, sitesOnly: true })) {
     for (const { date, sites } of days) {
-      for (const minutes of sites) {
-        if (!bySite.has(minutes.siteId)) bySite.set(minutes.siteId, new Map());
-        const byMember = bySite.get(minutes.siteId);
-        if (!byMember.has(member)) byMember.set(member, new Uint32Array(dayCount + SUMS.length));
-        const figures = byMember.get(member);
-        figures[daysBetween(scope.from, date)] = minutes.onSiteMin;
-        figures[dayCount] += minutes.onSiteMin;
-        figures[dayCount + 1] += minutes.travelMin;
-        figures[dayCount + 2] += personDaysOf(minutes);
+      for (const { siteId, onSiteMin, travelMin } of sites) {
+        const byMember = bySite.get(siteId);
+        if (!byMember) continue;
+        if (!byMember.has(member)) {
+          refuseIfTooLarge(scope.format, ++rowCount * columnCount);
+          byMember.set(member, []);
+        }
+        byMember.get(member).push([daysBetween(scope.from, date), onSiteMin, travelMin]);
       }
     }
   }
   return bySite;
 }
 
-function rowsOf(site, byMember, dayCount) {
+/** On-site minutes for each date, or null for none; then SUMS. */
+function figuresOf(visits, dayCount) {
+  const byDay = new Array(dayCount).fill(null);
+  let [onSite, travel, personDays] = [0, 0, 0];
+  for (const [day, onSiteMin, travelMin] of visits) {
+    if (onSiteMin > 0) byDay[day] += onSiteMin;
+    onSite += onSiteMin;
+    travel += travelMin;
+    personDays += personDaysOf({ onSiteMin });
+  }
+  return [...byDay, onSite, travel, personDays, onSite, travel];
+}
+
+function* slicesOfRows(site, byMember, dayCount) {
   const tint = tintOf(site.color);
-  const totals = new Array(dayCount + SUMS.length).fill(0);
-  const blankIfIdle = (figure, at) => (at < dayCount && figure === 0 ? null : figure);
-  const rows = [...byMember].map(([member, figures]) => {
-    figures.forEach((figure, at) => (totals[at] += figure));
-    const cells = Array.from(figures, blankIfIdle);
-    return {
-      cells: [site.name, member.name, ...cells],
-      fills: [site.color, null, ...cells.slice(0, dayCount).map((minutes) => minutes && tint)],
-    };
-  });
-  const totalCells = [site.name, 'Total', ...totals.map(blankIfIdle)];
-  return [...rows, { kind: 'total', cells: totalCells, fills: [site.color] }];
+  const members = [...byMember];
+  while (members.length > 0) {
+    yield members.splice(0, ROWS_PER_PART).map(([member, visits]) => {
+      const figures = figuresOf(visits, dayCount);
+      const tints = figures.slice(0, dayCount).map((minutes) => minutes && tint);
+      return { cells: [site.name, member.name, ...figures], fills: [site.color, null, ...tints] };
+    });
+  }
+  const totals = figuresOf([...byMember.values()].flat(), dayCount);
+  yield [{ kind: 'total', cells: [site.name, 'Total', ...totals], fills: [site.color] }];
 }
 
 /** For each site with any time, in its colour: members by dates, and the site's totals. */
 export async function* siteSheetParts(db, scope) {
   const days = dayColumns(scope, 'minutes');
   const columns = [column('site', 'text'), column('member', 'text'), ...days, ...SUMS];
-  const table = { name: 'Site attendance', columns, frozen: 2 };
+  const table = { name: 'Site attendance', columns, frozen: 2, isSigned: true };
   yield { table, rows: [] };
 
-  const bySite = await readFigures(db, scope, days.length);
-  for (const stored of scope.isEverySite ? [...scope.sites, null] : scope.sites) {
+  const sites = scope.isEverySite ? [...scope.sites, null] : scope.sites;
+  const siteIds = sites.map((stored) => stored?.id ?? null);
+  const bySite = await readVisits(db, scope, { siteIds, columnCount: columns.length });
+  for (const stored of sites) {
     const byMember = bySite.get(stored?.id ?? null);
-    if (!byMember) continue;
-    const site = { name: stored?.name ?? NO_SITE_NAME, color: colorOfSite(stored) };
-    yield { table, site, rows: rowsOf(site, byMember, days.length) };
+    if (byMember.size === 0) continue;
+    const site = {
+      id: stored?.id ?? null,
+      name: stored?.name ?? NO_SITE_NAME,
+      address: stored?.address,
+      color: colorOfSite(stored),
+    };
+    for (const rows of slicesOfRows(site, byMember, days.length)) yield { table, site, rows };
   }
 }

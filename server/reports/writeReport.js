@@ -7,6 +7,7 @@ import { CHART_LEGEND, EXPORT_TYPES } from '#rules';
 
 import { calendarOf } from '../queries/calendars.js';
 import { attendanceParts } from './attendance.js';
+import { refuseIfTooLarge } from './columns.js';
 import { scheduleParts } from './schedule.js';
 import { siteSheetParts } from './siteSheet.js';
 
@@ -20,8 +21,11 @@ const WORKER = new URL('./writers/worker.js', import.meta.url);
 // Each batch costs a round trip between the threads.
 const BATCH_LENGTH = 200_000;
 
-const headingOf = ({ type, org, from, to, now }) => ({
+const placeOf = ({ name, address }) => [name, address].filter(Boolean).join(', ');
+
+const headingOf = ({ type, org, from, to, now, sites, isEverySite }) => ({
   title: `${EXPORT_TYPES[type].title}, ${from} to ${to}`,
+  places: isEverySite ? [] : sites.map(placeOf),
   subtitle: `${org.name} · as of ${calendarOf(org).dateTimeOf(now)} (${org.timeZone})`,
   legend: REPORTS[type].legend,
 });
@@ -36,8 +40,10 @@ export async function writeReport(db, scope, { path, onRows, signal }) {
   worker.on('error', (error) => worker.stdin.destroy(error));
 
   async function* lines() {
-    let batch = '';
+    let [batch, cellCount] = ['', 0];
     for await (const part of REPORTS[scope.type].partsOf(db, scope)) {
+      cellCount += part.rows.length * part.table.columns.length;
+      refuseIfTooLarge(scope.format, cellCount);
       if (!part.table.isSummary) onRows(part.rows.filter(({ kind }) => !kind).length);
       batch += `${JSON.stringify(part)}\n`;
       await nextTurn();

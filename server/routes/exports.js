@@ -1,10 +1,12 @@
 import { EXPORT_FORMATS, EXPORT_TYPES } from '#rules';
 
-import { listUnsettledDays } from '../services/exports/checks.js';
+import { checkBeforePayroll, listEarlierExports } from '../services/exports/checks.js';
 import { createExports } from '../services/exports/exports.js';
-import { forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
+import { boolean, forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
 
 const SOME_IDS = nullable(list(uuid, 10_000));
+
+const RANGE = { querystring: object({ from: text, to: text }) };
 
 const REQUEST = object(
   {
@@ -13,7 +15,7 @@ const REQUEST = object(
     periodStart: text,
     periodEnd: text,
   },
-  { memberIds: SOME_IDS, siteIds: SOME_IDS },
+  { id: uuid, memberIds: SOME_IDS, siteIds: SOME_IDS, settle: boolean },
 );
 
 export function exportRoutes(app, context) {
@@ -25,12 +27,12 @@ export function exportRoutes(app, context) {
     exports.create(caller.membership, body),
   );
 
-  app.get(
-    '/exports/checks',
-    forAdmins({ querystring: object({ from: text, to: text }) }),
-    async ({ caller, query }) => ({
-      days: await listUnsettledDays(context, caller.membership.orgId, query),
-    }),
+  app.get('/exports/recorded', forAdmins(RANGE), async ({ caller, query }) => ({
+    exported: await listEarlierExports(context, caller.membership.orgId, query),
+  }));
+
+  app.get('/exports/checks', forAdmins(RANGE), ({ caller, query }) =>
+    checkBeforePayroll(context, caller.membership.orgId, query),
   );
 
   app.get('/exports/:id', forAdmins({ params: idParams }), ({ caller, params }) =>

@@ -1,15 +1,17 @@
 import { readBoard } from '../services/days/board.js';
-import { timeBySite } from '../services/days/siteTime.js';
+import { timeByMember, timeBySite } from '../services/days/teamTime.js';
 import { forAdmins, object, text } from './schemas.js';
+
+const RANGE = { querystring: object({ from: text, to: text }) };
 
 export function teamRoutes(app, context) {
   app.get('/team/status', forAdmins(), ({ caller }) => readBoard(context, caller.membership.orgId));
 
-  app.get(
-    '/team/site-time',
-    forAdmins({ querystring: object({ from: text, to: text }) }),
-    async ({ caller, query }) => ({
-      sites: await timeBySite(context, caller.membership.orgId, query),
-    }),
+  app.get('/team/site-time', forAdmins(RANGE), ({ caller, query }) =>
+    timeBySite(context, caller.membership.orgId, query),
+  );
+
+  app.get('/team/member-time', forAdmins(RANGE), ({ caller, query }) =>
+    timeByMember(context, caller.membership.orgId, query),
   );
 }

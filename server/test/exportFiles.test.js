@@ -89,7 +89,7 @@ test('in Excel, dates and durations are real values, and 22 days total 209 hours
   await work(admin, 1);
   const workbook = await exportWorkbook(admin, 'attendance');
   const [rows, totals] = workbook.worksheets;
-  assert.equal(rows.getRow(1).values.slice(1).join(), HEADER);
+  assert.equal(rows.getRow(1).values.slice(1).join(), `${HEADER},note`);
   assert.deepEqual(rows.getCell('A3').value, new Date('2026-03-01'));
   assert.deepEqual(rows.getCell('E3').value, new Date(at(1, '07:30')));
   assert.equal(minutesIn(rows.getCell('H3')), 570);

@@ -23,6 +23,12 @@ export async function up(db) {
     .addPrimaryKeyConstraint('recordedMonths_key', ['memberId', 'month'])
     .execute();
 
+  await db.schema
+    .alterTable('exports')
+    .addColumn('recorded', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
+  await db.schema.alterTable('exports').addColumn('failure', 'text').execute();
+
   // The member's latest recorded date, so that a punch on a later one need not look anything up.
   await db.schema.alterTable('members').addColumn('recordedThrough', 'text').execute();
 }

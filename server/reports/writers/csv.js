@@ -15,7 +15,7 @@ async function* linesOf(parts) {
   let hasHeader = false;
   for await (const { table, rows } of parts) {
     if (table.isSummary) continue;
-    const columns = table.columns.filter(({ type }) => type !== 'bar');
+    const columns = table.columns.filter(({ type }) => type !== 'bar' && type !== 'decimal');
     if (!hasHeader) yield BOM + stringify([columns.map(({ title }) => title)], OPTIONS);
     hasHeader = true;
     const records = rows

@@ -2,38 +2,15 @@ import { pipeline } from 'node:stream/promises';
 
 import moment from 'moment';
 
-import { DAYS_PER_PAGE, HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL, WHITE } from './look.js';
+import { DAYS_PER_PAGE, decimalHoursOf, inkOn } from './look.js';
+import { STYLE } from './pageStyle.js';
 
 // This writes a print-ready page. The app turns it into the PDF, with the fonts of the phone.
 
-const STYLE = `
-@page { size: A4 landscape; margin: 10mm }
-* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { margin: 0; color: ${INK}; font: 8pt/1.3 -apple-system, Roboto, Arial, sans-serif; -webkit-text-size-adjust: none }
-h1 { margin: 0; font-size: 15pt }
-h2 { margin: 5mm 0 0; font-size: 11pt; break-after: avoid }
-p { margin: 1mm 0 0 }
-.key { display: inline-block; margin-right: 1.5mm; padding: .5mm 2.5mm; border-radius: 1mm }
-table { width: 100%; margin-top: 3mm; border-collapse: collapse }
-tr, .pair { break-inside: avoid }
-th, td { padding: .9mm 1.3mm; text-align: left; vertical-align: top; white-space: nowrap }
-th { background: ${HEADER_FILL}; color: ${WHITE}; white-space: normal }
-td { border-bottom: .5pt solid ${RULE_COLOR} }
-.site { font-size: 10pt; overflow-wrap: anywhere }
-td.text { min-width: 19mm; white-space: normal; overflow-wrap: anywhere }
-td.position { white-space: pre }
-.minutes, .number { text-align: right }
-.days { font-size: 6.5pt }
-.days td:first-child { width: 42mm }
-.days th, .days td { padding: .9mm .7mm }
-.days .day { width: 6.3mm; padding: .9mm .2mm; text-align: center; border-left: .5pt solid ${RULE_COLOR} }
-.days .day.bar { width: 4.4mm }
-.total td { background: ${TOTAL_FILL}; font-weight: 700 }
-.pair tr:first-child td { border-bottom: 0 }
-.days .pair td.day { background-clip: content-box; padding: 1mm 0 0 }
-.days .thin td { height: 2mm; padding: 0 }
-.days .thin td.day { height: 2.6mm; padding: .5mm 0 .8mm }
-`;
+// Fewer than on a chart, so that a client can read each day's figures.
+const DAYS_PER_SIGNED_TABLE = 16;
+const SIGNING =
+  '<div class="signing"><span>Name</span><span>Date</span><span>Signature</span></div>';
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const escaped = (value) => String(value).replace(/[&<>"]/g, (sign) => ENTITIES[sign]);
@@ -45,6 +22,7 @@ const hoursAndMinutes = (minutes) =>
 function textOf(value, type) {
   if (value === null || value === undefined) return '';
   if (type === 'minutes') return hoursAndMinutes(value);
+  if (type === 'decimal') return decimalHoursOf(value).toFixed(2);
   return escaped(type === 'position' ? value.replace('; ', ';\n') : value);
 }
 
@@ -89,54 +67,90 @@ function columnRuns(table) {
   const days = columns.filter(({ isDay }) => isDay);
   const leading = columns.filter(({ at }) => at < days[0].at);
   const runs = [];
-  while (days.length > 0) runs.push([...leading, ...days.splice(0, DAYS_PER_PAGE)]);
+  const runLength = table.isSigned ? DAYS_PER_SIGNED_TABLE : DAYS_PER_PAGE;
+  while (days.length > 0) runs.push([...leading, ...days.splice(0, runLength)]);
   const lastDay = runs.at(-1).at(-1);
   runs.at(-1).push(...columns.filter(({ at }) => at > lastDay.at));
   return runs;
 }
 
 /** A run of dates with no bar in it would be a table of nothing. */
-function* siteTables({ table, site, rows }) {
-  const isDrawn = ({ at, type }) => type !== 'bar' || rows.some(({ fills }) => fills[at]);
+function* chartTables({ table, site, rows }) {
   for (const columns of columnRuns(table)) {
-    if (!columns.filter(({ isDay }) => isDay).some(isDrawn)) continue;
+    if (!columns.some(({ at, isDay }) => isDay && rows.some(({ fills }) => fills[at]))) continue;
     yield `${tableOpening(columns, site)}${rowsHtml(columns, rows)}</table>`;
   }
 }
 
-function pageOpening({ title, subtitle, legend = [] }) {
-  const keys = legend.map((key) => `<span class="key"${painted(key.color)}>${key.title}</span>`);
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escaped(title)}</title><style>${STYLE}</style></head>
-<body><h1>${escaped(title)}</h1><p>${escaped(subtitle)}</p><p>${keys.join('')}</p>\n`;
+const titleHtml = ({ title, subtitle }) => `<h1>${escaped(title)}</h1><p>${escaped(subtitle)}</p>`;
+
+/** One client's pages, which name no other site. Each table has those with time in its columns. */
+function* signedSheet({ table, site, rows }, heading) {
+  yield `<section class="sheet">${titleHtml(heading)}`;
+  yield `<h2${painted(site.color)}><bdi>${escaped(site.name)}</bdi></h2>`;
+  if (site.address) yield `<p>${escaped(site.address)}</p>`;
+  for (const columns of columnRuns(table)) {
+    const hasTime = ({ cells }) => columns.slice(1).some(({ at }) => cells[at]);
+    const shown = rows.filter(hasTime);
+    if (shown.length > 0) yield `${tableOpening(columns, site)}${rowsHtml(columns, shown)}</table>`;
+  }
+  yield `${SIGNING}</section>\n`;
 }
 
-async function* pageOf(parts, heading) {
-  yield pageOpening(heading);
-  let [firstTable, openTable, isEmpty] = [null, null, true];
+function headingHtml({ legend = [], places, ...heading }) {
+  const keys = legend.map((key) => `<span class="key"${painted(key.color)}>${key.title}</span>`);
+  const lines = [...places.map(escaped), keys.join('')].map((line) => `<p>${line}</p>`);
+  return `${titleHtml(heading)}${lines.join('')}\n`;
+}
+
+/** Joins the parts of each site, since its dates are printed in runs. */
+async function* wholeSites(parts) {
+  let held = null;
   for await (const part of parts) {
+    if (held?.site && held.site.id === part.site?.id) {
+      held.rows.push(...part.rows);
+      continue;
+    }
+    if (held) yield held;
+    held = part;
+  }
+  yield held;
+}
+
+function noRecordsHtml(table) {
+  const columns = table.columns.some(({ isDay }) => isDay) ? columnRuns(table)[0] : table.columns;
+  return `${tableOpening(columns)}</table><h2>No records</h2>`;
+}
+
+async function* bodyOf(parts, heading) {
+  let [mainTable, openTable, hasBegun] = [null, null, false];
+  for await (const part of wholeSites(parts)) {
     const { table, site, rows } = part;
-    firstTable ??= table;
+    mainTable ??= table;
     if (rows.length === 0) continue;
-    isEmpty = false;
+    if (!hasBegun && !table.isSigned) yield headingHtml(heading);
+    if (!hasBegun && table.isSummary) yield noRecordsHtml(mainTable);
+    hasBegun = true;
     if (site) {
-      yield* siteTables(part);
+      yield* table.isSigned ? signedSheet(part, heading) : chartTables(part);
       continue;
     }
     const columns = placedColumns(table);
     if (openTable !== table.name) {
-      if (openTable) yield `</table><h2>${table.name}</h2>`;
+      if (openTable) yield '</table>';
+      if (table.isSummary) yield `<h2>${table.name}</h2>`;
       yield tableOpening(columns);
       openTable = table.name;
     }
     yield rowsHtml(columns, rows);
   }
   if (openTable) yield '</table>';
-  if (isEmpty) {
-    const columns = firstTable.columns.some(({ isDay }) => isDay)
-      ? columnRuns(firstTable)[0]
-      : firstTable.columns;
-    yield `${tableOpening(columns)}</table><h2>No records</h2>`;
-  }
+  if (!hasBegun) yield headingHtml(heading) + noRecordsHtml(mainTable);
+}
+
+async function* pageOf(parts, heading) {
+  yield `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escaped(heading.title)}</title><style>${STYLE}</style></head>\n<body>`;
+  yield* bodyOf(parts, heading);
   yield '</body></html>\n';
 }
 

@@ -6,7 +6,15 @@ import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 
 // Not all of the rules, whose time zones would slow the start of every thread.
 import { DAY, MINUTE } from '../../../rules/limits.js';
-import { DAYS_PER_PAGE, HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL } from './look.js';
+import {
+  DAYS_PER_PAGE,
+  decimalHoursOf,
+  HEADER_FILL,
+  INK,
+  inkOn,
+  RULE_COLOR,
+  TOTAL_FILL,
+} from './look.js';
 
 // Excel counts days from 1899-12-30, and has no zones: times are as on the team's clock.
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -29,12 +37,14 @@ const TYPES = {
   },
   // The brackets keep hours from rolling over into days.
   minutes: { valueOf: (minutes) => (minutes * MINUTE) / DAY, numFmt: '[h]:mm', side: 'right' },
+  decimal: { valueOf: decimalHoursOf, numFmt: '0.00', side: 'right' },
   bar: {},
   dayHeader: { valueOf: serialOf, numFmt: 'mmm d', side: 'center' },
 };
 
 const A4 = 9;
 const LINE_HEIGHT = 15;
+const MAX_ROW_HEIGHT = 409;
 const BAR_ROW_HEIGHT = 6;
 const argb = (color) => ({ argb: `FF${color.slice(1).toUpperCase()}` });
 const RULE = { style: 'thin', color: argb(RULE_COLOR) };
@@ -65,7 +75,10 @@ function styleOf(type, fill, kind) {
 
 // East Asian letters are twice as wide, and wrapping at words wastes some of each line.
 const linesFor = (text, width) =>
-  Math.ceil((text.replace(/[\u1100-\uffff]/g, '  ').length * 1.15) / width);
+  text
+    .replace(/[\u1100-\uffff]/g, '  ')
+    .split('\n')
+    .reduce((lines, { length }) => lines + Math.max(1, Math.ceil((length * 1.15) / width)), 0);
 
 /** LibreOffice does not fit the rows of an exceljs file to their wrapped names, so this does. */
 function heightOf(columns, { cells, kind }) {
@@ -75,7 +88,7 @@ function heightOf(columns, { cells, kind }) {
       type === 'text' && cells[at] ? Math.max(most, linesFor(cells[at], width)) : most,
     1,
   );
-  return lines > 1 ? lines * LINE_HEIGHT : undefined;
+  return lines > 1 ? Math.min(lines * LINE_HEIGHT, MAX_ROW_HEIGHT) : undefined;
 }
 
 function addRow(sheet, columns, { cells, fills, kind }) {

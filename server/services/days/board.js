@@ -1,4 +1,12 @@
-import { firstDateAffectedBy, FLAGS, foldForSearch, isOnTheClock, statusAt } from '#rules';
+import {
+  firstDateAffectedBy,
+  FLAGS,
+  foldForSearch,
+  isOnTheClock,
+  minutesBetween,
+  statusAt,
+  toInstant,
+} from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
 import { instantOrNull } from '../../db/rows.js';
@@ -14,7 +22,7 @@ const selectMembers = preparedQuery((db, { orgId }) =>
 );
 
 const selectRecentlyFlagged = preparedQuery((db, terms) =>
-  flaggedDays(db, terms).select(['memberId', 'date', 'causes']).where('date', '>=', terms.from),
+  flaggedDays(db, terms).select(['memberId', 'date']).where('date', '>=', terms.from),
 );
 
 const selectEmails = (db, memberIds) =>
@@ -23,6 +31,7 @@ const selectEmails = (db, memberIds) =>
     .innerJoin('users', 'users.id', 'members.userId')
     .select(['members.id', 'email'])
     .where('members.id', 'in', memberIds)
+    .where('users.deletedAt', 'is', null)
     .execute();
 
 async function addEmailsToNamesakes(db, rows) {
@@ -50,6 +59,15 @@ function flagsOf({ date, overdueSince }, flagged = [], now, today) {
   return FLAGS.filter((flag) => flags.includes(flag));
 }
 
+/** The minutes of the day that the member is in, so far, and the time out if they are done. */
+function timeOf({ status }, standing, now) {
+  if (status === 'not_started') return { workedMin: 0, clockOutAt: null };
+  const { workedMin, lastPunchAt } = standing;
+  if (status === 'done') return { workedMin, clockOutAt: toInstant(lastPunchAt) };
+  const running = status === 'on_break' ? 0 : Math.max(0, minutesBetween(lastPunchAt, now));
+  return { workedMin: workedMin + running, clockOutAt: null };
+}
+
 /** Active members, and deactivated ones who are still on the clock. */
 export async function readBoard({ db, clock }, orgId) {
   const now = clock();
@@ -63,9 +81,11 @@ export async function readBoard({ db, clock }, orgId) {
 
   const members = [];
   for (const row of await selectMembers(db, { orgId })) {
-    const current = statusAt(JSON.parse(row.standing), now, today);
+    const standing = JSON.parse(row.standing);
+    const current = statusAt(standing, now, today);
     const { status, date, siteId, clockInAt, overdueSince } = current;
     if (!row.active && !isOnTheClock(current)) continue;
+    const { workedMin, clockOutAt } = timeOf(current, standing, now);
     members.push({
       memberId: row.id,
       displayName: row.displayName,
@@ -74,6 +94,8 @@ export async function readBoard({ db, clock }, orgId) {
       date,
       siteId,
       clockInAt,
+      clockOutAt,
+      workedMin,
       overdueSince,
       lastSeenAt: instantOrNull(row.lastSeenAt),
       flags: flagsOf(current, flaggedByMember.get(row.id), now, today),

@@ -1,113 +1,117 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as wait } from 'node:timers/promises';
 
-import { DAY, EXPORT_FORMATS, exportNameOf, HOUR, Refusal, toInstant } from '#rules';
+import { EXPORT_FORMATS, exportNameOf, HOUR, Refusal, refuseInput } from '#rules';
 
 import { createExportFiles } from '../../gateways/exportFiles.js';
 import { notFound } from '../../input/refusals.js';
 import { readScope } from '../../reports/scope.js';
-import { writeReport } from '../../reports/writeReport.js';
+import { refuseIfDiskIsLow } from '../common/diskRoom.js';
+import { BEAT_EVERY, createJobs } from './jobs.js';
+import { createTeamQueue } from './queue.js';
+import { storeFigures } from './recording.js';
+import { failureOf, isForPayroll, writeJobFile } from './runJob.js';
 
-const KEPT_FOR = 7 * DAY;
 const SWEEP_EVERY = HOUR;
+const RESUME_EVERY = 15_000;
 // Most jobs finish within this, and are answered as done. The app asks again about the others.
 const ANSWER_WITHIN = 5000;
-// A job says that it is alive as it runs. One that has fallen silent lost its process.
-const BEAT_EVERY = 1000;
-const DEAD_AFTER = 15_000;
 
-function toJob({ aliveAt, ...row }, now) {
-  const state = row.state === 'running' && now - aliveAt > DEAD_AFTER ? 'failed' : row.state;
-  const filePath = state === 'done' ? `/exports/${row.id}/file` : null;
-  return { ...row, state, filePath, createdAt: toInstant(row.createdAt) };
-}
-
-/** The export jobs of one server. They run one at a time, which bounds their memory. */
-export function createExports({ db, clock, dataDir, logger }) {
-  const files = createExportFiles(dataDir);
+/** The export jobs of one server. */
+export function createExports(serverContext) {
+  const files = createExportFiles(serverContext.dataDir);
+  const context = { ...serverContext, files };
+  const { db, clock, logger } = context;
+  const jobs = createJobs(context);
+  const queue = createTeamQueue();
   const stopping = new AbortController();
-  let queue = Promise.resolve();
-  let sweeper;
+  const underWay = new Set();
+  const timers = [];
 
   const logFailure = (what) => (error) => logger.error({ stack: error.stack }, what);
+  const note = (id, values) =>
+    jobs.update(id, values).catch(logFailure('Could not note how an export is going'));
 
-  const update = (id, values) =>
-    db
-      .updateTable('exports')
-      .set({ ...values, aliveAt: clock() })
-      .where((eb) => eb.and({ id, state: 'running' }))
-      .execute()
-      .catch(logFailure('Could not note how an export is going'));
+  function track(work) {
+    underWay.add(work);
+    return work.finally(() => underWay.delete(work));
+  }
 
-  async function read(orgId, id) {
-    const row = await db
-      .selectFrom('exports')
-      .selectAll()
-      .where((eb) => eb.and({ id, orgId }))
-      .where('createdAt', '>', clock() - KEPT_FOR)
-      .executeTakeFirst();
-    if (!row) throw notFound('export');
-    return toJob(row, clock());
+  /** Says that a job is alive, and how far it is, until the function that this gives is called. */
+  function keepAlive(id, progress) {
+    const heart = setInterval(() => note(id, progress), BEAT_EVERY);
+    return () => clearInterval(heart);
+  }
+
+  /** After a failure the job stays running, and is taken up again once it has fallen silent. */
+  async function finishRecording(job) {
+    try {
+      await storeFigures(context, job);
+      await jobs.update(job.id, { state: 'done' });
+      await files.removeFigures(job.id);
+    } catch (error) {
+      logFailure('Could not record an export')(error);
+    }
+  }
+
+  async function run(job, request, progress) {
+    try {
+      const signal = stopping.signal;
+      if (await writeJobFile(context, job, { request, progress, signal }))
+        await finishRecording(job);
+      else await jobs.update(job.id, { ...progress, state: 'done' });
+    } catch (error) {
+      if (!(error instanceof Refusal)) logFailure('An export failed')(error);
+      if (await jobs.fail(job.id, failureOf(error))) await files.remove(job.id);
+    }
+  }
+
+  async function resume() {
+    for (const job of await jobs.claimAbandoned()) {
+      await finishRecording(job).finally(keepAlive(job.id, {}));
+    }
   }
 
   /** Files are listed before jobs, so that a job which starts meanwhile keeps its file. */
-  async function clearOld() {
+  async function sweep() {
     const fileIds = await files.listIds();
-    await db
-      .deleteFrom('exports')
-      .where('createdAt', '<=', clock() - KEPT_FOR)
-      .execute();
-    const kept = await db.selectFrom('exports').select('id').execute();
-    const keptIds = new Set(kept.map(({ id }) => id));
+    const keptIds = await jobs.forgetOld();
     await Promise.all(fileIds.filter((id) => !keptIds.has(id)).map(files.remove));
   }
-  const sweep = () => clearOld().catch(logFailure('Could not clear old exports'));
 
-  function enqueue(job, request) {
-    let rowCount = 0;
-    const heart = setInterval(() => update(job.id, { rowCount }), BEAT_EVERY);
-
-    async function run() {
-      try {
-        stopping.signal.throwIfAborted();
-        const scope = await readScope(db, job.orgId, request);
-        await writeReport(
-          db,
-          { ...job, ...scope, now: clock() },
-          {
-            path: await files.pathToWrite(job.id),
-            onRows: (count) => (rowCount += count),
-            signal: stopping.signal,
-          },
-        );
-        await update(job.id, { state: 'done', rowCount });
-      } catch (error) {
-        logFailure('An export failed')(error);
-        await files.remove(job.id).catch(logFailure('Could not remove a failed export'));
-        await update(job.id, { state: 'failed' });
-      }
-      clearInterval(heart);
+  /** Refuses a bad request, or stores the job and gives the function that runs it. */
+  async function prepare(job, request) {
+    await refuseIfDiskIsLow(context);
+    // The job reads its scope afresh, since it may wait for its turn.
+    const { org } = await readScope(db, job.orgId, request);
+    if (request.settle && !isForPayroll(request, org, clock())) {
+      refuseInput('Only attendance of all sites, up to today, can replace an earlier file.');
     }
-    queue = queue.then(run);
-    return queue;
+    if (!(await jobs.add(job))) {
+      if (await jobs.find(job.orgId, job.id)) return () => {};
+      throw new Refusal('id_taken', 'That id is already in use.');
+    }
+    const progress = { rowCount: 0 };
+    const stopBeating = keepAlive(job.id, progress);
+    return () =>
+      run(job, request, progress).catch(logFailure('Could not end an export')).finally(stopBeating);
   }
 
-  async function create({ id: createdBy, orgId }, body) {
-    // Refuses a bad request now. The job reads its scope afresh, since it may wait for its turn.
-    await readScope(db, orgId, body);
-    const { type, format, periodStart, periodEnd } = body;
-    const job = { id: randomUUID(), orgId, type, format, periodStart, periodEnd, createdBy };
-    const now = clock();
-    await db
-      .insertInto('exports')
-      .values({ ...job, state: 'running', rowCount: 0, createdAt: now, aliveAt: now })
-      .execute();
-    await Promise.race([enqueue(job, body), wait(ANSWER_WITHIN, null, { ref: false })]);
-    return read(orgId, job.id);
+  /** Sent again with its `id`, it gives the first job and makes no other. */
+  async function create({ id: createdBy, orgId }, request) {
+    const { id = randomUUID(), type, format, periodStart, periodEnd } = request;
+    const earlier = await jobs.find(orgId, id);
+    if (earlier) return earlier;
+    const job = { id, orgId, type, format, periodStart, periodEnd, createdBy };
+    let prepared;
+    const finished = track(queue.run(orgId, () => (prepared = prepare(job, request))));
+    await Promise.race([finished, wait(ANSWER_WITHIN, null, { ref: false })]);
+    await prepared;
+    return jobs.read(orgId, id);
   }
 
   async function openFile(orgId, id) {
-    const job = await read(orgId, id);
+    const job = await jobs.read(orgId, id);
     if (job.state !== 'done') throw new Refusal('conflict', `That export is ${job.state}.`);
     const file = await files.open(id);
     if (!file) throw notFound('file');
@@ -115,18 +119,24 @@ export function createExports({ db, clock, dataDir, logger }) {
     return { ...file, contentType, name: `${exportNameOf(job)}.${extension}` };
   }
 
+  async function repeat(work, every, what) {
+    const once = () => track(work().catch(logFailure(what)));
+    await once();
+    timers.push(setInterval(once, every).unref());
+  }
+
   return {
     create,
-    read,
+    read: jobs.read,
     openFile,
     async start() {
-      await sweep();
-      sweeper = setInterval(sweep, SWEEP_EVERY).unref();
+      await repeat(resume, RESUME_EVERY, 'Could not take up unfinished exports');
+      await repeat(sweep, SWEEP_EVERY, 'Could not clear old exports');
     },
     async stop() {
-      clearInterval(sweeper);
+      timers.forEach(clearInterval);
       stopping.abort();
-      await queue;
+      await Promise.allSettled(underWay);
     },
   };
 }

@@ -1,0 +1,90 @@
+import { DAY, toInstant } from '#rules';
+
+import { notFound } from '../../input/refusals.js';
+
+const KEPT_FOR = 7 * DAY;
+// A job says that it is alive as it runs. One that has fallen silent lost its process.
+export const BEAT_EVERY = 1000;
+const DEAD_AFTER = 15_000;
+
+/** A job that has decided to record never fails: its file is whole, and another process takes over. */
+function stateOf({ state, recorded, aliveAt }, now) {
+  return state === 'running' && !recorded && now - aliveAt > DEAD_AFTER ? 'failed' : state;
+}
+
+function toJob(row, now) {
+  const { id, orgId, type, format, periodStart, periodEnd, createdBy, rowCount } = row;
+  const state = stateOf(row, now);
+  return {
+    ...{ id, orgId, type, format, periodStart, periodEnd, createdBy, rowCount, state },
+    createdAt: toInstant(row.createdAt),
+    recorded: row.recorded === 1,
+    failure: JSON.parse(row.failure),
+    filePath: state === 'done' ? `/exports/${id}/file` : null,
+  };
+}
+
+/** The rows of `exports`. */
+export function createJobs({ db, clock }) {
+  async function find(orgId, id) {
+    const row = await db
+      .selectFrom('exports')
+      .selectAll()
+      .where((eb) => eb.and({ id, orgId }))
+      .where('createdAt', '>', clock() - KEPT_FOR)
+      .executeTakeFirst();
+    return row && toJob(row, clock());
+  }
+
+  return {
+    find,
+    async read(orgId, id) {
+      const job = await find(orgId, id);
+      if (!job) throw notFound('export');
+      return job;
+    },
+    /** False if the id is taken. */
+    async add(job) {
+      const now = clock();
+      const { numInsertedOrUpdatedRows } = await db
+        .insertInto('exports')
+        .values({ ...job, state: 'running', rowCount: 0, createdAt: now, aliveAt: now })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      return numInsertedOrUpdatedRows > 0;
+    },
+    update: (id, values) =>
+      db
+        .updateTable('exports')
+        .set({ ...values, aliveAt: clock() })
+        .where((eb) => eb.and({ id, state: 'running' }))
+        .execute(),
+    /** False if it has decided to record after all, as when only the answer to that commit was lost. */
+    async fail(id, failure) {
+      const { numUpdatedRows } = await db
+        .updateTable('exports')
+        .set({ state: 'failed', failure })
+        .where((eb) => eb.and({ id, state: 'running', recorded: 0 }))
+        .executeTakeFirst();
+      return numUpdatedRows > 0;
+    },
+    /** Takes over the jobs whose process died as they recorded. */
+    claimAbandoned: () =>
+      db
+        .updateTable('exports')
+        .set({ aliveAt: clock() })
+        .where((eb) => eb.and({ state: 'running', recorded: 1 }))
+        .where('aliveAt', '<', clock() - DEAD_AFTER)
+        .returning(['id', 'orgId'])
+        .execute(),
+    /** Resolves with the ids of the rest. */
+    async forgetOld() {
+      await db
+        .deleteFrom('exports')
+        .where('createdAt', '<=', clock() - KEPT_FOR)
+        .where((eb) => eb.not(eb.and({ state: 'running', recorded: 1 })))
+        .execute();
+      return new Set((await db.selectFrom('exports').select('id').execute()).map(({ id }) => id));
+    },
+  };
+}
