@@ -4,5 +4,6 @@ export const getTeamStatus = () => client.get('/team/status');
 
 export const getReview = () => client.get('/review');
 
-export const listSiteTime = async (period) =>
-  (await client.get('/team/site-time', { params: period })).sites;
+export const getSiteTime = (period) => client.get('/team/site-time', { params: period });
+
+export const getMemberTime = (period) => client.get('/team/member-time', { params: period });

@@ -8,6 +8,8 @@ const PAGE = {
   width: 842,
   height: 595,
   margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+  // Android would otherwise follow the phone's font scale, and the tables would not fit.
+  textZoom: 100,
 };
 
 /** The app that a file is shared with may read it later, so it stays until the next export. */

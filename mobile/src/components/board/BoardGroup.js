@@ -20,5 +20,5 @@ export default function BoardGroup({ site, count }) {
 
 const styles = StyleSheet.create({
   group: { paddingTop: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -2,16 +2,22 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, surfaces } from '../../constants/theme';
-import { formatAge, formatDateTime, formatTime } from '../../words/format';
+import { formatAge, formatDateTime, formatDuration, formatTime } from '../../words/format';
 import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';
 
 function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
-  const { displayName, status, site, clockInAt, lastSeenAt, overdueSince } = row;
+  const { displayName, status, site, clockInAt, clockOutAt, workedMin, lastSeenAt, overdueSince } =
+    row;
   const flags = row.flags.filter((flag) => !overdueSince || flag !== 'missing_clock_out');
-  const clockIn = clockInAt && `In ${formatTime(clockInAt, calendar, calendar.dateOf(now))}`;
+  const timeOf = (instant) => formatTime(instant, calendar, calendar.dateOf(now));
+  const times = [
+    clockInAt && `In ${timeOf(clockInAt)}`,
+    clockOutAt && `Out ${timeOf(clockOutAt)}`,
+    workedMin > 0 && `${formatDuration(workedMin)}${clockOutAt ? '' : ' so far'}`,
+  ].filter(Boolean);
   const heard = lastSeenAt ? `Last heard ${formatAge(lastSeenAt, now)}` : 'Not heard from yet';
   return (
     <Touchable onPress={() => onOpen(row)} style={styles.row}>
@@ -27,14 +33,13 @@ function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
         {site && !hidesSite && (
           <Row gap={6}>
             <SiteDot color={site.color} />
-            <Text numberOfLines={2} style={styles.shrinks}>
+            <Text keepEnd style={styles.shrinks}>
               {status === 'traveling' && site.id ? `To ${site.name}` : site.name}
             </Text>
           </Row>
         )}
-        <Text variant="detail">
-          {[!row.active && 'Deactivated', clockIn, heard].filter(Boolean).join(' · ')}
-        </Text>
+        {times.length > 0 && <Text variant="detail">{times.join(' · ')}</Text>}
+        <Text variant="detail">{row.active ? heard : `Deactivated · ${heard}`}</Text>
         {overdueSince && (
           <Text variant="detail" color={colors.red}>
             Overdue: no clock-out for the shift of {formatDateTime(overdueSince, calendar)}
@@ -50,11 +55,12 @@ export default memo(BoardRow);
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
     ...surfaces.row,
   },
   words: { flex: 1, gap: 2 },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, minWidth: 0 },
 });

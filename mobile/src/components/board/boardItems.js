@@ -1,8 +1,14 @@
 import { foldForSearch, isOnTheClock, searchFor } from '@team-attendance/rules';
 
-const memberItem = (row) => ({ id: row.memberId, row });
+const rankOf = (row) => (isOnTheClock(row) ? 0 : 1);
 
-/** The board's rows in order of name, each with its site and the text that a search looks in. */
+const linesOf = (rows, columns) =>
+  Array.from({ length: Math.ceil(rows.length / columns) }, (_, at) => {
+    const line = rows.slice(at * columns, (at + 1) * columns);
+    return { id: line[0].memberId, line };
+  });
+
+/** Those on the clock and then the others, by name, each with its site and the text to search in. */
 export function searchableRows(members, siteOf) {
   return members
     .map((row) => {
@@ -10,10 +16,10 @@ export function searchableRows(members, siteOf) {
       const searchText = foldForSearch([row.displayName, row.email, site?.name].join(' '));
       return { ...row, site, searchText };
     })
-    .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+    .sort((a, b) => rankOf(a) - rankOf(b) || (a.searchText < b.searchText ? -1 : 1));
 }
 
-function groupedBySite(rows) {
+function groupedBySite(rows, columns) {
   const groups = new Map();
   for (const row of rows.filter(isOnTheClock)) {
     if (!groups.has(row.siteId)) groups.set(row.siteId, { site: row.site, rows: [] });
@@ -26,13 +32,13 @@ function groupedBySite(rows) {
     .filter((group) => group.rows.length > 0)
     .flatMap((group) => [
       { id: `group ${group.site?.id}`, site: group.site, count: group.rows.length },
-      ...group.rows.map(memberItem),
+      ...linesOf(group.rows, columns),
     ]);
 }
 
-/** The list's items: `{row}` for a member, or `{site, count}` to head a group. */
-export function boardItems(rows, search, isBySite) {
+/** The list's items: a `{line}` of up to `columns` rows, or `{site, count}` to head a group. */
+export function boardItems(rows, { search, isBySite, columns }) {
   const matches = searchFor(search);
   const found = rows.filter((row) => matches(row.searchText));
-  return isBySite ? groupedBySite(found) : found.map(memberItem);
+  return isBySite ? groupedBySite(found, columns) : linesOf(found, columns);
 }

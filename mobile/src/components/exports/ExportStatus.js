@@ -1,24 +1,40 @@
-import { exportNameOf, NO_RECORDS } from '@team-attendance/rules';
+import { NO_RECORDS } from '@team-attendance/rules';
 
 import { formatCount } from '../../words/format';
-import { Banner } from '../ui';
+import { Banner, explainFailure } from '../ui';
 
-/** How the last export is going, or how it went. */
-export default function ExportStatus({ job, status, error }) {
+function titleOfFailure(job, error) {
+  if (job?.state === 'done') return 'The file was made, but you do not have it yet';
+  return job?.state === 'running' || error.mayBeSaved
+    ? 'The file may have been made'
+    : 'No file was made';
+}
+
+/** How the last export (see useExport) is going, or how it went. A `warning` is about what it holds. */
+export default function ExportStatus({ exporting, warning }) {
+  const { job, status, error, data: fileName } = exporting;
   if (status === 'idle') return null;
-  if (error) return <Banner tone="red" title="No file was made" text={error.message} />;
-  if (!job) return <Banner icon="hourglass-outline" title="Creating the file…" />;
-  const rows = formatCount(job.rowCount, 'row');
-  if (job.state === 'running') {
-    return <Banner icon="hourglass-outline" title="Creating the file…" text={`${rows} so far`} />;
+  if (error) {
+    const text = explainFailure(error, 'export');
+    return <Banner tone="red" title={titleOfFailure(job, error)} text={text} />;
   }
-  if (job.rowCount === 0) {
-    return <Banner tone="amber" title={NO_RECORDS} text="The file has only its headers." />;
+  const rows = job && formatCount(job.rowCount, 'row');
+  if (job?.state !== 'done') {
+    return (
+      <Banner icon="hourglass-outline" title="Creating the file…" text={rows && `${rows} so far`} />
+    );
   }
   if (status === 'pending') {
     return <Banner icon="download-outline" title="Opening the file…" text={rows} />;
   }
+  if (job.rowCount === 0) {
+    return <Banner tone="amber" title={NO_RECORDS} text="There is nothing in these dates." />;
+  }
   return (
-    <Banner tone="green" title={`Exported ${rows}`} text={`${exportNameOf(job)}.${job.format}`} />
+    <Banner
+      tone={warning ? 'amber' : 'green'}
+      title={`Exported ${rows}`}
+      text={warning || fileName}
+    />
   );
 }

@@ -2,13 +2,14 @@ import { useState } from 'react';
 
 import { toggled } from '../../utils/toggled';
 import { formatCount } from '../../words/format';
+import { distinctNames } from '../../words/namesakes';
 import MemberPicker from '../members/MemberPicker';
 import { Button, SelectField } from '../ui';
 
 function summaryOf(ids, members) {
   if (ids.length === 0) return 'Everyone';
   const only = ids.length === 1 && members.find(({ id }) => id === ids[0]);
-  return only ? only.displayName : formatCount(ids.length, 'member');
+  return only ? distinctNames(members).get(only.id) : formatCount(ids.length, 'member');
 }
 
 /** Chooses `value`, the ids of some of the members in `query`. With none it means everyone. */

@@ -1,30 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, surfaces, tones } from '../../constants/theme';
-import { formatCount, formatDuration } from '../../words/format';
+import { formatDuration } from '../../words/format';
 import { Icon, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 /**
- * On-site and travel `minutes` as a bar, where `scale` minutes fill the row. `depth` is 0 for a site,
- * 1 for its members and 2 for their days. With no `expanded` it leads to another screen.
+ * A total of minutes as `bars`, a solid and a pale one, where `scale` minutes fill the row; `parts` are
+ * the words beneath. `depth` indents it. With no `expanded` it leads to another screen.
  */
 export default function TimeBarRow({
   title,
   hint,
-  minutes,
-  color,
+  bars: [solid, pale],
+  parts,
+  color = colors.primary,
   scale,
   depth,
   expanded,
   onPress,
 }) {
-  const { onSiteMin, travelMin, personDays } = minutes;
-  const total = formatDuration(onSiteMin + travelMin);
-  const parts = [
-    `${formatDuration(onSiteMin)} on site`,
-    travelMin > 0 && `${formatDuration(travelMin)} travel`,
-    personDays !== undefined && formatCount(personDays, 'person-day'),
-  ].filter(Boolean);
+  const total = formatDuration(solid + pale);
   const barOf = (part) => ({ width: `${(100 * part) / scale}%`, backgroundColor: color });
   const openIcon = expanded ? 'chevron-up' : 'chevron-down';
   return (
@@ -47,10 +42,10 @@ export default function TimeBarRow({
         />
       </Row>
       <View style={[styles.track, depth > 0 && styles.thin]}>
-        <View style={barOf(onSiteMin)} />
-        <View style={[barOf(travelMin), styles.travel]} />
+        <View style={barOf(solid)} />
+        <View style={[barOf(pale), styles.pale]} />
       </View>
-      <Text variant="detail">{parts.join(' · ')}</Text>
+      {parts.length > 0 && <Text variant="detail">{parts.join(' · ')}</Text>}
       {Boolean(hint) && (
         <Text variant="detail" color={colors.amber}>
           {hint}
@@ -76,5 +71,5 @@ const styles = StyleSheet.create({
     backgroundColor: tones.grey.tint,
   },
   thin: { height: 6 },
-  travel: { opacity: 0.45 },
+  pale: { opacity: 0.45 },
 });

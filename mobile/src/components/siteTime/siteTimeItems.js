@@ -1,10 +1,20 @@
-import { formatDate } from '../../words/format';
+import { formatCount, formatDate, formatDuration } from '../../words/format';
 
 const totalOf = ({ onSiteMin, travelMin }) => onSiteMin + travelMin;
 const longestFirst = (rows) => [...rows].sort((a, b) => totalOf(b) - totalOf(a));
 const scaleOf = (rows) => Math.max(1, ...rows.map(totalOf));
 
-export const sumOf = (sites, key) => sites.reduce((sum, site) => sum + site[key], 0);
+export const sumOf = (rows, key) => rows.reduce((sum, row) => sum + row[key], 0);
+
+/** Travel is the bar's pale end. */
+const lookOf = ({ onSiteMin, travelMin, personDays }) => ({
+  bars: [onSiteMin, travelMin],
+  parts: [
+    `${formatDuration(onSiteMin)} on site`,
+    travelMin > 0 && `${formatDuration(travelMin)} travel`,
+    personDays !== undefined && formatCount(personDays, 'person-day'),
+  ].filter(Boolean),
+});
 
 function dayItems(days, place) {
   if (!days) return [{ id: 'days', isAwaited: true }];
@@ -14,34 +24,36 @@ function dayItems(days, place) {
   const scale = scaleOf(shares);
   return shares.map(({ date, ...minutes }) => ({
     ...place,
-    ...{ id: date, depth: 2, title: formatDate(date), date, minutes, scale },
+    ...{ id: date, depth: 2, title: formatDate(date), date, ...lookOf(minutes), scale },
   }));
 }
 
-function memberItems({ siteId, members }, open, days) {
+function memberItems({ siteId, members }, nameOf, open, days) {
   const scale = scaleOf(members);
   return longestFirst(members).flatMap(({ memberId, displayName, ...minutes }) => {
     const expanded = memberId === open.memberId;
     const place = { siteId, memberId };
+    const title = nameOf(memberId, displayName);
     return [
-      { ...place, id: memberId, depth: 1, title: displayName, minutes, scale, expanded },
+      { ...place, id: memberId, depth: 1, title, ...lookOf(minutes), scale, expanded },
       ...(expanded ? dayItems(days, place) : []),
     ];
   });
 }
 
 /**
- * "Time by site" as one flat list: the sites, the members of the `open` one (`{siteId, memberId}`),
- * and that member's `days` there, or an item that `isAwaited` until they have come.
+ * The view by site as one flat list: the sites; for the `open` one (`{siteId, memberId}`) an item that
+ * `isExport`, and its members; and that member's `days` there, or an item that `isAwaited` until then.
  */
-export function siteTimeItems(sites, open, days) {
+export function siteTimeItems(sites, nameOf, open, days) {
   const scale = scaleOf(sites);
   return longestFirst(sites).flatMap((site) => {
     const { siteId } = site;
     const expanded = siteId === open.siteId;
     return [
-      { siteId, id: String(siteId), depth: 0, minutes: site, scale, expanded },
-      ...(expanded ? memberItems(site, open, days) : []),
+      { siteId, id: String(siteId), depth: 0, ...lookOf(site), scale, expanded },
+      ...(expanded && siteId ? [{ siteId, id: 'export', isExport: true }] : []),
+      ...(expanded ? memberItems(site, nameOf, open, days) : []),
     ];
   });
 }

@@ -8,7 +8,7 @@ import Sheet from './Sheet';
 const MonthCalendar = lazy(() => import('./MonthCalendar'));
 
 /** `value`, `min` and `max` are `YYYY-MM-DD`. */
-export default function DateField({ label, value, min, max, onChange, ...props }) {
+export default function DateField({ label, value, min, max, withYear, onChange, ...props }) {
   const [open, setOpen] = useState(false);
 
   function choose(date) {
@@ -26,7 +26,7 @@ export default function DateField({ label, value, min, max, onChange, ...props }
     <>
       <SelectField
         label={label}
-        text={value ? formatDate(value) : 'Choose a date'}
+        text={value ? formatDate(value, withYear ? 'MMM D, YYYY' : undefined) : 'Choose a date'}
         onPress={() => setOpen(true)}
         {...props}
       />

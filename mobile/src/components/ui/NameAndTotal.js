@@ -20,5 +20,6 @@ export default function NameAndTotal({ name, total, variant = 'strong', totalVar
 const styles = StyleSheet.create({
   both: { flex: 1 },
   beside: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  // In a browser, a long word would otherwise keep its width and push the total out.
+  name: { flex: 1, minWidth: 0 },
 });

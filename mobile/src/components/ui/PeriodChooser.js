@@ -1,4 +1,5 @@
 import { addDays, MAX_RANGE_DAYS, periodBefore, periodOf } from '@team-attendance/rules';
+import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +13,15 @@ import Text from './Text';
 const OPTIONS = [
   { value: 'current', title: 'This period' },
   { value: 'previous', title: 'Previous' },
+  { value: 'lastWeek', title: 'Last week' },
   { value: 'custom', title: 'Any dates' },
 ];
+
+/** Monday to Sunday, as the calendar draws its weeks. */
+function weekBefore(date) {
+  const to = addDays(date, -moment.utc(date).isoWeekday());
+  return { from: addDays(to, -6), to };
+}
 
 const clamp = (date, min, max) => [min, date, max].sort()[1];
 
@@ -21,7 +29,11 @@ const clamp = (date, min, max) => [min, date, max].sort()[1];
 export default function PeriodChooser({ value, today, closings, onChange }) {
   const [wantsCustom, setWantsCustom] = useState(false);
   const current = periodOf(today, closings);
-  const presets = { current, previous: periodBefore(current, closings) };
+  const presets = {
+    current,
+    previous: periodBefore(current, closings),
+    lastWeek: weekBefore(today),
+  };
   const matching = Object.keys(presets).find(
     (name) => presets[name].from === value.from && presets[name].to === value.to,
   );
@@ -41,8 +53,8 @@ export default function PeriodChooser({ value, today, closings, onChange }) {
       <Chips label="Period" grow options={OPTIONS} value={choice} onChange={choose} />
       {choice === 'custom' ? (
         <Row>
-          <DateField grow label="From" value={value.from} onChange={startOn} />
-          <DateField grow label="To" value={value.to} onChange={endOn} />
+          <DateField grow withYear label="From" value={value.from} onChange={startOn} />
+          <DateField grow withYear label="To" value={value.to} onChange={endOn} />
         </Row>
       ) : (
         <Text variant="strong">{formatPeriod(value)}</Text>

@@ -1,48 +1,114 @@
-import { EXPORT_FORMATS, EXPORT_TYPES, periodOf } from '@team-attendance/rules';
-import { useState } from 'react';
+import { EXPORT_FORMATS, EXPORT_TYPES, isPayrollExport } from '@team-attendance/rules';
+import { useMemo, useState } from 'react';
 
+import { checkOf, summaryOf } from '../../components/exports/concerns';
+import EarlierExport from '../../components/exports/EarlierExport';
 import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
-import UnsettledDays from '../../components/exports/UnsettledDays';
-import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
+import PayrollCheck from '../../components/exports/PayrollCheck';
+import SiteField from '../../components/sites/SiteField';
+import {
+  Banner,
+  Button,
+  Card,
+  Chips,
+  PeriodChooser,
+  QueryState,
+  Screen,
+  Spinner,
+  Text,
+} from '../../components/ui';
+import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
-import { useExport, useUnsettledDays } from '../../store/online/useExport';
-import { useMembers } from '../../store/online/useMembers';
+import { useSitePicker } from '../../store/offline/useSitePicker';
+import { useExport } from '../../store/online/useExport';
+import { useMemberNames, useMembers } from '../../store/online/useMembers';
+import { usePayrollCheck, usePeriodToExport } from '../../store/online/usePayrollCheck';
 import { useSession } from '../../store/session/SessionContext';
+
+const ALL_SITES = { id: null, name: 'All sites' };
+const FOR_PAYROLL = { type: 'attendance', format: 'csv', siteId: null };
+const FOR_A_CLIENT = { type: 'site_sheet', format: 'pdf' };
 
 const optionsOf = (kinds, org) =>
   Object.entries(kinds)
     .filter(([, { needs }]) => !needs || org[needs])
     .map(([value, { title }]) => ({ value, title }));
 
-export default function ExportScreen({ navigation }) {
-  const { org } = useSession();
-  const { today } = useOwnStatus();
-  const [choice, setChoice] = useState(() => ({
-    period: periodOf(today, org),
-    type: 'attendance',
-    format: 'csv',
-    memberIds: [],
-  }));
-  const { period, type, format, memberIds } = choice;
-  const { byMember } = EXPORT_TYPES[type];
-  const members = useMembers();
-  const unsettled = useUnsettledDays(period);
-  const exporting = useExport();
+/** `route.params` may be `{siteId, period}`, for one client's sheet. */
+export default function ExportScreen({ navigation, route }) {
+  const { period, isLoading, isDue } = usePeriodToExport();
+  const { params } = route;
+  if (isLoading && !params) {
+    return (
+      <Screen>
+        <Spinner />
+      </Screen>
+    );
+  }
+  return (
+    <ExportForm
+      key={JSON.stringify(params)}
+      initial={params ? { ...FOR_A_CLIENT, ...params } : { ...FOR_PAYROLL, period }}
+      duePeriod={isDue && period}
+      navigation={navigation}
+    />
+  );
+}
 
+function ExportForm({ initial, duePeriod, navigation }) {
+  const { org, calendar } = useSession();
+  const { today } = useOwnStatus();
+  const { siteOf } = useNames();
+  const nameOf = useMemberNames();
+  const members = useMembers();
+  const sites = useSitePicker({ withArchived: true });
+  const [choice, setChoice] = useState({ ...initial, memberIds: [], settle: false });
+  const { period, type, format, memberIds, siteId } = choice;
+  const { byMember } = EXPORT_TYPES[type];
+  const site = siteId ? siteOf(siteId) : ALL_SITES;
+
+  const query = usePayrollCheck(period, { enabled: Boolean(byMember) });
+  const check = useMemo(
+    () => query.data && checkOf(query.data, memberIds),
+    [query.data, memberIds],
+  );
+  const exported = query.data?.exported ?? [];
+  const exporting = useExport({ onWritten: query.refetch });
+
+  const request = {
+    ...{ type, format, memberIds, siteIds: siteId ? [siteId] : [] },
+    ...{ periodStart: period.from, periodEnd: period.to },
+  };
+  const isAttendance = type === 'attendance' && !siteId;
+  const isRecorded = isPayrollExport(request, today);
+  const settle = isRecorded && choice.settle;
+  const start = () =>
+    exporting.mutate({ request: { ...request, settle }, label: siteId ? site.name : '' });
+
+  // "Replaces" was said of these dates and people.
   const choose = (name) => (value) => {
-    setChoice({ ...choice, [name]: value });
+    setChoice({ ...choice, settle: choice.settle && name === 'format', [name]: value });
     if (!exporting.isPending) exporting.reset();
   };
-  const start = () =>
-    exporting.mutate({ type, format, memberIds, periodStart: period.from, periodEnd: period.to });
-  const isChosen = ({ memberId }) => memberIds.length === 0 || memberIds.includes(memberId);
 
+  function open({ memberId, date }) {
+    const [lastDay] = [period.to, today].sort();
+    if (memberId) navigation.navigate('Day', { memberId, date: date ?? lastDay });
+    else navigation.navigate('Sites');
+  }
+
+  function warning() {
+    if (!byMember) return null;
+    if (!check || query.isError) return 'It could not be checked.';
+    const summary = summaryOf(check);
+    return summary && `Still to check: ${summary}.`;
+  }
+
+  const isDue = duePeriod?.from === period.from && duePeriod.to === period.to;
   return (
     <Screen
-      notice={
-        <ExportStatus job={exporting.job} status={exporting.status} error={exporting.error} />
-      }
+      notice={<ExportStatus exporting={exporting} warning={warning()} />}
       footer={
         <Button
           grow
@@ -52,10 +118,18 @@ export default function ExportScreen({ navigation }) {
           onPress={start}
         />
       }
-      onRefresh={unsettled.refetch}
+      onRefresh={query.refetch}
     >
+      {isAttendance && isDue && exported.length === 0 && (
+        <Banner text="The period that just ended has not been exported." />
+      )}
       <Card>
         <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
+        {isAttendance && !isRecorded && (
+          <Text variant="detail">
+            These dates have not ended, so later changes to this file will not be tracked.
+          </Text>
+        )}
         <Chips
           label="Report"
           grow
@@ -70,18 +144,30 @@ export default function ExportScreen({ navigation }) {
           value={format}
           onChange={choose('format')}
         />
+        {sites.length > 0 && (
+          <SiteField
+            allowNone
+            noneLabel={ALL_SITES.name}
+            site={site}
+            choices={sites}
+            onChange={choose('siteId')}
+          />
+        )}
         {byMember && (
           <MembersField query={members} value={memberIds} onChange={choose('memberIds')} />
         )}
       </Card>
+      {isAttendance && exported.length > 0 && (
+        <EarlierExport
+          {...{ period, exported, calendar, settle }}
+          changes={check.changes}
+          onSettle={isRecorded && choose('settle')}
+        />
+      )}
       {byMember && (
-        <QueryState query={members.data ? unsettled : members}>
-          {(days) => (
-            <UnsettledDays
-              days={days.filter(isChosen)}
-              members={members.data}
-              onOpen={({ memberId, date }) => navigation.navigate('Day', { memberId, date })}
-            />
+        <QueryState query={members.data ? query : members}>
+          {() => (
+            <PayrollCheck {...{ check, calendar, nameOf }} isStale={query.isError} onOpen={open} />
           )}
         </QueryState>
       )}

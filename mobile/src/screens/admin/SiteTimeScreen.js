@@ -2,28 +2,77 @@ import { periodOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import FigureHero from '../../components/days/FigureHero';
+import { memberTimeItems } from '../../components/siteTime/memberTimeItems';
 import { siteTimeItems, sumOf } from '../../components/siteTime/siteTimeItems';
 import TimeBarRow from '../../components/siteTime/TimeBarRow';
-import { EmptyState, ListScreen, PeriodChooser, QueryState } from '../../components/ui';
+import {
+  Button,
+  Chips,
+  EmptyState,
+  ListScreen,
+  PeriodChooser,
+  QueryState,
+} from '../../components/ui';
 import { useDays } from '../../store/days/useDays';
 import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
-import { useSiteTime } from '../../store/online/useBoard';
+import { useTeamTime } from '../../store/online/useBoard';
+import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { formatDuration } from '../../words/format';
 
 const ASSIGN_HINT = 'Open a day to assign this time to a site.';
 
+const durationOf = (rows, key) => formatDuration(sumOf(rows, key));
+
+/** `value` names the list in the server's reply. */
+const VIEWS = [
+  {
+    value: 'sites',
+    title: 'By site',
+    icon: 'location-outline',
+    itemsOf: siteTimeItems,
+    headlineOf: ({ sites, personDays }) => ({
+      value: formatDuration(sumOf(sites, 'onSiteMin') + sumOf(sites, 'travelMin')),
+      figures: {
+        'On site': durationOf(sites, 'onSiteMin'),
+        Travel: durationOf(sites, 'travelMin'),
+        'Person-days': personDays,
+      },
+    }),
+  },
+  {
+    value: 'members',
+    title: 'By person',
+    icon: 'people-outline',
+    itemsOf: memberTimeItems,
+    headlineOf: ({ members }) => ({
+      value: durationOf(members, 'workedMin'),
+      figures: {
+        Early: durationOf(members, 'earlyMin'),
+        Overtime: durationOf(members, 'overtimeMin'),
+        People: members.length,
+      },
+    }),
+  },
+];
+
 export default function SiteTimeScreen({ navigation }) {
   const { org } = useSession();
   const { siteOf } = useNames();
+  const nameOf = useMemberNames();
   const { today } = useOwnStatus();
   const [period, setPeriod] = useState(() => periodOf(today, org));
+  const [view, setView] = useState(VIEWS[0]);
   const [open, setOpen] = useState({});
-  const query = useSiteTime(period);
+  const query = useTeamTime(view.value, period);
   const days = useDays({ memberId: open.memberId, ...period, enabled: Boolean(open.memberId) });
-  const sites = query.data ?? [];
-  const [onSiteMin, travelMin] = [sumOf(sites, 'onSiteMin'), sumOf(sites, 'travelMin')];
+  const rows = query.data?.[view.value] ?? [];
+
+  function chooseView(value) {
+    setView(VIEWS.find((one) => one.value === value));
+    setOpen({});
+  }
 
   function press({ siteId, memberId, date, expanded }) {
     if (date) navigation.navigate('Day', { memberId, date });
@@ -32,26 +81,29 @@ export default function SiteTimeScreen({ navigation }) {
   }
 
   function renderItem(item) {
+    const { siteId, depth } = item;
     if (item.isAwaited) return <QueryState query={days} />;
-    const { name, color } = siteOf(item.siteId);
-    const hint = item.depth === 0 && item.siteId === null && ASSIGN_HINT;
+    if (item.isExport) {
+      const start = () => navigation.navigate('Export', { siteId, period });
+      return (
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          title="Export this site"
+          onPress={start}
+        />
+      );
+    }
+    const { name, color } = siteId === undefined ? {} : siteOf(siteId);
+    const hint = depth === 0 && siteId === null && ASSIGN_HINT;
     return <TimeBarRow title={name} {...item} {...{ color, hint }} onPress={() => press(item)} />;
   }
 
   const header = (
     <>
       <PeriodChooser value={period} today={today} closings={org} onChange={setPeriod} />
-      {sites.length > 0 && (
-        <FigureHero
-          label="Worked"
-          value={formatDuration(onSiteMin + travelMin)}
-          figures={{
-            'On site': formatDuration(onSiteMin),
-            Travel: formatDuration(travelMin),
-            'Person-days': sumOf(sites, 'personDays'),
-          }}
-        />
-      )}
+      {rows.length > 0 && <FigureHero label="Worked" {...view.headlineOf(query.data)} />}
+      <Chips label="View" hideLabel grow options={VIEWS} value={view.value} onChange={chooseView} />
     </>
   );
 
@@ -59,7 +111,7 @@ export default function SiteTimeScreen({ navigation }) {
     <ListScreen
       query={query}
       header={header}
-      items={siteTimeItems(sites, open, days.data)}
+      items={view.itemsOf(rows, nameOf, open, days.data)}
       renderItem={renderItem}
       empty={
         <EmptyState

@@ -1,10 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import BoardGroup from '../../components/board/BoardGroup';
 import BoardHero from '../../components/board/BoardHero';
 import { boardItems, searchableRows } from '../../components/board/boardItems';
+import BoardLine from '../../components/board/BoardLine';
 import BoardRow from '../../components/board/BoardRow';
 import { Chips, EmptyState, ListRow, ListScreen, Pill, SearchField } from '../../components/ui';
+import { sizes, spacing } from '../../constants/theme';
 import { useMinute } from '../../store/offline/useMinute';
 import { useNames } from '../../store/offline/useNames';
 import { useTeamStatus } from '../../store/online/useBoard';
@@ -15,17 +18,29 @@ const GROUPINGS = [
   { value: false, title: 'By name', icon: 'people-outline' },
   { value: true, title: 'By site', icon: 'location-outline' },
 ];
+const COLUMN_WIDTH = sizes.content / 2;
+const MAX_COLUMNS = 4;
+
+/** A laptop's window takes four people side by side, and so a team of twelve without scrolling. */
+function useColumns() {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(1, Math.min(MAX_COLUMNS, Math.floor(width / fontScale / COLUMN_WIDTH)));
+}
 
 export default function TeamBoardScreen({ navigation }) {
   const { calendar } = useSession();
   const { siteOf } = useNames();
   const now = useMinute();
+  const columns = useColumns();
   const query = useTeamStatus();
   const [search, setSearch] = useState('');
   const [isBySite, setIsBySite] = useState(false);
   const { members, reviewCount } = query.data ?? {};
   const rows = useMemo(() => searchableRows(members ?? [], siteOf), [members, siteOf]);
-  const items = useMemo(() => boardItems(rows, search, isBySite), [rows, search, isBySite]);
+  const items = useMemo(
+    () => boardItems(rows, { search, isBySite, columns }),
+    [rows, search, isBySite, columns],
+  );
 
   const openDay = useCallback(
     ({ memberId, date, overdueSince }) =>
@@ -36,15 +51,18 @@ export default function TeamBoardScreen({ navigation }) {
     [navigation, calendar],
   );
 
-  const header = members && (
-    <>
-      <BoardHero
-        members={members}
-        today={calendar.dateOf(now)}
-        now={now}
-        updatedAt={query.dataUpdatedAt}
-        isFailing={query.isError}
-      />
+  const hero = members && (
+    <BoardHero
+      members={members}
+      today={calendar.dateOf(now)}
+      now={now}
+      updatedAt={query.dataUpdatedAt}
+      isFailing={query.isError}
+    />
+  );
+
+  const controls = members && (
+    <View style={styles.controls}>
       {reviewCount > 0 && (
         <ListRow
           icon="flag"
@@ -74,17 +92,32 @@ export default function TeamBoardScreen({ navigation }) {
           />
         </>
       )}
-    </>
+    </View>
+  );
+
+  const renderRow = (row) => (
+    <BoardRow
+      key={row.memberId}
+      {...{ row, calendar, now }}
+      hidesSite={isBySite}
+      onOpen={openDay}
+    />
   );
 
   return (
     <ListScreen
       query={query}
-      header={header}
+      maxWidth={Math.max(sizes.content, (columns + 0.5) * COLUMN_WIDTH)}
+      header={
+        <View style={[styles.header, columns > 1 && styles.beside]}>
+          <View style={columns > 1 && styles.half}>{hero}</View>
+          <View style={columns > 1 && styles.half}>{controls}</View>
+        </View>
+      }
       items={items}
-      renderItem={({ row, site, count }) =>
-        row ? (
-          <BoardRow row={row} hidesSite={isBySite} calendar={calendar} now={now} onOpen={openDay} />
+      renderItem={({ line, site, count }) =>
+        line ? (
+          <BoardLine columns={columns}>{line.map(renderRow)}</BoardLine>
         ) : (
           <BoardGroup site={site} count={count} />
         )
@@ -93,3 +126,10 @@ export default function TeamBoardScreen({ navigation }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+  beside: { flexDirection: 'row', gap: spacing.md },
+  half: { flex: 1 },
+  controls: { gap: spacing.md },
+});

@@ -1,18 +1,21 @@
 import { MINUTE } from '@team-attendance/rules';
 
-import { getReview, getTeamStatus, listSiteTime } from '../../api/boardCalls';
-import { POLL_MS, useLiveQuery } from './useLiveQuery';
+import { getMemberTime, getReview, getSiteTime, getTeamStatus } from '../../api/boardCalls';
+import { useLiveQuery } from './useLiveQuery';
 
 /** `{members, reviewCount}` */
 export const useTeamStatus = () =>
-  useLiveQuery({ queryKey: ['time', 'board'], queryFn: getTeamStatus, refetchInterval: POLL_MS });
+  useLiveQuery({ queryKey: ['time', 'board'], queryFn: getTeamStatus });
 
 /** `{days, count}`, where `days` may be only the newest. */
 export const useReview = () => useLiveQuery({ queryKey: ['time', 'review'], queryFn: getReview });
 
-export const useSiteTime = (period) =>
+const TIME_CALLS = { sites: getSiteTime, members: getMemberTime };
+
+/** A period's time `by` 'sites', as `{sites, personDays}`, or by 'members', as `{members}`. */
+export const useTeamTime = (by, period) =>
   useLiveQuery({
-    queryKey: ['time', 'sites', period],
-    queryFn: () => listSiteTime(period),
+    queryKey: ['time', 'team', by, period],
+    queryFn: () => TIME_CALLS[by](period),
     refetchInterval: MINUTE,
   });

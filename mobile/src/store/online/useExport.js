@@ -1,58 +1,74 @@
 import { useMutation } from '@tanstack/react-query';
-import { EXPORT_FORMATS, exportNameOf } from '@team-attendance/rules';
+import { EXPORT_FORMATS, exportNameOf, Refusal } from '@team-attendance/rules';
 import { useEffect, useRef, useState } from 'react';
 
-import { getExport, getExportFile, listUnsettledDays, postExport } from '../../api/exportCalls';
+import { getExport, getExportFile, postExport } from '../../api/exportCalls';
+import { newId } from '../../platform/ids';
 import { shareFile, sharePageAsPdf } from '../../platform/reportFiles';
-import { useLiveQuery } from './useLiveQuery';
 
 const POLL_MS = 1000;
+const MAX_LABEL_LENGTH = 40;
 
-/** The open shifts and flagged days of a period. */
-export const useUnsettledDays = (period) =>
-  useLiveQuery({
-    queryKey: ['time', 'unsettled', period],
-    queryFn: () => listUnsettledDays(period),
-    meta: { saved: false },
-  });
+/** One client's file has their site in its name, so that it is not sent to another. */
+function fileNameOf(job, label = '') {
+  const safe = label.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+  const end = [...safe].slice(-MAX_LABEL_LENGTH).join('');
+  return `${[exportNameOf(job), end].filter(Boolean).join('_')}.${job.format}`;
+}
 
 /** Fetches a finished job's file, and gives the function that hands it over. */
-async function download(job) {
-  const name = `${exportNameOf(job)}.${job.format}`;
+async function download(job, name) {
   if (job.format === 'pdf') {
-    const html = await getExportFile(job.id, 'text');
+    const html = await getExportFile(job, 'text');
     return () => sharePageAsPdf({ name, html });
   }
-  const bytes = await getExportFile(job.id, 'arraybuffer');
+  const bytes = await getExportFile(job, 'arraybuffer');
   const [mimeType] = EXPORT_FORMATS[job.format].contentType.split(';');
   return () => shareFile({ name, mimeType, bytes });
 }
 
+const refusalOf = ({ failure }) =>
+  failure
+    ? new Refusal(failure.error, failure.message)
+    : new Refusal('export_failed', 'The server could not finish it. Try again.');
+
 /**
- * A mutation that has the server write a report, then opens the share sheet with its file.
- * `job` is the report as the server last described it.
+ * A mutation of `{request, label}` that has the server write a report, calls `onWritten`, and opens
+ * the share sheet with the file. It resolves with the file's name. `job` is the report as the server
+ * last described it.
  */
-export function useExport() {
+export function useExport({ onWritten }) {
   const [job, setJob] = useState(null);
+  // The server may have recorded a file that never arrived, so asking again fetches that very file.
+  const undelivered = useRef(null);
   const isOnScreen = useRef(false);
   useEffect(() => {
     isOnScreen.current = true;
     return () => (isOnScreen.current = false);
   }, []);
 
-  async function exportReport(request) {
-    setJob(null);
-    let latest = await postExport(request);
+  async function exportReport({ request, label }) {
+    const key = JSON.stringify(request);
+    if (undelivered.current?.key !== key) {
+      undelivered.current = { key, id: newId() };
+      setJob(null);
+    }
+    let latest = await postExport({ ...request, id: undelivered.current.id });
     setJob(latest);
     while (latest.state === 'running') {
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
-      if (!isOnScreen.current) return;
+      if (!isOnScreen.current) return null;
       latest = await getExport(latest.id);
       setJob(latest);
     }
-    if (latest.state === 'failed') throw new Error('The server could not finish it. Try again.');
-    const share = await download(latest);
+    if (!latest.recorded) undelivered.current = null;
+    if (latest.state === 'failed') throw refusalOf(latest);
+
+    const name = fileNameOf(latest, label);
+    const [share] = await Promise.all([download(latest, name), onWritten()]);
     if (isOnScreen.current) await share();
+    undelivered.current = null;
+    return name;
   }
 
   return { job, ...useMutation({ mutationFn: exportReport }) };
