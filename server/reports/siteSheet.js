@@ -10,7 +10,7 @@ const SUMS = [
   column('person-days', 'number'),
   decimalColumn('on site'),
   decimalColumn('travel'),
-];
+].map((sum) => ({ ...sum, isSum: true }));
 const ROWS_PER_PART = 100;
 
 /** A Map from each of `siteIds` to a Map from member to their visits, `[day, onSiteMin, travelMin]`. */

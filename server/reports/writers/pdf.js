@@ -47,15 +47,23 @@ const rowsHtml = (columns, rows) =>
     })
     .join('');
 
-function tableOpening(columns, site) {
+/** Says whose table this is, and of which dates, on every page. Sums after the dates are the whole period's. */
+function bandHtml(columns, site) {
   const days = columns.filter(({ isDay }) => isDay).map(({ title }) => title);
+  const sumCount = columns.filter(({ isSum }) => isSum).length;
+  const cell = (span, html) =>
+    `<th class="site" colspan="${span}"${painted(site.color)}>${html}</th>`;
+  const dates = days.length > 0 ? ` · ${days[0]} to ${days.at(-1)}` : '';
+  const name = cell(columns.length - sumCount, `<bdi>${escaped(site.name)}</bdi>${dates}`);
+  return `<tr>${name}${sumCount > 0 ? cell(sumCount, 'Whole period') : ''}</tr>`;
+}
+
+function tableOpening(columns, site) {
   const titleOf = ({ title, isDay }) =>
     isDay ? moment.utc(title).format('D[<br>]dd') : escaped(title);
   const headers = columns.map((column) => `<th class="${classOf(column)}">${titleOf(column)}</th>`);
-  const band =
-    site &&
-    `<tr><th class="site" colspan="${columns.length}"${painted(site.color)}><bdi>${escaped(site.name)}</bdi> · ${days[0]} to ${days.at(-1)}</th></tr>`;
-  return `<table${days.length > 0 ? ' class="days"' : ''}><thead>${band ?? ''}<tr>${headers.join('')}</tr></thead>\n`;
+  const band = site ? bandHtml(columns, site) : '';
+  return `<table${site ? ' class="days"' : ''}><thead>${band}<tr>${headers.join('')}</tr></thead>\n`;
 }
 
 const placedColumns = ({ columns }) => columns.map((column, at) => ({ ...column, at }));
@@ -69,8 +77,7 @@ function columnRuns(table) {
   const runs = [];
   const runLength = table.isSigned ? DAYS_PER_SIGNED_TABLE : DAYS_PER_PAGE;
   while (days.length > 0) runs.push([...leading, ...days.splice(0, runLength)]);
-  const lastDay = runs.at(-1).at(-1);
-  runs.at(-1).push(...columns.filter(({ at }) => at > lastDay.at));
+  runs.at(-1).push(...columns.filter(({ isSum }) => isSum));
   return runs;
 }
 
@@ -89,9 +96,10 @@ function* signedSheet({ table, site, rows }, heading) {
   yield `<section class="sheet">${titleHtml(heading)}`;
   yield `<h2${painted(site.color)}><bdi>${escaped(site.name)}</bdi></h2>`;
   if (site.address) yield `<p>${escaped(site.address)}</p>`;
-  for (const columns of columnRuns(table)) {
-    const hasTime = ({ cells }) => columns.slice(1).some(({ at }) => cells[at]);
-    const shown = rows.filter(hasTime);
+  for (const run of columnRuns(table)) {
+    const hasDays = run.some(({ at, isDay }) => isDay && rows.at(-1).cells[at]);
+    const columns = run.filter(({ isDay }) => hasDays || !isDay);
+    const shown = rows.filter(({ cells }) => columns.slice(1).some(({ at }) => cells[at]));
     if (shown.length > 0) yield `${tableOpening(columns, site)}${rowsHtml(columns, shown)}</table>`;
   }
   yield `${SIGNING}</section>\n`;
@@ -118,7 +126,7 @@ async function* wholeSites(parts) {
 }
 
 function noRecordsHtml(table) {
-  const columns = table.columns.some(({ isDay }) => isDay) ? columnRuns(table)[0] : table.columns;
+  const columns = table.columns.filter(({ isDay }) => !isDay);
   return `${tableOpening(columns)}</table><h2>No records</h2>`;
 }
 

@@ -101,10 +101,10 @@ async function compareDays({ db, clock }, datesByMember) {
     return [...datesByMember.get(memberId)].sort().map((date) => ({ memberId, date }));
   });
   while (waiting.length > 0) {
-    const byMember = Map.groupBy(waiting.splice(0, COMPARED_PER_COMMIT), (day) => day.memberId);
+    const batch = waiting.splice(0, COMPARED_PER_COMMIT);
     await db.transaction().execute(async (trx) => {
-      for (const [memberId, days] of byMember) {
-        const dates = days.map(({ date }) => date);
+      for (const memberId of new Set(batch.map((day) => day.memberId))) {
+        const dates = batch.filter((day) => day.memberId === memberId).map(({ date }) => date);
         await compareWithRecorded(await openWriter(trx, memberId, clock()), dates, OPEN_AT_EXPORT);
       }
     });
