@@ -29,12 +29,15 @@ export const minutesInFigures = ([workedMin, earlyMin, overtimeMin]) => ({
   overtimeMin,
 });
 
+/** A running day differs from its exported figures only `from` one instant, and perhaps `until` another. */
+export const markApplies = ({ from = 0, until = Infinity }, now) => from <= now && now < until;
+
 /**
  * A day's minutes now, less those that went to payroll, given its `changed_after_export` mark.
  * Null with no mark, or while a running day still has the figures that were recorded.
  */
 export function sinceExportOf(day, mark, now) {
-  if (!mark || now < mark.from) return null;
+  if (!mark || !markApplies(mark, now)) return null;
   return {
     exportedAt: toInstant(mark.exportedAt),
     workedMin: day.workedMin - mark.exported.workedMin,
