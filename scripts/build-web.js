@@ -7,6 +7,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
+import { writePages } from './web-pages.js';
+
 const ROOT = path.dirname(import.meta.dirname);
 const MOBILE = path.join(ROOT, 'mobile');
 const WEB = path.join(ROOT, 'web');
@@ -15,6 +17,7 @@ const STAMP = '.sources';
 const SOURCES = [
   'package-lock.json',
   'scripts/build-web.js',
+  'scripts/web-pages.js',
   'rules',
   'mobile/assets',
   'mobile/public',
@@ -65,7 +68,7 @@ async function addServiceWorker() {
     globDirectory: DRAFT,
     globPatterns: ['**/*'],
     // The default skips node_modules, which is where Expo puts the icon font.
-    globIgnores: [],
+    globIgnores: ['link.html'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
@@ -90,6 +93,7 @@ const stamp = path.join(WEB, STAMP);
 
 if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== fingerprint) {
   exportApp();
+  writePages(DRAFT);
   await addServiceWorker();
   const compressible = filesIn(DRAFT).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map(compress));

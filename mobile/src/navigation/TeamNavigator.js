@@ -13,7 +13,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { toast } from '../components/ui';
 import { colors } from '../constants/theme';
 import { useLostPhotos } from '../store/offline/lostPhotos';
-import { useInviteLink } from '../store/session/InviteLinkContext';
+import { useOpenedLink } from '../store/session/OpenedLinkContext';
 import { useAlertDelivery, useNotificationTaps } from '../store/session/useAlertDelivery';
 import DrawerMenu from './DrawerMenu';
 import InviteLinkOpener from './InviteLinkOpener';
@@ -60,7 +60,7 @@ function useOpeningOfTabs(member, org) {
 
 /** A drawer around the tabs, under a stack. It has only the screens that this member may open. */
 export default function TeamNavigator({ member, org }) {
-  const { code } = useInviteLink();
+  const { code } = useOpenedLink();
   useAlertDelivery(toast);
   useLostPhotos(toast);
   const opening = useOpeningOfTabs(member, org);

@@ -8,6 +8,7 @@ import PrivacyLink from '../../components/entry/PrivacyLink';
 import {
   Banner,
   Button,
+  Card,
   confirm,
   ListRow,
   Pill,
@@ -25,6 +26,7 @@ import { leavingQuestion } from '../../words/leaving';
 import { describeRole } from '../../words/roles';
 import DeleteAccountSheet from '../entry/DeleteAccountSheet';
 import { useFinishFirst } from '../entry/useFinishFirst';
+import ReminderRow from './ReminderRow';
 
 const CODES_SHOWN = 3;
 
@@ -64,6 +66,11 @@ export default function AccountScreen({ navigation }) {
       />
       {member.active && (
         <NameCard form={nameForm} onSave={(values) => changeMember(member.id, values)} />
+      )}
+      {member.active && (
+        <Card>
+          <ReminderRow />
+        </Card>
       )}
       <PasswordCard form={passwordForm} onSave={setPassword}>
         {signInCodes.slice(0, CODES_SHOWN).map((given) => (

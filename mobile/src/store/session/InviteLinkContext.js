@@ -1,1 +1,0 @@
-export { useOpenedLink as useInviteLink } from './OpenedLinkContext';
