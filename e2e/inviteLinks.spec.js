@@ -167,3 +167,14 @@ test('punches in a team made by mistake do not trap its owner', async ({ page, s
   await answer(page, 'Leave and join');
   await expect(shown(page, 'You joined Night Crew')).toBeVisible();
 });
+
+test.describe('on a server that is closed to new teams', () => {
+  test.use({ newTeams: false });
+
+  test('a newcomer is only offered to join', async ({ page, server }) => {
+    await page.goto('/');
+    await enterCredentials(page, await server.addPerson(), 'Sign in');
+    await expect(button(page, 'Join team')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Create a team' })).toBeHidden();
+  });
+});

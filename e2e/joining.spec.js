@@ -134,6 +134,8 @@ test('a code is read from whatever is typed or pasted', async ({ page, server })
     'https://crew.example/join/ABCD2345',
     'Join Test Crew on Team Attendance. Code: ABCD 2345 Valid until Monday.',
     'Hi, use ABCD 2345 to join us',
+    'here is the code for the app: ABCD2345',
+    'Code - ABCD 2345',
     '[10:02] Office: ABCD 2345',
   ]) {
     await entry.fill('');

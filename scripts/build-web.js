@@ -24,8 +24,10 @@ const SOURCES = [
   'mobile/src',
 ];
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico)$/;
-// The last two levels take ten times as long for a few percent.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+// The best level takes ten times as long to save a tenth, so only the script of a first visit gets it.
+const brotliFor = (file) => ({
+  params: { [zlib.constants.BROTLI_PARAM_QUALITY]: /^index-/.test(path.basename(file)) ? 11 : 9 },
+});
 
 function filesIn(place, { recursive = true } = {}) {
   if (fs.statSync(place).isFile()) return [place];
@@ -84,7 +86,7 @@ async function addServiceWorker() {
 
 async function compress(file) {
   const bytes = fs.readFileSync(file);
-  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, BROTLI));
+  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, brotliFor(file)));
   fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 

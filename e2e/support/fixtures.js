@@ -14,9 +14,11 @@ const START = '2027-03-10T09:00:00Z';
  * An uncaught error on any phone fails the test.
  */
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies.
-  server: async ({}, use) => {
-    const server = await startServer();
+  // Set with test.use({ newTeams: false }).
+  newTeams: [true, { option: true }],
+
+  server: async ({ newTeams }, use) => {
+    const server = await startServer({ newTeams });
     await use(server);
     await server.stop();
   },

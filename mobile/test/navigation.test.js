@@ -20,9 +20,11 @@ test('an admin manages the team, but not its settings', async () => {
   expect(['Sites', 'Members', 'Team settings'].filter(row)).toEqual(['Sites', 'Members']);
 });
 
-test('a deactivated admin has only Home and the way to another team', async () => {
+test('a deactivated admin keeps only their own hours, their account and the way to another team', async () => {
   await renderApp({ role: 'admin', member: { active: false } });
-  expect(screen.getAllByRole('tab')).toHaveLength(1);
+  const tabs = screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel);
+  expect(tabs).toEqual(['History', 'Home', 'Today']);
   await press('Menu');
-  expect(['Sites', 'Account', 'Join another team'].filter(row)).toEqual(['Join another team']);
+  const offered = ['Sites', 'Members', 'Export', 'Account', 'Join another team'].filter(row);
+  expect(offered).toEqual(['Account', 'Join another team']);
 });

@@ -45,7 +45,7 @@ const PASSING_TROUBLE = ['busy', 'disk_full'];
 
 export function apiErrorFrom({ code, response }) {
   if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
-    return new ApiError('offline', 'The connection is too slow: no answer came in 15 seconds.');
+    return new ApiError('offline', 'The connection is too slow: no answer came in time.');
   }
   if (!response) return new ApiError('offline', 'No connection. This needs a signal.');
   const { status, data } = response;

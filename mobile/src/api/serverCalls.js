@@ -12,14 +12,15 @@ const CAUSES = {
   not_found: (host) => `${host} is no Team Attendance server, or one that needs an update first.`,
 };
 
+/** `{product, newTeams}` of `server`, or of the chosen one. */
+export const getAbout = (server) => client.get('/about', { anonymous: true, server });
+
 /** Refuses, naming the cause, unless `address` is one of our servers. Nothing of the user's is sent. */
 export async function checkServer(address) {
   const refuse = (cause = notOurs) =>
     Promise.reject(new Refusal('wrong_server', cause(hostOf(address))));
-  const about = await client
-    .get('/about', { anonymous: true, server: { address } })
-    .catch((error) =>
-      error.code === 'plain_http' ? Promise.reject(error) : refuse(CAUSES[error.code]),
-    );
+  const about = await getAbout({ address }).catch((error) =>
+    error.code === 'plain_http' ? Promise.reject(error) : refuse(CAUSES[error.code]),
+  );
   if (about.product !== PRODUCT) await refuse();
 }

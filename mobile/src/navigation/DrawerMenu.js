@@ -30,10 +30,13 @@ export default function DrawerMenu({ screens, navigation }) {
     setTimeout(() => navigation.navigate(name));
   }
 
-  const groups = DRAWER_GROUPS.map((title) => ({
-    title,
-    rows: screens.filter(({ group }) => group === title),
-  })).filter(({ rows }) => rows.length > 0);
+  const groups = Object.entries(DRAWER_GROUPS)
+    .map(([key, title]) => ({
+      key,
+      title,
+      rows: screens.filter(({ group }) => group === key),
+    }))
+    .filter(({ rows }) => rows.length > 0);
 
   // Nothing is drawn once it has slid shut, so neither a screen reader nor the Tab key can wander in.
   if (!isOpen && !wasOpen) return null;
@@ -60,8 +63,8 @@ export default function DrawerMenu({ screens, navigation }) {
         </Row>
       </Hero>
       <ScrollView contentContainerStyle={styles.groups}>
-        {groups.map(({ title, rows }) => (
-          <View key={title} style={styles.group}>
+        {groups.map(({ key, title, rows }) => (
+          <View key={key} style={styles.group}>
             <Text variant="label">{title}</Text>
             {rows.map((row) => (
               <ListRow

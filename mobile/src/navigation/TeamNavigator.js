@@ -13,6 +13,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { toast } from '../components/ui';
 import { colors } from '../constants/theme';
 import { useLostPhotos } from '../store/offline/lostPhotos';
+import { useSavedSchedule } from '../store/online/useSchedule';
 import { useOpenedLink } from '../store/session/OpenedLinkContext';
 import { useAlertDelivery, useNotificationTaps } from '../store/session/useAlertDelivery';
 import DrawerMenu from './DrawerMenu';
@@ -63,6 +64,7 @@ export default function TeamNavigator({ member, org }) {
   const { code } = useOpenedLink();
   useAlertDelivery(toast);
   useLostPhotos(toast);
+  useSavedSchedule();
   const opening = useOpeningOfTabs(member, org);
   const screens = screensFor(member, org);
   const tabs = screens.filter(isTab).sort((a, b) => a.tab - b.tab);

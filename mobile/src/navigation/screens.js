@@ -11,14 +11,19 @@ const DayScreen = lazy(() => import('../screens/member/DayScreen'));
 const HistoryScreen = lazy(() => import('../screens/member/HistoryScreen'));
 const JoinTeamScreen = lazy(() => import('../screens/entry/JoinTeamScreen'));
 
-export const DRAWER_GROUPS = ['Work', 'Reports', 'Manage', 'Settings'];
+export const DRAWER_GROUPS = {
+  work: 'Work',
+  reports: 'Reports',
+  manage: 'Manage',
+  settings: 'Settings',
+};
 
 /**
  * Every screen of a member of a team.
  *
  * - `who(member)` says who has it, and `needs` names a team switch that must be on.
  * - `tab` is its place in the tab bar: History -2, Team -1, Home 0, Today 1, Invites 2.
- * - `group` lists it in the drawer. With no `tab` or `group`, only another screen opens it.
+ * - `group` lists it in that part of the drawer. With no `tab` or `group`, only another screen opens it.
  * - `icon` is an Ionicons name that also has an `-outline` form. `tabTitle` is a shorter title.
  */
 // prettier-ignore
@@ -30,22 +35,22 @@ const SCREENS = [
   { name: 'Day', title: 'Day detail', who: everyone, Body: DayScreen },
   { name: 'MemberHistory', title: 'History', who: isAdmin, Body: HistoryScreen },
   { name: 'Correction', title: 'Correct punches', who: isActive, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
-  { name: 'PunchMap', title: 'Punch map', icon: 'map', group: 'Work', who: isActive, needs: 'locationEnabled', Body: lazy(() => import('../screens/member/PunchMapScreen')) },
-  { name: 'Review', title: 'Needs review', icon: 'flag', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
-  { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
-  { name: 'Export', title: 'Export', icon: 'download', group: 'Reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
-  { name: 'Schedule', title: 'Schedule', icon: 'calendar-number', group: 'Work', who: isActive, needs: 'scheduleEnabled', Body: lazy(() => import('../screens/member/ScheduleScreen')) },
+  { name: 'PunchMap', title: 'Punch map', icon: 'map', group: 'work', who: isActive, needs: 'locationEnabled', Body: lazy(() => import('../screens/member/PunchMapScreen')) },
+  { name: 'Review', title: 'Needs review', icon: 'flag', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
+  { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
+  { name: 'Export', title: 'Export', icon: 'download', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
+  { name: 'Schedule', title: 'Schedule', icon: 'calendar-number', group: 'work', who: isActive, needs: 'scheduleEnabled', Body: lazy(() => import('../screens/member/ScheduleScreen')) },
 
   { name: 'Invites', title: 'Invites', icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
 
-  { name: 'Sites', title: 'Sites', icon: 'location', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/SitesScreen')) },
-  { name: 'Vehicles', title: 'Vehicles', icon: 'car', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/VehiclesScreen')) },
-  { name: 'Members', title: 'Members', icon: 'people', group: 'Manage', who: isAdmin, Body: lazy(() => import('../screens/admin/MembersScreen')) },
+  { name: 'Sites', title: 'Sites', icon: 'location', group: 'manage', who: isAdmin, Body: lazy(() => import('../screens/admin/SitesScreen')) },
+  { name: 'Vehicles', title: 'Vehicles', icon: 'car', group: 'manage', who: isAdmin, Body: lazy(() => import('../screens/admin/VehiclesScreen')) },
+  { name: 'Members', title: 'Members', icon: 'people', group: 'manage', who: isAdmin, Body: lazy(() => import('../screens/admin/MembersScreen')) },
 
-  { name: 'TeamSettings', title: 'Team settings', icon: 'settings', group: 'Settings', who: isOwner, Body: lazy(() => import('../screens/admin/TeamSettingsScreen')) },
-  { name: 'Notifications', title: 'Notifications', icon: 'notifications', group: 'Settings', who: isAdmin, Body: lazy(() => import('../screens/admin/NotificationsScreen')) },
-  { name: 'Account', title: 'Account', icon: 'person-circle', group: 'Settings', who: everyone, Body: lazy(() => import('../screens/member/AccountScreen')) },
-  { name: 'JoinTeam', title: 'Join another team', icon: 'enter', group: 'Settings', who: isDeactivated, Body: JoinTeamScreen },
+  { name: 'TeamSettings', title: 'Team settings', icon: 'settings', group: 'settings', who: isOwner, Body: lazy(() => import('../screens/admin/TeamSettingsScreen')) },
+  { name: 'Notifications', title: 'Notifications', icon: 'notifications', group: 'settings', who: isAdmin, Body: lazy(() => import('../screens/admin/NotificationsScreen')) },
+  { name: 'Account', title: 'Account', icon: 'person-circle', group: 'settings', who: everyone, Body: lazy(() => import('../screens/member/AccountScreen')) },
+  { name: 'JoinTeam', title: 'Join another team', icon: 'enter', group: 'settings', who: isDeactivated, Body: JoinTeamScreen },
   { name: 'JoinTeam', title: 'Join another team', who: isActive, Body: JoinTeamScreen },
 ];
 

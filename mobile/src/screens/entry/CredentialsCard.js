@@ -20,7 +20,7 @@ const SIGN_IN = {
 const SIGN_UP = {
   action: 'Sign up',
   title: 'Create your account',
-  detail: 'Next you join your crew, or start a team.',
+  detail: 'Your team comes next.',
   invitation: 'New here?',
 };
 

@@ -5,6 +5,7 @@ import CreateCard from '../../components/entry/CreateCard';
 import JoinCard from '../../components/entry/JoinCard';
 import { Chips, toast } from '../../components/ui';
 import { deviceTimeZone } from '../../platform/timeZone';
+import { useTakesNewTeams } from '../../store/online/useTakesNewTeams';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
 
@@ -17,6 +18,7 @@ const WAYS = [
 export default function WaysIn({ joining, onDark }) {
   const { createTeam } = useSession();
   const link = useOpenedLink();
+  const takesNewTeams = useTakesNewTeams();
   const [way, setWay] = useState('join');
   const createForm = useForm({ defaultValues: { name: '', displayName: '' } });
   const forms = { join: joining.form, create: createForm };
@@ -34,16 +36,18 @@ export default function WaysIn({ joining, onDark }) {
 
   return (
     <>
-      <Chips
-        label="Join or create"
-        hideLabel
-        onDark={onDark}
-        grow
-        options={WAYS}
-        value={way}
-        onChange={chooseWay}
-      />
-      {way === 'join' ? (
+      {takesNewTeams && (
+        <Chips
+          label="Join or create"
+          hideLabel
+          onDark={onDark}
+          grow
+          options={WAYS}
+          value={way}
+          onChange={chooseWay}
+        />
+      )}
+      {way === 'join' || !takesNewTeams ? (
         <JoinCard {...joining} />
       ) : (
         <CreateCard form={createForm} onCreate={create} />
