@@ -1,14 +1,19 @@
 import { Children } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-// The last words of up to 14 characters, or else the last 8 characters, each with its accents.
-const END = /( .{1,14}|(?:\P{M}\p{M}*){8})$/u;
+// Screen readers hear a gap where the line is parted, so a word is parted only if it is very long
+// or its script has no spaces.
+const ENDS = [
+  / .{1,14}$/u,
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}](?<!\p{M}).{0,5}$/u,
+  /(?<=\S{8})(?:\P{M}\p{M}*){8}$/u,
+];
 
 /** CSS can only cut off a line's end, so the end stands in a box of its own that does not shrink. */
 export default function LineWithEnd({ children, style, ...props }) {
   const text = Children.toArray(children).join('');
-  const at = Math.max(0, text.search(END));
-  if (at === 0)
+  const at = ENDS.map((end) => text.search(end)).find((place) => place > 0);
+  if (!at)
     return (
       <Text numberOfLines={1} style={style} {...props}>
         {text}
