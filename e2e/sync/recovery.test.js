@@ -4,22 +4,10 @@ import { test } from 'node:test';
 import { HOUR, MINUTE } from '#rules';
 
 import { startServer } from '../../server/test/support/server.js';
+import { backUp } from './backup.js';
 import { signedInPhone } from './support.js';
 
-const server = await startServer();
-
-/** Backs up the tables that a working day changes. Resolves with a function that restores them. */
-async function backUp() {
-  const { db } = server;
-  const tables = ['punches', 'accessTokens', 'refreshTokens'];
-  const rows = await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute()));
-  return async () => {
-    for (const [index, table] of tables.entries()) {
-      await db.deleteFrom(table).execute();
-      if (rows[index].length > 0) await db.insertInto(table).values(rows[index]).execute();
-    }
-  };
-}
+const server = await startServer({ postgres: false });
 
 test('a phone sends again what a restored backup lost', async () => {
   const { tap, phone, finish, typesOnServer } = await signedInPhone(server);
@@ -33,7 +21,7 @@ test('a phone sends again what a restored backup lost', async () => {
 test('it does so too where the backup is older than its tokens, once its member is back', async () => {
   const { tap, wait, phone, finish, signIn, people, typesOnServer } = await signedInPhone(server);
   await tap('clock_in');
-  const restore = await backUp();
+  const restore = await backUp(server);
   await wait(8 * HOUR);
   await tap('clock_out');
   await restore();

@@ -7,11 +7,11 @@ import { simulate } from './simulation.js';
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 300);
 
-async function runSeeds(first, count, tamper) {
-  const server = await startServer();
+async function runSeeds(first, count, options) {
+  const server = await startServer(options?.withRestores && { postgres: false });
   let shownTaps = 0;
   for (let seed = first; seed < first + count; seed++) {
-    shownTaps += await simulate(server, { seed, tamper }).catch((error) => {
+    shownTaps += await simulate(server, { seed, ...options }).catch((error) => {
       error.message = `Seed ${seed}: ${error.message}`;
       throw error;
     });
@@ -23,6 +23,19 @@ test(`no fault loses, doubles or misattributes a tap in ${SEEDS} seeded runs`, a
   const shownTaps = await runSeeds(FIRST_SEED, SEEDS);
   t.diagnostic(`${shownTaps} taps showed success`);
   assert.ok(shownTaps > SEEDS, 'the runs made too few taps to prove anything');
+});
+
+// A backup copies the whole database, so each server takes only a few runs.
+const RUNS_PER_SERVER = 10;
+const RESTORE_SEEDS = Math.ceil(SEEDS / 3 / RUNS_PER_SERVER) * RUNS_PER_SERVER;
+
+test(`nor does a restore from a backup, in ${RESTORE_SEEDS} more`, async (t) => {
+  for (let seed = FIRST_SEED; seed < FIRST_SEED + RESTORE_SEEDS; seed += RUNS_PER_SERVER) {
+    await t.test(`from seed ${seed}`, async () => {
+      const shownTaps = await runSeeds(seed, RUNS_PER_SERVER, { withRestores: true });
+      assert.ok(shownTaps > RUNS_PER_SERVER, 'the runs made too few taps to prove anything');
+    });
+  }
 });
 
 const withSender = (change) => (parts) => ({
@@ -48,7 +61,7 @@ test('it catches a planted bug: success shown before the write is on disk', asyn
       },
     },
   });
-  await assert.rejects(runSeeds(1, 100, tamper), /showed success was lost/);
+  await assert.rejects(runSeeds(1, 100, { tamper }), /showed success was lost/);
 });
 
 test('it catches a planted bug: a retry under new ids', async () => {
@@ -58,5 +71,5 @@ test('it catches a planted bug: a retry under new ids', async () => {
       throw error;
     }),
   );
-  await assert.rejects(runSeeds(1, 100, tamper), /never made|half a tap/);
+  await assert.rejects(runSeeds(1, 100, { tamper }), /never made|half a tap/);
 });

@@ -1,12 +1,12 @@
-import { daysOf } from '#rules';
-
+import { ownDaysOf } from '../../mobile/src/sync/ownDays.js';
 import { ok, PASSWORD } from '../../server/test/support/server.js';
+import { backUp } from './backup.js';
 import { createPhone } from './phone.js';
 import { createChance, createScheduler } from './scheduler.js';
 
 // A Friday. Clocks in New York go forward two days later.
 const START = '2026-03-06T12:00:00Z';
-const ALL_DATES = 'from=2026-02-01&to=2026-12-31';
+const ALL_DATES = { from: '2026-02-01', to: '2026-12-31' };
 
 const DAY_FIELDS = [
   'date',
@@ -50,7 +50,11 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
   }
 
   const fetchOwn = async (person, name) =>
-    (await ok(team.owner.get(`/${name}?${ALL_DATES}&memberId=${person.memberId}`)))[name];
+    (
+      await ok(
+        team.owner.get(`/${name}?${new URLSearchParams(ALL_DATES)}&memberId=${person.memberId}`),
+      )
+    )[name];
 
   return {
     chance,
@@ -59,14 +63,17 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
     people: [team.member, team.admin],
     siteIds,
     addPhone,
+    backUp: () => backUp(server),
     signIn: (phone, { email }) => phone.device.signIn({ email, password: PASSWORD }),
     punchesOnServer: (person) => fetchOwn(person, 'punches'),
+    requestsOnServer: async ({ memberId }) =>
+      (await ok(team.owner.get(`/requests?memberId=${memberId}`))).requests,
     daysOnServer: async (person) =>
       (await fetchOwn(person, 'days'))
         .filter((day) => day.segments.length + day.flags.length > 0)
         .map(comparable),
-    daysOnPhone: ({ ownLog: { replay, hours } }) =>
-      daysOf(replay, hours, scheduler.now())
+    daysOnPhone: ({ ownLog }) =>
+      ownDaysOf(ownLog, ALL_DATES, scheduler.now())
         .filter((day) => day.segments.length + day.flags.length > 0)
         .map(comparable),
   };

@@ -18,10 +18,19 @@ import { ownerOf } from './savedCopy.js';
 import { createTaps } from './taps.js';
 
 /** What a member does on the phone. Each resolves once it is on disk, and waits for no network. */
-export function createActions({ state, outbox, saved, clock, newId, photoFiles, send }) {
+export function createActions({
+  state,
+  outbox,
+  saved,
+  clock,
+  clockWatch,
+  newId,
+  photoFiles,
+  send,
+}) {
   const remember = (changes) => saved.update('prefs', (prefs) => ({ ...prefs, ...changes }));
 
-  async function queue(content) {
+  async function queue(content, shownWith) {
     const { member, sites } = state.get().profile;
     const siteId = (content.punches?.at(-1) ?? content.details)?.siteId;
     // The owner and the site's name are for a server that loses them in a restore.
@@ -31,7 +40,7 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
       owner: (content.memberId ?? member.id) === member.id ? ownerOf(member) : undefined,
       siteName: siteId ? siteDirectoryOf(sites).find(siteId)?.name : undefined,
     };
-    const entry = await outbox.add({ ...head, ...content }).catch(() => {
+    const entry = await outbox.add({ ...head, ...content }, shownWith).catch(() => {
       throw new Refusal(
         'not_saved',
         'Not saved. The phone could not store this; free some space and try again.',
@@ -103,7 +112,7 @@ export function createActions({ state, outbox, saved, clock, newId, photoFiles, 
   const { attachFix, stopWaitingForFixes } = createFixWait({ outbox, clock, remember, send });
 
   return {
-    ...createTaps({ state, clock, newId, queue, remember, attachFix }),
+    ...createTaps({ state, clock, clockWatch, newId, queue, remember, attachFix }),
     stopWaitingForFixes,
     relabel: (punchId, details) => relabelTurns.runExclusive(() => relabel(punchId, details)),
     setNote,

@@ -47,13 +47,13 @@ export function createDevice({ storage, calls, ...engineParts }) {
     await engineParts.photoFiles.forgetSent();
   }
 
-  /** The outbox stays, to be sent when its owner next signs in. */
-  async function leave(signInExpired) {
+  /** The outbox stays, to be sent when its owner next signs in. For `keepsLog`, see `wipeSavedCopies`. */
+  async function leave({ signInExpired = false, keepsLog = signInExpired } = {}) {
     const { user, engine } = state.get();
     await storage.remove([USER_KEY]);
     await engine?.stop();
     state.set({ user: null, engine: null, signInExpired });
-    await wipe(signInExpired ? null : user?.id);
+    await wipe(keepsLog ? null : user?.id);
   }
 
   async function enter({ email, ...tokens }, onEntering) {
@@ -95,7 +95,9 @@ export function createDevice({ storage, calls, ...engineParts }) {
 
   const signOut = () =>
     turns.runExclusive(async () => {
-      await leave(false);
+      // With no team, a log is that of a membership which the server has lost.
+      const { profile, log } = state.get().engine?.getState() ?? {};
+      await leave({ keepsLog: Boolean(log?.punches.length && !profile.member) });
       const tokens = await calls.readTokens();
       await calls.setTokens(null);
       // With no signal the token lapses on the server by itself.
@@ -107,7 +109,7 @@ export function createDevice({ storage, calls, ...engineParts }) {
       .runExclusive(async () => {
         // A new password or another tab may have brought fresh tokens since the refusal.
         const hasEnded = (await calls.readTokens())?.userId !== userId;
-        if (hasEnded && state.get().user?.id === userId) await leave(true);
+        if (hasEnded && state.get().user?.id === userId) await leave({ signInExpired: true });
       })
       // The next call finds the same and reports it again.
       .catch(() => {}),
@@ -147,7 +149,7 @@ export function createDevice({ storage, calls, ...engineParts }) {
   const deleteAccount = (password) =>
     turns.runExclusive(async () => {
       await changes.deleteAccount(signedIn(), password);
-      await leave(false);
+      await leave();
       await calls.setTokens(null);
     });
 

@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
 
 import { createActions } from './actions.js';
+import { createClockWatch } from './clockWatch.js';
 import { createObservable } from './observable.js';
-import { createOutbox } from './outbox.js';
+import { createOutbox, OFFERED } from './outbox.js';
 import { pull } from './pull/index.js';
 import { createRetryLoop } from './retryLoop.js';
 import { createSavedCopy, emptySavedCopy } from './savedCopy.js';
@@ -25,7 +26,8 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     writes.runExclusive(() => (stopped ? Promise.reject(new Error('Signed out')) : write()));
   const outbox = createOutbox({ userId, storage, state, clock, inTurn });
   const saved = createSavedCopy({ userId, storage, state, inTurn });
-  const parts = { userId, storage, state, outbox, saved, calls, clock, photoFiles };
+  const clockWatch = createClockWatch({ userId, storage, outbox, clock, inTurn });
+  const parts = { clockWatch, userId, storage, state, outbox, saved, calls, clock, photoFiles };
 
   const errors = {};
   function lane(name, work) {
@@ -59,6 +61,7 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     photos: sendingLane('photos', () => sendChanges('photos', parts)),
     pull: lane('pull', async () => {
       if (await pull(parts)) send();
+      clockWatch.noteContact();
     }),
   };
 
@@ -83,12 +86,10 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     await Promise.all([send(), lanes.pull.run()]);
   }
 
-  /** As `sync`, and gives what was set aside another try. */
-  async function syncEverything() {
-    const setAside = state
-      .get()
-      .entries.filter((entry) => entry.problem && entry.kind !== 'unreadable');
-    for (const { id } of setAside) await outbox.amend(id, { problem: null });
+  const isOffered = ({ problem }) => problem.code === OFFERED.code;
+
+  async function syncWith(isWanted) {
+    await outbox.release(isWanted);
     await sync();
   }
 
@@ -100,7 +101,11 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
 
   // The outbox is read first: another tab confirms an entry in the log before dropping it.
   const load = () =>
-    inTurn(async () => state.set({ entries: await outbox.read(), ...(await saved.read()) }));
+    inTurn(async () => {
+      const entries = await outbox.read();
+      const [copy] = await Promise.all([saved.read(), clockWatch.load()]);
+      state.set({ entries, ...copy });
+    });
 
   function stop() {
     stopped = true;
@@ -119,7 +124,10 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     subscribe: state.subscribe,
     load,
     sync,
-    syncEverything,
+    /** As `sync`, and gives what the server refused another try. */
+    syncEverything: () => syncWith((entry) => !isOffered(entry)),
+    /** The member's word that what was kept of an earlier membership is theirs. */
+    sendOffered: () => syncWith(isOffered),
     confirmProfile,
     /** Resolves with the error, or null. */
     pull: lanes.pull.run,

@@ -45,14 +45,15 @@ export async function readEntriesOfAll(storage) {
 export function createOutbox({ userId, storage, state, clock, inTurn }) {
   const prefix = `${PREFIX}${userId}/`;
   const without = (ids) => state.get().entries.filter(({ id }) => !ids.has(id));
-  const show = (entries) => state.set({ entries: inOrder(entries) });
+  const show = (entries, more) => state.set({ entries: inOrder(entries), ...more });
 
   async function read() {
     const stored = await storage.list(prefix);
     return inOrder(stored.map(([key, text]) => readEntry(key.slice(prefix.length), text)));
   }
 
-  const add = (content) =>
+  /** `shownWith` joins the same change of state, so that the screen is drawn once. */
+  const add = (content, shownWith) =>
     inTurn(async () => {
       const createdAt = clock.now();
       const order = Math.max(createdAt, (state.get().entries.at(-1)?.order ?? 0) + 1);
@@ -63,7 +64,7 @@ export function createOutbox({ userId, storage, state, clock, inTurn }) {
         if (isNew) await storage.remove([prefix + entry.id]);
         throw error;
       });
-      show([...without(new Set([entry.id])), entry]);
+      show([...without(new Set([entry.id])), entry], shownWith);
       return entry;
     });
 
@@ -88,5 +89,11 @@ export function createOutbox({ userId, storage, state, clock, inTurn }) {
 
   const setAside = (id, { code, message }) => amend(id, { problem: { code, message } });
 
-  return { read, add, amend, drop, waiting, setAside };
+  /** Has those that are set aside, and that `isWanted`, wait to be sent again. */
+  async function release(isWanted) {
+    const aside = state.get().entries.filter(({ kind, problem }) => problem && isKnownKind(kind));
+    for (const { id } of aside.filter(isWanted)) await amend(id, { problem: null });
+  }
+
+  return { read, add, amend, drop, waiting, setAside, release };
 }

@@ -18,8 +18,19 @@ function batchesOf(entries) {
   return batches;
 }
 
+const punchesToSend = ({ punches, clockWentBack }) =>
+  clockWentBack ? punches.map((punch) => ({ ...punch, clockWentBack })) : punches;
+
+/** A relabelling that names the site of an entry, if the server stored it with none: it has lost that site. */
+function siteRescueOf({ id, memberId, owner, siteName, punches }, stored) {
+  const [sent, punch] = [punches.at(-1), stored.at(-1)];
+  if (!siteName || !sent.siteId || sent.siteName || punch.siteId || punch.editedBy) return [];
+  const details = { siteId: sent.siteId };
+  return [{ id, memberId, owner, siteName, kind: 'details', punchId: sent.id, details }];
+}
+
 /** Sends the waiting punches in order. Resolves with how long the next one still waits for its fix. */
-export async function sendPunches({ outbox, saved, calls, clock }) {
+export async function sendPunches({ outbox, saved, calls, clock, clockWatch }) {
   async function settle(batch, results) {
     const byId = new Map((Array.isArray(results) ? results : []).map((each) => [each?.id, each]));
     const storedOf = ({ punches }) => punches.map(({ id }) => byId.get(id)?.punch);
@@ -27,13 +38,20 @@ export async function sendPunches({ outbox, saved, calls, clock }) {
     if (done.length > 0) {
       // The log first: a kill between the two steps then repeats a send, which is harmless.
       await saved.confirmPunches(batch[0].memberId, done.flatMap(storedOf));
-      await outbox.drop(done.map(({ id }) => id));
+      // Each takes its entry's id, and so its place.
+      const rescues = done.flatMap((entry) => siteRescueOf(entry, storedOf(entry)));
+      for (const rescue of rescues) await outbox.add(rescue);
+      const isRescued = (id) => rescues.some((rescue) => rescue.id === id);
+      await outbox.drop(done.map(({ id }) => id).filter((id) => !isRescued(id)));
     }
     for (const entry of batch.filter((each) => !done.includes(each))) {
       const verdicts = entry.punches.map(({ id }) => byId.get(id));
       const invalid = verdicts.find((verdict) => verdict?.rejectReason === 'invalid');
       if (!invalid) throw noVerdict();
-      await outbox.setAside(entry.id, { code: 'invalid', message: invalid.message });
+      // The server has not lost it after all, but holds it under the earlier membership.
+      const isHeld = invalid.code === 'id_taken' && entry.punches[0].restored;
+      if (isHeld) await outbox.drop([entry.id]);
+      else await outbox.setAside(entry.id, { code: 'invalid', message: invalid.message });
     }
   }
 
@@ -42,7 +60,7 @@ export async function sendPunches({ outbox, saved, calls, clock }) {
       const { results } = await calls.sendPunches({
         memberId: batch[0].memberId,
         sentAt: toInstant(clock.now()),
-        punches: batch.flatMap((entry) => entry.punches),
+        punches: batch.flatMap(punchesToSend),
       });
       await settle(batch, results);
     } catch (error) {
@@ -55,6 +73,7 @@ export async function sendPunches({ outbox, saved, calls, clock }) {
     }
   }
 
+  await clockWatch.check();
   const entries = outbox.waiting('punches');
   const held = entries.find((entry) => awaitsFix(entry, clock.now()));
   let forbidden = null;

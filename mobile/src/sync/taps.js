@@ -10,7 +10,7 @@ import { ownLogOf } from './ownLog.js';
 export const SETTLE_MS = 700;
 
 /** Turns taps into outbox entries. Each resolves once it is on disk, and waits for no network. */
-export function createTaps({ state, clock, newId, queue, remember, attachFix }) {
+export function createTaps({ state, clock, clockWatch, newId, queue, remember, attachFix }) {
   const turns = new Mutex();
   let lastTapAt = null;
 
@@ -30,10 +30,11 @@ export function createTaps({ state, clock, newId, queue, remember, attachFix }) 
     const wantsFix =
       isLive && locate && current.profile.org.locationEnabled && TAPS[request.action].takesFix;
     const fixDueAt = wantsFix ? now + FIX_WAIT_MS : null;
-    const entry = await queue({ kind: 'punches', punches: plan.punches, fixDueAt });
+    const doubt = clockWatch.hasGoneBack() && { clockWentBack: true };
+    const content = { kind: 'punches', punches: plan.punches, fixDueAt, ...doubt };
+    const entry = await queue(content, { settling: true });
 
     lastTapAt = clock.now();
-    state.set({ settling: true });
     clock.setTimeout(() => state.set({ settling: false }), SETTLE_MS);
     if (wantsFix) attachFix(entry, locate);
     return plan;

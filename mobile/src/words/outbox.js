@@ -4,13 +4,24 @@ import { PUNCH_WORDS } from './punches';
 export const countOf = (entries) =>
   entries.reduce((count, entry) => count + (entry.punches?.length ?? 1), 0);
 
-/** The `title` of one of useOutbox's entries, and its `time` and `siteId` where it has them. */
-export function describeEntry({ title, punches, details, createdAt }) {
-  if (!punches) return { title, time: createdAt, siteId: details?.siteId };
+/** The `title` of one of useOutbox's entries, with any `time`, `siteId`, and the name it was `namedAs`. */
+export function describeEntry({ title, punches, details, createdAt, siteName }) {
+  const labels = punches?.[0] ?? details ?? {};
+  const site = { siteId: labels.siteId, namedAs: labels.siteName ?? siteName };
+  if (!punches) return { title, time: createdAt, ...site };
   const [first, ...rest] = punches.map(({ type }) => PUNCH_WORDS[type]);
   const names = [first, ...rest.map((name) => name.toLowerCase())];
-  return { title: names.join(' and '), time: punches[0].deviceTime, siteId: punches[0].siteId };
+  return { title: names.join(' and '), time: punches[0].deviceTime, ...site };
 }
+
+const MAY_DIFFER =
+  'Your punches still count, but the hours shown here may differ from your team’s.';
+
+/** For when the `app` or the `server` counts by older rules than the other. */
+export const WORDS_FOR_OLDER = {
+  app: { title: 'Update the app', text: MAY_DIFFER },
+  server: { title: 'The server needs an update', text: MAY_DIFFER },
+};
 
 /** Why the `waiting` entries have not gone yet. */
 export function reasonForWait({ waiting, waitReason }) {

@@ -7,9 +7,10 @@ import { Button, confirm, ListRow, Text, useAction } from '../ui';
 
 /** An unsent entry. One that was set aside gives its reason, and can be discarded. */
 export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
-  const { title, time, siteId } = describeEntry(entry);
-  const site = siteId && sites.find(({ id }) => id === siteId);
-  const detail = [time && formatDateTime(time, calendar), site?.name].filter(Boolean).join(' · ');
+  const { title, time, siteId, namedAs } = describeEntry(entry);
+  const siteName = (siteId && sites.find(({ id }) => id === siteId)?.name) ?? namedAs;
+  const isRefused = entry.problem && !entry.isOffered;
+  const detail = [time && formatDateTime(time, calendar), siteName].filter(Boolean).join(' · ');
   const discard = useAction(async () => {
     const agreed = await confirm({
       title: 'Discard this entry?',
@@ -22,19 +23,19 @@ export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
   });
 
   return (
-    <ListRow icon={entry.icon} tone={entry.problem ? 'red' : 'amber'} title={title} detail={detail}>
+    <ListRow icon={entry.icon} tone={isRefused ? 'red' : 'amber'} title={title} detail={detail}>
+      {isRefused && (
+        <Text variant="detail" color={colors.red}>
+          {`Set aside: ${entry.problem.message}`}
+        </Text>
+      )}
       {entry.problem && (
-        <>
-          <Text variant="detail" color={colors.red}>
-            {`Set aside: ${entry.problem.message}`}
-          </Text>
-          <Button
-            variant="caution"
-            title="Discard"
-            onPress={discard.onPress}
-            style={styles.discard}
-          />
-        </>
+        <Button
+          variant="caution"
+          title="Discard"
+          onPress={discard.onPress}
+          style={styles.discard}
+        />
       )}
     </ListRow>
   );

@@ -4,8 +4,9 @@ import OutboxRow from './OutboxRow';
 
 /** Everything that this phone has yet to send, and why. `outbox` is useOutbox's. */
 export default function OutboxSheet({ outbox, sites, calendar, onClose }) {
-  const { waiting, setAside, syncNow, discard } = outbox;
-  const sync = useAction(syncNow);
+  const { waiting, setAside, syncNow, sendOffered, discard } = outbox;
+  const hasOffer = setAside.some(({ isOffered }) => isOffered);
+  const sync = useAction(hasOffer ? sendOffered : syncNow);
   const list = {
     data: [...setAside, ...waiting],
     keyExtractor: ({ id }) => id,
@@ -27,7 +28,7 @@ export default function OutboxSheet({ outbox, sites, calendar, onClose }) {
       title="Waiting to send"
       header={waiting.length > 0 && <Banner tone="amber" text={reasonForWait(outbox)} />}
       list={list}
-      footer={<Button grow icon="sync" title="Sync now" {...sync} />}
+      footer={<Button grow icon="sync" title={hasOffer ? 'Send as mine' : 'Sync now'} {...sync} />}
       onClose={onClose}
     />
   );

@@ -1,6 +1,8 @@
+import { RULES_VERSION } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
 import { ENTRY_KINDS } from '../../sync/entryKinds';
+import { OFFERED } from '../../sync/outbox';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 
@@ -8,25 +10,34 @@ const UNREADABLE = { title: 'Unreadable entry', icon: 'help' };
 
 function listed(entry) {
   const { title, icon } = ENTRY_KINDS[entry.kind] ?? UNREADABLE;
-  return { ...entry, title, icon };
+  return { ...entry, title, icon, isOffered: entry.problem?.code === OFFERED.code };
+}
+
+function olderOf({ profile: { rulesVersion = RULES_VERSION } }) {
+  if (rulesVersion === RULES_VERSION) return null;
+  return rulesVersion > RULES_VERSION ? 'app' : 'server';
 }
 
 /**
  * The user's unsent entries (see sync/outbox.js): those `waiting`, those `setAside` with a
- * `problem`, and `waitReason`, the error that holds the waiting ones back, or null.
+ * `problem`, and `waitReason`, the error that holds the waiting ones back, or null. `older` is
+ * 'app' or 'server' if that one counts by older rules than the other.
  */
 export function useOutbox() {
   const { engine } = useSession();
   const entries = useEngineState((state) => state.entries);
   const waitReason = useEngineState((state) => state.waitReason);
+  const older = useEngineState(olderOf);
   return useMemo(
     () => ({
       waiting: entries.filter((entry) => !entry.problem).map(listed),
       setAside: entries.filter((entry) => entry.problem).map(listed),
       waitReason,
+      older,
+      sendOffered: engine.sendOffered,
       syncNow: engine.syncEverything,
       discard: engine.discard,
     }),
-    [engine, entries, waitReason],
+    [engine, entries, waitReason, older],
   );
 }

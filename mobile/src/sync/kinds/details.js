@@ -16,8 +16,8 @@ export const relabelling = {
     }
   },
 
-  async deliver({ id, memberId, punchId, details }, { calls, saved }) {
-    const punch = await calls.sendDetails(punchId, { ...details, changeId: id });
+  async deliver({ id, memberId, punchId, details, siteName }, { calls, saved }) {
+    const punch = await calls.sendDetails(punchId, { siteName, ...details, changeId: id });
     expectNamed(punch.id, punchId);
     await saved.confirmPunches(memberId, [punch]);
   },

@@ -8,6 +8,8 @@ async function rescue(log, changes, parts) {
   const { member } = changes.reply;
   const lost = log.memberId === member.id ? lostEntries(log, changes) : [];
   for (const entry of lost) await parts.outbox.add({ ...entry, memberId: member.id });
+  // A change that reached the server before the lost punch that it names was refused for that.
+  if (lost.length > 0) await parts.outbox.release(({ problem }) => problem.code === 'not_found');
   if (log.memberId && log.memberId !== member.id) await parts.saved.keepFormerLog(log);
   if (changes.isWhole && member.active) await offerFormerRecords(member, parts);
   return lost.length > 0;

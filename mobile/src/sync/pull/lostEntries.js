@@ -64,6 +64,18 @@ const requestEntries = (requests) =>
     .filter(({ state }) => state === 'waiting')
     .map(({ id, date, reason, changes }) => ({ id, kind: 'request', date, reason, changes }));
 
+function withdrawals(log, { requests = [] }) {
+  const isWaitingAgain = ({ id }) =>
+    requests.some((now) => now.id === id && now.state === 'waiting');
+  return log.requests
+    .filter((seen) => seen.state === 'withdrawn' && isWaitingAgain(seen))
+    .map(({ id }) => ({
+      id: idOfLoss({ id, version: log.version }),
+      kind: 'request_withdrawal',
+      requestId: id,
+    }));
+}
+
 // Dated by the log's version, which is a time, so that a note written since the restore stands.
 const noteEntries = (days, log) =>
   days
@@ -110,6 +122,7 @@ export function lostEntries(log, { reply, isWhole }) {
     ...correctionRequests(corrected, log),
     ...relabellings(relabelled, log),
     ...requestEntries(requests),
+    ...withdrawals(log, reply),
     ...(wentBack ? noteEntries(notes, log) : []),
   ];
 }
