@@ -1,3 +1,4 @@
+import { scan } from './support/axe.js';
 import {
   enterTime,
   expectFigures,
@@ -13,6 +14,7 @@ import {
   expect,
   field,
   loseNextReply,
+  loseReplies,
   openScreen,
   shown,
   signIn,
@@ -147,6 +149,66 @@ test('moving, splitting and relabelling shift minutes between sites and leave wo
     deviceTime: '2026-03-10T08:00:42.000Z',
     originalDeviceTime: null,
   });
+});
+
+test('a split stays inside its segment, and starts from its site and work type', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await setTime(at('19:00'));
+  const { owner, addMember, addSite } = await server.addTeam();
+  const [harbour, mill, quay] = [
+    await addSite('Harbour'),
+    await addSite('Mill'),
+    await addSite('Quay'),
+  ];
+  const mia = await addMember('Mia');
+  await mia.punch(
+    ['clock_in', at('08:00'), { siteId: harbour.id, workType: 'Tiling' }],
+    ['site_switch', '2026-03-10T12:00:30Z', { siteId: mill.id }],
+    ['clock_out', at('17:00')],
+  );
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+  await segment(page, /^Harbour/).click();
+  await button(page, 'Split between two sites').click();
+  await expect(button(page, 'Site: Harbour')).toBeVisible();
+  for (const outside of ['14:00', '12:00', '07:59']) {
+    await enterTime(page, outside);
+    await expect(page.getByRole('alert')).toHaveText(/Enter a time between .*08:00 and .*11:59/);
+  }
+  await scan(page, 'Splitting a segment');
+  await pickSite(page, 'Quay');
+  await enterTime(page, '10:30');
+  await saveCorrection(page, 'Two jobs');
+  await expectFigures(page, 'Harbour: 2h 30m', 'Quay: 1h 30m', 'Mill: 5h 00m');
+  expect((await punchesOf(mia))[1]).toMatchObject({ siteId: quay.id, workType: 'Tiling' });
+});
+
+test('with no answer at all a correction may have been saved, and the app finds out by itself', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { owner, mia } = await addWorkedDay(server, setTime);
+  await signIn(page, owner);
+  await openDayOf(page, 'Mia');
+  await button(page, 'Correct punches').click();
+  await addPunch(page, 'Break start', '12:00');
+  await addPunch(page, 'Break end', '12:30');
+  await field(page, 'Reason').fill('Lunch');
+
+  let isCutOff = false;
+  await loseReplies(page, '/corrections');
+  page.on('request', (request) => (isCutOff ||= request.url().endsWith('/corrections')));
+  await page.route('**/punches?*', (route) => (isCutOff ? route.abort() : route.fallback()));
+  await button(page, 'Save 2 changes').click();
+  await expect(page.getByRole('alert')).toContainText('may have been saved');
+  isCutOff = false;
+  await expect(shown(page, 'Correction saved')).toBeVisible();
+  await expectFigures(page, 'Worked: 8h 30m');
+  expect(await punchesOf(mia)).toHaveLength(5);
 });
 
 test('after a lost reply the app finds out that the correction was saved', async ({

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { drawPhoto } from '../server/test/support/photos.js';
 import { scan } from './support/axe.js';
 import {
   enterTime,
@@ -19,13 +22,19 @@ import {
   signIn,
   test,
 } from './support/fixtures.js';
-import { at, daysOf, punchesOf, setUpCrew } from './support/punching.js';
+import { at, DATE, daysOf, punchesOf, setUpCrew } from './support/punching.js';
 
 const YESTERDAY = '2027-03-09';
 const shiftOn = (date, end) => [
   ['clock_in', at('08:00', date)],
   ['clock_out', at(end, date)],
 ];
+
+async function exportYesterday(admin) {
+  const range = { periodStart: YESTERDAY, periodEnd: YESTERDAY };
+  const { id } = await admin.post('/exports', { type: 'attendance', format: 'csv', ...range });
+  await expect.poll(async () => (await admin.get(`/exports/${id}`)).state).toBe('done');
+}
 
 test("a night shift's missing clock-out says what stays unpaid, and lands on the next morning", async ({
   page,
@@ -136,9 +145,7 @@ test('a change after export is listed with its cause, shows in the history, and 
 }) => {
   const { team, mia } = await setUpCrew({ server, setTime });
   await mia.punch(...shiftOn(YESTERDAY, '12:00'));
-  const range = { periodStart: YESTERDAY, periodEnd: YESTERDAY };
-  const { id } = await team.owner.post('/exports', { type: 'attendance', format: 'csv', ...range });
-  await expect.poll(async () => (await team.owner.get(`/exports/${id}`)).state).toBe('done');
+  await exportYesterday(team.owner);
   await mia.punch(['clock_in', at('13:00', YESTERDAY)], ['clock_out', at('16:30', YESTERDAY)]);
 
   await signIn(page, team.owner);
@@ -153,6 +160,108 @@ test('a change after export is listed with its cause, shows in the history, and 
     /Punches arrived late.*Clock-in at 13:00 received/,
   ]);
   expect((await team.owner.get('/review')).count).toBe(0);
+});
+
+test('an exported day whose only shift is voided turns up in the open list, and is settled', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime });
+  await mia.punch(...shiftOn(YESTERDAY, '12:00'));
+  await exportYesterday(team.owner);
+  await signIn(page, team.owner);
+  await openScreen(page, 'Needs review');
+  await expect(shown(page, 'Nothing to review')).toBeVisible();
+
+  const changes = (await punchesOf(mia)).map(({ id }) => ({ op: 'void', punchId: id }));
+  await team.owner.post('/corrections', { memberId: mia.memberId, reason: 'Was off', changes });
+  await button(page, /^Mia.*Changed after export: −4h 00m.*Was off/).click();
+  await expect(figure(page, 'Flags')).toContainText('Changed after export: −4h 00m');
+  await scan(page, 'A day that changed after its export');
+  await button(page, 'Accept').click();
+  await answer(page, 'Accept');
+  await openScreen(page, 'Needs review');
+  await expect(shown(page, 'Nothing to review')).toBeVisible();
+});
+
+test("an admin's shift for themself waits for a second person", async ({
+  page,
+  newPhone,
+  server,
+  setTime,
+}) => {
+  const { team } = await setUpCrew({ server, setTime });
+  await signIn(page, await team.addMember('Adam', 'admin'));
+  await openScreen(page, 'Today');
+  await button(page, 'Previous day').click();
+  await button(page, 'Add a shift').click();
+  await field(page, 'Start').fill('0:00');
+  await field(page, 'End').fill('23:59');
+  await expect(shown(page, 'Which do you mean?')).toBeHidden();
+  await button(page, 'Save the shift').click();
+  await expect(figure(page, 'Flags')).toContainText(/Long shift.*Own correction/);
+  await expect(button(page, 'Accept')).toBeHidden();
+
+  const office = await newPhone();
+  await signIn(office, team.owner);
+  await openScreen(office, 'Needs review');
+  await button(office, /^Adam.*23h 59m.*Own correction/).click();
+  await button(office, 'Accept').click();
+  await answer(office, 'Accept');
+  await expect(figure(office, 'Flags')).toBeHidden();
+});
+
+test('a late relabelling is flagged, and the history shows it with a changed note and a removed photo', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia, sites } = await setUpCrew({ server, setTime }, { siteNames: ['Mill'] });
+  await mia.punch(...shiftOn(YESTERDAY, '14:00'));
+  await mia.post(`/days/${YESTERDAY}/note`, { note: 'Pipe burst' });
+  const photoId = randomUUID();
+  await mia.post(`/photos?id=${photoId}&date=${YESTERDAY}`, await drawPhoto(), {
+    'content-type': 'image/jpeg',
+  });
+  const [clockIn] = await punchesOf(mia);
+  await setTime(at('09:00', '2027-03-20'));
+  await mia.post(`/punches/${clockIn.id}/details`, { siteId: sites[0].id });
+  await mia.post(`/days/${YESTERDAY}/note`, { note: '' });
+  await mia.post(`/photos/${photoId}/remove`);
+
+  await signIn(page, team.owner);
+  await openScreen(page, 'Needs review');
+  await button(page, /^Mia.*Sent late/).click();
+  const history = itemsOf(page, 'History of changes');
+  await expect(history).toContainText([
+    /Photo removed.*Mia/,
+    /Note changed.*Was “Pipe burst”\sNow none/,
+    /Relabelled.*Site: No site → Mill/,
+  ]);
+  await expectFigures(history, 'Mill: from 0m to 6h 00m');
+});
+
+test('a flag from a newer server is shown plainly on every screen', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team } = await setUpCrew({ server, setTime });
+  await team.owner.punch(['clock_in', at('06:00')], ['clock_out', at('07:00')]);
+  await team.owner.post('/requests', { date: DATE, reason: 'A mark to rename' });
+  await page.route(/\/(sync|review|days|team\/status|exports\/checks)(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fix_requested', 'from_a_later_release');
+    await route.fulfill({ response, body });
+  });
+  await signIn(page, team.owner);
+  for (const screen of ['Today', 'History', 'Team', 'Needs review']) {
+    await openScreen(page, screen);
+    await expect(shown(page, 'Needs a look'), screen).toBeVisible();
+  }
+  await button(page, /^Olive/).click();
+  await expect(figure(page, 'Flags')).toContainText('Update the app to see why.');
 });
 
 test("after a night shift, Today shows today, and leads to the night's hours", async ({

@@ -14,12 +14,15 @@ const mayFollow = (before, { type }) =>
 export function timeInItsMinute(punch, counted, { isNew }) {
   const typed = timeOf(punch);
   if (typed % MINUTE !== 0) return punch.deviceTime;
+  // Instants in UTC sort as text, which spares parsing a long log for each change.
+  const end = toInstant(typed + MINUTE);
   const upToItsEnd = counted
-    .filter((other) => timeOf(other) < typed + MINUTE)
-    .sort((a, b) => timeOf(a) - timeOf(b));
+    .filter(({ deviceTime }) => deviceTime < end)
+    .sort((a, b) => (a.deviceTime > b.deviceTime) - (a.deviceTime < b.deviceTime));
+  const start = toInstant(typed);
   // The replay orders equal times by itself, unless the types are equal too.
   const first = upToItsEnd.findIndex(
-    (other) => timeOf(other) > typed || (timeOf(other) === typed && other.type === punch.type),
+    ({ deviceTime, type }) => deviceTime > start || (deviceTime === start && type === punch.type),
   );
   if (first < 0) return punch.deviceTime;
 

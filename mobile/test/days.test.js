@@ -50,12 +50,13 @@ async function renderAdmin(punches) {
     'GET /team/site-time': {
       sites: shares.map((site) => ({ ...site, members: [{ ...sam, ...site }] })),
     },
-    'GET /review': { days: [sam], count: 1 },
+    'GET /review': { days: [{ ...sam, causes: day.causes }], count: 1 },
+    'GET /requests': { requests: [] },
     'GET /days': { days: [day] },
     'GET /punches': { punches: replay.punches },
-    'GET /days/:date/history': { changes: [] },
+    'GET /days/:date/history': { entries: [] },
     'POST /corrections': { days: [] },
-    'POST /review/accept': day,
+    'POST /review/accept-days': { days: [{ ...sam, flags: [], causes: [] }] },
   };
   return renderApp({ role: 'admin', sites: SITES, routes });
 }
@@ -104,7 +105,7 @@ test('an admin goes from the board to a day, and corrects it', async () => {
   expect(await screen.findByText('Correction saved')).toBeOnTheScreen();
   const edit = { op: 'edit', punchId: 'clock_out 18:00', deviceTime: `${YESTERDAY}T16:00:00.000Z` };
   expect(server.posted('/corrections')).toEqual([
-    { memberId: 'sam', reason: 'Left early', changes: [edit] },
+    { memberId: 'sam', reason: 'Left early', changes: [edit], seenVersion: 1 },
   ]);
 });
 
@@ -117,10 +118,12 @@ test('accepting a day names only the causes that were shown', async () => {
   await press(/Sam/);
   expect(await screen.findByText(/Not counted/)).toBeOnTheScreen();
   await press('Accept');
-  await press('Accept');
+  await press('Accept, and leave it unpaid');
   expect(await screen.findByText('Day accepted')).toBeOnTheScreen();
   const causes = [{ flag: 'rejected_punch', punchId: 'clock_in 09:00' }];
-  expect(server.posted('/review/accept')).toEqual([{ memberId: 'sam', date: YESTERDAY, causes }]);
+  expect(server.posted('/review/accept-days')).toEqual([
+    { days: [{ memberId: 'sam', date: YESTERDAY, causes }] },
+  ]);
 });
 
 test('Time by site opens to members and then days', async () => {

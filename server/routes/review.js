@@ -1,4 +1,5 @@
-import { acceptDay, acceptDays, listForReview, MAX_LISTED } from '../services/punches/review.js';
+import { acceptDay, acceptDays } from '../services/punches/review.js';
+import { listForReview, MAX_LISTED } from '../services/punches/reviewList.js';
 import { forAdmins, integer, list, nullable, object, text, uuid } from './schemas.js';
 
 const MAX_CAUSES = 10_000;

@@ -126,7 +126,7 @@ test('accepting covers the causes that the admin saw, and a new one raises the f
   await send(stray[0]);
   const listed = { memberId, displayName: 'Mia', date: TODAY, flags: ['rejected_punch'] };
   assert.deepEqual(await review(), {
-    days: [{ ...listed, causes: [causeOf(stray[0])] }],
+    days: [{ ...listed, workedMin: 540, causes: [causeOf(stray[0])] }],
     count: 1,
   });
 

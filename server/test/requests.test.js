@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { DAY } from '#rules';
+import { addDays, DAY } from '#rules';
 
 import { addCrew, at, punch, TODAY } from './support/log.js';
 import { atOnce, ok, refused, startServer, tally } from './support/server.js';
@@ -127,9 +127,15 @@ test("a request names only its member's punches, and others cannot read it", asy
   await refused(colleague.get(`/requests?memberId=${memberId}`), 403, 'forbidden');
 });
 
-test('a member has at most 100 waiting', async () => {
-  const { ask } = await addLateStart();
-  for (let count = 0; count < 100; count++) await ok(ask());
+test('a member has at most 100 waiting, and makes at most 20 about one day', async () => {
+  const { member, ask } = await addLateStart();
+  const date = '2026-03-09';
+  for (let count = 0; count < 20; count++) {
+    await ok(member.post(`/requests/${(await ok(ask({ date }))).id}/withdraw`));
+  }
+  await refused(ask({ date }), 400, 'request_limit');
+
+  for (let back = 1; back <= 100; back++) await ok(ask({ date: addDays(date, -back) }));
   await refused(ask(), 400, 'request_limit');
 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { newestVersionOf } from '#rules';
+import { addDays, DAY, newestVersionOf } from '#rules';
 
 import { addCrew, at, punch, TODAY } from './support/log.js';
 import { exportFile } from './support/reports.js';
@@ -116,4 +116,46 @@ test('a correction sets a vehicle, a work type and an archived site', async () =
   );
   const [{ siteId, vehicleId, workType }] = days[0].segments;
   assert.deepEqual([siteId, vehicleId, workType], [A, van.id, 'Tiling']);
+});
+
+test('an old request is listed ahead of more flagged days than the list holds', async () => {
+  const { member, send, review } = await addCrew(server);
+  const dates = Array.from({ length: 520 }, (_, back) => addDays(TODAY, -back));
+  for (let start = 0; start < dates.length; start += 40) {
+    const strays = dates.slice(start, start + 40).map((date) => `${date}T12:00:00Z`);
+    await send(...strays.map((time) => punch('clock_out', time)));
+  }
+  await ok(member.post('/requests', { date: dates.at(-1), reason: 'I worked that day' }));
+  const { days, count } = await review();
+  assert.equal(count, 520);
+  assert.deepEqual(
+    days.map(({ date }) => date),
+    [dates.at(-1), ...dates.slice(0, 499)],
+  );
+});
+
+test('a listed day has its worked minutes, unless a shift of it is open', async () => {
+  const { send, review } = await addCrew(server);
+  await send(...shiftOn(8, '22:00'), punch('clock_in', at('08:00', 9)));
+  assert.deepEqual(
+    (await review()).days.map(({ workedMin }) => workedMin),
+    [null, 840],
+  );
+});
+
+test('changes with over 5,000 punches between them are refused, and each by itself is taken', async () => {
+  const { admin, member, send, correct } = await addCrew(server);
+  const onDay = (back, seconds) =>
+    new Date(Date.parse(at('01:00')) - back * DAY + seconds * 1000).toISOString();
+  const log = Array.from({ length: 5100 }, (_, index) =>
+    punch(index % 2 ? 'clock_out' : 'clock_in', onDay(Math.floor(index / 500), index % 500)),
+  );
+  for (let start = 0; start < log.length; start += 100)
+    await send(...log.slice(start, start + 100));
+  const changes = [log[0], log.at(-2)].map((each) => edit(each, { workType: 'Tiling' }));
+
+  await refused(correct(...changes), 409, 'conflict');
+  await ok(member.post('/requests', { date: TODAY, reason: 'Both', changes }));
+  assert.match((await ok(admin.get('/requests'))).requests[0].preview.conflict, /too far apart/);
+  for (const change of changes) await ok(correct(change));
 });

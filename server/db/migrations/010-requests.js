@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { createIndex, ownedBy, primaryKey, required } from './columns.js';
 
 export async function up(db) {
@@ -17,4 +19,7 @@ export async function up(db) {
     .execute();
   await createIndex(db, 'requests', ['memberId', 'date']).execute();
   await createIndex(db, 'requests', ['orgId', 'state', 'askedAt']).execute();
+  await createIndex(db, 'days', ['orgId', 'date'])
+    .where(sql.ref('marks'), '!=', sql.lit('[]'))
+    .execute();
 }

@@ -13,6 +13,9 @@ import { visibleMemberId } from '../common/whoseData.js';
 
 const NEEDS = { edit: ['punchId'], void: ['punchId'], add: ['type', 'deviceTime'] };
 
+// All of them are replayed, while other teams' punches wait.
+const MAX_SPANNED_PUNCHES = 5000;
+
 const READERS = {
   deviceTime: (typed) =>
     readInstant(typed) ?? refuseInput('Give a time such as 2026-03-10T08:00:00+01:00.'),
@@ -54,6 +57,22 @@ export async function resolveChanges(writer, given) {
   return { changes, times: instants.filter(Boolean).map(Date.parse) };
 }
 
+/** Why changes that reach over these dates are too many to apply at once, or null if they are not. */
+export async function problemWithSpan(db, memberId, { from, to }) {
+  const onePast = await db
+    .selectFrom('punches')
+    .select('date')
+    .where('memberId', '=', memberId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .limit(1)
+    .offset(MAX_SPANNED_PUNCHES)
+    .executeTakeFirst();
+  return onePast
+    ? 'These changes lie too far apart. Make them one day at a time. To move a punch, void it and add a new one.'
+    : null;
+}
+
 function refuseStale(punches, dates, seenVersion) {
   if (!punches.some(({ date, version }) => dates.has(date) && version > seenVersion)) return;
   throw new Refusal('conflict', 'This day has changed since you looked. Check it and try again.');
@@ -66,6 +85,9 @@ function refuseStale(punches, dates, seenVersion) {
 export async function applyChanges(writer, given, { by, reason, seenVersion, ...facts }) {
   const { memberId, calendar, hours, now } = writer;
   const { changes, times } = await resolveChanges(writer, given);
+  const span = datesAround(times, calendar);
+  const problem = await problemWithSpan(writer.trx, memberId, span);
+  if (problem) throw new Refusal('conflict', problem);
   const isOwnEdit = !mayVouchFor(by, memberId);
   const dates = new Set();
 
@@ -78,7 +100,7 @@ export async function applyChanges(writer, given, { by, reason, seenVersion, ...
     return replay.punches;
   }
   const cause = { op: 'correction', byMemberId: by.id, reason, ...facts };
-  const { written } = await rewriteLog(writer, datesAround(times, calendar), edit, cause);
+  const { written } = await rewriteLog(writer, span, edit, cause);
   return [...new Set([...dates, ...written.map(({ date }) => date)])].sort();
 }
 

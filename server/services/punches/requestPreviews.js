@@ -5,14 +5,18 @@ import { compareCorrection, newestVersionOf, rangesToPreview, totalsOf } from '#
 
 import { readHours } from '../../queries/calendars.js';
 import { findPunches, readPunches } from '../../queries/punches.js';
+import { problemWithSpan } from './corrections.js';
 
 async function previewOf(db, { memberId, date, changes }, hours, now) {
   const ids = changes.map(({ punchId }) => punchId).filter(Boolean);
   const named = [...(await findPunches(db, ids)).values()];
+  const ranges = rangesToPreview(date, [...changes, ...named], hours.calendar);
+  const span = { from: ranges[0].from, to: ranges.at(-1).to };
+  const problem = await problemWithSpan(db, memberId, span);
+  if (problem) return { version: 0, punches: named, conflict: problem, days: [] };
+
   const punches = [];
-  for (const range of rangesToPreview(date, [...changes, ...named], hours.calendar)) {
-    punches.push(...(await readPunches(db, memberId, range)));
-  }
+  for (const range of ranges) punches.push(...(await readPunches(db, memberId, range)));
   const terms = { date, hours, now, newId: randomUUID };
   const { days, conflict } = compareCorrection(punches, changes, terms);
   return {

@@ -18,6 +18,7 @@ import { applyChanges, openWriterFor, readChange, resolveChanges } from './corre
 import { withPreviews } from './requestPreviews.js';
 
 const MAX_WAITING = 100;
+const MAX_PER_DATE = 20;
 
 // A request changes only under its member's lock, so it is answered once.
 
@@ -36,6 +37,9 @@ async function refuseNew({ trx, memberId, calendar, now }, date, changes) {
   for (const { deviceTime } of changes) refuseFuture(deviceTime, now + CLOCK_TOLERANCE);
   if ((await countRequests(trx, { memberId, state: 'waiting' })) >= MAX_WAITING) {
     throw new Refusal('request_limit', `${MAX_WAITING} of your requests are waiting already.`);
+  }
+  if ((await countRequests(trx, { memberId, date })) >= MAX_PER_DATE) {
+    throw new Refusal('request_limit', `A day takes ${MAX_PER_DATE} requests at most.`);
   }
 }
 

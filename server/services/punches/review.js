@@ -2,40 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { CHANGED_AFTER_EXPORT, fields, figuresOf, mayVouchFor, sameFigures } from '#rules';
 
-import { preparedQuery } from '../../db/prepared.js';
 import { notAllowed } from '../../input/refusals.js';
 import { openWriter, recordEvent, rewriteLog, settleDay } from '../../punchLog/index.js';
-import { countForReview, flaggedDays, flagsAt, readDaysOn } from '../../queries/days.js';
+import { readDaysOn } from '../../queries/days.js';
 import { visibleMemberId } from '../common/whoseData.js';
-
-export const MAX_LISTED = 500;
-
-const selectNewest = preparedQuery((db, terms) =>
-  flaggedDays(db, terms)
-    .innerJoin('members', 'members.id', 'days.memberId')
-    .select(['memberId', 'displayName', 'date'])
-    .orderBy('date', 'desc')
-    .orderBy('displayName')
-    .orderBy('memberId')
-    .limit(MAX_LISTED),
-);
-
-async function toListedDay(db, { orgId, now }, row) {
-  const { memberId, displayName, date } = row;
-  const listed = { memberId, displayName, date, ...flagsAt(row, now) };
-  if (!listed.flags.includes(CHANGED_AFTER_EXPORT)) return listed;
-  await nextTurn();
-  const [{ sinceExport, sites }] = await readDaysOn(db, { id: memberId, orgId }, [date], now);
-  return { ...listed, sinceExport, sites };
-}
-
-/** The newest flagged days, and the `count` of them all. */
-export async function listForReview({ db, clock }, orgId) {
-  const terms = { orgId, now: clock() };
-  const days = [];
-  for (const row of await selectNewest(db, terms)) days.push(await toListedDay(db, terms, row));
-  return { days, count: await countForReview(db, terms) };
-}
 
 /** Whether a day's change after export is the one in an acceptance, as far as that names it. */
 function isDifferenceSeen(day, { sinceExport = day.sinceExport, sites = day.sites }) {

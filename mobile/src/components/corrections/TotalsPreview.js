@@ -58,10 +58,10 @@ function renderLine({ id, name, color, was, is }) {
   );
 }
 
-/** A day's totals `before` and `after` a change. `isBrief` keeps only Worked and what moves. */
-export function TotalsLines({ before, after, siteOf, isBrief }) {
+/** A day's totals `before` and `after` a change. With `keeps`, only those totals and what moves. */
+export function TotalsLines({ before, after, siteOf, keeps }) {
   const lines = linesOf(before, after, distinctSites(siteOf, [...before.sites, ...after.sites]));
-  const shown = lines.filter(({ id, was, is }) => !isBrief || was !== is || id === 'workedMin');
+  const shown = lines.filter(({ id, was, is }) => !keeps || was !== is || keeps.includes(id));
   return <View style={styles.lines}>{shown.map(renderLine)}</View>;
 }
 

@@ -17,7 +17,7 @@ export default function ChangesCard({ entries, date, calendar, names, nameOf }) 
         <Text variant="strong">{title}</Text>
         {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
         {Boolean(reason) && <Text>“{reason}”</Text>}
-        {hasMoved && <TotalsLines isBrief {...{ before, after }} siteOf={names.siteOf} />}
+        {hasMoved && <TotalsLines keeps={[]} {...{ before, after }} siteOf={names.siteOf} />}
         <Text variant="detail">
           {[nameOf(byMemberId, byName), formatDateTime(at, calendar)].filter(Boolean).join(' · ')}
         </Text>

@@ -8,11 +8,12 @@ import { Pill, Row } from '../ui';
 /** A day's `flags`, and whether it is still `pending` on the phone. */
 export default function FlagPills({ flags, pending }) {
   if (flags.length === 0 && !pending) return null;
-  const titles = new Set(flags.map((flag) => flagKindOf(flag).title));
+  // Flags that this app does not know share one kind, and so one pill.
+  const kinds = new Map(flags.map((flag) => [flagKindOf(flag), flag]));
   return (
     <Row wrap gap={spacing.xs} style={styles.pills}>
-      {[...titles].map((title) => (
-        <Pill key={title} tone="red" icon="flag" text={title} />
+      {[...kinds].map(([{ title }, flag]) => (
+        <Pill key={flag} tone="red" icon="flag" text={title} />
       ))}
       {pending && <Pill {...PENDING_PILL} />}
     </Row>

@@ -27,7 +27,7 @@ export default function RequestItem({ request, punches = [], calendar, names, ch
       {preview?.days?.map((compared) => (
         <View key={compared.date}>
           {compared.date !== date && <Text variant="label">{formatDate(compared.date)}</Text>}
-          <TotalsLines isBrief {...compared} siteOf={names.siteOf} />
+          <TotalsLines keeps={['workedMin']} {...compared} siteOf={names.siteOf} />
         </View>
       ))}
       <Banner tone="amber" text={preview?.conflict && `It no longer fits. ${preview.conflict}`} />

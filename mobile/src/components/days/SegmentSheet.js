@@ -10,11 +10,11 @@ export default function SegmentSheet({ segment, site, clock, groups, onClose, ch
       detail={describeSpan(segment, clock)}
       onClose={onClose}
     >
-      {groups.flatMap(({ label, rows }) => [
-        <Text key={label} variant="label">
+      {groups.flatMap(({ label, rows }, group) => [
+        <Text key={group} variant="label">
           {label}
         </Text>,
-        ...rows.map((row) => <ListRow key={row.title} flat {...row} />),
+        ...rows.map((row) => <ListRow key={`${group} ${row.icon}`} flat {...row} />),
       ])}
       {children}
     </Sheet>

@@ -20,7 +20,7 @@ import { acceptableCauses, useAnswers, useReview } from '../../store/days/useRev
 import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { describeSettling, describeWhyChanged, titleOfFlag } from '../../words/flags';
-import { formatCount, formatDate } from '../../words/format';
+import { formatCount, formatDate, formatDuration } from '../../words/format';
 import DayRequest from '../member/DayRequest';
 
 const MAX_NAMED = 5;
@@ -48,7 +48,7 @@ export default function ReviewScreen({ navigation }) {
   // Each day as it was when it was ticked, so that a cause which arises later is not accepted unseen.
   const [ticked, setTicked] = useState(null);
   const { days = [], count } = query.data ?? {};
-  const cutShort = count > days.length ? ` The newest ${days.length} are listed.` : '';
+  const cutShort = count > days.length ? ` The first ${days.length} are listed.` : '';
 
   const isAcceptable = (day) =>
     mayVouchFor(member, day.memberId) && acceptableCauses(day).length > 0;
@@ -75,9 +75,10 @@ export default function ReviewScreen({ navigation }) {
   });
 
   function renderDay(day) {
-    const { memberId, displayName, date, flags, sinceExport, requests = [] } = day;
+    const { memberId, displayName, date, workedMin, flags, sinceExport, requests = [] } = day;
     const open = () => navigation.navigate('Day', { memberId, date });
     const tick = isAcceptable(day) ? () => toggle(day) : undefined;
+    const worked = workedMin > 0 ? ` · ${formatDuration(workedMin)}` : '';
     const isTicked = Boolean(ticked?.[keyOf(day)]);
     return (
       <View style={[surfaces.row, styles.day, isTicked && styles.ticked]}>
@@ -85,7 +86,7 @@ export default function ReviewScreen({ navigation }) {
           flat
           leading={<DateTile date={date} />}
           title={nameOf(memberId, displayName)}
-          detail={formatDate(date, 'ddd, MMM D, YYYY')}
+          detail={`${formatDate(date, 'ddd, MMM D, YYYY')}${worked}`}
           selected={ticked ? isTicked : undefined}
           onPress={ticked ? tick : open}
         >
