@@ -1,5 +1,13 @@
 import { scan } from './support/axe.js';
-import { enterTime, expectFigures, figure, itemsOf, openDayOf, sheet } from './support/days.js';
+import {
+  draftRow,
+  enterTime,
+  expectFigures,
+  figure,
+  itemsOf,
+  openDayOf,
+  sheet,
+} from './support/days.js';
 import {
   answer,
   button,
@@ -14,8 +22,6 @@ import {
 import { at, DATE, daysOf, expectPending, setUpCrew } from './support/punching.js';
 
 const YESTERDAY = '2027-03-09';
-const draftRow = (page, name) =>
-  button(page.getByRole('list', { name: 'Punches to correct' }), name);
 const request = (page, reason) => figure(page, `Request: ${reason}`);
 
 async function sendRequest(page, reason) {

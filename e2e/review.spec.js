@@ -150,7 +150,7 @@ test('a change after export is listed with its cause, shows in the history, and 
 
   await signIn(page, team.owner);
   await openScreen(page, 'Needs review');
-  await button(page, /^Mia.*Changed after export: \+3h 30m.*late/i).click();
+  await button(page, /^Mia.*Changed after export: \+3h 30m.*Punches arrived after/).click();
   await expectFigures(itemsOf(page, 'History of changes'), 'Worked: from 4h 00m to 7h 30m');
   await button(page, 'Accept').click();
   await expect(page.getByRole('alertdialog')).toContainText('(+3h 30m) counts as settled');

@@ -14,6 +14,12 @@ export const itemsOf = (page, name) =>
 
 export const sheet = (page, name) => page.getByRole('dialog', { name, exact: true });
 
+export const draftRow = (page, name) =>
+  button(page.getByRole('list', { name: 'Punches to correct' }), name);
+
+export const punchesOn = async (person, date) =>
+  (await person.get(`/punches?from=${date}&to=${date}`)).punches;
+
 /** As an admin, opens a member's day from the Team board, `daysBack` before the one they are in. */
 export async function openDayOf(page, name, daysBack = 0) {
   await openScreen(page, 'Team');

@@ -10,9 +10,9 @@ import { Button, Card, ListRow, Text } from '../ui';
 export default function FlagsCard({ flags, accept, footnote }) {
   return (
     <Card role="group" aria-label="Flags" style={styles.card}>
-      {flags.map(({ flag, mend, ...words }) => (
+      {flags.map(({ flag, title, detail, mend }) => (
         <View key={flag} style={styles.flag}>
-          <ListRow flat icon="flag" tone="red" style={styles.words} {...words} />
+          <ListRow flat icon="flag" tone="red" style={styles.words} {...{ title, detail }} />
           {mend && <Button {...mend} />}
         </View>
       ))}

@@ -10,8 +10,8 @@ export default function UnpaidSheet({ detail, flags, accept, onClose }) {
       footer={<Button grow variant="caution" title="Accept, and leave it unpaid" {...accept} />}
       onClose={onClose}
     >
-      {flags.flatMap(({ flag, mend, ...words }) => [
-        <ListRow key={flag} flat {...words} />,
+      {flags.flatMap(({ flag, title, detail: words, mend }) => [
+        <ListRow key={flag} flat title={title} detail={words} />,
         mend && <Button key={`mend ${flag}`} {...mend} />,
       ])}
     </Sheet>

@@ -6,7 +6,7 @@ import UnpaidSheet from '../../components/days/UnpaidSheet';
 import { confirm, toast, useAction } from '../../components/ui';
 import { editsThatCount, mendOf } from '../../store/days/mends';
 import { useHours } from '../../store/days/useHours';
-import { acceptableCauses, useAnswers } from '../../store/days/useReview';
+import { useAnswers } from '../../store/days/useReview';
 import { useSession } from '../../store/session/SessionContext';
 import { describeCauses, describeSettling } from '../../words/flags';
 import { formatDuration } from '../../words/format';
@@ -36,10 +36,11 @@ export default function DayFlags({ day, owner, onMend }) {
     return {
       flag,
       ...describeCauses(causes, day, calendar),
+      aim: JSON.stringify(mend?.start),
       mend: mend && { title: mend.title, onPress },
     };
   }
-  const rows = [...new Set(acceptableCauses(day).map(({ flag }) => flag))].map(rowOf);
+  const rows = day.flags.filter((flag) => !flagKindOf(flag).needsAnswer).map(rowOf);
   const unpaid = rows.filter(({ flag }) => flagKindOf(flag).leavesUnpaid);
 
   async function acceptShown() {
@@ -63,15 +64,18 @@ export default function DayFlags({ day, owner, onMend }) {
     return [`${kept}${lost}.`, describeSettling([day])].filter(Boolean).join(' ');
   }
 
-  // One's own clock-out is entered with the button above these, and needs no approval.
-  const withoutOwnClockOut = (row) =>
-    day.isOnPhone && row.flag === 'missing_clock_out' ? { ...row, mend: null } : row;
+  function withoutRepeatedMend(row, place) {
+    // One's own clock-out is entered with the button above these, and needs no approval.
+    const isOwnClockOut = day.isOnPhone && row.flag === 'missing_clock_out';
+    const isRepeated = rows.slice(0, place).some(({ aim }) => aim === row.aim);
+    return isOwnClockOut || isRepeated ? { ...row, mend: null } : row;
+  }
 
   if (rows.length === 0) return null;
   return (
     <>
       <FlagsCard
-        flags={rows.map(withoutOwnClockOut)}
+        flags={rows.map(withoutRepeatedMend)}
         accept={mayVouchFor(member, owner.id) && accept}
         footnote={
           isAdmin(member)

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { newestVersionOf, rangesToPreview } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -21,24 +22,32 @@ async function fetchPunches(memberId, ranges) {
   return lists.flat();
 }
 
-/** The punches that a draft is laid over. A request takes the phone's own, the pending ones too. */
+/**
+ * The punches that a draft is laid over. A request takes the phone's own, the pending ones too.
+ * `readFor(changes)` reads the server's afresh, as far as those changes reach.
+ */
 function usePunchesAround({ memberId, date, isRequest }, changes) {
   const { calendar } = useSession();
   const own = useEngineState(ownLogOf).replay.punches;
   const savedFrom = useEngineState(({ log }) => log.fromDate);
   const isOnPhone = isRequest && (!savedFrom || date >= savedFrom);
-  const ranges = rangesToPreview(date, changes, calendar);
-  const query = useLiveQuery({
-    queryKey: ['correction', memberId, ranges],
-    queryFn: () => fetchPunches(memberId, ranges),
-    enabled: !isOnPhone,
-    gcTime: 0,
-    meta: { saved: false },
-  });
+  const queryClient = useQueryClient();
+
+  function optionsFor(list) {
+    const ranges = rangesToPreview(date, list, calendar);
+    return {
+      queryKey: ['correction', memberId, ranges],
+      queryFn: () => fetchPunches(memberId, ranges),
+      gcTime: 0,
+      meta: { saved: false },
+    };
+  }
+  const query = useLiveQuery({ ...optionsFor(changes), enabled: !isOnPhone });
   // Kept while a newly entered date is read, so that the changes made so far stay in view.
   const [fetched, setFetched] = useState(query.data);
   if (query.data && query.data !== fetched) setFetched(query.data);
-  return { query, punches: isOnPhone ? own : fetched };
+  const readFor = (list) => queryClient.fetchQuery(optionsFor(list));
+  return { query, punches: isOnPhone ? own : fetched, readFor };
 }
 
 const without = (list, ids) => list.filter((change) => !ids.includes(idOfChange(change)));
@@ -56,26 +65,24 @@ export function useCorrection({ firstChanges = [], isSheetOpen, ...subject }) {
   const refreshTime = useTimeRefresh();
   const [changes, setChanges] = useState(firstChanges);
   const [isSent, setIsSent] = useState(false);
-  const { query, punches } = usePunchesAround(subject, changes);
+  const { query, punches, readFor } = usePunchesAround(subject, changes);
   const [seen, setSeen] = useState(punches);
   const isEditing = isSheetOpen || changes.length > 0;
   if (seen !== punches && (!seen || !isEditing)) setSeen(punches);
   // An open shift's totals move with the clock.
   useMinute();
 
-  const readAgain = async () => (await query.refetch({ throwOnError: true })).data;
-
   async function correct(reason, all) {
     // An earlier try may have arrived without its reply.
-    const latest = await readAgain();
+    const latest = await readFor(all);
     const left = outstandingChanges(all, latest);
     if (left.length === 0) return true;
     if (changesByOthers(seen, latest, { date, changes: all }).length > 0) return false;
     setIsSent(true);
     const seenVersion = newestVersionOf(latest);
     await postCorrection({ memberId, reason, changes: left, seenVersion }).catch(async (error) => {
-      const { data } = await query.refetch();
-      if (outstandingChanges(all, data ?? latest).length > 0) throw error;
+      const afterwards = await readFor(all).catch(() => latest);
+      if (outstandingChanges(all, afterwards).length > 0) throw error;
     });
     return true;
   }
