@@ -18,5 +18,5 @@ export function surplusOf(added, stored, hours) {
   return new Set([...parts.values()].flatMap(surplusOn).map(({ id }) => id));
 }
 
-/** Over fifty a day for a year. It bounds the time and memory that one read of a member's log takes. */
-export const MAX_PUNCHES_PER_READ = 20_000;
+/** Over 25 a day for a year. It bounds the time and memory that one read of a member's log takes. */
+export const MAX_PUNCHES_PER_READ = 10_000;

@@ -1,5 +1,5 @@
 import { toInstant } from './dates.js';
-import { CHANGED_AFTER_EXPORT, sinceExportOf } from './exportRecord.js';
+import { CHANGED_AFTER_EXPORT, markApplies, sinceExportOf } from './exportRecord.js';
 import { FLAGS } from './flagKinds.js';
 import { flagCausesOf } from './flags.js';
 import { segmentsOf } from './segments.js';
@@ -28,14 +28,14 @@ export function dayOf({ date, punches, shifts }, hours, now) {
   };
 }
 
-// A mark, `{flag, from?, cause?, ...facts}`, is a flag that comes from outside a day's punches. It
-// applies from the instant `from`, if it has one.
+// A mark, `{flag, from?, until?, cause?, ...facts}`, is a flag that comes from outside a day's punches. It
+// applies between the instants `from` and `until`, if it has them.
 
 const toCause = ({ flag, cause }) => ({ flag, punchId: null, ...(cause && { cause }) });
 
 /** The `{flags, causes}` at `now` of a day with these `causes` from its punches, and these `marks`. */
 export function flagsWith(causes, marks, now) {
-  const all = [...marks.filter(({ from = 0 }) => from <= now).map(toCause), ...causes];
+  const all = [...marks.filter((mark) => markApplies(mark, now)).map(toCause), ...causes];
   return { flags: flagsOf(all), causes: all };
 }
 

@@ -1,3 +1,5 @@
+import { giveWay } from './giveWay.js';
+
 const MAX_JOBS = 64;
 const MS_PER_GROUP = 20;
 
@@ -7,14 +9,24 @@ const byKey = (a, b) => (a.key > b.key) - (a.key < b.key);
  * Gives `run({key, group}, work)`, which is `work(trx)` in a transaction, except that calls made in
  * one turn of the event loop share a commit, and so one wait for the disk. `key` names the row that
  * `work` locks: jobs run in its order, so two commits cannot deadlock. `work` may be run twice.
- * Once a `group` has used its time, the rest of its jobs wait a turn, behind other groups' new ones.
+ * Once a `group` has used its time, the rest of its jobs wait behind other groups' new ones.
  * `afterCommit(results)` must not throw; the callers get their results once it has ended.
  */
 export function createSharedCommit(db, afterCommit) {
   let waiting = [];
+  const heldBack = new Map();
 
   function enqueue(job) {
-    if (waiting.push(job) === 1) setImmediate(flush);
+    if (heldBack.has(job.group)) heldBack.get(job.group).push(job);
+    else if (waiting.push(job) === 1) setImmediate(flush);
+  }
+
+  async function holdBack(group) {
+    const jobs = [];
+    heldBack.set(group, jobs);
+    await giveWay();
+    heldBack.delete(group);
+    jobs.forEach(enqueue);
   }
 
   async function commit(jobs, msByGroup) {
@@ -34,7 +46,10 @@ export function createSharedCommit(db, afterCommit) {
       // Nothing was kept. Alone, only the job at fault fails again.
       return Promise.all(jobs.map((job) => commit([job], msByGroup)));
     }
-    for (const job of jobs) if (!results.has(job)) enqueue(job);
+    for (const job of jobs) {
+      if (!hasTime(job) && !heldBack.has(job.group)) holdBack(job.group);
+      if (!results.has(job)) enqueue(job);
+    }
     await afterCommit([...results.values()]);
     return results.forEach((result, job) => job.resolve(result));
   }

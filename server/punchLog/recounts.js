@@ -1,9 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { addDays, FIRST_DATE, LAST_DATE, RULES_VERSION } from '#rules';
 
+import { giveWay } from '../db/giveWay.js';
 import { preparedQuery } from '../db/prepared.js';
 import { rewriteStretch } from './rewrite.js';
 import { lockLog, saveMemberRow } from './writer.js';
@@ -151,7 +150,7 @@ async function takeSomeSteps(trx, memberIds, now) {
 const turns = new WeakMap();
 
 function inTurn(db, work) {
-  const turn = (turns.get(db) ?? Promise.resolve()).then(nextTurn).then(work);
+  const turn = (turns.get(db) ?? Promise.resolve()).then(giveWay).then(work);
   turns.set(
     db,
     turn.catch(() => {}),

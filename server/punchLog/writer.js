@@ -57,7 +57,6 @@ export async function lockLog(trx, memberId, now) {
     now,
     memberId,
     memberRow,
-    member: memberRow,
     standing,
     org,
     calendar,
