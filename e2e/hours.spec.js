@@ -1,6 +1,5 @@
 import { scan } from './support/axe.js';
 import {
-  answer,
   button,
   expect,
   field,
@@ -19,6 +18,12 @@ async function addCrew(server) {
   return { admin: await addMember('Adam', 'admin'), member: await addMember('Mia') };
 }
 
+async function save(page) {
+  await button(page, 'Save settings').click();
+  await expect(shown(page, 'Settings saved')).toBeVisible();
+  await expect(shown(page, 'Settings saved')).toBeHidden();
+}
+
 async function openSettings(page, server) {
   const team = await server.addTeam();
   await signIn(page, team.owner);
@@ -31,12 +36,19 @@ test('typed standard hours show their length, and a 21-hour day is asked about',
   server,
 }) => {
   const { owner } = await openSettings(page, server);
-  await field(page, 'End time').fill('5:00');
-  await expect(shown(page, '08:00 – 05:00 next day: a day of 21h 00m')).toBeVisible();
+  const savedEnd = async () => (await owner.get('/settings')).stdEnd;
+  await field(page, 'End time').fill('4:00');
   await button(page, 'Save settings').click();
-  await expect(page.getByRole('alertdialog')).toContainText('Did you mean 08:00 – 17:00');
-  await answer(page, 'Change it');
-  expect(await owner.get('/settings')).toMatchObject({ stdEnd: '17:00' });
+  await expect(page.getByRole('alert')).toContainText('Did you mean 08:00 – 16:00');
+  expect(await savedEnd()).toBe('17:00');
+  await choose(page, '08:00 – 16:00: a day of 8h 00m');
+  await save(page);
+  expect(await savedEnd()).toBe('16:00');
+
+  await field(page, 'End time').fill('5:00');
+  await choose(page, '08:00 – 05:00 next day: a day of 21h 00m');
+  await save(page);
+  expect(await savedEnd()).toBe('05:00');
 
   await field(page, 'End time').fill('16時30分');
   await field(page, 'Longest normal shift, in hours').fill('14');

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { Chips, FormSheet, Text, useLiveForm } from '../ui';
 import HoursFromField from './HoursFromField';
 import LongestShiftField from './LongestShiftField';
-import { confirmTypedHours, formatHours } from './standardHours';
+import { formatHours, readMeantHours, standardHoursValues } from './standardHours';
 import StandardHoursFields from './StandardHoursFields';
 
 const KINDS = [
@@ -15,23 +15,22 @@ const KINDS = [
 const NO_TIMES = { stdStart: null, stdEnd: null };
 
 function valuesOf({ hours }, org) {
-  const { stdStart, stdEnd } = hours?.stdStart ? hours : org;
+  const times = standardHoursValues(hours?.stdStart ? hours : org);
   const kind = hours ? (hours.stdStart ? 'own' : 'none') : 'team';
   const longestShiftHours = String(hours?.longestShiftHours ?? org.longestShiftHours);
-  return { kind, stdStart, stdEnd, longestShiftHours, hoursFrom: null };
+  return { kind, ...times, longestShiftHours, hoursFrom: null };
 }
 
 /** Gives a member the team's hours, their own or none. `onSave` gets `{hours, hoursFrom}`. */
-export default function OwnHoursSheet({ member, org, today, onSave, onClose }) {
-  const saved = valuesOf(member, org);
-  const form = useLiveForm(saved);
+export default function OwnHoursSheet({ member, name, org, today, onSave, onClose }) {
+  const form = useLiveForm(valuesOf(member, org));
   const { control } = form;
   const { field: kind } = useController({ control, name: 'kind' });
 
-  async function save(typed) {
+  function save(typed) {
     const hoursFrom = typed.hoursFrom ?? undefined;
     if (typed.kind === 'team') return onSave({ hours: null, hoursFrom });
-    const times = typed.kind === 'own' ? await confirmTypedHours(typed, saved) : NO_TIMES;
+    const times = typed.kind === 'own' ? readMeantHours(typed) : NO_TIMES;
     const longest = fields.longestShiftHours(typed.longestShiftHours);
     // Left out where it is the team's, so that it follows the team's.
     const longestShiftHours = longest === org.longestShiftHours ? undefined : longest;
@@ -42,7 +41,7 @@ export default function OwnHoursSheet({ member, org, today, onSave, onClose }) {
     <FormSheet
       form={form}
       title="Hours"
-      detail={member.displayName}
+      detail={name}
       icon="time-outline"
       saveTitle="Save hours"
       onSave={save}
@@ -60,7 +59,7 @@ export default function OwnHoursSheet({ member, org, today, onSave, onClose }) {
           {formatHours(org)}, and shifts of up to {org.longestShiftHours} hours.
         </Text>
       )}
-      {kind.value === 'own' && <StandardHoursFields control={control} />}
+      {kind.value === 'own' && <StandardHoursFields form={form} />}
       {kind.value === 'none' && <Text variant="detail">No time counts as early or overtime.</Text>}
       {kind.value !== 'team' && <LongestShiftField control={control} />}
       <HoursFromField control={control} today={today} />

@@ -1,17 +1,29 @@
-import { fields } from '@team-attendance/rules';
+import { fields, likelierStandardHours } from '@team-attendance/rules';
 import { useWatch } from 'react-hook-form';
 
-import { Row, Text, TextField } from '../ui';
-import { describeTypedHours } from './standardHours';
+import { Chips, Row, Text, TextField } from '../ui';
+import { describeHours, formatHours, hoursTypedIn, standardHoursValues } from './standardHours';
 
 const TIMES = [
   { name: 'stdStart', label: 'Start time' },
   { name: 'stdEnd', label: 'End time' },
 ];
 
-export default function StandardHoursFields({ control }) {
-  const [stdStart, stdEnd] = useWatch({ control, name: ['stdStart', 'stdEnd'] });
-  const meaning = describeTypedHours({ stdStart, stdEnd });
+export default function StandardHoursFields({ form: { control, setValue } }) {
+  const [stdStart, stdEnd, meantHours] = useWatch({
+    control,
+    name: ['stdStart', 'stdEnd', 'meantHours'],
+  });
+  const hours = hoursTypedIn({ stdStart, stdEnd });
+  const likelier = hours && likelierStandardHours(hours);
+
+  function choose(value) {
+    const chosen = value === formatHours(hours) ? hours : likelier;
+    for (const [name, typed] of Object.entries(standardHoursValues(chosen))) {
+      setValue(name, typed, { shouldDirty: true });
+    }
+  }
+
   return (
     <>
       <Row>
@@ -26,9 +38,20 @@ export default function StandardHoursFields({ control }) {
           />
         ))}
       </Row>
-      {meaning && (
+      {likelier && (
+        <Chips
+          label="Which do you mean?"
+          options={[likelier, hours].map((each) => ({
+            value: formatHours(each),
+            title: describeHours(each),
+          }))}
+          value={meantHours}
+          onChange={choose}
+        />
+      )}
+      {hours && !likelier && (
         <Text variant="detail" aria-live="polite">
-          {meaning}
+          {describeHours(hours)}
         </Text>
       )}
     </>

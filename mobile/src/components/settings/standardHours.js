@@ -8,7 +8,6 @@ import {
 } from '@team-attendance/rules';
 
 import { formatDuration } from '../../words/format';
-import { confirm } from '../ui';
 
 function readTimes(typed) {
   const hours = {
@@ -21,29 +20,24 @@ function readTimes(typed) {
 
 export const formatHours = ({ stdStart, stdEnd }) => `${stdStart} – ${stdEnd}`;
 
-const lengthOf = (hours) => formatDuration(standardMinutesOf(hours));
-
-/** What typed standard hours will mean, or null while they cannot be read. */
-export function describeTypedHours(typed) {
-  if (problemWith(readTimes, typed)) return null;
-  const hours = readTimes(typed);
+export function describeHours(hours) {
   const nextDay = hours.stdEnd < hours.stdStart ? ' next day' : '';
-  return `${formatHours(hours)}${nextDay}: a day of ${lengthOf(hours)}`;
+  return `${formatHours(hours)}${nextDay}: a day of ${formatDuration(standardMinutesOf(hours))}`;
 }
 
-/**
- * Typed standard hours as `{stdStart, stdEnd}`. Where they differ from the `saved` ones and the other
- * half of the clock is likelier, it asks first, and refuses them unless they were meant.
- */
-export async function confirmTypedHours(typed, saved) {
+/** The form's values for `StandardHoursFields`. `meantHours` are those that need no question. */
+export const standardHoursValues = ({ stdStart, stdEnd }) => ({
+  stdStart,
+  stdEnd,
+  meantHours: formatHours({ stdStart, stdEnd }),
+});
+
+/** Typed standard hours, or null while they cannot be read. */
+export const hoursTypedIn = (typed) => (problemWith(readTimes, typed) ? null : readTimes(typed));
+
+/** Typed standard hours. Where the other half of the clock is likelier, refused until one is chosen. */
+export function readMeantHours(typed) {
   const hours = readTimes(typed);
-  const likelier = formatHours(hours) !== formatHours(saved) && likelierStandardHours(hours);
-  if (!likelier) return hours;
-  const isMeant = await confirm({
-    title: `A day of ${lengthOf(hours)}?`,
-    text: `You typed ${formatHours(hours)}. Did you mean ${formatHours(likelier)}, a day of ${lengthOf(likelier)}?`,
-    confirmTitle: 'Save as typed',
-    cancelTitle: 'Change it',
-  });
-  return isMeant ? hours : refuseInput('Not saved yet. Check the start and end times.');
+  const likelier = formatHours(hours) !== typed.meantHours && likelierStandardHours(hours);
+  return likelier ? refuseInput(`Did you mean ${formatHours(likelier)}? Choose which.`) : hours;
 }

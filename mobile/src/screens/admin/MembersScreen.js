@@ -127,7 +127,7 @@ export default function MembersScreen() {
           onSetActive={setActive}
           onClose={() => setOpenId(null)}
         >
-          {editable.includes('hours') && <OwnHoursField member={opened} />}
+          {editable.includes('hours') && <OwnHoursField member={opened} name={nameOf(openId)} />}
           {mayGiveSignInCode(me, opened) && (
             <Button
               variant="secondary"

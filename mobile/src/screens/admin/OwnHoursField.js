@@ -14,7 +14,7 @@ function describe(hours, org) {
 }
 
 /** A member's hours, on their sheet in Members. */
-export default function OwnHoursField({ member }) {
+export default function OwnHoursField({ member, name }) {
   const { org } = useSession();
   const { today } = useOwnStatus();
   const change = useMemberChange();
@@ -35,7 +35,11 @@ export default function OwnHoursField({ member }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <OwnHoursSheet {...{ member, org, today }} onSave={save} onClose={() => setIsOpen(false)} />
+        <OwnHoursSheet
+          {...{ member, name, org, today }}
+          onSave={save}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

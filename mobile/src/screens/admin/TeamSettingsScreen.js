@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import ClosingDayField from '../../components/settings/ClosingDayField';
 import HoursFromField from '../../components/settings/HoursFromField';
 import LongestShiftField from '../../components/settings/LongestShiftField';
-import { confirmTypedHours } from '../../components/settings/standardHours';
+import { readMeantHours, standardHoursValues } from '../../components/settings/standardHours';
 import StandardHoursFields from '../../components/settings/StandardHoursFields';
 import TimeZoneField from '../../components/settings/TimeZoneField';
 import {
@@ -42,6 +42,7 @@ const settingsOf = (org) =>
 
 const valuesOf = (org) => ({
   ...settingsOf(org),
+  ...standardHoursValues(org),
   longestShiftHours: String(org.longestShiftHours),
   hoursFrom: null,
 });
@@ -58,7 +59,7 @@ export default function TeamSettingsScreen() {
   useLeaveGuard(isDirty);
 
   const { submit, busy, error } = useSubmit(form, async (typed) => {
-    const settings = { ...readSettings(typed), ...(await confirmTypedHours(typed, org)) };
+    const settings = { ...readSettings(typed), ...readMeantHours(typed) };
     const changes = changesBetween(settingsOf(org), settings);
     const saved = await change({ ...changes, hoursFrom: typed.hoursFrom ?? undefined });
     form.reset(valuesOf(saved), { keepDirtyValues: false });
@@ -70,6 +71,15 @@ export default function TeamSettingsScreen() {
       notice={<Banner tone="red" text={error} />}
       footer={<Button grow title="Save settings" busy={busy} onPress={submit} />}
     >
+      <Card
+        title="Standard hours"
+        detail="Time before them is early; time after them is overtime. Members can have their own."
+        icon="time"
+      >
+        <StandardHoursFields form={form} />
+        <LongestShiftField control={control} />
+        <HoursFromField control={control} today={today} />
+      </Card>
       <Card title="Team" icon="business">
         <TextField control={control} name="name" label="Team name" rule={fields.teamName} />
         <ClosingDayField control={control} today={today} org={org} />
@@ -80,15 +90,6 @@ export default function TeamSettingsScreen() {
           onSearch={setZoneSearch}
           towns={towns}
         />
-      </Card>
-      <Card
-        title="Standard hours"
-        detail="Time before them is early; time after them is overtime. Members can have their own."
-        icon="time"
-      >
-        <StandardHoursFields control={control} />
-        <LongestShiftField control={control} />
-        <HoursFromField control={control} today={today} />
       </Card>
       <Card title="Features" detail="Switching one off hides it and keeps its data." icon="toggle">
         {SWITCHES.map(({ name, ...words }) => (
