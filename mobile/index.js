@@ -3,9 +3,11 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { runInBackground } from './src/platform/background';
 import { reportError } from './src/platform/crashReports';
+import { startReminders } from './src/store/offline/startReminders';
 import { device, syncDevice } from './src/store/session/device';
 import { startWidget } from './src/widget/startWidget';
 
 startWidget(device);
+startReminders(device);
 runInBackground(syncDevice).catch((error) => reportError(error, 'background'));
 registerRootComponent(App);

@@ -1,7 +1,7 @@
 import { openDatabase, refuseIfNoDatabase } from '../db/connect.js';
+import { withDatabase } from '../db/withDatabase.js';
 import { replacePassword } from '../services/accounts/accounts.js';
 import { randomCode } from '../services/common/randomCode.js';
-import { withDatabase } from './withDatabase.js';
 
 /** The password is made here, so it stays out of the shell's history and is easy to read aloud. */
 export async function giveNewPassword(config, email) {
