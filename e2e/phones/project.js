@@ -35,6 +35,19 @@ export async function runExpo(program, args, { cwd, settings }) {
   return promisify(execFile)(process.execPath, [script, ...args], { cwd, env, maxBuffer: 2 ** 26 });
 }
 
+/** Resolves with the text of all the platform's scripts. */
+export async function exportApp(platform, ...options) {
+  const folder = newFolder();
+  await runExpo('cli', ['export', '--platform', platform, '--output-dir', folder, ...options], {
+    cwd: MOBILE,
+  });
+  const scripts = path.join(folder, '_expo/static/js', platform);
+  return fs
+    .readdirSync(scripts)
+    .map((name) => fs.readFileSync(path.join(scripts, name), 'utf8'))
+    .join('\n');
+}
+
 const BUILD_INPUTS = [
   'app.config.js',
   'assets',

@@ -57,8 +57,8 @@ const textsOf = (node) =>
     .filter(Boolean);
 
 /** Runs a widget's `layout` text in a bare context, as WidgetsJSRuntime.swift does. */
-export function runIosWidget(runtime, layout) {
-  const context = vm.createContext({ hostNow: () => Date.now() });
+export function runIosWidget(runtime, layout, now = () => Date.now()) {
+  const context = vm.createContext({ hostNow: now });
   vm.runInContext(`Date.now = hostNow; ${runtime}\n;__expoWidgetLayout = (${layout})`, context);
   return {
     draw(props, environment = HOME_SCREEN) {

@@ -1,0 +1,85 @@
+import { installExpoModules } from './expoModules.js';
+import { createFabric } from './fabric.js';
+import { createRuntime } from './runtime.js';
+import { createScreen } from './screen.js';
+import { installTurboModules } from './turboModules.js';
+
+/** All that outlasts the app's process. Tests read it and change it. */
+const newHardware = () => ({
+  hasSignal: true,
+  position: null,
+  fixesGiven: 0,
+  cameraSees: null,
+  rows: new Map(),
+  secrets: new Map(),
+  files: new Map(),
+  scheduled: new Map(),
+  printed: [],
+  shared: [],
+  widget: null,
+  backgroundTask: null,
+});
+
+/** A phone with a `build` (`{platform, script, manifest}`) installed, and not yet launched. */
+export function createPhone({ platform, script, manifest }, server) {
+  const hardware = newHardware();
+  const complaints = [];
+  const complain = (text) => void complaints.push(text);
+  const screen = createScreen(() => app.fabric, complaints);
+  let app;
+
+  function start(appState, link) {
+    app?.runtime.kill();
+    const runtime = createRuntime({ now: server.now, complain });
+    const started = { runtime, fabric: createFabric(runtime, complain), isTaskDone: false };
+    const endTask = () => (started.isTaskDone = true);
+    const parts = { runtime, platform, hardware, manifest, appState, link, complain, endTask };
+    installTurboModules({ ...parts, serverUrl: server.url });
+    app = Object.assign(started, { expo: installExpoModules(parts) });
+    runtime.load(script);
+  }
+
+  /** Starts a process with no screen for one task, and kills it the moment that the task ends. */
+  async function runClosed(begin) {
+    start('background');
+    app.runtime.soon(begin);
+    await screen.waitFor('the end of the task', () => app.isTaskDone);
+    app.runtime.kill();
+  }
+
+  const registry = () => app.runtime.context.RN$AppRegistry;
+  const enter = (state) => app.runtime.emit('appStateDidChange', { app_state: state });
+
+  return {
+    ...screen,
+    platform,
+    hardware,
+    complaints,
+    launch(link) {
+      start('active', link);
+      app.runtime.run(() => registry().runApplication('main', { rootTag: 1, fabric: true }));
+    },
+    kill: () => app.runtime.kill(),
+    /** Leaves the app. Its timers stand still, as the system has them. */
+    pocket() {
+      app.runtime.pauseTimers();
+      enter('background');
+    },
+    takeOut() {
+      app.runtime.resumeTimers();
+      enter('active');
+    },
+    setSignal(hasSignal) {
+      hardware.hasSignal = hasSignal;
+      const state = { isConnected: hasSignal, isInternetReachable: hasSignal };
+      app.runtime.soon(() => app.expo.ExpoNetwork.emit('onNetworkStateChanged', state));
+    },
+    runHeadlessTask: (name, data) => runClosed(() => registry().startHeadlessTask(1, name, data)),
+    takeBackgroundTurn: () =>
+      runClosed(() => {
+        const tasks = app.expo.ExpoTaskManager;
+        const executionInfo = { eventId: 'turn', taskName: hardware.backgroundTask };
+        tasks.emit(tasks.EVENT_NAME, { executionInfo });
+      }),
+  };
+}
