@@ -1,18 +1,26 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+// Enough for a punch to be read and committed.
+const QUIET_TURNS = 3;
 const MAX_TURNS = 500;
 
 let connections = 0;
 subscribe('net.server.socket', () => connections++);
 
 /**
- * Lets other requests in between two slices of long work. Node accepts one connection for each turn
- * of its loop, so after a single turn a phone with fifty connections before it would wait fifty slices.
+ * Resolves once the requests that wait have been taken in. Node accepts one connection for each turn
+ * of its loop, so one turn would leave a phone behind fifty connections waiting for fifty more.
  */
-export async function giveWay() {
-  for (let turns = 0, seen; seen !== connections && turns < MAX_TURNS; turns++) {
-    seen = connections;
+export async function letOthersIn() {
+  for (let turns = 0, quiet = 0; quiet < QUIET_TURNS && turns < MAX_TURNS; turns++) {
+    const before = connections;
     await nextTurn();
+    quiet = connections === before ? quiet + 1 : 0;
   }
 }
+
+let lastSlice = Promise.resolve();
+
+/** Call between two slices of long work. All such work takes turns, so a punch waits for one slice. */
+export const giveWay = () => (lastSlice = lastSlice.then(letOthersIn));

@@ -1,4 +1,4 @@
-import { giveWay } from './giveWay.js';
+import { letOthersIn } from './giveWay.js';
 
 const MAX_JOBS = 64;
 const MS_PER_GROUP = 20;
@@ -24,7 +24,7 @@ export function createSharedCommit(db, afterCommit) {
   async function holdBack(group) {
     const jobs = [];
     heldBack.set(group, jobs);
-    await giveWay();
+    await letOthersIn();
     heldBack.delete(group);
     jobs.forEach(enqueue);
   }

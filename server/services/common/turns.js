@@ -1,4 +1,4 @@
-import { giveWay } from '../../db/giveWay.js';
+import { letOthersIn } from '../../db/giveWay.js';
 import { serverBusy } from '../../input/refusals.js';
 
 const MAX_WAITING = 1000;
@@ -14,7 +14,7 @@ export function createTurns() {
     if (joined.some(({ waiting }) => waiting >= MAX_WAITING)) throw serverBusy();
     const result = Promise.all(joined.map(({ last }) => last)).then(work);
     const last = Promise.allSettled([result]).then(async () => {
-      await giveWay();
+      await letOthersIn();
       for (const line of joined) if (--line.waiting === 0) lines.delete(line.key);
     });
     for (const line of joined) {

@@ -1,5 +1,6 @@
 import { replayLog } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { readRange } from '../../input/ranges.js';
 import { finishRecounts } from '../../punchLog/index.js';
 import { readHours } from '../../queries/calendars.js';
@@ -32,5 +33,7 @@ export async function listDaysAsJson(context, caller, query) {
 export async function listPunches(context, caller, query) {
   const { membership, range } = await readScope(context, caller, query);
   const hours = await readHours(context.db, membership);
-  return replayLog(await readPunches(context.db, membership.id, range), hours).punches;
+  const punches = await readPunches(context.db, membership.id, range);
+  await giveWay();
+  return replayLog(punches, hours).punches;
 }

@@ -13,6 +13,7 @@ import { readPhoneCatalog } from '../../queries/phoneCatalog.js';
 import { readPunches, refuseIfTooManyToRead, toPunch } from '../../queries/punches.js';
 import { listOwnRequests } from '../../queries/requests.js';
 import { readOrg } from '../../queries/teams.js';
+import { createTurns } from '../common/turns.js';
 import { countIfServerWasSlow, hasFutureCome } from './slowClock.js';
 
 // Every phone pulls often, and each write waits for the disk.
@@ -70,6 +71,14 @@ async function readOwnCatalog(db, member, fromDate) {
   return { sites: await own(listSites), vehicles: await own(listVehicles), workTypes: {} };
 }
 
+// A whole catalog can be megabytes, so a team's phones read it one after another.
+const inTurn = createTurns();
+
+const readCatalogFor = (db, { member, org, fromDate }, known) =>
+  inTurn([org.id], () =>
+    member.active ? readPhoneCatalog(db, org, known) : readOwnCatalog(db, member, fromDate),
+  );
+
 async function changesSince(db, { memberId, fromDate }, since = -1) {
   const extras = await readDayExtras(db, memberId, { from: fromDate, to: LAST_DATE });
   return {
@@ -105,8 +114,6 @@ export async function pullChanges(context, userId, { since, ...known }) {
     ...(since === version ? { punches: [] } : await changesSince(db, window, since)),
     ...(await selectCount(db, window))[0],
     catalogVersion: org.catalogVersion,
-    ...(await (member.active
-      ? readPhoneCatalog(db, org, known)
-      : readOwnCatalog(db, member, fromDate))),
+    ...(await readCatalogFor(db, { member, org, fromDate }, known)),
   };
 }
