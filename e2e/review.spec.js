@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { markDay, openWriter } from '../server/punchLog/index.js';
 import { drawPhoto } from '../server/test/support/photos.js';
 import { scan } from './support/axe.js';
 import {
@@ -74,7 +75,7 @@ test('accepting punches that were not counted offers to count them', async ({
   await button(page, /^Mia/).click();
   await button(page, 'Accept').click();
   const warning = sheet(page, 'Some time stays unpaid');
-  await expect(warning).toContainText('8h 00m more stays unpaid');
+  await expect(warning).toContainText('8h 00m more goes unpaid');
   await button(warning, 'Count it').click();
   await expectFigures(page, 'Worked: from 0m to 8h 00m');
   await saveCorrection(page, 'She did work');
@@ -249,11 +250,9 @@ test('a flag from a newer server is shown plainly on every screen', async ({
 }) => {
   const { team } = await setUpCrew({ server, setTime });
   await team.owner.punch(['clock_in', at('06:00')], ['clock_out', at('07:00')]);
-  await team.owner.post('/requests', { date: DATE, reason: 'A mark to rename' });
-  await page.route(/\/(sync|review|days|team\/status|exports\/checks)(\?|$)/, async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replaceAll('fix_requested', 'from_a_later_release');
-    await route.fulfill({ response, body });
+  await server.db.transaction().execute(async (trx) => {
+    const writer = await openWriter(trx, team.owner.memberId, server.now());
+    await markDay(writer, DATE, 'from_a_later_release', {});
   });
   await signIn(page, team.owner);
   for (const screen of ['Today', 'History', 'Team', 'Needs review']) {
@@ -262,6 +261,8 @@ test('a flag from a newer server is shown plainly on every screen', async ({
   }
   await button(page, /^Olive/).click();
   await expect(figure(page, 'Flags')).toContainText('Update the app to see why.');
+  await openScreen(page, 'Export');
+  await expect(page.getByText(/Needs a look/).filter({ visible: true })).toBeVisible();
 });
 
 test("after a night shift, Today shows today, and leads to the night's hours", async ({

@@ -90,6 +90,21 @@ test("a member relabels today's segment with no signal", async () => {
   expect(screen.getAllByText('Pending')).not.toHaveLength(0);
 });
 
+test('a member asks for a missed day with no signal', async () => {
+  const server = await renderApp({ sites: SITES });
+  server.offline = true;
+  await openScreen('Today');
+  await press('Previous day');
+  await press('Add a shift');
+  await type('Start', '8');
+  await type('End', '16時30分');
+  await expectFigure('Worked: from 0m to 8h 30m');
+  await press('Send request');
+  await expectFigure('Request: This shift was not punched');
+  expect(screen.getByText(/Add: Clock-out at 16:30/)).toBeOnTheScreen();
+  expect(screen.getByText('No punches on this day')).toBeOnTheScreen();
+});
+
 test('an admin goes from the board to a day, and corrects it', async () => {
   const server = await renderAdmin(workedDay(YESTERDAY));
   await openScreen('Team');

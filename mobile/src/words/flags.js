@@ -50,14 +50,17 @@ export function describeCauses(causes, day, calendar) {
   const subjects = causes.slice(0, MAX_NAMED).map((cause) => punchesOfCause(cause, day));
   const named = subjects.filter(({ punch }) => punch);
   const reasons = named.map(({ punch }) => describeRejection(punch.rejectReason));
-  const sentences = [
+  const which = [
     ...named.map((subject) => describeSubject(subject, calendar, day.date)),
     causes.length > MAX_NAMED && `And ${causes.length - MAX_NAMED} more.`,
+  ];
+  const what = [
     ...(flag === 'rejected_punch' ? new Set(reasons) : [detail]),
     describeWhyChanged({ causes }),
     pay,
   ];
-  return { title: titleOfFlag(flag, day), detail: sentences.filter(Boolean).join(' ') };
+  const lines = [which, what].map((sentences) => sentences.filter(Boolean).join(' '));
+  return { title: titleOfFlag(flag, day), detail: lines.filter(Boolean).join('\n') };
 }
 
 export const describeCause = (cause, day, calendar) => describeCauses([cause], day, calendar);

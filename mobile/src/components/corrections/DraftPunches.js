@@ -40,8 +40,8 @@ export default function DraftPunches({ rows, date, calendar, names, onOpen, onAd
         </View>
       )}
       <Row wrap gap={spacing.sm}>
-        <Button grow variant="secondary" icon="add" title="Add a punch" onPress={onAdd} />
-        <Button grow variant="secondary" icon="add" title="Add a shift" onPress={onAddShift} />
+        <Button grow variant="secondary" title="Add a punch" onPress={onAdd} />
+        <Button grow variant="secondary" title="Add a shift" onPress={onAddShift} />
       </Row>
     </Card>
   );

@@ -71,6 +71,7 @@ export default function PunchSheet({
         {...termsOfPunch(type.value, punch, day)}
         control={control}
         name="when"
+        autoFocus={!punch.deviceTime && !punch.choosesType && !punch.within}
         max={calendar.dateOf(Date.now())}
       />
       {received && (

@@ -15,7 +15,7 @@ import { formatDate } from '../../words/format';
 import { readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
 import { dateThatFits } from '../time/typedTime';
-import { FormSheet, Row, TextField } from '../ui';
+import { FormSheet, TextField } from '../ui';
 import { SiteChoiceField } from './LabelFields';
 import { describeLength, usualStartOn } from './punchTerms';
 
@@ -99,26 +99,22 @@ export default function ShiftSheet({
       saveTitle={saveTitle ?? 'Done'}
       onSave={(entered) => onDone(readShift(entered, hours), entered.reason)}
     >
-      <Row>
-        <ClockTimeField
-          {...{ control, calendar }}
-          hidesDate
-          grow
-          autoFocus
-          name="start"
-          label="Start"
-          usual={usualStartOn(date, hours)}
-          onChange={followStart}
-        />
-        <ClockTimeField
-          {...termsOfEnd(start, hours)}
-          hidesDate
-          grow
-          control={control}
-          name="end"
-          label="End"
-        />
-      </Row>
+      <ClockTimeField
+        {...{ control, calendar }}
+        hidesDate
+        autoFocus
+        name="start"
+        label="Start"
+        usual={usualStartOn(date, hours)}
+        onChange={followStart}
+      />
+      <ClockTimeField
+        {...termsOfEnd(start, hours)}
+        hidesDate
+        control={control}
+        name="end"
+        label="End"
+      />
       <TextField
         control={control}
         name="breakMin"

@@ -27,7 +27,6 @@ export default function ClockTimeField({
   name,
   label = 'Time',
   hidesDate,
-  grow,
   calendar,
   within,
   usual,
@@ -76,7 +75,7 @@ export default function ClockTimeField({
     !problemWith(fields.timeOfDay, time) && instantsOf(field.value, calendar).length > 1;
 
   return (
-    <View style={[styles.fields, grow && styles.grow]}>
+    <View style={styles.fields}>
       {!hidesDate && (
         <DateField
           label="Date"
@@ -132,5 +131,4 @@ export default function ClockTimeField({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
-  grow: { flex: 1, alignSelf: 'flex-start' },
 });

@@ -47,7 +47,8 @@ const TOO_MANY = `A request holds up to ${MAX_REQUEST_CHANGES} changes.`;
 /**
  * Changes to one day, saved together: an admin's correction, or a member's request. The route's `start`
  * is where to begin: `{punchId}` for a saved punch, `{type, ...}` for a new one (see PunchSheet),
- * `{shift: true}` for a whole shift, or `{changes}` that are already made. `asks` makes it a request.
+ * `{shift: true}` for a whole shift, or `{changes}` that are already made. It may suggest a `reason`.
+ * The route's `asks` makes it a request.
  */
 export default function CorrectionScreen({ navigation, route }) {
   return <DayDraft key={route.params.date} {...{ navigation, route }} />;
@@ -69,7 +70,7 @@ function DayDraft({ navigation, route }) {
   const catalog = useCorrectionCatalog(changes, query.data);
   const [ownDay] = useOwnDays(date, date).days;
   const shiftToSave = useRef([]);
-  const form = useForm({ defaultValues: { reason: '' } });
+  const form = useForm({ defaultValues: { reason: start?.reason ?? '' } });
   const { submit, busy, error } = useSubmit(form, async ({ reason }) =>
     setIsSaved(await draft.save(reason, shiftToSave.current.splice(0))),
   );

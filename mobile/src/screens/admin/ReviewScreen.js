@@ -9,11 +9,13 @@ import {
   confirm,
   EmptyState,
   Heading,
+  Icon,
   ListRow,
   ListScreen,
   Text,
   toast,
   useAction,
+  useRoom,
 } from '../../components/ui';
 import { colors, spacing, surfaces } from '../../constants/theme';
 import { acceptableCauses, useAnswers, useReview } from '../../store/days/useReview';
@@ -45,13 +47,15 @@ export default function ReviewScreen({ navigation }) {
   const query = useReview();
   const nameOf = useMemberNames();
   const answers = useAnswers();
+  const { isNarrow } = useRoom();
   // Each day as it was when it was ticked, so that a cause which arises later is not accepted unseen.
   const [ticked, setTicked] = useState(null);
   const { days = [], count } = query.data ?? {};
   const cutShort = count > days.length ? ` The first ${days.length} are listed.` : '';
 
+  // A request may mend the very flag that would be accepted, so it is answered first.
   const isAcceptable = (day) =>
-    mayVouchFor(member, day.memberId) && acceptableCauses(day).length > 0;
+    mayVouchFor(member, day.memberId) && !day.requests?.length && acceptableCauses(day).length > 0;
   const acceptable = days.filter(isAcceptable);
   const chosen = acceptable.map((day) => ticked?.[keyOf(day)]).filter(Boolean);
   const toggle = (day) => setTicked({ ...ticked, [keyOf(day)]: ticked[keyOf(day)] ? null : day });
@@ -63,7 +67,7 @@ export default function ReviewScreen({ navigation }) {
       title: `Accept ${formatCount(chosen.length, 'day')}?`,
       text: ['The hours stay as they are.', unpaid, describeSettling(chosen)]
         .filter(Boolean)
-        .join(' '),
+        .join('\n\n'),
       confirmTitle: 'Accept',
       danger: Boolean(unpaid),
     });
@@ -84,7 +88,12 @@ export default function ReviewScreen({ navigation }) {
       <View style={[surfaces.row, styles.day, isTicked && styles.ticked]}>
         <ListRow
           flat
-          leading={<DateTile date={date} />}
+          leading={!isNarrow && <DateTile date={date} />}
+          trailing={
+            ticked &&
+            tick &&
+            !isTicked && <Icon name="ellipse-outline" size={24} color={colors.hint} />
+          }
           title={nameOf(memberId, displayName)}
           detail={`${formatDate(date, 'ddd, MMM D, YYYY')}${worked}`}
           selected={ticked ? isTicked : undefined}

@@ -49,6 +49,9 @@ export default function DayBody({ day, owner, navigation }) {
   const canCorrect = member.active;
   const canRelabel = Boolean(day.isOnPhone) && member.active;
   const isPresent = isPresentDay(date, ownStatus);
+  const hasAsked =
+    isRequest &&
+    requests.some(({ state, changes: asked }) => state === 'waiting' && asked?.length > 0);
   const pill = pillOf(day);
 
   function correct(start) {
@@ -69,7 +72,7 @@ export default function DayBody({ day, owner, navigation }) {
         </Card>
       )}
       {canRelabel && <MissingClockOut date={date} />}
-      <DayFlags {...{ day, owner }} onMend={canCorrect && correct} />
+      <DayFlags {...{ day, owner }} onMend={canCorrect && !hasAsked && correct} />
       {punches.length === 0 ? (
         <Card>
           <EmptyState

@@ -24,7 +24,7 @@ export default function DayFlags({ day, owner, onMend }) {
   const hours = useHours(owner.id);
   const answers = useAnswers();
   const [isWarning, setIsWarning] = useState(false);
-  const kept = `It keeps its ${formatDuration(day.workedMin)} worked`;
+  const kept = `The day stays at ${formatDuration(day.workedMin)} worked`;
 
   function rowOf(flag) {
     const causes = day.causes.filter((cause) => cause.flag === flag);
@@ -60,7 +60,7 @@ export default function DayFlags({ day, owner, onMend }) {
 
   function describeUnpaid() {
     const minutes = hours ? minutesUncounted(day, hours) : 0;
-    const lost = minutes > 0 ? `, and ${formatDuration(minutes)} more stays unpaid` : '';
+    const lost = minutes > 0 ? `, and ${formatDuration(minutes)} more goes unpaid` : '';
     return [`${kept}${lost}.`, describeSettling([day])].filter(Boolean).join(' ');
   }
 

@@ -10,6 +10,11 @@ export const editsThatCount = (punches, now) =>
     .filter((punch) => ['future', 'inactive'].includes(punch.rejectReason) && timeOf(punch) <= now)
     .map(({ id }) => ({ op: 'edit', punchId: id }));
 
+const forgotten = (type) => ({
+  type,
+  reason: `The ${nameOfPunch(type).toLowerCase()} was not punched`,
+});
+
 function lacksClockIn(punch, punches) {
   if (punch.rejectReason !== 'sequence' || SHIFT_OPENERS.includes(punch.type)) return false;
   const before = punches.slice(0, punches.indexOf(punch)).findLast((each) => !each.rejectReason);
@@ -25,14 +30,14 @@ export function mendOf(cause, day, calendar) {
   if (first && lacks && punch.type !== lacks) {
     const after = about === 'shift' ? last : first;
     const detail = `The punch before it: ${describePunch(after, calendar, day.date)}.`;
-    return { title: mend, start: { type: lacks, afterId: after.id, detail } };
+    return { title: mend, start: { ...forgotten(lacks), afterId: after.id, detail } };
   }
   const changes = editsThatCount(day.punches, Date.now());
   if (changes.some(({ punchId }) => punchId === punch.id)) {
     return { title: changes.length > 1 ? 'Count them' : 'Count it', start: { changes } };
   }
   if (lacksClockIn(punch, day.punches)) {
-    return { title: 'Add the clock-in', start: { type: 'clock_in' } };
+    return { title: 'Add the clock-in', start: forgotten('clock_in') };
   }
   const title = `Change the ${nameOfPunch(punch.type).toLowerCase()}`;
   return { title, start: { punchId: punch.id } };

@@ -1,6 +1,8 @@
 import { addDays, emptyDay, mayVouchFor, MINUTE, newestVersionOf } from '@team-attendance/rules';
 
 import { listDayChanges, listDays, listPunches, listRequests } from '../../api/dayCalls';
+import { ownLogOf } from '../../sync/ownLog';
+import { useEngineState } from '../offline/useEngineState';
 import { useOwnDays } from '../offline/useOwnTime';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useMemberNames } from '../online/useMembers';
@@ -56,7 +58,7 @@ export function useDay(memberId, date) {
     enabled: !saved.holds(date),
   });
   if (!saved.holds(date)) return query;
-  const data = { ...blankDay(date), requests: [], ...saved.days[0], isOnPhone: true };
+  const data = { ...blankDay(date), ...saved.days[0], isOnPhone: true };
   return { data, refetch: saved.refetch };
 }
 
@@ -79,14 +81,20 @@ export function useDayChanges(memberId, { date, punches, flags, note, photos, wo
 }
 
 /** A day's requests, oldest first. One's own are on the phone; only the server's have a `preview`. */
-export function useDayRequests(memberId, { date, flags, requests }) {
+export function useDayRequests(memberId, { date, flags, isOnPhone }) {
   const { member } = useSession();
+  const { requests } = useEngineState(ownLogOf);
   const isAnswerable = flags.includes('fix_requested') && mayVouchFor(member, memberId);
   const { data = [] } = useLiveQuery({
     queryKey: ['time', 'requests', memberId, date],
     queryFn: () => listRequests({ memberId, date }),
-    enabled: !requests || isAnswerable,
+    enabled: !isOnPhone || isAnswerable,
   });
   const previewOf = (id) => data.find((request) => request.id === id)?.preview;
-  return requests?.map((own) => ({ ...own, preview: previewOf(own.id) })) ?? [...data].reverse();
+  const onPhone = requests.filter((request) => memberId === member.id && request.date === date);
+  const isOnlyOnServer = ({ id }) => !isOnPhone && !onPhone.some((request) => request.id === id);
+  return [
+    ...data.filter(isOnlyOnServer).reverse(),
+    ...onPhone.map((request) => ({ ...request, preview: previewOf(request.id) })),
+  ];
 }
