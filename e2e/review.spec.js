@@ -159,6 +159,7 @@ test('a change after export is listed with its cause, shows in the history, and 
   await expect(itemsOf(page, 'History of changes')).toHaveText([
     /Change after export settled.*\+3h 30m.*Olive/,
     /Punches arrived late.*Clock-in at 13:00 received/,
+    /Punches arrived late.*Clock-in at 08:00 received/,
   ]);
   expect((await team.owner.get('/review')).count).toBe(0);
 });

@@ -131,7 +131,7 @@ test('accepting a day names only the causes that were shown', async () => {
   ]);
   await openScreen('Needs review');
   await press(/Sam/);
-  expect(await screen.findByText(/Not counted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Clock-in at 09:00.\s+Not counted/)).toBeOnTheScreen();
   await press('Accept');
   await press('Accept, and leave it unpaid');
   expect(await screen.findByText('Day accepted')).toBeOnTheScreen();

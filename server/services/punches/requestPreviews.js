@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { compareCorrection, newestVersionOf, rangesToPreview, totalsOf } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { readHours } from '../../queries/calendars.js';
 import { findPunches, readPunches } from '../../queries/punches.js';
 import { problemWithSpan } from './corrections.js';
@@ -38,8 +38,7 @@ export async function withPreviews({ db, clock }, orgId, requests) {
     const id = request.memberId;
     if (!hoursById.has(id)) hoursById.set(id, await readHours(db, { id, orgId }));
     request.preview = await previewOf(db, request, hoursById.get(id), clock());
-    // SQLite never waits, so other teams' punches get their turn here.
-    await nextTurn();
+    await giveWay();
   }
   return requests;
 }

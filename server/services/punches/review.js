@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { CHANGED_AFTER_EXPORT, fields, figuresOf, mayVouchFor, sameFigures } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { notAllowed } from '../../input/refusals.js';
 import { openWriter, recordEvent, rewriteLog, settleDay } from '../../punchLog/index.js';
 import { readDaysOn } from '../../queries/days.js';
@@ -58,7 +57,7 @@ export async function acceptDays(context, caller, bodies) {
   for (const body of bodies) acceptances.push(await readAcceptance(context, caller, body));
   const days = [];
   for (const acceptance of acceptances) {
-    await nextTurn();
+    await giveWay();
     const { memberId, date, flags, causes } = await accept(context, caller.membership, acceptance);
     days.push({ memberId, date, flags, causes });
   }

@@ -1,9 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { CHANGED_AFTER_EXPORT } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { preparedQuery } from '../../db/prepared.js';
 import { countForReview, flaggedDays, flagsAt, readDaysOn } from '../../queries/days.js';
 
@@ -33,7 +32,7 @@ async function toListedDay(db, { orgId, now }, row) {
   const { memberId, displayName, date } = row;
   const listed = { memberId, displayName, date, workedMin: workedMinOf(row), ...flagsAt(row, now) };
   if (!listed.flags.includes(CHANGED_AFTER_EXPORT)) return listed;
-  await nextTurn();
+  await giveWay();
   const [{ sinceExport, sites }] = await readDaysOn(db, { id: memberId, orgId }, [date], now);
   return { ...listed, sinceExport, sites };
 }
