@@ -1,3 +1,4 @@
+import { scan } from './support/axe.js';
 import { expectFigures, itemsOf } from './support/days.js';
 import {
   answer,
@@ -26,7 +27,7 @@ async function addCrew(server, setTime) {
     ['break_start', at('12:00')],
   );
   await crew.Zoë.punch(['clock_in', at('05:00'), { siteId: mill.id }], ['clock_out', at('11:00')]);
-  return { ...team, ...crew, mill };
+  return { ...team, ...crew, mill, harbour };
 }
 
 test('the board counts, searches, groups by site and follows punches by itself', async ({
@@ -34,7 +35,7 @@ test('the board counts, searches, groups by site and follows punches by itself',
   server,
   setTime,
 }) => {
-  const { owner, Cy, mill } = await addCrew(server, setTime);
+  const { owner, Cy, Zoë, mill } = await addCrew(server, setTime);
   await signIn(page, owner);
   await openScreen(page, 'Team');
   await expectFigures(
@@ -45,14 +46,27 @@ test('the board counts, searches, groups by site and follows punches by itself',
     'Done: 1',
     'Not started: 2',
   );
-  await expect(row(page, 'Ana')).toContainText(/Working.*Harbour.*In 07:55 · Last heard/);
+  await expect(row(page, 'Ana')).toContainText(
+    /Working.*Harbour.*In 07:55 · 4h 3\dm so far.*Last heard/,
+  );
+  await expect(row(page, 'Zoë')).toContainText('In 05:00 · Out 11:00 · 6h 00m');
+  await expect(row(page, '(Ana|Ben|Cy|Olive|Zoë)')).toContainText([
+    'Ana',
+    'Ben',
+    'Cy',
+    'Olive',
+    'Zoë',
+  ]);
 
   await Cy.punch(['travel_start', at('12:20'), { siteId: mill.id }]);
   await expect(row(page, 'Cy')).toContainText(/Traveling.*To Mill/, { timeout: 25_000 });
+  await Zoë.punch(['clock_in', at('12:25')]);
+  await expect(row(page, '(Olive|Zoë)')).toContainText(['Zoë', 'Olive'], { timeout: 25_000 });
+  await Zoë.punch(['clock_out', at('12:26')]);
 
   await field(page, 'Search people or sites').fill(' ZOE');
   await expect(row(page, 'Ana')).toBeHidden();
-  await expect(row(page, 'Zoë')).toContainText('Done');
+  await expect(row(page, 'Zoë')).toContainText('Done', { timeout: 25_000 });
   await button(page, 'Clear').click();
 
   await page.getByRole('radio', { name: 'By site' }).click();
@@ -81,6 +95,54 @@ test('with no signal the board keeps what it knew, and says how old that is', as
   await expect(row(page, 'Ana')).toContainText('Working');
   await page.context().setOffline(false);
   await expect(shown(page, 'Live')).toBeVisible({ timeout: 25_000 });
+});
+
+test('a team of 12 fits on a laptop’s screen', async ({ page, server, setTime }) => {
+  await page.setViewportSize({ width: 1366, height: 768 });
+  await setTime(at('12:30'));
+  const { owner, addMember, addSite } = await server.addTeam();
+  const { id: siteId } = await addSite('Harbour Road, Phase 2');
+  for (let number = 1; number < 12; number++) {
+    await (await addMember(`Hand ${number}`)).punch(['clock_in', at('08:00'), { siteId }]);
+  }
+  await signIn(page, owner);
+  await openScreen(page, 'Team');
+  const rows = row(page, '(Hand|Olive)');
+  await expect(rows).toHaveCount(12);
+  for (const each of await rows.all()) await expect(each).toBeInViewport({ ratio: 1 });
+  await scan(page, 'The board on a laptop');
+});
+
+test('time by person opens to each day, and a long surname keeps its total on a small phone', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const { owner, addMember, mill, harbour } = await addCrew(server, setTime);
+  const name = 'Wolfeschlegelsteinhausenbergerdorff';
+  await (
+    await addMember(name)
+  ).punch(
+    ['clock_in', at('08:00', 9), { siteId: mill.id }],
+    ['site_switch', at('12:00', 9), { siteId: harbour.id }],
+    ['clock_out', at('18:00', 9)],
+  );
+  await signIn(page, owner);
+  await openScreen(page, 'Time by site');
+  await expectFigures(page, 'Person-days: 4');
+  await row(page, 'Mill').click();
+  await expect(row(page, name)).toBeVisible();
+  await scan(page, 'Time by site');
+
+  await page.getByRole('radio', { name: 'By person' }).click();
+  const person = button(page, `${name}: 10h 00m, 1 day, 1h 00m overtime`);
+  await person.click();
+  const [card, total] = [await person.boundingBox(), await shown(person, '10h 00m').boundingBox()];
+  expect(total.x + total.width).toBeLessThan(card.x + card.width);
+  await scan(page, 'Time by person');
+  await row(page, 'Mon, Mar 9: 10h 00m').click();
+  await expectFigures(page, 'Worked: 10h 00m');
 });
 
 test('a board of 500 draws only the rows near the screen, and finds any of them', async ({

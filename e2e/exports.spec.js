@@ -1,21 +1,22 @@
-import { readFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
 
 import ExcelJS from 'exceljs';
 
-import { button, expect, openScreen, shown, signIn, test } from './support/fixtures.js';
+import { scan } from './support/axe.js';
+import { catchPrinting, choose, download, printedText } from './support/exports.js';
+import {
+  button,
+  expect,
+  loseReplies,
+  openScreen,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures.js';
 
 const HEADER =
   'date,member,site,vehicle,in,out,break,worked,early,overtime,punch location,distance';
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-async function download(page) {
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Create file').click(),
-  ]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
-}
+const ALL_CLEAR = 'Nothing to check, and every phone has been heard from.';
 
 /** Opens Export on March 10, in a team that closes on the 25th. Mia and Noor worked on March 2. */
 async function openExport({ page, server, setTime }, addMore) {
@@ -31,9 +32,11 @@ async function openExport({ page, server, setTime }, addMore) {
     );
   }
   await setTime('2026-03-10T12:00:00Z');
-  await addMore?.({ mia, noor });
+  for (const person of [mia, noor]) await person.get('/sync?since=0');
+  await addMore?.({ team, mia, noor });
   await signIn(page, team.owner);
   await openScreen(page, 'Export');
+  return { team, site, mia };
 }
 
 test('the present period is exported as CSV, for everyone or for some', async ({
@@ -43,7 +46,7 @@ test('the present period is exported as CSV, for everyone or for some', async ({
 }) => {
   await openExport({ page, server, setTime });
   await expect(shown(page, 'Feb 26 – Mar 25, 2026')).toBeVisible();
-  await expect(shown(page, 'No open shifts or flagged days in this period.')).toBeVisible();
+  await expect(shown(page, ALL_CLEAR)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Schedule' })).toHaveCount(0);
   const lineOf = (name) =>
     `2026-03-02,${name},第2工区 <b>,,2026-03-02 07:30,2026-03-02 18:00,0,630,30,60,,\r\n`;
@@ -67,9 +70,7 @@ test('an empty period gives headers only, and "No records"', async ({ page, serv
 });
 
 test('the site sheet downloads as Excel, and prints as PDF', async ({ page, server, setTime }) => {
-  await page.addInitScript(() => {
-    window.print = () => (window.top.printedText = document.body.innerText);
-  });
+  await catchPrinting(page);
   await openExport({ page, server, setTime });
   await choose(page, 'Site attendance sheet');
   await choose(page, 'Excel');
@@ -78,9 +79,7 @@ test('the site sheet downloads as Excel, and prints as PDF', async ({ page, serv
 
   await choose(page, 'PDF');
   await button(page, 'Create file').click();
-  await expect
-    .poll(() => page.evaluate(() => window.printedText))
-    .toMatch(/第2工区 <b>.*Total.*21:00/s);
+  await expect.poll(() => printedText(page)).toMatch(/第2工区 <b>.*Total.*21:00/s);
 });
 
 test('open shifts and flagged days are named first, and lead to their day', async ({
@@ -92,7 +91,9 @@ test('open shifts and flagged days are named first, and lead to their day', asyn
     await mia.punch(['clock_in', '2026-03-10T08:00Z']);
     await noor.punch(['clock_in', '2026-03-09T08:00Z']);
   });
-  await expect(shown(page, '1 open shift and 1 flagged day')).toBeVisible();
+  await expect(
+    page.getByText(/^1 open shift, 1 flagged day, 1 shift with no clock-out/),
+  ).toBeVisible();
   await expect(button(page, /^Mia.*Tue, Mar 10 · Open shift/)).toBeVisible();
   await button(page, /^Noor.*Mon, Mar 9 · Missing clock-out/).click();
   await expect(button(page, /^Correct/)).toBeVisible();
@@ -111,4 +112,103 @@ test('with no signal it says so, and keeps the choices', async ({
   await expect(page.getByRole('alert')).toContainText('This needs a signal');
   await context.setOffline(false);
   expect((await download(page)).name).toMatch(/\.xlsx$/);
+});
+
+test('a shift that opens after the all-clear is named as the file is made', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { site, mia } = await openExport({ page, server, setTime });
+  await expect(shown(page, ALL_CLEAR)).toBeVisible();
+  await mia.punch(['clock_in', '2026-03-10T08:00Z', { siteId: site.id }]);
+  await download(page);
+  await expect(shown(page, 'Still to check: 1 open shift.')).toBeVisible();
+  await expect(shown(page, ALL_CLEAR)).toBeHidden();
+});
+
+test('a file can replace the earlier one, which settles what changed', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { site, mia } = await openExport({ page, server, setTime });
+  await choose(page, 'Last week');
+  expect((await download(page)).name).toBe('attendance_2026-03-02_2026-03-08.csv');
+  await expect(shown(page, 'Nothing is left to settle.')).toBeVisible();
+  await mia.punch(
+    ['clock_in', '2026-03-08T13:00Z', { siteId: site.id }],
+    ['clock_out', '2026-03-08T16:30Z'],
+  );
+  await download(page);
+  await expect(shown(page, '1 day has changed since: +3h 30m.')).toBeVisible();
+
+  await page.getByRole('switch', { name: /^This file replaces the earlier one/ }).click();
+  await download(page);
+  await expect(shown(page, 'Nothing is left to settle.')).toBeVisible();
+  await choose(page, 'Any dates');
+  await expect(button(page, 'From: Mar 2, 2026')).toBeVisible();
+});
+
+test('one client’s sheet starts from Time by site, and a new site is named on the way', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await catchPrinting(page);
+  await openExport({ page, server, setTime }, async ({ mia }) => {
+    const elm = { siteId: randomUUID(), siteName: '14 Elm Road' };
+    await mia.punch(['clock_in', '2026-03-10T08:00Z', elm], ['clock_out', '2026-03-10T09:30Z']);
+  });
+  await expect(button(page, /^14 Elm Road.*New site/)).toBeVisible();
+  await button(page, 'Site: All sites').click();
+  await button(page.getByRole('dialog'), /^14 Elm Road/).click();
+  const { name, bytes } = await download(page);
+  expect(name).toBe('attendance_2026-02-26_2026-03-25_14-Elm-Road.csv');
+  expect(bytes.toString()).not.toContain('Noor');
+
+  await openScreen(page, 'Time by site');
+  await button(page, /^14 Elm Road/).click();
+  await button(page, 'Export this site').click();
+  await button(page, 'Create file').click();
+  await expect.poll(() => printedText(page)).toMatch(/14 Elm Road.*Mia.*1:30.*Signature/s);
+  expect(await printedText(page)).not.toMatch(/第2工区|Noor/);
+});
+
+test('a Wi-Fi login page does not pass as the file', async ({ page, server, setTime }) => {
+  await openExport({ page, server, setTime });
+  const body = '<h1>Log in to this Wi-Fi</h1>';
+  await page.route('**/exports/*/file', (route) =>
+    route.fulfill({ contentType: 'text/html', body }),
+  );
+  for (const format of ['PDF', 'CSV']) {
+    await choose(page, format);
+    await button(page, 'Create file').click();
+    await expect(page.getByRole('alert')).toContainText(/do not have it yet.*may need a login/);
+  }
+  await page.unrouteAll();
+  expect((await download(page)).bytes.toString()).toContain(HEADER);
+});
+
+test('after a lost reply it does not deny the file, and a second try fetches that file', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team } = await openExport({ page, server, setTime });
+  await choose(page, 'Last week');
+  const restore = await loseReplies(page, '/exports');
+  await button(page, 'Create file').click();
+  await expect(page.getByRole('alert')).toContainText('The file may have been made');
+  await restore();
+  await download(page);
+  const { exported } = await team.owner.get('/exports/recorded?from=2026-03-01&to=2026-03-31');
+  expect(exported).toHaveLength(1);
+});
+
+test('on a laptop, "Create file" is as wide as the form', async ({ page, server, setTime }) => {
+  await page.setViewportSize({ width: 1366, height: 768 });
+  await openExport({ page, server, setTime });
+  expect((await button(page, 'Create file').boundingBox()).width).toBeLessThan(1366 / 2);
+  await scan(page, 'Export on a laptop');
 });

@@ -48,12 +48,14 @@ function writeMonths(trx, recordsByMember) {
   return upsertMonths(trx, rows);
 }
 
-/** Gives `dayOn(date)`: that day's `shifts`, and its `figuresAt(time)`. */
+/** Gives `dayOn(date)`: when that day's open shift is `overdueAt`, and the day and its figures at a time. */
 async function replayDays({ trx, memberId, hours }, range) {
   const parts = splitByDate(replayLog(await readPunches(trx, memberId, range), hours));
   return (date) => {
     const part = partOn(parts, date);
-    return { shifts: part.shifts, figuresAt: (time) => figuresOf(dayOf(part, hours, time)) };
+    const at = (time) => dayOf(part, hours, time);
+    const overdueAt = part.shifts.findLast(({ state }) => state !== 'done')?.overdueAt;
+    return { overdueAt, at, figuresAt: (time) => figuresOf(at(time)) };
   };
 }
 
@@ -61,10 +63,9 @@ async function replayDays({ trx, memberId, hours }, range) {
  * From when a day differs from `figures` with no further punch: 0 if it does already, else a time,
  * or null for never. An open shift's minutes grow until it is overdue, and then fall back.
  */
-function differsFrom({ shifts, figuresAt }, figures, now) {
+function differsFrom({ overdueAt, figuresAt }, figures, now) {
   const differsAt = (time) => !sameFigures(figuresAt(time), figures);
   if (differsAt(now)) return 0;
-  const overdueAt = shifts.findLast(({ state }) => state !== 'done')?.overdueAt;
   if (!(overdueAt > now)) return null;
   if (!differsAt(overdueAt - 1)) return differsAt(overdueAt) ? overdueAt : null;
 
@@ -88,7 +89,10 @@ function factsOf(day, { record: [exportedAt, figures], cause, earlier, now }) {
   // A day that is equal now will differ only because the clock runs.
   const { op, byMemberId = null, reason = null } = from > 0 ? OPEN_AT_EXPORT : latest;
   const exported = minutesInFigures(figures);
-  return { exportedAt, exported, changedTo, cause: { op, byMemberId, reason }, from };
+  // A row is counted for review with no end, so only another flag may take over from this one.
+  const fallsBack = sameFigures(changedTo, figures) && day.at(Infinity).flags.length > 0;
+  const span = fallsBack ? { from, until: day.overdueAt } : { from };
+  return { exportedAt, exported, changedTo, cause: { op, byMemberId, reason }, ...span };
 }
 
 /** Flags those of `dates` that differ from what payroll was given, and clears the others. */

@@ -3,19 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { DAY, MINUTE } from '#rules';
+import { addDays, DAY, MINUTE } from '#rules';
 
 import { buildApp } from '../app.js';
+import { createExportFiles } from '../gateways/exportFiles.js';
 import { writeReport } from '../reports/writeReport.js';
 import { readScope } from '../reports/scope.js';
-import { exportFile, MARCH, sendPunches } from './support/reports.js';
+import { createJobs } from '../services/exports/jobs.js';
+import { createTeamQueue } from '../services/exports/queue.js';
+import { writeJobFile } from '../services/exports/runJob.js';
+import { endOf, exportFile, MARCH, sendPunches } from './support/reports.js';
 import { ok, refused, startServer } from './support/server.js';
 
 const REQUEST = { type: 'attendance', format: 'csv', ...MARCH };
+const FOR_PAYROLL = { ...REQUEST, periodEnd: '2026-03-09' };
 
-async function setUp() {
-  const server = await startServer({ now: '2026-03-10T12:00:00Z' });
+async function setUp(options) {
+  const server = await startServer({ now: '2026-03-10T12:00:00Z', ...options });
   const folder = join(server.storage.dataDir, 'exports');
   return { server, folder, ...(await server.addTeam()) };
 }
@@ -60,6 +66,89 @@ test('a job whose process died ends as failed', async () => {
   server.clock.advance(MINUTE);
   assert.equal((await ok(admin.get(`/exports/${job.id}`))).state, 'failed');
   await refused(admin.get(job.filePath), 409, 'conflict');
+});
+
+test('a request that is sent again gives the first job, and its id is no other team’s', async () => {
+  const { server, admin } = await setUp();
+  const request = { ...FOR_PAYROLL, id: randomUUID() };
+  const { job } = await exportFile(admin, 'attendance', 'csv', request);
+  server.clock.advance(MINUTE);
+  assert.deepEqual(await ok(admin.post('/exports', request)), job);
+  await refused((await server.addTeam()).admin.post('/exports', request), 409, 'id_taken');
+  assert.equal((await server.db.selectFrom('recordedRanges').selectAll().execute()).length, 1);
+});
+
+test('a job that died as it recorded is finished later, with what arrived meanwhile', async () => {
+  const { server, org, admin, member } = await setUp();
+  const { db, clock, storage } = server;
+  const shiftOn = (date) =>
+    sendPunches(server, member, [
+      ['clock_in', `${date}T08:00Z`],
+      ['clock_out', `${date}T09:00Z`],
+    ]);
+  await shiftOn('2026-03-08');
+  const files = createExportFiles(storage.dataDir);
+  const context = { db, clock, files, freeBytesIn: () => Infinity };
+  const job = { ...FOR_PAYROLL, id: randomUUID(), orgId: org.id, createdBy: admin.memberId };
+  await createJobs(context).add(job);
+  const { signal } = new AbortController();
+  await writeJobFile(context, job, { request: FOR_PAYROLL, progress: { rowCount: 0 }, signal });
+  await shiftOn('2026-03-09');
+  clock.advance(MINUTE);
+  assert.equal((await ok(admin.get(`/exports/${job.id}`))).state, 'running');
+
+  const restarted = buildApp({ db, clock, ...storage });
+  await restarted.ready();
+  await restarted.close();
+  assert.equal((await ok(admin.get(`/exports/${job.id}`))).state, 'done');
+  const { changes } = await ok(admin.get('/exports/checks?from=2026-03-01&to=2026-03-09'));
+  assert.deepEqual(
+    changes.map(({ date, sinceExport }) => [date, sinceExport.workedMin]),
+    [['2026-03-09', 60]],
+  );
+});
+
+test('however many exports one team asks for, another team’s does not wait', async () => {
+  const queue = createTeamQueue();
+  const started = [];
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const ask = (team) => queue.run(team, () => () => started.push(team) && held);
+  const outcomes = Promise.allSettled([...Array(50).fill('busy'), 'other'].map(ask));
+  await nextTurn();
+  assert.deepEqual(started, ['busy', 'other']);
+  release();
+  const refusals = (await outcomes).filter(({ reason }) => reason?.code === 'too_many_tries');
+  assert.deepEqual([started.length, refusals.length], [11, 40]);
+});
+
+test('exports stop while the disk still has room for punches', async () => {
+  const { server, admin, member } = await setUp({ gateways: { freeBytesIn: () => 100e6 } });
+  await refused(admin.post('/exports', REQUEST), 507, 'disk_full');
+  const [{ rejectReason }] = await sendPunches(server, member, [['clock_in', '2026-03-10T08:00Z']]);
+  assert.equal(rejectReason, null);
+});
+
+test('a page too large to print is refused, and leaves no file', async () => {
+  const { server, folder, owner, admin, member } = await setUp();
+  const sites = [];
+  for (let number = 0; number < 900; number++) {
+    sites.push(await ok(admin.post('/sites', { name: `Site ${number}` })));
+  }
+  const start = Date.parse('2026-03-09T00:00Z');
+  const round = sites.map(({ id }, at) => [
+    at === 0 ? 'clock_in' : 'site_switch',
+    new Date(start + at * MINUTE).toISOString(),
+    { siteId: id },
+  ]);
+  for (const person of [owner, admin, member]) {
+    await sendPunches(server, person, round.slice(0, 450));
+    await sendPunches(server, person, round.slice(450));
+  }
+  const year = { periodStart: addDays(MARCH.periodEnd, -365), type: 'site_sheet', format: 'pdf' };
+  const job = await endOf(admin, await ok(admin.post('/exports', { ...REQUEST, ...year })));
+  assert.deepEqual([job.state, job.failure.error], ['failed', 'too_large']);
+  assert.deepEqual(await readdir(folder), []);
 });
 
 test('a job with nowhere to write fails', async () => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '#rules';
@@ -122,6 +123,17 @@ test('a shift that was open in the file is listed as it runs on', async () => {
   assert.deepEqual(await crew.changes(), []);
 });
 
+test('a late clock-in that never gets its clock-out ends as missing, and not as a change', async () => {
+  const crew = await setUp();
+  await crew.pay(SINCE_THEN);
+  await crew.send(punch('clock_in', at('19:00')));
+  assert.deepEqual(await crew.changes(), [['2026-03-10', 60, 0, 60]]);
+  server.clock.advance(20 * HOUR);
+  assert.deepEqual(await crew.changes(), []);
+  const [{ flags }] = (await crew.review()).days;
+  assert.deepEqual(flags, ['missing_clock_out']);
+});
+
 test('someone who joins later was paid nothing by the whole team’s file', async () => {
   const crew = await setUp();
   await crew.pay();
@@ -160,7 +172,7 @@ test('the next file lists earlier changes apart from its totals, and the CSV lea
 test('the check names silent phones, unpaid shifts, requests, new sites and time with no site', async () => {
   const crew = await setUp();
   const { memberId, owner, admin } = crew;
-  const elm = { siteId: crypto.randomUUID(), siteName: '14 Elm Road' };
+  const elm = { siteId: randomUUID(), siteName: '14 Elm Road' };
   await crew.send(...shiftOn(3, '08:00', '09:00'), ...shiftOn(4, '08:00', '09:00', elm));
   await crew.send(punch('clock_in', at('08:00', 5), { siteId: crew.A }));
   for (const { date } of (await crew.review()).days) await crew.accept(date);

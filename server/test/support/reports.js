@@ -19,13 +19,21 @@ export async function sendPunches(server, person, punches) {
   return (await ok(person.post('/punches', batch))).results;
 }
 
-/** `{job, file, headers}` of an export of March, once it is done. */
-export async function exportFile(admin, type, format, rest) {
-  let job = await ok(admin.post('/exports', { type, format, ...MARCH, ...rest }));
+/** A job, once it is no longer running. */
+export async function endOf(admin, job) {
   while (job.state === 'running') {
     await new Promise((resolve) => setTimeout(resolve, 100));
     job = await ok(admin.get(`/exports/${job.id}`));
   }
+  return job;
+}
+
+/** `{job, file, headers}` of an export of March, once it is done. */
+export async function exportFile(admin, type, format, rest) {
+  const job = await endOf(
+    admin,
+    await ok(admin.post('/exports', { type, format, ...MARCH, ...rest })),
+  );
   assert.equal(job.state, 'done');
   const { body, headers } = await admin.get(job.filePath);
   return { job, file: body, headers };
