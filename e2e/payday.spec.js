@@ -61,7 +61,7 @@ test('with a phone silent over payday, every minute is in one file or listed as 
   await work([...crew, ivy], '2027-03-15', '2027-03-23');
   const phone = await newPhone();
   await signIn(phone, ivy);
-  await pickSite(phone, /^Site|^Change site/, 'Harbour');
+  await pickSite(phone, /^Site:/, 'Harbour');
   await phone.context().setOffline(true);
   for (const date of ['2027-03-24', '2027-03-25']) {
     await setTime(at('08:00', date));
@@ -79,6 +79,7 @@ test('with a phone silent over payday, every minute is in one file or listed as 
   await expect(shown(page, 'The period that just ended has not been exported.')).toBeVisible();
   await expect(shown(page, 'Feb 26 – Mar 25, 2027')).toBeVisible();
   await expect(button(page, /^Ivy.*Not heard from since Tue, Mar 23/)).toBeVisible();
+  await expect(shown(page, '1 thing to check first, under the form.')).toBeInViewport();
   await choose(page, 'Excel');
   const march = await minutesIn(await download(page));
   await expect(shown(page, 'Still to check: 1 phone not heard from.')).toBeVisible();

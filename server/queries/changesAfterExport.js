@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { CHANGED_AFTER_EXPORT, LAST_DATE, sinceExportOf } from '#rules';
 
+import { giveWay } from '../db/giveWay.js';
 import { firstRecordedDate } from './recordedDays.js';
 import { daysInRows, readFlaggedRows } from './teamDays.js';
 
@@ -49,7 +48,7 @@ export async function* readChanges(db, { org, members, now, to = LAST_DATE }) {
     if (markIn(row)) datesByMember.get(row.memberId)?.push(row.date);
   }
   for (const member of members) {
-    for (const dates = datesByMember.get(member.id); dates.length > 0; await nextTurn()) {
+    for (const dates = datesByMember.get(member.id); dates.length > 0; await giveWay()) {
       const changes = await readChangesOn(
         db,
         { org, member, now },

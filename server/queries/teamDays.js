@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { daysBetween, emptyDay } from '#rules';
 
+import { giveWay } from '../db/giveWay.js';
 import { hoursOf } from './calendars.js';
 import { flaggedDays, runningDay } from './days.js';
 import { toPunch } from './punches.js';
@@ -81,7 +80,7 @@ export async function* readTeamDays(db, { members, ...terms }) {
   const dates = daysBetween(terms.from, terms.to) + 1;
   const size = Math.min(MAX_MEMBERS_PER_CHUNK, Math.ceil(DAYS_PER_CHUNK / dates));
   for (let start = 0; start < members.length; start += size) {
-    if (start > 0) await nextTurn();
+    if (start > 0) await giveWay();
     const chunk = members.slice(start, start + size);
     const byMember = await readChunk(db, { ...terms, members: chunk });
     for (const member of chunk) yield { member, days: byMember.get(member.id) };
@@ -90,7 +89,7 @@ export async function* readTeamDays(db, { members, ...terms }) {
 
 /** Yields the rows of `flaggedDays` from `from` to `to` in date order, likewise a thousand at a time. */
 export async function* readFlaggedRows(db, { orgId, now, from, to }) {
-  for (let last = { date: from, memberId: '' }; last; await nextTurn()) {
+  for (let last = { date: from, memberId: '' }; last; await giveWay()) {
     const { date, memberId } = last;
     const rows = await flaggedDays(db, { orgId, now })
       .select(['memberId', 'date'])

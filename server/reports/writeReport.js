@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 
 import { CHART_LEGEND, EXPORT_TYPES } from '#rules';
 
+import { giveWay } from '../db/giveWay.js';
 import { calendarOf } from '../queries/calendars.js';
 import { attendanceParts } from './attendance.js';
 import { refuseIfTooLarge } from './columns.js';
@@ -46,10 +46,10 @@ export async function writeReport(db, scope, { path, onRows, signal }) {
       refuseIfTooLarge(scope.format, cellCount);
       if (!part.table.isSummary) onRows(part.rows.filter(({ kind }) => !kind).length);
       batch += `${JSON.stringify(part)}\n`;
-      await nextTurn();
       if (batch.length < BATCH_LENGTH) continue;
       yield batch;
       batch = '';
+      await giveWay();
     }
     if (batch) yield batch;
   }

@@ -1,7 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { datesIn, figuresOf, NO_FIGURES, OPEN_AT_EXPORT, sameFigures } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { compareWithRecorded, openWriter, storeRecords } from '../../punchLog/index.js';
 import { listExportMarks } from '../../queries/changesAfterExport.js';
 import { listMembers } from '../../queries/members.js';
@@ -108,7 +107,7 @@ async function compareDays({ db, clock }, datesByMember) {
         await compareWithRecorded(await openWriter(trx, memberId, clock()), dates, OPEN_AT_EXPORT);
       }
     });
-    await nextTurn();
+    await giveWay();
   }
 }
 
@@ -129,7 +128,7 @@ export async function storeFigures(context, job) {
 
   async function store(entries) {
     await db.transaction().execute((trx) => storeRecords(trx, range, entries));
-    await nextTurn();
+    await giveWay();
     await compareDays(context, await datesToCompare(context, { range, org, membersById }, entries));
   }
 

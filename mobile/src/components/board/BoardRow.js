@@ -8,7 +8,7 @@ import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';
 
-function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
+function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
   const { displayName, status, site, clockInAt, clockOutAt, workedMin, lastSeenAt, overdueSince } =
     row;
   const flags = row.flags.filter((flag) => !overdueSince || flag !== 'missing_clock_out');
@@ -21,7 +21,7 @@ function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
   const heard = lastSeenAt ? `Last heard ${formatAge(lastSeenAt, now)}` : 'Not heard from yet';
   return (
     <Touchable onPress={() => onOpen(row)} style={styles.row}>
-      <Avatar name={displayName} />
+      {!isCompact && <Avatar name={displayName} />}
       <View style={styles.words}>
         <Row spread wrap gap={spacing.xs}>
           <Text variant="strong" style={styles.shrinks}>
@@ -38,8 +38,16 @@ function BoardRow({ row, hidesSite, calendar, now, onOpen }) {
             </Text>
           </Row>
         )}
-        {times.length > 0 && <Text variant="detail">{times.join(' · ')}</Text>}
-        <Text variant="detail">{row.active ? heard : `Deactivated · ${heard}`}</Text>
+        <Row spread wrap style={styles.times}>
+          {times.length > 0 && (
+            <Text variant="detail" style={styles.shrinks}>
+              {times.join(' · ')}
+            </Text>
+          )}
+          <Text variant="detail" style={styles.shrinks}>
+            {row.active ? heard : `Deactivated · ${heard}`}
+          </Text>
+        </Row>
         {overdueSince && (
           <Text variant="detail" color={colors.red}>
             Overdue: no clock-out for the shift of {formatDateTime(overdueSince, calendar)}
@@ -62,5 +70,6 @@ const styles = StyleSheet.create({
     ...surfaces.row,
   },
   words: { flex: 1, gap: 2 },
+  times: { rowGap: 2, columnGap: spacing.sm },
   shrinks: { flexShrink: 1, minWidth: 0 },
 });

@@ -10,10 +10,16 @@ function titleOfFailure(job, error) {
     : 'No file was made';
 }
 
-/** How the last export (see useExport) is going, or how it went. A `warning` is about what it holds. */
-export default function ExportStatus({ exporting, warning }) {
+/**
+ * How the last export (see useExport) is going, or how it went. A `warning` is about what it holds.
+ * Before that it gives the `concernCount`, since on a phone their list is out of view.
+ */
+export default function ExportStatus({ exporting, warning, concernCount }) {
   const { job, status, error, data: fileName } = exporting;
-  if (status === 'idle') return null;
+  if (status === 'idle') {
+    const text = `${formatCount(concernCount, 'thing')} to check first, under the form.`;
+    return concernCount > 0 && <Banner tone="amber" text={text} />;
+  }
   if (error) {
     const text = explainFailure(error, 'export');
     return <Banner tone="red" title={titleOfFailure(job, error)} text={text} />;

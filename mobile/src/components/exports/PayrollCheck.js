@@ -1,16 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { formatDate } from '../../words/format';
 import { Banner, Button, Card, ListRow } from '../ui';
-import { concernsIn, summaryOf } from './concerns';
+import { summaryOf } from './concerns';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
-/** Names what to look at before paying (see `checkOf`). One that `isStale` gives no all-clear. */
-export default function PayrollCheck({ check, isStale, calendar, nameOf, onOpen }) {
+/** Lists the `concerns` of a `check` (see `checkOf`). One that `isStale` gives no all-clear. */
+export default function PayrollCheck({ check, concerns, isStale, nameOf, onOpen }) {
   const [shownCount, setShownCount] = useState(FIRST_ROWS);
-  const concerns = useMemo(() => concernsIn(check, calendar), [check, calendar]);
   if (concerns.length === 0) {
     return (
       !isStale && (

@@ -13,9 +13,18 @@ const OPEN_ON_DARK = { ink: colors.onDark, fill: colors.glass, border: colors.gl
 
 /**
  * A choice among `options`, each `{value, title, icon?}`.
- * `label` names the group, and is shown above it unless `hideLabel` is set.
+ * `label` names the group, and is shown above it unless `hideLabel` is set. `inPairs` puts two on a line.
  */
-export default function Chips({ label, hideLabel, options, value, onChange, grow, onDark }) {
+export default function Chips({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  grow,
+  inPairs,
+  onDark,
+}) {
   const [chosenLook, openLook] = onDark ? [CHOSEN_ON_DARK, OPEN_ON_DARK] : [CHOSEN, OPEN];
   return (
     <View style={styles.group}>
@@ -35,6 +44,7 @@ export default function Chips({ label, hideLabel, options, value, onChange, grow
                 styles.chip,
                 { backgroundColor: fill, borderColor: border },
                 grow && styles.grow,
+                inPairs && styles.paired,
               ]}
             >
               {option.icon && <Icon name={option.icon} size={18} color={ink} />}
@@ -64,5 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   grow: { flexGrow: 1 },
+  paired: { flexGrow: 1, minWidth: '45%' },
   title: { flexShrink: 1, fontWeight: '700' },
 });

@@ -50,7 +50,7 @@ export default function PeriodChooser({ value, today, closings, onChange }) {
 
   return (
     <View style={styles.chooser}>
-      <Chips label="Period" grow options={OPTIONS} value={choice} onChange={choose} />
+      <Chips label="Period" inPairs options={OPTIONS} value={choice} onChange={choose} />
       {choice === 'custom' ? (
         <Row>
           <DateField grow withYear label="From" value={value.from} onChange={startOn} />

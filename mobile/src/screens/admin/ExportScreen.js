@@ -1,7 +1,7 @@
 import { EXPORT_FORMATS, EXPORT_TYPES, isPayrollExport } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
-import { checkOf, summaryOf } from '../../components/exports/concerns';
+import { checkOf, concernsIn, summaryOf } from '../../components/exports/concerns';
 import EarlierExport from '../../components/exports/EarlierExport';
 import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
@@ -73,6 +73,7 @@ function ExportForm({ initial, duePeriod, navigation }) {
     () => query.data && checkOf(query.data, memberIds),
     [query.data, memberIds],
   );
+  const concerns = useMemo(() => (check ? concernsIn(check, calendar) : []), [check, calendar]);
   const exported = query.data?.exported ?? [];
   const exporting = useExport({ onWritten: query.refetch });
 
@@ -108,7 +109,13 @@ function ExportForm({ initial, duePeriod, navigation }) {
   const isDue = duePeriod?.from === period.from && duePeriod.to === period.to;
   return (
     <Screen
-      notice={<ExportStatus exporting={exporting} warning={warning()} />}
+      notice={
+        <ExportStatus
+          exporting={exporting}
+          warning={warning()}
+          concernCount={byMember ? concerns.length : 0}
+        />
+      }
       footer={
         <Button
           grow
@@ -167,7 +174,7 @@ function ExportForm({ initial, duePeriod, navigation }) {
       {byMember && (
         <QueryState query={members.data ? query : members}>
           {() => (
-            <PayrollCheck {...{ check, calendar, nameOf }} isStale={query.isError} onOpen={open} />
+            <PayrollCheck {...{ check, concerns, nameOf }} isStale={query.isError} onOpen={open} />
           )}
         </QueryState>
       )}

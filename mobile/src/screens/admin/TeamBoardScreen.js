@@ -100,6 +100,7 @@ export default function TeamBoardScreen({ navigation }) {
       key={row.memberId}
       {...{ row, calendar, now }}
       hidesSite={isBySite}
+      isCompact={columns > 1}
       onOpen={openDay}
     />
   );
