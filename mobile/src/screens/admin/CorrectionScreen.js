@@ -61,6 +61,7 @@ function DayDraft({ navigation, route }) {
   const isRequest = Boolean(asks) || !isAdmin(member);
   const words = isRequest ? AS_REQUEST : AS_CORRECTION;
   const [opened, setOpened] = useState(start?.changes ? null : start);
+  const savesInSheet = Boolean(opened?.shift) && opened === start;
   const [isSaved, setIsSaved] = useState(false);
   const draft = useCorrection({
     ...{ memberId: owner.id, date, isRequest },
@@ -101,7 +102,7 @@ function DayDraft({ navigation, route }) {
       <DraftShiftSheet
         {...{ ...shared, isRequest }}
         detail={`${owner.name} · ${formatDate(date)}`}
-        saving={opened === start ? { title: words.saveShiftTitle, onSave: saveShift } : undefined}
+        saving={savesInSheet ? { title: words.saveShiftTitle, onSave: saveShift } : undefined}
       />
     );
   }
@@ -147,7 +148,7 @@ function DayDraft({ navigation, route }) {
   const problem =
     preview?.conflict ?? (isRequest && changes.length > MAX_REQUEST_CHANGES && TOO_MANY);
   const isStale = byOthers.length > 0 && changes.length > 0;
-  const footer = canSave && (
+  const footer = canSave && !savesInSheet && (
     <Button
       grow
       icon="checkmark"
