@@ -1,7 +1,7 @@
 import { listDaysAsJson } from '../services/days/days.js';
 import { readHistory } from '../services/days/history.js';
 import { finishRecounts, startUpkeep } from '../services/days/upkeep.js';
-import { memberRange, object, text, uuid } from './schemas.js';
+import { memberRange, object, text, uuid, version } from './schemas.js';
 
 const TEAM_WIDE = ['admin', 'owner'];
 
@@ -32,7 +32,10 @@ export function dayRoutes(app, context) {
     '/days/:date/history',
     {
       config,
-      schema: { params: object({ date: text }), querystring: object({}, { memberId: uuid }) },
+      schema: {
+        params: object({ date: text }),
+        querystring: object({}, { memberId: uuid, before: version }),
+      },
     },
     ({ caller, params, query }) => readHistory(context, caller, params.date, query),
   );

@@ -19,6 +19,7 @@ export const text = { type: 'string', maxLength: 10_000 };
 export const boolean = { type: 'boolean' };
 export const integer = { type: 'integer' };
 export const number = { type: 'number' };
+export const version = { type: 'string', pattern: '^\\d{1,15}$' };
 export const uuid = {
   type: 'string',
   pattern: UUID_PATTERN.source,

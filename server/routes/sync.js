@@ -1,7 +1,6 @@
 import { pullChanges } from '../services/punches/sync.js';
-import { object } from './schemas.js';
+import { object, version } from './schemas.js';
 
-const version = { type: 'string', pattern: '^\\d{1,15}$' };
 const readVersion = (digits) => (digits === undefined ? undefined : Number(digits));
 
 export function syncRoutes(app, context) {

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { finishRecounts, markDay, openWriter, requestRecount } from '../punchLog/index.js';
+import {
+  finishRecounts,
+  markDay,
+  openWriter,
+  recordEvent,
+  requestRecount,
+} from '../punchLog/index.js';
 import { addCrew, at, punch, shiftOn, TODAY } from './support/log.js';
 import { ok, startServer } from './support/server.js';
 
@@ -135,6 +141,23 @@ test('an accepted long trip is flagged again when a late punch makes it another 
   assert.deepEqual((await accept()).flags, []);
   await send(punch('arrive', at('09:00')), punch('travel_start', at('10:00')));
   assert.deepEqual((await days())[0].flags, ['long_travel']);
+});
+
+test('a very long history comes in pages, newest first, with nothing left out', async () => {
+  const { member, memberId } = await addCrew(server);
+  const numbers = Array.from({ length: 2600 }, (_, number) => number);
+  await server.db.transaction().execute(async (trx) => {
+    const writer = await openWriter(trx, memberId, server.clock());
+    const cause = { op: 'photo_removed', byMemberId: memberId };
+    for (const number of numbers) await recordEvent(writer, TODAY, cause, { number });
+  });
+  const newest = await ok(member.get(`/days/${TODAY}/history`));
+  const oldest = await ok(member.get(`/days/${TODAY}/history?before=${newest.entries[0].id}`));
+  assert.deepEqual([newest.hasOlder, oldest.hasOlder], [true, false]);
+  assert.deepEqual(
+    [...oldest.entries, ...newest.entries].map(({ facts }) => facts.number),
+    numbers,
+  );
 });
 
 test('a deactivated member reads their own days, punches and history, and no others', async () => {

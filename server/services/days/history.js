@@ -7,8 +7,11 @@ import { membershipToRead } from './days.js';
 const MADE_BY_HAND = ['edit', 'add', 'void', 'details', 'accept'];
 const OF_A_CORRECTION = ['edit', 'add', 'void'];
 
+// More than one entry can have, so that every page has at least one.
+const ROWS_PER_PAGE = 2500;
+
 // A punch that was moved to another day shows in the history of both.
-const selectChanges = preparedQuery((db, { memberId, date }) => {
+const selectChanges = preparedQuery((db, { memberId, date, before }) => {
   const where = (table) =>
     db
       .selectFrom('punchChanges as change')
@@ -18,18 +21,26 @@ const selectChanges = preparedQuery((db, { memberId, date }) => {
       .select(['reason', 'type as punchType', 'before', 'after'])
       .select(['change.version as version', 'ordinal'])
       .where(`${table}.memberId`, '=', memberId)
-      .where(`${table}.date`, '=', date);
-  return where('change').union(where('punches')).orderBy('version').orderBy('ordinal');
+      .where(`${table}.date`, '=', date)
+      .where('change.version', '<', before);
+  return where('change')
+    .union(where('punches'))
+    .orderBy('version', 'desc')
+    .orderBy('ordinal', 'desc')
+    .limit(ROWS_PER_PAGE + 1);
 });
 
-const selectEvents = preparedQuery((db, { memberId, date }) =>
+const selectEvents = preparedQuery((db, { memberId, date, before }) =>
   db
     .selectFrom('dayEvents as event')
     .leftJoin('members', 'members.id', 'event.byMemberId')
     .select(['event.version', 'op', 'at', 'byMemberId', 'displayName as byName'])
     .select(['reason', 'facts', 'before', 'after'])
     .where('memberId', '=', memberId)
-    .where('date', '=', date),
+    .where('date', '=', date)
+    .where('event.version', '<', before)
+    .orderBy('event.version', 'desc')
+    .limit(ROWS_PER_PAGE + 1),
 );
 
 const parsed = ({ version, ordinal, ...row }) => ({
@@ -53,12 +64,25 @@ function eventBehind({ version, op, at, byMemberId, byName, reason }) {
   return { version, op: cause, at, byMemberId, byName, reason, ...nothing };
 }
 
-/** A day's history, oldest first: `entries`, each with its punches' `changes`, and those by themselves. */
+/** The newest whole entries' rows, oldest first, and whether any were left out. */
+async function readPage(db, terms) {
+  const lists = [await selectChanges(db, terms), await selectEvents(db, terms)];
+  const leftOut = Math.max(...lists.map((rows) => rows[ROWS_PER_PAGE]?.version ?? -1));
+  const [changes, events] = lists.map((rows) =>
+    rows.filter(({ version }) => version > leftOut).reverse(),
+  );
+  return { changes, events, hasOlder: leftOut >= 0 };
+}
+
+/**
+ * A day's history, oldest first: `entries`, each with its punches' `changes`, and those by themselves.
+ * If it `hasOlder` ones, ask again with the first entry's id as `before`.
+ */
 export async function readHistory(context, caller, typedDate, query) {
   const date = fields.date(typedDate);
   const { id: memberId } = await membershipToRead(context, caller, query);
-  const changes = await selectChanges(context.db, { memberId, date });
-  const events = await selectEvents(context.db, { memberId, date });
+  const before = Number(query.before ?? Number.MAX_SAFE_INTEGER);
+  const { changes, events, hasOlder } = await readPage(context.db, { memberId, date, before });
 
   const entries = new Map(events.map((event) => [event.version, toEntry(event)]));
   for (const change of changes) {
@@ -68,5 +92,6 @@ export async function readHistory(context, caller, typedDate, query) {
   return {
     entries: [...entries].sort(([a], [b]) => a - b).map(([, entry]) => entry),
     changes: changes.filter(({ op }) => MADE_BY_HAND.includes(op)).map(parsed),
+    hasOlder,
   };
 }
