@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import TotalsPreview from '../../components/corrections/TotalsPreview';
 import SitePicker from '../../components/sites/SitePicker';
-import { readClockTime } from '../../components/time/clockTime';
+import { clockTimeOf, readClockTime } from '../../components/time/clockTime';
 import ClockTimeField from '../../components/time/ClockTimeField';
 import { FormSheet, ListRow, Text, toast } from '../../components/ui';
 import { useEarlier } from '../../store/offline/useEarlier';
@@ -19,8 +19,10 @@ import {
 } from '../../words/earlier';
 import { TAP_ICONS } from '../../words/punches';
 
-const blankTimeOf = (option, calendar) => ({
-  when: { date: option && calendar.dateOf(option.usual.to), time: '' },
+const firstValuesOf = (option, calendar) => ({
+  when: option?.tappedAt
+    ? clockTimeOf(option.tappedAt, calendar)
+    : { date: option && calendar.dateOf(option.usual.to), time: '' },
 });
 
 function SwitchedTo({ onChoose, onClose }) {
@@ -31,22 +33,22 @@ function SwitchedTo({ onChoose, onClose }) {
 }
 
 /**
- * Asks when something really happened, and shows the hours that follow. No time is ever suggested.
+ * Asks when something really happened, and shows the hours that follow. No time is ever guessed.
  * It opens on the `first` option (see earlierOptions.js), or else on the choice among `options` and
- * `onOther`. One sheet serves both steps, because iOS cannot replace a sheet with another.
+ * the rows of `others`. One sheet serves both steps, because iOS cannot replace a sheet with another.
  */
-export default function EarlierSheet({ first, options, detail, onOther, onClose }) {
+export default function EarlierSheet({ first, options, others, detail, onClose }) {
   const { calendar } = useSession();
   const { siteOf } = useNames();
   const [option, setOption] = useState(first);
   const [site, setSite] = useState(null);
-  const form = useForm({ defaultValues: blankTimeOf(first, calendar) });
+  const form = useForm({ defaultValues: firstValuesOf(first, calendar) });
   const typed = useWatch({ control: form.control, name: 'when' });
   const { preview, save } = useEarlier(option, site);
   const lacksSite = option?.name === 'site_switch' && !site;
 
   function choose(chosen) {
-    form.reset(blankTimeOf(chosen, calendar));
+    form.reset(firstValuesOf(chosen, calendar));
     setOption(chosen);
   }
 
@@ -68,16 +70,9 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
             onPress={() => choose(each)}
           />
         ))}
-        {onOther && (
-          <ListRow
-            flat
-            icon="create-outline"
-            tone="grey"
-            title="Something else"
-            detail="A missed day, or any other fix"
-            onPress={onOther}
-          />
-        )}
+        {others.map((row) => (
+          <ListRow key={row.title} flat tone="grey" {...row} />
+        ))}
         {lacksSite && <SwitchedTo onChoose={setSite} onClose={() => setOption(null)} />}
       </FormSheet>
     );
@@ -117,7 +112,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
       {outcome && (
         <>
           <Text variant="detail">{outcome.request ? NEEDS_APPROVAL : COUNTS_AT_ONCE}</Text>
-          <TotalsPreview before={outcome.before} after={outcome.after} siteOf={namedSiteOf} />
+          <TotalsPreview {...outcome} isRequest={Boolean(outcome.request)} siteOf={namedSiteOf} />
         </>
       )}
     </FormSheet>

@@ -37,8 +37,6 @@ export default function HomeScreen({ navigation }) {
   const shielded = useJustChanged(`${sheet?.name} ${Boolean(shift.question)}`);
   const closeSheet = () => openSheet(null);
   const openOutbox = () => openSheet({ name: 'outbox' });
-  const askForFix = () =>
-    navigation.navigate('Correction', { memberId: member.id, date: shift.day.date });
 
   return (
     <Screen
@@ -74,11 +72,7 @@ export default function HomeScreen({ navigation }) {
         <OutboxSheet outbox={outbox} sites={sites} calendar={calendar} onClose={closeSheet} />
       )}
       {sheet && sheet.name !== 'outbox' && (
-        <HomeSheets
-          {...{ sheet, shift, actions, shielded }}
-          onAskForFix={member.active && askForFix}
-          onClose={closeSheet}
-        />
+        <HomeSheets {...{ sheet, shift, actions, shielded, navigation }} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { openEndOf } from '@team-attendance/rules';
+import { addDays, openEndOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
@@ -92,12 +92,25 @@ function WorkType({ shift: { status, segment, labels }, sheet, actions, closing,
   );
 }
 
-function Earlier({ shift: { replay, status, now }, sheet, closing, onAskForFix, onClose }) {
+function Earlier({ shift, sheet, closing, navigation, onClose }) {
+  const { member } = useSession();
+  const { replay, status, now, today, day } = shift;
   const options = earlierOptions(replay, status, now);
   const first = options.find(({ name }) => name === sheet.option);
-  return (
-    <EarlierSheet {...{ first, options, onClose }} onOther={onAskForFix && closing(onAskForFix)} />
-  );
+  const leadsTo = (screen, params) => closing(() => navigation.navigate(screen, params));
+  const others = [
+    {
+      icon: 'calendar-outline',
+      title: 'I missed a day',
+      onPress: leadsTo('Day', { date: addDays(today, -1) }),
+    },
+    {
+      icon: 'create-outline',
+      title: 'Something else',
+      onPress: leadsTo('Correction', { memberId: member.id, date: day.date }),
+    },
+  ];
+  return <EarlierSheet {...{ first, options, onClose }} others={member.active ? others : []} />;
 }
 
 function ClockOut({ shift, sheet, onClose }) {

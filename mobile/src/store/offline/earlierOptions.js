@@ -18,15 +18,17 @@ export function clockOutOption(end, now) {
   };
 }
 
-/** The true time of the first of the `steps` that a wrong clock has dated ahead. */
+/**
+ * The true time of the first of the `steps` that a wrong clock has dated ahead. The phone knows it, as
+ * `tappedAt`, if that punch was only held behind another.
+ */
 export function wrongClockOption(steps, now) {
-  const to = Math.min(
-    now,
-    Date.parse(steps.find(({ punch }) => punch.tappedAt)?.punch.tappedAt) || now,
-  );
+  const tapTimes = steps.map(({ punch }) => Date.parse(punch.tappedAt));
+  const to = Math.min(now, ...tapTimes.filter(Boolean));
   return {
     name: 'wrong_clock',
     steps,
+    tappedAt: tapTimes[0] < steps[0].time ? tapTimes[0] : null,
     within: { from: to - DAY + MINUTE, to },
     usual: { from: to - LATEST_START, to },
   };
