@@ -2,7 +2,7 @@
 import { scan } from './support/axe.js';
 import { expectFigures, sheet } from './support/days.js';
 import { saveSheet, sayEarlier, setUpOffline } from './support/earlier.js';
-import { button, expect, field, shown, test } from './support/fixtures.js';
+import { button, expect, field, openScreen, shown, test } from './support/fixtures.js';
 import { at, DATE, expectStatus, pickSite } from './support/punching.js';
 
 test.use({ serviceWorkers: 'allow' });
@@ -151,21 +151,23 @@ test('a switch tapped late is moved, and not doubled', async ({ page, server, se
 
 test('a missed day is asked for from Home', async ({ page, server, setTime }) => {
   const { reconnect, approve } = await setUpOffline({ page, server, setTime });
-  async function openYesterday() {
-    await button(page, 'Forgot to tap?').click();
-    await button(page, 'I missed a day').click();
-  }
-  await openYesterday();
+  await button(page, 'Forgot to tap?').click();
+  await button(page, /^Something else/).click();
+  await button(page, 'Previous date').click();
   await button(page, 'Add a shift').click();
   await field(page, 'Start').fill('8:00');
   await field(page, 'End').fill('16:30');
   await field(page, 'Break, in minutes').fill('30');
-  await saveSheet(page, 'Send request');
-  await expect(button(page, 'Previous day')).toBeVisible();
+  await saveSheet(page, 'Done');
+  await expectFigures(page, 'Worked: from 0m to 8h 00m');
+  await field(page, 'Reason').fill('My phone was flat');
+  await button(page, 'Send request').click();
+  await expect(button(page, /Mar 9: Fix waits to be sent/)).toBeVisible();
 
   await reconnect();
   expect(await approve()).toMatchObject([{ date: '2027-03-09', workedMin: 480, flags: [] }]);
-  await openYesterday();
+  await openScreen(page, 'Today');
+  await button(page, 'Previous day').click();
   await expectFigures(page, 'Worked: 8h 00m');
 });
 

@@ -55,6 +55,7 @@ for (const [width, height] of [
     await expect(shown(page, LONG_NAME).first()).toBeVisible();
     await scan(page, 'Home with a notice');
     await button(page, 'Dismiss').click();
+    await expectBoth('Saved on this phone', 'Clock out');
 
     await punch(page, 'Start break', 'On break');
     await setTime(at('11:00'));

@@ -284,7 +284,7 @@ test('search ignores case, accents and character width', async ({ page, server, 
     ['さくら', /ｻｸﾗ工場/],
   ]) {
     await field(page, 'Search sites').fill(typed);
-    await expect(rowsOf(page).filter({ hasNotText: /^Use "/ })).toHaveText([name]);
+    await expect(rowsOf(page).filter({ hasNotText: 'A new site' })).toHaveText([name]);
   }
   await field(page, 'Search sites').fill('(.*');
   await expect(rowsOf(page)).toHaveText([/^Use "\(\.\*"/]);

@@ -35,9 +35,9 @@ function SwitchedTo({ onChoose, onClose }) {
 /**
  * Asks when something really happened, and shows the hours that follow. No time is ever guessed.
  * It opens on the `first` option (see earlierOptions.js), or else on the choice among `options` and
- * the rows of `others`. One sheet serves both steps, because iOS cannot replace a sheet with another.
+ * `onOther`. One sheet serves both steps, because iOS cannot replace a sheet with another.
  */
-export default function EarlierSheet({ first, options, others, detail, onClose }) {
+export default function EarlierSheet({ first, options, detail, onOther, onClose }) {
   const { calendar } = useSession();
   const { siteOf } = useNames();
   const [option, setOption] = useState(first);
@@ -70,9 +70,16 @@ export default function EarlierSheet({ first, options, others, detail, onClose }
             onPress={() => choose(each)}
           />
         ))}
-        {others.map((row) => (
-          <ListRow key={row.title} flat tone="grey" {...row} />
-        ))}
+        {onOther && (
+          <ListRow
+            flat
+            icon="create-outline"
+            tone="grey"
+            title="Something else"
+            detail="A missed day, or any other fix"
+            onPress={onOther}
+          />
+        )}
         {lacksSite && <SwitchedTo onChoose={setSite} onClose={() => setOption(null)} />}
       </FormSheet>
     );

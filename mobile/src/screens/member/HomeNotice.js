@@ -10,7 +10,8 @@ import { useNames } from '../../store/offline/useNames';
 import { useReminders } from '../../store/offline/useReminders';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
-import { formatDate, formatDuration } from '../../words/format';
+import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { countOf, reasonForWait } from '../../words/outbox';
 import { REMINDER_WORDS } from '../../words/reminders';
 
 const longBreak = (title, text, { openSheet }) => ({
@@ -30,7 +31,7 @@ const BANNERS = {
     tone: 'amber',
     icon: 'time-outline',
     title: "Check this phone's clock",
-    lead: `${describePunch(steps[0].punch, calendar, today)} is dated ahead of it, so later taps add no hours.`,
+    lead: `${describePunch(steps[0].punch, calendar, today)} was dated ahead of it, so later taps add no hours.`,
     action: { title: 'Mend the times', onPress: () => openSheet({ name: 'wrongClock', steps }) },
   }),
   other_site: ({ site }, { actions }) => ({
@@ -56,7 +57,30 @@ const LOCATION_MISSED = {
   text: 'Location is off for this app, or no fix came in 10 seconds. Your time still counts.',
 };
 
-function useNotice({ shift, actions, openSheet }) {
+/** Speaks up only when something is held back: an ordinary send is over in a moment. */
+function outboxNotice(outbox, openSheet) {
+  const { waiting, setAside, waitReason } = outbox;
+  const onPress = () => openSheet({ name: 'outbox' });
+  if (setAside.length > 0) {
+    return {
+      key: 'set aside',
+      tone: 'red',
+      title: `${formatCount(countOf(setAside), 'entry', 'entries')} could not be sent`,
+      action: { title: 'See why', onPress },
+    };
+  }
+  if (waiting.length === 0 || !waitReason) return null;
+  return {
+    key: 'waiting',
+    tone: 'amber',
+    icon: 'cloud-offline',
+    title: 'Saved on this phone',
+    text: reasonForWait(outbox),
+    action: { title: 'View', onPress },
+  };
+}
+
+function useNotice({ shift, actions, outbox, openSheet }) {
   const { engine, calendar, sites } = useSession();
   const { siteOf } = useNames();
   const dismissed = useDismissed();
@@ -77,7 +101,8 @@ function useNotice({ shift, actions, openSheet }) {
     const banner = BANNERS[kind](question, { calendar, today, actions, openSheet });
     return { key, ...banner, onDismiss: trying(() => dismiss(engine, key)) };
   }
-  if (reminders.isAnswered || !hasMended(replay, requests)) return null;
+  const offersReminder = !reminders.isAnswered && hasMended(replay, requests);
+  if (!offersReminder || outbox.setAside.length > 0) return outboxNotice(outbox, openSheet);
   return {
     key: 'reminders',
     icon: 'alarm-outline',

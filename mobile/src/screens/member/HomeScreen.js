@@ -42,7 +42,7 @@ export default function HomeScreen({ navigation }) {
     <Screen
       bare
       onRefresh={outbox.syncNow}
-      pinned={<HomeNotice {...{ shift, actions, openSheet }} />}
+      pinned={<HomeNotice {...{ shift, actions, outbox, openSheet }} />}
     >
       <HomeHero
         teamName={org.name}

@@ -1,4 +1,4 @@
-import { addDays, openEndOf } from '@team-attendance/rules';
+import { openEndOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
@@ -94,23 +94,14 @@ function WorkType({ shift: { status, segment, labels }, sheet, actions, closing,
 
 function Earlier({ shift, sheet, closing, navigation, onClose }) {
   const { member } = useSession();
-  const { replay, status, now, today, day } = shift;
+  const { replay, status, now, day } = shift;
   const options = earlierOptions(replay, status, now);
   const first = options.find(({ name }) => name === sheet.option);
-  const leadsTo = (screen, params) => closing(() => navigation.navigate(screen, params));
-  const others = [
-    {
-      icon: 'calendar-outline',
-      title: 'I missed a day',
-      onPress: leadsTo('Day', { date: addDays(today, -1) }),
-    },
-    {
-      icon: 'create-outline',
-      title: 'Something else',
-      onPress: leadsTo('Correction', { memberId: member.id, date: day.date }),
-    },
-  ];
-  return <EarlierSheet {...{ first, options, onClose }} others={member.active ? others : []} />;
+  const askForFix = () =>
+    navigation.navigate('Correction', { memberId: member.id, date: day.date });
+  return (
+    <EarlierSheet {...{ first, options, onClose }} onOther={member.active && closing(askForFix)} />
+  );
 }
 
 function ClockOut({ shift, sheet, onClose }) {
