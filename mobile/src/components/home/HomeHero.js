@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
 import { formatDate } from '../../words/format';
-import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import { Avatar, Hero, MenuButton, Pill, Row, Text, useRoom } from '../ui';
 
-/** `times` says when the shift began or ended. `badge` goes in the top corner. */
-export default function HomeHero({ teamName, name, today, status, times, badge }) {
+/** `badge` goes in the top corner, and `children` under the greeting. */
+export default function HomeHero({ teamName, name, today, badge, children }) {
   // On a short screen the greeting would push the main button out of view.
   const isRoomy = !useRoom().isShort;
   return (
@@ -41,15 +40,7 @@ export default function HomeHero({ teamName, name, today, status, times, badge }
           </View>
         </Row>
       )}
-      <Row wrap gap={spacing.sm} style={styles.strip}>
-        <View style={[styles.dot, { backgroundColor: tones[STATUS_TONES[status]].bright }]} />
-        <View role="status" aria-live="polite" style={styles.status}>
-          <Text variant="heading" color={colors.onDark}>
-            {STATUS_WORDS[status]}
-          </Text>
-        </View>
-        {Boolean(times) && <Text color={colors.onDarkDetail}>{times}</Text>}
-      </Row>
+      {children}
     </Hero>
   );
 }
@@ -58,12 +49,4 @@ const styles = StyleSheet.create({
   compact: { gap: spacing.sm, padding: spacing.md },
   team: { flexShrink: 1, alignSelf: 'center' },
   fill: { flex: 1 },
-  strip: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.shade,
-    borderRadius: radii.control,
-  },
-  dot: { width: 10, height: 10, borderRadius: radii.round },
-  status: { flexGrow: 1 },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -16,6 +17,11 @@ const BUTTONS = [
   { action: 'site_switch', sheet: 'switch' },
 ];
 
+const EarlierLink = memo(function EarlierLink({ onOpen }) {
+  const onPress = () => onOpen('earlier');
+  return <Button variant="quiet" title="Forgot to tap?" onPress={onPress} style={styles.earlier} />;
+});
+
 /** The buttons of the allowed `taps`. `onOpen` gets the name of the sheet that a button needs. */
 export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
   const [main, ...others] = BUTTONS.filter(({ action }) => taps.includes(action));
@@ -23,18 +29,18 @@ export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
   const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = TAP_WORDS[action] }) => ({
     title,
     icon,
-    disabled,
     onPress: () => (sheet ? onOpen(sheet) : onTap(action)),
   });
 
   return (
-    <View style={styles.buttons}>
+    <View aria-disabled={disabled} style={[styles.buttons, disabled && styles.disabled]}>
       <Button large variant={main.main} {...propsOf(main)} />
       {others.length > 0 && (
         <Row wrap gap={spacing.sm}>
-          {others.map((other) => (
+          {others.map((other, place) => (
             <Button
-              key={other.action}
+              // By place: replacing the button just pressed costs a browser a layout, and the focus.
+              key={place}
               variant={other.other ?? 'secondary'}
               style={styles.other}
               {...propsOf(other)}
@@ -42,19 +48,14 @@ export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
           ))}
         </Row>
       )}
-      <Button
-        variant="quiet"
-        title="Forgot to tap?"
-        disabled={disabled}
-        onPress={() => onOpen('earlier')}
-        style={styles.earlier}
-      />
+      <EarlierLink onOpen={onOpen} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.md },
+  disabled: { opacity: 0.5 },
   other: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   earlier: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -10,7 +11,7 @@ const LABELS = {
 };
 
 /** A segment's `vehicle` and `workType`, each hidden while undefined. `onChange` gets the name of one. */
-export default function ShiftLabels({ onChange, ...values }) {
+export default memo(function ShiftLabels({ onChange, ...values }) {
   const { isCramped } = useRoom();
   const shown = Object.keys(LABELS).filter((name) => values[name] !== undefined);
   if (shown.length === 0) return null;
@@ -27,7 +28,7 @@ export default function ShiftLabels({ onChange, ...values }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   labels: { gap: spacing.sm },

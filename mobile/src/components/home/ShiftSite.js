@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -9,10 +10,11 @@ const SHORT_NAME = 20;
 const NARROW_LINES = 36;
 const WIDE_LINES = 54;
 
-/** The `site` of the open `segment`, or of the next shift if there is none. */
-export default function ShiftSite({ site, segment, onChange }) {
+/** The site of the open segment, which is of this `kind`, or else of the next shift. `onOpen` gets 'site'. */
+export default memo(function ShiftSite({ kind, onOpen, ...site }) {
+  const onChange = () => onOpen('site');
   const { isNarrow, isCramped } = useRoom();
-  const isTravel = segment?.kind === 'travel';
+  const isTravel = kind === 'travel';
   const words = (
     <>
       {!isCramped && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
@@ -29,7 +31,7 @@ export default function ShiftSite({ site, segment, onChange }) {
     </>
   );
 
-  if (segment) {
+  if (kind) {
     return (
       <View style={styles.site}>
         {words}
@@ -38,7 +40,7 @@ export default function ShiftSite({ site, segment, onChange }) {
     );
   }
   return (
-    <Touchable label={`Site: ${site.name}`} onPress={() => onChange()} style={styles.site}>
+    <Touchable label={`Site: ${site.name}`} onPress={onChange} style={styles.site}>
       {words}
       {!isCramped && (
         <Text variant="strong" color={colors.primary}>
@@ -48,7 +50,7 @@ export default function ShiftSite({ site, segment, onChange }) {
       <Icon name="chevron-forward" size={16} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   site: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

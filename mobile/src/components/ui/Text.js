@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { colors, typography } from '../../constants/theme';
@@ -8,7 +9,7 @@ const QUIET_VARIANTS = ['detail', 'label'];
 const MAX_SCALES = { display: 1.3, title: 1.4, figure: 1.5, heading: 1.6, label: 1.6 };
 
 /** `variant` is a key of `typography`. `keepEnd` makes it one line whose end stays in view. */
-export default function Text({ variant = 'body', color, centered, keepEnd, style, ...props }) {
+export default memo(function Text({ variant = 'body', color, centered, keepEnd, style, ...props }) {
   const ink = color ?? (QUIET_VARIANTS.includes(variant) ? colors.detail : colors.text);
   const Line = keepEnd ? LineWithEnd : NativeText;
   return (
@@ -23,7 +24,7 @@ export default function Text({ variant = 'body', color, centered, keepEnd, style
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import DaySoFar from '../../components/home/DaySoFar';
 import LooseEnds from '../../components/home/LooseEnds';
@@ -6,11 +6,11 @@ import { mendOf } from '../../store/days/mends';
 import { looseEndsOf } from '../../store/offline/homeQuestions';
 import { useDismissed } from '../../store/offline/useDismissed';
 import { useNames } from '../../store/offline/useNames';
+import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import TeamSetup from '../admin/TeamSetup';
 
-/** What a punch does not need, under Home's buttons. */
-export default memo(function HomeExtras({ shift, navigation, openSheet }) {
+const Extras = memo(function Extras({ shift, navigation, openSheet }) {
   const { member, calendar } = useSession();
   const { siteOf } = useNames();
   const items = looseEndsOf(shift, useDismissed());
@@ -33,3 +33,9 @@ export default memo(function HomeExtras({ shift, navigation, openSheet }) {
     </>
   );
 });
+
+/** What a punch does not need. It lies under Home's buttons, and is drawn just after them. */
+export default function HomeExtras(props) {
+  const shift = useDeferredValue(useShift(), null);
+  return shift && <Extras shift={shift} {...props} />;
+}

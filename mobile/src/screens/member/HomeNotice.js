@@ -7,7 +7,9 @@ import { hasMended, questionsOf } from '../../store/offline/homeQuestions';
 import { dismiss, useDismissed } from '../../store/offline/useDismissed';
 import { useLocationNotice } from '../../store/offline/useLocationNotice';
 import { useNames } from '../../store/offline/useNames';
+import { useOutbox } from '../../store/offline/useOutbox';
 import { useReminders } from '../../store/offline/useReminders';
+import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
 import { formatCount, formatDate, formatDuration } from '../../words/format';
@@ -59,13 +61,14 @@ const LOCATION_MISSED = {
 
 /** Speaks up only when something is held back: an ordinary send is over in a moment. */
 function outboxNotice(outbox, openSheet) {
-  const { waiting, setAside, waitReason } = outbox;
+  const { waiting, waitReason } = outbox;
+  const refused = outbox.setAside.filter(({ isOffered }) => !isOffered);
   const onPress = () => openSheet({ name: 'outbox' });
-  if (setAside.length > 0) {
+  if (refused.length > 0) {
     return {
       key: 'set aside',
       tone: 'red',
-      title: `${formatCount(countOf(setAside), 'entry', 'entries')} could not be sent`,
+      title: `${formatCount(countOf(refused), 'entry', 'entries')} could not be sent`,
       action: { title: 'See why', onPress },
     };
   }
@@ -80,17 +83,20 @@ function outboxNotice(outbox, openSheet) {
   };
 }
 
-function useNotice({ shift, actions, outbox, openSheet }) {
+function useNotice({ failure, actions }) {
+  const shift = useShift();
+  const outbox = useOutbox();
   const { engine, calendar, sites } = useSession();
   const { siteOf } = useNames();
   const dismissed = useDismissed();
   const location = useLocationNotice();
   const reminders = useReminders();
   const { replay, requests, today } = shift;
+  const { openSheet } = actions;
   const trying = (act) => () => act().catch(actions.showFailure);
 
-  if (actions.failure) {
-    return { key: 'failure', tone: 'red', lead: actions.failure, onDismiss: actions.clearFailure };
+  if (failure) {
+    return { key: 'failure', tone: 'red', lead: failure, onDismiss: actions.clearFailure };
   }
   if (location.notice === 'missed') {
     return { key: 'location', ...LOCATION_MISSED, onDismiss: trying(location.dismiss) };
@@ -101,8 +107,9 @@ function useNotice({ shift, actions, outbox, openSheet }) {
     const banner = BANNERS[kind](question, { calendar, today, actions, openSheet });
     return { key, ...banner, onDismiss: trying(() => dismiss(engine, key)) };
   }
-  const offersReminder = !reminders.isAnswered && hasMended(replay, requests);
-  if (!offersReminder || outbox.setAside.length > 0) return outboxNotice(outbox, openSheet);
+  const held = outboxNotice(outbox, openSheet);
+  // Having no signal is ordinary, so it gives way to the offer.
+  if (held?.tone === 'red' || reminders.isAnswered || !hasMended(replay, requests)) return held;
   return {
     key: 'reminders',
     icon: 'alarm-outline',

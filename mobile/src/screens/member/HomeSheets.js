@@ -2,10 +2,13 @@ import { openEndOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
+import OutboxSheet from '../../components/outbox/OutboxSheet';
 import SitePicker from '../../components/sites/SitePicker';
 import VehiclePicker from '../../components/sites/VehiclePicker';
 import { earlierOptions, wrongClockOption } from '../../store/offline/earlierOptions';
 import { useNames } from '../../store/offline/useNames';
+import { useOutbox } from '../../store/offline/useOutbox';
+import { useShift } from '../../store/offline/useShift';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
@@ -116,7 +119,13 @@ function WrongClock({ shift, sheet: { steps }, onClose }) {
   return <EarlierSheet first={wrongClockOption(steps, shift.now)} {...{ detail, onClose }} />;
 }
 
+function Outbox({ onClose }) {
+  const { sites, calendar } = useSession();
+  return <OutboxSheet outbox={useOutbox()} {...{ sites, calendar, onClose }} />;
+}
+
 const SHEETS = {
+  outbox: Outbox,
   site: Site,
   switch: Switch,
   arrive: Arrive,
@@ -136,5 +145,5 @@ export default function HomeSheets(props) {
       props.onClose();
       choose(...choice);
     };
-  return <Sheet {...props} closing={closing} />;
+  return <Sheet {...props} shift={useShift()} closing={closing} />;
 }

@@ -7,34 +7,37 @@ import ShiftLabels from '../../components/home/ShiftLabels';
 import ShiftSite from '../../components/home/ShiftSite';
 import { Banner, Card, useRoom } from '../../components/ui';
 import { spacing } from '../../constants/theme';
+import { useEngineState } from '../../store/offline/useEngineState';
 import { useNames } from '../../store/offline/useNames';
-import { useSettling } from '../../store/offline/usePunch';
+import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { formatDateTime } from '../../words/format';
+import { nameOfDay } from '../../words/punches';
 
-/** `children` above and `below` beneath the buttons. It watches `settling` itself, so only they are drawn again. */
-function SettlingCard({ shielded, below, children, ...buttons }) {
-  const settling = useSettling();
-  return (
-    <Card style={[styles.card, (shielded || settling) && styles.shielded]}>
-      {children}
-      <PunchButtons {...buttons} disabled={settling} />
-      {below}
-    </Card>
-  );
-}
+/** The minutes of the trip, or of the work since it ended. */
+const minutesOfStay = ({ segments }) =>
+  segments
+    .filter(({ kind }) => kind === segments.at(-1).kind)
+    .reduce((sum, { workedMin }) => sum + workedMin, 0);
 
-/** Home's figures, labels and buttons for a `shift` (see useShift). */
-export default function PunchCard({ shift, actions, shielded, openSheet }) {
+/** Home's figures, labels and buttons. It takes no touches while `shielded`, or just after a tap. */
+export default function PunchCard({ actions, shielded }) {
+  const settling = useEngineState((state) => state.settling);
   const { org, vehicles, calendar } = useSession();
   const { siteOf, vehicleName } = useNames();
   const { isShort, isCramped } = useRoom();
-  const { day, today, standing, segment, stay, labels, taps, question, resumed } = shift;
-  const { open } = actions;
+  const { day, today, standing, segment, stay, labels, taps, question, resumed } = useShift();
+  const { open, openSheet } = actions;
   const canPunch = taps.length > 0;
 
   const figures = !question && resumed?.isCounting !== false && (
-    <ShiftFigures {...{ day, today, stay }} />
+    <ShiftFigures
+      dayName={nameOfDay(day.date, today)}
+      workedMin={day.workedMin}
+      breakMin={day.breakMin}
+      stayMin={stay ? minutesOfStay(stay) : undefined}
+      isTravel={segment?.kind === 'travel'}
+    />
   );
   const hasVehicles = labels.vehicleId || vehicles.some(({ archived }) => !archived);
   const optionalLabels = canPunch && (
@@ -46,24 +49,18 @@ export default function PunchCard({ shift, actions, shielded, openSheet }) {
   );
   const site = canPunch && (
     <ShiftSite
-      site={{ ...siteOf(labels.siteId), ...(labels.siteName && { name: labels.siteName }) }}
-      segment={segment}
-      onChange={() => open('site')}
+      {...siteOf(labels.siteId)}
+      {...(labels.siteName && { name: labels.siteName })}
+      kind={segment?.kind}
+      onOpen={open}
     />
   );
   // What a punch does not need goes under the buttons, where it would push them out of view.
   const isTight = isShort || Boolean(question);
   const isSiteBelow = isShort && Boolean(question);
-  const below = (
-    <>
-      {isSiteBelow && site}
-      {isCramped && figures}
-      {isTight && optionalLabels}
-    </>
-  );
 
   return (
-    <SettlingCard taps={taps} shielded={shielded} below={below} onTap={actions.tap} onOpen={open}>
+    <Card style={[styles.card, (shielded || settling) && styles.shielded]}>
       {question && (
         <LongShiftQuestion
           question={question}
@@ -86,7 +83,11 @@ export default function PunchCard({ shift, actions, shielded, openSheet }) {
       {!isCramped && figures}
       {!isSiteBelow && site}
       {!isTight && optionalLabels}
-    </SettlingCard>
+      <PunchButtons taps={taps} disabled={settling} onTap={actions.tap} onOpen={open} />
+      {isSiteBelow && site}
+      {isCramped && figures}
+      {isTight && optionalLabels}
+    </Card>
   );
 }
 

@@ -12,13 +12,13 @@ import {
   statusAt,
   stayOf,
 } from '@team-attendance/rules';
-import { useMemo } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { choiceAfterBreak, nextShiftLabels } from '../../sync/labels';
+import { ownDaysOf } from '../../sync/ownDays';
 import { ownLogOf } from '../../sync/ownLog';
-import { useEngineState } from './useEngineState';
-import { useMinute } from './useMinute';
-import { useOwnDays } from './useOwnTime';
+import { useSession } from '../session/SessionContext';
+import { thisMinute, watchTime } from './useMinute';
 
 /** What Home asks about a shift that is open past the longest normal one, or null. */
 function questionOf({ replay, standing }, prefs, now) {
@@ -43,13 +43,15 @@ function stayIn(day, shift) {
   };
 }
 
-function shiftOf(state, { days, status, date, now, today }) {
+function shiftOf(state, now) {
   const { profile, prefs } = state;
   const ownLog = ownLogOf(state);
-  const { replay, standing, hours, requests = [] } = ownLog;
+  const { replay, standing, calendar, hours, requests } = ownLog;
+  const today = calendar.dateOf(now);
+  const { status, date } = statusAt(shownStandingOf(standing, prefs), now, today);
   const question = questionOf(ownLog, prefs, now);
   const isOpen = isOnTheClock({ status }) && !question;
-  const day = days[0] ?? emptyDay(date);
+  const [day = emptyDay(date)] = ownDaysOf(ownLog, { from: date, to: date }, now);
   const segment = isOpen ? day.segments.at(-1) : null;
   const canUndo = saidStillWorkingAt(standing, prefs) > standing?.lastPunchAt;
   const isCounting = !isOverdue(standing, now);
@@ -62,23 +64,31 @@ function shiftOf(state, { days, status, date, now, today }) {
   };
 }
 
+const lastShifts = new WeakMap();
+
 /**
  * The member's shift as Home shows it: its `status`, `day`, open `segment` and `stay` (or null), the
  * `labels` that it has or the next one will get, and the `taps` on offer. While there is a `question`
  * about a long shift, those are the next shift's. `resumed` describes a long one that goes on.
  */
-export function useShift() {
-  const profile = useEngineState((state) => state.profile);
-  const log = useEngineState((state) => state.log);
-  const entries = useEngineState((state) => state.entries);
-  const prefs = useEngineState((state) => state.prefs);
-  const { standing, calendar } = useEngineState(ownLogOf);
-  const now = useMinute();
-  const today = calendar.dateOf(now);
-  const { status, date } = statusAt(shownStandingOf(standing, prefs), now, today);
-  const { days } = useOwnDays(date, date);
-  return useMemo(
-    () => shiftOf({ profile, log, entries, prefs }, { days, status, date, now, today }),
-    [profile, log, entries, prefs, days, status, date, now, today],
+export function presentShift(state) {
+  const [ownLog, now] = [ownLogOf(state), thisMinute()];
+  const last = lastShifts.get(ownLog);
+  if (last?.prefs === state.prefs && last.shift.now === now) return last.shift;
+  const shift = shiftOf(state, now);
+  lastShifts.set(ownLog, { prefs: state.prefs, shift });
+  return shift;
+}
+
+/** The `presentShift`, or the part of it that `select` gives. */
+export function useShift(select = (shift) => shift) {
+  const { engine } = useSession();
+  const subscribe = useCallback(
+    (onChange) => {
+      const stops = [engine.subscribe(onChange), watchTime(onChange)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [engine],
   );
+  return useSyncExternalStore(subscribe, () => select(presentShift(engine.getState())));
 }
