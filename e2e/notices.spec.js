@@ -45,8 +45,6 @@ for (const [width, height] of [
     async function expectBoth(notice, main) {
       await expectInView(shown(page, notice));
       await expectInView(button(page, main));
-      if (process.env.SHOTS)
-        await page.screenshot({ path: `/tmp/team/shots/home-${width}-${main}.png` });
     }
 
     await expectInView(button(page, 'Clock in'));
