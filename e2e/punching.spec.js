@@ -159,6 +159,7 @@ test('"Still working" writes nothing, survives a restart, and lets a 24-hour shi
   await punch(page, 'Still working', 'Working');
   await page.reload();
   await punch(page, 'Start break', 'On break');
+  await expectPending(page, 0);
   await setTime(at('02:30', NEXT_DAY));
   await page.reload();
   await punch(page, 'End break', 'Working');
