@@ -1,7 +1,8 @@
 import { scan } from './support/axe.js';
+import { expectFigures } from './support/days.js';
 import { saveSheet, sayEarlier } from './support/earlier.js';
-import { button, expect, openScreen, shown, signIn, test } from './support/fixtures.js';
-import { at, expectPending, punch, setUpCrew } from './support/punching.js';
+import { button, expect, field, openScreen, shown, signIn, test } from './support/fixtures.js';
+import { at, daysOf, expectPending, punch, setUpCrew } from './support/punching.js';
 
 const LONG_NAME = 'Riverside Business Park Development, Phase 2';
 
@@ -116,4 +117,50 @@ test("a member's Home leaves out flags that only an admin can act on", async ({
   await signIn(page, mia);
   await expect(button(page, /^\w+, Mar \d+: /)).toHaveText([/Mar 9: Long shift/]);
   await expect(button(page, /^(Vehicle|Work type)/)).toHaveCount(0);
+});
+
+test('Home offers the site that a clock-in was clearly at, and never changes it unasked', async ({
+  page,
+  context,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await setUpCrew({ server, setTime }, { locationEnabled: true });
+  const depot = await team.addSite('Depot', { lat: 53.52, lng: 9.99 });
+  const harbour = await team.addSite('Harbour', { lat: 53.543, lng: 9.99 });
+  const [start, move, end] = ['08:00', '12:00', '17:00'].map((time) => at(time, '2027-03-09'));
+  await mia.punch(
+    ['clock_in', start, { siteId: depot.id }],
+    ['site_switch', move, { siteId: harbour.id }],
+    ['clock_out', end],
+  );
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 53.5431, longitude: 9.99, accuracy: 12 });
+  await signIn(page, mia);
+  await context.setOffline(true);
+
+  await expect(button(page, 'Site: Depot')).toBeVisible();
+  await punch(page, 'Clock in', 'Working');
+  await expect(shown(page, 'You seem to be at Harbour. Change?')).toBeVisible();
+  await setTime(at('09:00'));
+  await expectFigures(page, 'Depot: 1h 00m');
+  await button(page, 'Change').click();
+  await expectFigures(page, 'Harbour: 1h 00m');
+  await expect(button(page, 'Change')).toBeHidden();
+
+  await button(page, 'Switch site').click();
+  await field(page, 'Search sites').fill('14 Elm Road');
+  await button(page, /^Use "14 Elm Road"/).click();
+  await expectFigures(page, 'Here: 0m');
+  await setTime(at('10:00'));
+  await expectFigures(page, '14 Elm Road: 1h 00m');
+
+  await context.setOffline(false);
+  await expectPending(page, 0);
+  const { sites } = await team.owner.get('/sites');
+  const elm = sites.find(({ name }) => name === '14 Elm Road');
+  expect((await daysOf(mia))[1].segments).toMatchObject([
+    { siteId: harbour.id, workedMin: 60 },
+    { siteId: elm.id, workedMin: 60 },
+  ]);
 });
