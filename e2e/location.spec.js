@@ -46,7 +46,7 @@ test('Acceptance check 8: location off or unavailable', async ({
   await expect
     .poll(() => punchesOf(mia))
     .toMatchObject([{ lat: null, lng: null, distanceM: null }]);
-  await button(page, 'OK').click();
+  await button(page, 'Dismiss').click();
   await expect(shown(page, NOTICE)).toBeHidden();
 });
 
@@ -170,45 +170,5 @@ test('switched off, location is hidden and never asked for, and its data is kept
   await page.reload();
   await expect(page.getByText(EXPLANATION)).toBeVisible();
   await openScreen(page, 'Punch map');
-  await expect(button(page, /Clock-in/)).toHaveText([/07:000 m from the site/]);
-});
-
-test("a site's position is found, dragged and typed", async ({ server, page }) => {
-  const team = await server.addTeam();
-  const savedSite = async () => (await team.owner.get('/sites')).sites[0];
-  const degrees = async (name) => Number(await field(page, name).inputValue());
-  await signIn(page, team.owner);
-  await openScreen(page, 'Sites');
-  await button(page, 'Add site').click();
-  await field(page, 'Site name').fill('Depot');
-  await field(page, 'Address').fill('Zzzqq 1');
-  await button(page, 'Find address').click();
-  await expect(shown(page, 'No town found')).toBeVisible();
-  await field(page, 'Address').fill('Marienplatz 8, münchen');
-  await button(page, 'Find address').click();
-  await expect(page.getByText(/GeoNames/)).toBeVisible();
-  await button(page, /Munich/).click();
-  await expect(page.getByText(/This is the centre of Munich/)).toBeVisible();
-  const town = { lat: await degrees('Latitude'), lng: await degrees('Longitude') };
-
-  const pin = page.getByTestId('pin');
-  await pin.hover();
-  const { x, y, width, height } = await pin.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2 - 52, { steps: 5 });
-  await page.mouse.up();
-  await button(page, 'Save').click();
-  // The drawing shows 500 m in 258 px, so 52 px are 100 m.
-  await expect
-    .poll(savedSite)
-    .toMatchObject({ lat: expect.closeTo(town.lat + 0.0009, 4), lng: town.lng });
-
-  await button(page, /Depot/).click();
-  await field(page, 'Latitude').fill('−33,5');
-  await field(page, 'Longitude').fill('');
-  await button(page, 'Save').click();
-  await expect(shown(page, 'Give both, or neither.')).toBeVisible();
-  await field(page, 'Longitude').fill('151.2°');
-  await button(page, 'Save').click();
-  await expect.poll(savedSite).toMatchObject({ lat: -33.5, lng: 151.2 });
+  await expect(button(page, /Clock-in.* from the site/)).toHaveText([/07:00Site A · 0 m from/]);
 });

@@ -1,18 +1,21 @@
+import { scan } from './support/axe.js';
+import { sheet } from './support/days.js';
 import {
   answer,
   button,
   expect,
   field,
   loseNextReply,
+  loseReplies,
   openScreen,
   shown,
   signIn,
   test,
+  waitForOfflineCopy,
 } from './support/fixtures.js';
 
 const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
 const row = (page, workType) => button(page, new RegExp(`^${workType},`));
-const sheet = (page, name) => page.getByRole('dialog', { name, exact: true });
 
 async function setUp({ server, setTime }) {
   await setTime('2026-03-10T12:00:00Z');
@@ -70,18 +73,19 @@ test('Acceptance check 10: schedule shift and permissions', async ({
   await expect(phone.getByText(/^(Add item|Select|Shift.*|Save|Duplicate|Delete)$/)).toHaveCount(0);
 });
 
-test('a shift is checked, and counts once when its reply is lost', async ({
+test('a shift is checked, and counts once when its replies are lost', async ({
   page,
   server,
   setTime,
 }) => {
   await openSchedule(page, (await setUp({ server, setTime })).admin);
-  await loseNextReply(page, '/schedule-items/shift');
+  const restore = await loseReplies(page, '/schedule-items/shift');
   await startShift(page, ['Roofing'], '400');
   await expect(shown(page, 'Enter whole days from −365 to 365.')).toBeVisible();
   await field(page, 'Days').fill('-2');
   await button(page, 'Shift').click();
-  await expect(page.getByText('No connection')).toBeVisible();
+  await expect(page.getByText(/may have been saved/)).toBeVisible();
+  await restore();
   await button(page, 'Shift').click();
   await expect(button(page, 'Roofing, Mar 7 – Mar 11, Planned')).toBeVisible();
 });
@@ -94,6 +98,7 @@ test('an admin adds, edits, duplicates and deletes an item', async ({ page, serv
   await button(page, 'Save').click();
   await expect(shown(page, 'The end date must be on or after the start date.')).toBeVisible();
   await pickDate(page, 'End', '12 March 2026');
+  await loseNextReply(page, '/schedule-items');
   await button(page, 'Save').click();
 
   await button(page, 'Tiling, Mar 10 – Mar 12, Planned').click();
@@ -107,7 +112,7 @@ test('an admin adds, edits, duplicates and deletes an item', async ({ page, serv
   await button(page, 'Make copy').click();
   await expect(button(page, 'Site: Depot')).toBeVisible();
 
-  await button(page, 'Tiling (copy), Mar 10 – Mar 12, Delayed').click();
+  await button(page, 'Tiling (copy), Mar 10 – Mar 12, Planned').click();
   await button(page, 'Delete').click();
   await answer(page, 'Delete');
   await expect(shown(page, 'Nothing planned here')).toBeVisible();
@@ -179,4 +184,73 @@ test("the chart opens on a site with a schedule when the member's own has none",
   await signIn(page, team.owner);
   await openScreen(page, 'Schedule');
   await expect(button(page, /^Roofing/)).toBeVisible();
+});
+
+test('an open schedule shows what an admin changes, and a renamed item keeps its actual bar', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { owner, member, harbour } = await setUp({ server, setTime });
+  await openSchedule(page, member);
+  await expect(button(page, 'Framing, Mar 2 – Mar 6, Planned')).toBeVisible();
+  await member.punch(
+    ['clock_in', `${march(9)}T08:00Z`, { siteId: harbour.id, workType: 'Framing' }],
+    ['clock_out', `${march(9)}T17:00Z`],
+  );
+  await expect(row(page, 'Framing')).toHaveAccessibleName(/Overrun by 3 days$/);
+  const [framing] = (await owner.get('/schedule-items')).items;
+  await owner.post(`/schedule-items/${framing.id}`, { workType: 'Timber frame' });
+  await expect(row(page, 'Timber frame')).toHaveAccessibleName(/Overrun by 3 days$/);
+});
+
+test.describe('with the app saved', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a member who first opens the schedule with no signal sees it', async ({
+    page,
+    context,
+    server,
+    setTime,
+  }) => {
+    const { member } = await setUp({ server, setTime });
+    const fetched = page.waitForResponse('**/schedule-items');
+    await signIn(page, member);
+    await (await fetched).finished();
+    await waitForOfflineCopy(page);
+    await context.setOffline(true);
+    await openScreen(page, 'Schedule');
+    await expect(button(page, 'Roofing, Mar 9 – Mar 13, Planned')).toBeVisible();
+  });
+});
+
+test("an archived site's schedule can still be read", async ({ page, server, setTime }) => {
+  const { owner, member, harbour } = await setUp({ server, setTime });
+  await owner.post(`/sites/${harbour.id}`, { archived: true });
+  await openSchedule(page, member);
+  await page.getByRole('radio', { name: 'All sites' }).click();
+  await expect(row(page, 'Roofing')).toBeVisible();
+  await page.getByRole('radio', { name: 'One site' }).click();
+  await button(page, /^Site: /).click();
+  await button(page, /^Harbour.*Archived/).click();
+  await expect(row(page, 'Roofing')).toBeVisible();
+});
+
+test('long names keep their ends on the chart of a small phone', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { member, addSite, plan } = await setUp({ server, setTime });
+  for (const n of [1, 2]) {
+    const site = await addSite(`Allotment Road Community Centre Refurbishment Phase ${n}`);
+    await plan(`Interior painting and decorating of the hall, Coat ${n}`, 9, 13, site);
+  }
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openSchedule(page, member);
+  await page.getByRole('radio', { name: 'All sites' }).click();
+  for (const end of [/Phase 1$/, /Phase 2$/, /Coat 1$/, /Coat 2$/]) {
+    await expect(page.getByText(end).filter({ visible: true })).toBeInViewport({ ratio: 1 });
+  }
+  await scan(page, 'All sites');
 });

@@ -15,10 +15,15 @@ function namesakeLabelsOf(sites) {
   const labels = new Map();
   for (const namesakes of byName.values()) {
     if (namesakes.length === 1) continue;
-    const addresses = new Set(namesakes.map(({ address }) => address));
-    namesakes.forEach(({ id, name, address }, place) => {
-      const mark = addresses.size === namesakes.length ? address : place + 1;
-      if (mark) labels.set(id, `${name} (${mark})`);
+    const addresses = new Set(namesakes.map(({ address }) => address ?? null));
+    const areDistinct = addresses.size === namesakes.length;
+    const active = namesakes.filter(({ archived }) => !archived);
+    // The only one in use, or the only one with no address, needs no mark.
+    const plain =
+      active.length === 1 ? active[0] : areDistinct && namesakes.find(({ address }) => !address);
+    namesakes.forEach((site, place) => {
+      const mark = (areDistinct && site.address) || place + 1;
+      if (site !== plain) labels.set(site.id, `${site.name} (${mark})`);
     });
   }
   return labels;
@@ -58,4 +63,19 @@ const directories = new WeakMap();
 export function siteDirectoryOf(sites) {
   if (!directories.has(sites)) directories.set(sites, createDirectory(sites));
   return directories.get(sites);
+}
+
+/**
+ * `sites` and those that a member has `typed`, `[[id, name]]`, which the server has yet to list. Each
+ * `isTyped`. As on the server, one with the name of an active site stands for that site.
+ */
+export function withTypedSites(sites, typed) {
+  if (typed.length === 0) return sites;
+  const all = [...sites];
+  for (const [id, name] of typed) {
+    const key = foldForSearch(name);
+    const same = all.find((site) => !site.archived && foldForSearch(site.name) === key);
+    all.push({ id, name, isTyped: true, archived: Boolean(same), mergedIntoId: same?.id });
+  }
+  return all;
 }

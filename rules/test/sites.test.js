@@ -15,6 +15,7 @@ import {
   siteDirectoryOf,
   siteHabitsOf,
   suggestedSiteIds,
+  withTypedSites,
 } from '../index.js';
 
 const MONDAY = '2026-03-02';
@@ -168,4 +169,20 @@ test('a position is read as maps copy it, and one number is none', () => {
   for (const text of ['53,5430', '53.5430', '', '14 Elm Road', '95.1, 9.9', '1.5, 2.5, 3.5']) {
     assert.equal(readPosition(text), null, text);
   }
+});
+
+test('a typed site has its name at once, and stands for an active site that has that name', () => {
+  const listed = [
+    { id: 'cafe', name: 'Café', archived: false },
+    { id: 'mill', name: 'Mill', archived: true },
+  ];
+  const typed = [
+    ['a', 'CAFE'],
+    ['b', 'Mill'],
+    ['c', 'Hill Farm'],
+  ];
+  const { usableId, siteOf } = siteDirectoryOf(withTypedSites(listed, typed));
+  assert.deepEqual(['a', 'b', 'c'].map(usableId), ['cafe', 'b', 'c']);
+  const names = ['mill', 'b', 'c'].map((id) => siteOf(id).name);
+  assert.deepEqual(names, ['Mill (1)', 'Mill', 'Hill Farm']);
 });

@@ -4,6 +4,7 @@ import {
   siteHabitsOf,
   stretchesOf,
   TAPS,
+  withTypedSites,
 } from '@team-attendance/rules';
 
 import { ownLogOf } from './ownLog.js';
@@ -35,23 +36,48 @@ function choiceIn(state, name) {
   return afterPunchAt === (ownLogOf(state).standing?.lastPunchAt ?? null) ? choice : null;
 }
 
+function typedSitesIn(state) {
+  const { profile, log } = state;
+  const { find } = siteDirectoryOf(profile.sites);
+  const names = new Map(log.memberId === profile.member.id ? Object.entries(log.siteNames) : []);
+  for (const labels of [...ownLogOf(state).replay.punches, choiceIn(state, 'choice')]) {
+    if (labels?.siteId && labels.siteName) names.set(labels.siteId, labels.siteName);
+  }
+  return [...names].filter(([id, name]) => name && !find(id));
+}
+
+const lastKnown = new WeakMap();
+
+/** The team's sites with those typed on this phone. The list is the same one until either changes. */
+export function knownSitesOf(state) {
+  const { sites } = state.profile;
+  const last = lastKnown.get(sites);
+  if (last?.state === state) return last.known;
+  const typed = typedSitesIn(state);
+  const key = JSON.stringify(typed);
+  const known = last?.key === key ? last.known : withTypedSites(sites, typed);
+  lastKnown.set(sites, { state, key, known });
+  return known;
+}
+
 /** The work type that will begin when the running break ends, as `{workType}`, or null. */
 export const choiceAfterBreak = (state) => choiceIn(state, 'afterBreak');
 
 /** What Clock in will use: the member's choice, what they have just left, or where they usually start. */
 export function nextShiftLabels(state, now) {
   const { replay, standing, calendar } = ownLogOf(state);
-  const { find, usableId } = siteDirectoryOf(state.profile.sites);
+  const { find, usableId } = siteDirectoryOf(knownSitesOf(state));
   const hasJustLeft =
     standing?.state === 'done' && minutesBetween(standing.lastPunchAt, now) <= RESUMES_WITHIN_MIN;
   const {
     siteId = siteHabitsOf(replay.shifts, calendar.dateOf(now), usableId).usualStart(),
-    siteName,
     vehicleId,
     workType = null,
   } = choiceIn(state, 'choice') ?? (hasJustLeft ? lastLabelsOf(replay.shifts.at(-1)) : {});
+  const site = find(usableId(siteId));
   return {
-    ...(siteName && !find(siteId) ? { siteId, siteName } : { siteId: usableId(siteId) }),
+    siteId: site?.id ?? null,
+    ...(site?.isTyped && { siteName: site.name }),
     vehicleId: usableVehicleId(state.profile, vehicleId),
     workType,
   };

@@ -97,6 +97,14 @@ export default function PositionFields({ form, sites, onFindPlaces, onFindStart 
           text={`${START_WORDS.town(town)} Drag the pin to the site, or type its position.`}
         />
       )}
+      {!isPlaced && start && (
+        <Banner
+          tone="amber"
+          title="Not placed yet"
+          text={`${START_WORDS[start.from](start)} Drag the pin to the site.`}
+          action={start.from === 'crew' && { title: 'Put it here', onPress: () => moveTo(start) }}
+        />
+      )}
       {pin && (
         <PlaceMap
           label="The site's pin. Drag it, or type the position below."
@@ -104,14 +112,6 @@ export default function PositionFields({ form, sites, onFindPlaces, onFindStart 
           sites={sites}
           focus={[pin]}
           onMove={moveTo}
-        />
-      )}
-      {!isPlaced && start && (
-        <Banner
-          tone="amber"
-          title="Not placed yet"
-          text={`${START_WORDS[start.from](start)} Drag the pin to the site.`}
-          action={start.from === 'crew' && { title: 'Put it here', onPress: () => moveTo(start) }}
         />
       )}
       <Row style={styles.axes}>

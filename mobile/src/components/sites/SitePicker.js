@@ -30,7 +30,7 @@ function newSiteFor(query, found) {
 
 function choiceOf(site) {
   if (site?.isNew) return { siteId: newId(), siteName: site.name };
-  return { siteId: site?.id ?? null };
+  return { siteId: site?.id ?? null, ...(site?.isTyped && { siteName: site.name }) };
 }
 
 /**

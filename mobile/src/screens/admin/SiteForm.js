@@ -14,7 +14,7 @@ import { useSession } from '../../store/session/SessionContext';
 export default function SiteForm({ form, item, isNew, onClose }) {
   const { org } = useSession();
   const { siteOf } = useNames();
-  const others = useSitePicker().filter(({ id }) => id !== item.id);
+  const others = useSitePicker().filter(({ id, isTyped }) => id !== item.id && !isTyped);
   const { findPlaces, findStart } = useSitePlacing(isNew ? null : item.id, others);
   const { merge } = useSitePunches();
   const [picking, setPicking] = useState(false);

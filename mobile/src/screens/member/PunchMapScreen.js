@@ -6,6 +6,7 @@ import PunchPins from '../../components/map/PunchPins';
 import { EmptyState, ListScreen, Sheet, Stepper } from '../../components/ui';
 import { colors } from '../../constants/theme';
 import { useMappedPunches } from '../../store/days/useMapData';
+import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useSession } from '../../store/session/SessionContext';
 import { formatDate, formatTime } from '../../words/format';
@@ -17,7 +18,8 @@ export default function PunchMapScreen() {
   const [date, setDate] = useState(status.today);
   const [chosenIds, setChosenIds] = useState([]);
   const query = useMappedPunches(date);
-  const { find, siteOf } = siteDirectoryOf(sites);
+  const { siteOf } = useNames();
+  const { find } = siteDirectoryOf(sites);
 
   const pins = (query.data ?? []).map((punch, index) => {
     const event = `${PUNCH_WORDS[punch.type]} ${formatTime(punch.deviceTime, calendar, date)}`;

@@ -17,7 +17,7 @@ import ShiftSheet from '../../components/schedule/ShiftSheet';
 import { Button, EmptyState, QueryState, Screen, toast } from '../../components/ui';
 import { newId } from '../../platform/ids';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
-import { useSitePicker } from '../../store/offline/useSitePicker';
+import { inNameOrder, useSitePicker } from '../../store/offline/useSitePicker';
 import { useSchedule } from '../../store/online/useSchedule';
 import { useSession } from '../../store/session/SessionContext';
 import { toggled } from '../../utils/toggled';
@@ -47,7 +47,8 @@ function siteToShow(sites, pickedId, ownId) {
 function chartOf({ allSites, month }, { sites, site, items, today }) {
   if (allSites) {
     const shown = items.filter((item) => showsIn(item, month));
-    return { groups: chartGroupsOf(sites, shown), window: month };
+    const byName = sites.filter(({ isPlanned }) => isPlanned).sort(inNameOrder);
+    return { groups: chartGroupsOf(byName, shown), window: month };
   }
   const groups = chartGroupsOf(site ? [site] : [], items);
   return { groups, window: windowAround(groups[0]?.items ?? [], today) };

@@ -1,11 +1,14 @@
 import { NOT_YET_KNOWN, siteDirectoryOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
+import { knownSitesOf } from '../../sync/labels';
 import { useSession } from '../session/SessionContext';
+import { useEngineState } from './useEngineState';
 
 /** `siteOf(id)` gives `{id, name, color}`, for "No site" too. `vehicleName(id)` is null for none. */
 export function useNames() {
-  const { sites, vehicles } = useSession();
+  const { vehicles } = useSession();
+  const sites = useEngineState(knownSitesOf);
   return useMemo(
     () => ({
       siteOf: siteDirectoryOf(sites).siteOf,

@@ -7,6 +7,7 @@ import {
 } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
+import { knownSitesOf } from '../../sync/labels';
 import { ownLogOf } from '../../sync/ownLog';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
@@ -18,15 +19,23 @@ function searchable(site, { name }) {
   return { ...site, name, nameKey: foldForSearch(site.name), searchText };
 }
 
+/** Archived sites come last. */
+export const inNameOrder = (a, b) =>
+  a.archived - b.archived || (a.searchText < b.searchText ? -1 : 1);
+
 const listed = (sites, withArchived) =>
   sites
-    .filter((site) => (withArchived ? !site.mergedIntoId : !site.archived))
+    .filter((site) => (withArchived ? !site.mergedIntoId && !site.isTyped : !site.archived))
     .map((site) => searchable(site, siteDirectoryOf(sites).siteOf(site.id)))
-    .sort((a, b) => a.archived - b.archived || (a.searchText < b.searchText ? -1 : 1));
+    .sort(inNameOrder);
 
-/** The `sites` of a SitePicker, in the order of `pickerOrderOf`: the active ones, unless `withArchived`. */
+/**
+ * The `sites` of a SitePicker, in the order of `pickerOrderOf`: those that a punch can name, typed
+ * ones too, or `withArchived` all that the server holds.
+ */
 export function useSitePicker({ withArchived = false } = {}) {
-  const { sites, org } = useSession();
+  const { org } = useSession();
+  const sites = useEngineState(knownSitesOf);
   const { shifts } = useEngineState(ownLogOf).replay;
   const { status, date, siteId, now } = useOwnStatus();
   const fix = org.locationEnabled ? freshFixOf(shifts, now) : null;
