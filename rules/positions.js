@@ -1,9 +1,10 @@
 import { distanceBetween, hasPosition } from './distance.js';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-// 53.543, -9,99, 53.543° N or 53°32'34.8"N.
-const ANGLE = String.raw`([+-]?)(${NUMBER})\s*(?:°\s*(?:(${NUMBER})['′’]\s*(?:(${NUMBER})(?:["”]|′′))?)?)?\s*([NSEW]?)`;
-const PAIR = new RegExp(String.raw`^\(?${ANGLE}(?:\s*[,;、/]\s*|\s+)${ANGLE}\)?$`, 'i');
+// 53.543, -9,99, 53.543° N or 53°32'34.8"N. The marks are escaped because one character
+// outside ASCII in a raw template has a browser hold the whole script as two-byte text.
+const ANGLE = String.raw`([+-]?)(${NUMBER})\s*(?:\u00b0\s*(?:(${NUMBER})['\u2032\u2019]\s*(?:(${NUMBER})(?:["\u201d]|\u2032\u2032))?)?)?\s*([NSEW]?)`;
+const PAIR = new RegExp(String.raw`^\(?${ANGLE}(?:\s*[,;\u3001/]\s*|\s+)${ANGLE}\)?$`, 'i');
 const ONE_NUMBER = new RegExp(`^[+-]?${NUMBER}$`);
 
 function degreesOf([sign, whole, minutes = '0', seconds = '0', side]) {

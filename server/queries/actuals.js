@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { dateClaimsOf, tagKeyOf } from '#rules';
+
+import { giveWay } from '../db/giveWay.js';
 
 // Every query here seeks in an index of tagged punches, so years of history cost no more than a week.
 
@@ -15,7 +15,7 @@ function pauseWhenSlow() {
   let since = performance.now();
   return async () => {
     if (performance.now() - since < MS_BETWEEN_PAUSES) return;
-    await nextTurn();
+    await giveWay();
     since = performance.now();
   };
 }

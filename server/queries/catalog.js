@@ -1,5 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
+import { giveWay } from '../db/giveWay.js';
 import { preparedQuery } from '../db/prepared.js';
 import { notFound } from '../input/refusals.js';
 
@@ -77,7 +76,7 @@ const listOf =
   (table, toItem) =>
   async (db, orgId, since = -1) => {
     const items = [];
-    for (let after = -1; ; await nextTurn()) {
+    for (let after = -1; ; await giveWay()) {
       const rows = await db
         .selectFrom(table)
         .selectAll()

@@ -25,7 +25,9 @@ const usableVehicleId = ({ vehicles }, id) =>
   vehicles.some((vehicle) => vehicle.id === id && !vehicle.archived) ? id : null;
 
 /** `labels` with the member's `chosen` ones. A site's typed name and its work do not pass to another. */
-export function withChoice({ siteName, ...labels }, { siteId = labels.siteId, ...chosen }) {
+export function withChoice({ siteName, ...labels }, choice) {
+  // Babel miscompiles a parameter's default that reads another parameter's rest.
+  const { siteId = labels.siteId, ...chosen } = choice;
   const ofSite = siteId === labels.siteId ? siteName && { siteName } : { workType: null };
   return { ...labels, siteId, ...ofSite, ...chosen };
 }

@@ -16,6 +16,10 @@ import { readFields } from '../../input/fields.js';
 import { idTaken, notFound } from '../../input/refusals.js';
 import { listSites, listVehicles, nextOrdinal, toSite, toVehicle } from '../../queries/catalog.js';
 import { raiseCatalogVersion } from '../common/catalogVersion.js';
+import { createTurns } from '../common/turns.js';
+
+// A full list takes megabytes, so a team's are read one at a time.
+const inTurn = createTurns();
 
 // Only a phone's copy of the catalog needs these.
 const published = ({ version, mergedIntoId, ...item }) => item;
@@ -63,7 +67,9 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
     fields,
     read,
     list: async (db, orgId) =>
-      (await list(db, orgId)).filter((item) => !item.mergedIntoId).map(published),
+      (await inTurn([orgId], () => list(db, orgId)))
+        .filter((item) => !item.mergedIntoId)
+        .map(published),
     /** A repeated `body.id` is a retry, perhaps of a mended form: it changes the first one. */
     create: (context, orgId, body) =>
       save(context, { orgId, id: body.id ?? randomUUID(), body, mayCreate: true }),
