@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { button, expect, field, openScreen, shown, signIn, test } from './support/fixtures.js';
+import { button, expect, openScreen, shown, signIn, test } from './support/fixtures.js';
 
 const DATE = '2026-03-10';
 const SITE = { lat: 35.68, lng: 139.76 };

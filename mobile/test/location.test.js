@@ -1,9 +1,12 @@
 import { distanceBetween } from '@team-attendance/rules';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import DrawnPin from '../src/components/map/DrawnPin';
 import { projectionOf, regionAround } from '../src/components/map/mapFrame';
 import PlaceMap from '../src/components/map/PlaceMap';
+import { Sheet } from '../src/components/ui';
 import { phone } from './phoneHardware';
 import { openScreen, press, renderApp, type } from './renderApp';
 
@@ -74,7 +77,7 @@ test('when no tiles come, the pins are drawn to scale instead', () => {
 
 test("dragging Google's pin sets the site's position", async () => {
   Constants.expoConfig.extra.hasMapsKey = true;
-  const server = await renderApp({ role: 'admin', sites: [SITE] });
+  const server = await renderApp({ ...WITH_LOCATION, role: 'admin', sites: [SITE] });
   server.routes['POST /sites'] = ({ body }) => ({ ...SITE, ...body });
   await openScreen('Sites');
   await press('Add site');
@@ -99,4 +102,23 @@ test.each([
   expect(Math.abs(metres - distanceBetween(a, b))).toBeLessThan(1);
   expect([from, to].every(({ x, y }) => x > 0 && x < 350 && y > 0 && y < 250)).toBe(true);
   expect(toPosition(to)).toEqual({ lat: expect.closeTo(b.lat, 6), lng: expect.closeTo(b.lng, 6) });
+});
+
+test('a sheet does not scroll while its drawn pin is held', () => {
+  const onMove = jest.fn();
+  render(
+    <SafeAreaProvider initialMetrics={{ frame: {}, insets: { top: 0, bottom: 0 } }}>
+      <Sheet title="Site" onClose={() => {}}>
+        <DrawnPin x={100} y={100} color="red" onDrop={onMove} />
+      </Sheet>
+    </SafeAreaProvider>,
+  );
+  const canScroll = () => drawn('RCTScrollView')[0].props.scrollEnabled;
+  const touch = (name, pageY) =>
+    fireEvent(screen.getByTestId('pin'), name, { nativeEvent: { pageX: 0, pageY } });
+  touch('responderGrant', 300);
+  expect(canScroll()).toBe(false);
+  touch('responderRelease', 260);
+  expect(canScroll()).toBe(true);
+  expect(onMove).toHaveBeenCalledWith({ x: 100, y: 60 });
 });
