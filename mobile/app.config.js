@@ -56,6 +56,8 @@ module.exports = {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
+    // Only the system's own https. This answers App Store Connect's question at each upload.
+    config: { usesNonExemptEncryption: false },
     googleServicesFile: firebase.files.ios,
   },
   android: {

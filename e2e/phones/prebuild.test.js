@@ -220,6 +220,7 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
       const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
       assert.deepEqual(asked.sort(), IOS_PERMISSIONS);
       assert.deepEqual(info.UIBackgroundModes, ['fetch', 'processing']);
+      assert.equal(info.ITSAppUsesNonExemptEncryption, false);
     });
 
     test('keeps tokens and the outbox out of Android backups and transfers', () => {

@@ -86,7 +86,7 @@ export default function IosWidget(props, environment) {
       },
     };
     // The patch to expo-widgets reads `cancelsReminders`.
-    return { taps: JSON.stringify(taps.concat([tap])), cancelsReminders: button.ends || [] };
+    return { taps: JSON.stringify(taps.concat([tap])), cancelsReminders: button.ends };
   }
 
   // iOS draws afresh at each tap and looks for the tapped target, so a stale button finds none.

@@ -67,6 +67,14 @@ export function testAsWidget(widget) {
     expect(server.punches).toEqual([atYard, atYard, atYard]);
   });
 
+  test('an arrival keeps the work type of the trip', async () => {
+    const server = await signIn();
+    await tapInAppAt('07:30', { action: 'clock_in_with_travel', workType: 'Paving' });
+    await tapAt('08:10', 'Arrive at site');
+    await syncDevice();
+    expect(server.punches.at(-1)).toMatchObject({ type: 'arrive', workType: 'Paving' });
+  });
+
   test('it follows punches made in the app', async () => {
     await signIn();
     await tapInAppAt('08:02', { action: 'clock_in' });
@@ -151,6 +159,18 @@ export function testAsWidget(widget) {
     expect(await titleAt('14:00', '2027-03-11')).toBe('Not started');
     expect(await texts()).toContain('Open the app to close your last shift');
     expect(await sentTo(server)).toEqual(['22:00 clock_in widget']);
+  });
+
+  test("a shift is followed for as long as the member's own longest one", async () => {
+    const hours = { stdStart: null, stdEnd: null, longestShiftHours: 25 };
+    const server = await signIn('mia', {
+      member: { hoursHistory: [{ from: '2027-01-01', hours }] },
+    });
+    await tapAt('08:00', 'Clock in');
+    expect(await titleAt('02:00', '2027-03-11')).toBe('Working');
+    setClock('08:00', '2027-03-11');
+    await (await widget.look()).buttons['Clock out']();
+    expect(await sentTo(server)).toEqual(['08:00 clock_in widget', '08:00 clock_out widget']);
   });
 
   test("signed out, it shows nobody's data", async () => {

@@ -1,1 +1,0 @@
-export { withDatabase } from '../db/withDatabase.js';
