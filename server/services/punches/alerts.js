@@ -35,19 +35,19 @@ function describe({ memberName, type, deviceTime, siteName, onTheWay }, calendar
 const worded = (alerts, org, now) =>
   alerts.map((alert) => ({ ...alert, text: alert.text ?? describe(alert, calendarOf(org), now) }));
 
-async function eventsFor({ db, clock }, { org, member, punches }, labels) {
+async function eventsFor({ db, clock }, { org, memberRow, punches }, labels) {
   const dates = punches.map(({ date }) => date).sort();
   // A clock-out names no site: its shift does.
-  const stored = await readPunches(db, member.id, { from: dates[0], to: dates.at(-1) });
-  const replay = replayLog(stored, hoursOf(org, member));
+  const stored = await readPunches(db, memberRow.id, { from: dates[0], to: dates.at(-1) });
+  const replay = replayLog(stored, hoursOf(org, memberRow));
   const alerts = [];
   for (const punch of punches) {
     const segment = segmentOfPunch(punch, replay);
     const site = await labels.find('site', segment?.siteId);
     alerts.push({
       punchId: punch.id,
-      memberId: member.id,
-      memberName: member.displayName,
+      memberId: memberRow.id,
+      memberName: memberRow.displayName,
       type: punch.type,
       deviceTime: punch.deviceTime,
       siteName: site?.name ?? null,
@@ -67,7 +67,7 @@ async function logFailure({ logger }, work) {
 
 async function announce(context, outcomes) {
   const teams = new Map();
-  for (const { org, member, accepted } of outcomes) {
+  for (const { org, memberRow, accepted } of outcomes) {
     const punches = accepted.filter(isNews);
     if (punches.length === 0) continue;
     if (!teams.has(org.id)) {
@@ -75,9 +75,9 @@ async function announce(context, outcomes) {
       teams.set(org.id, { listeners, labels: createLabels(context.db, org.id) });
     }
     const { listeners, labels } = teams.get(org.id);
-    const recipientIds = listeners.map(({ id }) => id).filter((id) => id !== member.id);
+    const recipientIds = listeners.map(({ id }) => id).filter((id) => id !== memberRow.id);
     if (recipientIds.length === 0) continue;
-    for (const event of await eventsFor(context, { org, member, punches }, labels)) {
+    for (const event of await eventsFor(context, { org, memberRow, punches }, labels)) {
       // Not awaited: a slow gateway must not hold up the punch's reply.
       logFailure(context, () => context.push.notifyTeam({ ...event, recipientIds }));
     }
@@ -85,7 +85,7 @@ async function announce(context, outcomes) {
 }
 
 /**
- * Runs after a commit with `[{org, member, accepted}]`: the punches that it made accepted, whether
+ * Runs after a commit with `[{org, memberRow, accepted}]`: the punches that it made accepted, whether
  * new or rejected until now. Admins with alerts on hear of each clock-in and clock-out but their
  * own. A failure is logged and costs no punch.
  */
