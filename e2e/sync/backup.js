@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
 
-import { MINUTE } from '#rules';
-
 let count = 0;
 
 /** Copies every table of a server on SQLite. Resolves with a function that puts the copy back. */
-export async function backUp({ db, clock }) {
+export async function backUp({ db }) {
   const names = (await db.introspection.getTables()).map(({ name }) => name);
   const tables = names.map((name) => [sql.id(name), sql.id(`backup${++count}`)]);
   for (const [table, copy] of tables) {
@@ -18,7 +16,5 @@ export async function backUp({ db, clock }) {
       for (const [table, copy] of tables) {
         await sql`insert into ${table} select * from ${copy}`.execute(trx);
       }
-      // The server is down meanwhile.
-      clock.advance(MINUTE);
     });
 }

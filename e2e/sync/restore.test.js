@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { HOUR, MINUTE, toInstant } from '#rules';
 
 import { ok, PASSWORD, startServer } from '../../server/test/support/server.js';
-import { backUp } from './backup.js';
 import { signedInPhone } from './support.js';
 
 const server = await startServer({ postgres: false });
@@ -31,7 +30,7 @@ async function backedUpPhone(before = () => {}) {
   }
   const steps = { ...world, workShift, correct, addSite };
   const earlier = await before(steps);
-  const putBack = await backUp(server);
+  const putBack = await world.backUp();
 
   async function restore() {
     await putBack();
@@ -217,4 +216,12 @@ test('nothing is offered in another team', async () => {
   await world.signUp(email);
   await finish(phone.device.createTeam({ name: 'Own', displayName: 'Noa', timeZone: 'UTC' }));
   assert.deepEqual([phone.entries, phone.ownLog.replay.punches], [[], []]);
+});
+
+test('a voided punch stays void though its reply never reached the phone', async () => {
+  const { phone, tap, correct, restoreAndSignIn, typesOnServer } = await backedUpPhone();
+  phone.fateOf = ({ url }) => (url === '/punches' ? 'lost_reply' : 'ok');
+  await correct(...(await tap('clock_in')).punches.map(voided));
+  await restoreAndSignIn();
+  assert.deepEqual([await typesOnServer(), phone.entries], [[], []]);
 });

@@ -1,3 +1,5 @@
+import { MINUTE } from '#rules';
+
 import { ownDaysOf } from '../../mobile/src/sync/ownDays.js';
 import { ok, PASSWORD } from '../../server/test/support/server.js';
 import { backUp } from './backup.js';
@@ -63,7 +65,11 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
     people: [team.member, team.admin],
     siteIds,
     addPhone,
-    backUp: () => backUp(server),
+    async backUp() {
+      const putBack = await backUp(server);
+      // The server is down meanwhile.
+      return () => putBack().then(() => server.clock.advance(MINUTE));
+    },
     signIn: (phone, { email }) => phone.device.signIn({ email, password: PASSWORD }),
     punchesOnServer: (person) => fetchOwn(person, 'punches'),
     requestsOnServer: async ({ memberId }) =>

@@ -1,5 +1,5 @@
 import {
-  CHECKSUM_MODULUS,
+  checksumOf,
   DEFAULT_SETTINGS,
   periodBefore,
   periodOf,
@@ -54,7 +54,7 @@ function syncReply(server) {
     catalogVersion: version,
     punches: recent,
     count: recent.length,
-    checksum: recent.reduce((sum, punch) => sum + (punch.version % CHECKSUM_MODULUS) + 1, 0),
+    checksum: checksumOf(recent),
     rulesVersion: server.rulesVersion,
     marks: server.marks,
     requests: server.fixRequests,

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { useSyncTriggers } from '../src/store/session/useSyncTriggers';
 
@@ -8,7 +9,7 @@ const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: tru
 const NONE = { type: 'NONE', isConnected: false, isInternetReachable: false };
 
 function startTriggers() {
-  const engine = { sync: jest.fn() };
+  const engine = { sync: jest.fn(), stopWaitingForFixes: jest.fn() };
   const queryClient = new QueryClient();
   renderHook(() => useSyncTriggers(engine, queryClient));
   engine.sync.mockClear();
@@ -31,4 +32,14 @@ test('an open app sends now and then, whoever queued the entries', () => {
   const engine = startTriggers();
   jest.advanceTimersByTime(60_000);
   expect(engine.sync).toHaveBeenCalledTimes(2);
+});
+
+test('leaving the app ends the wait for a fix, and iOS’s `inactive` does not', () => {
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  const engine = startTriggers();
+  const [, report] = listen.mock.lastCall;
+  report('inactive');
+  expect(engine.stopWaitingForFixes).not.toHaveBeenCalled();
+  report('background');
+  expect(engine.stopWaitingForFixes).toHaveBeenCalledTimes(1);
 });

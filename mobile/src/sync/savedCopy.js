@@ -85,10 +85,13 @@ export function createSavedCopy({ userId, storage, state, inTurn }) {
         : log,
     );
 
-  const confirmPunches = (memberId, arrivals) =>
+  /** `sent` is what the `arrivals` were sent as, whose `siteName` the catalog may not have yet. */
+  const confirmPunches = (memberId, arrivals, sent) =>
     confirm(memberId, (log) => {
       const punches = newestOf(log.punches, arrivals);
-      const siteNames = siteNamesFor(punches, state.get().profile.sites, log.siteNames);
+      const names = { ...log.siteNames };
+      arrivals.forEach(({ siteId }, at) => (names[siteId] ??= sent[at].siteName));
+      const siteNames = siteNamesFor(punches, state.get().profile.sites, names);
       return { punches, siteNames };
     });
 

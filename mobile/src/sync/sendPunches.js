@@ -30,14 +30,18 @@ function siteRescueOf({ id, memberId, owner, siteName, punches }, stored) {
 }
 
 /** Sends the waiting punches in order. Resolves with how long the next one still waits for its fix. */
-export async function sendPunches({ outbox, saved, calls, clock, clockWatch }) {
+export async function sendPunches({ state, outbox, saved, calls, clock, clockWatch }) {
   async function settle(batch, results) {
     const byId = new Map((Array.isArray(results) ? results : []).map((each) => [each?.id, each]));
     const storedOf = ({ punches }) => punches.map(({ id }) => byId.get(id)?.punch);
     const done = batch.filter((entry) => storedOf(entry).every(Boolean));
     if (done.length > 0) {
       // The log first: a kill between the two steps then repeats a send, which is harmless.
-      await saved.confirmPunches(batch[0].memberId, done.flatMap(storedOf));
+      await saved.confirmPunches(
+        batch[0].memberId,
+        done.flatMap(storedOf),
+        done.flatMap(({ punches }) => punches),
+      );
       // Each takes its entry's id, and so its place.
       const rescues = done.flatMap((entry) => siteRescueOf(entry, storedOf(entry)));
       for (const rescue of rescues) await outbox.add(rescue);
@@ -73,6 +77,16 @@ export async function sendPunches({ outbox, saved, calls, clock, clockWatch }) {
     }
   }
 
+  /** A pull can confirm what a lost reply did not. Sent after a restore, it would undo a void or a correction. */
+  async function dropCorrected() {
+    const { punches } = state.get().log;
+    const isCorrected = ({ id, restored }) =>
+      !restored && punches.some((punch) => punch.editedBy && punch.id === id);
+    const done = outbox.waiting('punches').filter((entry) => entry.punches.every(isCorrected));
+    if (done.length > 0) await outbox.drop(done.map(({ id }) => id));
+  }
+
+  await dropCorrected();
   await clockWatch.check();
   const entries = outbox.waiting('punches');
   const held = entries.find((entry) => awaitsFix(entry, clock.now()));

@@ -4,6 +4,17 @@ import { PUNCH_WORDS } from './punches';
 export const countOf = (entries) =>
   entries.reduce((count, entry) => count + (entry.punches?.length ?? 1), 0);
 
+/** Such as `['3 pending', '1 set aside']`, for the badge and for the question on signing out. */
+export function countsOfUnsent(entries) {
+  const counts = {
+    pending: countOf(entries.filter(({ problem }) => !problem)),
+    'set aside': countOf(entries.filter(({ problem }) => problem)),
+  };
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([state, count]) => `${count} ${state}`);
+}
+
 /** The `title` of one of useOutbox's entries, with any `time`, `siteId`, and the name it was `namedAs`. */
 export function describeEntry({ title, punches, details, createdAt, siteName }) {
   const labels = punches?.[0] ?? details ?? {};

@@ -4,11 +4,11 @@ import OutboxRow from './OutboxRow';
 
 /** Everything that this phone has yet to send, and why. `outbox` is useOutbox's. */
 export default function OutboxSheet({ outbox, sites, calendar, onClose }) {
-  const { waiting, setAside, syncNow, sendOffered, discard } = outbox;
-  const hasOffer = setAside.some(({ isOffered }) => isOffered);
+  const { waiting, setAside, offered, syncNow, sendOffered, discard } = outbox;
+  const hasOffer = offered.length > 0;
   const sync = useAction(hasOffer ? sendOffered : syncNow);
   const list = {
-    data: [...setAside, ...waiting],
+    data: [...offered, ...setAside, ...waiting],
     keyExtractor: ({ id }) => id,
     renderItem: ({ item }) => (
       <OutboxRow entry={item} sites={sites} calendar={calendar} onDiscard={discard} />

@@ -1,16 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
-import { countOf } from '../../words/outbox';
+import { countsOfUnsent } from '../../words/outbox';
 import { Pill, Touchable } from '../ui';
 
-function lookOf({ waiting, setAside }) {
-  if (waiting.length > 0) {
-    return { text: `${countOf(waiting)} pending`, tone: 'amber', icon: 'cloud-upload' };
-  }
-  if (setAside.length > 0) {
-    return { text: `${countOf(setAside)} set aside`, tone: 'red', icon: 'alert-circle' };
-  }
+function lookOf({ entries, waiting }) {
+  const [text] = countsOfUnsent(entries);
+  if (waiting.length > 0) return { text, tone: 'amber', icon: 'cloud-upload' };
+  if (text) return { text, tone: 'red', icon: 'alert-circle' };
   return { text: 'All sent', tone: 'green', icon: 'cloud-done', onDark: true };
 }
 

@@ -19,25 +19,27 @@ function olderOf({ profile: { rulesVersion = RULES_VERSION } }) {
 }
 
 /**
- * The user's unsent entries (see sync/outbox.js): those `waiting`, those `setAside` with a
- * `problem`, and `waitReason`, the error that holds the waiting ones back, or null. `older` is
- * 'app' or 'server' if that one counts by older rules than the other.
+ * The user's unsent `entries` (see sync/outbox.js): those `waiting`, those `setAside` with a `problem`,
+ * and those `offered` after a restore. `waitReason` is the error that holds the waiting ones back, or
+ * null. `older` is 'app' or 'server' if that one counts by older rules than the other.
  */
 export function useOutbox() {
   const { engine } = useSession();
   const entries = useEngineState((state) => state.entries);
   const waitReason = useEngineState((state) => state.waitReason);
   const older = useEngineState(olderOf);
-  return useMemo(
-    () => ({
-      waiting: entries.filter((entry) => !entry.problem).map(listed),
-      setAside: entries.filter((entry) => entry.problem).map(listed),
+  return useMemo(() => {
+    const all = entries.map(listed);
+    return {
+      entries,
+      waiting: all.filter(({ problem }) => !problem),
+      setAside: all.filter(({ problem, isOffered }) => problem && !isOffered),
+      offered: all.filter(({ isOffered }) => isOffered),
       waitReason,
       older,
       sendOffered: engine.sendOffered,
       syncNow: engine.syncEverything,
       discard: engine.discard,
-    }),
-    [engine, entries, waitReason, older],
-  );
+    };
+  }, [engine, entries, waitReason, older]);
 }

@@ -19,6 +19,6 @@ export const relabelling = {
   async deliver({ id, memberId, punchId, details, siteName }, { calls, saved }) {
     const punch = await calls.sendDetails(punchId, { siteName, ...details, changeId: id });
     expectNamed(punch.id, punchId);
-    await saved.confirmPunches(memberId, [punch]);
+    await saved.confirmPunches(memberId, [punch], [details]);
   },
 };

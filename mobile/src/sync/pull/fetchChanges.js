@@ -1,12 +1,9 @@
-import { catalogAfter, CHECKSUM_MODULUS } from '@team-attendance/rules';
+import { catalogAfter, checksumOf } from '@team-attendance/rules';
 
 import { newestOf } from '../savedCopy.js';
 import { noVerdict } from '../verdicts.js';
 
 const membershipOf = (member) => `${member?.id}/${member?.active}`;
-
-const checksumOf = (items) =>
-  items.reduce((sum, { version }) => sum + (version % CHECKSUM_MODULUS) + 1, 0);
 
 /** Those of a member's dated `items` that the reply speaks for. */
 export const inWindow = (items, { fromDate }) => items.filter(({ date }) => date >= fromDate);
