@@ -54,6 +54,7 @@ test.describe('with the app saved for use offline', () => {
     setTime,
   }) => {
     const { mia, sites } = await setUpCrew({ server, setTime }, { siteNames: ['Depot', 'School'] });
+    await setTime(at('07:00'));
     await signIn(page, mia);
     await waitForOfflineCopy(page);
     await page.context().setOffline(true);
@@ -236,8 +237,9 @@ test('a clock-in that another phone made first is explained', async ({ page, ser
 
   await expect(shown(page, 'In at 07:45')).toBeVisible();
   await button(page, /Clock-in at 08:00\. Not counted/).click();
-  await expect(button(page, 'Back')).toBeVisible();
-  await expect(shown(page, 'Rejected punch').first()).toBeVisible();
+  const mend = page.getByRole('dialog', { name: 'Clock-in' });
+  await expect(mend).toContainText('Clock-in at 07:45');
+  await expect(button(mend, 'Void this punch')).toBeVisible();
 });
 
 test('signing out counts what the badge counts', async ({ page, server, setTime }) => {
@@ -274,7 +276,6 @@ test('an app behind its server says so, shows what is new plainly, and goes on p
   await punch(page, 'Clock in', 'Working');
   await expect.poll(() => typesOf(mia)).toEqual(['clock_in']);
   await scan(page, 'Home with an old app');
-  await page.screenshot({ path: '/tmp/team/shots/sync-update.png' });
   await openScreen(page, 'Today');
   await expect(page.getByText('Needs a look').first()).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
@@ -309,11 +310,9 @@ test('someone whom a restore erased is offered their shift once they are back', 
   await enterCredentials(page, noor, 'Sign in');
   await expect(shown(page, 'This phone has 2 entries that the server lost')).toBeVisible();
   await scan(page, 'Home with an offer');
-  await page.screenshot({ path: '/tmp/team/shots/sync-offer.png' });
   expect(await punchesOf(noor)).toEqual([]);
   await button(page, 'Review').click();
   await scan(page, 'The offer');
-  await page.screenshot({ path: '/tmp/team/shots/sync-offer-sheet.png' });
   await button(page, 'Send as mine').click();
   await expect(page.getByRole('dialog')).toContainText('Everything has been sent');
   expect(await daysOf(noor)).toMatchObject([{ workedMin: 480, flags: ['restored'] }]);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { HOUR, MINUTE, toInstant } from '#rules';
+import { HOUR, MINUTE, stepsAheadOfClock, toInstant } from '#rules';
 
 import { drawPhoto } from '../../server/test/support/photos.js';
 import { ok, startServer } from '../../server/test/support/server.js';
@@ -40,9 +40,10 @@ test('a clock set back dates the tap just after the punch before it, and warns',
   const { tap, phone } = await signedInPhone(server);
   const [clockIn] = (await tap('clock_in')).punches;
   phone.clockError = -HOUR;
-  const { punches, aheadOfClock } = await tap('clock_out');
+  const { punches } = await tap('clock_out');
   assert.equal(Date.parse(punches[0].deviceTime), Date.parse(clockIn.deviceTime) + 1);
-  assert.deepEqual([punches[0].tappedAt, aheadOfClock], [toInstant(phone.now()), true]);
+  assert.equal(punches[0].tappedAt, toInstant(phone.now()));
+  assert.equal(stepsAheadOfClock(phone.ownLog.replay, phone.now()).length, 2);
 });
 
 test('only the sending waits for a fix, and for 10 seconds at most', async () => {

@@ -18,7 +18,7 @@ export function createTaps({ state, clock, clockWatch, newId, queue, remember, a
    * `request` is an `action` with any labels, `at` and `source`; see `planOwnTap`. A tap that
    * reaches the app late also has `madeAt`, the clock's reading when it was made. `locate`
    * is called only where a fix is wanted; see `createFixWait`.
-   * Resolves with `{punches, aheadOfClock}`, or null for the second half of a double tap.
+   * Resolves with `{punches}`, or null for the second half of a double tap.
    */
   async function tap(request, locate) {
     const now = request.madeAt ?? clock.now();
