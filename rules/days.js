@@ -9,7 +9,11 @@ import { totalsOf } from './totals.js';
 /** Raised whenever the same punches would give other minutes or flags. The first release was 1. */
 export const RULES_VERSION = 2;
 
-const flagsOf = (causes) => FLAGS.filter((flag) => causes.some((cause) => cause.flag === flag));
+/** In the order of `FLAGS`, and then any from a newer server. */
+function flagsOf(causes) {
+  const raised = new Set(causes.map(({ flag }) => flag));
+  return [...new Set([...FLAGS.filter((flag) => raised.has(flag)), ...raised])];
+}
 
 /** The day of one date's part of a replay (see `splitByDate`), as it stands at `now`. */
 export function dayOf({ date, punches, shifts }, hours, now) {

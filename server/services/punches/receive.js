@@ -70,7 +70,7 @@ async function storeRun(writer, items, sentAt) {
     fresh.length > 0 && (await addToLog(writer, fresh, sentAt));
   if (written.length === 0) await saveMemberRow(writer);
   for (const punch of written) known.set(punch.id, punch);
-  return { writer, org, member: memberRow, memberRow, known, accepted };
+  return { writer, org, memberRow, known, accepted };
 }
 
 function refusalOf(problem, othersPunch) {
