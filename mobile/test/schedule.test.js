@@ -35,7 +35,7 @@ test('an admin shifts the selected items', async () => {
 });
 
 test('a refused item keeps what was typed, and is sent again under the same id', async () => {
-  const refuse = () => Promise.reject(refusal(403, 'forbidden'));
+  const refuse = () => Promise.reject(refusal(403, 'forbidden', 'Not allowed'));
   const server = await openSchedule({ role: 'admin', routes: { 'POST /schedule-items': refuse } });
   await press('Add item');
   await type('Work type', 'Tiling');

@@ -34,6 +34,15 @@ test("of namesakes, the one in the team's time zone comes first", async () => {
   assert.deepEqual([country, timeZone], ['Canada', 'America/Toronto']);
 });
 
+test('a town comes with its time zone', async () => {
+  const zoneOf = async (town) => (await firstFor(town)).timeZone;
+  assert.deepEqual(await Promise.all(['Delhi', 'Houston', 'Munich'].map(zoneOf)), [
+    'Asia/Kolkata',
+    'America/Chicago',
+    'Europe/Berlin',
+  ]);
+});
+
 test('an unknown place finds nothing, and an empty address is refused', async () => {
   assert.deepEqual(await ok(search('Zzzqq 12 (*')), { places: [] });
   await refused(search('  '), 400, 'invalid_input');
