@@ -33,6 +33,7 @@ export async function listDaysAsJson(context, caller, query) {
 export async function listPunches(context, caller, query) {
   const { membership, range } = await readScope(context, caller, query);
   const hours = await readHours(context.db, membership);
+  await giveWay();
   const punches = await readPunches(context.db, membership.id, range);
   await giveWay();
   return replayLog(punches, hours).punches;
