@@ -1,4 +1,6 @@
-import { CHANGED_AFTER_EXPORT, fields, figuresOf, mayVouchFor, sameFigures } from '#rules';
+import { isDeepStrictEqual } from 'node:util';
+
+import { CHANGED_AFTER_EXPORT, fields, figuresOf, mayVouchFor } from '#rules';
 
 import { giveWay } from '../../db/giveWay.js';
 import { notAllowed } from '../../input/refusals.js';
@@ -9,7 +11,7 @@ import { visibleMemberId } from '../common/whoseData.js';
 /** Whether a day's change after export is the one in an acceptance, as far as that names it. */
 function isDifferenceSeen(day, { sinceExport = day.sinceExport, sites = day.sites }) {
   const present = figuresOf({ ...day.sinceExport, sites: day.sites });
-  return sameFigures(present, figuresOf({ ...sinceExport, sites }));
+  return isDeepStrictEqual(present, figuresOf({ ...sinceExport, sites }));
 }
 
 async function readAcceptance({ db }, caller, body) {
