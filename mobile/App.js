@@ -6,14 +6,15 @@ import { SessionProvider } from './src/store/session/SessionContext';
 
 export default function App() {
   return (
-    <SafeAreaProvider>
-      <CrashGuard>
-        <SessionProvider>
+    <CrashGuard>
+      {/* Outside, so that storage is read while the safe area is still being measured. */}
+      <SessionProvider>
+        <SafeAreaProvider>
           <FeedbackLayer>
             <Root />
           </FeedbackLayer>
-        </SessionProvider>
-      </CrashGuard>
-    </SafeAreaProvider>
+        </SafeAreaProvider>
+      </SessionProvider>
+    </CrashGuard>
   );
 }

@@ -3,33 +3,36 @@ import path from 'node:path';
 
 const SCRIPTS = '_expo/static/js/web';
 
-const tagOf = (address) => `<script src="${address}" defer></script>`;
+const scriptTag = (address) => `<script src="${address}" defer></script>`;
 
 function replaceOnce(page, from, to) {
   if (!page.includes(from)) throw new Error(`Expo's index.html has no ${from}`);
   return page.replace(from, to);
 }
 
+/** For mobile/src/platform/laterCode.web.js. */
+const listForLater = (page, name, addresses) =>
+  replaceOnce(page, '</head>', `<meta name="${name}" content="${addresses.join(' ')}"></head>`);
+
 /**
- * Makes two pages of the one that Expo exported into `folder`. index.html names every script that
+ * Makes two pages of the one that Expo exported into `folder`. index.html loads every script that
  * Home needs, so that none waits for another to ask for it. link.html, for the first visit that an
- * invite brings, has only those of the sign-in screen: see mobile/src/platform/sharedCode.web.js.
+ * invite brings, loads only those of the sign-in screen.
  */
 export function writePages(folder) {
-  const names = fs.readdirSync(path.join(folder, SCRIPTS));
-  const addressOf = (chunk) => `/${SCRIPTS}/${names.find((name) => name.startsWith(`${chunk}-`))}`;
-  const [shared, signedIn] = [addressOf('__common'), addressOf('SignedIn')];
-  const page = fs.readFileSync(path.join(folder, 'index.html'), 'utf8');
+  const scripts = fs.readdirSync(path.join(folder, SCRIPTS)).map((name) => `/${SCRIPTS}/${name}`);
+  const chunk = (name) => scripts.find((address) => address.includes(`/${name}-`));
+  const [shared, signedIn] = [chunk('__common'), chunk('SignedIn')];
+  const exported = fs.readFileSync(path.join(folder, 'index.html'), 'utf8');
+  const screens = scripts.filter((address) => address !== signedIn && !exported.includes(address));
+  const page = listForLater(exported, 'screen-code', screens);
 
   fs.writeFileSync(
     path.join(folder, 'index.html'),
-    replaceOnce(page, tagOf(shared), tagOf(shared) + tagOf(signedIn)),
+    replaceOnce(page, scriptTag(shared), scriptTag(shared) + scriptTag(signedIn)),
   );
   fs.writeFileSync(
     path.join(folder, 'link.html'),
-    replaceOnce(page, tagOf(shared), '').replace(
-      '</head>',
-      `<meta name="shared-code" content="${shared}"></head>`,
-    ),
+    listForLater(replaceOnce(page, scriptTag(shared), ''), 'shared-code', [shared, signedIn]),
   );
 }

@@ -28,6 +28,10 @@ export async function signIn(page, person) {
   await page.goto('/');
   await enterCredentials(page, person, 'Sign in');
   await expectHome(page);
+  // Until every screen has been fetched, a test that goes offline could not open them all.
+  await page.waitForFunction(
+    () => navigator.serviceWorker?.controller || !document.querySelector('[name="screen-code"]'),
+  );
 }
 
 /** Opens a tab or a drawer row by its title, from any screen. */

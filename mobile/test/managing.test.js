@@ -18,7 +18,7 @@ test.each([
   await type(label, ' Number  one ');
   server.offline = true;
   await press('Save');
-  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No answer came, so this may have been saved/)).toBeOnTheScreen();
   server.offline = false;
   await press('Close');
   await press('Keep editing');

@@ -8,8 +8,7 @@ import { text } from 'node:stream/consumers';
 
 import axios, { AxiosError } from 'axios';
 
-// Import this before the app, whose client copies axios's defaults. It puts real servers behind
-// made-up https addresses; any other address gets no answer.
+// Puts real servers behind made-up https addresses. Any other address gets no answer.
 
 const BIN = path.join(__dirname, '../../bin/team-attendance.js');
 const servers = new Map();

@@ -1,6 +1,3 @@
-// First, so that the app's client is made with its network.
-import { startOtherSite, startServer } from './realServers';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { addDays, utcDateOf } from '@team-attendance/rules';
@@ -12,6 +9,7 @@ import { Platform } from 'react-native';
 import App from '../App';
 import { device, syncDevice } from '../src/store/session/device';
 import { appLinkOf } from '../src/words/links';
+import { startOtherSite, startServer } from './realServers';
 import { press, type } from './renderApp';
 
 // The build's own default is https://crew.example.

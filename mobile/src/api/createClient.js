@@ -32,15 +32,16 @@ export function createClient({
   isBlockedAsPlainHttp = () => false,
   ...axiosOptions
 }) {
-  const http = axios.create({ timeout: TIMEOUT_MS, ...axiosOptions });
   const tokenWrites = new Mutex();
   const refreshes = new Map();
   const failureListeners = new Set();
   let onExpired = () => {};
 
   const send = ({ address }, config, tokens) =>
-    http
+    axios
       .request({
+        timeout: TIMEOUT_MS,
+        ...axiosOptions,
         ...config,
         ...(address && { baseURL: address }),
         headers: { ...config.headers, ...(tokens && { Authorization: `Bearer ${tokens.token}` }) },

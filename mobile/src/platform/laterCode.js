@@ -1,2 +1,5 @@
 // A phone's bundle is one file.
+
 export const loadSharedCode = async () => {};
+
+export const keepScreensAtHand = () => {};
