@@ -151,8 +151,10 @@ export async function storeRecords(trx, range, entries) {
   const dates = datesIn({ from, to });
   for (const member of members) {
     const [records, figures] = [recordsByMember.get(member.id), figuresById.get(member.id)];
-    for (const date of dates) {
-      const first = !settles && (records[date] ?? impliedRecord(others, member, date));
+    const newDates = settles ? dates : dates.filter((date) => !records[date]);
+    if (newDates.length === 0) recordsByMember.delete(member.id);
+    for (const date of newDates) {
+      const first = !settles && impliedRecord(others, member, date);
       records[date] = first || [exportedAt, figures[date] ?? NO_FIGURES];
     }
   }

@@ -6,6 +6,8 @@ import { flaggedDays, runningDay } from './days.js';
 import { toPunch } from './punches.js';
 
 const DAYS_PER_CHUNK = 1000;
+// A whole day takes several times as long to parse as its sites.
+const WHOLE_DAYS_PER_CHUNK = 400;
 const MAX_MEMBERS_PER_CHUNK = 500;
 
 const distinct = (rows, name) => [...new Set(rows.map((row) => row[name]))];
@@ -74,11 +76,12 @@ async function readChunk(db, terms) {
 /**
  * Yields `{member, days}` for each of `members`, who are of `org`, in their order. Days are in date
  * order, as they stand at `now`. `sitesOnly` leaves a finished day only its `date` and `sites`, and
- * `withNotes` adds each `note`. It reads a thousand days at a time and lets other requests in between.
+ * `withNotes` adds each `note`. It reads a chunk at a time and lets other requests in between.
  */
 export async function* readTeamDays(db, { members, ...terms }) {
   const dates = daysBetween(terms.from, terms.to) + 1;
-  const size = Math.min(MAX_MEMBERS_PER_CHUNK, Math.ceil(DAYS_PER_CHUNK / dates));
+  const daysPerChunk = terms.sitesOnly ? DAYS_PER_CHUNK : WHOLE_DAYS_PER_CHUNK;
+  const size = Math.min(MAX_MEMBERS_PER_CHUNK, Math.ceil(daysPerChunk / dates));
   for (let start = 0; start < members.length; start += size) {
     if (start > 0) await giveWay();
     const chunk = members.slice(start, start + size);
@@ -87,7 +90,7 @@ export async function* readTeamDays(db, { members, ...terms }) {
   }
 }
 
-/** Yields the rows of `flaggedDays` from `from` to `to` in date order, likewise a thousand at a time. */
+/** Yields the rows of `flaggedDays` from `from` to `to` in date order, likewise in chunks. */
 export async function* readFlaggedRows(db, { orgId, now, from, to }) {
   for (let last = { date: from, memberId: '' }; last; await giveWay()) {
     const { date, memberId } = last;
