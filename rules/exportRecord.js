@@ -1,33 +1,28 @@
 import { toInstant } from './dates.js';
 import { formatDifference } from './durations.js';
 
-// What went to payroll for a day are its `figures`: `[workedMin, earlyMin, overtimeMin, ...sites]`,
-// where a site is `[siteId, onSiteMin, travelMin]`. They are kept for every member and date, so
-// they are short.
+// What went to payroll for a day are its `figures`: "workedMin,earlyMin,overtimeMin", then
+// " siteId,onSiteMin,travelMin" for each site. They are kept for every member and date, and one text
+// is stored and compared several times as fast as lists of numbers.
 
 export const CHANGED_AFTER_EXPORT = 'changed_after_export';
 
 /** The cause of a change to a day that was open, or took a punch, as its file was being made. */
 export const OPEN_AT_EXPORT = { op: 'open_at_export' };
 
-export const NO_FIGURES = [0, 0, 0];
+export const NO_FIGURES = '0,0,0';
 
-const bySiteId = ([a], [b]) => ((a ?? '') < (b ?? '') ? -1 : 1);
+export function figuresOf({ workedMin, earlyMin, overtimeMin, sites }) {
+  const atSites = sites.map((site) => ` ${site.siteId ?? ''},${site.onSiteMin},${site.travelMin}`);
+  return `${workedMin},${earlyMin},${overtimeMin}${atSites.sort().join('')}`;
+}
 
-export const figuresOf = ({ workedMin, earlyMin, overtimeMin, sites }) => [
-  workedMin,
-  earlyMin,
-  overtimeMin,
-  ...sites.map((site) => [site.siteId, site.onSiteMin, site.travelMin]).sort(bySiteId),
-];
+export const sameFigures = (a, b) => a === b;
 
-export const sameFigures = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
-export const minutesInFigures = ([workedMin, earlyMin, overtimeMin]) => ({
-  workedMin,
-  earlyMin,
-  overtimeMin,
-});
+export function minutesInFigures(figures) {
+  const [workedMin, earlyMin, overtimeMin] = figures.split(' ')[0].split(',').map(Number);
+  return { workedMin, earlyMin, overtimeMin };
+}
 
 /** A running day differs from its exported figures only `from` one instant, and perhaps `until` another. */
 export const markApplies = ({ from = 0, until = Infinity }, now) => from <= now && now < until;

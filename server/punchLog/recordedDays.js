@@ -9,7 +9,6 @@ import {
   OPEN_AT_EXPORT,
   partOn,
   replayLog,
-  sameFigures,
   splitByDate,
 } from '#rules';
 
@@ -64,7 +63,7 @@ async function replayDays({ trx, memberId, hours }, range) {
  * or null for never. An open shift's minutes grow until it is overdue, and then fall back.
  */
 function differsFrom({ overdueAt, figuresAt }, figures, now) {
-  const differsAt = (time) => !sameFigures(figuresAt(time), figures);
+  const differsAt = (time) => figuresAt(time) !== figures;
   if (differsAt(now)) return 0;
   if (!(overdueAt > now)) return null;
   if (!differsAt(overdueAt - 1)) return differsAt(overdueAt) ? overdueAt : null;
@@ -83,14 +82,13 @@ function factsOf(day, { record: [exportedAt, figures], cause, earlier, now }) {
   const from = differsFrom(day, figures, now);
   if (from === null) return null;
   const changedTo = day.figuresAt(Infinity);
-  const isAsEarlier =
-    earlier?.exportedAt === exportedAt && sameFigures(earlier.changedTo, changedTo);
+  const isAsEarlier = earlier?.exportedAt === exportedAt && earlier.changedTo === changedTo;
   const latest = isAsEarlier ? earlier.cause : cause;
   // A day that is equal now will differ only because the clock runs.
   const { op, byMemberId = null, reason = null } = from > 0 ? OPEN_AT_EXPORT : latest;
   const exported = minutesInFigures(figures);
   // A row is counted for review with no end, so only another flag may take over from this one.
-  const fallsBack = sameFigures(changedTo, figures) && day.at(Infinity).flags.length > 0;
+  const fallsBack = changedTo === figures && day.at(Infinity).flags.length > 0;
   const span = fallsBack ? { from, until: day.overdueAt } : { from };
   return { exportedAt, exported, changedTo, cause: { op, byMemberId, reason }, ...span };
 }

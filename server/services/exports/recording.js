@@ -1,4 +1,4 @@
-import { datesIn, figuresOf, NO_FIGURES, OPEN_AT_EXPORT, sameFigures } from '#rules';
+import { datesIn, figuresOf, isOnTheClock, NO_FIGURES, OPEN_AT_EXPORT } from '#rules';
 
 import { giveWay } from '../../db/giveWay.js';
 import { compareWithRecorded, openWriter, storeRecords } from '../../punchLog/index.js';
@@ -13,9 +13,9 @@ import { jsonLinesIn } from '../../reports/jsonLines.js';
 // punches never wait long; that step can be run again after a crash.
 //
 // A noted `entry` is `{id, version, figures, open}`: a member, their version before their days were
-// read, their figures by date, and the dates with no clock-out.
+// read, their figures by date, and the dates whose shift is still running.
 
-const DAYS_PER_COMMIT = 2000;
+const DAYS_PER_COMMIT = 4000;
 const COMPARED_PER_COMMIT = 40;
 
 const rangeOf = ({ periodStart, periodEnd }) => ({ from: periodStart, to: periodEnd });
@@ -34,7 +34,7 @@ function entryOf(id, version, days) {
   const entry = { id, version, figures: {}, open: [] };
   for (const day of days) {
     entry.figures[day.date] = figuresOf(day);
-    if (day.segments.some(({ end }) => end === null)) entry.open.push(day.date);
+    if (isOnTheClock(day)) entry.open.push(day.date);
   }
   return entry;
 }
@@ -87,7 +87,7 @@ async function datesToCompare({ db, clock }, { range, org, membersById }, entrie
   for await (const { member, days } of readTeamDays(db, terms)) {
     const then = changed.find(({ id }) => id === member.id).figures;
     const { figures, open } = entryOf(member.id, null, days);
-    const differs = (date) => !sameFigures(figures[date] ?? NO_FIGURES, then[date] ?? NO_FIGURES);
+    const differs = (date) => (figures[date] ?? NO_FIGURES) !== (then[date] ?? NO_FIGURES);
     const suspects = [...open, ...Object.keys({ ...then, ...figures }).filter(differs)];
     for (const date of suspects) dates.get(member.id).add(date);
   }
