@@ -17,8 +17,6 @@ export function figuresOf({ workedMin, earlyMin, overtimeMin, sites }) {
   return `${workedMin},${earlyMin},${overtimeMin}${atSites.sort().join('')}`;
 }
 
-export const sameFigures = (a, b) => a === b;
-
 export function minutesInFigures(figures) {
   const [workedMin, earlyMin, overtimeMin] = figures.split(' ')[0].split(',').map(Number);
   return { workedMin, earlyMin, overtimeMin };

@@ -54,7 +54,11 @@ test('the page is printed to a PDF, which is shared under the report’s name', 
   await exportAs('PDF', { file: '<h1>현장</h1>' });
   const name = 'attendance_2026-03-01_2026-03-31.pdf';
   expect(await sharedFile()).toEqual({ name, mimeType: 'application/pdf', bytes: [1, 2] });
-  expect(printToFileAsync.mock.calls[0][0]).toMatchObject({ html: '<h1>현장</h1>', width: 842 });
+  expect(printToFileAsync.mock.calls[0][0]).toMatchObject({
+    html: '<h1>현장</h1>',
+    width: 842,
+    textZoom: 100,
+  });
 });
 
 test('a job that fails says so and shares nothing', async () => {
