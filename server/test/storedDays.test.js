@@ -129,12 +129,15 @@ async function checkAgainstReplay(crew, phone) {
     days.map((day) => ({ ...day, sinceExport: null, memberId, note: null, photos: [] })),
   );
 
+  const isOpen = (date) =>
+    replay.shifts.some((shift) => shift.date === date && shift.state !== 'done');
   const flagged = days.filter(({ flags }) => flags.length > 0).reverse();
   assert.deepEqual(await crew.review(), {
-    days: flagged.map(({ date, flags, causes }) => ({
+    days: flagged.map(({ date, workedMin, flags, causes }) => ({
       memberId,
       displayName: 'Mia',
       date,
+      workedMin: isOpen(date) ? null : workedMin,
       flags,
       causes,
     })),
@@ -167,5 +170,5 @@ test('stored verdicts, days, status and review always equal a replay of the whol
         log = await checkAgainstReplay(crew, phone);
       }
     }),
-    { seed: 1, numRuns: RUNS, endOnFailure: true },
+    { seed: 1, numRuns: RUNS, endOnFailure: true, includeErrorInReport: true },
   ));
