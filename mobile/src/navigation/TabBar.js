@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, Touchable } from '../components/ui';
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
@@ -6,7 +7,8 @@ import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
 const HOME_SIZE = 60;
 const HOME_RISE = 22;
 
-export default function TabBar({ tabs, state, navigation, insets }) {
+export default function TabBar({ tabs, state, navigation }) {
+  const insets = useSafeAreaInsets();
   const current = state.routes[state.index].name;
 
   function open(name) {

@@ -1,23 +1,20 @@
 // Modules run on first use, but this one must read a tapped notification's address before it is rewritten.
 import '../platform/notifications';
 
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '../constants/theme';
 import DrawerMenu from './DrawerMenu';
 import Errands from './Errands';
+import { Stack, Tabs } from './navigators';
 import ScreenFrame from './ScreenFrame';
 import { isTab, screensFor } from './screens';
 import TabBar from './TabBar';
 
-const Stack = createStackNavigator();
 const Drawer = createDrawerNavigator();
-const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
@@ -72,7 +69,7 @@ export default function TeamNavigator({ member, org }) {
   return (
     <NavigationContainer theme={THEME} linking={Platform.OS === 'web' ? LINKING : undefined}>
       <StatusBar style="dark" />
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Main">{renderDrawer}</Stack.Screen>
         {routesOf(Stack, pages)}
       </Stack.Navigator>
@@ -82,7 +79,5 @@ export default function TeamNavigator({ member, org }) {
 }
 
 const styles = StyleSheet.create({
-  // Without a height, a browser scrolls the whole page, header and all.
-  card: { flex: 1 },
   drawer: { width: 280, backgroundColor: colors.page },
 });

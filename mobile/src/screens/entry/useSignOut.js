@@ -1,20 +1,13 @@
 import { clearFeedback, confirm } from '../../components/ui';
 import { useSession } from '../../store/session/SessionContext';
-import { countOf } from '../../words/outbox';
+import { countsOfUnsent } from '../../words/outbox';
 
 const NEEDS_SIGNAL = 'You will need a connection to sign in again.';
 
 function questionAbout({ email }, entries) {
   if (entries.length === 0) return { text: NEEDS_SIGNAL, confirmTitle: 'Sign out' };
-  // Counted and named as Home's badge does.
-  const unsent = Object.entries({
-    pending: countOf(entries.filter(({ problem }) => !problem)),
-    'set aside': countOf(entries.filter(({ problem }) => problem)),
-  })
-    .filter(([, count]) => count > 0)
-    .map(([state, count]) => `${count} ${state}`);
   return {
-    text: `Not yet sent: ${unsent.join(', ')}. Nothing is lost, but your team will only get it when ${email} signs in here again. ${NEEDS_SIGNAL}`,
+    text: `Not yet sent: ${countsOfUnsent(entries).join(', ')}. Nothing is lost, but your team will only get it when ${email} signs in here again. ${NEEDS_SIGNAL}`,
     confirmTitle: 'Sign out anyway',
     cancelTitle: 'Stay signed in',
     danger: true,
