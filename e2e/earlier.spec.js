@@ -2,8 +2,8 @@
 import { scan } from './support/axe.js';
 import { expectFigures, sheet } from './support/days.js';
 import { saveSheet, sayEarlier, setUpOffline } from './support/earlier.js';
-import { button, expect, field, openScreen, shown, test } from './support/fixtures.js';
-import { at, DATE, expectStatus, pickSite } from './support/punching.js';
+import { button, expect, field, openScreen, shown, signIn, test } from './support/fixtures.js';
+import { at, DATE, expectStatus, pickSite, setUpCrew } from './support/punching.js';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -191,4 +191,18 @@ test('a clock-in made 12 hours fast is explained and mended', async ({ page, ser
   expect(await approve()).toMatchObject([{ date: DATE, workedMin: 510, flags: [] }]);
   await expectFigures(page, 'Today: 8h 30m');
   await expect(button(page, 'Mend the times')).toBeHidden();
+});
+
+test('a tap held behind a wrong clock is offered its own time', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { mia } = await setUpCrew({ server, setTime });
+  await setTime(at('17:30'));
+  await mia.punch(['clock_in', at('08:00')], ['clock_out', at('20:00'), { tappedAt: at('17:00') }]);
+  await signIn(page, mia);
+  await button(page, 'Mend the times').click();
+  await expect(field(page, 'Time')).toHaveValue('17:00');
+  await expectFigures(page, 'Worked: from 12h 00m to 9h 00m');
 });

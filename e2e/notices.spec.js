@@ -67,6 +67,23 @@ for (const [width, height] of [
   });
 }
 
+test('a toast covers no field, however far the form is scrolled', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { mia } = await setUpCrew({ server, setTime });
+  await signIn(page, mia);
+  await openScreen(page, 'Account');
+  const name = page.getByRole('textbox').first();
+  await name.fill('Mia Berg');
+  await button(page, 'Save name').click();
+  const toast = await page.getByRole('status').filter({ hasText: /saved/i }).boundingBox();
+  await name.evaluate((input) => input.scrollIntoView({ block: 'start' }));
+  expect((await name.boundingBox()).y).toBeGreaterThanOrEqual(toast.y + toast.height);
+});
+
 test('the reminder is offered after the first mend, and comes an hour past the end', async ({
   page,
   server,

@@ -88,9 +88,13 @@ export function changesForEarlier({ shifts }, tap, labelsAfter) {
     throw new Refusal('before_last_punch', 'That is before other punches of this shift.');
   }
   const deviceTime = toInstant(time);
-  const labels = SEGMENT_OPENERS.includes(action) && !late && labelsAfter(before);
-  const change = late
-    ? { op: 'edit', punchId: late.id, deviceTime }
-    : { op: 'add', type: action, deviceTime, ...labels };
-  return [change];
+  if (!late) {
+    const labels = SEGMENT_OPENERS.includes(action) && labelsAfter(before);
+    return [{ op: 'add', type: action, deviceTime, ...labels }];
+  }
+  // A clock-in with travel is two punches, and its trip began with the shift.
+  const moved = later.filter(
+    ({ punch, time }) => punch === late || (opensShift && time === shift.start),
+  );
+  return moved.map(({ punch }) => ({ op: 'edit', punchId: punch.id, deviceTime }));
 }

@@ -80,3 +80,15 @@ test('an earlier tap counts at once, moves a late one, is added, or is refused',
   assert.throws(() => changes('break_end', '11:00'), /not on a break/);
   assert.throws(() => changes('clock_out', '13:00'), /before other punches/);
 });
+
+test('an earlier start moves the trip of a clock-in with travel too', () => {
+  const replay = replayOf([
+    [at('08:00'), 'clock_in'],
+    [at('08:00'), 'travel_start'],
+    [at('08:30'), 'arrive'],
+  ]);
+  assert.deepEqual(
+    changesForEarlier(replay, { action: 'clock_in', at: at('07:00') }),
+    ['p0', 'p1'].map((punchId) => ({ op: 'edit', punchId, deviceTime: toInstant(at('07:00')) })),
+  );
+});
