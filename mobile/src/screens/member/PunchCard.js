@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import LongShiftQuestion from '../../components/home/LongShiftQuestion';
 import PunchButtons from '../../components/home/PunchButtons';
@@ -60,7 +60,7 @@ export default function PunchCard({ actions, shielded }) {
   const isSiteBelow = isShort && Boolean(question);
 
   return (
-    <Card style={[styles.card, (shielded || settling) && styles.shielded]}>
+    <Card style={styles.card}>
       {question && (
         <LongShiftQuestion
           question={question}
@@ -87,11 +87,11 @@ export default function PunchCard({ actions, shielded }) {
       {isSiteBelow && site}
       {isCramped && figures}
       {isTight && optionalLabels}
+      {(shielded || settling) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg },
-  shielded: { pointerEvents: 'none' },
 });
