@@ -1,5 +1,5 @@
 import { toInstant } from './dates.js';
-import { CLOCK_TOLERANCE, MINUTE, SHIFT_LAPSES_AFTER } from './limits.js';
+import { MINUTE, SHIFT_LAPSES_AFTER } from './limits.js';
 import { Refusal } from './refusal.js';
 import { effectOf, isLong, SEGMENT_OPENERS, SHIFT_OPENERS, STATE_AFTER } from './statusFlow.js';
 
@@ -98,5 +98,5 @@ export function planTap(standing, tap, { now, newId }) {
     ...(time !== now && { tappedAt: toInstant(now) }),
     ...(SEGMENT_OPENERS.includes(type) && labels),
   }));
-  return { punches, aheadOfClock: time - now > CLOCK_TOLERANCE };
+  return { punches };
 }
