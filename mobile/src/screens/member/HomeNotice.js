@@ -61,14 +61,13 @@ const LOCATION_MISSED = {
 
 /** Speaks up only when something is held back: an ordinary send is over in a moment. */
 function outboxNotice(outbox, openSheet) {
-  const { waiting, waitReason } = outbox;
-  const refused = outbox.setAside.filter(({ isOffered }) => !isOffered);
+  const { waiting, setAside, waitReason } = outbox;
   const onPress = () => openSheet({ name: 'outbox' });
-  if (refused.length > 0) {
+  if (setAside.length > 0) {
     return {
       key: 'set aside',
       tone: 'red',
-      title: `${formatCount(countOf(refused), 'entry', 'entries')} could not be sent`,
+      title: `${formatCount(countOf(setAside), 'entry', 'entries')} could not be sent`,
       action: { title: 'See why', onPress },
     };
   }
