@@ -57,6 +57,10 @@ async function holdCorrectedLabels(db) {
 async function extendPunches(db) {
   await addColumn(db, 'punches', 'relabelledLateAt', 'bigint');
   await addColumn(db, 'punches', 'heldLabels', 'text');
+  // With the site in it, a merge finds its punches without reading every row,
+  // and a punch writes no further index.
+  await db.schema.dropIndex('punches_memberId_date').execute();
+  await createIndex(db, 'punches', ['memberId', 'date', 'siteId']).execute();
   await holdCorrectedLabels(db);
   await db
     .updateTable('punches')
