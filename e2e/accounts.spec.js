@@ -214,3 +214,22 @@ test('an account with no team can be deleted', async ({ page, server }) => {
   await expect(shown(page, 'Your account is deleted')).toBeVisible();
   await expect(person.get('/me')).rejects.toThrow('401');
 });
+
+test('a deactivated member opens a day of her last pay on a new phone', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, mia } = await addMia(server);
+  await team.owner.post(`/members/${mia.memberId}`, { active: false });
+  // By May a phone no longer holds March, so this comes from the server.
+  await setTime('2027-05-10T09:00:00Z');
+  await signIn(page, mia);
+  await openScreen(page, 'History');
+  await button(page, 'Previous period').click();
+  await button(page, 'Previous period').click();
+  await button(page, /Mar(ch)? 9/).click();
+  await expect(page.getByRole('group', { name: 'Worked: 7h 00m' })).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await scan(page, 'A deactivated member’s day');
+});
