@@ -35,7 +35,7 @@ export async function adapter(config) {
     const { reply, ids } = findRoute(current.routes, method, config.url);
     const data = typeof reply === 'function' ? await reply({ ...request, ids }) : reply;
     const sent = config.responseType ? data : JSON.stringify(data);
-    return { status: 200, data: sent, headers: {}, config };
+    return { status: 200, data: sent, headers: current.headers ?? {}, config };
   } catch (response) {
     if (response instanceof Error) throw response;
     throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, null, response);

@@ -21,7 +21,7 @@ function offer(...contents) {
 
 async function openToday() {
   const routes = {
-    'GET /days/:date/history': { changes: [] },
+    'GET /days/:date/history': { entries: [] },
     'POST /photos': ({ params }) => params,
     'POST /days/:date/note': ({ ids }) => ({ date: ids[0] }),
   };
@@ -95,7 +95,12 @@ test('a note is sent for its day', async () => {
   await press('Save note');
   await waitFor(() =>
     expect(server.posted(`/days/${utcDateOf(Date.now())}/note`)).toEqual([
-      { memberId: 'mia', note: 'Rain until ten', changeId: expect.any(String) },
+      {
+        memberId: 'mia',
+        note: 'Rain until ten',
+        changeId: expect.any(String),
+        writtenAt: expect.stringContaining(utcDateOf(Date.now())),
+      },
     ]),
   );
 });
