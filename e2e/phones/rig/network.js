@@ -21,6 +21,8 @@ export function networkModules({ runtime, platform, hardware, serverUrl, complai
     const body = data?.base64 ? Buffer.from(data.base64, 'base64') : data?.string;
     const reply = await fetch(url.replace(SERVER_ADDRESS, serverUrl), { method, headers, body });
     const bytes = Buffer.from(await reply.arrayBuffer());
+    // A 401 is how the app learns to renew its token.
+    if (!reply.ok && reply.status !== 401) complain(`${reply.status} from ${url}: ${bytes}`);
     const replyHeaders = Object.fromEntries(reply.headers);
     const received = dataOf(bytes, responseType, replyHeaders['content-type']);
     runtime.emit('didReceiveNetworkResponse', [id, reply.status, replyHeaders, url]);
