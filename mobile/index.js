@@ -3,6 +3,8 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { runInBackground } from './src/platform/background';
 import { reportError } from './src/platform/crashReports';
+// Runs now: in a browser it reads a tapped notification's address, which the navigator rewrites.
+import './src/platform/notifications';
 import { startReminders } from './src/store/offline/startReminders';
 import { device, syncDevice } from './src/store/session/device';
 import { startWidget } from './src/widget/startWidget';
