@@ -24,6 +24,9 @@ import { at, DATE, daysOf, expectPending, setUpCrew } from './support/punching.j
 const YESTERDAY = '2027-03-09';
 const request = (page, reason) => figure(page, `Request: ${reason}`);
 
+// A member's phone asks for an answer twice a minute.
+test.slow();
+
 async function sendRequest(page, reason) {
   await field(page, 'Reason').fill(reason);
   await button(page, 'Send request').click();

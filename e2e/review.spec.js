@@ -202,7 +202,7 @@ test("an admin's shift for themself waits for a second person", async ({
   await field(page, 'End').fill('23:59');
   await expect(shown(page, 'Which do you mean?')).toBeHidden();
   await button(page, 'Save the shift').click();
-  await expect(figure(page, 'Flags')).toContainText(/Long shift.*Own correction/);
+  await expect(figure(page, 'Flags')).toContainText(/Long shift.*Own correction/s);
   await expect(button(page, 'Accept')).toBeHidden();
 
   const office = await newPhone();
@@ -251,9 +251,16 @@ test('a flag from a newer server is shown plainly on every screen', async ({
 }) => {
   const { team } = await setUpCrew({ server, setTime });
   await team.owner.punch(['clock_in', at('06:00')], ['clock_out', at('07:00')]);
+  const flag = 'from_a_later_release';
   await server.db.transaction().execute(async (trx) => {
     const writer = await openWriter(trx, team.owner.memberId, server.now());
-    await markDay(writer, DATE, 'from_a_later_release', {});
+    await markDay(writer, DATE, flag, {});
+  });
+  // This server's board lists only the flags that it knows.
+  await page.route('**/team/status', async (route) => {
+    const board = await (await route.fetch()).json();
+    board.members.find(({ displayName }) => displayName === 'Olive').flags.push(flag);
+    await route.fulfill({ json: board });
   });
   await signIn(page, team.owner);
   for (const screen of ['Today', 'History', 'Team', 'Needs review']) {
