@@ -6,6 +6,7 @@ import { listPunches, postCorrection } from '../../api/dayCalls';
 import { ownLogOf } from '../../sync/ownLog';
 import { useEngineState } from '../offline/useEngineState';
 import { useMinute } from '../offline/useMinute';
+import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useSession } from '../session/SessionContext';
 import {
@@ -36,7 +37,7 @@ function usePunchesAround({ memberId, date, isRequest }, changes) {
   function optionsFor(list) {
     const ranges = rangesToPreview(date, list, calendar);
     return {
-      queryKey: ['correction', memberId, ranges],
+      queryKey: queryKeys.correction(memberId, ranges),
       queryFn: () => fetchPunches(memberId, ranges),
       gcTime: 0,
       meta: { saved: false },

@@ -9,10 +9,11 @@ import { choosePhotos, shrinkPhoto, takePhoto } from '../../platform/photoPicker
 import { ENTRY_KINDS } from '../../sync/entryKinds';
 import { expectPhotosFor } from '../offline/lostPhotos';
 import { useOutbox } from '../offline/useOutbox';
+import { queryKeys } from '../online/queryKeys';
 import { useSession } from '../session/SessionContext';
 
 const pictureQuery = ({ id }) => ({
-  queryKey: ['photo', id],
+  queryKey: queryKeys.photo(id),
   queryFn: async () => (await photoFiles.readAsUri(id)) ?? dataUriOf(await getPhotoBlob(id)),
   // A photo never changes, so only one that failed to load is asked for again.
   staleTime: ({ state }) => (state.data ? 'static' : 0),
@@ -30,7 +31,7 @@ function useWithOutbox(day, isOwn) {
   const waitingCount = entries.length;
   useEffect(() => {
     if (waitingCount === 0) return undefined;
-    return () => queryClient.invalidateQueries({ queryKey: ['time', 'day'] });
+    return () => queryClient.invalidateQueries({ queryKey: queryKeys.anyDay });
   }, [waitingCount, queryClient]);
 
   const apply = (extras, entry) => ({

@@ -4,6 +4,7 @@ import { listDayChanges, listDays, listPunches, listRequests } from '../../api/d
 import { ownLogOf } from '../../sync/ownLog';
 import { useEngineState } from '../offline/useEngineState';
 import { useOwnDays } from '../offline/useOwnTime';
+import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useMemberNames } from '../online/useMembers';
 import { useSession } from '../session/SessionContext';
@@ -34,7 +35,7 @@ export function useDays({ memberId, from, to, enabled = true }) {
   const saved = useSavedPart(memberId, from, to);
   const range = { memberId, from, to: saved.holds(to) ? addDays(saved.savedFrom ?? to, -1) : to };
   const query = useLiveQuery({
-    queryKey: ['time', 'days', range],
+    queryKey: queryKeys.days(range),
     queryFn: () => listDays(range),
     enabled: enabled && !saved.holds(from),
     refetchInterval: MINUTE,
@@ -53,7 +54,7 @@ async function fetchDay(memberId, date) {
 export function useDay(memberId, date) {
   const saved = useSavedPart(memberId, date, date);
   const query = useLiveQuery({
-    queryKey: ['time', 'day', memberId, date],
+    queryKey: queryKeys.day(memberId, date),
     queryFn: () => fetchDay(memberId, date),
     enabled: !saved.holds(date),
   });
@@ -72,7 +73,7 @@ export function useDayChanges(memberId, { date, punches, flags, note, photos, wo
     status === 'done' && workedMin,
   ];
   return useLiveQuery({
-    queryKey: ['time', 'changes', memberId, date, signs],
+    queryKey: queryKeys.dayHistory(memberId, date, signs),
     queryFn: () => listDayChanges(memberId, date),
     placeholderData: (previous) => previous,
     refetchInterval: MINUTE,
@@ -86,7 +87,7 @@ export function useDayRequests(memberId, { date, flags, isOnPhone }) {
   const { requests } = useEngineState(ownLogOf);
   const isAnswerable = flags.includes('fix_requested') && mayVouchFor(member, memberId);
   const { data = [] } = useLiveQuery({
-    queryKey: ['time', 'requests', memberId, date],
+    queryKey: queryKeys.requests(memberId, date),
     queryFn: () => listRequests({ memberId, date }),
     enabled: !isOnPhone || isAnswerable,
   });

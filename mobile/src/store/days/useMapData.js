@@ -2,6 +2,7 @@ import { hasPosition, isAdmin } from '@team-attendance/rules';
 
 import { getSiteFixes } from '../../api/catalogCalls';
 import { listPlaces, listTeamPunches } from '../../api/mapCalls';
+import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useSession } from '../session/SessionContext';
 import { useDay } from './useDays';
@@ -17,7 +18,7 @@ export function useMappedPunches(date) {
   const { member } = useSession();
   const own = useDay(member.id, date);
   const team = useLiveQuery({
-    queryKey: ['time', 'map', date],
+    queryKey: queryKeys.punchMap(date),
     queryFn: () => listTeamPunches(date),
     select: withMeasuredSites,
     enabled: isAdmin(member),

@@ -7,6 +7,7 @@ import {
   postApproval,
   postDecline,
 } from '../../api/dayCalls';
+import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useTimeRefresh } from './useTimeRefresh';
 
@@ -25,7 +26,7 @@ async function fetchReview() {
 }
 
 /** `{days, count}`, where `days` may be only the newest. Each has its waiting `requests`. */
-export const useReview = () => useLiveQuery({ queryKey: ['time', 'review'], queryFn: fetchReview });
+export const useReview = () => useLiveQuery({ queryKey: queryKeys.review, queryFn: fetchReview });
 
 /** The causes of a day's flags that accepting it clears. */
 export const acceptableCauses = ({ causes = [] }) =>

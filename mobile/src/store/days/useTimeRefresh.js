@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { queryKeys } from '../online/queryKeys';
 import { useSession } from '../session/SessionContext';
 
 /** Returns `refreshTime(...memberIds)`: every screen, and the phone's own log, catches up with them. */
@@ -8,7 +9,7 @@ export function useTimeRefresh() {
   const queryClient = useQueryClient();
   return (...memberIds) =>
     Promise.all([
-      queryClient.invalidateQueries({ queryKey: ['time'] }),
+      queryClient.invalidateQueries({ queryKey: queryKeys.time }),
       memberIds.includes(member.id) && refresh(),
     ]);
 }

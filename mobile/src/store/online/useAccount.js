@@ -1,7 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { getAccount } from '../../api/teamCalls';
+import { queryKeys } from './queryKeys';
 
 /** What `GET /me` knows and the saved profile does not: `{canDiscardTeam, signInCodes}`. */
 export const useAccount = (options) =>
-  useQuery({ queryKey: ['account'], queryFn: getAccount, refetchOnMount: 'always', ...options });
+  useQuery({
+    queryKey: queryKeys.account,
+    queryFn: getAccount,
+    refetchOnMount: 'always',
+    ...options,
+  });

@@ -3,15 +3,16 @@ import { useQuery } from '@tanstack/react-query';
 import { listAlerts } from '../../api/alertCalls';
 import { allowNotifications, areNotificationsAllowed } from '../../platform/notifications';
 import { useSession } from '../session/SessionContext';
+import { queryKeys } from './queryKeys';
 import { useMemberChange } from './useMembers';
 
 /** An admin's `alerts` as a query, their switch, and whether this phone blocks notifications. */
 export function useAlerts() {
   const { member } = useSession();
   const changeMember = useMemberChange();
-  const alerts = useQuery({ queryKey: ['alerts'], queryFn: listAlerts });
+  const alerts = useQuery({ queryKey: queryKeys.alerts, queryFn: listAlerts });
   const permission = useQuery({
-    queryKey: ['notification-permission'],
+    queryKey: queryKeys.notificationPermission,
     queryFn: areNotificationsAllowed,
     meta: { saved: false },
   });

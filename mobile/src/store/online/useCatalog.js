@@ -9,14 +9,18 @@ import {
   postSiteMerge,
 } from '../../api/catalogCalls';
 import { useSession } from '../session/SessionContext';
+import { queryKeys } from './queryKeys';
 import { useListWriter } from './useListWriter';
 import { useLiveList } from './useLiveList';
 
 /** The team's 'sites' or 'vehicles', for managing them. Pickers use the session's saved copies. */
 export function useCatalog(kind) {
   const { refresh } = useSession();
-  const query = useLiveList({ queryKey: [kind], queryFn: () => listCatalog(kind) });
-  const write = useListWriter([kind]);
+  const query = useLiveList({
+    queryKey: queryKeys.catalog(kind),
+    queryFn: () => listCatalog(kind),
+  });
+  const write = useListWriter(queryKeys.catalog(kind));
 
   async function keep(item) {
     await write(item);
@@ -41,8 +45,10 @@ export function useSitePunches() {
 
   async function merge(id, intoId) {
     await postSiteMerge(id, intoId);
-    await queryClient.cancelQueries({ queryKey: ['sites'] });
-    queryClient.setQueryData(['sites'], (sites) => sites?.filter((site) => site.id !== id));
+    await queryClient.cancelQueries({ queryKey: queryKeys.catalog('sites') });
+    queryClient.setQueryData(queryKeys.catalog('sites'), (sites) =>
+      sites?.filter((site) => site.id !== id),
+    );
     await readAgain();
   }
 

@@ -3,9 +3,10 @@ import { useRef } from 'react';
 
 import { listInvites, postInvite, postInviteRevocation } from '../../api/inviteCalls';
 import { newId } from '../../platform/ids';
+import { queryKeys } from './queryKeys';
 import { useListWriter } from './useListWriter';
 
-const queryKey = ['invites'];
+const queryKey = queryKeys.invites;
 const POLL_MS = 5000;
 
 /** While `isShown`, polling keeps the counts moving while a foreman watches the crew join. */

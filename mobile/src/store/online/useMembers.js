@@ -6,10 +6,11 @@ import { listMembers, postMember, postSignInCode } from '../../api/teamCalls';
 import { webLinkOf } from '../../words/links';
 import { distinctNames } from '../../words/namesakes';
 import { useSession } from '../session/SessionContext';
+import { queryKeys } from './queryKeys';
 import { useListWriter } from './useListWriter';
 import { useLiveQuery } from './useLiveQuery';
 
-const queryKey = ['members'];
+const queryKey = queryKeys.members;
 
 /** The whole team, deactivated members too. For admins. */
 export const useMembers = (options) => useQuery({ queryKey, queryFn: listMembers, ...options });

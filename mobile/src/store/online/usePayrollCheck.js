@@ -4,6 +4,7 @@ import { datesIn, daysBetween, MINUTE, periodBefore, periodOf } from '@team-atte
 import { getPayrollCheck, listEarlierExports } from '../../api/exportCalls';
 import { useOwnStatus } from '../offline/useOwnTime';
 import { useSession } from '../session/SessionContext';
+import { queryKeys } from './queryKeys';
 import { useLiveQuery } from './useLiveQuery';
 
 const FIRST_DAYS = 7;
@@ -13,7 +14,7 @@ const NEVER_KEPT = { gcTime: 0, meta: { saved: false } };
 /** What `GET /exports/checks` says of a period. */
 export const usePayrollCheck = (period, { enabled }) =>
   useLiveQuery({
-    queryKey: ['time', 'payrollCheck', period],
+    queryKey: queryKeys.payrollCheck(period),
     queryFn: () => getPayrollCheck(period),
     refetchInterval: MINUTE / 2,
     enabled,
@@ -38,7 +39,7 @@ export function usePeriodToExport() {
     daysBetween(current.from, today) < FIRST_DAYS &&
     calendar.dateOf(Date.parse(org.createdAt)) <= ended.to;
   const { data, isLoading } = useQuery({
-    queryKey: ['exported', ended],
+    queryKey: queryKeys.exported(ended),
     queryFn: () => listEarlierExports(ended),
     enabled: mayBeDue,
     staleTime: 'static',

@@ -11,9 +11,10 @@ import {
   postScheduleItem,
 } from '../../api/scheduleCalls';
 import { useSession } from '../session/SessionContext';
+import { queryKeys } from './queryKeys';
 import { useLiveList } from './useLiveList';
 
-const queryKey = ['schedule-items'];
+const queryKey = queryKeys.schedule;
 
 // A longer schedule does not fit the phone's saved replies, so fetching it ahead would be wasted.
 const MAX_SAVED_ITEMS = 2000;

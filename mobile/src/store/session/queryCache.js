@@ -6,6 +6,8 @@ import { DAY, isAdmin } from '@team-attendance/rules';
 import { serverStorage as storage } from '../../platform/serverStorage';
 import { SAVED_PREFIX } from '../../sync/savedCopy';
 
+// Raised when a reply changes shape, so that no screen meets an older release's.
+const REPLIES_FORMAT = 2;
 const KEPT_FOR = 14 * DAY;
 // It is rewritten whole at each change, and punches must always find room.
 const MAX_SAVED_CHARACTERS = 500_000;
@@ -31,12 +33,6 @@ export const createQueryClient = () =>
 
 /** Who replies are fetched for. When it changes they are all dropped, so a demoted admin keeps none. */
 export const readerOf = (member) => member && `${member.id}/${member.active}/${isAdmin(member)}`;
-
-function readSaved(text, reader) {
-  const saved = JSON.parse(text);
-  // The first release marked its replies with the member's id alone.
-  return reader.startsWith(`${saved.buster}/`) ? { ...saved, buster: reader } : saved;
-}
 
 function newestThatFit({ clientState, ...rest }) {
   let room = MAX_SAVED_CHARACTERS;
@@ -64,7 +60,6 @@ export function keepQueriesSaved(queryClient, userId, reader) {
   const persister = createAsyncStoragePersister({
     key: SAVED_PREFIX + userId + QUERY_CACHE_SUFFIX,
     serialize: newestThatFit,
-    deserialize: (text) => readSaved(text, reader),
     storage: {
       getItem: storage.get,
       // A throttled write can fall due after signing out.
@@ -76,7 +71,7 @@ export function keepQueriesSaved(queryClient, userId, reader) {
     queryClient,
     persister,
     maxAge: KEPT_FOR,
-    buster: reader,
+    buster: `${REPLIES_FORMAT}/${reader}`,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
     },

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { onNotificationTap } from '../../platform/notifications';
+import { queryKeys } from '../online/queryKeys';
 import { deliverAlerts, wantsAlerts } from './alertDelivery';
 import { useSession } from './SessionContext';
 
@@ -16,7 +17,7 @@ export function useAlertDelivery(showInApp) {
     async function poll() {
       const raised = await deliverAlerts(member);
       if (!raised) return;
-      queryClient.invalidateQueries({ queryKey: ['alerts'] });
+      queryClient.invalidateQueries({ queryKey: queryKeys.alerts });
       if (!raised.wasSeen) showInApp(raised.text);
     }
     poll();
