@@ -11,17 +11,22 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PERIOD = { periodStart: '2026-03-01', periodEnd: '2026-03-31' };
+const AS_ATTACHMENT = {
+  'content-disposition': 'attachment; filename="attendance_2026-03-01_2026-03-31.csv"',
+};
 
-async function exportAs(formatTitle, { file, ending = 'done' }) {
+async function exportAs(formatTitle, { file, headers = AS_ATTACHMENT, ending = 'done' }) {
   shareAsync.mockClear();
   let job;
   await renderApp({
     role: 'admin',
+    headers,
     routes: {
       'POST /exports': ({ body }) =>
         (job = { ...body, ...PERIOD, id: 'job', state: 'running', rowCount: 1 }),
       'GET /exports/:id': () => ({ ...job, state: ending, rowCount: 2 }),
       'GET /exports/:id/file': () => file,
+      'GET /exports/recorded': { exported: [] },
       'GET /exports/checks': {
         days: [{ memberId: 'mia', date: '2026-03-02', open: true, flags: [] }],
       },
@@ -64,5 +69,11 @@ test('the page is printed to a PDF, which is shared under the report’s name', 
 test('a job that fails says so and shares nothing', async () => {
   await exportAs('Excel', { ending: 'failed' });
   await screen.findByText('No file was made');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a Wi-Fi login page is not shared as the file', async () => {
+  await exportAs('PDF', { file: '<h1>Log in</h1>', headers: {} });
+  await screen.findByText(/This Wi-Fi may need a login/);
   expect(shareAsync).not.toHaveBeenCalled();
 });

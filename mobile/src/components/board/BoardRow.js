@@ -38,9 +38,9 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
             </Text>
           </Row>
         )}
-        <Row spread wrap style={styles.times}>
+        <Row spread wrap gap={2}>
           {times.length > 0 && (
-            <Text variant="detail" style={styles.shrinks}>
+            <Text variant="detail" style={[styles.shrinks, styles.times]}>
               {times.join(' · ')}
             </Text>
           )}
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     ...surfaces.row,
   },
   words: { flex: 1, gap: 2 },
-  times: { rowGap: 2, columnGap: spacing.sm },
+  times: { marginRight: spacing.xs },
   shrinks: { flexShrink: 1, minWidth: 0 },
 });
