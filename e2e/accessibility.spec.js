@@ -96,7 +96,11 @@ const VISITS = {
       for (const opener of ['Switch site', /^Vehicle:/, /^Work type:/, 'All sent']) {
         await scanSheet(page, opener);
       }
-      await scanSheet(page, 'I forgot to clock out', () => scanSheet(page, /^Date:/));
+      await scanSheet(page, 'Forgot to tap?', async () => {
+        await button(page, /^I finished earlier/).click();
+        await scan(page, 'An earlier finish');
+        await scanSheet(page, /^Date:/);
+      });
       await page.context().setOffline(true);
       await punch(page, 'Start break', 'On break');
       await scan(page, 'Home with no signal');
@@ -144,6 +148,7 @@ const VISITS = {
     },
     async more(page) {
       await scanSheet(page, 'Add a punch');
+      await scanSheet(page, 'Add a shift');
       await button(page, /^14:00/).click();
       await field(page, 'Time').fill('13:00');
       await button(page, 'Done').click();
@@ -177,10 +182,14 @@ const VISITS = {
   Invites: { open: 'Invites', more: (page) => scanSheet(page, /1 joined/) },
   Sites: { open: 'Sites', more: (page) => scanSheet(page, /^Harbour Road/) },
   Vehicles: { open: 'Vehicles', more: (page) => scanSheet(page, 'Add vehicle') },
-  Members: { open: 'Members', more: (page) => scanSheet(page, new RegExp(`^${MEMBER}`)) },
+  Members: {
+    open: 'Members',
+    more: (page) => scanSheet(page, new RegExp(`^${MEMBER}`), () => scanSheet(page, /^Hours:/)),
+  },
   TeamSettings: {
     open: 'Team settings',
     async more(page) {
+      await field(page, 'End time').fill('5:00');
       for (const opener of [/^Closing day:/, /^Time zone:/]) await scanSheet(page, opener);
     },
   },

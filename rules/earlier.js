@@ -17,7 +17,7 @@ const MISFITS = {
 export const idOfShift = ({ steps }) => steps[0].punch.id;
 
 /** A shift as it stood before `time`, with its `lastPunchAt`, or nothing if it had not begun. */
-export function shiftBefore(shift, time) {
+function shiftBefore(shift, time) {
   const steps = shift?.steps.filter((step) => step.time < time) ?? [];
   const last = steps.at(-1);
   return last && { ...shift, steps, state: STATE_AFTER[last.punch.type], lastPunchAt: last.time };

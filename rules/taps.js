@@ -43,12 +43,6 @@ export function refusalOfTap(action, { member, org }) {
 // A clock that has jumped back must not date a tap before the punch that it follows.
 const timeAfter = (standing, time) => (standing ? Math.max(time, standing.lastPunchAt + 1) : time);
 
-/** The taps that would count after a member's standing (see `standingOf`), an overdue shift's included. */
-export function allowedTaps(standing, now) {
-  const time = timeAfter(standing, now);
-  return ACTIONS.filter((action) => effectOf(TAPS[action].types[0], standing, time));
-}
-
 /** The taps to offer beside a `status` that is on show, for the `member` and `org` of a profile. */
 export function offeredTaps(status, profile) {
   const shift = status === 'not_started' ? null : { state: status, start: 0 };

@@ -17,7 +17,7 @@ export const requireFromExpo = createRequire(
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'phones-'));
 after(() => fs.rmSync(scratch, { recursive: true }));
 
-export const newFolder = () => fs.mkdtempSync(path.join(scratch, 'case-'));
+const newFolder = () => fs.mkdtempSync(path.join(scratch, 'case-'));
 
 /** Runs one of Expo's programs with `settings`, and none of this machine's own. */
 export async function runExpo(program, args, { cwd, settings }) {

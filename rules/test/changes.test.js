@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
-  allowedTaps,
   applyCorrection,
   daysOf,
   planTap,
+  problemWith,
   replayLog,
   standingOf,
+  TAPS,
   toInstant,
 } from '../index.js';
 import { at, calendarOf, hoursIn, punchesOf } from './fixtures.js';
@@ -16,6 +17,11 @@ const calendar = calendarOf();
 const hours = hoursIn(calendar);
 const newId = () => 'new';
 const standingAfter = (rows) => standingOf(replayLog(punchesOf(rows), hours), calendar);
+
+const allowedTaps = (standing, now) =>
+  Object.keys(TAPS).filter(
+    (action) => !problemWith(() => planTap(standing, { action }, { now, newId })),
+  );
 
 test('an overdue shift allows a new clock-in beside its own punches, until it lapses', () => {
   const standing = standingAfter([[at('08:00'), 'clock_in']]);

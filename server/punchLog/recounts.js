@@ -13,7 +13,7 @@ import { lockLog, saveMemberRow } from './writer.js';
 
 // Raise this when a stored day changes shape. A change of rules raises the format by itself.
 const CHANGES_OF_SHAPE = 0;
-export const DAYS_FORMAT = RULES_VERSION + CHANGES_OF_SHAPE;
+const DAYS_FORMAT = RULES_VERSION + CHANGES_OF_SHAPE;
 
 const PUNCHES_PER_STEP = 500;
 const MS_PER_TRANSACTION = 15;
