@@ -17,8 +17,10 @@ export function figuresOf({ workedMin, earlyMin, overtimeMin, sites }) {
   return `${workedMin},${earlyMin},${overtimeMin}${atSites.sort().join('')}`;
 }
 
+export const totalsInFigures = (figures) => figures.split(' ')[0];
+
 export function minutesInFigures(figures) {
-  const [workedMin, earlyMin, overtimeMin] = figures.split(' ')[0].split(',').map(Number);
+  const [workedMin, earlyMin, overtimeMin] = totalsInFigures(figures).split(',').map(Number);
   return { workedMin, earlyMin, overtimeMin };
 }
 
@@ -51,6 +53,14 @@ export function describeChange({ workedMin, earlyMin, overtimeMin }) {
     overtimeMin && `overtime ${formatDifference(overtimeMin)}`,
   ];
   return parts.filter(Boolean).join(', ') || 'time moved between sites or to travel';
+}
+
+/** The sum of several days' `sinceExport`, in the words of `describeChange`. */
+export function describeChanges(days) {
+  const sumOf = (name) => days.reduce((sum, { sinceExport }) => sum + sinceExport[name], 0);
+  const sums = ['workedMin', 'earlyMin', 'overtimeMin'].map((name) => [name, sumOf(name)]);
+  const cancelOut = days.length > 1 && sums.every(([, sum]) => sum === 0);
+  return cancelOut ? 'the same totals' : describeChange(Object.fromEntries(sums));
 }
 
 const CAUSES = {

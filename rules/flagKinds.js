@@ -20,7 +20,7 @@ const FLAG_KINDS = {
   changed_after_export: {
     title: 'Changed after export',
     detail: 'The minutes differ from those that went to payroll.',
-    pay: 'The difference is in no file yet.',
+    pay: 'Pay the difference once, then accept it. Until then every later Excel or PDF file lists it.',
   },
   rejected_punch: {
     title: 'Rejected punch',

@@ -60,15 +60,24 @@ function firstDateOfHours(hoursFrom, today) {
   return hoursFrom ?? today;
 }
 
+// A start and an end make sense only as a pair.
+const SET_TOGETHER = [['stdStart', 'stdEnd'], ['longestShiftHours']];
+
 /**
- * A team's history once its hours are `settings` from the date `settings.hoursFrom` (by default today)
- * and its zone from `now`. `lastShiftStart` is when the team's latest stored shift began.
+ * A team's history after `changes` to its settings. The hours that they name apply from the date
+ * `changes.hoursFrom` (by default today), and the zone from `now`. `lastShiftStart` is when the
+ * team's latest stored shift began.
  */
-export function changeHours(history, settings, now, lastShiftStart = -Infinity) {
-  const { timeZone, ...hours } = termsOf(settings);
+export function changeHours(history, changes, now, lastShiftStart = -Infinity) {
+  const { timeZone, ...hours } = termsOf({ ...history.at(-1), ...changes });
   const calendar = createCalendar(history);
-  const hoursStart = calendar.startOf(firstDateOfHours(settings.hoursFrom, calendar.dateOf(now)));
-  const withHours = setFrom(history, hoursStart, hours);
+  const today = calendar.dateOf(now);
+  const hoursStart = calendar.startOf(firstDateOfHours(changes.hoursFrom, today));
+  const named = SET_TOGETHER.filter((names) => names.some((name) => name in changes)).flat();
+  if (named.length === 0 && !changes.timeZone) return history;
+  const namedHours = Object.fromEntries(named.map((name) => [name, hours[name]]));
+  const fromToday = setFrom(history, calendar.startOf(today), hours);
+  const withHours = setFrom(fromToday, hoursStart, namedHours);
   const withZone = setFrom(withHours, zoneStart(history, now, lastShiftStart), { timeZone });
   return withoutRepeats(withZone, termsOf);
 }

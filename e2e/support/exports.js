@@ -1,14 +1,15 @@
 import { readFile } from 'node:fs/promises';
 
-import { button } from './steps.js';
+import { answer, button } from './steps.js';
 
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
-/** Presses "Create file", and resolves with the `{name, bytes}` that the browser saved. */
-export async function download(page) {
+/** Presses "Create file", gives any `reply`, and resolves with the `{name, bytes}` that the browser saved. */
+export async function download(page, reply) {
   const [file] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Create file').click(),
+    reply && answer(page, reply),
   ]);
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }

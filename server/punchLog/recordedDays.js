@@ -10,6 +10,7 @@ import {
   partOn,
   replayLog,
   splitByDate,
+  totalsInFigures,
 } from '#rules';
 
 import { preparedForList } from '../db/prepared.js';
@@ -77,12 +78,14 @@ function differsFrom({ overdueAt, figuresAt }, figures, now) {
   return different * MINUTE;
 }
 
-/** The facts of a day's mark, or null for none. A change that moves no minute leaves the `earlier` cause. */
+/** The facts of a day's mark, or null for none. A change that leaves its totals leaves the `earlier` cause. */
 function factsOf(day, { record: [exportedAt, figures], cause, earlier, now }) {
   const from = differsFrom(day, figures, now);
   if (from === null) return null;
   const changedTo = day.figuresAt(Infinity);
-  const isAsEarlier = earlier?.exportedAt === exportedAt && earlier.changedTo === changedTo;
+  const isAsEarlier =
+    earlier?.exportedAt === exportedAt &&
+    totalsInFigures(earlier.changedTo) === totalsInFigures(changedTo);
   const latest = isAsEarlier ? earlier.cause : cause;
   // A day that is equal now will differ only because the clock runs.
   const { op, byMemberId = null, reason = null } = from > 0 ? OPEN_AT_EXPORT : latest;

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { DAY } from '#rules';
+import { DAY, MAX_NAMED_SITES_PER_DAY } from '#rules';
 
-import { addCrew, at, punch, shiftOn } from './support/log.js';
+import { addCrew, at, punch, shiftOn, TODAY } from './support/log.js';
 import { ok, refused, startServer } from './support/server.js';
 
 const server = await startServer();
@@ -85,4 +85,25 @@ test('a fix that cannot tell where someone was gives no distance', async () => {
   assert.equal(await distanceOf(7, 52.018, 3000), null);
   assert.equal(await distanceOf(8, 52.018, 500), 2002);
   assert.equal(await distanceOf(9, 52.001, 200), 111);
+});
+
+test('a name with no id reaches its site, and a name past the limit leaves the site as it was', async () => {
+  const { A, B, send, relabel, correct, days } = await addCrew(server);
+  const siteOfDay = async () => (await days(TODAY, TODAY))[0].sites[0].siteId;
+  const [clockIn, clockOut] = shiftOn(10, '08:00', '17:00', { siteName: 'a' });
+  await send(clockIn, clockOut);
+  assert.equal(await siteOfDay(), A);
+  await ok(relabel(clockIn, { siteName: 'b' }));
+  assert.equal(await siteOfDay(), B);
+
+  for (let n = 0; n < MAX_NAMED_SITES_PER_DAY; n++)
+    await ok(relabel(clockIn, { siteName: `New ${n}` }));
+  await ok(correct({ op: 'edit', punchId: clockIn.id, siteName: 'A' }));
+  await refused(relabel(clockIn, { siteName: 'One too many' }), 409, 'conflict');
+  await refused(
+    correct({ op: 'edit', punchId: clockIn.id, siteName: 'One more' }),
+    409,
+    'conflict',
+  );
+  assert.equal(await siteOfDay(), A);
 });

@@ -63,6 +63,19 @@ test("the team's hours and longest shift can apply from an earlier date", async 
   );
 });
 
+test('an earlier date reaches only the hours that are named', async () => {
+  const { owner, send, days } = await addCrew(server);
+  await send(...shift(at('08:00', 3), at('17:00', 3)));
+  await ok(owner.post('/settings', { stdEnd: '15:00', hoursFrom: '2026-03-09' }));
+  const hoursFrom = '2026-03-01';
+  for (const change of [{ longestShiftHours: 14 }, { name: 'Renamed' }]) {
+    await ok(owner.post('/settings', { ...change, hoursFrom }));
+    assert.deepEqual(figuresOf(await days()), [['2026-03-03', 540, 0]]);
+  }
+  await ok(owner.post('/settings', { stdEnd: '15:00', hoursFrom }));
+  assert.deepEqual(figuresOf(await days()), [['2026-03-03', 540, 120]]);
+});
+
 test('with a longest shift of 25 hours, a guard is working at hour 18', async () => {
   const { admin, memberId, send, boardRow } = await addCrew(server);
   await send(punch('clock_in', at('02:00')));

@@ -1,13 +1,14 @@
 import {
   CHANGED_AFTER_EXPORT,
   describeChange,
+  describeChanges,
   describeExportCause,
   flagKindOf,
   minutesBetween,
   punchesOfCause,
 } from '@team-attendance/rules';
 
-import { formatDuration, formatTime } from './format';
+import { formatCount, formatDuration, formatTime } from './format';
 import { PUNCH_WORDS, REJECTION_WORDS } from './punches';
 
 // A newer server may send a type or a reason that this app does not know.
@@ -40,7 +41,8 @@ export function titleOfFlag(flag, { sinceExport }) {
 export function describeWhyChanged({ causes = [] }) {
   const { cause } = causes.find(({ flag }) => flag === CHANGED_AFTER_EXPORT) ?? {};
   if (!cause) return null;
-  return `${describeExportCause(cause.op)}${cause.reason ? `: “${cause.reason}”` : '.'}`;
+  const isQuoted = cause.reason && cause.op !== 'merge';
+  return `${describeExportCause(cause.op)}${isQuoted ? `: “${cause.reason}”` : '.'}`;
 }
 
 /** A day's `causes` of one flag as `{title, detail}`: which punches, what happened, and what is paid. */
@@ -69,9 +71,6 @@ export const describeCause = (cause, day, calendar) => describeCauses([cause], d
 export function describeSettling(days) {
   const changed = days.filter(({ sinceExport }) => sinceExport);
   if (changed.length === 0) return null;
-  const amount =
-    changed.length === 1
-      ? `change after export (${describeChange(changed[0].sinceExport)}) counts`
-      : `${changed.length} changes after export count`;
-  return `The ${amount} as settled, and no later file will list the difference.`;
+  const changes = formatCount(changed.length, 'change after export', 'changes after export');
+  return `Accept only once the difference is paid: ${changes}, ${describeChanges(changed)}. No later file will list it.`;
 }

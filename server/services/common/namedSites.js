@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { foldForSearch, MAX_NAMED_SITES_PER_DAY, MAX_SITES } from '#rules';
+import { foldForSearch, MAX_NAMED_SITES_PER_DAY, MAX_SITES, Refusal } from '#rules';
 
 import { nextOrdinal } from '../../queries/catalog.js';
 import { lockOrg } from '../../queries/teams.js';
@@ -46,18 +46,25 @@ async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedI
  */
 export async function siteIdFor(writer, { siteId, siteName }) {
   const { trx, org, labels } = writer;
-  if (siteId && siteName) await lockOrg(trx, org.id);
+  if (siteName) await lockOrg(trx, org.id);
   const known = await labels.find('site', siteId);
-  if (known || !siteId || !siteName) return known?.id ?? null;
+  if (known || !siteName) return known?.id ?? null;
 
   const site =
     (await findByName(trx, org.id, siteName)) ??
-    (await addProvisionalSite(writer, siteId, siteName));
-  if (site && site.id !== siteId) {
+    (await addProvisionalSite(writer, siteId ?? randomUUID(), siteName));
+  if (site && siteId && site.id !== siteId) {
     await trx
       .insertInto('siteAliases')
       .values({ orgId: org.id, id: siteId, siteId: site.id })
       .execute();
   }
   return site?.id ?? null;
+}
+
+/** As `siteIdFor`, for a change to a stored punch, which must not lose its site to a limit. */
+export async function namedSiteId(writer, labels) {
+  const id = await siteIdFor(writer, labels);
+  if (id) return id;
+  throw new Refusal('conflict', 'No more new sites can be named for now. Ask an admin to add it.');
 }

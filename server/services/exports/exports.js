@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as wait } from 'node:timers/promises';
 
-import { EXPORT_FORMATS, exportNameOf, HOUR, Refusal, refuseInput } from '#rules';
+import {
+  EXPORT_FORMATS,
+  exportNameOf,
+  HOUR,
+  markApplies,
+  mayVouchFor,
+  Refusal,
+  refuseInput,
+} from '#rules';
 
 import { createExportFiles } from '../../gateways/exportFiles.js';
 import { notFound } from '../../input/refusals.js';
+import { listExportMarks } from '../../queries/changesAfterExport.js';
 import { readScope } from '../../reports/scope.js';
 import { refuseIfDiskIsLow } from '../common/diskRoom.js';
 import { BEAT_EVERY, createJobs } from './jobs.js';
@@ -79,14 +88,26 @@ export function createExports(serverContext) {
     await Promise.all(fileIds.filter((id) => !keptIds.has(id)).map(files.remove));
   }
 
+  // Settling does what accepting does, so it too takes a second person.
+  async function refuseSettlingOwn(by, { periodStart: from, periodEnd: to, memberIds }) {
+    if (mayVouchFor(by, by.id) || (memberIds?.length > 0 && !memberIds.includes(by.id))) return;
+    const marked = await listExportMarks(db, [by.id], { from, to });
+    if (!marked.some(({ mark }) => markApplies(mark, clock()))) return;
+    throw new Refusal(
+      'forbidden',
+      'One of the changed days is your own, so an owner or another admin has to make this file.',
+    );
+  }
+
   /** Refuses a bad request, or stores the job and gives the function that runs it. */
-  async function prepare(job, request) {
+  async function prepare(by, job, request) {
     await refuseIfDiskIsLow(context);
     // The job reads its scope afresh, since it may wait for its turn.
     const { org } = await readScope(db, job.orgId, request);
     if (request.settle && !isForPayroll(request, org, clock())) {
       refuseInput('Only attendance of all sites, up to today, can replace an earlier file.');
     }
+    if (request.settle) await refuseSettlingOwn(by, request);
     if (!(await jobs.add(job))) {
       if (await jobs.find(job.orgId, job.id)) return () => {};
       throw new Refusal('id_taken', 'That id is already in use.');
@@ -98,13 +119,14 @@ export function createExports(serverContext) {
   }
 
   /** Sent again with its `id`, it gives the first job and makes no other. */
-  async function create({ id: createdBy, orgId }, request) {
+  async function create(by, request) {
+    const { id: createdBy, orgId } = by;
     const { id = randomUUID(), type, format, periodStart, periodEnd } = request;
     const earlier = await jobs.find(orgId, id);
     if (earlier) return earlier;
     const job = { id, orgId, type, format, periodStart, periodEnd, createdBy };
     let prepared;
-    const finished = track(queue.run(orgId, () => (prepared = prepare(job, request))));
+    const finished = track(queue.run(orgId, () => (prepared = prepare(by, job, request))));
     await Promise.race([finished, wait(ANSWER_WITHIN, null, { ref: false })]);
     await prepared;
     return jobs.read(orgId, id);

@@ -8,7 +8,7 @@ import { datesAround, openWriter, rewriteLog } from '../../punchLog/index.js';
 import { readDaysOn } from '../../queries/days.js';
 import { findPunches } from '../../queries/punches.js';
 import { lockOrg } from '../../queries/teams.js';
-import { siteIdFor } from '../common/namedSites.js';
+import { namedSiteId } from '../common/namedSites.js';
 import { visibleMemberId } from '../common/whoseData.js';
 
 const NEEDS = { edit: ['punchId'], void: ['punchId'], add: ['type', 'deviceTime'] };
@@ -45,7 +45,7 @@ export async function resolveChanges(writer, given) {
   const named = await findPunches(trx, given.map(idOf).filter(Boolean));
   const [changes, instants] = [[], []];
   for (const { siteName, ...change } of given) {
-    if (siteName) change.siteId = await siteIdFor(writer, { siteId: change.siteId, siteName });
+    if (siteName) change.siteId = await namedSiteId(writer, { siteId: change.siteId, siteName });
     changes.push(await labels.refuseUnknown(change));
     const punch = named.get(idOf(change));
     const isTheirs = punch?.memberId === memberId;

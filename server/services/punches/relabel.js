@@ -15,7 +15,7 @@ import { notFound } from '../../input/refusals.js';
 import { isRecorded, openWriter, rewriteLog } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
 import { lockOrg } from '../../queries/teams.js';
-import { siteIdFor } from '../common/namedSites.js';
+import { namedSiteId } from '../common/namedSites.js';
 import { changeableMembership } from '../common/whoseData.js';
 
 const READERS = { siteId: asSent, vehicleId: asSent, workType: fields.workType };
@@ -34,9 +34,9 @@ async function ownerOf(db, userId, punchId) {
 }
 
 async function detailsToStore(writer, details, siteName) {
-  if (!details.siteId || !siteName) return writer.labels.refuseUnknown(details);
+  if (!siteName) return writer.labels.refuseUnknown(details);
   await writer.labels.refuseUnknown({ vehicleId: details.vehicleId });
-  return { ...details, siteId: await siteIdFor(writer, { siteId: details.siteId, siteName }) };
+  return { ...details, siteId: await namedSiteId(writer, { siteId: details.siteId, siteName }) };
 }
 
 function refuseHeld(punch, labels) {

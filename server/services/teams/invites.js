@@ -131,7 +131,7 @@ async function admit(trx, now, { id: inviteId, orgId }, { userId, displayName, c
   if (earlier) {
     throw new Refusal(
       'deactivated',
-      'You were deactivated in this team. Ask an admin to reactivate you.',
+      'You are no longer active in this team. Ask an admin to reactivate you.',
     );
   }
   if (checkName) await refuseIfNamesake(trx, orgId, displayName);

@@ -53,10 +53,11 @@ const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>
   db.transaction().execute(async (trx) => {
     const now = clock();
     const before = await lockOrg(trx, orgId);
-    const settings = { ...before, ...readSettings(body), ...readHoursFrom(body) };
+    const changes = { ...readSettings(body), ...readHoursFrom(body) };
+    const settings = { ...before, ...changes };
     checkStandardHours(settings);
     const lastShiftStart = await lastShiftStartIn(trx, orgId);
-    const hoursHistory = changeHours(before.hoursHistory, settings, now, lastShiftStart);
+    const hoursHistory = changeHours(before.hoursHistory, changes, now, lastShiftStart);
     const closings = await closingsAfter(trx, before, settings.closingDay);
     await trx
       .updateTable('orgs')

@@ -1,41 +1,35 @@
-import { describeChange } from '@team-attendance/rules';
+import { describeChanges } from '@team-attendance/rules';
 
 import { formatCount, formatDates, formatDateTime } from '../../words/format';
-import { Card, SwitchRow, Text } from '../ui';
+import { Card, confirm, Text } from '../ui';
 
-function describeChanges(changes) {
-  if (changes.length === 0) return 'Nothing is left to settle.';
-  const sumOf = (name) => changes.reduce((sum, { sinceExport }) => sum + sinceExport[name], 0);
-  const minutes = ['workedMin', 'earlyMin', 'overtimeMin'].map((name) => [name, sumOf(name)]);
-  const days = `${formatCount(changes.length, 'day has', 'days have')} changed since`;
-  // Changes can cancel out.
-  if (minutes.every(([, sum]) => sum === 0)) return `${days}, with the same totals.`;
-  return `${days}: ${describeChange(Object.fromEntries(minutes))}.`;
-}
+const MAX_NAMED = 3;
+
+const describeSince = (changes) =>
+  `${formatCount(changes.length, 'day has', 'days have')} changed since: ${describeChanges(changes)}.`;
 
 function describeExport({ periodStart, periodEnd, exportedAt, wholeTeam }, calendar) {
   const dates = formatDates({ from: periodStart, to: periodEnd });
   return `${dates}${wholeTeam ? '' : ' for some members'}, on ${formatDateTime(exportedAt, calendar)}`;
 }
 
-/** Says when dates of `period` were last `exported`, and which of the unsettled `changes` are theirs. */
-export default function EarlierExport({ period, exported, changes, calendar, settle, onSettle }) {
-  const inPeriod = changes.filter(({ date }) => date >= period.from && date <= period.to);
+/** A file's own rows hold these `changes`. Paid from it and left listed, they would be paid twice. */
+export const askIfItReplaces = (changes) =>
+  confirm({
+    title: 'Will you pay from this file?',
+    text: `These dates were exported before, and ${describeSince(changes)} If this is only a copy, that stays listed as still to pay.`,
+    confirmTitle: 'This file replaces the earlier one',
+    cancelTitle: 'Only a copy',
+  });
+
+/** Says when these dates were `exported`, and their unsettled `changes`. */
+export default function EarlierExport({ exported, changes, calendar }) {
+  const latest = exported.slice(-MAX_NAMED).map((one) => describeExport(one, calendar));
   return (
-    <Card
-      title="Exported before"
-      detail={describeExport(exported.at(-1), calendar)}
-      icon="document-text-outline"
-    >
-      <Text>{describeChanges(inPeriod)}</Text>
-      {onSettle && (
-        <SwitchRow
-          title="This file replaces the earlier one"
-          detail="Its figures become the ones that were paid, which settles the changes to these dates."
-          value={settle}
-          onChange={onSettle}
-        />
-      )}
+    <Card title="Exported before" detail={latest.join('\n')} icon="document-text-outline">
+      <Text>
+        {changes.length > 0 ? describeSince(changes) : 'These dates have nothing to settle.'}
+      </Text>
     </Card>
   );
 }

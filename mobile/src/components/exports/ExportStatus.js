@@ -34,7 +34,8 @@ export default function ExportStatus({ exporting, warning, concernCount }) {
     return <Banner icon="download-outline" title="Opening the file…" text={rows} />;
   }
   if (job.rowCount === 0) {
-    return <Banner tone="amber" title={NO_RECORDS} text="There is nothing in these dates." />;
+    const text = warning || 'There is nothing in these dates.';
+    return <Banner tone="amber" title={NO_RECORDS} text={text} />;
   }
   return (
     <Banner

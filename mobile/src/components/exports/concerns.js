@@ -1,6 +1,6 @@
 import { CHANGED_AFTER_EXPORT, describeChange, flagKindOf } from '@team-attendance/rules';
 
-import { formatCount, formatDateTime, formatDuration } from '../../words/format';
+import { formatCount, formatDates, formatDateTime, formatDuration } from '../../words/format';
 
 const CHANGED = flagKindOf(CHANGED_AFTER_EXPORT).title;
 
@@ -14,19 +14,32 @@ export function checkOf(check, memberIds) {
       .map((day) => ({ ...day, flags: day.flags.filter((flag) => !listedApart.includes(flag)) }))
       .filter(({ flags }) => flags.length > 0);
   return {
-    requests: days.filter(({ flags }) => flags.includes('fix_requested')),
+    unexported: (check.unexported ?? []).map((dates) => ({
+      id: dates.from,
+      name: formatDates(dates),
+      dates,
+    })),
+    requests: [
+      ...days.filter(({ flags }) => flags.includes('fix_requested')),
+      ...chosen(check.otherRequests),
+    ],
     open: days.filter(({ open }) => open),
     uncounted: chosen(check.uncounted),
     flagged: flagsBut(['fix_requested', CHANGED_AFTER_EXPORT]),
     changes: chosen(check.changes),
     noSite: chosen(check.noSite),
-    silent: chosen(check.silent),
+    silent: [...chosen(check.silent), ...chosen(check.wentSilent)],
     newSites: check.newSites ?? [],
   };
 }
 
 /** What the check looks for, in the order in which it lists them. */
 const CONCERNS = {
+  unexported: {
+    nouns: ['gap between exports', 'gaps between exports'],
+    icon: 'calendar-outline',
+    describe: () => "Worked, and in none of the whole team's files",
+  },
   requests: {
     nouns: ['waiting request'],
     icon: 'chatbubble-outline',
@@ -75,14 +88,14 @@ export const summaryOf = (check) =>
     .map(([kind, { nouns }]) => formatCount(check[kind].length, ...nouns))
     .join(', ');
 
-/** One `{key, memberId, date, name, icon, reasons}` for each day, silent member and new site. */
+/** One `{key, memberId, date, dates, name, icon, reasons}` for each day, silent member, gap and new site. */
 export function concernsIn(check, calendar) {
   const byKey = new Map();
   for (const [kind, { icon, describe }] of Object.entries(CONCERNS)) {
     for (const found of check[kind]) {
-      const { id, memberId, date, name } = found;
+      const { id, memberId, date, dates, name } = found;
       const key = [id, memberId, date].join();
-      if (!byKey.has(key)) byKey.set(key, { key, memberId, date, name, icon, reasons: [] });
+      if (!byKey.has(key)) byKey.set(key, { key, memberId, date, dates, name, icon, reasons: [] });
       byKey.get(key).reasons.push(describe(found, calendar));
     }
   }

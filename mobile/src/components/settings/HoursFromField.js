@@ -8,7 +8,7 @@ export default function HoursFromField({ control, today }) {
   return (
     <DateField
       label="Apply from"
-      hint="Days from this date on are counted with these hours. Earlier days keep theirs."
+      hint="Days from this date on are counted again. Earlier days keep their figures."
       value={field.value ?? today}
       max={today}
       onChange={(date) => field.onChange(date === today ? null : date)}

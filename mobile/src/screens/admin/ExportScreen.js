@@ -1,8 +1,13 @@
-import { EXPORT_FORMATS, EXPORT_TYPES, isPayrollExport } from '@team-attendance/rules';
+import {
+  describeChanges,
+  EXPORT_FORMATS,
+  EXPORT_TYPES,
+  isPayrollExport,
+} from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
 import { checkOf, concernsIn, summaryOf } from '../../components/exports/concerns';
-import EarlierExport from '../../components/exports/EarlierExport';
+import EarlierExport, { askIfItReplaces } from '../../components/exports/EarlierExport';
 import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
 import PayrollCheck from '../../components/exports/PayrollCheck';
@@ -25,6 +30,7 @@ import { useExport } from '../../store/online/useExport';
 import { useMemberNames, useMembers } from '../../store/online/useMembers';
 import { usePayrollCheck, usePeriodToExport } from '../../store/online/usePayrollCheck';
 import { useSession } from '../../store/session/SessionContext';
+import { formatCount } from '../../words/format';
 
 const ALL_SITES = { id: null, name: 'All sites' };
 const FOR_PAYROLL = { type: 'attendance', format: 'csv', siteId: null };
@@ -63,7 +69,7 @@ function ExportForm({ initial, duePeriod, navigation }) {
   const nameOf = useMemberNames();
   const members = useMembers();
   const sites = useSitePicker({ withArchived: true });
-  const [choice, setChoice] = useState({ ...initial, memberIds: [], settle: false });
+  const [choice, setChoice] = useState({ ...initial, memberIds: [] });
   const { period, type, format, memberIds, siteId } = choice;
   const { byMember } = EXPORT_TYPES[type];
   const site = siteId ? siteOf(siteId) : ALL_SITES;
@@ -75,7 +81,9 @@ function ExportForm({ initial, duePeriod, navigation }) {
   );
   const concerns = useMemo(() => (check ? concernsIn(check, calendar) : []), [check, calendar]);
   const exported = query.data?.exported ?? [];
-  const exporting = useExport({ onWritten: query.refetch });
+  const isInPeriod = ({ date }) => date >= period.from && date <= period.to;
+  const earlierChanges = check?.changes.filter(({ date }) => date < period.from) ?? [];
+  const exporting = useExport({ decideSettle, onWritten: query.refetch });
 
   const request = {
     ...{ type, format, memberIds, siteIds: siteId ? [siteId] : [] },
@@ -83,19 +91,24 @@ function ExportForm({ initial, duePeriod, navigation }) {
   };
   const isAttendance = type === 'attendance' && !siteId;
   const isRecorded = isPayrollExport(request, today);
-  const settle = isRecorded && choice.settle;
-  const start = () =>
-    exporting.mutate({ request: { ...request, settle }, label: siteId ? site.name : '' });
+  const start = () => exporting.mutate({ request, label: siteId ? site.name : '' });
 
-  // "Replaces" was said of these dates and people.
+  async function decideSettle() {
+    if (!isRecorded) return false;
+    const { data } = await query.refetch({ throwOnError: true });
+    const changes = checkOf(data, memberIds).changes.filter(isInPeriod);
+    return changes.length > 0 && askIfItReplaces(changes);
+  }
+
   const choose = (name) => (value) => {
-    setChoice({ ...choice, settle: choice.settle && name === 'format', [name]: value });
+    setChoice({ ...choice, [name]: value });
     if (!exporting.isPending) exporting.reset();
   };
 
-  function open({ memberId, date }) {
+  function open({ memberId, date, dates }) {
     const [lastDay] = [period.to, today].sort();
     if (memberId) navigation.navigate('Day', { memberId, date: date ?? lastDay });
+    else if (dates) choose('period')(dates);
     else navigation.navigate('Sites');
   }
 
@@ -133,9 +146,15 @@ function ExportForm({ initial, duePeriod, navigation }) {
       <Card>
         <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
         {isAttendance && !isRecorded && (
-          <Text variant="detail">
-            These dates have not ended, so later changes to this file will not be tracked.
-          </Text>
+          <Banner
+            text="These dates have not ended, so this file will not be remembered as paid."
+            action={
+              period.from <= today && {
+                title: 'End today',
+                onPress: () => choose('period')({ from: period.from, to: today }),
+              }
+            }
+          />
         )}
         <Chips
           label="Report"
@@ -151,6 +170,12 @@ function ExportForm({ initial, duePeriod, navigation }) {
           value={format}
           onChange={choose('format')}
         />
+        {isAttendance && format === 'csv' && earlierChanges.length > 0 && (
+          <Text variant="detail">
+            CSV leaves out {formatCount(earlierChanges.length, 'change')} to earlier periods (
+            {describeChanges(earlierChanges)}), which Excel and PDF list.
+          </Text>
+        )}
         {sites.length > 0 && (
           <SiteField
             allowNone
@@ -165,11 +190,7 @@ function ExportForm({ initial, duePeriod, navigation }) {
         )}
       </Card>
       {isAttendance && exported.length > 0 && (
-        <EarlierExport
-          {...{ period, exported, calendar, settle }}
-          changes={check.changes}
-          onSettle={isRecorded && choose('settle')}
-        />
+        <EarlierExport {...{ exported, calendar }} changes={check.changes.filter(isInPeriod)} />
       )}
       {byMember && (
         <QueryState query={members.data ? query : members}>

@@ -59,17 +59,19 @@ export default function ReviewScreen({ navigation }) {
   const acceptable = days.filter(isAcceptable);
   const chosen = acceptable.map((day) => ticked?.[keyOf(day)]).filter(Boolean);
   const toggle = (day) => setTicked({ ...ticked, [keyOf(day)]: ticked[keyOf(day)] ? null : day });
-  const tickAll = () => setTicked(Object.fromEntries(acceptable.map((day) => [keyOf(day), day])));
+  // Accepting a change after export says that it was paid, so each is ticked by hand.
+  const ordinary = acceptable.filter(({ sinceExport }) => !sinceExport);
+  const tickAll = () =>
+    setTicked({ ...ticked, ...Object.fromEntries(ordinary.map((day) => [keyOf(day), day])) });
 
   const accept = useAction(async () => {
     const unpaid = describeUnpaid(chosen, nameOf);
+    const settling = describeSettling(chosen);
     const agreed = await confirm({
       title: `Accept ${formatCount(chosen.length, 'day')}?`,
-      text: ['The hours stay as they are.', unpaid, describeSettling(chosen)]
-        .filter(Boolean)
-        .join('\n\n'),
+      text: ['The hours stay as they are.', unpaid, settling].filter(Boolean).join('\n\n'),
       confirmTitle: 'Accept',
-      danger: Boolean(unpaid),
+      danger: Boolean(unpaid || settling),
     });
     if (!agreed) return;
     const changed = await answers.accept(chosen);
@@ -124,7 +126,7 @@ export default function ReviewScreen({ navigation }) {
 
   const footer = ticked && (
     <>
-      <Button variant="secondary" title="Select all" onPress={tickAll} />
+      {ordinary.length > 0 && <Button variant="secondary" title="Select all" onPress={tickAll} />}
       <Button
         grow
         title={`Accept ${formatCount(chosen.length, 'day')}`}

@@ -47,6 +47,14 @@ const valuesOf = (org) => ({
   hoursFrom: null,
 });
 
+/** A date that is chosen with no new hours backdates the present ones. */
+function withHoursFrom(changes, hoursFrom, { stdStart, stdEnd, longestShiftHours }) {
+  if (!hoursFrom) return changes;
+  const present = { stdStart, stdEnd, longestShiftHours };
+  const hasNewHours = Object.keys(present).some((name) => name in changes);
+  return { ...(!hasNewHours && present), ...changes, hoursFrom };
+}
+
 export default function TeamSettingsScreen() {
   const { org } = useSession();
   const { today } = useOwnStatus();
@@ -61,7 +69,7 @@ export default function TeamSettingsScreen() {
   const { submit, busy, error } = useSubmit(form, async (typed) => {
     const settings = { ...readSettings(typed), ...readMeantHours(typed) };
     const changes = changesBetween(settingsOf(org), settings);
-    const saved = await change({ ...changes, hoursFrom: typed.hoursFrom ?? undefined });
+    const saved = await change(withHoursFrom(changes, typed.hoursFrom, settings));
     form.reset(valuesOf(saved), { keepDirtyValues: false });
     toast('Settings saved');
   });

@@ -33,14 +33,12 @@ const refusalOf = ({ failure }) =>
     : new Refusal('export_failed', 'The server could not finish it. Try again.');
 
 /**
- * A mutation of `{request, label}` that has the server write a report, calls `onWritten`, and opens
- * the share sheet with the file. It resolves with the file's name. `job` is the report as the server
- * last described it.
+ * A mutation of `{request, label}` that awaits `decideSettle`, has the server write a report, calls
+ * `onWritten`, and opens the share sheet with the file. It resolves with the file's name. `job` is the
+ * report as the server last described it.
  */
-export function useExport({ onWritten }) {
+export function useExport({ decideSettle, onWritten }) {
   const [job, setJob] = useState(null);
-  // The server may have recorded a file that never arrived, so asking again fetches that very file.
-  const undelivered = useRef(null);
   const isOnScreen = useRef(false);
   useEffect(() => {
     isOnScreen.current = true;
@@ -48,12 +46,8 @@ export function useExport({ onWritten }) {
   }, []);
 
   async function exportReport({ request, label }) {
-    const key = JSON.stringify(request);
-    if (undelivered.current?.key !== key) {
-      undelivered.current = { key, id: newId() };
-      setJob(null);
-    }
-    let latest = await postExport({ ...request, id: undelivered.current.id });
+    setJob(null);
+    let latest = await postExport({ ...request, settle: await decideSettle(), id: newId() });
     setJob(latest);
     while (latest.state === 'running') {
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
@@ -61,13 +55,11 @@ export function useExport({ onWritten }) {
       latest = await getExport(latest.id);
       setJob(latest);
     }
-    if (!latest.recorded) undelivered.current = null;
     if (latest.state === 'failed') throw refusalOf(latest);
 
     const name = fileNameOf(latest, label);
     const [share] = await Promise.all([download(latest, name), onWritten()]);
     if (isOnScreen.current) await share();
-    undelivered.current = null;
     return name;
   }
 
