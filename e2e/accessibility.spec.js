@@ -99,7 +99,6 @@ const VISITS = {
       await scanSheet(page, 'Forgot to tap?', async () => {
         await button(page, /^I finished earlier/).click();
         await scan(page, 'An earlier finish');
-        await scanSheet(page, /^Date:/);
       });
       await page.context().setOffline(true);
       await punch(page, 'Start break', 'On break');
@@ -147,7 +146,7 @@ const VISITS = {
       await button(page, 'Correct punches').click();
     },
     async more(page) {
-      await scanSheet(page, 'Add a punch');
+      await scanSheet(page, 'Add a punch', () => scanSheet(page, /^Date:/));
       await scanSheet(page, 'Add a shift');
       await button(page, /^14:00/).click();
       await field(page, 'Time').fill('13:00');

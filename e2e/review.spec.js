@@ -154,7 +154,9 @@ test('a change after export is listed with its cause, shows in the history, and 
   await button(page, /^Mia.*Changed after export: \+3h 30m.*Punches arrived after/).click();
   await expectFigures(itemsOf(page, 'History of changes'), 'Worked: from 4h 00m to 7h 30m');
   await button(page, 'Accept').click();
-  await expect(page.getByRole('alertdialog')).toContainText('(+3h 30m) counts as settled');
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'Accept only once the difference is paid: 1 change after export, +3h 30m',
+  );
   await answer(page, 'Accept');
   await expect(itemsOf(page, 'History of changes')).toHaveText([
     /Change after export settled.*\+3h 30m.*Olive/,

@@ -1,13 +1,15 @@
 import { toInstant } from './dates.js';
 import { MINUTE, SHIFT_LAPSES_AFTER } from './limits.js';
 import { Refusal } from './refusal.js';
+import { stretchesOf } from './segments.js';
 import { effectOf, SEGMENT_OPENERS, STATE_AFTER } from './statusFlow.js';
+import { stayOf } from './stays.js';
 import { TAPS } from './taps.js';
 
 // What it takes to put a forgotten tap at its true time in a member's replay (see `replayLog`).
 
 const MISFITS = {
-  clock_in: 'Your last shift was still open at that time.',
+  clock_in: 'You were already clocked in at that time.',
   break_end: 'You were not on a break at that time.',
   arrive: 'You were not traveling at that time.',
   site_switch: 'You were not working at a site at that time.',
@@ -63,6 +65,14 @@ function lateTapAmong(later, { action, siteId }) {
   return next?.type === action ? next : undefined;
 }
 
+/** The punches from `time` on that only changed the work type, and so still name the site of that time. */
+function restOfStay(shift, time) {
+  const { opener } = stretchesOf(shift).findLast(({ start }) => start < time);
+  return stayOf(shift, opener.id).punches.filter(
+    ({ deviceTime }) => Date.parse(deviceTime) >= time,
+  );
+}
+
 /**
  * How a tap `{action, at}` gets its earlier time. Null if it has not been made and nothing follows
  * it, so that it counts at once. Otherwise the changes to ask an admin for. `labelsAfter`
@@ -90,7 +100,11 @@ export function changesForEarlier({ shifts }, tap, labelsAfter) {
   const deviceTime = toInstant(time);
   if (!late) {
     const labels = SEGMENT_OPENERS.includes(action) && labelsAfter(before);
-    return [{ op: 'add', type: action, deviceTime, ...labels }];
+    const rest = action === 'site_switch' ? restOfStay(shift, after) : [];
+    return [
+      { op: 'add', type: action, deviceTime, ...labels },
+      ...rest.map(({ id }) => ({ op: 'edit', punchId: id, siteId: labels.siteId })),
+    ];
   }
   // A clock-in with travel is two punches, and its trip began with the shift.
   const moved = later.filter(

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { allowedTaps, HOUR, MINUTE, toInstant } from '#rules';
+import { HOUR, MINUTE, toInstant } from '#rules';
 
+import { allowedTaps } from '../../rules/test/allowedTaps.js';
 import { FAULTS } from './network.js';
 
 const WAITS = [200, 1000, 5000, MINUTE, 20 * MINUTE, 3 * HOUR, 3 * HOUR, 17 * HOUR];

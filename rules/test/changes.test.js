@@ -1,27 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  applyCorrection,
-  daysOf,
-  planTap,
-  problemWith,
-  replayLog,
-  standingOf,
-  TAPS,
-  toInstant,
-} from '../index.js';
+import { applyCorrection, daysOf, planTap, replayLog, standingOf, toInstant } from '../index.js';
+import { allowedTaps } from './allowedTaps.js';
 import { at, calendarOf, hoursIn, punchesOf } from './fixtures.js';
 
 const calendar = calendarOf();
 const hours = hoursIn(calendar);
 const newId = () => 'new';
 const standingAfter = (rows) => standingOf(replayLog(punchesOf(rows), hours), calendar);
-
-const allowedTaps = (standing, now) =>
-  Object.keys(TAPS).filter(
-    (action) => !problemWith(() => planTap(standing, { action }, { now, newId })),
-  );
 
 test('an overdue shift allows a new clock-in beside its own punches, until it lapses', () => {
   const standing = standingAfter([[at('08:00'), 'clock_in']]);

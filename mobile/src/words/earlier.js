@@ -1,6 +1,6 @@
-import { minutesBetween } from '@team-attendance/rules';
+import { isOwner, minutesBetween } from '@team-attendance/rules';
 
-import { formatDuration } from './format';
+import { formatDuration, formatTime } from './format';
 
 /** For each mend: what the member `says`, which is also a request's reason, and what is then `asked`. */
 export const EARLIER_WORDS = {
@@ -12,8 +12,27 @@ export const EARLIER_WORDS = {
   wrong_clock: { says: "My phone's clock was wrong", asked: 'When was it really?' },
 };
 
-export const COUNTS_AT_ONCE = 'This counts at once. Your admin will see that the time was entered.';
-export const NEEDS_APPROVAL = 'This goes to an admin. Nothing moves until it is approved.';
+const COUNTS_AT_ONCE = 'This counts at once. Your admin will see that the time was entered.';
+const NEEDS_APPROVAL = 'This goes to an admin. Nothing moves until it is approved.';
+const NEEDS_OWN_APPROVAL = 'Nothing moves until you approve it in Needs review.';
+
+/** The time that a request asks for first, or null if it names none. */
+export function timeAskedIn({ date, changes = [] }, calendar) {
+  const timed = changes.find(({ deviceTime }) => deviceTime);
+  return timed ? formatTime(timed.deviceTime, calendar, date) : null;
+}
+
+/** What saving will do, given `useEarlier`'s preview. */
+export function describeOutcome({ request, replaces, others }, { member, calendar }) {
+  const approval = isOwner(member) ? NEEDS_OWN_APPROVAL : NEEDS_APPROVAL;
+  return [
+    request ? approval : COUNTS_AT_ONCE,
+    ...replaces.map((old) => `It replaces your request for ${timeAskedIn(old, calendar)}.`),
+    ...(others.length > 0
+      ? ['The hours below leave out what else you asked for on this day.']
+      : []),
+  ].join(' ');
+}
 
 const isAt = (instant, at) => minutesBetween(Date.parse(instant), at) === 0;
 const lengthOf = (segments) =>

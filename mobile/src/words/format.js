@@ -56,3 +56,11 @@ export function formatAge(instant, now) {
 
 export const formatDistance = (metres) =>
   metres < 1000 ? `${metres} m` : `${(metres / 1000).toFixed(1)} km`;
+
+/** `text` cut to `max` characters, of which the last `keptEnd` are its own end. */
+export function shorten(text, max, keptEnd = 0) {
+  const characters = text.match(/\P{M}\p{M}*/gu) ?? [];
+  if (characters.length <= max) return text;
+  const end = characters.slice(characters.length - keptEnd);
+  return `${characters.slice(0, max - keptEnd - 1).join('')}…${end.join('')}`;
+}

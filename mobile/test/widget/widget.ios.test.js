@@ -1,8 +1,9 @@
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { allowedTaps, HOUR, MINUTE } from '@team-attendance/rules';
+import { HOUR, MINUTE } from '@team-attendance/rules';
 
+import { allowedTaps } from '../../../rules/test/allowedTaps';
 import { client } from '../../src/api/client';
 import { storeServer } from '../../src/platform/serverAddress';
 import { device, syncDevice } from '../../src/store/session/device';

@@ -10,6 +10,7 @@ import { Card, Icon, Row, Text } from '../ui';
 const TOTALS = {
   Worked: 'workedMin',
   Break: 'breakMin',
+  Travel: 'travelMin',
   Early: 'earlyMin',
   Overtime: 'overtimeMin',
 };
@@ -22,7 +23,9 @@ function minutesAt({ sites }, siteId) {
 function linesOf(before, after, siteOf) {
   const siteIds = new Set([...before.sites, ...after.sites].map(({ siteId }) => siteId));
   return [
-    ...Object.entries(TOTALS).map(([name, id]) => ({ id, name, was: before[id], is: after[id] })),
+    ...Object.entries(TOTALS)
+      .map(([name, id]) => ({ id, name, was: before[id], is: after[id] }))
+      .filter(({ id, was, is }) => id !== 'travelMin' || was !== is),
     ...[...siteIds].map((id) => ({
       ...siteOf(id),
       was: minutesAt(before, id),

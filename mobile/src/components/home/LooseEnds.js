@@ -1,3 +1,4 @@
+import { timeAskedIn } from '../../words/earlier';
 import { describeCause } from '../../words/flags';
 import { formatCount, formatDate, formatTime } from '../../words/format';
 import { Card, ListRow, Text } from '../ui';
@@ -12,7 +13,8 @@ function rowOf({ date, end, request, cause, day }, calendar) {
   }
   if (request) {
     const title = request.pending ? 'Fix waits to be sent' : 'Fix waits for an admin';
-    return { icon: 'hourglass', tone: 'navy', title, detail: request.reason };
+    const detail = [request.reason, timeAskedIn(request, calendar)].filter(Boolean).join(' · ');
+    return { icon: 'hourglass', tone: 'navy', title, detail };
   }
   return { icon: 'flag', tone: 'amber', ...describeCause(cause, day, calendar) };
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
+import { shorten } from '../../words/format';
 import { Button, Icon, IconTile, Text, Touchable, useRoom } from '../ui';
 
 // A longer name is set smaller, since its end is often what tells two sites apart.
@@ -9,6 +10,7 @@ const SHORT_NAME = 20;
 // A name that would take over three lines loses its middle, and leaves the buttons in view.
 const NARROW_LINES = 36;
 const WIDE_LINES = 54;
+const KEPT_END = 12;
 
 /** The site of the open segment, which is of this `kind`, or else of the next shift. `onOpen` gets 'site'. */
 export default memo(function ShiftSite({ kind, onOpen, ...site }) {
@@ -22,10 +24,9 @@ export default memo(function ShiftSite({ kind, onOpen, ...site }) {
         <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
         <Text
           variant={site.name.length > SHORT_NAME ? 'strong' : 'heading'}
-          keepEnd={site.name.length > (isNarrow ? NARROW_LINES : WIDE_LINES)}
           maxFontSizeMultiplier={1.6}
         >
-          {site.name}
+          {shorten(site.name, isNarrow ? NARROW_LINES : WIDE_LINES, KEPT_END)}
         </Text>
       </View>
     </>

@@ -5,6 +5,7 @@ import { instantsOf, readClockTime } from './clockTime';
 
 // What a typed time most likely means. Its `terms` are `{calendar, within?, usual?, meaning?}`: it
 // must lie `within` one span and is expected in the `usual` one, each `{from, to}` in milliseconds.
+// The usual one may leave out a span, as `except`.
 
 /** How far an instant lies outside a span. Times are typed to the minute, so all of the first counts. */
 const distanceFrom = ({ from, to }, instant) =>
@@ -21,14 +22,17 @@ export function otherHalfOf(typed) {
   return halves.map(fields.timeOfDay).find((half) => half !== time) ?? null;
 }
 
-/** The date on which a typed `time` fits the terms best, or null if it fits on none. */
+/** The date on which a typed `time` fits the terms best (the later of two that fit alike), or null if it fits on none. */
 export function dateThatFits(time, { calendar, within, usual = within }) {
   const span = within ?? usual;
   if (!span || span.to < span.from || problemWith(fields.timeOfDay, time)) return null;
   const [best] = datesIn({ from: calendar.dateOf(span.from), to: calendar.dateOf(span.to) })
     .flatMap((date) => instantsOf({ date, time }, calendar).map((instant) => ({ date, instant })))
     .filter(({ instant }) => holds(span, instant))
-    .sort((a, b) => distanceFrom(usual, a.instant) - distanceFrom(usual, b.instant));
+    .sort(
+      (a, b) =>
+        distanceFrom(usual, a.instant) - distanceFrom(usual, b.instant) || b.instant - a.instant,
+    );
   return best?.date ?? null;
 }
 
@@ -48,5 +52,6 @@ export function judgeClockTime(clockTime, terms) {
   const problem = problemWith(() => (reading = readWithin(clockTime, terms)));
   if (problem) return { problem };
   const { within, usual = within } = terms;
-  return { words: reading.words, isUsual: Boolean(usual) && holds(usual, reading.instant) };
+  const lies = (span) => Boolean(span) && holds(span, reading.instant);
+  return { words: reading.words, isUsual: lies(usual) && !lies(usual.except) };
 }

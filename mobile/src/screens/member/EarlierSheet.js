@@ -1,4 +1,4 @@
-import { DAY, problemWith } from '@team-attendance/rules';
+import { DAY, fields, problemWith } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -6,17 +6,13 @@ import TotalsPreview from '../../components/corrections/TotalsPreview';
 import SitePicker from '../../components/sites/SitePicker';
 import { clockTimeOf, readClockTime } from '../../components/time/clockTime';
 import ClockTimeField from '../../components/time/ClockTimeField';
+import { judgeClockTime } from '../../components/time/typedTime';
 import { FormSheet, ListRow, Text, toast } from '../../components/ui';
 import { useEarlier } from '../../store/offline/useEarlier';
 import { useNames } from '../../store/offline/useNames';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
-import {
-  COUNTS_AT_ONCE,
-  describeEntered,
-  EARLIER_WORDS,
-  NEEDS_APPROVAL,
-} from '../../words/earlier';
+import { describeEntered, describeOutcome, EARLIER_WORDS } from '../../words/earlier';
 import { TAP_ICONS } from '../../words/punches';
 
 const firstValuesOf = (option, calendar) => ({
@@ -38,7 +34,7 @@ function SwitchedTo({ onChoose, onClose }) {
  * `onOther`. One sheet serves both steps, because iOS cannot replace a sheet with another.
  */
 export default function EarlierSheet({ first, options, detail, onOther, onClose }) {
-  const { calendar } = useSession();
+  const { member, calendar } = useSession();
   const { siteOf } = useNames();
   const [option, setOption] = useState(first);
   const [site, setSite] = useState(null);
@@ -51,6 +47,17 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
     form.reset(firstValuesOf(chosen, calendar));
     setOption(chosen);
   }
+
+  const other = onOther && (
+    <ListRow
+      flat
+      icon="create-outline"
+      tone="grey"
+      title="Something else"
+      detail="A missed day, or any other fix"
+      onPress={onOther}
+    />
+  );
 
   if (!option || lacksSite) {
     return (
@@ -70,16 +77,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
             onPress={() => choose(each)}
           />
         ))}
-        {onOther && (
-          <ListRow
-            flat
-            icon="create-outline"
-            tone="grey"
-            title="Something else"
-            detail="A missed day, or any other fix"
-            onPress={onOther}
-          />
-        )}
+        {other}
         {lacksSite && <SwitchedTo onChoose={setSite} onClose={() => setOption(null)} />}
       </FormSheet>
     );
@@ -87,8 +85,14 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
 
   const { name, within, usual } = option;
   const { says, asked } = EARLIER_WORDS[name];
-  let outcome;
-  problemWith(() => (outcome = preview(readClockTime(typed, calendar))));
+  const terms = {
+    calendar,
+    within,
+    usual,
+    meaning: (at) => describeEntered(name, at, preview(at).after),
+  };
+  const outcome = !judgeClockTime(typed, terms).problem && preview(readClockTime(typed, calendar));
+  const isRefused = !outcome && !problemWith(fields.timeOfDay, typed.time);
   const namedSiteOf = (id) => ({
     ...siteOf(id),
     ...(id === site?.siteId && site.siteName && { name: site.siteName }),
@@ -113,12 +117,12 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
         control={form.control}
         name="when"
         hidesDate={within.to - within.from < DAY}
-        meaning={(at) => describeEntered(name, at, preview(at).after)}
-        {...{ calendar, within, usual }}
+        {...terms}
       />
+      {isRefused && other}
       {outcome && (
         <>
-          <Text variant="detail">{outcome.request ? NEEDS_APPROVAL : COUNTS_AT_ONCE}</Text>
+          <Text variant="detail">{describeOutcome(outcome, { member, calendar })}</Text>
           <TotalsPreview {...outcome} isRequest={Boolean(outcome.request)} siteOf={namedSiteOf} />
         </>
       )}

@@ -12,9 +12,12 @@ import { useReminders } from '../../store/offline/useReminders';
 import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
-import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { formatCount, formatDate, formatDuration, shorten } from '../../words/format';
 import { countOf, reasonForWait } from '../../words/outbox';
 import { REMINDER_WORDS } from '../../words/reminders';
+
+// The whole of a reason is on its day. Here it must leave the buttons in view.
+const MAX_QUOTED = 70;
 
 const longBreak = (title, text, { openSheet }) => ({
   tone: 'amber',
@@ -48,7 +51,7 @@ const BANNERS = {
   answer: ({ request: { state, date, declineReason } }) => ({
     tone: state === 'approved' ? 'green' : 'amber',
     title: `Your fix for ${formatDate(date)} was ${state === 'approved' ? 'approved' : 'declined'}`,
-    lead: declineReason,
+    lead: declineReason && shorten(declineReason, MAX_QUOTED),
   }),
 };
 
@@ -108,7 +111,8 @@ function useNotice({ failure, actions }) {
   }
   const held = outboxNotice(outbox, openSheet);
   // Having no signal is ordinary, so it gives way to the offer.
-  if (held?.tone === 'red' || reminders.isAnswered || !hasMended(replay, requests)) return held;
+  const isOffered = !reminders.isAnswered && !shift.question && hasMended(replay, requests);
+  if (held?.tone === 'red' || !isOffered) return held;
   return {
     key: 'reminders',
     icon: 'alarm-outline',

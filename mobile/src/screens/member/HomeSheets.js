@@ -97,11 +97,10 @@ function WorkType({ shift: { status, segment, labels }, sheet, actions, closing,
 
 function Earlier({ shift, sheet, closing, navigation, onClose }) {
   const { member } = useSession();
-  const { replay, status, now, day } = shift;
-  const options = earlierOptions(replay, status, now);
+  const options = earlierOptions(shift);
   const first = options.find(({ name }) => name === sheet.option);
   const askForFix = () =>
-    navigation.navigate('Correction', { memberId: member.id, date: day.date });
+    navigation.navigate('Correction', { memberId: member.id, date: shift.day.date });
   return (
     <EarlierSheet {...{ first, options, onClose }} onOther={member.active && closing(askForFix)} />
   );

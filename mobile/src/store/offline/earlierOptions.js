@@ -53,11 +53,13 @@ function startOption(shift, status, now) {
     from,
     Math.min(isThisShift ? shift.start : now, now) - LATEST_START / 2,
   );
-  return optionOf('clock_in', { from, to }, { from: usualFrom, to });
+  // Between a finished shift and one that could still be running, a start is unlikely.
+  const except = status === 'done' && { from: shift.start, to: now - LATEST_START };
+  return optionOf('clock_in', { from, to }, { from: usualFrom, to, except });
 }
 
-/** What can have been earlier for a member whose Home shows `status`, the likeliest first. */
-export function earlierOptions(replay, status, now) {
+/** What can have been earlier, given Home's shift (see useShift), the likeliest first. */
+export function earlierOptions({ replay, status, question, now }) {
   const shift = replay.shifts.at(-1);
   const start = startOption(shift, status, now);
   const end = shift && openEndOf(replay, idOfShift(shift));
@@ -73,6 +75,8 @@ export function earlierOptions(replay, status, now) {
   const finish = end
     ? clockOutOption(end, now)
     : clockOutOption({ from: steps.at(-2).time, to, longAt: shift.longAt }, now);
-  const options = [likeliest, start, breakEnd, arrive, inShift('site_switch', shift.start), finish];
+  const within = [breakEnd, arrive, inShift('site_switch', shift.start)];
+  // Under Home's question, "I started" would mean today and yet move the old shift's clock-in.
+  const options = question ? [finish, ...within] : [likeliest, start, ...within, finish];
   return [...new Set(options)].filter(Boolean);
 }

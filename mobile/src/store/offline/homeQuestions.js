@@ -22,6 +22,17 @@ const RECENT_DAYS = 14;
 const isWaiting = ({ state }) => state === 'waiting';
 const isRecent = (instant, now) => now - Date.parse(instant) < RECENT_DAYS * DAY;
 
+/** Whether a waiting request changes one of a cause's punches, or adds the one that it lacks. */
+function isAskedAbout(cause, day, requests) {
+  const ids = Object.values(punchesOfCause(cause, day)).map((punch) => punch?.id);
+  const { lacks } = flagKindOf(cause.flag);
+  const concerns = ({ op, type, punchId }) =>
+    op === 'add' ? !lacks || type === lacks : ids.includes(punchId);
+  return requests.some(
+    (request) => isWaiting(request) && request.date === day.date && request.changes?.some(concerns),
+  );
+}
+
 function wrongClock({ replay, requests, now }) {
   const steps = stepsAheadOfClock(replay, now);
   const changes = requests.filter(isWaiting).flatMap((request) => request.changes ?? []);
@@ -53,11 +64,11 @@ function longBreaks({ status, standing, day, now, question, replay, requests }) 
     const key = `on_break/${standing.lastPunchAt}`;
     return minutes * MINUTE > LONG_BREAK_AFTER ? [{ kind: 'running_break', key, minutes }] : [];
   }
-  if (requests.some((request) => isWaiting(request) && request.date === day.date)) return [];
   const isOfLastShift = ({ punchId }) =>
     replay.shifts.at(-1).steps.some(({ punch }) => punch.id === punchId);
   return day.causes
     .filter((cause) => cause.flag === 'long_break' && isOfLastShift(cause))
+    .filter((cause) => !isAskedAbout(cause, day, requests))
     .map((cause) => {
       const { first, last } = punchesOfCause(cause, day);
       const minutes = minutesBetween(Date.parse(first.deviceTime), Date.parse(last.deviceTime));
@@ -93,10 +104,10 @@ export function looseEndsOf(shift, dismissed) {
   // A wrong clock can date a punch any time ahead, and its member has to hear of it.
   const isShown = ({ date }) => date >= addDays(today, -RECENT_DAYS);
   const recent = { punches: replay.punches.filter(isShown), shifts: replay.shifts.filter(isShown) };
-  const isAnsweredElsewhere = ({ flag, punchId }, day) =>
-    flag === 'missing_clock_out' ||
-    waiting.some(({ date }) => date === day.date) ||
-    unclosed.some(({ clockInId }) => clockInId === punchId);
+  const isAnsweredElsewhere = (cause, day) =>
+    cause.flag === 'missing_clock_out' ||
+    isAskedAbout(cause, day, requests) ||
+    unclosed.some(({ clockInId }) => clockInId === cause.punchId);
 
   const causes = daysOf(recent, hours, now).flatMap((bare) => {
     const day = { ...bare, punches: recent.punches.filter(({ date }) => date === bare.date) };
