@@ -51,7 +51,7 @@ for (const [width, height] of [
     await expectInView(button(page, 'Clock in'));
     await punch(page, 'Clock in', 'Working');
     await expectBoth('Punch saved without a location', 'Clock out');
-    await expect(shown(page, LONG_NAME).first()).toBeVisible();
+    await expect(page.getByText(/^Riverside Business Park.*, Phase 2$/).first()).toBeInViewport();
     await scan(page, 'Home with a notice');
     await button(page, 'Dismiss').click();
     await expectBoth('Saved on this phone', 'Clock out');
