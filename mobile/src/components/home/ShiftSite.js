@@ -7,7 +7,7 @@ import { Button, Icon, IconTile, Text, Touchable, useRoom } from '../ui';
 
 // A longer name is set smaller, since its end is often what tells two sites apart.
 const SHORT_NAME = 20;
-// A name that would take over three lines loses its middle, and leaves the buttons in view.
+// A name that would take too many lines loses its middle, and leaves the buttons in view.
 const NARROW_LINES = 36;
 const WIDE_LINES = 54;
 const KEPT_END = 12;
@@ -17,13 +17,15 @@ export default memo(function ShiftSite({ kind, onOpen, ...site }) {
   const onChange = () => onOpen('site');
   const { isNarrow, isCramped } = useRoom();
   const isTravel = kind === 'travel';
+  const isLong = site.name.length > SHORT_NAME;
+  const hasTile = !isCramped && !(isNarrow && isLong);
   const words = (
     <>
-      {!isCramped && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
-      <View style={[styles.words, !isCramped && styles.afterTile]}>
+      {hasTile && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
+      <View style={[styles.words, hasTile && styles.afterTile]}>
         <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
         <Text
-          variant={site.name.length > SHORT_NAME ? 'strong' : 'heading'}
+          variant={isLong ? 'strong' : 'heading'}
           maxFontSizeMultiplier={1.6}
         >
           {shorten(site.name, isNarrow ? NARROW_LINES : WIDE_LINES, KEPT_END)}
