@@ -20,6 +20,7 @@ import { readSentPunch } from './sentPunch.js';
 import { countIfServerWasSlow, noteFuturePunches } from './slowClock.js';
 
 const LONGEST_RUN = 3 * DAY;
+const MAX_RUN_PUNCHES = 250;
 
 /** A batch's good items in runs of a few days, each stored by itself, so that none replays much. */
 function splitIntoRuns(items) {
@@ -27,7 +28,8 @@ function splitIntoRuns(items) {
   for (const item of items) if (item.punch && !firstById.has(item.id)) firstById.set(item.id, item);
   const runs = [[]];
   for (const item of [...firstById.values()].sort((a, b) => a.time - b.time)) {
-    if (item.time - runs.at(-1)[0]?.time > LONGEST_RUN) runs.push([]);
+    const run = runs.at(-1);
+    if (item.time - run[0]?.time > LONGEST_RUN || run.length === MAX_RUN_PUNCHES) runs.push([]);
     runs.at(-1).push(item);
   }
   return runs;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { CHECKSUM_MODULUS, LAST_DATE, MINUTE, periodBefore, periodOf, RULES_VERSION } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { preparedQuery } from '../../db/prepared.js';
 import { lockLog, saveMemberRow } from '../../punchLog/index.js';
 import { calendarOf } from '../../queries/calendars.js';
@@ -79,10 +80,23 @@ const readCatalogFor = (db, { member, org, fromDate }, known) =>
     member.active ? readPhoneCatalog(db, org, known) : readOwnCatalog(db, member, fromDate),
   );
 
+// Far more than two periods of ordinary punching, which so never wait for a turn.
+const ROWS_PER_SLICE = 1500;
+
+async function readNewer(db, window) {
+  const rows = await selectNewer(db, window);
+  const punches = [];
+  while (rows.length > ROWS_PER_SLICE) {
+    await giveWay();
+    punches.push(...rows.splice(0, ROWS_PER_SLICE).map(toPunch));
+  }
+  return punches.concat(rows.map(toPunch));
+}
+
 async function changesSince(db, { memberId, fromDate }, since = -1) {
   const extras = await readDayExtras(db, memberId, { from: fromDate, to: LAST_DATE });
   return {
-    punches: (await selectNewer(db, { memberId, fromDate, since })).map(toPunch),
+    punches: await readNewer(db, { memberId, fromDate, since }),
     dayExtras: [...extras].map(([date, day]) => ({ date, ...day })),
     marks: await listMarks(db, { memberId, fromDate }),
     requests: await listOwnRequests(db, memberId, fromDate),

@@ -24,10 +24,7 @@ export default memo(function ShiftSite({ kind, onOpen, ...site }) {
       {hasTile && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
       <View style={[styles.words, hasTile && styles.afterTile]}>
         <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
-        <Text
-          variant={isLong ? 'strong' : 'heading'}
-          maxFontSizeMultiplier={1.6}
-        >
+        <Text variant={isLong ? 'strong' : 'heading'} maxFontSizeMultiplier={1.6}>
           {shorten(site.name, isNarrow ? NARROW_LINES : WIDE_LINES, KEPT_END)}
         </Text>
       </View>
