@@ -137,7 +137,7 @@ test('a deactivated member can join another team, but not come back by code', as
   await openScreen(page, 'Join another team');
   await field(page, 'Invite code').fill((await team.owner.post('/invites')).code);
   await button(page, 'Join team').click();
-  await expect(page.getByRole('alert')).toContainText('deactivated');
+  await expect(page.getByRole('alert')).toContainText('no longer active in this team');
   await field(page, 'Invite code').fill((await other.owner.post('/invites')).code);
   await button(page, 'Join team').click();
   await expect(shown(page, 'You joined Night Crew')).toBeVisible();

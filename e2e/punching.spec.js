@@ -220,7 +220,7 @@ test('a deactivated member finishes the shift, and can start no other', async ({
   await mia.punch(['clock_in', at('06:00')]);
   await team.owner.post(`/members/${mia.memberId}`, { active: false });
   await signIn(page, mia);
-  await expect(shown(page, 'You have been deactivated')).toBeVisible();
+  await expect(shown(page, 'You are no longer active in this team')).toBeVisible();
 
   await punch(page, 'Clock out', 'Done');
   await expect(button(page, /^Clock in/)).toHaveCount(0);

@@ -32,7 +32,10 @@ export const statusAfter = (action) => STATE_AFTER[TAPS[action].types.at(-1)];
 export function refusalOfTap(action, { member, org }) {
   const { types, startsTravel } = TAPS[action];
   if (!member.active && types.some((type) => SHIFT_OPENERS.includes(type))) {
-    return new Refusal('deactivated', 'You have been deactivated, so you cannot start a shift.');
+    return new Refusal(
+      'deactivated',
+      'You are no longer active in this team, so you cannot start a shift.',
+    );
   }
   if (startsTravel && !org.travelEnabled) {
     return new Refusal('not_allowed_now', 'Your team does not record travel.');

@@ -35,7 +35,7 @@ function Deactivated() {
   const text = useShift().segment
     ? 'You can finish this shift, and it will count.'
     : 'Your hours are kept. Ask an admin to reactivate you, or join another team from the menu.';
-  return <Banner tone="amber" title="You have been deactivated" text={text} />;
+  return <Banner tone="amber" title="You are no longer active in this team" text={text} />;
 }
 
 export default function HomeScreen({ navigation }) {
