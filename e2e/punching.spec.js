@@ -163,6 +163,7 @@ test('"Still working" writes nothing, survives a restart, and lets a 24-hour shi
   await setTime(at('02:30', NEXT_DAY));
   await page.reload();
   await punch(page, 'End break', 'Working');
+  await expectPending(page, 0);
 
   await setTime(at('08:00', NEXT_DAY));
   await expect(shown(page, 'Are you still working?')).toBeVisible();

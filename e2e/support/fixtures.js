@@ -8,6 +8,18 @@ export * from './steps.js';
 // Every clock starts here and runs on, so that no test depends on the real date or time of day.
 const START = '2027-03-10T09:00:00Z';
 
+// A test may be holding the punches back on purpose.
+const LONGEST_SEND_MS = 5000;
+
+/** A punch that is on its way while the clocks jump would be flagged for its phone's wrong clock. */
+async function letPunchesArrive(page) {
+  if (!(await page.evaluate(() => navigator.onLine))) return;
+  await page
+    .getByRole('button', { name: /^\d+ pending$/ })
+    .waitFor({ state: 'hidden', timeout: LONGEST_SEND_MS })
+    .catch(() => {});
+}
+
 /**
  * Each test has its own `server`. `page` is one phone and `newPhone(options)` gives another.
  * `setTime(instant)` sets the clock of the server and of every phone; they run on from there.
@@ -51,6 +63,7 @@ export const test = base.extend({
 
   setTime: ({ server, phones }, use) =>
     use(async (instant) => {
+      await Promise.all(phones.contexts.flatMap((each) => each.pages()).map(letPunchesArrive));
       server.setTime(instant);
       await Promise.all(phones.contexts.map(({ clock }) => clock.setSystemTime(server.now())));
     }),
