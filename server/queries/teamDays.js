@@ -7,7 +7,7 @@ import { toPunch } from './punches.js';
 
 const DAYS_PER_CHUNK = 1000;
 // A whole day takes several times as long to parse as its sites.
-const WHOLE_DAYS_PER_CHUNK = 400;
+const WHOLE_DAYS_PER_CHUNK = 200;
 const MAX_MEMBERS_PER_CHUNK = 500;
 
 const distinct = (rows, name) => [...new Set(rows.map((row) => row[name]))];

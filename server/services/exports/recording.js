@@ -15,7 +15,7 @@ import { jsonLinesIn } from '../../reports/jsonLines.js';
 // A noted `entry` is `{id, version, figures, open}`: a member, their version before their days were
 // read, their figures by date, and the dates whose shift is still running.
 
-const DAYS_PER_COMMIT = 4000;
+const DAYS_PER_COMMIT = 2500;
 const COMPARED_PER_COMMIT = 40;
 
 const rangeOf = ({ periodStart, periodEnd }) => ({ from: periodStart, to: periodEnd });
