@@ -132,6 +132,8 @@ test('queued punches keep their own fixes, and breaks take none', async ({
   await expect(page.getByText(EXPLANATION)).toBeHidden();
   await page.route('**/punches', (route) => route.abort());
   for (const name of ['Clock in', 'Start break', 'End break']) await button(page, name).click();
+  // A break has a Clock out too, in the place that Start break is about to take.
+  await expect(shown(page, 'Working')).toBeVisible();
   await context.setGeolocation({ ...NORTH_200_M, latitude: 35.6827 });
   await button(page, 'Clock out').click();
   await openScreen(page, 'Punch map');
