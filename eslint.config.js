@@ -70,7 +70,7 @@ export default [
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\./|moment(-timezone)?$)' }] },
+        { patterns: [{ regex: '^(?!\\./|moment(-timezone/.*)?$)' }] },
       ],
       'no-restricted-globals': ['error', 'Intl'],
       'no-restricted-syntax': [

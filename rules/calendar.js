@@ -1,12 +1,6 @@
-import moment from 'moment-timezone';
-
 import { FIRST_DATE, toInstant, utcDateOf } from './dates.js';
 import { DAY, MINUTE } from './limits.js';
-
-export const timeZoneNames = () => moment.tz.names();
-
-/** The IANA spelling of a zone's name, or null if there is no such zone. */
-export const canonicalTimeZone = (name) => moment.tz.zone(name)?.name ?? null;
+import { zoneNamed } from './zones.js';
 
 const wallClockOf = (zone, ms) => ms - zone.utcOffset(ms) * MINUTE;
 
@@ -15,7 +9,7 @@ const readWallClock = (date, time) => Date.parse(`${date}T${time}:00Z`);
 /** When the clocks of `timeZone` read `time` on `date`. A time that they skip moves on with them. */
 export function instantIn(timeZone, date, time) {
   const wallClock = readWallClock(date, time);
-  return wallClock + moment.tz.zone(timeZone).parse(wallClock) * MINUTE;
+  return wallClock + zoneNamed(timeZone).parse(wallClock) * MINUTE;
 }
 
 // Clamped so that dates never run backwards when a team changes zone: replays start from a date.
@@ -31,7 +25,7 @@ function readEras(hoursHistory) {
     const previous = eras.at(-1);
     const start = previous ? Date.parse(entry.since) : -Infinity;
     const earliestDate = previous ? dateIn(previous, start - 1) : FIRST_DATE;
-    eras.push({ start, earliestDate, zone: moment.tz.zone(entry.timeZone), entry });
+    eras.push({ start, earliestDate, zone: zoneNamed(entry.timeZone), entry });
   }
   return eras.reverse();
 }

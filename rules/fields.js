@@ -1,8 +1,8 @@
-import { canonicalTimeZone } from './calendar.js';
 import { isDate } from './dates.js';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
 import { Refusal } from './refusal.js';
 import { cleanLine, cleanNumber, lengthOf } from './text.js';
+import { canonicalTimeZone } from './zones.js';
 
 // A field is a function from what a person typed to the value to store. It throws a Refusal
 // that names the cause. Forms and the server both read input through these.

@@ -44,3 +44,4 @@ export * from './taps.js';
 export * from './text.js';
 export * from './totals.js';
 export * from './wrongClock.js';
+export * from './zones.js';
