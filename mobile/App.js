@@ -7,7 +7,6 @@ import { SessionProvider } from './src/store/session/SessionContext';
 export default function App() {
   return (
     <CrashGuard>
-      {/* Outside, so that storage is read while the safe area is still being measured. */}
       <SessionProvider>
         <SafeAreaProvider>
           <FeedbackLayer>

@@ -9,6 +9,8 @@ import { startReminders } from './src/store/offline/startReminders';
 import { device, syncDevice } from './src/store/session/device';
 import { startWidget } from './src/widget/startWidget';
 
+// Storage is read while React starts. If that fails, the session tries again and shows why.
+device.openEngine().catch(() => {});
 startWidget(device);
 startReminders(device);
 runInBackground(syncDevice).catch((error) => reportError(error, 'background'));

@@ -153,9 +153,11 @@ export function createDevice({ storage, calls, ...engineParts }) {
       await calls.setTokens(null);
     });
 
-  /** The signed-in user's engine, or null. For widgets and background work, which have no screen. */
+  let opening = null;
+
+  /** The signed-in user's engine, or null. Storage is read once, however many ask at launch. */
   async function openEngine() {
-    if (!state.get().loaded) await load();
+    if (!state.get().loaded) await (opening ??= load().finally(() => (opening = null)));
     return state.get().engine;
   }
 

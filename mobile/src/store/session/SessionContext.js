@@ -36,10 +36,9 @@ function phaseOf(loaded, user, member) {
 function useLoadedDevice() {
   const [failure, setFailure] = useState(null);
   useEffect(() => {
-    const load = () => device.load().catch(setFailure);
-    load();
+    device.openEngine().catch(setFailure);
     return storage.onOutsideChange((keys) => {
-      if (keys.some((key) => !key.endsWith(QUERY_CACHE_SUFFIX))) load();
+      if (keys.some((key) => !key.endsWith(QUERY_CACHE_SUFFIX))) device.load().catch(setFailure);
     });
   }, []);
   const state = useSyncExternalStore(device.subscribe, device.getState);
