@@ -1,4 +1,3 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,15 +7,16 @@ import { colors, radii, sizes, spacing } from '../constants/theme';
 import { useSignOut } from '../screens/entry/useSignOut';
 import { useSession } from '../store/session/SessionContext';
 import { describeRole } from '../words/roles';
+import { isDrawerOpen } from './isDrawerOpen';
 import { DRAWER_GROUPS } from './screens';
 
 const SLIDE_MS = 300;
 
-export default function DrawerMenu({ screens, navigation }) {
+export default function DrawerMenu({ screens, state, navigation }) {
   const { member, org } = useSession();
   const insets = useSafeAreaInsets();
   const signOut = useSignOut();
-  const isOpen = useDrawerStatus() === 'open';
+  const isOpen = isDrawerOpen(state);
   const [wasOpen, setWasOpen] = useState(false);
   useEffect(() => {
     if (isOpen) return setWasOpen(true);

@@ -1,7 +1,6 @@
 // Modules run on first use, but this one must read a tapped notification's address before it is rewritten.
 import '../platform/notifications';
 
-import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet } from 'react-native';
@@ -9,12 +8,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme';
 import DrawerMenu from './DrawerMenu';
 import Errands from './Errands';
-import { Stack, Tabs } from './navigators';
+import { Drawer, Stack, Tabs } from './navigators';
 import ScreenFrame from './ScreenFrame';
 import { isTab, screensFor } from './screens';
 import TabBar from './TabBar';
-
-const Drawer = createDrawerNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
@@ -52,7 +49,7 @@ export default function TeamNavigator({ member, org }) {
 
   const renderDrawer = () => (
     <Drawer.Navigator
-      drawerContent={({ navigation }) => <DrawerMenu screens={pages} navigation={navigation} />}
+      drawerContent={(props) => <DrawerMenu screens={pages} {...props} />}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

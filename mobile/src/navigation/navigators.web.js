@@ -1,13 +1,16 @@
 import {
   createNavigatorFactory,
+  DrawerRouter,
   StackRouter,
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Drawer as DrawerLayout } from 'react-native-drawer-layout';
 
 import { colors } from '../constants/theme';
+import { isDrawerOpen } from './isDrawerOpen';
 
 // The library's routers without its views. Those are for slides and swipes, which a browser does
 // not get, and they hold up a slow phone's launch. ScreenFrame hides the tabs that are not in view.
@@ -43,6 +46,34 @@ function TabNavigator({ tabBar, ...props }) {
   );
 }
 
+function DrawerNavigator({ drawerContent, ...props }) {
+  const builder = useNavigationBuilder(DrawerRouter, props);
+  const { state, descriptors, navigation, NavigationContent } = builder;
+  const { render, options } = descriptors[state.routes[state.index].key];
+  const isOpen = isDrawerOpen(state);
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const closeOnEscape = ({ key }) => key === 'Escape' && navigation.closeDrawer();
+    document.addEventListener('keyup', closeOnEscape);
+    return () => document.removeEventListener('keyup', closeOnEscape);
+  }, [isOpen, navigation]);
+  return (
+    <NavigationContent>
+      <DrawerLayout
+        open={isOpen}
+        onClose={navigation.closeDrawer}
+        renderDrawerContent={() => drawerContent({ state, navigation })}
+        drawerStyle={options.drawerStyle}
+        overlayStyle={{ backgroundColor: options.overlayColor }}
+        overlayAccessibilityLabel={options.overlayAccessibilityLabel}
+      >
+        {render()}
+      </DrawerLayout>
+    </NavigationContent>
+  );
+}
+
+export const Drawer = createNavigatorFactory(DrawerNavigator)();
 export const Stack = createNavigatorFactory(StackNavigator)();
 export const Tabs = createNavigatorFactory(TabNavigator)();
 

@@ -12,13 +12,14 @@ const ENDS = [
 /** CSS can only cut off a line's end, so the end stands in a box of its own that does not shrink. */
 export default function LineWithEnd({ children, style, ...props }) {
   const text = Children.toArray(children).join('');
-  const at = ENDS.map((end) => text.search(end)).find((place) => place > 0);
-  if (!at)
+  const end = ENDS.find((pattern) => text.search(pattern) > 0);
+  if (!end)
     return (
       <Text numberOfLines={1} style={style} {...props}>
         {text}
       </Text>
     );
+  const at = text.search(end);
   return (
     <Text style={[styles.line, style]} {...props}>
       <Text style={styles.start}>{text.slice(0, at)}</Text>

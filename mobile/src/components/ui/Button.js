@@ -29,7 +29,7 @@ export default function Button({
   onPress,
   style,
 }) {
-  const { ink, fill, border = colors.clear } = VARIANTS[variant];
+  const { ink } = VARIANTS[variant];
   const hidesIcon = useRoom().isCramped && grow;
   return (
     <Touchable
@@ -37,13 +37,7 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        { backgroundColor: fill, borderColor: border },
-        large && styles.large,
-        grow && styles.grow,
-        style,
-      ]}
+      style={[styles.button, faces[variant], large && styles.large, grow && styles.grow, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}
       {!busy && icon && !hidesIcon && <Icon name={icon} color={ink} size={large ? 24 : 20} />}
@@ -53,6 +47,15 @@ export default function Button({
     </Touchable>
   );
 }
+
+const faces = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(VARIANTS).map(([name, { fill, border = colors.clear }]) => [
+      name,
+      { backgroundColor: fill, borderColor: border },
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
   button: {

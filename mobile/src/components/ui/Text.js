@@ -16,7 +16,7 @@ export default memo(function Text({ variant = 'body', color, centered, keepEnd, 
     <Line
       maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
       style={[
-        typography[variant],
+        variants[variant],
         { color: ink },
         centered ? styles.centered : styles.leading,
         style,
@@ -25,6 +25,8 @@ export default memo(function Text({ variant = 'body', color, centered, keepEnd, 
     />
   );
 });
+
+const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
