@@ -18,9 +18,8 @@ const selectListeners = preparedQuery((db, { orgId }) =>
     .selectFrom('members')
     .select('id')
     .where('orgId', '=', orgId)
-    // A literal, since a partial index is not used for a parameter.
-    .where((eb) => eb('notifyTeamPunches', '=', eb.lit(1)))
-    .where('active', '=', 1)
+    // Literals, since SQLite plans again at each call where a parameter might match a partial index.
+    .where((eb) => eb.and({ notifyTeamPunches: eb.lit(1), active: eb.lit(1) }))
     .where('role', 'in', ADMIN_ROLES),
 );
 
