@@ -1,4 +1,9 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
+
+const zoneData = require('./zoneData');
 
 const config = getDefaultConfig(__dirname);
 
@@ -7,5 +12,15 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({
   transform: { experimentalImportSupport: platform !== 'web', inlineRequires: platform !== 'web' },
 });
+
+const ZONES = path.join(__dirname, 'generated', 'zones.json');
+fs.mkdirSync(path.dirname(ZONES), { recursive: true });
+// Moved into place, since another build may be reading it.
+fs.writeFileSync(`${ZONES}.${process.pid}`, JSON.stringify(zoneData()));
+fs.renameSync(`${ZONES}.${process.pid}`, ZONES);
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === 'moment-timezone/data/packed/latest.json'
+    ? { type: 'sourceFile', filePath: ZONES }
+    : context.resolveRequest(context, name, platform);
 
 module.exports = config;
