@@ -189,6 +189,8 @@ test('someone who joined elsewhere meanwhile is told that they have a team', asy
 }) => {
   const { code } = await (await server.addTeam()).owner.post('/invites');
   const person = await reachJoinForm(page, server);
+  // A pull would find the team and open it, with nothing to tell.
+  await page.route('**/sync*', (route) => route.abort());
   await person.post('/orgs', { name: 'Other', displayName: 'Sam', timeZone: 'UTC' });
   await join(page, code);
   await expect(page.getByRole('alert')).toContainText(/already/i);

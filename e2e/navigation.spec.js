@@ -64,3 +64,20 @@ test('the Today and History tabs open on the present again', async ({ page, serv
     await expect(shown(page, present)).toBeVisible();
   }
 });
+
+test('the menu shuts by Escape or its backdrop, and Space works every control', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, (await server.addTeam()).owner);
+  const shuts = [() => page.keyboard.press('Escape'), () => page.mouse.click(370, 400)];
+  for (const shut of shuts) {
+    await button(page, 'Menu').press('Space');
+    await expect(button(page, 'Sign out')).toBeInViewport({ ratio: 1 });
+    await shut();
+    await expectHome(page);
+  }
+  const history = page.getByRole('tab', { name: 'History' });
+  await history.press('Space');
+  await expect(history).toHaveAttribute('aria-selected', 'true');
+});

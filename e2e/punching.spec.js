@@ -231,3 +231,11 @@ test('a deactivated member finishes the shift, and can start no other', async ({
   );
   expect(days).toMatchObject([{ status: 'done', workedMin: 120 }]);
 });
+
+test('a punch is sent even if the browser paints nothing after it', async ({ page, server }) => {
+  await signIn(page, (await server.addTeam()).owner);
+  await page.evaluate(() => (window.requestAnimationFrame = () => {}));
+  const reply = page.waitForResponse('**/punches', { timeout: 10_000 });
+  await button(page, 'Clock in').dispatchEvent('click');
+  expect((await (await reply).json()).results).toMatchObject([{ syncState: 'synced' }]);
+});

@@ -128,3 +128,11 @@ test.describe('with the app saved on the device', () => {
     await expect.poll(fontStates).toEqual(['loaded']);
   });
 });
+
+test('icons appear although a weak signal lost their font at first', async ({ page, server }) => {
+  await page.route('**/*.ttf', (route) => route.abort(), { times: 1 });
+  await signIn(page, (await server.addTeam()).owner);
+  const icon = button(page, 'Menu').locator('[data-glyph]');
+  const fontOfGlyph = () => icon.evaluate((box) => getComputedStyle(box, '::before').fontFamily);
+  await expect.poll(fontOfGlyph).toBe('ionicons');
+});

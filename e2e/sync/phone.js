@@ -94,6 +94,7 @@ export function createPhone({ app, scheduler, chance, newId, tamper = (parts) =>
       random: chance.next,
       setTimeout: (work, ms) => scheduler.setTimeout(() => isAlive() && work(), ms),
       clearTimeout: scheduler.clearTimeout,
+      afterPaint: (work) => work(),
     };
     const calls = createDeviceCalls(createClient({ tokenStore, adapter }));
     const photoFiles = createPhotoFiles(phone.photos);

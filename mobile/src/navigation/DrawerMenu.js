@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,22 +6,12 @@ import { colors, radii, sizes, spacing } from '../constants/theme';
 import { useSignOut } from '../screens/entry/useSignOut';
 import { useSession } from '../store/session/SessionContext';
 import { describeRole } from '../words/roles';
-import { isDrawerOpen } from './isDrawerOpen';
 import { DRAWER_GROUPS } from './screens';
 
-const SLIDE_MS = 300;
-
-export default function DrawerMenu({ screens, state, navigation }) {
+export default function DrawerMenu({ screens, isOpen, navigation }) {
   const { member, org } = useSession();
   const insets = useSafeAreaInsets();
   const signOut = useSignOut();
-  const isOpen = isDrawerOpen(state);
-  const [wasOpen, setWasOpen] = useState(false);
-  useEffect(() => {
-    if (isOpen) return setWasOpen(true);
-    const timer = setTimeout(() => setWasOpen(false), SLIDE_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen]);
 
   function open(name) {
     navigation.closeDrawer();
@@ -37,9 +26,6 @@ export default function DrawerMenu({ screens, state, navigation }) {
       rows: screens.filter(({ group }) => group === key),
     }))
     .filter(({ rows }) => rows.length > 0);
-
-  // Nothing is drawn once it has slid shut, so neither a screen reader nor the Tab key can wander in.
-  if (!isOpen && !wasOpen) return null;
 
   return (
     <View role="navigation" aria-label="Menu" aria-hidden={!isOpen} style={styles.menu}>

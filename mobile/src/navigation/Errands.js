@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
-import { toast } from '../components/ui';
+import { toast, useAfterPaint } from '../components/ui';
 import { keepScreensAtHand } from '../platform/laterCode';
 import { useLostPhotos } from '../store/offline/lostPhotos';
 import { useSavedSchedule } from '../store/online/useSchedule';
@@ -37,5 +37,5 @@ function RunningErrands() {
 
 /** What goes on behind a member's screens. It starts once Home has been drawn and the navigators are ready. */
 export default function Errands() {
-  return useDeferredValue(true, false) && <RunningErrands />;
+  return useAfterPaint(true) && <RunningErrands />;
 }

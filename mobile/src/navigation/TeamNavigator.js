@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '../constants/theme';
-import DrawerMenu from './DrawerMenu';
+import DrawerContent from './DrawerContent';
 import Errands from './Errands';
 import { Drawer, Stack, Tabs } from './navigators';
 import ScreenFrame from './ScreenFrame';
@@ -49,7 +49,7 @@ export default function TeamNavigator({ member, org }) {
 
   const renderDrawer = () => (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerMenu screens={pages} {...props} />}
+      drawerContent={(props) => <DrawerContent screens={pages} {...props} />}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

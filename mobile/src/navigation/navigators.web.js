@@ -5,11 +5,11 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { Fragment, useEffect, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Drawer as DrawerLayout } from 'react-native-drawer-layout';
 
 import { colors } from '../constants/theme';
+import DrawerPanel from './DrawerPanel.web';
 import { isDrawerOpen } from './isDrawerOpen';
 
 // The library's routers without its views. Those are for slides and swipes, which a browser does
@@ -51,24 +51,14 @@ function DrawerNavigator({ drawerContent, ...props }) {
   const { state, descriptors, navigation, NavigationContent } = builder;
   const { render, options } = descriptors[state.routes[state.index].key];
   const isOpen = isDrawerOpen(state);
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    const closeOnEscape = ({ key }) => key === 'Escape' && navigation.closeDrawer();
-    document.addEventListener('keyup', closeOnEscape);
-    return () => document.removeEventListener('keyup', closeOnEscape);
-  }, [isOpen, navigation]);
   return (
     <NavigationContent>
-      <DrawerLayout
-        open={isOpen}
-        onClose={navigation.closeDrawer}
-        renderDrawerContent={() => drawerContent({ state, navigation })}
-        drawerStyle={options.drawerStyle}
-        overlayStyle={{ backgroundColor: options.overlayColor }}
-        overlayAccessibilityLabel={options.overlayAccessibilityLabel}
-      >
+      <View aria-hidden={isOpen} style={styles.page}>
         {render()}
-      </DrawerLayout>
+      </View>
+      <DrawerPanel {...{ isOpen, options }} onClose={navigation.closeDrawer}>
+        {drawerContent({ state, navigation })}
+      </DrawerPanel>
     </NavigationContent>
   );
 }

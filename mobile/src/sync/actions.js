@@ -46,7 +46,7 @@ export function createActions({
         'Not saved. The phone could not store this; free some space and try again.',
       );
     });
-    send();
+    clock.afterPaint(send);
     return entry;
   }
 

@@ -4,7 +4,8 @@ import moment from 'moment';
 export { formatDuration } from '@team-attendance/rules';
 
 /** A `YYYY-MM-DD` date, by default as "Wed, Jan 6". */
-export const formatDate = (date, pattern = 'ddd, MMM D') => moment.utc(date).format(pattern);
+export const formatDate = (date, pattern = 'ddd, MMM D') =>
+  moment.utc(Date.parse(date)).format(pattern);
 
 /** "Feb 26 – Mar 25, 2027", with both years where they differ. */
 export function formatPeriod({ from, to }) {

@@ -2,16 +2,23 @@ import fontAddress from '@expo/vector-icons/build/vendor/react-native-vector-ico
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 
 import { colors } from '../../constants/theme';
+import { afterPaint } from '../../platform/afterPaint';
 
-// The library's font without its component, which draws each icon twice at launch and polls for the font.
-const font = new FontFace('ionicons', `url("${fontAddress}")`, { display: 'block' });
-document.fonts.add(font);
+const RETRY_MS = 3000;
+
+// The library's font without its component, which draws each icon twice and polls for the font.
+// public/index.html shows the glyphs once it has come.
+async function loadFont() {
+  try {
+    document.fonts.add(await new FontFace('ionicons', `url("${fontAddress}")`).load());
+    document.body.classList.add('has-icon-font');
+  } catch {
+    setTimeout(loadFont, RETRY_MS);
+  }
+}
+afterPaint(loadFont);
 
 export default function Icon({ name, size = 20, color = colors.primary }) {
-  const box = { flex: 'none', width: size, height: size, userSelect: 'none' };
-  return (
-    <span aria-hidden style={{ ...box, color, font: `${size}px/1 ionicons` }}>
-      {String.fromCodePoint(glyphs[name])}
-    </span>
-  );
+  const glyph = String.fromCharCode(glyphs[name]);
+  return <span aria-hidden data-glyph={glyph} style={{ color, fontSize: size }} />;
 }

@@ -31,3 +31,4 @@ export { ScreenContext } from './ScreenContext';
 export { SIGNED_KEYPAD } from './signedKeypad';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useLiveForm } from './useLiveForm';
+export { useAfterPaint } from './useAfterPaint';

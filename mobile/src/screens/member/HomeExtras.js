@@ -1,7 +1,8 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 
 import DaySoFar from '../../components/home/DaySoFar';
 import LooseEnds from '../../components/home/LooseEnds';
+import { useAfterPaint } from '../../components/ui';
 import { mendOf } from '../../store/days/mends';
 import { looseEndsOf } from '../../store/offline/homeQuestions';
 import { useDismissed } from '../../store/offline/useDismissed';
@@ -36,6 +37,6 @@ const Extras = memo(function Extras({ shift, navigation, openSheet }) {
 
 /** What a punch does not need. It lies under Home's buttons, and is drawn just after them. */
 export default function HomeExtras(props) {
-  const shift = useDeferredValue(useShift(), null);
+  const shift = useAfterPaint(useShift());
   return shift && <Extras shift={shift} {...props} />;
 }

@@ -1,5 +1,6 @@
 import { client } from '../../api/client';
 import { createDeviceCalls } from '../../api/deviceCalls';
+import { afterPaint } from '../../platform/afterPaint';
 import { reportError, setReportedMember } from '../../platform/crashReports';
 import { newId } from '../../platform/ids';
 import { photoFiles } from '../../platform/photoFiles';
@@ -13,6 +14,7 @@ const clock = {
   random: () => Math.random(),
   setTimeout: (work, ms) => setTimeout(work, ms),
   clearTimeout: (timer) => clearTimeout(timer),
+  afterPaint,
 };
 
 /** The one device that the screens, the widgets and background work all share. */

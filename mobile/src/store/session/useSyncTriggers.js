@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { afterPaint } from '../../platform/afterPaint';
 import { onReconnect } from '../../platform/connectivity';
 
 const SYNC_EVERY_MS = 30_000;
@@ -10,7 +11,7 @@ const SYNC_EVERY_MS = 30_000;
 export function useSyncTriggers(engine, queryClient) {
   useEffect(() => {
     if (!engine) return undefined;
-    engine.sync();
+    afterPaint(engine.sync);
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') engine.sync();
