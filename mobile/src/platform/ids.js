@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
+// Ids that begin with the time land side by side in the server's index, however many years it holds.
 // Hermes has no random source of its own for uuid to find.
-export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });
+export const newId = () => v7({ random: getRandomValues(new Uint8Array(16)) });
