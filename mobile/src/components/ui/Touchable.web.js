@@ -1,8 +1,8 @@
 import { StyleSheet, unstable_createElement as createElement } from 'react-native';
 
 /**
- * The browser's own button, which public/index.html lays out like a View and dims while it is pressed. The library's Pressable
- * is drawn again for each hover, focus and press, and a punch would wait behind all three.
+ * The browser's own button, which public/index.html lays out like a View and dims while pressed.
+ * Pressable is drawn again for each hover, focus and press, and a punch would wait behind all three.
  */
 export default function Touchable({
   role = 'button',
