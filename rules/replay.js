@@ -9,10 +9,11 @@ const inReplayOrder = (a, b) =>
   PUNCH_TYPES.indexOf(a.punch.type) - PUNCH_TYPES.indexOf(b.punch.type) ||
   (a.punch.id < b.punch.id ? -1 : 1);
 
+// Not a spread: Node gives each copy that gains a field a shape of its own, and reads it slowly.
 const judged = (punch, date, rejectReason) =>
   punch.date === date && punch.rejectReason === rejectReason
     ? punch
-    : { ...punch, date, rejectReason };
+    : Object.assign({}, punch, { date, rejectReason });
 
 function groupByInstant(punches) {
   const groups = [];

@@ -19,7 +19,7 @@ export function totalsOf(segments) {
     totals.overtimeMin += segment.overtimeMin;
     if (segment.kind === 'travel') totals.travelMin += segment.workedMin;
   }
-  return { ...totals, sites: minutesBySite(segments) };
+  return Object.assign(totals, { sites: minutesBySite(segments) });
 }
 
 /** A person-day is a day on which one member spent any on-site minutes at the site. */

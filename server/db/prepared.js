@@ -22,11 +22,11 @@ export function preparedQuery(build) {
     if (!compiledByAdapter.has(executor.adapter)) {
       compiledByAdapter.set(executor.adapter, build(db, slots).compile());
     }
-    const compiled = compiledByAdapter.get(executor.adapter);
-    const parameters = compiled.parameters.map((value) =>
-      value instanceof Slot ? valueFor(value, values) : value,
-    );
-    return (await executor.executeQuery({ ...compiled, parameters })).rows;
+    const { sql, query, queryId, parameters: blanks } = compiledByAdapter.get(executor.adapter);
+    const parameters = blanks.map((each) => (each instanceof Slot ? valueFor(each, values) : each));
+    // Straight to the connection: all that the executor would add is plugins, and there are none.
+    const run = (connection) => connection.executeQuery({ sql, query, queryId, parameters });
+    return (await executor.provideConnection(run)).rows;
   };
 }
 

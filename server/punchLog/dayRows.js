@@ -55,10 +55,8 @@ function totalsFor(part, hours) {
 /** The row for a date's `part` of a replay (see `splitByDate`), or null if it needs none. */
 export function toDayRow({ memberId, org, hours }, part, marks = NO_MARKS) {
   if (part.punches.length === 0 && marks === NO_MARKS) return null;
-  const causes = flagCausesOf(part.punches, part.shifts, Infinity).map((cause) => ({
-    ...cause,
-    from: causeAppliesFrom(cause, part),
-  }));
+  const causes = flagCausesOf(part.punches, part.shifts, Infinity);
+  for (const cause of causes) cause.from = causeAppliesFrom(cause, part);
   const earliest = [...causes, ...JSON.parse(marks)].reduce(
     (min, { from = 0 }) => Math.min(min, from),
     Infinity,

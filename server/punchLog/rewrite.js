@@ -89,7 +89,7 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
   const isBounded = range.to < LAST_BOUNDED_DATE;
   const to = isBounded ? addDays(range.to, EDGE_DATES) : LAST_DATE;
   const stretch = await readStretch(writer, { from: range.from, to });
-  const { rows } = stretch;
+  const { from, rows } = stretch;
   const stored = new Map(stretch.punches.map((punch) => [punch.id, punch]));
   const oldReplay = once(() => replayLog(stretch.punches, hours));
   const replay = replayEdited(writer, stretch, { edit, cause, stored, oldReplay });
@@ -126,7 +126,8 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
     !rejectReason && stored.get(id)?.rejectReason !== null;
   const accepted = written.filter(isNewlyAccepted);
   for (const punch of written) stored.set(punch.id, punch);
-  writer.lastStretch = { ...stretch, punches: [...stored.values()], version: memberRow.version };
+  const punches = [...stored.values()];
+  writer.lastStretch = { from, to, punches, rows, version: memberRow.version };
   await compareWithRecorded(writer, dates, cause);
   return { written, accepted, resumeFrom };
 }
