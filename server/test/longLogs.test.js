@@ -115,3 +115,9 @@ test('a prepared query throws on a misspelt key', async () => {
   );
   await assert.rejects(select(server.db, { orgID: 'x' }), /no value for orgId/);
 });
+
+test('a prepared query is refused once its transaction has ended', async () => {
+  const select = preparedQuery((db) => db.selectFrom('members').select('id'));
+  const ended = await server.db.transaction().execute(async (trx) => trx);
+  await assert.rejects(select(ended, {}), /already committed/);
+});
