@@ -100,12 +100,41 @@ now = at(9, '06:00');
 await owner('/settings', { stdStart: '07:00', stdEnd: '15:30' });
 await mia.tap(9, '06:45', 'clock_in', { siteId: yard });
 await mia.tap(9, '16:00', 'clock_out');
+await owner(`/members/${noor.id}`, { hours: { stdStart: '12:00', stdEnd: '20:00' } });
+const shed = (await owner('/sites', { name: 'Shed' })).id;
+await noor.tap(9, '11:30', 'clock_in', { siteId: shed });
+const noorsEnd = await noor.tap(9, '20:15', 'clock_out');
+await owner(`/sites/${shed}/merge`, { intoId: yard });
 await mia.tap(10, '07:10', 'clock_in', { siteId: mill, vehicleId: van });
+
+// The first nine days are paid. Then Mia gains 30 minutes, which are settled, and Noor 60, which are not.
+now = at(10, '08:00');
+const paid = { periodStart: '2026-03-01', periodEnd: '2026-03-09' };
+await owner('/exports', { type: 'attendance', format: 'csv', ...paid });
+now = at(10, '09:00');
+await correct({ op: 'edit', punchId: lateIn, deviceTime: at(3, '07:30') });
+await owner('/review/accept', { memberId: mia.id, date: '2026-03-03' });
+await owner('/corrections', {
+  ...{ memberId: noor.id, reason: 'Stayed to lock up' },
+  changes: [{ op: 'edit', punchId: noorsEnd, deviceTime: at(9, '21:15') }],
+});
+
+// Three requests wait, two of them about one day.
+const ask = (date, reason, ...changes) => noor.call('/requests', { date, reason, changes });
+const shiftUntil = (end) => [
+  { op: 'add', id: randomUUID(), type: 'clock_in', deviceTime: at(7, '08:00'), siteId: mill },
+  { op: 'add', id: randomUUID(), type: 'clock_out', deviceTime: at(7, end) },
+];
+await ask('2026-03-07', 'Forgot my phone', ...shiftUntil('12:00'));
+now = at(10, '09:05');
+await ask('2026-03-07', 'It was the whole day', ...shiftUntil('17:00'));
+now = at(10, '09:10');
+await ask('2026-03-08', 'I worked 8 to 5');
 now = at(10, '11:00');
 
 const answers = {};
 for (const url of [
-  ...['/settings', '/members', '/sites', '/vehicles', '/schedule-items'],
+  ...['/settings', '/members', '/sites', '/vehicles', '/schedule-items', '/requests'],
   `/team/site-time?${RANGE}`,
   ...[mia, noor].map(({ id }) => `/punches?${RANGE}&memberId=${id}`),
   ...[mia, noor].map(({ id }) => `/days?${RANGE}&memberId=${id}`),
@@ -113,7 +142,8 @@ for (const url of [
 ]) {
   answers[url] = await owner(url);
 }
-const period = { periodStart: '2026-03-01', periodEnd: '2026-03-31' };
+// Rows of chosen sites are no payroll, so this export settles and records nothing.
+const period = { periodStart: '2026-03-01', periodEnd: '2026-03-31', siteIds: [yard, mill] };
 const job = await owner('/exports', { type: 'attendance', format: 'csv', ...period });
 const kept = {
   now,

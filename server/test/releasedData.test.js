@@ -1,20 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  assertAnswersAsReleased,
-  copyReleasedData,
-  openReleasedData,
-  released,
-} from './support/release.js';
+import { assertAnswersAsReleased, openReleasedData, RELEASES } from './support/release.js';
 import { ok } from './support/server.js';
 
-test("the first release's data folder opens with every figure unchanged", async () => {
-  await assertAnswersAsReleased(await openReleasedData(await copyReleasedData()));
-});
+for (const version of RELEASES) {
+  test(`the data folder of ${version} opens with every figure unchanged`, async () => {
+    await assertAnswersAsReleased(await openReleasedData(version));
+  });
+}
 
 test("the upgrade raises this release's flags on the days that were stored", async () => {
-  const { owner } = await openReleasedData(await copyReleasedData());
+  const { owner } = await openReleasedData('0.1.0');
   const { days, count } = await ok(owner.get('/review'));
   const longBreaks = days.filter(({ flags }) => flags.includes('long_break'));
   assert.deepEqual(
@@ -27,7 +24,7 @@ test("the upgrade raises this release's flags on the days that were stored", asy
 });
 
 test("the first release's history reads as entries", async () => {
-  const { owner } = await openReleasedData(await copyReleasedData());
+  const { owner, released } = await openReleasedData('0.1.0');
   const histories = Object.entries(released.answers).filter(([, { changes }]) => changes?.length);
   assert.ok(histories.length > 0);
   for (const [url] of histories) {
