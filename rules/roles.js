@@ -1,5 +1,7 @@
 export const ROLES = ['owner', 'admin', 'member'];
 
+export const MAX_PEOPLE_WITHOUT_ACCOUNT = 2000;
+
 export const isOwner = (member) => Boolean(member?.active) && member.role === 'owner';
 
 export const ADMIN_ROLES = ['owner', 'admin'];
@@ -22,4 +24,5 @@ export function editableMemberFields(actor, target) {
 /** Admins give sign-in codes to plain members, and owners also to admins. Nobody gives an owner one. */
 export const mayGiveSignInCode = (actor, target) =>
   target.active &&
+  target.hasAccount &&
   (target.role === 'member' ? isAdmin(actor) : target.role === 'admin' && isOwner(actor));

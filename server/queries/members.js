@@ -16,7 +16,8 @@ const toMember = (row) => ({
   role: row.role,
   active: row.active === 1,
   notifyTeamPunches: row.notifyTeamPunches === 1,
-  email: row.accountDeletedAt ? null : row.email,
+  hasAccount: row.email !== null,
+  email: row.email,
   ...ownHoursIn(row),
   joinedAt: toInstant(row.joinedAt),
   deactivatedAt: instantOrNull(row.deactivatedAt),
@@ -25,9 +26,11 @@ const toMember = (row) => ({
 const selectMembers = (db) =>
   db
     .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.userId')
+    .leftJoin('users', (join) =>
+      join.onRef('users.id', '=', 'members.userId').on('users.deletedAt', 'is', null),
+    )
     .selectAll('members')
-    .select(['email', 'users.deletedAt as accountDeletedAt']);
+    .select('email');
 
 /** Orders an account's memberships: the active one, then the most recently deactivated. */
 export const currentMembershipFirst = (query) =>

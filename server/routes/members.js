@@ -3,7 +3,8 @@ import { ROLES } from '#rules';
 import { listMembers } from '../queries/members.js';
 import { giveSignInCode } from '../services/accounts/signInCodes.js';
 import { changeMember, leaveTeam } from '../services/teams/members.js';
-import { boolean, forAdmins, idParams, integer, nullable, object, text } from './schemas.js';
+import { addPerson } from '../services/teams/people.js';
+import { boolean, forAdmins, idParams, integer, nullable, object, text, uuid } from './schemas.js';
 
 const CHANGES = {
   displayName: text,
@@ -23,6 +24,12 @@ export function memberRoutes(app, context) {
   app.get('/members', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => ({
     members: await listMembers(context.db, caller.membership.orgId),
   }));
+
+  app.post(
+    '/members',
+    forAdmins({ body: object({ displayName: text }, { id: uuid }) }),
+    ({ caller, body }) => addPerson(context, caller.membership.orgId, body),
+  );
 
   app.post(
     '/members/:id',

@@ -21,9 +21,9 @@ const READERS = {
 export const alreadyInTeam = () =>
   new Refusal('already_in_team', 'You are already in a team. An account is in one team at a time.');
 
-/** The caller has locked the user and found them in no team. */
-export async function addMember(trx, now, { orgId, userId, displayName, role, inviteId }) {
-  const id = randomUUID();
+/** The caller has locked the team, and any user, whom it has found in no team. */
+export async function addMember(trx, now, details) {
+  const { id = randomUUID(), orgId, userId, displayName, role, inviteId } = details;
   await trx
     .insertInto('members')
     .values({
@@ -38,6 +38,7 @@ export async function addMember(trx, now, { orgId, userId, displayName, role, in
       joinedAt: now,
       recordedThrough: teamRecordedThrough(trx, orgId),
     })
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
   return readMember(trx, orgId, id);
 }
@@ -57,8 +58,9 @@ async function refuseIfLastOwner(trx, member) {
   }
 }
 
-async function refuseIfCannotReturn(trx, { userId, displayName, email }) {
-  if (email === null) throw new Refusal('conflict', `${displayName} has deleted their account.`);
+async function refuseIfCannotReturn(trx, { userId, displayName, hasAccount }) {
+  if (userId === null) return;
+  if (!hasAccount) throw new Refusal('conflict', `${displayName} has deleted their account.`);
   if ((await findCurrentMember(trx, userId)).active) {
     throw new Refusal('already_in_team', `${displayName} has since joined another team.`);
   }
@@ -103,6 +105,9 @@ const storeChanges = ({ db, clock }, membership, memberId, body) =>
 
     const changes = readFields(body, READERS);
     const changed = { ...target, ...changes };
+    if (changed.role !== target.role && !target.hasAccount) {
+      throw new Refusal('conflict', `${target.displayName} needs an account for another role.`);
+    }
     if (isOwner(target) && !isOwner(changed)) await refuseIfLastOwner(trx, target);
     if (changed.active && !target.active) await refuseIfCannotReturn(trx, target);
     if (changed.active !== target.active) changes.deactivatedAt = changed.active ? null : clock();

@@ -58,6 +58,7 @@ export default [
   ],
   ['POST /orgs/discard', [401, 403, 403, 409, 403, 409]],
   ['GET /members', ADMINS],
+  ['POST /members', ADMINS, () => ({ body: { displayName: 'Pat' } })],
   [
     'POST /members/:id',
     THIS_TEAMS_ADMINS,
