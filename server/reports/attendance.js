@@ -1,4 +1,10 @@
-import { NO_SITE_NAME, shareEarlyAndOvertime, totalsOf, VAGUE_FIX_OVER_M } from '#rules';
+import {
+  hundredthsOf,
+  NO_SITE_NAME,
+  shareEarlyAndOvertime,
+  totalsOf,
+  VAGUE_FIX_OVER_M,
+} from '#rules';
 
 import { calendarOf } from '../queries/calendars.js';
 import { readTeamDays } from '../queries/teamDays.js';
@@ -55,8 +61,9 @@ function fixCellsOf({ clockInFix, clockOutFix }, describe) {
 
 function totalsRowOf(name, days) {
   const totals = totalsOf(days.flatMap(({ segments }) => segments));
-  const minutes = minutesOf(totals, [...DURATIONS, 'travel', ...PAID]);
-  return { cells: [name, days.length, ...minutes] };
+  const minutes = minutesOf(totals, [...DURATIONS, 'travel']);
+  const hours = minutesOf(totals, PAID).map(hundredthsOf);
+  return { cells: [name, days.length, ...minutes, ...hours] };
 }
 
 /**

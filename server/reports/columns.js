@@ -24,12 +24,13 @@ export const column = (title, type, rest) => ({ title, type, width: WIDTHS[type]
 export const dayColumns = (range, type) =>
   datesIn(range).map((date) => column(date, type, { isDay: true, width: 8 }));
 
-/** Its cells hold minutes, so that a total is rounded once. The writers show them as hours. */
+/** Its cells hold `hundredthsOf` their minutes, so that a total is the sum of the printed rows. */
 export const decimalColumn = (title) => column(`${title} (hours)`, 'decimal');
 
-/** A last row that adds up the `rows`, whose first `labelCount` cells are words. */
+/** A last row that adds up the `rows`, whose first `labelCount` cells are words. Blanks add up to a blank. */
 export function totalRowOf(rows, labelCount = 1) {
-  const sumAt = (at) => rows.reduce((sum, { cells }) => sum + cells[at], 0);
+  const sumAt = (at) =>
+    rows.reduce((sum, { cells }) => (cells[at] === null ? sum : sum + cells[at]), null);
   const cellAt = (_, at) => (at < labelCount ? null : sumAt(at));
   return { kind: 'total', cells: rows[0].cells.map(cellAt).with(0, 'Total') };
 }

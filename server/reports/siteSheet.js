@@ -1,7 +1,7 @@
-import { colorOfSite, daysBetween, NO_SITE_NAME, personDaysOf } from '#rules';
+import { colorOfSite, daysBetween, hundredthsOf, NO_SITE_NAME, personDaysOf } from '#rules';
 
 import { readTeamDays } from '../queries/teamDays.js';
-import { column, dayColumns, decimalColumn, refuseIfTooLarge } from './columns.js';
+import { column, dayColumns, decimalColumn, refuseIfTooLarge, totalRowOf } from './columns.js';
 import { tintOf } from './writers/look.js';
 
 const SUMS = [
@@ -43,21 +43,24 @@ function figuresOf(visits, dayCount) {
     travel += travelMin;
     personDays += personDaysOf({ onSiteMin });
   }
-  return [...byDay, onSite, travel, personDays, onSite, travel];
+  return [...byDay, onSite, travel, personDays, hundredthsOf(onSite), hundredthsOf(travel)];
 }
 
 function* slicesOfRows(site, byMember, dayCount) {
   const tint = tintOf(site.color);
   const members = [...byMember];
+  const sums = [];
   while (members.length > 0) {
-    yield members.splice(0, ROWS_PER_PART).map(([member, visits]) => {
+    const rows = members.splice(0, ROWS_PER_PART).map(([member, visits]) => {
       const figures = figuresOf(visits, dayCount);
       const tints = figures.slice(0, dayCount).map((minutes) => minutes && tint);
       return { cells: [site.name, member.name, ...figures], fills: [site.color, null, ...tints] };
     });
+    sums.push(totalRowOf(rows, 2));
+    yield rows;
   }
-  const totals = figuresOf([...byMember.values()].flat(), dayCount);
-  yield [{ kind: 'total', cells: [site.name, 'Total', ...totals], fills: [site.color] }];
+  const figures = totalRowOf(sums, 2).cells.slice(2);
+  yield [{ kind: 'total', cells: [site.name, 'Total', ...figures], fills: [site.color] }];
 }
 
 /** For each site with any time, in its colour: members by dates, and the site's totals. */

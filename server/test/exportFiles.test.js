@@ -102,6 +102,28 @@ test('in Excel, dates and durations are real values, and 22 days total 209 hours
   assert.match(await exportPage(admin, 'attendance'), /<h2>Totals<.*>Mia<.*>209:00</s);
 });
 
+test('a total of decimal hours is the sum of the printed rows', async () => {
+  const team = await server.addTeam();
+  const { id: siteId } = await addSite(team, 'Quay');
+  for (const person of [team.admin, team.member, await team.addMember('Noor')]) {
+    await sendPunches(server, person, [
+      ['clock_in', at(2, '09:00'), { siteId }],
+      ['clock_out', at(2, '09:20')],
+    ]);
+  }
+  for (const [type, title] of [
+    ['attendance', 'worked (hours)'],
+    ['site_sheet', 'on site (hours)'],
+  ]) {
+    const sheet = (await exportWorkbook(team.admin, type)).worksheets.find((one) =>
+      one.getRow(1).values.includes(title),
+    );
+    const hours = sheet.getColumn(sheet.getRow(1).values.indexOf(title)).values.slice(2);
+    assert.deepEqual(hours, [0.33, 0.33, 0.33, 0.99]);
+    assert.match(await exportPage(team.admin, type), /(>0\.33<.*){3}>0\.99</s);
+  }
+});
+
 test('awkward names stay text in every format', async () => {
   const team = await server.addTeam({ name: '<i>Crew' });
   for (const [index, name] of AWKWARD.entries()) {

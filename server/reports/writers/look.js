@@ -8,9 +8,6 @@ export const RULE_COLOR = '#CBD5E1';
 
 export const DAYS_PER_PAGE = 31;
 
-/** 90 minutes are 1.5, and 100 are 1.67. */
-export const decimalHoursOf = (minutes) => Math.round((minutes * 100) / 60) / 100;
-
 const channelsOf = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
 
 /** White or dark text, whichever reads on `fill`. */

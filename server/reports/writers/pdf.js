@@ -2,7 +2,8 @@ import { pipeline } from 'node:stream/promises';
 
 import moment from 'moment';
 
-import { DAYS_PER_PAGE, decimalHoursOf, inkOn } from './look.js';
+import { formatHundredths } from '../../../rules/durations.js';
+import { DAYS_PER_PAGE, inkOn } from './look.js';
 import { STYLE } from './pageStyle.js';
 
 // This writes a print-ready page. The app turns it into the PDF, with the fonts of the phone.
@@ -22,7 +23,7 @@ const hoursAndMinutes = (minutes) =>
 function textOf(value, type) {
   if (value === null || value === undefined) return '';
   if (type === 'minutes') return hoursAndMinutes(value);
-  if (type === 'decimal') return decimalHoursOf(value).toFixed(2);
+  if (type === 'decimal') return formatHundredths(value);
   return escaped(type === 'position' ? value.replace('; ', ';\n') : value);
 }
 

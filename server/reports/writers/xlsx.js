@@ -6,15 +6,7 @@ import WorkbookWriter from 'exceljs/lib/stream/xlsx/workbook-writer.js';
 
 // Not all of the rules, whose time zones would slow the start of every thread.
 import { DAY, MINUTE } from '../../../rules/limits.js';
-import {
-  DAYS_PER_PAGE,
-  decimalHoursOf,
-  HEADER_FILL,
-  INK,
-  inkOn,
-  RULE_COLOR,
-  TOTAL_FILL,
-} from './look.js';
+import { DAYS_PER_PAGE, HEADER_FILL, INK, inkOn, RULE_COLOR, TOTAL_FILL } from './look.js';
 
 // Excel counts days from 1899-12-30, and has no zones: times are as on the team's clock.
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -37,7 +29,7 @@ const TYPES = {
   },
   // The brackets keep hours from rolling over into days.
   minutes: { valueOf: (minutes) => (minutes * MINUTE) / DAY, numFmt: '[h]:mm', side: 'right' },
-  decimal: { valueOf: decimalHoursOf, numFmt: '0.00', side: 'right' },
+  decimal: { valueOf: (hundredths) => hundredths / 100, numFmt: '0.00', side: 'right' },
   bar: {},
   dayHeader: { valueOf: serialOf, numFmt: 'mmm d', side: 'center' },
 };
