@@ -1,47 +1,102 @@
 import moment from 'moment';
 
-import { addDays } from './dates.js';
+import { addDays, daysBetween } from './dates.js';
 
-// `closings` is `{closingDay, earlierClosings}`, as a team has them. A `closingDay` of 0 is the end
-// of the month. `earlierClosings` is `[{to, closingDay}]`, oldest first: the closing days that drew
-// the periods up to each `to`, which were paid and so keep their dates.
+// A period rule is `{payPeriod, closingDay, periodAnchor}`. A `closingDay` of 0 is the end of the
+// month, and weeks and fortnights begin on the `periodAnchor`. `closings`, as a team has them, are
+// its rule and its `earlierClosings`: `[{to, ...rule}]`, oldest first, the rules that drew the
+// periods up to each `to`, which were paid and so keep their dates.
 
-export const CALENDAR_MONTHS = { closingDay: 0 };
+export const CALENDAR_MONTHS = { payPeriod: 'monthly', closingDay: 0, periodAnchor: '2024-01-01' };
 
-function closingDateIn(month, closingDay) {
-  return month
-    .clone()
-    .date(closingDay || month.daysInMonth())
-    .format('YYYY-MM-DD');
+// Earlier releases stored only a closing day.
+const ruleOf = ({
+  payPeriod = CALENDAR_MONTHS.payPeriod,
+  closingDay = CALENDAR_MONTHS.closingDay,
+  periodAnchor = CALENDAR_MONTHS.periodAnchor,
+}) => ({ payPeriod, closingDay, periodAnchor });
+
+export const isSamePeriodRule = (a, b) => JSON.stringify(ruleOf(a)) === JSON.stringify(ruleOf(b));
+
+/** The dates from the closing day before `date` to the next one, with these `closingDays` a month. */
+function betweenClosings(date, closingDays) {
+  const closingDates = [-1, 0, 1].flatMap((months) => {
+    const month = moment.utc(date).startOf('month').add(months, 'month');
+    return closingDays.map((day) => month.date(day || month.daysInMonth()).format('YYYY-MM-DD'));
+  });
+  const last = closingDates.slice(0, -1).findLastIndex((closing) => closing < date);
+  return { from: addDays(closingDates[last], 1), to: closingDates[last + 1] };
 }
 
-const closingDayOn = (date, { closingDay, earlierClosings = [] }) =>
-  earlierClosings.find(({ to }) => date <= to)?.closingDay ?? closingDay;
-
-/** The closing period `{from, to}` that holds `date`. */
-export function periodOf(date, closings) {
-  const closingDay = closingDayOn(date, closings);
-  const month = moment.utc(date).startOf('month');
-  if (date > closingDateIn(month, closingDay)) month.add(1, 'month');
-  const previous = closingDateIn(month.clone().subtract(1, 'month'), closingDay);
-  const kept = closings.earlierClosings?.findLast(({ to }) => to < date)?.to;
-  return {
-    from: addDays(kept > previous ? kept : previous, 1),
-    to: closingDateIn(month, closingDay),
-  };
+function cycleOf(date, { periodAnchor }, days) {
+  const from = addDays(periodAnchor, Math.floor(daysBetween(periodAnchor, date) / days) * days);
+  return { from, to: addDays(from, days - 1) };
 }
+
+const DRAW = {
+  weekly: (date, rule) => cycleOf(date, rule, 7),
+  fortnightly: (date, rule) => cycleOf(date, rule, 14),
+  twice_monthly: (date) => betweenClosings(date, [15, 0]),
+  monthly: (date, { closingDay }) => betweenClosings(date, [closingDay]),
+};
+
+export const PAY_PERIODS = Object.keys(DRAW);
+
+/** What `draw` gives for `date`. An earlier rule finishes what it began, and the next begins after. */
+function drawnFor(date, closings, draw) {
+  let keptUntil = '';
+  const after = ({ from, to }) => ({ from: from > keptUntil ? from : addDays(keptUntil, 1), to });
+  for (const earlier of closings.earlierClosings ?? []) {
+    const rule = ruleOf(earlier);
+    const { to } = draw(earlier.to, rule);
+    if (date <= to) return after(draw(date, rule));
+    if (to > keptUntil) keptUntil = to;
+  }
+  return after(draw(date, ruleOf(closings)));
+}
+
+/** The pay period `{from, to}` that holds `date`. */
+export const periodOf = (date, closings) =>
+  drawnFor(date, closings, (each, rule) => DRAW[rule.payPeriod](each, rule));
 
 export const periodBefore = (period, closings) => periodOf(addDays(period.from, -1), closings);
 
 export const periodAfter = (period, closings) => periodOf(addDays(period.to, 1), closings);
 
-/** The closings with a new closing day. Periods that end by `keptUntil` (a period's end, or null) stay. */
-export function changeClosingDay(closings, closingDay, keptUntil) {
-  if (!keptUntil) return { closingDay, earlierClosings: [] };
+/** The week `{from, to}` that holds `date`. The first after a change of anchor may be short. */
+export const weekOf = (date, closings) => drawnFor(date, closings, DRAW.weekly);
+
+/** The weeks that a range of dates touches, each cut to the range. */
+export function weeksIn({ from, to }, closings) {
+  const weeks = [];
+  for (let date = from; date <= to; date = addDays(weeks.at(-1).to, 1)) {
+    const end = weekOf(date, closings).to;
+    weeks.push({ from: date, to: end < to ? end : to });
+  }
+  return weeks;
+}
+
+/** The weekday on which a team's weeks begin. Sunday is 0. */
+export const firstWeekdayOf = (closings) => moment.utc(ruleOf(closings).periodAnchor).day();
+
+/** The end of the last whole period up to `date`. */
+export const lastPeriodEndBy = (date, closings) =>
+  addDays(periodOf(addDays(date, 1), closings).from, -1);
+
+/** The closings under a new `rule`. Periods that end by `paidThrough` (a date, or null) stay. */
+export function changePeriods(closings, rule, paidThrough) {
+  if (!paidThrough) return { ...ruleOf(rule), earlierClosings: [] };
+  const keptUntil = lastPeriodEndBy(paidThrough, closings);
+  const before = closings.earlierClosings ?? [];
   const earlierClosings = [
-    ...(closings.earlierClosings ?? []).filter(({ to }) => to < keptUntil),
-    { to: keptUntil, closingDay: closingDayOn(keptUntil, closings) },
+    ...before.filter(({ to }) => to < keptUntil),
+    { to: keptUntil, ...ruleOf(before.find(({ to }) => to >= keptUntil) ?? closings) },
   ];
-  while (earlierClosings.at(-1)?.closingDay === closingDay) earlierClosings.pop();
-  return { closingDay, earlierClosings };
+  const changesNothing = (last) => last && isSamePeriodRule(last, rule);
+  while (changesNothing(earlierClosings.at(-1))) earlierClosings.pop();
+  return { ...ruleOf(rule), earlierClosings };
+}
+
+export function changeClosingDay(closings, closingDay, keptUntil) {
+  return changePeriods(closings, { ...closings, closingDay }, keptUntil);
 }
