@@ -19,9 +19,9 @@ function dateIn(era, ms) {
   return date < era.earliestDate ? era.earliestDate : date;
 }
 
-function readEras(hoursHistory) {
+function readEras(termsHistory) {
   const eras = [];
-  for (const entry of hoursHistory) {
+  for (const entry of termsHistory) {
     const previous = eras.at(-1);
     const start = previous ? Date.parse(entry.since) : -Infinity;
     const earliestDate = previous ? dateIn(previous, start - 1) : FIRST_DATE;
@@ -31,11 +31,11 @@ function readEras(hoursHistory) {
 }
 
 /**
- * A team's dates and clock times, from its `hoursHistory`. Instants are epoch milliseconds.
+ * A team's dates and clock times, from the history of its terms. Instants are epoch milliseconds.
  * It cannot count anyone's minutes: that takes their hours, from `createHours`.
  */
-export function createCalendar(hoursHistory) {
-  const newestFirst = readEras(hoursHistory);
+export function createCalendar(termsHistory) {
+  const newestFirst = readEras(termsHistory);
   const zones = [...new Set(newestFirst.map(({ zone }) => zone))];
   const eraAt = (ms) => newestFirst.find((era) => era.start <= ms);
   const dateOf = (ms) => dateIn(eraAt(ms), ms);
@@ -68,7 +68,7 @@ export function createCalendar(hoursHistory) {
     return within;
   }
 
-  /** The next `count` stretches `{from, aheadMs}` of the team's clock against UTC, for code with no zones. */
+  /** The next `count` offsets `{from, aheadMs}` of the team's clock against UTC, for code with no zones. */
   function offsetsFrom(ms, count) {
     const { untils, offsets } = newestFirst[0].zone;
     const first = untils.findIndex((until) => until > ms);

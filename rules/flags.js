@@ -61,7 +61,7 @@ function flagOnStep({ punch, time }, previous) {
   return neverArrived ? 'long_travel' : null;
 }
 
-/** `[{flag, punch, span}]`. The `span` of a stretch that ran too long is its start and end, as text. */
+/** `[{flag, punch, span}]`. The `span` of what ran too long is its start and end, as text. */
 function causesInShift(shift, now) {
   const { start, longAt, state, steps } = shift;
   const causes = [];

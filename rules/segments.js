@@ -49,9 +49,14 @@ const spanOf = ({ start, end }) => ({
   end: end === null ? null : toInstant(end),
 });
 
-function segmentOf(stretch, shiftId, until) {
+/** The one place where worked minutes are counted. What has no `end` is counted up to `until`. */
+export function minutesOfStretch(stretch, until) {
   const minutesIn = ({ start, end }) => minutesBetween(start, end ?? until);
   const breakMin = stretch.breaks.reduce((sum, pause) => sum + minutesIn(pause), 0);
+  return { workedMin: minutesIn(stretch) - breakMin, breakMin };
+}
+
+function segmentOf(stretch, shiftId, until) {
   return {
     punchId: stretch.opener.id,
     sitePunchId: stretch.sitePunchId,
@@ -61,8 +66,7 @@ function segmentOf(stretch, shiftId, until) {
     vehicleId: stretch.opener.vehicleId ?? null,
     workType: stretch.opener.workType ?? null,
     ...spanOf(stretch),
-    workedMin: minutesIn(stretch) - breakMin,
-    breakMin,
+    ...minutesOfStretch(stretch, until),
     breaks: stretch.breaks.map(spanOf),
     earlyMin: 0,
     overtimeMin: 0,

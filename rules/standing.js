@@ -1,16 +1,12 @@
 import { toInstant } from './dates.js';
 import { isAccepted } from './flags.js';
-import { minutesBetween, stretchesOf } from './segments.js';
+import { minutesOfStretch, stretchesOf } from './segments.js';
 import { isOverdue } from './statusFlow.js';
 
-function workedUntilLastPunch({ steps }) {
-  let minutes = 0;
-  for (let at = 1; at < steps.length; at++) {
-    const { punch, time } = steps[at - 1];
-    if (punch.type !== 'break_start') minutes += minutesBetween(time, steps[at].time);
-  }
-  return minutes;
-}
+const workedUntil = (stretches, until) =>
+  stretches.reduce((sum, stretch) => sum + minutesOfStretch(stretch, until).workedMin, 0);
+
+const workedUntilLastPunch = (shift) => workedUntil(stretchesOf(shift), shift.steps.at(-1).time);
 
 /** What a member's status depends on, apart from the time: small enough to store. Null with no shift. */
 export function standingOf({ shifts }, calendar) {
@@ -47,4 +43,13 @@ export function statusAt(standing, now, today) {
   }
   const { state, date, siteId, start } = standing;
   return { status: state, date, siteId, clockInAt: toInstant(start), overdueSince: null };
+}
+
+/** The minutes worked so far on the standing's date, by a member whose `status` (see `statusAt`) it gave. */
+export function workedMinAt(standing, status, now) {
+  if (status === 'not_started') return 0;
+  const { workedMin, lastPunchAt: start } = standing;
+  if (status === 'done') return workedMin;
+  const sinceLastPunch = { start, breaks: status === 'on_break' ? [{ start }] : [] };
+  return workedMin + minutesOfStretch(sinceLastPunch, Math.max(start, now)).workedMin;
 }

@@ -19,7 +19,7 @@ function* runsOf(items, longest) {
   }
 }
 
-/** Each stretch of the address that could be a name, with the points that a match on it earns. */
+/** Each part of the address that could be a name, with the points that a match on it earns. */
 export function phrasesIn(address) {
   const phrases = new Map();
   const offer = (phrase, points) => phrases.set(phrase, Math.max(points, phrases.get(phrase) ?? 0));

@@ -3,9 +3,9 @@ import {
   FLAGS,
   foldForSearch,
   isOnTheClock,
-  minutesBetween,
   statusAt,
   toInstant,
+  workedMinAt,
 } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
@@ -72,15 +72,6 @@ function flagsOf({ date, overdueSince }, flagged = [], now, today) {
   return FLAGS.filter((flag) => flags.includes(flag));
 }
 
-/** The minutes of the day that the member is in, so far, and the time out if they are done. */
-function timeOf({ status }, standing, now) {
-  if (status === 'not_started') return { workedMin: 0, clockOutAt: null };
-  const { workedMin, lastPunchAt } = standing;
-  if (status === 'done') return { workedMin, clockOutAt: toInstant(lastPunchAt) };
-  const running = status === 'on_break' ? 0 : Math.max(0, minutesBetween(lastPunchAt, now));
-  return { workedMin: workedMin + running, clockOutAt: null };
-}
-
 /** Active members, and deactivated ones who are still on the clock. */
 export async function readBoard({ db, clock }, orgId) {
   const now = clock();
@@ -98,7 +89,6 @@ export async function readBoard({ db, clock }, orgId) {
     const current = statusAt(standing, now, today);
     const { status, date, siteId, clockInAt, overdueSince } = current;
     if (!row.active && !isOnTheClock(current)) continue;
-    const { workedMin, clockOutAt } = timeOf(current, standing, now);
     members.push({
       memberId: row.id,
       displayName: row.displayName,
@@ -107,8 +97,8 @@ export async function readBoard({ db, clock }, orgId) {
       date,
       siteId,
       clockInAt,
-      clockOutAt,
-      workedMin,
+      clockOutAt: status === 'done' ? toInstant(standing.lastPunchAt) : null,
+      workedMin: workedMinAt(standing, status, now),
       overdueSince,
       lastSeenAt: instantOrNull(row.lastSeenAt),
       flags: flagsOf(current, flaggedByMember.get(row.id), now, today),
