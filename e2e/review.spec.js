@@ -31,12 +31,6 @@ const shiftOn = (date, end) => [
   ['clock_out', at(end, date)],
 ];
 
-async function exportYesterday(admin) {
-  const range = { periodStart: YESTERDAY, periodEnd: YESTERDAY };
-  const { id } = await admin.post('/exports', { type: 'attendance', format: 'csv', ...range });
-  await expect.poll(async () => (await admin.get(`/exports/${id}`)).state).toBe('done');
-}
-
 test("a night shift's missing clock-out says what stays unpaid, and lands on the next morning", async ({
   page,
   server,
@@ -137,56 +131,6 @@ test("several days are accepted at once, namesakes are told apart, and one's own
   await button(page, /^Adam/).click();
   await expect(figure(page, 'Flags')).toContainText('an owner or another admin has to accept it');
   await expect(button(page, 'Accept')).toBeHidden();
-});
-
-test('a change after export is listed with its cause, shows in the history, and is settled', async ({
-  page,
-  server,
-  setTime,
-}) => {
-  const { team, mia } = await setUpCrew({ server, setTime });
-  await mia.punch(...shiftOn(YESTERDAY, '12:00'));
-  await exportYesterday(team.owner);
-  await mia.punch(['clock_in', at('13:00', YESTERDAY)], ['clock_out', at('16:30', YESTERDAY)]);
-
-  await signIn(page, team.owner);
-  await openScreen(page, 'Needs review');
-  await button(page, /^Mia.*Changed after export: \+3h 30m.*Punches arrived after/).click();
-  await expectFigures(itemsOf(page, 'History of changes'), 'Worked: from 4h 00m to 7h 30m');
-  await button(page, 'Accept').click();
-  await expect(page.getByRole('alertdialog')).toContainText(
-    'Accept only once the difference is paid: 1 change after export, +3h 30m',
-  );
-  await answer(page, 'Accept');
-  await expect(itemsOf(page, 'History of changes')).toHaveText([
-    /Change after export settled.*\+3h 30m.*Olive/,
-    /Punches arrived late.*Clock-in at 13:00 received/,
-    /Punches arrived late.*Clock-in at 08:00 received/,
-  ]);
-  expect((await team.owner.get('/review')).count).toBe(0);
-});
-
-test('an exported day whose only shift is voided turns up in the open list, and is settled', async ({
-  page,
-  server,
-  setTime,
-}) => {
-  const { team, mia } = await setUpCrew({ server, setTime });
-  await mia.punch(...shiftOn(YESTERDAY, '12:00'));
-  await exportYesterday(team.owner);
-  await signIn(page, team.owner);
-  await openScreen(page, 'Needs review');
-  await expect(shown(page, 'Nothing to review')).toBeVisible();
-
-  const changes = (await punchesOf(mia)).map(({ id }) => ({ op: 'void', punchId: id }));
-  await team.owner.post('/corrections', { memberId: mia.memberId, reason: 'Was off', changes });
-  await button(page, /^Mia.*Changed after export: −4h 00m.*Was off/).click();
-  await expect(figure(page, 'Flags')).toContainText('Changed after export: −4h 00m');
-  await scan(page, 'A day that changed after its export');
-  await button(page, 'Accept').click();
-  await answer(page, 'Accept');
-  await openScreen(page, 'Needs review');
-  await expect(shown(page, 'Nothing to review')).toBeVisible();
 });
 
 test("an admin's shift for themself waits for a second person", async ({

@@ -1,5 +1,4 @@
 import { toInstant } from './dates.js';
-import { CHANGED_AFTER_EXPORT, markApplies, sinceExportOf } from './exportRecord.js';
 import { FLAGS } from './flagKinds.js';
 import { flagCausesOf } from './flags.js';
 import { segmentsOf } from './segments.js';
@@ -32,23 +31,15 @@ export function dayOf({ date, punches, shifts }, hours, now) {
   };
 }
 
-// A mark, `{flag, from?, until?, cause?, ...facts}`, is a flag that comes from outside a day's punches. It
-// applies between the instants `from` and `until`, if it has them.
+// A mark, `{flag, ...facts}`, is a flag that comes from outside a day's punches.
 
-const toCause = ({ flag, cause }) => ({ flag, punchId: null, ...(cause && { cause }) });
-
-/** The `{flags, causes}` at `now` of a day with these `causes` from its punches, and these `marks`. */
-export function flagsWith(causes, marks, now) {
-  const all = [...marks.filter((mark) => markApplies(mark, now)).map(toCause), ...causes];
+/** The `{flags, causes}` of a day with these `causes` from its punches, and these `marks`. */
+export function flagsWith(causes, marks) {
+  const all = [...marks.map(({ flag }) => ({ flag, punchId: null })), ...causes];
   return { flags: flagsOf(all), causes: all };
 }
 
-/** A day with the flags of its `marks`, and its `sinceExport`. */
-export function withMarks(day, marks, now) {
-  const exportMark = marks.find(({ flag }) => flag === CHANGED_AFTER_EXPORT);
-  const sinceExport = sinceExportOf(day, exportMark, now);
-  return { ...day, ...flagsWith(day.causes, marks, now), sinceExport };
-}
+export const withMarks = (day, marks) => ({ ...day, ...flagsWith(day.causes, marks) });
 
 /** One date's part in what `splitByDate` gave, punches or none. */
 export const partOn = (parts, date) => parts.get(date) ?? { date, punches: [], shifts: [] };

@@ -17,11 +17,6 @@ const FLAG_KINDS = {
     pay: 'Nothing moves until it is approved.',
     needsAnswer: true,
   },
-  changed_after_export: {
-    title: 'Changed after export',
-    detail: 'The minutes differ from those that went to payroll.',
-    pay: 'Pay the difference once, then accept it. Until then every later Excel or PDF file lists it.',
-  },
   rejected_punch: {
     title: 'Rejected punch',
     detail: 'A punch could not be counted.',

@@ -11,7 +11,6 @@ export * from './distance.js';
 export * from './durations.js';
 export * from './earlier.js';
 export * from './exportKinds.js';
-export * from './exportRecord.js';
 export * from './fields.js';
 export * from './flagKinds.js';
 export * from './flags.js';

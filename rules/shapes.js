@@ -96,7 +96,6 @@
  * @property {{siteId: ?string, onSiteMin: number, travelMin: number}[]} sites They add up to `workedMin`.
  * @property {string[]} flags Rows of flagKinds.js.
  * @property {{flag: string, punchId: ?string}[]} causes What raised them. A mark has no punch.
- * @property {?object} sinceExport See exportRecord.js.
  */
 
 /**

@@ -26,7 +26,6 @@ async function exportAs(formatTitle, { file, headers = AS_ATTACHMENT, ending = '
         (job = { ...body, ...PERIOD, id: 'job', state: 'running', rowCount: 1 }),
       'GET /exports/:id': () => ({ ...job, state: ending, rowCount: 2 }),
       'GET /exports/:id/file': () => file,
-      'GET /exports/recorded': { exported: [] },
       'GET /exports/checks': {
         days: [{ memberId: 'mia', date: '2026-03-02', open: true, flags: [] }],
       },

@@ -57,10 +57,7 @@ export function toDayRow({ memberId, org, hours }, part, marks = NO_MARKS) {
   if (part.punches.length === 0 && marks === NO_MARKS) return null;
   const causes = flagCausesOf(part.punches, part.shifts, Infinity);
   for (const cause of causes) cause.from = causeAppliesFrom(cause, part);
-  const earliest = [...causes, ...JSON.parse(marks)].reduce(
-    (min, { from = 0 }) => Math.min(min, from),
-    Infinity,
-  );
+  const earliest = marks === NO_MARKS ? Math.min(...causes.map(({ from }) => from)) : 0;
   return {
     memberId,
     date: part.date,

@@ -9,7 +9,6 @@ import { lockLog, raiseVersion, saveMemberRow } from './writer.js';
 
 export { isRecorded, recordEvent } from './audit.js';
 export { markDay } from './marks.js';
-export { compareWithRecorded, settleDay, storeRecords } from './recordedDays.js';
 export { finishRecounts, requestRebuild, requestRecount, upgradeDays } from './recounts.js';
 export { createStretchCache } from './stretches.js';
 export { lockLog, saveMemberRow } from './writer.js';

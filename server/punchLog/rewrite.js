@@ -18,7 +18,6 @@ import { storeDayRows, toDayRow } from './dayRows.js';
 import { measureDistances } from './distances.js';
 import { moveExtrasWithShifts } from './movedShifts.js';
 import { storePunches } from './punchRows.js';
-import { compareWithRecorded } from './recordedDays.js';
 import { readStretch } from './stretches.js';
 import { raiseVersion, saveMemberRow } from './writer.js';
 
@@ -128,6 +127,5 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
   for (const punch of written) stored.set(punch.id, punch);
   const punches = [...stored.values()];
   writer.lastStretch = { from, to, punches, rows, version: memberRow.version };
-  await compareWithRecorded(writer, dates, cause);
   return { written, accepted, resumeFrom };
 }

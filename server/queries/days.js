@@ -34,11 +34,11 @@ async function recordAt(db, membership, { date, state, record }, now) {
   return JSON.stringify(runningDay(date, punches, hours, now));
 }
 
-function toDayText(record, marks, rest, now) {
+function toDayText(record, marks, rest) {
   if (marks !== NO_MARKS) {
-    return JSON.stringify({ ...withMarks(JSON.parse(record), JSON.parse(marks), now), ...rest });
+    return JSON.stringify({ ...withMarks(JSON.parse(record), JSON.parse(marks)), ...rest });
   }
-  return `${record.slice(0, -1)},"sinceExport":null,${JSON.stringify(rest).slice(1)}`;
+  return `${record.slice(0, -1)},${JSON.stringify(rest).slice(1)}`;
 }
 
 /** The days that have a punch, a mark, a note or a photo, and those of `alsoOn`, in date order. */
@@ -55,7 +55,7 @@ export async function readDayTexts(db, membership, range, now, alsoOn = []) {
     const row = rows.get(date) ?? emptyRow(date);
     const { note, photos } = extras.get(date) ?? noExtras();
     const record = await recordAt(db, membership, row, now);
-    texts.push(toDayText(record, row.marks, { memberId, note, photos }, now));
+    texts.push(toDayText(record, row.marks, { memberId, note, photos }));
   }
   return texts;
 }
@@ -85,7 +85,7 @@ export function flagsAt(row, now) {
   const causes = JSON.parse(row.causes)
     .filter(({ from }) => from <= now)
     .map(({ flag, punchId }) => ({ flag, punchId }));
-  return flagsWith(causes, JSON.parse(row.marks), now);
+  return flagsWith(causes, JSON.parse(row.marks));
 }
 
 /** A query for a team's flagged days that selects what `flagsAt` reads. */

@@ -9,7 +9,6 @@ import {
 import { calendarOf } from '../queries/calendars.js';
 import { readTeamDays } from '../queries/teamDays.js';
 import { column, decimalColumn, totalRowOf } from './columns.js';
-import { earlierChangeParts } from './earlierChanges.js';
 import { readVehicleNames } from './scope.js';
 
 const DURATIONS = ['break', 'worked', 'early', 'overtime'];
@@ -66,10 +65,7 @@ function totalsRowOf(name, days) {
   return { cells: [name, days.length, ...minutes, ...hours] };
 }
 
-/**
- * A row for each segment, by member and then by time; then each member's totals, and what has changed
- * in earlier periods. `scope.onDays(member, days)` hears of exactly the days that the rows come from.
- */
+/** A row for each segment, by member and then by time; then each member's totals. */
 export async function* attendanceParts(db, scope) {
   const { format, isEverySite } = scope;
   const calendar = calendarOf(scope.org);
@@ -114,7 +110,6 @@ export async function* attendanceParts(db, scope) {
   yield { table, rows: [] };
   const totals = [];
   for await (const { member, days: wholeDays } of readTeamDays(db, { ...scope, withNotes })) {
-    await scope.onDays?.(member, wholeDays);
     const days = isEverySite ? wholeDays : wholeDays.map(atChosenSites);
     const worked = days.filter(({ segments }) => segments.length > 0);
     if (worked.length > 0) totals.push(totalsRowOf(member.name, worked));
@@ -122,5 +117,4 @@ export async function* attendanceParts(db, scope) {
     if (rows.length > 0) yield { table, rows };
   }
   yield { table: TOTALS, rows: totals.length > 0 ? [...totals, totalRowOf(totals)] : [] };
-  if (isEverySite && format !== 'csv') yield* earlierChangeParts(db, scope);
 }

@@ -1,8 +1,8 @@
 import { EXPORT_FORMATS, EXPORT_TYPES } from '#rules';
 
-import { checkBeforePayroll, listEarlierExports } from '../services/exports/checks.js';
+import { checkBeforePayroll } from '../services/exports/checks.js';
 import { createExports } from '../services/exports/exports.js';
-import { boolean, forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
+import { forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
 
 const SOME_IDS = nullable(list(uuid, 10_000));
 
@@ -15,7 +15,7 @@ const REQUEST = object(
     periodStart: text,
     periodEnd: text,
   },
-  { id: uuid, memberIds: SOME_IDS, siteIds: SOME_IDS, settle: boolean },
+  { id: uuid, memberIds: SOME_IDS, siteIds: SOME_IDS },
 );
 
 export function exportRoutes(app, context) {
@@ -26,10 +26,6 @@ export function exportRoutes(app, context) {
   app.post('/exports', forAdmins({ body: REQUEST }), ({ caller, body }) =>
     exports.create(caller.membership, body),
   );
-
-  app.get('/exports/recorded', forAdmins(RANGE), async ({ caller, query }) => ({
-    exported: await listEarlierExports(context, caller.membership.orgId, query),
-  }));
 
   app.get('/exports/checks', forAdmins(RANGE), ({ caller, query }) =>
     checkBeforePayroll(context, caller.membership.orgId, query),

@@ -1,23 +1,13 @@
 import { acceptDay, acceptDays } from '../services/punches/review.js';
 import { listForReview, MAX_LISTED } from '../services/punches/reviewList.js';
-import { forAdmins, integer, list, nullable, object, text, uuid } from './schemas.js';
+import { forAdmins, list, nullable, object, text, uuid } from './schemas.js';
 
 const MAX_CAUSES = 10_000;
-const MAX_SITES = 1000;
 
 // A flag is any text: one that this server does not know matches no cause.
 const CAUSE = object({ flag: text }, { punchId: nullable(uuid) });
-const SITE_MINUTES = object({ siteId: nullable(uuid), onSiteMin: integer, travelMin: integer });
 
-const ACCEPTANCE = object(
-  { date: text },
-  {
-    memberId: uuid,
-    causes: list(CAUSE, MAX_CAUSES),
-    sinceExport: object({ workedMin: integer, earlyMin: integer, overtimeMin: integer }),
-    sites: list(SITE_MINUTES, MAX_SITES),
-  },
-);
+const ACCEPTANCE = object({ date: text }, { memberId: uuid, causes: list(CAUSE, MAX_CAUSES) });
 
 export function reviewRoutes(app, context) {
   app.get('/review', forAdmins(), ({ caller }) => listForReview(context, caller.membership.orgId));

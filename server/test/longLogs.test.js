@@ -28,7 +28,7 @@ async function assertEqualsReplay({ member, days, review }) {
   const { punches } = await ok(member.get('/punches?from=2026-01-01&to=2026-12-31'));
   const replayed = rules.daysOf(rules.replayLog(punches, hours), hours, server.clock());
   assert.deepEqual(
-    stored.map(({ memberId, note, photos, sinceExport, ...day }) => day),
+    stored.map(({ memberId, note, photos, ...day }) => day),
     replayed,
   );
   assert.equal((await review()).count, replayed.filter(({ flags }) => flags.length > 0).length);

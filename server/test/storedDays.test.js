@@ -126,7 +126,7 @@ async function checkAgainstReplay(crew, phone) {
   const days = rules.daysOf(replay, hours, now);
   assert.deepEqual(
     await crew.days(),
-    days.map((day) => ({ ...day, sinceExport: null, memberId, note: null, photos: [] })),
+    days.map((day) => ({ ...day, memberId, note: null, photos: [] })),
   );
 
   const isOpen = (date) =>

@@ -26,6 +26,3 @@ export async function getExportFile(job, responseType) {
 }
 
 export const getPayrollCheck = (period) => client.get('/exports/checks', { params: period });
-
-export const listEarlierExports = async (period) =>
-  (await client.get('/exports/recorded', { params: period })).exported;

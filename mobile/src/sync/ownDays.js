@@ -15,7 +15,7 @@ export function ownDaysOf({ replay, hours, dayExtras, requests, marks }, { from,
     const part = partOn(parts, date);
     const [extras] = on(dayExtras);
     return {
-      ...withMarks(dayOf(part, hours, now), on(marks), now),
+      ...withMarks(dayOf(part, hours, now), on(marks)),
       ...{ note: null, photos: [], ...extras },
       punches: part.punches,
       requests: on(requests),

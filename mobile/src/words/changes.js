@@ -1,4 +1,4 @@
-import { describeChange as describeDifference, flagKindOf } from '@team-attendance/rules';
+import { flagKindOf } from '@team-attendance/rules';
 
 import { describePunch, nameOfPunch } from './flags';
 import { formatTime } from './format';
@@ -44,10 +44,7 @@ const ENTRY_KINDS = {
   punches: { title: 'Punches arrived late' },
   details: { title: 'Relabelled' },
   accept: { title: 'Flag accepted' },
-  settled: {
-    title: 'Change after export settled',
-    linesOf: ({ sinceExport }) => [describeDifference(sinceExport)],
-  },
+  settled: { title: 'Difference marked as paid' },
   hours: { title: 'Standard hours changed' },
   merge: { title: 'Sites merged' },
   remeasure: { title: 'Distances measured again' },

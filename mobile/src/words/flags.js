@@ -1,14 +1,6 @@
-import {
-  CHANGED_AFTER_EXPORT,
-  describeChange,
-  describeChanges,
-  describeExportCause,
-  flagKindOf,
-  minutesBetween,
-  punchesOfCause,
-} from '@team-attendance/rules';
+import { flagKindOf, minutesBetween, punchesOfCause } from '@team-attendance/rules';
 
-import { formatCount, formatDuration, formatTime } from './format';
+import { formatDuration, formatTime } from './format';
 import { PUNCH_WORDS, REJECTION_WORDS } from './punches';
 
 // A newer server may send a type or a reason that this app does not know.
@@ -30,25 +22,10 @@ function describeSubject({ punch, first, last }, calendar, date) {
 
 const MAX_NAMED = 4;
 
-/** "Changed after export: +3h 30m", or any other flag's title. */
-export function titleOfFlag(flag, { sinceExport }) {
-  const { title } = flagKindOf(flag);
-  const hasAmount = flag === CHANGED_AFTER_EXPORT && sinceExport;
-  return hasAmount ? `${title}: ${describeChange(sinceExport)}` : title;
-}
-
-/** Why a day changed after its export, or null if it has not. */
-export function describeWhyChanged({ causes = [] }) {
-  const { cause } = causes.find(({ flag }) => flag === CHANGED_AFTER_EXPORT) ?? {};
-  if (!cause) return null;
-  const isQuoted = cause.reason && cause.op !== 'merge';
-  return `${describeExportCause(cause.op)}${isQuoted ? `: “${cause.reason}”` : '.'}`;
-}
-
 /** A day's `causes` of one flag as `{title, detail}`: which punches, what happened, and what is paid. */
 export function describeCauses(causes, day, calendar) {
   const [{ flag }] = causes;
-  const { detail, pay } = flagKindOf(flag);
+  const { title, detail, pay } = flagKindOf(flag);
   const subjects = causes.slice(0, MAX_NAMED).map((cause) => punchesOfCause(cause, day));
   const named = subjects.filter(({ punch }) => punch);
   const reasons = named.map(({ punch }) => describeRejection(punch.rejectReason));
@@ -56,21 +33,9 @@ export function describeCauses(causes, day, calendar) {
     ...named.map((subject) => describeSubject(subject, calendar, day.date)),
     causes.length > MAX_NAMED && `And ${causes.length - MAX_NAMED} more.`,
   ];
-  const what = [
-    ...(flag === 'rejected_punch' ? new Set(reasons) : [detail]),
-    describeWhyChanged({ causes }),
-    pay,
-  ];
+  const what = [...(flag === 'rejected_punch' ? new Set(reasons) : [detail]), pay];
   const lines = [which, what].map((sentences) => sentences.filter(Boolean).join(' '));
-  return { title: titleOfFlag(flag, day), detail: lines.filter(Boolean).join('\n') };
+  return { title, detail: lines.filter(Boolean).join('\n') };
 }
 
 export const describeCause = (cause, day, calendar) => describeCauses([cause], day, calendar);
-
-/** What accepting these days does about payroll, or null if none has changed since its export. */
-export function describeSettling(days) {
-  const changed = days.filter(({ sinceExport }) => sinceExport);
-  if (changed.length === 0) return null;
-  const changes = formatCount(changed.length, 'change after export', 'changes after export');
-  return `Accept only once the difference is paid: ${changes}, ${describeChanges(changed)}. No later file will list it.`;
-}

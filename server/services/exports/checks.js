@@ -1,14 +1,10 @@
-import { isOnTheClock, toInstant } from '#rules';
+import { isOnTheClock } from '#rules';
 
-import { readRange } from '../../input/ranges.js';
 import { listProvisionalSites, nextOrdinal } from '../../queries/catalog.js';
-import { readChanges } from '../../queries/changesAfterExport.js';
 import { flagsAt } from '../../queries/days.js';
-import { listRecordedRanges } from '../../queries/recordedDays.js';
 import { readFlaggedRows, readTeamDays } from '../../queries/teamDays.js';
 import { teamTermsFor } from '../days/teamTime.js';
 import { findSilentPhones } from './silentPhones.js';
-import { listUnexported } from './unexported.js';
 
 const MAX_LISTED = 20_000;
 
@@ -34,7 +30,7 @@ async function inspectDays(db, terms) {
 }
 
 /** `[{memberId, date, open, flags}]`, open ones first. A waiting request is a flag too. */
-async function listUnsettledDays(db, { org, from, to, now }, open) {
+async function listOpenOrFlagged(db, { org, from, to, now }, open) {
   const keyOf = ({ memberId, date }) => memberId + date;
   const days = new Map(open.map((day) => [keyOf(day), { ...day, open: true, flags: [] }]));
   for await (const row of readFlaggedRows(db, { orgId: org.id, from, to, now })) {
@@ -59,25 +55,6 @@ const listOtherRequests = (db, { org, from, to }) =>
     .limit(MAX_LISTED)
     .execute();
 
-async function listChanges(db, { org, members, now }) {
-  const listed = [];
-  for await (const { member, changes } of readChanges(db, { org, members, now })) {
-    for (const { date, sinceExport } of changes) {
-      if (listed.push({ memberId: member.id, date, sinceExport }) === MAX_LISTED) return listed;
-    }
-  }
-  return listed;
-}
-
-/** The recording exports that hold any date of a range, oldest first. */
-export async function listEarlierExports({ db }, orgId, query) {
-  const rows = await listRecordedRanges(db, orgId, readRange(query));
-  return rows.map(({ periodStart, periodEnd, exportedAt, isWholeTeam }) => ({
-    ...{ periodStart, periodEnd, exportedAt: toInstant(exportedAt) },
-    wholeTeam: isWholeTeam === 1,
-  }));
-}
-
 /** Everything that an office should look at before it pays a range of dates. */
 export async function checkBeforePayroll(context, orgId, query) {
   const { db } = context;
@@ -86,14 +63,11 @@ export async function checkBeforePayroll(context, orgId, query) {
   const hasSites = (await nextOrdinal(db, 'sites', orgId)) > 0;
   const provisional = await listProvisionalSites(db, orgId);
   return {
-    days: await listUnsettledDays(db, terms, open),
+    days: await listOpenOrFlagged(db, terms, open),
     otherRequests: await listOtherRequests(db, terms),
     ...(await findSilentPhones(db, terms)),
     noSite: hasSites ? capped(noSite) : [],
     uncounted: capped(uncounted),
-    changes: await listChanges(db, terms),
     newSites: provisional.filter(({ id }) => siteIds.has(id)),
-    unexported: await listUnexported(db, terms),
-    exported: await listEarlierExports(context, orgId, query),
   };
 }

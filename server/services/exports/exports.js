@@ -1,28 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as wait } from 'node:timers/promises';
 
-import {
-  EXPORT_FORMATS,
-  exportNameOf,
-  HOUR,
-  markApplies,
-  mayVouchFor,
-  Refusal,
-  refuseInput,
-} from '#rules';
+import { EXPORT_FORMATS, exportNameOf, HOUR, Refusal } from '#rules';
 
 import { createExportFiles } from '../../gateways/exportFiles.js';
 import { notFound } from '../../input/refusals.js';
-import { listExportMarks } from '../../queries/changesAfterExport.js';
 import { readScope } from '../../reports/scope.js';
 import { refuseIfDiskIsLow } from '../common/diskRoom.js';
 import { BEAT_EVERY, createJobs } from './jobs.js';
 import { createTeamQueue } from './queue.js';
-import { storeFigures } from './recording.js';
-import { failureOf, isForPayroll, writeJobFile } from './runJob.js';
+import { failureOf, writeJobFile } from './runJob.js';
 
 const SWEEP_EVERY = HOUR;
-const RESUME_EVERY = 15_000;
 // Most jobs finish within this, and are answered as done. The app asks again about the others.
 const ANSWER_WITHIN = 5000;
 
@@ -30,12 +19,12 @@ const ANSWER_WITHIN = 5000;
 export function createExports(serverContext) {
   const files = createExportFiles(serverContext.dataDir);
   const context = { ...serverContext, files };
-  const { db, clock, logger } = context;
+  const { db, logger } = context;
   const jobs = createJobs(context);
   const queue = createTeamQueue();
   const stopping = new AbortController();
   const underWay = new Set();
-  const timers = [];
+  let sweeper;
 
   const logFailure = (what) => (error) => logger.error({ stack: error.stack }, what);
   const note = (id, values) =>
@@ -52,32 +41,14 @@ export function createExports(serverContext) {
     return () => clearInterval(heart);
   }
 
-  /** After a failure the job stays running, and is taken up again once it has fallen silent. */
-  async function finishRecording(job) {
-    try {
-      await storeFigures(context, job);
-      await jobs.update(job.id, { state: 'done' });
-      await files.removeFigures(job.id);
-    } catch (error) {
-      logFailure('Could not record an export')(error);
-    }
-  }
-
   async function run(job, request, progress) {
     try {
-      const signal = stopping.signal;
-      if (await writeJobFile(context, job, { request, progress, signal }))
-        await finishRecording(job);
-      else await jobs.update(job.id, { ...progress, state: 'done' });
+      await writeJobFile(context, job, { request, progress, signal: stopping.signal });
+      await jobs.update(job.id, { ...progress, state: 'done' });
     } catch (error) {
       if (!(error instanceof Refusal)) logFailure('An export failed')(error);
-      if (await jobs.fail(job.id, failureOf(error))) await files.remove(job.id);
-    }
-  }
-
-  async function resume() {
-    for (const job of await jobs.claimAbandoned()) {
-      await finishRecording(job).finally(keepAlive(job.id, {}));
+      await jobs.update(job.id, { state: 'failed', failure: failureOf(error) });
+      await files.remove(job.id);
     }
   }
 
@@ -88,26 +59,11 @@ export function createExports(serverContext) {
     await Promise.all(fileIds.filter((id) => !keptIds.has(id)).map(files.remove));
   }
 
-  // Settling does what accepting does, so it too takes a second person.
-  async function refuseSettlingOwn(by, { periodStart: from, periodEnd: to, memberIds }) {
-    if (mayVouchFor(by, by.id) || (memberIds?.length > 0 && !memberIds.includes(by.id))) return;
-    const marked = await listExportMarks(db, [by.id], { from, to });
-    if (!marked.some(({ mark }) => markApplies(mark, clock()))) return;
-    throw new Refusal(
-      'forbidden',
-      'One of the changed days is your own, so an owner or another admin has to make this file.',
-    );
-  }
-
   /** Refuses a bad request, or stores the job and gives the function that runs it. */
-  async function prepare(by, job, request) {
+  async function prepare(job, request) {
     await refuseIfDiskIsLow(context);
     // The job reads its scope afresh, since it may wait for its turn.
-    const { org } = await readScope(db, job.orgId, request);
-    if (request.settle && !isForPayroll(request, org, clock())) {
-      refuseInput('Only attendance of all sites, up to today, can replace an earlier file.');
-    }
-    if (request.settle) await refuseSettlingOwn(by, request);
+    await readScope(db, job.orgId, request);
     if (!(await jobs.add(job))) {
       if (await jobs.find(job.orgId, job.id)) return () => {};
       throw new Refusal('id_taken', 'That id is already in use.');
@@ -126,7 +82,7 @@ export function createExports(serverContext) {
     if (earlier) return earlier;
     const job = { id, orgId, type, format, periodStart, periodEnd, createdBy };
     let prepared;
-    const finished = track(queue.run(orgId, () => (prepared = prepare(by, job, request))));
+    const finished = track(queue.run(orgId, () => (prepared = prepare(job, request))));
     await Promise.race([finished, wait(ANSWER_WITHIN, null, { ref: false })]);
     await prepared;
     return jobs.read(orgId, id);
@@ -141,22 +97,17 @@ export function createExports(serverContext) {
     return { ...file, contentType, name: `${exportNameOf(job)}.${extension}` };
   }
 
-  async function repeat(work, every, what) {
-    const once = () => track(work().catch(logFailure(what)));
-    await once();
-    timers.push(setInterval(once, every).unref());
-  }
-
   return {
     create,
     read: jobs.read,
     openFile,
     async start() {
-      await repeat(resume, RESUME_EVERY, 'Could not take up unfinished exports');
-      await repeat(sweep, SWEEP_EVERY, 'Could not clear old exports');
+      const sweepNow = () => track(sweep().catch(logFailure('Could not clear old exports')));
+      await sweepNow();
+      sweeper = setInterval(sweepNow, SWEEP_EVERY).unref();
     },
     async stop() {
-      timers.forEach(clearInterval);
+      clearInterval(sweeper);
       stopping.abort();
       await Promise.allSettled(underWay);
     },

@@ -7,10 +7,8 @@ const KEPT_FOR = 7 * DAY;
 export const BEAT_EVERY = 1000;
 const DEAD_AFTER = 15_000;
 
-/** A job that has decided to record never fails: its file is whole, and another process takes over. */
-function stateOf({ state, recorded, aliveAt }, now) {
-  return state === 'running' && !recorded && now - aliveAt > DEAD_AFTER ? 'failed' : state;
-}
+const stateOf = ({ state, aliveAt }, now) =>
+  state === 'running' && now - aliveAt > DEAD_AFTER ? 'failed' : state;
 
 function toJob(row, now) {
   const { id, orgId, type, format, periodStart, periodEnd, createdBy, rowCount } = row;
@@ -18,7 +16,6 @@ function toJob(row, now) {
   return {
     ...{ id, orgId, type, format, periodStart, periodEnd, createdBy, rowCount, state },
     createdAt: toInstant(row.createdAt),
-    recorded: row.recorded === 1,
     failure: JSON.parse(row.failure),
     filePath: state === 'done' ? `/exports/${id}/file` : null,
   };
@@ -59,30 +56,11 @@ export function createJobs({ db, clock }) {
         .set({ ...values, aliveAt: clock() })
         .where((eb) => eb.and({ id, state: 'running' }))
         .execute(),
-    /** False if it has decided to record after all, as when only the answer to that commit was lost. */
-    async fail(id, failure) {
-      const { numUpdatedRows } = await db
-        .updateTable('exports')
-        .set({ state: 'failed', failure })
-        .where((eb) => eb.and({ id, state: 'running', recorded: 0 }))
-        .executeTakeFirst();
-      return numUpdatedRows > 0;
-    },
-    /** Takes over the jobs whose process died as they recorded. */
-    claimAbandoned: () =>
-      db
-        .updateTable('exports')
-        .set({ aliveAt: clock() })
-        .where((eb) => eb.and({ state: 'running', recorded: 1 }))
-        .where('aliveAt', '<', clock() - DEAD_AFTER)
-        .returning(['id', 'orgId'])
-        .execute(),
     /** Resolves with the ids of the rest. */
     async forgetOld() {
       await db
         .deleteFrom('exports')
         .where('createdAt', '<=', clock() - KEPT_FOR)
-        .where((eb) => eb.not(eb.and({ state: 'running', recorded: 1 })))
         .execute();
       return new Set((await db.selectFrom('exports').select('id').execute()).map(({ id }) => id));
     },

@@ -1,18 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { CHANGED_AFTER_EXPORT, fields, figuresOf, mayVouchFor } from '#rules';
+import { fields, mayVouchFor } from '#rules';
 
 import { giveWay } from '../../db/giveWay.js';
 import { notAllowed } from '../../input/refusals.js';
-import { openWriter, recordEvent, rewriteLog, settleDay } from '../../punchLog/index.js';
+import { openWriter, rewriteLog } from '../../punchLog/index.js';
 import { readDaysOn } from '../../queries/days.js';
 import { visibleMemberId } from '../common/whoseData.js';
-
-/** Whether a day's change after export is the one in an acceptance, as far as that names it. */
-function isDifferenceSeen(day, { sinceExport = day.sinceExport, sites = day.sites }) {
-  const present = figuresOf({ ...day.sinceExport, sites: day.sites });
-  return isDeepStrictEqual(present, figuresOf({ ...sinceExport, sites }));
-}
 
 async function readAcceptance({ db }, caller, body) {
   const date = fields.date(body.date);
@@ -39,17 +31,10 @@ const accept = ({ db, clock }, by, acceptance) =>
     }
     const edit = (punches) => punches.map(withAcceptedFlags);
     await rewriteLog(writer, { from: date, to: date }, edit, { op: 'accept', byMemberId: by.id });
-
-    const isChanged = causes.some(({ flag }) => flag === CHANGED_AFTER_EXPORT);
-    if (isChanged && isDifferenceSeen(day, acceptance)) {
-      const { sinceExport } = day;
-      await settleDay(writer, date);
-      await recordEvent(writer, date, { op: 'settled', byMemberId: by.id }, { sinceExport });
-    }
     return readDay();
   });
 
-/** Accepts a day's causes. With `causes` or `sinceExport`, what arose since the admin looked stays flagged. */
+/** Accepts a day's causes. With `causes`, what arose since the admin looked stays flagged. */
 export const acceptDay = async (context, caller, body) =>
   accept(context, caller.membership, await readAcceptance(context, caller, body));
 

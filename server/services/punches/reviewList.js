@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 
-import { CHANGED_AFTER_EXPORT } from '#rules';
-
-import { giveWay } from '../../db/giveWay.js';
 import { preparedQuery } from '../../db/prepared.js';
-import { countForReview, flaggedDays, flagsAt, readDaysOn } from '../../queries/days.js';
+import { countForReview, flaggedDays, flagsAt } from '../../queries/days.js';
 
 export const MAX_LISTED = 500;
 
@@ -28,23 +25,18 @@ const workedMinOf = ({ state, sites }) =>
     ? JSON.parse(sites).reduce((sum, site) => sum + site.onSiteMin + site.travelMin, 0)
     : null;
 
-async function toListedDay(db, { orgId, now }, row) {
+function toListedDay(row, now) {
   const { memberId, displayName, date } = row;
-  const listed = { memberId, displayName, date, workedMin: workedMinOf(row), ...flagsAt(row, now) };
-  if (!listed.flags.includes(CHANGED_AFTER_EXPORT)) return listed;
-  await giveWay();
-  const [{ sinceExport, sites }] = await readDaysOn(db, { id: memberId, orgId }, [date], now);
-  return { ...listed, sinceExport, sites };
+  return { memberId, displayName, date, workedMin: workedMinOf(row), ...flagsAt(row, now) };
 }
 
 /**
- * Flagged days, newest first, and the `count` of them all. Those with a request or a change after
- * export lead, however old: someone waits for an answer or for pay, and newer flags must not hide that.
+ * Flagged days, newest first, and the `count` of them all. Those with a request lead, however old:
+ * someone waits for an answer, and newer flags must not hide that.
  */
 export async function listForReview({ db, clock }, orgId) {
   const terms = { orgId, now: clock() };
   const rows = [...(await selectMarked(db, terms)), ...(await selectUnmarked(db, terms))];
-  const days = [];
-  for (const row of rows.slice(0, MAX_LISTED)) days.push(await toListedDay(db, terms, row));
+  const days = rows.slice(0, MAX_LISTED).map((row) => toListedDay(row, terms.now));
   return { days, count: await countForReview(db, terms) };
 }

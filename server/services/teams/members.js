@@ -7,7 +7,6 @@ import { asSent, readFields } from '../../input/fields.js';
 import { notAllowed } from '../../input/refusals.js';
 import { finishRecounts } from '../../punchLog/index.js';
 import { findCurrentMember, readMember } from '../../queries/members.js';
-import { teamRecordedThrough } from '../../queries/recordedDays.js';
 import { endSignInCodesOf } from '../accounts/signInCodes.js';
 import { setOwnHours } from './settings.js';
 
@@ -36,7 +35,6 @@ export async function addMember(trx, now, details) {
       active: 1,
       notifyTeamPunches: 0,
       joinedAt: now,
-      recordedThrough: teamRecordedThrough(trx, orgId),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();

@@ -1,4 +1,5 @@
 import {
+  addDays,
   changeClosingDay,
   changeHours,
   changeOwnHours,
@@ -6,6 +7,7 @@ import {
   fields,
   firstDateAffectedBy,
   firstDifference,
+  periodOf,
   readOwnHours,
   readSettings,
 } from '#rules';
@@ -14,7 +16,7 @@ import { toRow } from '../../db/rows.js';
 import { readFields } from '../../input/fields.js';
 import { finishRecounts, requestRecount } from '../../punchLog/index.js';
 import { calendarOf } from '../../queries/calendars.js';
-import { lastRecordedPeriodEnd } from '../../queries/recordedDays.js';
+import { coveredThrough } from '../../queries/payRuns.js';
 import { lockOrg, readOrg } from '../../queries/teams.js';
 import { raiseCatalogVersion } from '../common/catalogVersion.js';
 
@@ -46,7 +48,9 @@ async function lastShiftStartIn(trx, orgId) {
 
 async function closingsAfter(trx, before, closingDay) {
   if (closingDay === before.closingDay) return {};
-  return changeClosingDay(before, closingDay, await lastRecordedPeriodEnd(trx, before));
+  const covered = await coveredThrough(trx, before.id);
+  const lastEnd = covered && addDays(periodOf(addDays(covered, 1), before).from, -1);
+  return changeClosingDay(before, closingDay, lastEnd);
 }
 
 const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>

@@ -6,7 +6,6 @@ const existingExport = async ({ owner }) => ({ params: await ok(owner.post('/exp
 
 export default [
   ['POST /exports', ADMINS, () => ({ body: EXPORT })],
-  ['GET /exports/recorded', ADMINS, () => ({ query: RANGE })],
   ['GET /exports/checks', ADMINS, () => ({ query: RANGE })],
   ['GET /exports/:id', THIS_TEAMS_ADMINS, existingExport],
   ['GET /exports/:id/file', THIS_TEAMS_ADMINS, existingExport],

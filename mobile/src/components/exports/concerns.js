@@ -1,8 +1,6 @@
-import { CHANGED_AFTER_EXPORT, describeChange, flagKindOf } from '@team-attendance/rules';
+import { flagKindOf } from '@team-attendance/rules';
 
-import { formatCount, formatDates, formatDateTime, formatDuration } from '../../words/format';
-
-const CHANGED = flagKindOf(CHANGED_AFTER_EXPORT).title;
+import { formatCount, formatDateTime, formatDuration } from '../../words/format';
 
 /** A check narrowed to `memberIds`, where none means everyone. */
 export function checkOf(check, memberIds) {
@@ -14,19 +12,13 @@ export function checkOf(check, memberIds) {
       .map((day) => ({ ...day, flags: day.flags.filter((flag) => !listedApart.includes(flag)) }))
       .filter(({ flags }) => flags.length > 0);
   return {
-    unexported: (check.unexported ?? []).map((dates) => ({
-      id: dates.from,
-      name: formatDates(dates),
-      dates,
-    })),
     requests: [
       ...days.filter(({ flags }) => flags.includes('fix_requested')),
       ...chosen(check.otherRequests),
     ],
     open: days.filter(({ open }) => open),
     uncounted: chosen(check.uncounted),
-    flagged: flagsBut(['fix_requested', CHANGED_AFTER_EXPORT]),
-    changes: chosen(check.changes),
+    flagged: flagsBut(['fix_requested']),
     noSite: chosen(check.noSite),
     silent: [...chosen(check.silent), ...chosen(check.wentSilent)],
     newSites: check.newSites ?? [],
@@ -35,11 +27,6 @@ export function checkOf(check, memberIds) {
 
 /** What the check looks for, in the order in which it lists them. */
 const CONCERNS = {
-  unexported: {
-    nouns: ['gap between exports', 'gaps between exports'],
-    icon: 'calendar-outline',
-    describe: () => "Worked, and in none of the whole team's files",
-  },
   requests: {
     nouns: ['waiting request'],
     icon: 'chatbubble-outline',
@@ -64,11 +51,6 @@ const CONCERNS = {
     icon: 'flag-outline',
     describe: () => 'Unpaid after its last punch',
   },
-  changes: {
-    nouns: ['change after export', 'changes after export'],
-    icon: 'swap-vertical-outline',
-    describe: ({ sinceExport }) => `${CHANGED}: ${describeChange(sinceExport)}`,
-  },
   noSite: {
     nouns: ['day with "No site" time', 'days with "No site" time'],
     icon: 'location-outline',
@@ -88,14 +70,14 @@ export const summaryOf = (check) =>
     .map(([kind, { nouns }]) => formatCount(check[kind].length, ...nouns))
     .join(', ');
 
-/** One `{key, memberId, date, dates, name, icon, reasons}` for each day, silent member, gap and new site. */
+/** One `{key, memberId, date, name, icon, reasons}` for each day, silent member, and new site. */
 export function concernsIn(check, calendar) {
   const byKey = new Map();
   for (const [kind, { icon, describe }] of Object.entries(CONCERNS)) {
     for (const found of check[kind]) {
-      const { id, memberId, date, dates, name } = found;
+      const { id, memberId, date, name } = found;
       const key = [id, memberId, date].join();
-      if (!byKey.has(key)) byKey.set(key, { key, memberId, date, dates, name, icon, reasons: [] });
+      if (!byKey.has(key)) byKey.set(key, { key, memberId, date, name, icon, reasons: [] });
       byKey.get(key).reasons.push(describe(found, calendar));
     }
   }

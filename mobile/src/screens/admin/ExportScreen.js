@@ -1,36 +1,19 @@
-import {
-  describeChanges,
-  EXPORT_FORMATS,
-  EXPORT_TYPES,
-  isPayrollExport,
-} from '@team-attendance/rules';
+import { EXPORT_FORMATS, EXPORT_TYPES, periodOf } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
 import { checkOf, concernsIn, summaryOf } from '../../components/exports/concerns';
-import EarlierExport, { askIfItReplaces } from '../../components/exports/EarlierExport';
 import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
 import PayrollCheck from '../../components/exports/PayrollCheck';
 import SiteField from '../../components/sites/SiteField';
-import {
-  Banner,
-  Button,
-  Card,
-  Chips,
-  PeriodChooser,
-  QueryState,
-  Screen,
-  Spinner,
-  Text,
-} from '../../components/ui';
+import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
 import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useExport } from '../../store/online/useExport';
 import { useMemberNames, useMembers } from '../../store/online/useMembers';
-import { usePayrollCheck, usePeriodToExport } from '../../store/online/usePayrollCheck';
+import { usePayrollCheck } from '../../store/online/usePayrollCheck';
 import { useSession } from '../../store/session/SessionContext';
-import { formatCount } from '../../words/format';
 
 const ALL_SITES = { id: null, name: 'All sites' };
 const FOR_PAYROLL = { type: 'attendance', format: 'csv', siteId: null };
@@ -43,33 +26,24 @@ const optionsOf = (kinds, org) =>
 
 /** `route.params` may be `{siteId, period}`, for one client's sheet. */
 export default function ExportScreen({ navigation, route }) {
-  const { period, isLoading, isDue } = usePeriodToExport();
   const { params } = route;
-  if (isLoading && !params) {
-    return (
-      <Screen>
-        <Spinner />
-      </Screen>
-    );
-  }
   return (
     <ExportForm
       key={JSON.stringify(params)}
-      initial={params ? { ...FOR_A_CLIENT, ...params } : { ...FOR_PAYROLL, period }}
-      duePeriod={isDue && period}
+      initial={params ? { ...FOR_A_CLIENT, ...params } : FOR_PAYROLL}
       navigation={navigation}
     />
   );
 }
 
-function ExportForm({ initial, duePeriod, navigation }) {
+function ExportForm({ initial, navigation }) {
   const { org, calendar } = useSession();
   const { today } = useOwnStatus();
   const { siteOf } = useNames();
   const nameOf = useMemberNames();
   const members = useMembers();
   const sites = useSitePicker({ withArchived: true });
-  const [choice, setChoice] = useState({ ...initial, memberIds: [] });
+  const [choice, setChoice] = useState({ period: periodOf(today, org), ...initial, memberIds: [] });
   const { period, type, format, memberIds, siteId } = choice;
   const { byMember } = EXPORT_TYPES[type];
   const site = siteId ? siteOf(siteId) : ALL_SITES;
@@ -80,35 +54,22 @@ function ExportForm({ initial, duePeriod, navigation }) {
     [query.data, memberIds],
   );
   const concerns = useMemo(() => (check ? concernsIn(check, calendar) : []), [check, calendar]);
-  const exported = query.data?.exported ?? [];
-  const isInPeriod = ({ date }) => date >= period.from && date <= period.to;
-  const earlierChanges = check?.changes.filter(({ date }) => date < period.from) ?? [];
-  const exporting = useExport({ decideSettle, onWritten: query.refetch });
+  const exporting = useExport({ onWritten: query.refetch });
 
   const request = {
     ...{ type, format, memberIds, siteIds: siteId ? [siteId] : [] },
     ...{ periodStart: period.from, periodEnd: period.to },
   };
-  const isAttendance = type === 'attendance' && !siteId;
-  const isRecorded = isPayrollExport(request, today);
   const start = () => exporting.mutate({ request, label: siteId ? site.name : '' });
-
-  async function decideSettle() {
-    if (!isRecorded) return false;
-    const { data } = await query.refetch({ throwOnError: true });
-    const changes = checkOf(data, memberIds).changes.filter(isInPeriod);
-    return changes.length > 0 && askIfItReplaces(changes);
-  }
 
   const choose = (name) => (value) => {
     setChoice({ ...choice, [name]: value });
     if (!exporting.isPending) exporting.reset();
   };
 
-  function open({ memberId, date, dates }) {
+  function open({ memberId, date }) {
     const [lastDay] = [period.to, today].sort();
     if (memberId) navigation.navigate('Day', { memberId, date: date ?? lastDay });
-    else if (dates) choose('period')(dates);
     else navigation.navigate('Sites');
   }
 
@@ -119,7 +80,6 @@ function ExportForm({ initial, duePeriod, navigation }) {
     return summary && `Still to check: ${summary}.`;
   }
 
-  const isDue = duePeriod?.from === period.from && duePeriod.to === period.to;
   return (
     <Screen
       notice={
@@ -140,22 +100,8 @@ function ExportForm({ initial, duePeriod, navigation }) {
       }
       onRefresh={query.refetch}
     >
-      {isAttendance && isDue && exported.length === 0 && (
-        <Banner text="The period that just ended has not been exported." />
-      )}
       <Card>
         <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
-        {isAttendance && !isRecorded && (
-          <Banner
-            text="These dates have not ended, so this file will not be remembered as paid."
-            action={
-              period.from <= today && {
-                title: 'End today',
-                onPress: () => choose('period')({ from: period.from, to: today }),
-              }
-            }
-          />
-        )}
         <Chips
           label="Report"
           grow
@@ -170,12 +116,6 @@ function ExportForm({ initial, duePeriod, navigation }) {
           value={format}
           onChange={choose('format')}
         />
-        {isAttendance && format === 'csv' && earlierChanges.length > 0 && (
-          <Text variant="detail">
-            CSV leaves out {formatCount(earlierChanges.length, 'change')} to earlier periods (
-            {describeChanges(earlierChanges)}), which Excel and PDF list.
-          </Text>
-        )}
         {sites.length > 0 && (
           <SiteField
             allowNone
@@ -189,9 +129,6 @@ function ExportForm({ initial, duePeriod, navigation }) {
           <MembersField query={members} value={memberIds} onChange={choose('memberIds')} />
         )}
       </Card>
-      {isAttendance && exported.length > 0 && (
-        <EarlierExport {...{ exported, calendar }} changes={check.changes.filter(isInPeriod)} />
-      )}
       {byMember && (
         <QueryState query={members.data ? query : members}>
           {() => (

@@ -1,4 +1,4 @@
-import { CHANGED_AFTER_EXPORT, flagKindOf, mayVouchFor } from '@team-attendance/rules';
+import { flagKindOf, mayVouchFor } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,6 @@ import {
   Icon,
   ListRow,
   ListScreen,
-  Text,
   toast,
   useAction,
   useRoom,
@@ -21,7 +20,6 @@ import { colors, spacing, surfaces } from '../../constants/theme';
 import { acceptableCauses, useAnswers, useReview } from '../../store/days/useReview';
 import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
-import { describeSettling, describeWhyChanged, titleOfFlag } from '../../words/flags';
 import { formatCount, formatDate, formatDuration } from '../../words/format';
 import DayRequest from '../member/DayRequest';
 
@@ -59,19 +57,16 @@ export default function ReviewScreen({ navigation }) {
   const acceptable = days.filter(isAcceptable);
   const chosen = acceptable.map((day) => ticked?.[keyOf(day)]).filter(Boolean);
   const toggle = (day) => setTicked({ ...ticked, [keyOf(day)]: ticked[keyOf(day)] ? null : day });
-  // Accepting a change after export says that it was paid, so each is ticked by hand.
-  const ordinary = acceptable.filter(({ sinceExport }) => !sinceExport);
   const tickAll = () =>
-    setTicked({ ...ticked, ...Object.fromEntries(ordinary.map((day) => [keyOf(day), day])) });
+    setTicked({ ...ticked, ...Object.fromEntries(acceptable.map((day) => [keyOf(day), day])) });
 
   const accept = useAction(async () => {
     const unpaid = describeUnpaid(chosen, nameOf);
-    const settling = describeSettling(chosen);
     const agreed = await confirm({
       title: `Accept ${formatCount(chosen.length, 'day')}?`,
-      text: ['The hours stay as they are.', unpaid, settling].filter(Boolean).join('\n\n'),
+      text: ['The hours stay as they are.', unpaid].filter(Boolean).join('\n\n'),
       confirmTitle: 'Accept',
-      danger: Boolean(unpaid || settling),
+      danger: Boolean(unpaid),
     });
     if (!agreed) return;
     const changed = await answers.accept(chosen);
@@ -81,7 +76,7 @@ export default function ReviewScreen({ navigation }) {
   });
 
   function renderDay(day) {
-    const { memberId, displayName, date, workedMin, flags, sinceExport, requests = [] } = day;
+    const { memberId, displayName, date, workedMin, flags, requests = [] } = day;
     const open = () => navigation.navigate('Day', { memberId, date });
     const tick = isAcceptable(day) ? () => toggle(day) : undefined;
     const worked = workedMin > 0 ? ` · ${formatDuration(workedMin)}` : '';
@@ -101,15 +96,7 @@ export default function ReviewScreen({ navigation }) {
           selected={ticked ? isTicked : undefined}
           onPress={ticked ? tick : open}
         >
-          <FlagPills
-            flags={flags.filter((flag) => !sinceExport || flag !== CHANGED_AFTER_EXPORT)}
-          />
-          {Boolean(sinceExport) && (
-            <>
-              <Text color={colors.red}>{titleOfFlag(CHANGED_AFTER_EXPORT, day)}</Text>
-              <Text variant="detail">{describeWhyChanged(day)}</Text>
-            </>
-          )}
+          <FlagPills flags={flags} />
         </ListRow>
         {!ticked && requests.map((request) => <DayRequest key={request.id} request={request} />)}
       </View>
@@ -126,7 +113,7 @@ export default function ReviewScreen({ navigation }) {
 
   const footer = ticked && (
     <>
-      {ordinary.length > 0 && <Button variant="secondary" title="Select all" onPress={tickAll} />}
+      {acceptable.length > 0 && <Button variant="secondary" title="Select all" onPress={tickAll} />}
       <Button
         grow
         title={`Accept ${formatCount(chosen.length, 'day')}`}

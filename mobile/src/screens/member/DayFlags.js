@@ -8,7 +8,7 @@ import { editsThatCount, mendOf } from '../../store/days/mends';
 import { useHours } from '../../store/days/useHours';
 import { useAnswers } from '../../store/days/useReview';
 import { useSession } from '../../store/session/SessionContext';
-import { describeCauses, describeSettling } from '../../words/flags';
+import { describeCauses } from '../../words/flags';
 import { formatDuration } from '../../words/format';
 
 /** The minutes that counting the punches refused for their time would add. */
@@ -52,7 +52,7 @@ export default function DayFlags({ day, owner, onMend }) {
   const acceptUnpaid = useAction(acceptShown);
   const accept = useAction(async () => {
     if (unpaid.length > 0) return setIsWarning(true);
-    const text = [`${kept}.`, describeSettling([day])].filter(Boolean).join(' ');
+    const text = `${kept}.`;
     if (await confirm({ title: 'Accept this day as it is?', text, confirmTitle: 'Accept' })) {
       await acceptShown();
     }
@@ -61,7 +61,7 @@ export default function DayFlags({ day, owner, onMend }) {
   function describeUnpaid() {
     const minutes = hours ? minutesUncounted(day, hours) : 0;
     const lost = minutes > 0 ? `, and ${formatDuration(minutes)} more goes unpaid` : '';
-    return [`${kept}${lost}.`, describeSettling([day])].filter(Boolean).join(' ');
+    return `${kept}${lost}.`;
   }
 
   function withoutRepeatedMend(row, place) {

@@ -34,9 +34,9 @@ export const acceptableCauses = ({ causes = [] }) =>
 
 /** Names what the admin was shown, so that nothing which arose since is accepted with it. */
 function acceptanceOf(day) {
-  const { memberId, date, sinceExport, sites } = day;
+  const { memberId, date } = day;
   const causes = acceptableCauses(day).map(({ flag, punchId }) => ({ flag, punchId }));
-  return { memberId, date, causes, ...(sinceExport && { sinceExport, sites }) };
+  return { memberId, date, causes };
 }
 
 /** An admin's answers. `accept(days)` resolves with how many of them have changed and stay flagged. */

@@ -18,7 +18,6 @@ export const queryKeys = {
   payrollCheck: (period) => [...time, 'payrollCheck', period],
 
   correction: (memberId, ranges) => ['correction', memberId, ranges],
-  exported: (period) => ['exported', period],
   photo: (id) => ['photo', id],
   catalog: (kind) => [kind],
   schedule: ['schedule-items'],

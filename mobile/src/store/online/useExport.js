@@ -33,11 +33,11 @@ const refusalOf = ({ failure }) =>
     : new Refusal('export_failed', 'The server could not finish it. Try again.');
 
 /**
- * A mutation of `{request, label}` that awaits `decideSettle`, has the server write a report, calls
+ * A mutation of `{request, label}` that has the server write a report, calls
  * `onWritten`, and opens the share sheet with the file. It resolves with the file's name. `job` is the
  * report as the server last described it.
  */
-export function useExport({ decideSettle, onWritten }) {
+export function useExport({ onWritten }) {
   const [job, setJob] = useState(null);
   const isOnScreen = useRef(false);
   useEffect(() => {
@@ -47,7 +47,7 @@ export function useExport({ decideSettle, onWritten }) {
 
   async function exportReport({ request, label }) {
     setJob(null);
-    let latest = await postExport({ ...request, settle: await decideSettle(), id: newId() });
+    let latest = await postExport({ ...request, id: newId() });
     setJob(latest);
     while (latest.state === 'running') {
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
