@@ -110,6 +110,8 @@ test('typed text is not lost without a question', async ({ page, server }) => {
   await expectHome(page);
 });
 
+const fontStatesOf = (page) => page.evaluate(() => [...document.fonts].map(({ status }) => status));
+
 test.describe('with the app saved on the device', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -124,15 +126,13 @@ test.describe('with the app saved on the device', () => {
     await page.reload();
     await openScreen(page, 'Team settings');
     await expect(field(page, 'Team name')).toHaveValue('Test Crew');
-    const fontStates = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
-    await expect.poll(fontStates).toEqual(['loaded']);
+    await expect.poll(() => fontStatesOf(page)).toEqual(['loaded']);
   });
 });
 
 test('icons appear although a weak signal lost their font at first', async ({ page, server }) => {
   await page.route('**/*.ttf', (route) => route.abort(), { times: 1 });
   await signIn(page, (await server.addTeam()).owner);
-  const icon = button(page, 'Menu').locator('[data-glyph]');
-  const fontOfGlyph = () => icon.evaluate((box) => getComputedStyle(box, '::before').fontFamily);
-  await expect.poll(fontOfGlyph).toBe('ionicons');
+  await expect.poll(() => fontStatesOf(page)).toEqual(['error', 'loaded']);
+  await expect(button(page, 'Menu')).toHaveText(/^\p{Co}$/u);
 });

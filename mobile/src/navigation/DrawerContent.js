@@ -1,13 +1,13 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useState } from 'react';
 
 import DrawerMenu from './DrawerMenu';
-import { isDrawerOpen } from './isDrawerOpen';
 
 const SLIDE_MS = 300;
 
 /** Nothing is drawn once it has slid shut, so neither a screen reader nor the Tab key can wander in. */
-export default function DrawerContent({ screens, state, navigation }) {
-  const isOpen = isDrawerOpen(state);
+export default function DrawerContent({ screens, navigation }) {
+  const isOpen = useDrawerStatus() === 'open';
   const [wasOpen, setWasOpen] = useState(false);
   useEffect(() => {
     if (isOpen) return setWasOpen(true);

@@ -33,7 +33,7 @@ export default function TabBar({ tabs, state, navigation }) {
           >
             {name === 'Home' ? (
               <View style={styles.home}>
-                <Icon name={icon} size={30} color={colors.onDark} />
+                <Icon name={icon} size={26} color={colors.onDark} />
               </View>
             ) : (
               <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
     height: HOME_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.green,
+    // Not green, which is the colour of Clock in.
+    backgroundColor: colors.primary,
     borderRadius: radii.round,
     borderWidth: 3,
     borderColor: colors.card,

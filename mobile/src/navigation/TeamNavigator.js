@@ -1,17 +1,23 @@
 // Modules run on first use, but this one must read a tapped notification's address before it is rewritten.
 import '../platform/notifications';
 
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '../constants/theme';
 import DrawerContent from './DrawerContent';
 import Errands from './Errands';
-import { Drawer, Stack, Tabs } from './navigators';
 import ScreenFrame from './ScreenFrame';
 import { isTab, screensFor } from './screens';
 import TabBar from './TabBar';
+
+const Drawer = createDrawerNavigator();
+const Stack = createStackNavigator();
+const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
@@ -66,7 +72,7 @@ export default function TeamNavigator({ member, org }) {
   return (
     <NavigationContainer theme={THEME} linking={Platform.OS === 'web' ? LINKING : undefined}>
       <StatusBar style="dark" />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
         <Stack.Screen name="Main">{renderDrawer}</Stack.Screen>
         {routesOf(Stack, pages)}
       </Stack.Navigator>
@@ -76,5 +82,7 @@ export default function TeamNavigator({ member, org }) {
 }
 
 const styles = StyleSheet.create({
+  // Without a height, a browser scrolls the whole page, header and all.
+  card: { flex: 1 },
   drawer: { width: 280, backgroundColor: colors.page },
 });

@@ -28,7 +28,7 @@ export const DRAWER_GROUPS = {
  */
 // prettier-ignore
 const SCREENS = [
-  { name: 'Home', title: 'Home', icon: 'time', tab: 0, who: everyone, Body: HomeScreen },
+  { name: 'Home', title: 'Home', icon: 'home', tab: 0, who: everyone, Body: HomeScreen },
   { name: 'History', title: 'My history', tabTitle: 'History', icon: 'calendar', tab: -2, who: everyone, Body: HistoryScreen },
   { name: 'Team', title: 'Team board', tabTitle: 'Team', icon: 'people', tab: -1, who: isAdmin, Body: lazy(() => import('../screens/admin/TeamBoardScreen')) },
   { name: 'Today', title: 'Today', icon: 'today', tab: 1, who: everyone, Body: DayScreen },

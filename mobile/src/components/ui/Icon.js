@@ -2,6 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
 import { colors } from '../../constants/theme';
+import { fetchIconFont } from '../../platform/iconFont';
+
+fetchIconFont(Ionicons);
 
 /** Decoration only: the control around it carries the name. */
 export default function Icon({ name, size = 20, color = colors.primary }) {
