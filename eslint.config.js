@@ -49,7 +49,38 @@ const SERVER_LAYERS = [
 const keepBelow = (layer, at) =>
   forbid(`server/${layer}`, ['test', ...SERVER_LAYERS.slice(0, at)], ['/punchLog/(?!index\\.js$)']);
 
-const VIEWS = ['navigation', 'screens', 'components'];
+// The same for the phone.
+const PHONE_LAYERS = [
+  'navigation',
+  'screens',
+  'widget',
+  'components',
+  'store',
+  'account',
+  'taps',
+  'sync',
+  'api',
+  'platform',
+  'words',
+  'utils',
+  'constants',
+];
+const ENGINE = ['account', 'taps', 'sync'];
+
+/** Beyond that, views reach data only through the store, and the engine is handed its surroundings. */
+const ALSO_FORBIDDEN = {
+  navigation: [...ENGINE, 'api'],
+  screens: [...ENGINE, 'api'],
+  widget: ['components', 'store', 'api'],
+  components: ['store', ...ENGINE, 'api'],
+  ...Object.fromEntries(ENGINE.map((layer) => [layer, ['api', 'platform', 'words']])),
+};
+const keepPhoneBelow = (layer, at) =>
+  forbid(
+    `mobile/src/${layer}`,
+    [...PHONE_LAYERS.slice(0, at), ...(ALSO_FORBIDDEN[layer] ?? [])],
+    ENGINE.includes(layer) ? ['^(react|expo|@react)'] : [],
+  );
 
 export default [
   { ignores: ['web/', 'data/', 'test-results/', 'mobile/{android,ios,dist,.expo}/'] },
@@ -108,14 +139,7 @@ export default [
   },
   { files: ['mobile/**/*.web.js'], languageOptions: { globals: globals.browser } },
   { files: TESTS.map((glob) => `mobile/${glob}`), languageOptions: { globals: globals.jest } },
-  forbid('mobile/src/screens', ['navigation', 'sync', 'api']),
-  forbid('mobile/src/components', ['navigation', 'screens', 'store', 'sync', 'api']),
-  forbid('mobile/src/store', VIEWS),
-  forbid('mobile/src/widget', VIEWS),
-  forbid('mobile/src/sync', [...VIEWS, 'store', 'api', 'platform'], ['^(react|expo|@react)']),
-  forbid('mobile/src/api', [...VIEWS, 'store', 'sync']),
-  forbid('mobile/src/platform', [...VIEWS, 'store', 'sync', 'api']),
-  forbid('mobile/src/{utils,words}', [...VIEWS, 'store', 'sync', 'api', 'platform']),
+  ...PHONE_LAYERS.map(keepPhoneBelow),
   ...SERVER_LAYERS.map(keepBelow),
   forbid('server/routes', ['http', 'commands', 'db', 'punchLog']),
   forbid('server/reports', ['http', 'commands', 'routes', 'services', 'punchLog']),

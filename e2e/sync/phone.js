@@ -1,6 +1,6 @@
 import { createClient } from '../../mobile/src/api/createClient.js';
 import { createDeviceCalls } from '../../mobile/src/api/deviceCalls.js';
-import { createDevice } from '../../mobile/src/sync/createDevice.js';
+import { createDevice } from '../../mobile/src/account/createDevice.js';
 import { ownLogOf } from '../../mobile/src/sync/ownLog.js';
 import { createAdapter } from './network.js';
 
@@ -94,7 +94,6 @@ export function createPhone({ app, scheduler, chance, newId, tamper = (parts) =>
       random: chance.next,
       setTimeout: (work, ms) => scheduler.setTimeout(() => isAlive() && work(), ms),
       clearTimeout: scheduler.clearTimeout,
-      afterPaint: (work) => work(),
     };
     const calls = createDeviceCalls(createClient({ tokenStore, adapter }));
     const photoFiles = createPhotoFiles(phone.photos);

@@ -22,7 +22,7 @@ export async function allowLocation() {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
-/** Watches the phone's position for one punch. `sync/fixWait.js` has the contract. */
+/** Watches the phone's position for one punch. `taps/fixWait.js` has the contract. */
 export async function locate({ onStart, onFix, signal } = {}) {
   if (!(await allowLocation())) return null;
   onStart?.();

@@ -1,6 +1,6 @@
 import { MAX_BATCH, toInstant } from '@team-attendance/rules';
 
-import { awaitsFix } from './fixWait.js';
+import { awaitsFix } from './kinds/punches.js';
 import { isFaultOfBody, noVerdict } from './verdicts.js';
 
 /** Runs of whole entries of one member, each small enough for one call. */

@@ -10,8 +10,8 @@ import {
   standingToClose,
 } from '@team-attendance/rules';
 
-import { labelsForTap, labelsWithin } from '../sync/labels.js';
 import { ownLogOf } from '../sync/ownLog.js';
+import { labelsForTap, labelsWithin } from './labels.js';
 
 /** `planTap` on the engine's state. With a `shiftId`, the tap is the clock-out that this shift lacks. */
 export function planOwnTap(state, tap, { now, newId }) {

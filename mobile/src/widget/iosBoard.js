@@ -1,7 +1,7 @@
 import { SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
 
 import { colors, radii, sizes, spacing, typography } from '../constants/theme';
-import { SETTLE_MS } from '../sync/taps';
+import { SETTLE_MS } from '../taps/createTaps';
 import { STATUS_WORDS } from '../words/punches';
 import { faceOf, situationOf, WIDGET_WORDS } from './faces';
 

@@ -1,7 +1,7 @@
 import { planTap } from '@team-attendance/rules';
 import { v5 } from 'uuid';
 
-import { labelsForTap } from '../sync/labels';
+import { labelsForTap } from '../taps/labels';
 
 export const keyOfTap = ({ memberId, action, madeAt }) => `${memberId}/${action}/${madeAt}`;
 

@@ -3,7 +3,7 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-and
 
 import { colors } from '../constants/theme';
 import { reportError } from '../platform/crashReports';
-import { watchDevice } from '../sync/watchDevice';
+import { watchDevice } from '../account/watchDevice';
 import { formatTime } from '../words/format';
 import AndroidWidget from './AndroidWidget';
 import { faceOf, situationOf, WIDGET_NAME, WIDGET_WORDS } from './faces';

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createWidget } from 'expo-widgets';
 
 import { reportError } from '../platform/crashReports';
-import { watchDevice } from '../sync/watchDevice';
+import { watchDevice } from '../account/watchDevice';
 import { WIDGET_NAME } from './faces';
 import { boardOf } from './iosBoard';
 import { keyOfTap, punchesOfTap } from './iosTaps';

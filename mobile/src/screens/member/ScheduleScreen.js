@@ -13,7 +13,7 @@ import ItemFacts from '../../components/schedule/ItemFacts';
 import ItemSheet from '../../components/schedule/ItemSheet';
 import ScheduleChart from '../../components/schedule/ScheduleChart';
 import ScheduleScope from '../../components/schedule/ScheduleScope';
-import ShiftSheet from '../../components/schedule/ShiftSheet';
+import MoveDatesSheet from '../../components/schedule/MoveDatesSheet';
 import { Button, EmptyState, QueryState, Screen, toast } from '../../components/ui';
 import { newId } from '../../platform/ids';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
@@ -188,7 +188,11 @@ export default function ScheduleScreen({ navigation }) {
         />
       )}
       {shifting && (
-        <ShiftSheet ids={selectedIds ?? []} onShift={shift} onClose={() => setShifting(false)} />
+        <MoveDatesSheet
+          ids={selectedIds ?? []}
+          onShift={shift}
+          onClose={() => setShifting(false)}
+        />
       )}
     </Screen>
   );

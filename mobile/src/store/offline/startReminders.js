@@ -4,7 +4,7 @@ import { REMINDER_IDS, remindersFor } from '@team-attendance/rules';
 import { reportError } from '../../platform/crashReports';
 import { cancelReminder, setReminder } from '../../platform/reminders';
 import { ownLogOf } from '../../sync/ownLog';
-import { watchDevice } from '../../sync/watchDevice';
+import { watchDevice } from '../../account/watchDevice';
 import { REMINDER_TEXTS } from '../../words/reminders';
 
 function wantedBy(engine) {

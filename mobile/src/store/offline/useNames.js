@@ -1,7 +1,7 @@
 import { NOT_YET_KNOWN, siteDirectoryOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
-import { knownSitesOf } from '../../sync/labels';
+import { knownSitesOf } from '../../taps/labels';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 

@@ -14,7 +14,7 @@ import {
 } from '@team-attendance/rules';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { choiceAfterBreak, nextShiftLabels } from '../../sync/labels';
+import { choiceAfterBreak, nextShiftLabels } from '../../taps/labels';
 import { ownDaysOf } from '../../sync/ownDays';
 import { ownLogOf } from '../../sync/ownLog';
 import { useSession } from '../session/SessionContext';

@@ -7,7 +7,7 @@ import {
 } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
-import { knownSitesOf } from '../../sync/labels';
+import { knownSitesOf } from '../../taps/labels';
 import { ownLogOf } from '../../sync/ownLog';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';

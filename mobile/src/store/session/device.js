@@ -1,12 +1,11 @@
 import { client } from '../../api/client';
 import { createDeviceCalls } from '../../api/deviceCalls';
-import { afterPaint } from '../../platform/afterPaint';
 import { reportError, setReportedMember } from '../../platform/crashReports';
 import { newId } from '../../platform/ids';
 import { photoFiles } from '../../platform/photoFiles';
 import { serverStorage } from '../../platform/serverStorage';
-import { createDevice } from '../../sync/createDevice';
-import { watchDevice } from '../../sync/watchDevice';
+import { createDevice } from '../../account/createDevice';
+import { watchDevice } from '../../account/watchDevice';
 import { deliverAlerts } from './alertDelivery';
 
 const clock = {
@@ -14,7 +13,6 @@ const clock = {
   random: () => Math.random(),
   setTimeout: (work, ms) => setTimeout(work, ms),
   clearTimeout: (timer) => clearTimeout(timer),
-  afterPaint,
 };
 
 /** The one device that the screens, the widgets and background work all share. */

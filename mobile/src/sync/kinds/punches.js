@@ -1,5 +1,10 @@
 import { PUNCH_TYPES, readInstant } from '@team-attendance/rules';
 
+export const FIX_WAIT_MS = 10_000;
+
+// Bounded on both sides, so that a clock set back cannot hold the outbox.
+export const awaitsFix = ({ fixDueAt }, now) => fixDueAt > now && fixDueAt - now <= FIX_WAIT_MS;
+
 const isPunch = (punch) =>
   typeof punch?.id === 'string' &&
   PUNCH_TYPES.includes(punch.type) &&

@@ -1,16 +1,19 @@
 import { Mutex } from 'async-mutex';
 import { TAPS } from '@team-attendance/rules';
 
-import { planOwnTap } from '../taps/planning.js';
-import { FIX_WAIT_MS } from './fixWait.js';
+import { FIX_WAIT_MS } from '../sync/kinds/punches.js';
+import { ownLogOf } from '../sync/ownLog.js';
+import { createFixWait } from './fixWait.js';
 import { nextShiftLabels, withChoice } from './labels.js';
-import { ownLogOf } from './ownLog.js';
+import { planOwnTap } from './planning.js';
 
 /** Longer than a double tap, and shorter than anyone's decision to punch again. */
 export const SETTLE_MS = 700;
 
 /** Turns taps into outbox entries. Each resolves once it is on disk, and waits for no network. */
-export function createTaps({ state, clock, clockWatch, newId, queue, remember, attachFix }) {
+export function createTaps(parts) {
+  const { state, clock, clockWatch, newId, queue, remember } = parts;
+  const { attachFix, stopWaitingForFixes } = createFixWait(parts);
   const turns = new Mutex();
   let lastTapAt = null;
 
@@ -60,6 +63,7 @@ export function createTaps({ state, clock, clockWatch, newId, queue, remember, a
     tap: (request, locate) => turns.runExclusive(() => tap(request, locate)),
     importPunches: (memberId, punches) =>
       turns.runExclusive(() => importPunches(memberId, punches)),
+    stopWaitingForFixes,
     chooseForNextShift,
     /** Has the end of the running break begin a stretch of `{workType}`. Null takes that back. */
     chooseForAfterBreak: (choice) => remember({ afterBreak: choice && untilNextPunch(choice) }),

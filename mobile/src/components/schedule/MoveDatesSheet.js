@@ -6,7 +6,7 @@ import { newId } from '../../platform/ids';
 import { formatCount } from '../../words/format';
 import { FormSheet, SIGNED_KEYPAD, TextField } from '../ui';
 
-export default function ShiftSheet({ ids, onShift, onClose }) {
+export default function MoveDatesSheet({ ids, onShift, onClose }) {
   // One id for the sheet, so that a retry after a lost reply moves nothing twice.
   const [changeId] = useState(newId);
   const form = useForm({ defaultValues: { days: '' } });

@@ -7,7 +7,7 @@ import {
   withTypedSites,
 } from '@team-attendance/rules';
 
-import { ownLogOf } from './ownLog.js';
+import { ownLogOf } from '../sync/ownLog.js';
 
 // Labels are `{siteId, siteName?, vehicleId, workType}`. `siteName` goes with a site that was typed in.
 

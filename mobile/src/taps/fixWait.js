@@ -1,7 +1,4 @@
-export const FIX_WAIT_MS = 10_000;
-
-// Bounded on both sides, so that a clock set back cannot hold the outbox.
-export const awaitsFix = ({ fixDueAt }, now) => fixDueAt > now && fixDueAt - now <= FIX_WAIT_MS;
+import { FIX_WAIT_MS } from '../sync/kinds/punches.js';
 
 /**
  * Holds a saved punch back for its location, and releases it with the best fix so far.

@@ -1,77 +1,20 @@
 import { Mutex } from 'async-mutex';
-import { fields, Refusal } from '@team-attendance/rules';
+import { Refusal } from '@team-attendance/rules';
 
-import * as changes from '../account/accountChanges.js';
-import { createEngine } from './createEngine.js';
-import { createObservable } from './observable.js';
-import { wipeSavedCopies } from './savedCopy.js';
-import { readJson } from './storedJson.js';
-
-// Kept apart from the tokens, so that punching works even when the secure store cannot be read.
-const USER_KEY = 'signed-in-user';
+import * as changes from './accountChanges.js';
+import { createSeat } from './seat.js';
 
 /**
- * Who is signed in on this phone, and their engine (see `createEngine`).
- * Its state is `{loaded, server, user, engine, signInExpired}`. `storage` is the chosen server's own.
+ * Signing in and out of this phone, and changing the account, one at a time. Its state is the
+ * seat's (see `createSeat`). `storage` is the chosen server's own.
  */
-export function createDevice({ storage, calls, ...engineParts }) {
-  const state = createObservable(
-    { loaded: false, server: null, user: null, engine: null, signInExpired: false },
-    (error) => engineParts.onSyncFailure(error, 'listener'),
-  );
+export function createDevice(parts) {
+  const { calls } = parts;
+  const seat = createSeat(parts);
+  const { state, enter, leave } = seat;
   const turns = new Mutex();
 
-  async function loadEngine(userId) {
-    const engine = createEngine({ ...engineParts, userId, storage, calls: calls.as(userId) });
-    await engine.load();
-    return engine;
-  }
-
-  // The scope tells a widget's taps from those of the same account on a copy of the server.
-  const showUser = (user, server = state.get().server) => user && { ...user, scope: server?.scope };
-
-  /** Reads the phone's storage: at launch, and again when another tab has written to it. */
-  const load = () =>
-    turns.runExclusive(async () => {
-      const server = await calls.readServer();
-      const user = readJson(await storage.get(USER_KEY));
-      const current = state.get();
-      if (current.engine && current.user.id === user?.id) return current.engine.load();
-      await current.engine?.stop();
-      const engine = user && (await loadEngine(user.id));
-      state.set({ loaded: true, server, user: showUser(user, server), engine });
-    });
-
-  async function wipe(leavingUserId) {
-    await wipeSavedCopies(storage, leavingUserId);
-    await engineParts.photoFiles.forgetSent();
-  }
-
-  /** The outbox stays, to be sent when its owner next signs in. For `keepsLog`, see `wipeSavedCopies`. */
-  async function leave({ signInExpired = false, keepsLog = signInExpired } = {}) {
-    const { user, engine } = state.get();
-    await storage.remove([USER_KEY]);
-    await engine?.stop();
-    state.set({ user: null, engine: null, signInExpired });
-    await wipe(keepsLog ? null : user?.id);
-  }
-
-  async function enter({ email, ...tokens }, onEntering) {
-    await wipe(null);
-    await calls.setTokens(tokens);
-    const user = { id: tokens.userId, email: fields.accountEmail(email) };
-    const engine = await loadEngine(user.id);
-    try {
-      await changes.pullOrThrow(engine);
-      await storage.set(USER_KEY, JSON.stringify(user));
-    } catch (error) {
-      await engine.stop();
-      throw error;
-    }
-    onEntering?.();
-    state.set({ user: showUser(user), engine, signInExpired: false });
-    engine.sync();
-  }
+  const load = () => turns.runExclusive(seat.load);
 
   const enterBy = (call) => (credentials) =>
     turns.runExclusive(async () =>
@@ -139,8 +82,7 @@ export function createDevice({ storage, calls, ...engineParts }) {
   const setEmail = (credentials) =>
     turns.runExclusive(async () => {
       const { user } = await signedIn().calls.setEmail(credentials);
-      await storage.set(USER_KEY, JSON.stringify(user));
-      state.set({ user: showUser(user) });
+      await seat.saveUser(user);
       await state.get().engine.pull();
       return user.email;
     });

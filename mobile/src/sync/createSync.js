@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
-import { createActions } from './actions.js';
 import { createClockWatch } from './clockWatch.js';
 import { createObservable } from './observable.js';
-import { createOutbox, OFFERED } from './outbox.js';
+import { createOutbox } from './outbox.js';
 import { pull } from './pull/index.js';
+import { createQueue } from './queue.js';
 import { createRetryLoop } from './retryLoop.js';
 import { createSavedCopy, emptySavedCopy } from './savedCopy.js';
 import { sendChanges } from './sendChanges.js';
@@ -13,8 +13,9 @@ import { sendPunches } from './sendPunches.js';
 /**
  * One signed-in user's outbox, saved copy and senders. Its state is `{profile, log, prefs, entries,
  * settling, waitReason}`, where `waitReason` is the error that holds entries back, or null.
+ * `parts` is what actions are built from.
  */
-export function createEngine({ userId, storage, calls, clock, newId, photoFiles, onSyncFailure }) {
+export function createSync({ userId, storage, calls, clock, newId, photoFiles, onSyncFailure }) {
   const state = createObservable(
     { ...emptySavedCopy(), entries: [], settling: false, waitReason: null },
     (error) => onSyncFailure(error, 'listener'),
@@ -72,25 +73,16 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
       lanes.photos.run(),
     ]);
 
-  const actions = createActions({ ...parts, newId, send });
-  let collectOutsideTaps = () => {};
-
-  async function tap(...args) {
-    await collectOutsideTaps();
-    return actions.tap(...args);
-  }
-
   /** Sends and pulls once. Never rejects: what fails is tried again. */
   async function sync() {
-    await collectOutsideTaps();
     await Promise.all([send(), lanes.pull.run()]);
   }
 
-  const isOffered = ({ problem }) => problem.code === OFFERED.code;
-
-  async function syncWith(isWanted) {
-    await outbox.release(isWanted);
-    await sync();
+  /** For an entry that was set aside, once the member has read why. */
+  async function discard(entryId) {
+    const entry = state.get().entries.find(({ id }) => id === entryId);
+    await outbox.drop([entryId]);
+    if (entry?.kind === 'photo') await photoFiles.remove(entryId);
   }
 
   /** Saves the `org` or `member` that a write answered with, so that it shows with no signal. */
@@ -113,21 +105,17 @@ export function createEngine({ userId, storage, calls, clock, newId, photoFiles,
     return writes.waitForUnlock();
   }
 
+  const queue = createQueue({ state, outbox, newId, send });
+  const remember = (changes) => saved.update('prefs', (prefs) => ({ ...prefs, ...changes }));
+
   return {
-    ...actions,
-    tap,
-    /** Has `collect`, which must not reject, run before each tap and sync. See `importPunches`. */
-    collectFirst(collect) {
-      collectOutsideTaps = collect;
-    },
+    parts: { ...parts, newId, send, queue, remember },
     getState: state.get,
     subscribe: state.subscribe,
     load,
     sync,
-    /** As `sync`, and gives what the server refused another try. */
-    syncEverything: () => syncWith((entry) => !isOffered(entry)),
-    /** The member's word that what was kept of an earlier membership is theirs. */
-    sendOffered: () => syncWith(isOffered),
+    remember,
+    discard,
     confirmProfile,
     /** Resolves with the error, or null. */
     pull: lanes.pull.run,
