@@ -9,7 +9,7 @@ function shiftOf(punch, counted, segments) {
 }
 
 /**
- * The `punch` that a cause hangs on, if any, and the `first` and `last` of the stretch or shift
+ * The `punch` that a cause hangs on, if any, and the `first` and `last` of the span or shift
  * that it is about. The day has its `punches`, in replay order.
  */
 export function punchesOfCause({ flag, punchId }, { punches, segments }) {

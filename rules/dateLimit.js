@@ -1,4 +1,5 @@
 import { splitByDate } from './days.js';
+import { Refusal } from './refusal.js';
 import { replayLog } from './replay.js';
 
 /** Far beyond any real day. It bounds what one more punch has to replay. */
@@ -16,6 +17,16 @@ export function surplusOf(added, stored, hours) {
       .reverse()
       .slice(0, Math.max(0, punches.length - MAX_PUNCHES_PER_DATE));
   return new Set([...parts.values()].flatMap(surplusOn).map(({ id }) => id));
+}
+
+/** Refuses a change that takes a date past its limit, or further past it. Both lists have their dates. */
+export function refuseOverfull(before, after) {
+  const countOn = (punches, date) => punches.filter((punch) => punch.date === date).length;
+  for (const { date, punches } of splitByDate({ punches: after, shifts: [] }).values()) {
+    if (punches.length > MAX_PUNCHES_PER_DATE && punches.length > countOn(before, date)) {
+      throw new Refusal('conflict', DATE_IS_FULL);
+    }
+  }
 }
 
 /** Over 25 a day for a year. It bounds the time and memory that one read of a member's log takes. */

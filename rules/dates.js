@@ -10,19 +10,15 @@ export const LAST_DATE = '9999-12-31';
 // Keeps every date four digits long in any zone, so dates sort as text.
 const LAST_INSTANT = Date.UTC(9999, 0, 1);
 
-const MAX_CACHED_DATES = 10_000;
 const TWO_DIGITS = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'));
 
-// `toISOString` was the slowest step of a replay, so it runs once a date and the rest is arithmetic.
-const datesByDay = new Map();
-
+// `toISOString` was the slowest step of a replay, so it is left only the years that need a sign.
 export function utcDateOf(ms) {
-  const day = Math.floor(ms / DAY);
-  if (!datesByDay.has(day)) {
-    if (datesByDay.size >= MAX_CACHED_DATES) datesByDay.clear();
-    datesByDay.set(day, new Date(day * DAY).toISOString().split('T')[0]);
-  }
-  return datesByDay.get(day);
+  const date = new Date(ms);
+  const year = date.getUTCFullYear();
+  return year >= 1000 && year <= 9999
+    ? `${year}-${TWO_DIGITS[date.getUTCMonth() + 1]}-${TWO_DIGITS[date.getUTCDate()]}`
+    : date.toISOString().split('T')[0];
 }
 
 /** What `new Date(ms).toISOString()` gives. */

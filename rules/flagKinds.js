@@ -4,7 +4,7 @@ import { isAdmin, isOwner } from './roles.js';
  * Every flag, in the order in which screens list them. What raises each is in flags.js.
  *
  * - `detail` says what happened, and `pay` what that does to the hours.
- * - `about` is what a cause names besides its punch: the `stretch` that it ends, or its `shift`.
+ * - `about` is what a cause names besides its punch: the `span`, a break or trip, that it ends, or its `shift`.
  * - `lacks` is the punch that was probably forgotten, and `mend` the title of the button that adds it.
  * - `memberMends`: the member is asked to mend it. `leavesUnpaid`: accepting it gives up time.
  * - `needsAnswer`: it cannot be accepted. `lapses`: its acceptance ends when its start or end moves.
@@ -46,7 +46,7 @@ const FLAG_KINDS = {
     title: 'Long break',
     detail: 'A break lasted over 2 hours.',
     pay: 'None of it is paid.',
-    about: 'stretch',
+    about: 'span',
     lacks: 'break_end',
     mend: "Add the break's end",
     memberMends: true,
@@ -56,7 +56,7 @@ const FLAG_KINDS = {
     title: 'Long trip',
     detail: 'A trip of over 3 hours ended with no arrival.',
     pay: 'All of it is paid as travel, and none as time on site.',
-    about: 'stretch',
+    about: 'span',
     lacks: 'arrive',
     mend: 'Add the arrival',
     memberMends: true,

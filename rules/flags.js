@@ -38,6 +38,7 @@ export const isRelabelledLate = (punch, now) => now - Date.parse(punch.deviceTim
 
 function flagsOn(punch) {
   const { receiptFlags = [] } = punch;
+  if (punch.undoneAt) return receiptFlags;
   // Voiding can add to one's own pay too, by taking out a break.
   if (punch.rejectReason === 'voided') return receiptFlags.filter((flag) => flag === 'own_edit');
   const gap = punch.tappedAt ? Date.parse(punch.tappedAt) - Date.parse(punch.deviceTime) : 0;

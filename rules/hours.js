@@ -2,21 +2,13 @@ import { instantIn } from './calendar.js';
 import { addDays } from './dates.js';
 import { DAY, DEFAULT_LONGEST_SHIFT_HOURS, HOUR, OVERDUE_GRACE } from './limits.js';
 
-const MAX_CACHED_SPANS = 10_000;
-const spans = new Map();
-
 /** Standard hours on a date as `{start, end}`, or null for someone who has none. */
 function spanOn(date, { timeZone, stdStart, stdEnd }) {
   if (!stdStart) return null;
-  const key = date + stdStart + stdEnd + timeZone;
-  if (!spans.has(key)) {
-    if (spans.size >= MAX_CACHED_SPANS) spans.clear();
-    spans.set(key, {
-      start: instantIn(timeZone, date, stdStart),
-      end: instantIn(timeZone, stdEnd < stdStart ? addDays(date, 1) : date, stdEnd),
-    });
-  }
-  return spans.get(key);
+  return {
+    start: instantIn(timeZone, date, stdStart),
+    end: instantIn(timeZone, stdEnd < stdStart ? addDays(date, 1) : date, stdEnd),
+  };
 }
 
 /**

@@ -8,7 +8,7 @@
  * @property {string} name
  * @property {number} closingDay 0 is the end of the month.
  * @property {{to: string, closingDay: number}[]} earlierClosings See periods.js.
- * @property {object[]} hoursHistory See hoursHistory.js. Its last entry is repeated here, as
+ * @property {object[]} hoursHistory Its zone too; see terms.js. Its last entry is repeated here, as
  *   `timeZone`, `stdStart`, `stdEnd` and `longestShiftHours`; never count a day from those.
  * @property {boolean} travelEnabled Likewise `locationEnabled` and `scheduleEnabled`.
  * @property {number} catalogVersion Rises when a site, vehicle or work type changes.
@@ -42,6 +42,8 @@
  * @property {string} type One of `PUNCH_TYPES`.
  * @property {string} deviceTime The instant that counts.
  * @property {?string} tappedAt The phone's clock at the tap, where that differs.
+ * @property {?string} undoneAt When its maker took it back. It is then voided.
+ * @property {?string} byMemberId The crew lead who tapped it, with `byName`. Null for the member's own.
  * @property {?string} siteId With `vehicleId` and `workType`, its labels; see relabelling.js.
  * @property {?number} lat With `lng` and `accuracyM`, its fix. Only a clock-in or clock-out has one.
  * @property {string} date The date of its shift. Set by the replay.

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 class Slot {
   constructor(name) {
     this.name = name;
@@ -11,22 +13,26 @@ function valueFor({ name }, values) {
 
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
+// A process may have both databases open. How each writes a parameter tells them apart.
+const dialects = new WeakMap();
+
+function dialectOf(db) {
+  if (!dialects.has(db)) dialects.set(db, sql`${0}`.compile(db).sql);
+  return dialects.get(db);
+}
+
 /**
  * For hot paths, where building a query costs more than running it. `build(db, slots)` runs once
- * per database; the result is called as `(dbOrTransaction, values)` and resolves with the rows.
+ * per dialect; the result is called as `(dbOrTransaction, values)` and resolves with the rows.
  */
 export function preparedQuery(build) {
-  const compiledByAdapter = new WeakMap();
+  const compiledByDialect = {};
   return async (db, values) => {
-    const executor = db.getExecutor();
-    if (!compiledByAdapter.has(executor.adapter)) {
-      compiledByAdapter.set(executor.adapter, build(db, slots).compile());
-    }
-    const { sql, query, queryId, parameters: blanks } = compiledByAdapter.get(executor.adapter);
-    const parameters = blanks.map((each) => (each instanceof Slot ? valueFor(each, values) : each));
-    // Straight to the connection: all that the executor would add is plugins, and there are none.
-    const run = (connection) => connection.executeQuery({ sql, query, queryId, parameters });
-    return (await executor.provideConnection(run)).rows;
+    const compiled = (compiledByDialect[dialectOf(db)] ??= build(db, slots).compile());
+    const parameters = compiled.parameters.map((each) =>
+      each instanceof Slot ? valueFor(each, values) : each,
+    );
+    return (await db.executeQuery({ ...compiled, parameters })).rows;
   };
 }
 

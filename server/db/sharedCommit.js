@@ -10,9 +10,8 @@ const byKey = (a, b) => (a.key > b.key) - (a.key < b.key);
  * one turn of the event loop share a commit, and so one wait for the disk. `key` names the row that
  * `work` locks: jobs run in its order, so two commits cannot deadlock. `work` may be run twice.
  * Once a `group` has used its time, the rest of its jobs wait behind other groups' new ones.
- * `afterCommit(results)` must not throw; the callers get their results once it has ended.
  */
-export function createSharedCommit(db, afterCommit) {
+export function createSharedCommit(db) {
   let waiting = [];
   const heldBack = new Map();
 
@@ -50,7 +49,6 @@ export function createSharedCommit(db, afterCommit) {
       if (!hasTime(job) && !heldBack.has(job.group)) holdBack(job.group);
       if (!results.has(job)) enqueue(job);
     }
-    await afterCommit([...results.values()]);
     return results.forEach((result, job) => job.resolve(result));
   }
 

@@ -8,6 +8,7 @@ import {
   SqliteDriver,
   SqliteQueryCompiler,
 } from 'kysely';
+import { LruMap } from 'toad-cache';
 
 const MAX_CACHED_STATEMENTS = 500;
 const BEGIN = CompiledQuery.raw('begin immediate');
@@ -64,14 +65,14 @@ function withNamedRows(statement) {
 }
 
 function withStatementCache(database) {
-  const statements = new Map();
+  const statements = new LruMap(MAX_CACHED_STATEMENTS);
   return {
     prepare(text) {
-      if (!statements.has(text)) {
-        if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-        statements.set(text, withNamedRows(database.prepare(text)));
-      }
-      return statements.get(text);
+      const cached = statements.get(text);
+      if (cached) return cached;
+      const statement = withNamedRows(database.prepare(text));
+      statements.set(text, statement);
+      return statement;
     },
     get inTransaction() {
       return database.inTransaction;

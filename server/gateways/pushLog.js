@@ -22,6 +22,17 @@ const toAlert = (row) => ({
 const alertsOf = (db, recipientId) =>
   db.selectFrom('alerts').where('recipientId', '=', recipientId);
 
+// An undone tap's alert keeps its row, since ordinals must never fall.
+const isStillNews = ({ not, exists, selectFrom }) =>
+  not(
+    exists(
+      selectFrom('punches')
+        .select('id')
+        .whereRef('punches.id', '=', 'alerts.punchId')
+        .where('undoneAt', 'is not', null),
+    ),
+  );
+
 async function highest(query, column) {
   const row = await query.select((eb) => eb.fn.max(column).as('value')).executeTakeFirst();
   return row.value ?? 0;
@@ -106,6 +117,7 @@ export function createPushLog(db) {
     return alertsOf(db, recipientId)
       .selectAll()
       .where('ordinal', '>', ordinal)
+      .where(isStillNews)
       .orderBy('ordinal', 'desc')
       .execute();
   }

@@ -1,16 +1,16 @@
 import { firstDateAffectedBy, SHIFT_LAPSES_AFTER } from '#rules';
 
 import { catchUp, saveRecounts } from './recounts.js';
-import { rewriteStretch } from './rewrite.js';
+import { rewriteExcerpt } from './rewrite.js';
 import { lockLog, raiseVersion, saveMemberRow } from './writer.js';
 
-// The only writer of punches, days, their history and a member's standing. Each change replays a
-// stretch of the member's log, under the lock on their row, and stores what came out differently.
+// The only writer of punches, days, their history and a member's standing. Each change replays an
+// excerpt of the member's log, under the lock on their row, and stores what came out differently.
 
 export { isRecorded, recordEvent } from './audit.js';
 export { markDay } from './marks.js';
 export { finishRecounts, requestRebuild, requestRecount, upgradeDays } from './recounts.js';
-export { createStretchCache } from './stretches.js';
+export { createExcerptCache } from './excerpts.js';
 export { lockLog, saveMemberRow } from './writer.js';
 
 /** Locks a member's log. A change of hours takes the same lock, so the writer's are current. */
@@ -41,7 +41,7 @@ export const datesAround = (times, calendar, standing) => ({
 export async function rewriteLog(writer, range, edit, cause) {
   if (!cause?.op) throw new TypeError('A change to a log needs a cause');
   await catchUp(writer);
-  const { written, accepted, resumeFrom } = await rewriteStretch(writer, range, { edit, cause });
+  const { written, accepted, resumeFrom } = await rewriteExcerpt(writer, range, { edit, cause });
   if (resumeFrom) await saveRecounts(writer, { from: resumeFrom, cause });
   return { written, accepted };
 }

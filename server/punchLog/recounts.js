@@ -4,7 +4,7 @@ import { addDays, FIRST_DATE, LAST_DATE, RULES_VERSION } from '#rules';
 
 import { giveWay } from '../db/giveWay.js';
 import { preparedQuery } from '../db/prepared.js';
-import { rewriteStretch } from './rewrite.js';
+import { rewriteExcerpt } from './rewrite.js';
 import { lockLog, saveMemberRow } from './writer.js';
 
 // Work on much of a log is too long for one transaction. It is noted in `members.recounts`, a line
@@ -80,7 +80,7 @@ async function rangeOfStep({ trx, memberId }, from) {
 
 async function countAgain(writer, from, cause) {
   const change = { edit: (punches) => punches, cause, everyDay: true };
-  return (await rewriteStretch(writer, await rangeOfStep(writer, from), change)).resumeFrom;
+  return (await rewriteExcerpt(writer, await rangeOfStep(writer, from), change)).resumeFrom;
 }
 
 async function alterSite(writer, from, cause) {
@@ -93,7 +93,7 @@ async function alterSite(writer, from, cause) {
   const concerns = (punch) => punch.date <= range.to && punch[column] === cause.siteId;
   const edit = (punches) =>
     punches.map((punch) => (concerns(punch) ? { ...punch, ...alter(cause) } : punch));
-  await rewriteStretch(writer, range, { edit, cause });
+  await rewriteExcerpt(writer, range, { edit, cause });
   return range.to === LAST_DATE ? null : addDays(range.to, 1);
 }
 

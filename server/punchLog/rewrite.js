@@ -1,11 +1,7 @@
 import {
   addDays,
-  DATE_IS_FULL,
-  holdChangedLabels,
   LAST_DATE,
-  MAX_PUNCHES_PER_DATE,
   partOn,
-  Refusal,
   replayLog,
   splitByDate,
   standingOf,
@@ -18,10 +14,10 @@ import { storeDayRows, toDayRow } from './dayRows.js';
 import { measureDistances } from './distances.js';
 import { moveExtrasWithShifts } from './movedShifts.js';
 import { storePunches } from './punchRows.js';
-import { readStretch } from './stretches.js';
+import { readExcerpt } from './excerpts.js';
 import { raiseVersion, saveMemberRow } from './writer.js';
 
-// A shift lapses after 48 hours, so only one that began on a stretch's last three dates can take a
+// A shift lapses after 48 hours, so only one that began on an excerpt's last three dates can take a
 // later punch. If nothing on those dates changes, the rest of the log replays as it did.
 const EDGE_DATES = 3;
 const LAST_BOUNDED_DATE = addDays(LAST_DATE, -EDGE_DATES);
@@ -59,23 +55,11 @@ function once(work) {
   return () => (result ??= work());
 }
 
-/** The replay of a stretch once it is edited, with what follows from the edit for each punch. */
-function replayEdited({ hours }, stretch, { edit, cause, stored, oldReplay }) {
-  let punches = edit(stretch.punches);
-  if (cause.op === 'correction') {
-    punches = punches.map((punch) => holdChangedLabels(stored.get(punch.id), punch));
-  }
+/** The replay of edited punches, without the acceptances that the edit has made stale. */
+function replayEdited(punches, hours, oldReplay) {
   const replay = replayLog(punches, hours);
   const lapsed = withoutLapsedAcceptances(replay, oldReplay);
   return lapsed ? replayLog(lapsed, hours) : replay;
-}
-
-function refuseOverfull(parts, oldParts) {
-  for (const { date, punches } of parts.values()) {
-    if (punches.length <= MAX_PUNCHES_PER_DATE) continue;
-    if (punches.length <= partOn(oldParts(), date).punches.length) continue;
-    throw new Refusal('conflict', DATE_IS_FULL);
-  }
 }
 
 /**
@@ -83,20 +67,19 @@ function refuseOverfull(parts, oldParts) {
  * then comes out differently. `everyDay` works out again even the days whose punches are as they were.
  * `resumeFrom` is the date from which the rest of the log has to be counted again, if it has to be.
  */
-export async function rewriteStretch(writer, range, { edit, cause, everyDay = false }) {
+export async function rewriteExcerpt(writer, range, { edit, cause, everyDay = false }) {
   const { memberRow, hours } = writer;
   const isBounded = range.to < LAST_BOUNDED_DATE;
   const to = isBounded ? addDays(range.to, EDGE_DATES) : LAST_DATE;
-  const stretch = await readStretch(writer, { from: range.from, to });
-  const { from, rows } = stretch;
-  const stored = new Map(stretch.punches.map((punch) => [punch.id, punch]));
-  const oldReplay = once(() => replayLog(stretch.punches, hours));
-  const replay = replayEdited(writer, stretch, { edit, cause, stored, oldReplay });
+  const excerpt = await readExcerpt(writer, { from: range.from, to });
+  const { from, rows } = excerpt;
+  const stored = new Map(excerpt.punches.map((punch) => [punch.id, punch]));
+  const oldReplay = once(() => replayLog(excerpt.punches, hours));
+  const replay = replayEdited(edit(excerpt.punches), hours, oldReplay);
   const changed = replay.punches.filter((punch) => differs(stored.get(punch.id), punch));
 
   const parts = splitByDate(replay);
   const oldParts = once(() => splitByDate(oldReplay()));
-  if (cause.op === 'correction' && !everyDay) refuseOverfull(parts, oldParts);
   const touched = new Set(everyDay ? [...parts.keys(), ...rows.keys()] : []);
   for (const { id, date } of changed) touched.add(date).add(stored.get(id)?.date ?? date);
   const dates = [...touched].filter((date) => date <= range.to);
@@ -117,7 +100,7 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
   const rowOn = (date) => toDayRow(writer, partOn(parts, date), rows.get(date)?.marks);
   await storeDayRows(writer, rows, new Map(dates.map((date) => [date, rowOn(date)])));
   await moveExtrasWithShifts(writer, replay, stored);
-  writer.standing = await standingAfter(writer, replay, stretch);
+  writer.standing = await standingAfter(writer, replay, excerpt);
   memberRow.standing = JSON.stringify(writer.standing);
   await saveMemberRow(writer);
 
@@ -126,6 +109,6 @@ export async function rewriteStretch(writer, range, { edit, cause, everyDay = fa
   const accepted = written.filter(isNewlyAccepted);
   for (const punch of written) stored.set(punch.id, punch);
   const punches = [...stored.values()];
-  writer.lastStretch = { from, to, punches, rows, version: memberRow.version };
+  writer.lastExcerpt = { from, to, punches, rows, version: memberRow.version };
   return { written, accepted, resumeFrom };
 }

@@ -4,6 +4,7 @@ import { listPunches } from '../services/days/days.js';
 import { correctPunches } from '../services/punches/corrections.js';
 import { createPunchReceiver } from '../services/punches/receive.js';
 import { relabelPunch } from '../services/punches/relabel.js';
+import { undoPunch } from '../services/punches/undo.js';
 import { CORRECTION } from './changeSchemas.js';
 import { idParams, list, memberRange, nullable, object, text, uuid } from './schemas.js';
 
@@ -23,6 +24,8 @@ const DETAILS = object(
     changeId: uuid,
   },
 );
+
+const UNDO = object({}, { undoneAt: nullable(text) });
 
 export function punchRoutes(app, context) {
   const receivePunches = createPunchReceiver(context);
@@ -48,6 +51,12 @@ export function punchRoutes(app, context) {
     '/punches/:id/details',
     { config: { access: 'account' }, schema: { params: idParams, body: DETAILS } },
     ({ caller, params, body }) => relabelPunch(context, caller, params.id, body),
+  );
+
+  app.post(
+    '/punches/:id/undo',
+    { config: { access: 'account' }, schema: { params: idParams, body: UNDO } },
+    ({ caller, params, body }) => undoPunch(context, caller, params.id, body),
   );
 
   app.post(

@@ -101,7 +101,7 @@ test('a read of over 10,000 punches is refused, while fewer dates and new punche
 });
 
 test("a team's slow jobs let another team's job past", async () => {
-  const commit = createSharedCommit(server.db, () => {});
+  const commit = createSharedCommit(server.db);
   const order = [];
   const run = (key, group, ms) =>
     commit({ key, group }, () => sleep(ms)).then(() => order.push(key));

@@ -42,6 +42,7 @@ const quoted = (text) => (text ? `“${text}”` : 'none');
 const ENTRY_KINDS = {
   correction: { title: 'Corrected' },
   punches: { title: 'Punches arrived late' },
+  undo: { title: 'Tap undone' },
   details: { title: 'Relabelled' },
   accept: { title: 'Flag accepted' },
   settled: { title: 'Difference marked as paid' },

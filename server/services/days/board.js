@@ -34,19 +34,6 @@ const selectEmails = (db, memberIds) =>
     .where('users.deletedAt', 'is', null)
     .execute();
 
-const MAX_PARSED = 5000;
-
-// Few members punch between two polls, and parsing every standing took a fifth of the call.
-const parsed = new Map();
-
-function standingIn({ id, standing: text }) {
-  if (parsed.get(id)?.text !== text) {
-    if (parsed.size > MAX_PARSED) parsed.clear();
-    parsed.set(id, { text, standing: JSON.parse(text) });
-  }
-  return parsed.get(id).standing;
-}
-
 async function addEmailsToNamesakes(db, rows) {
   const byName = new Map();
   const namesakes = new Map();
@@ -85,7 +72,7 @@ export async function readBoard({ db, clock }, orgId) {
 
   const members = [];
   for (const row of await selectMembers(db, { orgId })) {
-    const standing = standingIn(row);
+    const standing = JSON.parse(row.standing);
     const current = statusAt(standing, now, today);
     const { status, date, siteId, clockInAt, overdueSince } = current;
     if (!row.active && !isOnTheClock(current)) continue;

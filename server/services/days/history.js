@@ -17,7 +17,7 @@ const selectChanges = preparedQuery((db, { memberId, date, before }) => {
       .selectFrom('punchChanges as change')
       .innerJoin('punches', 'punches.id', 'change.punchId')
       .innerJoin('members', 'members.id', 'change.byMemberId')
-      .select(['change.id', 'punchId', 'op', 'at', 'byMemberId', 'displayName as byName'])
+      .select(['change.id', 'punchId', 'op', 'at', 'change.byMemberId', 'displayName as byName'])
       .select(['reason', 'type as punchType', 'before', 'after'])
       .select(['change.version as version', 'ordinal'])
       .where(`${table}.memberId`, '=', memberId)

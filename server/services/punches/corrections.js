@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyCorrection, fields, mayVouchFor, readInstant, Refusal, refuseInput } from '#rules';
+import {
+  applyCorrection,
+  fields,
+  holdChangedLabels,
+  mayVouchFor,
+  readInstant,
+  Refusal,
+  refuseInput,
+  refuseOverfull,
+} from '#rules';
 
 import { readFields } from '../../input/fields.js';
 import { idTaken, notFound } from '../../input/refusals.js';
@@ -97,7 +106,9 @@ export async function applyChanges(writer, given, { by, reason, seenVersion, ...
     const ids = new Set(changed.map(({ after }) => after.id));
     for (const { id, date } of [...punches, ...replay.punches]) if (ids.has(id)) dates.add(date);
     refuseStale(punches, dates, seenVersion);
-    return replay.punches;
+    refuseOverfull(punches, replay.punches);
+    const stored = new Map(punches.map((punch) => [punch.id, punch]));
+    return replay.punches.map((punch) => holdChangedLabels(stored.get(punch.id), punch));
   }
   const cause = { op: 'correction', byMemberId: by.id, reason, ...facts };
   const { written } = await rewriteLog(writer, span, edit, cause);

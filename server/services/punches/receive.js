@@ -1,21 +1,12 @@
 import { DATE_IS_FULL, DAY, judgeReceipt, readInstant, surplusOf } from '#rules';
 
-import { createSharedCommit } from '../../db/sharedCommit.js';
 import { idTaken } from '../../input/refusals.js';
-import {
-  createStretchCache,
-  datesAround,
-  finishRecounts,
-  lockLog,
-  rewriteLog,
-  saveMemberRow,
-} from '../../punchLog/index.js';
+import { datesAround, rewriteLog, saveMemberRow } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
-import { lockOrg } from '../../queries/teams.js';
 import { siteIdFor } from '../common/namedSites.js';
-import { createTurns } from '../common/turns.js';
 import { ownMembership } from '../common/whoseData.js';
 import { alertAdmins } from './alerts.js';
+import { createLogCommitter } from './commits.js';
 import { readSentPunch } from './sentPunch.js';
 import { countIfServerWasSlow, noteFuturePunches } from './slowClock.js';
 
@@ -72,7 +63,7 @@ async function storeRun(writer, items, sentAt) {
     fresh.length > 0 && (await addToLog(writer, fresh, sentAt));
   if (written.length === 0) await saveMemberRow(writer);
   for (const punch of written) known.set(punch.id, punch);
-  return { writer, org, memberRow, known, accepted };
+  return { org, memberRow, known, accepted };
 }
 
 function refusalOf(problem, othersPunch) {
@@ -93,42 +84,7 @@ function resultFor(sent, { problem }, punch, memberId) {
 /** Gives `receive(caller, batch)`, which resolves with a result per punch once all are on disk. */
 export function createPunchReceiver(context) {
   const { db, clock } = context;
-  const stretches = createStretchCache();
-
-  function afterCommit(results) {
-    const outcomes = results.filter(Boolean);
-    for (const { writer } of outcomes) stretches.keep(writer);
-    return alertAdmins(context, outcomes);
-  }
-  const share = createSharedCommit(db, afterCommit);
-
-  // Naming a site locks the team, which must come before any member's lock.
-  const inTurn = createTurns();
-  async function commitAlone({ group: orgId }, work) {
-    const result = await inTurn([orgId], () =>
-      db.transaction().execute(async (trx) => {
-        await lockOrg(trx, orgId);
-        return work(trx);
-      }),
-    );
-    await afterCommit([result]);
-    return result;
-  }
-
-  async function receiveRun({ id: memberId, orgId }, items, { now, sentAt }) {
-    const commit = items.some(({ punch }) => punch.siteName) ? commitAlone : share;
-    for (;;) {
-      const outcome = await commit({ key: memberId, group: orgId }, async (trx) => {
-        const writer = await lockLog(trx, memberId, now);
-        // A recount can be long, so it is not done in a commit that others wait for.
-        if (writer.memberRow.recounts) return null;
-        stretches.lend(writer);
-        return storeRun(writer, items, sentAt);
-      });
-      if (outcome) return outcome.known;
-      await finishRecounts(context, { memberId });
-    }
-  }
+  const commit = createLogCommitter(context);
 
   return async (caller, batch) => {
     const now = clock();
@@ -137,8 +93,12 @@ export function createPunchReceiver(context) {
     const sentAt = Date.parse(readInstant(batch.sentAt)) || now;
     const known = new Map();
     for (const run of splitIntoRuns(items)) {
-      const stored = await receiveRun(membership, run, { now, sentAt });
-      for (const [id, punch] of stored) known.set(id, punch);
+      const locksTeam = run.some(({ punch }) => punch.siteName);
+      const outcome = await commit(membership, { now, locksTeam }, (writer) =>
+        storeRun(writer, run, sentAt),
+      );
+      await alertAdmins(context, [outcome]);
+      for (const [id, punch] of outcome.known) known.set(id, punch);
     }
     return items.map((item, at) =>
       resultFor(batch.punches[at], item, known.get(item.id), membership.id),

@@ -16,6 +16,14 @@ export default [
     [401, OK, 404, 404, 404, 404],
     async (team) => ({ params: await membersPunch(team), body: { workType: 'Tiling' } }),
   ],
+  [
+    'POST /punches/:id/undo',
+    [401, OK, 404, 404, 404, 404],
+    async (team) => ({
+      params: await membersPunch(team),
+      body: { undoneAt: clockIn().deviceTime },
+    }),
+  ],
   ['GET /days', THIS_MEMBER_AND_ADMINS, membersRange],
   [
     'GET /days/:date/history',

@@ -16,7 +16,7 @@ import { formatDuration } from '../../words/format';
 /** People start this long before their standard hours often enough not to be asked about it. */
 const USUAL_HEAD_START = 4 * HOUR;
 
-const STRETCHES = [
+const SPANS = [
   { noun: 'Shift', opener: 'clock_in', closer: 'clock_out' },
   { noun: 'Break', opener: 'break_start', closer: 'break_end' },
   { noun: 'Trip', opener: 'travel_start', closer: 'arrive' },
@@ -35,7 +35,7 @@ export const describeLength = (noun, start, end) =>
 
 function meaningOf(type, time, { others, calendar, date }) {
   const { earlier, later } = splitAt(others, time);
-  for (const { noun, opener, closer } of STRETCHES) {
+  for (const { noun, opener, closer } of SPANS) {
     const isEnd = (punch) => punch.type === opener || punch.type === closer;
     const [start, end] = [earlier.findLast(isEnd), later.find(isEnd)];
     if (type === closer && start?.type === opener) return describeLength(noun, timeOf(start), time);
@@ -77,11 +77,11 @@ function gapAround(type, time, { others, hours }) {
 
 /** The punch that began what a new punch of this type would end, where nothing ends it yet. */
 function unendedBy(type, others) {
-  if (!STRETCHES.some(({ closer }) => closer === type)) return undefined;
+  if (!SPANS.some(({ closer }) => closer === type)) return undefined;
   return others.findLast((punch, at) => {
     const next = others[at + 1]?.type;
     if (type === 'clock_out') return punch.type !== type && (next ?? 'clock_in') === 'clock_in';
-    const { opener } = STRETCHES.find(({ closer }) => closer === type);
+    const { opener } = SPANS.find(({ closer }) => closer === type);
     return STATE_AFTER[punch.type] === STATE_AFTER[opener] && next !== type;
   });
 }
