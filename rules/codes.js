@@ -55,8 +55,9 @@ export function cleanCode(typed, length = CODE_LENGTH) {
 
 export const groupCode = (code) => code.replace(/.{4}(?=.)/g, '$& ');
 
-/** 'active', 'expired' or 'revoked'. */
-export function inviteState({ revoked, expiresAt }, now) {
+/** 'active', 'expired', 'revoked', or for one person's code 'used'. */
+export function inviteState({ revoked, usedAt, expiresAt }, now) {
+  if (usedAt) return 'used';
   if (revoked) return 'revoked';
   return now >= Date.parse(expiresAt) ? 'expired' : 'active';
 }

@@ -44,8 +44,8 @@ const provider = new FileMigrationProvider({
 
 async function migrate(db) {
   const migrator = new Migrator({ db, provider });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return;
+  const { error, results } = await migrator.migrateToLatest();
+  if (!error) return results.length > 0 && db.afterUpgrade();
   // Kysely compares the lists of migrations before it changes anything.
   if (/previously executed migration .* is missing/.test(error.message)) {
     throw new Refusal(
@@ -57,7 +57,15 @@ async function migrate(db) {
 }
 
 /** PostgreSQL at `databaseUrl`, or else SQLite in `dataDir`, as it is. */
-export const connect = async (config) => new Kysely({ dialect: await loadDialect(config) });
+export async function connect(config) {
+  const dialect = await loadDialect(config);
+  const db = new Kysely({ dialect });
+  return Object.assign(db, {
+    /** Clears the older versions of rows that the database keeps after a commit. */
+    dropErasedAccounts: () => dialect.dropErasedAccounts(db),
+    afterUpgrade: () => dialect.afterUpgrade?.(db),
+  });
+}
 
 /** For commands, which would otherwise work on a new, empty database after a slip in DATA_DIR. */
 export function refuseIfNoDatabase({ dataDir, databaseUrl }) {

@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely';
+import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT = 10_000;
@@ -34,5 +34,7 @@ export function postgresDialect(connectionString, queryTimeout = QUERY_TIMEOUT) 
   });
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return Object.assign(new PostgresDialect({ pool }), {
+    dropErasedAccounts: (db) => sql`vacuum (skip_locked) users`.execute(db),
+  });
 }

@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
@@ -90,10 +91,15 @@ export function sqliteDialect(file) {
   database.pragma('fullfsync = ON');
   // A punch rewrites about seven pages, mostly the same ones. Rarer checkpoints copy each less often.
   database.pragma('wal_autocheckpoint = 4000');
+  // Otherwise what was erased stays in the file until its space is used again.
+  database.pragma('secure_delete = ON');
   const config = { database: withStatementCache(database) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new DurableDriver(config, file),
     createQueryCompiler: () => new LockFreeCompiler(),
     createAdapter: () => new TransactionalAdapter(),
+    dropErasedAccounts: (db) => sql`pragma wal_checkpoint(truncate)`.execute(db),
+    // Earlier releases left erased rows in free pages.
+    afterUpgrade: (db) => sql`vacuum`.execute(db),
   });
 }

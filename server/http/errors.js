@@ -1,5 +1,7 @@
 import { Refusal } from '#rules';
 
+import { isOrphan } from '../db/violations.js';
+
 /** A refusal whose code is not listed is a 400. */
 const STATUS_OF_CODE = {
   unauthorized: 401,
@@ -18,6 +20,7 @@ const STATUS_OF_CODE = {
   membership_closed: 409,
   name_taken: 409,
   photo_limit: 409,
+  recently_recovered: 409,
   team_in_use: 409,
   expired: 410,
   too_large: 413,
@@ -28,8 +31,11 @@ const STATUS_OF_CODE = {
 
 function describe(error) {
   if (error instanceof Refusal) {
-    const { code, message, retryAfter } = error;
-    return { status: STATUS_OF_CODE[code] ?? 400, error: code, message, retryAfter };
+    const { code, message, values, retryAfter } = error;
+    return { status: STATUS_OF_CODE[code] ?? 400, error: code, message, values, retryAfter };
+  }
+  if (isOrphan(error)) {
+    return { status: 404, error: 'not_found', message: 'That has just been deleted.' };
   }
   const status = error.statusCode;
   if (status === 413) return { status, error: 'too_large', message: 'That is too large to send.' };

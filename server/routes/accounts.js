@@ -7,11 +7,13 @@ import {
   signIn,
   signUp,
 } from '../services/accounts/accounts.js';
-import { deleteAccount } from '../services/accounts/deletion.js';
+import { deleteAccount, findDeleted } from '../services/accounts/deletion.js';
 import { recoverAccount } from '../services/accounts/signInCodes.js';
 import { renewTokens, signOut } from '../services/accounts/tokens.js';
 import { addressOf } from './address.js';
-import { object, text, uuid } from './schemas.js';
+import { boolean, list, object, text, uuid } from './schemas.js';
+
+const MAX_ACCOUNTS_ON_A_PHONE = 500;
 
 const forAnyone = (body) => ({ config: { access: 'public' }, schema: { body } });
 const forAccounts = (body) => ({ config: { access: 'account' }, schema: { body } });
@@ -48,13 +50,19 @@ export function accountRoutes(app, context) {
     return reply.code(204).send();
   });
 
+  app.post(
+    '/auth/deleted',
+    forAnyone(object({ userIds: list(uuid, MAX_ACCOUNTS_ON_A_PHONE) })),
+    async ({ body }) => ({ userIds: await findDeleted(context.db, body.userIds) }),
+  );
+
   app.get('/me', { config: { access: 'account' }, schema: {} }, ({ caller }) =>
     describeAccount(context, caller.userId),
   );
 
   app.post(
     '/me/password',
-    forAccounts(object({ currentPassword: text, newPassword: text })),
+    forAccounts(object({ currentPassword: text, newPassword: text }, { id: uuid })),
     (request) => setOwnPassword(context, request.caller, request.body, addressOf(request)),
   );
 
@@ -62,8 +70,12 @@ export function accountRoutes(app, context) {
     setOwnEmail(context, request.caller.userId, request.body, addressOf(request)),
   );
 
-  app.post('/me/delete', forAccounts(object({ password: text })), async (request, reply) => {
-    await deleteAccount(context, request.caller.userId, request.body.password, addressOf(request));
-    return reply.code(204).send();
-  });
+  app.post(
+    '/me/delete',
+    forAccounts(object({ password: text }, { eraseTeams: boolean })),
+    async (request, reply) => {
+      await deleteAccount(context, request.caller.userId, request.body, addressOf(request));
+      return reply.code(204).send();
+    },
+  );
 }

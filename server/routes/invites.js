@@ -1,10 +1,5 @@
-import {
-  createInvite,
-  joinTeam,
-  listInvites,
-  previewInvite,
-  revokeInvite,
-} from '../services/teams/invites.js';
+import { createInvite, listInvites, revokeInvite } from '../services/teams/invites.js';
+import { joinTeam, previewInvite } from '../services/teams/joining.js';
 import { addressOf } from './address.js';
 import { boolean, idParams, object, text, uuid } from './schemas.js';
 
@@ -15,8 +10,8 @@ export function inviteRoutes(app, context) {
 
   app.post(
     '/invites',
-    { config: { access: 'admin' }, schema: { body: object({}, { id: uuid }) } },
-    ({ caller, body }) => createInvite(context, caller.membership, body.id),
+    { config: { access: 'admin' }, schema: { body: object({}, { id: uuid, memberId: uuid }) } },
+    ({ caller, body }) => createInvite(context, caller.membership, body),
   );
 
   app.post(
@@ -35,7 +30,7 @@ export function inviteRoutes(app, context) {
     '/invites/join',
     {
       config: { access: 'account' },
-      schema: { body: object({ code: text, displayName: text }, { checkName: boolean }) },
+      schema: { body: object({ code: text }, { displayName: text, checkName: boolean }) },
     },
     (request) => joinTeam(context, request.caller.userId, request.body, addressOf(request)),
   );

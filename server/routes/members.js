@@ -1,7 +1,7 @@
 import { ROLES } from '#rules';
 
 import { listMembers } from '../queries/members.js';
-import { giveSignInCode } from '../services/accounts/signInCodes.js';
+import { giveSignInCode, withSignInCodes } from '../services/accounts/signInCodes.js';
 import { changeMember, leaveTeam } from '../services/teams/members.js';
 import { addPerson } from '../services/teams/people.js';
 import { boolean, forAdmins, idParams, integer, nullable, object, text, uuid } from './schemas.js';
@@ -21,9 +21,10 @@ const CHANGES = {
 };
 
 export function memberRoutes(app, context) {
-  app.get('/members', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => ({
-    members: await listMembers(context.db, caller.membership.orgId),
-  }));
+  app.get('/members', { config: { access: 'admin' }, schema: {} }, async ({ caller }) => {
+    const { orgId } = caller.membership;
+    return { members: await withSignInCodes(context, orgId, await listMembers(context.db, orgId)) };
+  });
 
   app.post(
     '/members',

@@ -1,6 +1,7 @@
 import { fields, periodOf, SETTINGS } from '#rules';
 
 import { readOrg } from '../queries/teams.js';
+import { reopenTeam } from '../services/teams/ownership.js';
 import { changeSettings } from '../services/teams/settings.js';
 import { createTeam, discardTeam } from '../services/teams/teams.js';
 import { object, text, typesOf } from './schemas.js';
@@ -24,6 +25,10 @@ export function orgRoutes(app, context) {
       await discardTeam(context, caller.membership);
       return reply.code(204).send();
     },
+  );
+
+  app.post('/orgs/reopen', { config: { access: 'account' }, schema: {} }, ({ caller }) =>
+    reopenTeam(context, caller.userId),
   );
 
   app.get('/settings', { schema: {} }, ({ caller }) =>

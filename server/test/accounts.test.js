@@ -25,6 +25,9 @@ test('an e-mail address ignores case and outer spaces', async () => {
     org: null,
     canDiscardTeam: false,
     signInCodes: [],
+    obstacles: { leave: null, delete: null },
+    erasedWithAccount: [],
+    teamToReopen: null,
   });
   await refused(signUp('ana@example.com'), 409, 'email_taken');
   await refused(signUp('ana.example.com'), 400, 'invalid_input');

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { DAY, groupCode, MINUTE, toInstant } from '#rules';
 
+import { drawPhoto } from './support/photos.js';
 import { atOnce, ok, PASSWORD, refused, startServer, tally } from './support/server.js';
 
 const { addTeam, clock, db, signedOut, withToken } = await startServer();
@@ -79,6 +80,8 @@ for (const [cause, happen] of Object.entries({
   'after 24 hours': () => clock.advance(DAY),
   'with a newer one': ({ owner, member }) => codeFor(owner, member),
   'when its member is promoted': (team) => change(team, team.member, { role: 'owner' }),
+  'when its member changes their password': ({ member }) =>
+    ok(member.post('/me/password', { currentPassword: PASSWORD, newPassword: 'yet other words' })),
   'when its member leaves': ({ member }) => ok(member.post('/me/leave')),
   'when its giver is demoted': (team) => change(team, team.admin, { role: 'member' }),
   'when its member is deactivated and back': async (team) => {
@@ -108,4 +111,40 @@ test('an address gets ten unknown codes in 15 minutes', async () => {
   assert.deepEqual(tally(guesses), { 404: 10, 429: 5 });
   await refused(recover(code, {}, '192.0.2.1'), 429, 'too_many_tries');
   await ok(recover(code, {}, '192.0.2.2'));
+});
+
+test('the team sees who gave each code and when it was used, also once the account is deleted', async () => {
+  const { owner, admin, member } = await addTeam();
+  const at = toInstant(clock());
+  await ok(recover(await codeFor(admin, member)));
+  clock.advance(30 * DAY);
+  const { token } = await ok(signIn(member.email, NEW_PASSWORD));
+  await ok(withToken(token).post('/me/delete', { password: NEW_PASSWORD }));
+  const { members } = await ok(owner.get('/members'));
+  assert.deepEqual(members.find(({ id }) => id === member.memberId).signInCodes, [
+    { issuedBy: admin.memberId, issuerName: 'Adam', issuedAt: at, usedAt: at },
+  ]);
+});
+
+test('for 30 days a used code destroys nothing, whatever password is set next', async () => {
+  const { admin, member } = await addTeam();
+  const addPhoto = async (person, id = randomUUID()) =>
+    ok(
+      person.post(`/photos?id=${id}&date=${toInstant(clock()).slice(0, 10)}`, await drawPhoto(), {
+        headers: { 'content-type': 'image/jpeg' },
+      }),
+    );
+  const older = await addPhoto(member);
+  clock.advance(MINUTE);
+  const holder = withToken((await ok(recover(await codeFor(admin, member)))).token);
+  await refused(holder.post(`/photos/${older.id}/remove`), 409, 'recently_recovered');
+  await ok(holder.post(`/photos/${(await addPhoto(holder)).id}/remove`));
+  await ok(holder.post('/me/password', { currentPassword: NEW_PASSWORD, newPassword: PASSWORD }));
+
+  clock.advance(30 * DAY - 1);
+  const later = withToken((await ok(signIn(member.email, PASSWORD))).token);
+  const deletion = later.post('/me/delete', { password: PASSWORD });
+  const refusal = await refused(deletion, 409, 'recently_recovered');
+  assert.equal(refusal.values.until, toInstant(clock() + 1));
+  assert.deepEqual((await ok(later.get('/me'))).obstacles.delete, refusal);
 });

@@ -5,8 +5,12 @@ import { Refusal } from '@team-attendance/rules';
  * that got no answer, and so may have been carried out.
  */
 export class ApiError extends Refusal {
-  constructor(code, message, { status = null, retryAfter = null, mayBeSaved = false } = {}) {
-    super(code, message);
+  constructor(
+    code,
+    message,
+    { values, status = null, retryAfter = null, mayBeSaved = false } = {},
+  ) {
+    super(code, message, values);
     this.name = 'ApiError';
     Object.assign(this, { status, retryAfter, mayBeSaved });
   }
@@ -60,5 +64,9 @@ export function apiErrorFrom({ code, response }) {
   if (!isOurRefusal(data)) {
     return status === 403 ? new ApiError('foreign_reply', 'Not allowed') : foreignReply();
   }
-  return new ApiError(data.error, data.message, { status, retryAfter: data.retryAfter });
+  return new ApiError(data.error, data.message, {
+    status,
+    values: data.values,
+    retryAfter: data.retryAfter,
+  });
 }

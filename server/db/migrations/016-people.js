@@ -24,4 +24,6 @@ export async function up(db) {
   await makeAccountOptional(db);
   // The person whom an invite is for. Members refer to invites, so a key back would make a cycle.
   await db.schema.alterTable('invites').addColumn('memberId', 'text').execute();
+  await db.schema.alterTable('invites').addColumn('usedAt', 'bigint').execute();
+  await db.schema.alterTable('users').addColumn('passwordChangeId', 'text').execute();
 }

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { fields, Refusal } from '#rules';
 
-import { hashPassword } from '../../gateways/passwords.js';
+import { isDuplicate } from '../../db/violations.js';
+import { hashPassword, passwordMatches } from '../../gateways/passwords.js';
 import { findCurrentMember } from '../../queries/members.js';
 import { readOrg } from '../../queries/teams.js';
 import {
@@ -11,7 +12,9 @@ import {
   signUpLimits,
   spendAttempt,
 } from '../common/rateLimits.js';
+import { findTeamToReopen, obstacleToLeaving } from '../teams/ownership.js';
 import { canDiscardTeam } from '../teams/teams.js';
+import { planDeletion } from './deletion.js';
 import { listSignInCodes } from './signInCodes.js';
 import { issueTokens } from './tokens.js';
 import { findUser, readUser, storePassword, withOwnPassword, withPassword } from './users.js';
@@ -51,17 +54,19 @@ export async function signIn(context, body, address) {
   return tokens;
 }
 
-/** The caller's own sign-in lives on, so that a lost reply does not sign them out. */
+/** After a lost reply the caller is still signed in, and the same `id` and password succeed again. */
 export async function setOwnPassword(context, caller, body, address) {
   const newPassword = fields.password(body.newPassword);
   const user = await readUser(context.db, caller.userId);
   await refuseIfOverLimit(context.db, passwordLimits(user, address), context.clock());
   const passwordHash = await hashPassword(newPassword);
+  const isRepeat =
+    body.id === user.passwordChangeId && (await passwordMatches(newPassword, user.passwordHash));
   return withOwnPassword(
     context,
-    { user, password: body.currentPassword, address },
+    { user, password: isRepeat ? newPassword : body.currentPassword, address },
     async (trx, now) => {
-      await storePassword(trx, caller, passwordHash);
+      await storePassword(trx, caller, passwordHash, body.id);
       return issueTokens(trx, now, caller);
     },
   );
@@ -72,12 +77,11 @@ export async function setOwnEmail(context, userId, body, address) {
   const user = await readUser(context.db, userId);
   // It tells whether an address is taken, as signing up does.
   await spendAttempt(context, signUpLimits(address));
-  await withOwnPassword(context, { user, password: body.password, address }, async (trx) => {
-    const holder = await findUser(trx, 'email', email);
-    if (holder && holder.id !== userId) {
-      throw new Refusal('email_taken', 'Another account has that e-mail address.');
-    }
-    await trx.updateTable('users').set({ email }).where('id', '=', userId).execute();
+  await withOwnPassword(context, { user, password: body.password, address }, (trx) =>
+    trx.updateTable('users').set({ email }).where('id', '=', userId).execute(),
+  ).catch((error) => {
+    if (!isDuplicate(error)) throw error;
+    throw new Refusal('email_taken', 'Another account has that e-mail address.');
   });
   return describeAccount(context, userId);
 }
@@ -90,15 +94,25 @@ export async function replacePassword(db, email, password) {
   await db.transaction().execute((trx) => storePassword(trx, { userId: user.id }, passwordHash));
 }
 
+const asReply = (refusal) =>
+  refusal ? { error: refusal.code, message: refusal.message, values: refusal.values } : null;
+
 export async function describeAccount(context, userId) {
   const { db } = context;
   const { id, email } = await readUser(db, userId);
   const member = await findCurrentMember(db, userId);
+  const deletion = await planDeletion(db, userId, context.clock());
   return {
     user: { id, email },
     member,
     org: member && (await readOrg(db, member.orgId)),
     canDiscardTeam: await canDiscardTeam(db, member),
     signInCodes: await listSignInCodes(context, userId),
+    obstacles: {
+      leave: asReply(member?.active && (await obstacleToLeaving(db, member))),
+      delete: asReply(deletion.obstacle),
+    },
+    erasedWithAccount: deletion.erased.map(({ teamName, people }) => ({ teamName, people })),
+    teamToReopen: (await findTeamToReopen(db, userId)) ?? null,
   };
 }

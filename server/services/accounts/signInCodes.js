@@ -82,28 +82,43 @@ export async function recoverAccount(context, body, address) {
       .set({ usedAt: row.usedAt ?? now, usedWith })
       .where('id', '=', id)
       .execute();
-    await storePassword(trx, { userId }, passwordHash);
+    await storePassword(trx, { userId, byCodeId: id }, passwordHash);
     return { ...(await issueTokens(trx, now, { userId })), email };
   });
 }
 
-/** Who gave sign-in codes for this account, newest first: each that was used, and one that still works. */
-export async function listSignInCodes({ db, clock }, userId) {
+/** Who gave sign-in codes, newest first: each that was used, and those that still work. */
+async function listCodes({ db, clock }, holders) {
   const rows = await db
     .selectFrom('signInCodes')
     .innerJoin('members as holder', 'holder.id', 'signInCodes.memberId')
     .innerJoin('members as issuer', 'issuer.id', 'signInCodes.issuedBy')
-    .select(['issuedBy', 'issuer.displayName', 'issuedAt', 'usedAt'])
-    .where('holder.userId', '=', userId)
+    .select(['memberId', 'issuedBy', 'issuer.displayName', 'issuedAt', 'usedAt'])
+    .where((eb) => eb.and(holders))
     .where((eb) =>
       eb('usedAt', 'is not', null).or(eb('ended', '=', 0).and('expiresAt', '>', clock())),
     )
     .orderBy('issuedAt', 'desc')
     .execute();
-  return rows.map(({ issuedBy, displayName, issuedAt, usedAt }) => ({
-    issuedBy,
-    issuerName: displayName,
-    issuedAt: toInstant(issuedAt),
-    usedAt: instantOrNull(usedAt),
-  }));
+  return rows.map(({ memberId, issuedBy, displayName, issuedAt, usedAt }) => [
+    memberId,
+    {
+      issuedBy,
+      issuerName: displayName,
+      issuedAt: toInstant(issuedAt),
+      usedAt: instantOrNull(usedAt),
+    },
+  ]);
+}
+
+export const listSignInCodes = async (context, userId) =>
+  (await listCodes(context, { 'holder.userId': userId })).map(([, code]) => code);
+
+/** A team's `members`, each with their `signInCodes`. */
+export async function withSignInCodes(context, orgId, members) {
+  const byId = new Map(members.map((member) => [member.id, { ...member, signInCodes: [] }]));
+  for (const [memberId, code] of await listCodes(context, { 'holder.orgId': orgId })) {
+    byId.get(memberId)?.signInCodes.push(code);
+  }
+  return [...byId.values()];
 }

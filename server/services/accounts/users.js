@@ -19,9 +19,25 @@ export const readUser = async (db, userId) => stillThere(await findUser(db, 'id'
 
 export const lockUser = async (trx, userId) => stillThere(await lockRow(trx, 'users', userId));
 
-export async function storePassword(trx, { userId, signInId }, passwordHash) {
-  await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+/** Ends the account's other sign-ins, and any sign-in code but the one `byCodeId`. */
+export async function storePassword(
+  trx,
+  { userId, signInId, byCodeId = '' },
+  passwordHash,
+  passwordChangeId = null,
+) {
+  await trx
+    .updateTable('users')
+    .set({ passwordHash, passwordChangeId })
+    .where('id', '=', userId)
+    .execute();
   await endSignInsExcept(trx, userId, signInId);
+  await trx
+    .updateTable('signInCodes')
+    .set({ ended: 1 })
+    .where('memberId', 'in', trx.selectFrom('members').select('id').where('userId', '=', userId))
+    .where('id', '!=', byCodeId)
+    .execute();
 }
 
 /** Runs `work(trx, now)` if `password` is the user's; otherwise counts a wrong guess and gives nothing. */

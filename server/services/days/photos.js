@@ -17,6 +17,7 @@ import { calendarOf } from '../../queries/calendars.js';
 import { readDayExtras, toPhoto } from '../../queries/notesAndPhotos.js';
 import { readOrg } from '../../queries/teams.js';
 import { refuseIfDiskIsLow } from '../common/diskRoom.js';
+import { obstacleAfterRecovery } from '../accounts/recoveryHold.js';
 import { photoLimits, spendAttempt } from '../common/rateLimits.js';
 import { changeableMembership, visibleMemberId } from '../common/whoseData.js';
 
@@ -99,11 +100,17 @@ export async function addPhoto(context, caller, query, upload) {
   return toPhoto(stored.date ? stored : photo);
 }
 
+async function refuseIfOlderThanRecovery({ db, clock }, { userId, takenAt, removedAt }) {
+  const obstacle = removedAt === null && (await obstacleAfterRecovery(db, userId, clock()));
+  if (obstacle && takenAt < Date.parse(obstacle.values.usedAt)) throw obstacle;
+}
+
 /** An unknown id is remembered as removed, since its upload may still be on the way. */
 export async function removePhoto(context, caller, id) {
   const { db, clock, photoStore } = context;
   const known = await findRow(db, id);
   if (known && known.userId !== caller.userId) throw notFound('photo');
+  if (known) await refuseIfOlderThanRecovery(context, known);
   const { id: memberId, orgId } = await changeableMembership(context, caller, known?.memberId);
   const { storagePath } = await db.transaction().execute(async (trx) => {
     const removedAt = clock();

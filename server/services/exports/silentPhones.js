@@ -28,6 +28,7 @@ export async function findSilentPhones(db, { org, from, to, now }) {
     .selectFrom('members')
     .select(['id', 'active', 'deactivatedAt', 'lastSeenAt', 'standing'])
     .where('orgId', '=', org.id)
+    .where('userId', 'is not', null)
     .orderBy('joinedAt')
     .orderBy('id')
     .execute();

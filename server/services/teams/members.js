@@ -8,6 +8,7 @@ import { notAllowed } from '../../input/refusals.js';
 import { finishRecounts } from '../../punchLog/index.js';
 import { findCurrentMember, readMember } from '../../queries/members.js';
 import { endSignInCodesOf } from '../accounts/signInCodes.js';
+import { hasFellowOwner, lastOwnerRefusal, obstacleToLeaving } from './ownership.js';
 import { setOwnHours } from './settings.js';
 
 const READERS = {
@@ -16,9 +17,6 @@ const READERS = {
   active: asSent,
   notifyTeamPunches: asSent,
 };
-
-export const alreadyInTeam = () =>
-  new Refusal('already_in_team', 'You are already in a team. An account is in one team at a time.');
 
 /** The caller has locked the team, and any user, whom it has found in no team. */
 export async function addMember(trx, now, details) {
@@ -41,20 +39,13 @@ export async function addMember(trx, now, details) {
   return readMember(trx, orgId, id);
 }
 
-const findColleague = (trx, { id, orgId }, values) =>
+export const revokeInvites = (trx, column, id) =>
   trx
-    .selectFrom('members')
-    .select('id')
-    .where((eb) => eb.and({ orgId, active: 1, ...values }))
-    .where('id', '!=', id)
-    .limit(1)
-    .executeTakeFirst();
-
-async function refuseIfLastOwner(trx, member) {
-  if (!(await findColleague(trx, member, { role: 'owner' }))) {
-    throw new Refusal('last_owner', 'A team needs an owner. Make someone else an owner first.');
-  }
-}
+    .updateTable('invites')
+    .set({ revoked: 1 })
+    .where(column, '=', id)
+    .where('usedAt', 'is', null)
+    .execute();
 
 async function refuseIfCannotReturn(trx, { userId, displayName, hasAccount }) {
   if (userId === null) return;
@@ -68,10 +59,10 @@ async function refuseIfCannotReturn(trx, { userId, displayName, hasAccount }) {
 export async function leaveLocked(trx, now, { id, orgId }) {
   const member = await readMember(trx, orgId, id);
   if (!member.active) return;
-  if (!(await findColleague(trx, member))) {
-    // Whoever joined now would be in a team with no owner.
-    await trx.updateTable('invites').set({ revoked: 1 }).where('orgId', '=', orgId).execute();
-  } else if (isOwner(member)) await refuseIfLastOwner(trx, member);
+  const obstacle = await obstacleToLeaving(trx, member);
+  if (obstacle) throw obstacle;
+  // Whoever joined now would be in a team with no owner.
+  if (!(await hasFellowOwner(trx, member))) await revokeInvites(trx, 'orgId', orgId);
   await trx
     .updateTable('members')
     .set({ active: 0, deactivatedAt: now })
@@ -106,7 +97,9 @@ const storeChanges = ({ db, clock }, membership, memberId, body) =>
     if (changed.role !== target.role && !target.hasAccount) {
       throw new Refusal('conflict', `${target.displayName} needs an account for another role.`);
     }
-    if (isOwner(target) && !isOwner(changed)) await refuseIfLastOwner(trx, target);
+    if (isOwner(target) && !isOwner(changed) && !(await hasFellowOwner(trx, target))) {
+      throw await lastOwnerRefusal(trx, target);
+    }
     if (changed.active && !target.active) await refuseIfCannotReturn(trx, target);
     if (changed.active !== target.active) changes.deactivatedAt = changed.active ? null : clock();
 
@@ -117,6 +110,7 @@ const storeChanges = ({ db, clock }, membership, memberId, body) =>
       .execute();
     if (changed.active !== target.active || changed.role !== target.role) {
       await endSignInCodesOf(trx, memberId);
+      await revokeInvites(trx, 'memberId', memberId);
     }
     if (body.hours !== undefined) {
       await setOwnHours(trx, target, body, { now: clock(), byMemberId: actor.id });

@@ -11,10 +11,12 @@ import {
 } from '#rules';
 
 import { lockRow } from '../../db/rows.js';
+import { createExportFiles } from '../../gateways/exportFiles.js';
 import { findCurrentMember } from '../../queries/members.js';
 import { readOrg } from '../../queries/teams.js';
 import { lockUser } from '../accounts/users.js';
-import { addMember, alreadyInTeam } from './members.js';
+import { addMember } from './members.js';
+import { alreadyInTeam, colleaguesOf, isAny } from './ownership.js';
 import { settingsRow } from './settings.js';
 
 export function createTeam({ db, clock, newTeams = true }, userId, body) {
@@ -50,25 +52,13 @@ export function createTeam({ db, clock, newTeams = true }, userId, body) {
 }
 
 export async function canDiscardTeam(db, membership) {
-  if (!isOwner(membership)) return false;
-  const colleague = await db
-    .selectFrom('members')
-    .select('id')
-    .where('orgId', '=', membership.orgId)
-    .where('id', '!=', membership.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (colleague) return false;
-  const punch = await db
-    .selectFrom('punches')
-    .select('id')
-    .where('memberId', '=', membership.id)
-    .limit(1)
-    .executeTakeFirst();
-  return !punch;
+  if (!isOwner(membership) || (await isAny(colleaguesOf(db, membership)))) return false;
+  return !(await isAny(
+    db.selectFrom('punches').select('id').where('memberId', '=', membership.id),
+  ));
 }
 
-/** Deletes a locked team, whose rows go with it by the schema's cascades. Gives its photos' paths. */
+/** Deletes a locked team, whose rows go with it by the schema's cascades. Gives its files. */
 export async function eraseTeam(trx, orgId) {
   const members = trx.selectFrom('members').select('id').where('orgId', '=', orgId);
   // An upload under way holds its member, and its photo must be among those read next.
@@ -79,18 +69,24 @@ export async function eraseTeam(trx, orgId) {
     .where('memberId', 'in', members)
     .where('storagePath', 'is not', null)
     .execute();
+  const exports = await trx
+    .deleteFrom('exports')
+    .where('orgId', '=', orgId)
+    .returning('id')
+    .execute();
   await trx.deleteFrom('orgs').where('id', '=', orgId).execute();
-  return photos.map(({ storagePath }) => storagePath);
+  return { photos, exports };
 }
 
 /** Only after `eraseTeam` has been committed. */
-export async function removePhotoFiles({ photoStore }, paths) {
-  for (const path of paths) await photoStore.remove(path);
+export async function removeTeamFiles({ photoStore, dataDir }, { photos, exports }) {
+  for (const { storagePath } of photos) await photoStore.remove(storagePath);
+  for (const { id } of exports) await createExportFiles(dataDir).remove(id);
 }
 
 /** Undoes a team made by mistake. */
 export async function discardTeam(context, membership) {
-  const photoPaths = await context.db.transaction().execute(async (trx) => {
+  const files = await context.db.transaction().execute(async (trx) => {
     await lockRow(trx, 'orgs', membership.orgId);
     await lockRow(trx, 'members', membership.id);
     if (!(await canDiscardTeam(trx, membership))) {
@@ -98,5 +94,5 @@ export async function discardTeam(context, membership) {
     }
     return eraseTeam(trx, membership.orgId);
   });
-  await removePhotoFiles(context, photoPaths);
+  await removeTeamFiles(context, files);
 }

@@ -45,6 +45,7 @@ export default [
   ['POST /auth/login', ANYONE, credentials],
   ['POST /auth/refresh', ANYONE, refreshToken],
   ['POST /auth/logout', ANYONE, refreshToken],
+  ['POST /auth/deleted', ANYONE, () => ({ body: { userIds: [randomUUID()] } })],
   ['GET /me', ACCOUNTS],
   [
     'POST /me/password',
@@ -57,6 +58,7 @@ export default [
     () => ({ body: { name: 'Second', displayName: 'Sam', timeZone: 'UTC' } }),
   ],
   ['POST /orgs/discard', [401, 403, 403, 409, 403, 409]],
+  ['POST /orgs/reopen', [401, 409, 409, 409, 404, 409]],
   ['GET /members', ADMINS],
   ['POST /members', ADMINS, () => ({ body: { displayName: 'Pat' } })],
   [
