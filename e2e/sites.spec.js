@@ -98,9 +98,14 @@ test("a weekly round of six visits among 24 sites, with no signal, ends in each 
   await expect(button(page, 'Site: Client D')).toBeVisible();
   await setTime(at(times[0]));
   await punch(page, 'Clock in', 'Working');
-  await button(page, 'Switch site').click();
-  await expect(rowsOf(page).first()).toContainText('Client D11 m');
-  await button(page, 'Close').click();
+  for (const [opener, first] of [
+    ['Wrong site?', 'Client D11 m'],
+    ['Switch site', 'Client W'],
+  ]) {
+    await button(page, opener).click();
+    await expect(rowsOf(page).first()).toContainText(first);
+    await button(page, 'Close').click();
+  }
 
   for (const [n, site] of round.slice(1).entries()) {
     await setTime(at(times[n + 1]));
@@ -155,6 +160,7 @@ test("a day at unlisted sites, with no signal, is kept or merged and ends in eac
   await signIn(office, team.owner);
   await openScreen(office, 'Sites');
   await expect(shown(office, '2 new sites to check')).toBeVisible();
+  await expect(button(office, /^14 Elm Road/)).toContainText('Named by Mia on Mar 10 · 5h 00m');
   await scan(office, 'New sites');
   await button(office, /^14 Elm Road/).click();
   await field(office, 'Site name').fill('Elm Surgery');
@@ -270,25 +276,4 @@ test('relabelling a trip says that the stay after it moves too', async ({
   await scan(page, 'A segment');
   const { punches } = await mia.get(`/punches?from=${DATE}&to=${DATE}`);
   expect(punches.slice(0, 3)).toMatchObject([school, school, school]);
-});
-
-test('a shared name is warned of, and the two sites are told apart', async ({
-  page,
-  server,
-  setTime,
-}) => {
-  const { team } = await setUpCrew({ server, setTime }, { siteNames: ['Depot'] });
-  await signIn(page, team.owner);
-  await openScreen(page, 'Sites');
-  await button(page, 'Add site').click();
-  await field(page, 'Site name').fill(' DEPOT');
-  await expect(shown(page, 'Another site has this name')).toBeVisible();
-  await field(page, 'Site name').fill('Depot');
-  await loseNextReply(page, '/sites');
-  await button(page, 'Save').click();
-  await expect(shown(page, 'Depot added')).toBeVisible();
-  await openScreen(page, 'Home');
-  await button(page, 'Site: No site').click();
-  await expect(rowsOf(page)).toContainText(['Depot (1)', 'Depot (2)', 'No site']);
-  await expect(rowsOf(page)).toHaveCount(3);
 });

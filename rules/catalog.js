@@ -4,7 +4,9 @@ import { fields, refuseInput } from './fields.js';
 
 export const MAX_SITES = 20_000;
 export const MAX_VEHICLES = 2000;
-export const MAX_NAMED_SITES_PER_DAY = 20;
+// Counted over a month, since a phone with no signal sends the sites of many days at once.
+export const MAX_NAMED_SITES = 600;
+export const NAMED_SITES_DAYS = 30;
 
 const archived = { type: 'boolean', read: (isArchived) => isArchived };
 

@@ -4,16 +4,20 @@ import { foldForSearch } from './text.js';
 // Another admin may have added it since this phone last fetched the lists.
 export const NOT_YET_KNOWN = 'Not synced yet';
 
-/** A map from the id of each site that shares its name to the name with its address, or else a number. */
-function namesakeLabelsOf(sites) {
+function groupByName(sites) {
   const byName = new Map();
   for (const site of sites) {
     const key = foldForSearch(site.name);
     if (byName.has(key)) byName.get(key).push(site);
     else byName.set(key, [site]);
   }
+  return byName;
+}
+
+/** A map from the id of each site that shares its name to the name with its address, or else a number. */
+function namesakeLabelsOf(sites) {
   const labels = new Map();
-  for (const namesakes of byName.values()) {
+  for (const namesakes of groupByName(sites).values()) {
     if (namesakes.length === 1) continue;
     const addresses = new Set(namesakes.map(({ address }) => address ?? null));
     const areDistinct = addresses.size === namesakes.length;
@@ -29,9 +33,15 @@ function namesakeLabelsOf(sites) {
   return labels;
 }
 
+const rankOf = ({ archived, mergedIntoId, provisional }) =>
+  (archived ? 4 : 0) + (archived && !mergedIntoId ? 2 : 0) + (provisional ? 1 : 0);
+
+/** Which of the sites of one name, oldest first, that name stands for: one in use, a merged or an archived one. */
+export const siteForName = (namesakes) => [...namesakes].sort((a, b) => rankOf(a) - rankOf(b))[0];
+
 function createDirectory(sites) {
   const byId = new Map(sites.map((site) => [site.id, site]));
-  let labels;
+  let labels, byName;
 
   /** The site of that id, or the one that it was merged into. */
   function find(id) {
@@ -39,13 +49,17 @@ function createDirectory(sites) {
     return byId.get(site?.mergedIntoId) ?? site;
   }
 
-  /** `{id, name, color, colorIndex}` to show, for "No site" too. Sites of one name are told apart. */
+  /**
+   * `{id, name, color, colorIndex}` to show, for "No site" too. Sites of one name are told apart.
+   * A site that has been merged reads as its survivor, with its own name as `formerName`.
+   */
   function siteOf(id = null) {
     const site = find(id);
     if (!site) return { id, name: id ? NOT_YET_KNOWN : NO_SITE_NAME, color: colorOfSite(null) };
     labels ??= namesakeLabelsOf(sites.filter((each) => !each.mergedIntoId));
     const name = labels.get(site.id) ?? site.name;
-    return { id: site.id, name, color: colorOfSite(site), colorIndex: site.colorIndex };
+    const former = site.id !== id && !byId.get(id).isTyped && { formerName: byId.get(id).name };
+    return { id: site.id, name, color: colorOfSite(site), colorIndex: site.colorIndex, ...former };
   }
 
   /** The id under which a site can be chosen now, or null. */
@@ -54,7 +68,14 @@ function createDirectory(sites) {
     return site && !site.archived ? site.id : null;
   }
 
-  return { find, siteOf, usableId };
+  /** The site that a typed name reaches, if any. */
+  function named(name) {
+    byName ??= groupByName(sites);
+    const site = siteForName(byName.get(foldForSearch(name)) ?? []);
+    return site && find(site.id);
+  }
+
+  return { find, named, siteOf, usableId };
 }
 
 const directories = new WeakMap();
@@ -67,15 +88,18 @@ export function siteDirectoryOf(sites) {
 
 /**
  * `sites` and those that a member has `typed`, `[[id, name]]`, which the server has yet to list. Each
- * `isTyped`. As on the server, one with the name of an active site stands for that site.
+ * `isTyped`. One whose name reaches a site in use stands for that site. The name of an archived
+ * site stays a typed one here, so that it can be chosen.
  */
 export function withTypedSites(sites, typed) {
   if (typed.length === 0) return sites;
-  const all = [...sites];
-  for (const [id, name] of typed) {
+  const { named, usableId } = siteDirectoryOf(sites);
+  const firstIds = new Map();
+  const added = typed.map(([id, name]) => {
     const key = foldForSearch(name);
-    const same = all.find((site) => !site.archived && foldForSearch(site.name) === key);
-    all.push({ id, name, isTyped: true, archived: Boolean(same), mergedIntoId: same?.id });
-  }
-  return all;
+    const mergedIntoId = usableId(named(name)?.id) ?? firstIds.get(key);
+    if (!mergedIntoId) firstIds.set(key, id);
+    return { id, name, isTyped: true, archived: Boolean(mergedIntoId), mergedIntoId };
+  });
+  return [...sites, ...added];
 }

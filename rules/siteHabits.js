@@ -29,16 +29,18 @@ function roundsOf(shifts, usableId) {
   return rounds;
 }
 
+const timesIn = (list, value) => list.filter((each) => each === value).length;
+
 /** Of the last few, the one that comes most often. Among equals, the latest. */
 function commonest(siteIds) {
   const last = siteIds.slice(-VOTES).reverse();
-  const votesFor = (siteId) => last.filter((each) => each === siteId).length;
+  const votesFor = (siteId) => timesIn(last, siteId);
   return last.reduce((best, each) => (votesFor(each) > votesFor(best) ? each : best), last[0]);
 }
 
 /** The weekday's usual start, unless that was only where every day of that week began. */
-function startOfWeekday(starts, isSameWeekday) {
-  const ofWeekday = starts.filter(isSameWeekday);
+function startOfWeekday(starts, isOfWeekday) {
+  const ofWeekday = starts.filter(isOfWeekday);
   const siteId = commonest(ofWeekday.map((start) => start.siteId));
   if (!siteId) return undefined;
   const last = ofWeekday.findLast((start) => start.siteId === siteId);
@@ -48,10 +50,26 @@ function startOfWeekday(starts, isSameWeekday) {
     : siteId;
 }
 
-/** Where a round went after its `nth` visit to a site, or after its last if it made fewer. */
-function siteAfter({ visits }, siteId, nth) {
-  const places = visits.flatMap((each, place) => (each === siteId ? [place] : []));
-  return visits[(places[nth - 1] ?? places.at(-1)) + 1];
+/** What followed the `nth` time that a site came in `siteIds`, or its last if it came less often. */
+function siteAfter(siteIds, siteId, nth) {
+  const places = siteIds.flatMap((each, place) => (each === siteId ? [place] : []));
+  return siteIds[(places[nth - 1] ?? places.at(-1)) + 1];
+}
+
+const routeOf = ({ visits }) => visits.join();
+const timesDriven = (round, rounds) => timesIn(rounds.map(routeOf), routeOf(round));
+
+const leavesOutStops = ({ visits }, whole) =>
+  visits.length < whole.visits.length &&
+  whole.visits.reduce((met, siteId) => met + (siteId === visits[met]), 0) === visits.length;
+
+/** The rounds of `date`'s weekday, but for one that only skipped part of the daily round, once. */
+function weekdayRoundsOf(past, date) {
+  const weekdays = past.filter((round) => daysBetween(round.date, date) % 7 === 0);
+  const lastWeek = past.filter((round) => daysBetween(round.date, date) <= 7);
+  const daily = lastWeek.findLast((round) => timesDriven(round, lastWeek) >= VOTES);
+  const isSlip = (round) => leavesOutStops(round, daily) && timesDriven(round, weekdays) === 1;
+  return daily ? weekdays.filter((round) => !isSlip(round)) : weekdays;
 }
 
 /**
@@ -62,30 +80,32 @@ export function siteHabitsOf(shifts, date, usableId) {
   const rounds = roundsOf(shifts, usableId);
   const past = rounds.filter((round) => round.date < date);
   const today = rounds.find((round) => round.date === date) ?? { starts: [], visits: [] };
-  const isSameWeekday = (round) => daysBetween(round.date, date) % 7 === 0;
+  const weekdays = weekdayRoundsOf(past, date);
 
   /** The most recently used first. */
   const recent = [...new Set(rounds.flatMap(({ visits }) => visits).reverse())];
 
   /** Where the date's next shift usually begins, or null. */
   function usualStart() {
-    const nth = today.starts.length;
+    const last = today.starts.at(-1);
     // A later shift is compared with those that followed the same site.
+    const startOf = ({ starts }) =>
+      last ? siteAfter(starts, last, timesIn(today.starts, last)) : starts[0];
     const starts = past
-      .filter(({ starts }) => starts.length > nth && starts[nth - 1] === today.starts[nth - 1])
-      .map((round) => ({ date: round.date, siteId: round.starts[nth] }));
+      .map((round) => ({ date: round.date, siteId: startOf(round) }))
+      .filter(({ siteId }) => siteId);
+    const isOfWeekday = (start) => weekdays.some((round) => round.date === start.date);
     const ofLate = commonest(starts.map((start) => start.siteId));
-    return startOfWeekday(starts, isSameWeekday) ?? ofLate ?? recent[0] ?? null;
+    return startOfWeekday(starts, isOfWeekday) ?? ofLate ?? recent[0] ?? null;
   }
 
   function nextAmong(earlier, siteId) {
-    const nth = today.visits.filter((each) => each === siteId).length;
-    return commonest(earlier.flatMap((round) => siteAfter(round, siteId, nth) ?? []));
+    const nth = timesIn(today.visits, siteId);
+    return commonest(earlier.flatMap(({ visits }) => siteAfter(visits, siteId, nth) ?? []));
   }
 
   /** Up to three sites that usually follow `siteId`, the likeliest first. */
   function likelyNext(siteId) {
-    const weekdays = past.filter(isSameWeekday);
     const stillToVisit = weekdays.at(-1)?.visits.filter((each) => !today.visits.includes(each));
     const guesses = [nextAmong(weekdays, siteId), nextAmong(past, siteId), ...(stillToVisit ?? [])];
     return [...new Set(guesses)].filter((each) => each && each !== siteId).slice(0, LIKELY_SITES);
@@ -94,24 +114,45 @@ export function siteHabitsOf(shifts, date, usableId) {
   return { recent, usualStart, likelyNext };
 }
 
-/** The sites to offer first to a member of this status (see `statusAt`): the likely ones, then the recent. */
-export function suggestedSiteIds(shifts, { status, date, siteId }, usableId) {
+/** The ids of the `likely` and the `recent` sites of a member of this status (see `statusAt`). */
+export function suggestionsFor(shifts, { status, date, siteId }, usableId) {
   const { recent, usualStart, likelyNext } = siteHabitsOf(shifts, date, usableId);
   const present = usableId(siteId);
   const destination = status === 'traveling' ? [present] : [];
-  const likely = isOnTheClock({ status }) ? likelyNext(present ?? recent[0]) : [usualStart()];
-  return [...new Set([...destination, ...likely, ...recent])].filter(Boolean);
+  const next = isOnTheClock({ status }) ? likelyNext(present ?? recent[0]) : [usualStart()];
+  return { likely: [...new Set([...destination, ...next])].filter(Boolean), recent };
 }
 
-/** `sites` with the `suggested` ids first. With a fresh `fix`, the nearest lead, each with its `distanceM`. */
-export function pickerOrderOf(sites, suggested, fix) {
-  const places = new Map(suggested.map((id, place) => [id, place]));
+/** `sites` with those of these `ids` first, in that order. */
+function ledBy(ids, sites) {
+  const places = new Map([...new Set(ids)].map((id, place) => [id, place]));
   const placeOf = ({ id }) => places.get(id) ?? LAST;
-  const byHabit = [...sites].sort((a, b) => placeOf(a) - placeOf(b));
-  if (!fix) return byHabit;
-  return byHabit
-    .map((site) => ({ ...site, distanceM: distanceBetween(fix, site) }))
-    .sort((a, b) => (a.distanceM ?? LAST) - (b.distanceM ?? LAST));
+  return [...sites].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+/** Sites with a pin change places with each other, the nearest first. The others stay where they are. */
+function nearestFirst(sites) {
+  const isMeasured = ({ distanceM }) => typeof distanceM === 'number';
+  const measured = sites.filter(isMeasured).sort((a, b) => a.distanceM - b.distanceM);
+  let next = 0;
+  return sites.map((site) => (isMeasured(site) ? measured[next++] : site));
+}
+
+/**
+ * `sites` in the order of a picker: the `likely` ones (see `suggestionsFor`), then the `recent`, or
+ * with a fresh `fix` the nearest, each with its `distanceM`. The fix tells where a member was, so
+ * a site at it leads only if they are not `movingOn`. The site of `leftId` comes last.
+ */
+export function pickerOrderOf(sites, { likely, recent, fix, movingOn, leftId }) {
+  let ordered = ledBy([...likely, ...recent], sites);
+  if (fix) {
+    ordered = nearestFirst(
+      ordered.map((site) => ({ ...site, distanceM: distanceBetween(fix, site) })),
+    );
+    const here = ordered.filter(({ distanceM }) => (distanceM ?? LAST) <= AT_SITE_M);
+    ordered = ledBy(movingOn ? likely : here.map(({ id }) => id), ordered);
+  }
+  return ordered.sort((a, b) => (a.id === leftId) - (b.id === leftId));
 }
 
 /** The last clock-in or clock-out, if it has a fix, was just now and the member has not moved on since. */

@@ -14,12 +14,18 @@ import {
   siteAtFix,
   siteDirectoryOf,
   siteHabitsOf,
-  suggestedSiteIds,
+  stayOf,
+  suggestionsFor,
   withTypedSites,
 } from '../index.js';
 
 const MONDAY = '2026-03-02';
 const asIs = (siteId) => siteId ?? null;
+
+function suggestedSiteIds(...terms) {
+  const { likely, recent } = suggestionsFor(...terms);
+  return [...new Set([...likely, ...recent])];
+}
 
 /** A shift as `replayLog` gives it, of an hour at each site. */
 function shiftAt(day, siteIds, { isOver = true, fix } = {}) {
@@ -94,18 +100,64 @@ test("a day's second shift starts where it usually does, or else where the first
   assert.equal(secondStart([shiftAt(0, 'A'), shiftAt(0, 'A'), shiftAt(7, 'CD')]), 'D');
 });
 
+test('a round with a clock-in at each site is followed, past a skipped stop too', () => {
+  const roundOn = (day, sites) => [...sites].map((site) => shiftAt(day, site));
+  const lastWeek = [0, 1, 2, 3, 4].flatMap((day) => roundOn(day, 'ABCDEF'));
+  const next = (soFar) =>
+    siteHabitsOf([...lastWeek, ...roundOn(7, soFar)], addDays(MONDAY, 7), asIs).usualStart();
+  assert.equal(['', 'A', 'AB', 'ABC', 'ABCD', 'ABCDE'].map(next).join(''), 'ABCDEF');
+  assert.equal(['AC', 'ABB'].map(next).join(''), 'DC');
+});
+
+test('a stop skipped on one Monday is no habit, and skipped on two it is', () => {
+  const nextAfterA = (days) => {
+    const shifts = [...shiftsOf(days), shiftAt(days.length, 'A', { isOver: false })];
+    const status = { status: 'working', date: addDays(MONDAY, days.length), siteId: 'A' };
+    return suggestedSiteIds(shifts, status, asIs)[0];
+  };
+  const weekWith = (monday) => week(monday, 'ABCD', 'ABCD', 'ABCD', 'ABCD');
+  assert.equal(nextAfterA(weekWith('ACD')), 'B');
+  assert.equal(nextAfterA([...weekWith('ABCD'), ...weekWith('ACD')]), 'B');
+  assert.equal(nextAfterA([...weekWith('ACD'), ...weekWith('ACD')]), 'C');
+  assert.equal(nextAfterA(weekWith('AXY')), 'X');
+  assert.equal(startAfter(weekWith('BCD')), 'A');
+});
+
+test('a switch that was relabelled to the site before it stays a visit of its own', () => {
+  const punches = [
+    { id: 'in', type: 'clock_in', siteId: 'A', workType: 'Roofing' },
+    { id: 'switch', type: 'site_switch', siteId: 'A' },
+    { id: 'tiling', type: 'site_switch', siteId: 'A', workType: 'Tiling' },
+  ];
+  const shift = { steps: punches.map((punch, time) => ({ punch, time })) };
+  assert.deepEqual(stayOf(shift, 'tiling').punchIds, ['in', 'switch', 'tiling']);
+  assert.deepEqual(stayOf(shift, 'tiling', ['switch']).punchIds, ['switch', 'tiling']);
+});
+
 const HERE = { lat: 53.5, lng: 10 };
+const withDistance = ({ id, distanceM }) => id + (distanceM ?? '');
 const north = (id, metres) => ({ id, lat: 53.5 + metres / 111_195, lng: 10 });
 
 test('the picker is sorted by distance only while the fix is fresh and the member has not moved on', () => {
   const sites = [north('A', 11), north('B', 2566), north('C', 900), { id: 'D' }];
   const order = (visited, minutes) => {
     const fix = freshFixOf([shiftAt(0, visited, { isOver: false, fix: HERE })], minutes * MINUTE);
-    return pickerOrderOf(sites, ['B', 'D'], fix).map(({ id, distanceM }) => id + (distanceM ?? ''));
+    return pickerOrderOf(sites, { likely: ['B'], recent: ['D'], fix }).map(withDistance);
   };
-  assert.deepEqual(order('A', 2), ['A11', 'C900', 'B2566', 'D']);
+  assert.deepEqual(order('A', 2), ['A11', 'D', 'C900', 'B2566']);
   assert.deepEqual(order('A', 50), ['B', 'D', 'A', 'C']);
   assert.deepEqual(order('AC', 61), ['B', 'D', 'A', 'C']);
+});
+
+test('for a switch the usual next site leads, whatever the fix, and a site with no pin keeps its place', () => {
+  const sites = [north('A', 11), north('B', 2566), north('C', 900), { id: 'D' }, north('E', 300)];
+  const order = (likely, recent) =>
+    pickerOrderOf(sites, { likely, recent, fix: HERE, movingOn: true, leftId: 'A' }).map(
+      withDistance,
+    );
+  assert.deepEqual(order(['B'], ['A', 'D']), ['B2566', 'E300', 'D', 'C900', 'A11']);
+  assert.deepEqual(order(['D', 'B'], ['A']), ['D', 'B2566', 'E300', 'C900', 'A11']);
+  assert.deepEqual(order([], ['A']), ['E300', 'C900', 'D', 'B2566', 'A11']);
 });
 
 test('a fix is at a site only when it is exact, close, and closer than to any other', () => {
@@ -146,6 +198,7 @@ test('sites of one name are told apart, and a merged one reads as its survivor',
     ['Depot (Mill Lane)', 'dépôt (Quay)', 'Yard (1)', 'Yard (2)', 'Elm', 'Elm', 'No site'],
   );
   assert.equal(usableId('e'), 'f');
+  assert.deepEqual([siteOf('e').formerName, siteOf('f').formerName], ['Elm', undefined]);
 });
 
 test('a position is read as maps copy it, and one number is none', () => {
@@ -171,18 +224,21 @@ test('a position is read as maps copy it, and one number is none', () => {
   }
 });
 
-test('a typed site has its name at once, and stands for an active site that has that name', () => {
+test('a typed site has its name at once, and stands for the site in use that its name reaches', () => {
   const listed = [
     { id: 'cafe', name: 'Café', archived: false },
     { id: 'mill', name: 'Mill', archived: true },
+    { id: 'caff', name: 'Caff', archived: true, mergedIntoId: 'cafe' },
   ];
   const typed = [
     ['a', 'CAFE'],
     ['b', 'Mill'],
     ['c', 'Hill Farm'],
+    ['d', 'caff'],
+    ['e', 'hill farm'],
   ];
   const { usableId, siteOf } = siteDirectoryOf(withTypedSites(listed, typed));
-  assert.deepEqual(['a', 'b', 'c'].map(usableId), ['cafe', 'b', 'c']);
+  assert.deepEqual([...'abcde'].map(usableId), ['cafe', 'b', 'c', 'cafe', 'c']);
   const names = ['mill', 'b', 'c'].map((id) => siteOf(id).name);
   assert.deepEqual(names, ['Mill (1)', 'Mill', 'Hill Farm']);
 });

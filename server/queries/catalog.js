@@ -95,12 +95,12 @@ const listOf =
 export const listSites = listOf('sites', toSite);
 export const listVehicles = listOf('vehicles', toVehicle);
 
-/** The active sites that punches have named and no admin has yet kept or merged: `[{id, name}]`. */
+/** The sites that punches have named and no admin has yet kept, merged or archived: `[{id, name}]`. */
 export const listProvisionalSites = (db, orgId) =>
   db
     .selectFrom('sites')
     .select(['id', 'name'])
-    .where((eb) => eb.and({ orgId, provisional: 1, archived: 0 }))
+    .where((eb) => eb.and({ orgId, provisional: 1 }))
     .orderBy('ordinal')
     .execute();
 

@@ -6,18 +6,20 @@ import { listSites, listVehicles } from '../queries/catalog.js';
 import { listMembers } from '../queries/members.js';
 import { readOrg } from '../queries/teams.js';
 
+const collator = new Intl.Collator('en', { numeric: true });
+const inNameOrder = (things) => things.sort((a, b) => collator.compare(a.name, b.name));
+
 /** Sorted by `name`, which is made to differ between namesakes by adding their `detailOf`. */
 function withDistinctNames(things, nameOf, detailOf) {
-  const collator = new Intl.Collator('en', { numeric: true });
   const counts = new Map();
   const keys = things.map((thing) => foldForSearch(nameOf(thing)));
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return things
-    .map((thing, at) => {
+  return inNameOrder(
+    things.map((thing, at) => {
       const detail = counts.get(keys[at]) > 1 && detailOf(thing);
       return { ...thing, name: detail ? `${nameOf(thing)} (${detail})` : nameOf(thing) };
-    })
-    .sort((a, b) => collator.compare(a.name, b.name));
+    }),
+  );
 }
 
 /** No ids, or an empty list, means all. */
@@ -45,8 +47,9 @@ export async function readScope(db, orgId, { periodStart, periodEnd, memberIds, 
     ({ email, joinedAt }) => email ?? `joined ${joinedAt.slice(0, 10)}`,
   );
   const stored = await listSites(db, orgId);
-  const sites = withDistinctNames(stored.filter(isUnmerged), ownName, (site) => site.address);
-  const { find } = siteDirectoryOf(stored);
+  const { find, siteOf } = siteDirectoryOf(stored);
+  const asShown = (site) => ({ ...site, name: siteOf(site.id).name });
+  const sites = inNameOrder(stored.filter(isUnmerged).map(asShown));
   const survivorIds = siteIds?.map((id) => find(id)?.id ?? id);
   return {
     ...range,

@@ -1,4 +1,5 @@
 import { sites, vehicles } from '../services/teams/catalog.js';
+import { describeNewSites } from '../services/teams/newSites.js';
 import { measureAgain, mergeSite, readSiteFixes } from '../services/teams/sitePunches.js';
 import { forAdmins, idParams, nullable, object, text, typesOf, uuid } from './schemas.js';
 
@@ -35,10 +36,15 @@ export function catalogRoutes(app, context) {
     );
   }
 
+  app.get('/sites/new', forAdmins(), ({ caller }) =>
+    describeNewSites(context, caller.membership.orgId),
+  );
+
+  const { address, lat, lng } = schemasOf(sites.fields);
   app.post(
     '/sites/:id/merge',
-    forAdmins({ params: idParams, body: object({ intoId: uuid }) }),
-    ({ caller, params, body }) => mergeSite(context, caller.membership, params.id, body.intoId),
+    forAdmins({ params: idParams, body: object({ intoId: uuid }, { address, lat, lng }) }),
+    ({ caller, params, body }) => mergeSite(context, caller.membership, params.id, body),
   );
 
   app.get('/sites/:id/fixes', forAdmins({ params: idParams }), ({ caller, params }) =>

@@ -159,6 +159,18 @@ test('namesakes are told apart, and members and sites can be chosen', async () =
   assert.deepEqual(await namesIn({ siteIds: [site.id] }), [first]);
 });
 
+test('sites of one name are told apart in a file, with or without an address', async () => {
+  const team = await server.addTeam();
+  const places = [['Yard'], ['Yard'], ['Mill', '1 Quay'], ['Mill', '2 Quay']];
+  for (const [index, [name, address]] of places.entries()) {
+    await work(team.member, index + 1, { siteId: (await addSite(team, name, { address })).id });
+  }
+  assert.deepEqual(
+    (await exportLines(team.admin, 'site_sheet')).slice(1).map((line) => line.split(',')[0]),
+    ['Mill (1 Quay)', 'Mill (2 Quay)', 'Yard (1)', 'Yard (2)'],
+  );
+});
+
 test('the site sheet has members by dates, travel apart, in each site’s colour', async () => {
   const team = await server.addTeam();
   const { admin, member } = team;

@@ -65,6 +65,31 @@ test('whatever still names a merged site reaches the one that it went into', asy
   assert.equal((await ok(admin.post('/schedule-items', plan))).siteId, B);
 });
 
+test('a survivor gains the address and the pin that it lacks, as last typed, and keeps its own', async () => {
+  const { admin } = await addCrew(server);
+  const add = async (name, place) => (await ok(admin.post('/sites', { name, ...place }))).id;
+  const placeOf = ({ address, lat, lng }) => [address, lat, lng];
+  const pinned = { address: '1 Quay', lat: 50, lng: 8 };
+  const [bare, first, second] = [await add('C'), await add('D', pinned), await add('E', pinned)];
+  await refused(
+    admin.post(`/sites/${first}/merge`, { intoId: bare, lat: null }),
+    400,
+    'invalid_input',
+  );
+  const typed = { intoId: bare, address: ' 2  Quay ' };
+  assert.deepEqual(placeOf(await ok(admin.post(`/sites/${first}/merge`, typed))), [
+    '2 Quay',
+    50,
+    8,
+  ]);
+  const other = { intoId: bare, lat: 51, lng: 9 };
+  assert.deepEqual(placeOf(await ok(admin.post(`/sites/${second}/merge`, other))), [
+    '2 Quay',
+    50,
+    8,
+  ]);
+});
+
 test('a merge into itself, back again, or across teams is refused', async () => {
   const [{ admin, A, B }, other] = [await addCrew(server), await addCrew(server)];
   const C = (await ok(admin.post('/sites', { name: 'C' }))).id;

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { DAY, MAX_NAMED_SITES_PER_DAY } from '#rules';
+import { DAY, MAX_NAMED_SITES } from '#rules';
 
-import { addCrew, at, punch, shiftOn, TODAY } from './support/log.js';
+import { addCrew, at, nameSites, punch, shiftOn, TODAY } from './support/log.js';
 import { ok, refused, startServer } from './support/server.js';
 
 const server = await startServer();
@@ -88,7 +88,7 @@ test('a fix that cannot tell where someone was gives no distance', async () => {
 });
 
 test('a name with no id reaches its site, and a name past the limit leaves the site as it was', async () => {
-  const { A, B, send, relabel, correct, days } = await addCrew(server);
+  const { A, B, member, send, relabel, correct, days } = await addCrew(server);
   const siteOfDay = async () => (await days(TODAY, TODAY))[0].sites[0].siteId;
   const [clockIn, clockOut] = shiftOn(10, '08:00', '17:00', { siteName: 'a' });
   await send(clockIn, clockOut);
@@ -96,8 +96,7 @@ test('a name with no id reaches its site, and a name past the limit leaves the s
   await ok(relabel(clockIn, { siteName: 'b' }));
   assert.equal(await siteOfDay(), B);
 
-  for (let n = 0; n < MAX_NAMED_SITES_PER_DAY; n++)
-    await ok(relabel(clockIn, { siteName: `New ${n}` }));
+  await nameSites(server, member, MAX_NAMED_SITES);
   await ok(correct({ op: 'edit', punchId: clockIn.id, siteName: 'A' }));
   await refused(relabel(clockIn, { siteName: 'One too many' }), 409, 'conflict');
   await refused(

@@ -9,7 +9,10 @@ export const postCatalogItem = (kind, item) => post(`/${kind}`, item);
 
 export const postCatalogChanges = (kind, id, changes) => post(`/${kind}/${id}`, changes);
 
-export const postSiteMerge = (id, intoId) => post(`/sites/${id}/merge`, { intoId });
+export const listNewSites = async () => (await client.get('/sites/new')).sites;
+
+/** `merge` is `{intoId}`, with any `address`, `lat` and `lng` that were typed for the merged site. */
+export const postSiteMerge = (id, merge) => post(`/sites/${id}/merge`, merge);
 
 export const getSiteFixes = (id) => client.get(`/sites/${id}/fixes`);
 

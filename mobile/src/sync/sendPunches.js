@@ -21,10 +21,14 @@ function batchesOf(entries) {
 const punchesToSend = ({ punches, clockWentBack }) =>
   clockWentBack ? punches.map((punch) => ({ ...punch, clockWentBack })) : punches;
 
-/** A relabelling that names the site of an entry, if the server stored it with none: it has lost that site. */
-function siteRescueOf({ id, memberId, owner, siteName, punches }, stored) {
+/**
+ * A relabelling that names the site of an entry, if the server stored it with none. It has lost that
+ * site, or takes no more typed ones: then it refuses this, and the member sees the name and why.
+ */
+function siteRescueOf({ id, memberId, owner, siteName: listedName, punches }, stored) {
   const [sent, punch] = [punches.at(-1), stored.at(-1)];
-  if (!siteName || !sent.siteId || sent.siteName || punch.siteId || punch.editedBy) return [];
+  const siteName = sent.siteName ?? listedName;
+  if (!siteName || !sent.siteId || punch.siteId || punch.editedBy) return [];
   const details = { siteId: sent.siteId };
   return [{ id, memberId, owner, siteName, kind: 'details', punchId: sent.id, details }];
 }

@@ -11,8 +11,8 @@ import { ownLogOf } from '../sync/ownLog.js';
 
 // Labels are `{siteId, siteName?, vehicleId, workType}`. `siteName` goes with a site that was typed in.
 
-/** A clock-in this soon after a clock-out takes that to have been a mistake. */
-const RESUMES_WITHIN_MIN = 15;
+/** A clock-in this soon after a clock-out has the same vehicle, and at the same site the same work. */
+const CARRIES_ON_WITHIN_MIN = 15;
 
 /** The labels of a shift's last stretch. */
 function lastLabelsOf(shift) {
@@ -65,17 +65,18 @@ export function knownSitesOf(state) {
 /** The work type that will begin when the running break ends, as `{workType}`, or null. */
 export const choiceAfterBreak = (state) => choiceIn(state, 'afterBreak');
 
-/** What Clock in will use: the member's choice, what they have just left, or where they usually start. */
+/** What Clock in will use: the member's choice, or else where they usually start that shift. */
 export function nextShiftLabels(state, now) {
   const { replay, standing, calendar } = ownLogOf(state);
   const { find, usableId } = siteDirectoryOf(knownSitesOf(state));
   const hasJustLeft =
-    standing?.state === 'done' && minutesBetween(standing.lastPunchAt, now) <= RESUMES_WITHIN_MIN;
-  const {
-    siteId = siteHabitsOf(replay.shifts, calendar.dateOf(now), usableId).usualStart(),
-    vehicleId,
-    workType = null,
-  } = choiceIn(state, 'choice') ?? (hasJustLeft ? lastLabelsOf(replay.shifts.at(-1)) : {});
+    standing?.state === 'done' &&
+    minutesBetween(standing.lastPunchAt, now) <= CARRIES_ON_WITHIN_MIN;
+  const usual = () =>
+    withChoice(hasJustLeft ? lastLabelsOf(replay.shifts.at(-1)) : {}, {
+      siteId: siteHabitsOf(replay.shifts, calendar.dateOf(now), usableId).usualStart(),
+    });
+  const { siteId, vehicleId, workType = null } = choiceIn(state, 'choice') ?? usual();
   const site = find(usableId(siteId));
   return {
     siteId: site?.id ?? null,

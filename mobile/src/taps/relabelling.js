@@ -3,7 +3,10 @@ import { labelsChangedBy, mayRelabel, Refusal } from '@team-attendance/rules';
 
 import { ownLogOf } from '../sync/ownLog.js';
 
-export function createRelabelling({ state, queue }) {
+// More than one shift has.
+const STAY_STARTS_KEPT = 30;
+
+export function createRelabelling({ state, queue, remember }) {
   const turns = new Mutex();
 
   /** Changes any of a segment's `siteId`, `vehicleId` and `workType`, given its punch. A new site has a `siteName`. */
@@ -16,5 +19,15 @@ export function createRelabelling({ state, queue }) {
     if (labels.length > 0) await queue({ kind: 'details', punchId, details });
   }
 
-  return { relabel: (punchId, details) => turns.runExclusive(() => relabel(punchId, details)) };
+  /** Gives another `site` to the punches of one visit, which stays a visit of its own; see `stayOf`. */
+  async function relabelVisit(punchIds, site) {
+    const { stayStarts = [] } = state.get().prefs;
+    await remember({ stayStarts: [...stayStarts, punchIds[0]].slice(-STAY_STARTS_KEPT) });
+    for (const punchId of punchIds) await relabel(punchId, site);
+  }
+
+  return {
+    relabel: (punchId, details) => turns.runExclusive(() => relabel(punchId, details)),
+    relabelVisit: (punchIds, site) => turns.runExclusive(() => relabelVisit(punchIds, site)),
+  };
 }

@@ -5,11 +5,13 @@ import { formatTime } from './format';
 
 // A `context` is `{calendar, date, siteOf, vehicleName}`.
 
+const nameAtTheTime = ({ name, formerName }) => (formerName ? `${formerName} (merged)` : name);
+
 /** What differs between two states of a punch, a line each. */
 export function differencesBetween(before, after, { calendar, date, siteOf, vehicleName }) {
   const wordings = {
     deviceTime: ['Time', ({ deviceTime }) => formatTime(deviceTime, calendar, date)],
-    siteId: ['Site', ({ siteId }) => siteOf(siteId).name],
+    siteId: ['Site', ({ siteId }) => nameAtTheTime(siteOf(siteId))],
     vehicleId: ['Vehicle', ({ vehicleId }) => vehicleName(vehicleId) ?? 'None'],
     workType: ['Work type', ({ workType }) => workType ?? 'None'],
   };
@@ -38,7 +40,7 @@ export function describePunchChange({ op, punchType, before, after }, context) {
 
 const quoted = (text) => (text ? `“${text}”` : 'none');
 
-/** Each cause of a change to a day: its `title`, and `linesOf(facts)` where it has more to say. */
+/** Each cause of a change to a day: its `title`, and `linesOf(facts, context)` where it has more to say. */
 const ENTRY_KINDS = {
   correction: { title: 'Corrected' },
   punches: { title: 'Punches arrived late' },
@@ -48,6 +50,12 @@ const ENTRY_KINDS = {
   settled: { title: 'Difference marked as paid' },
   hours: { title: 'Standard hours changed' },
   merge: { title: 'Sites merged' },
+  site_not_added: {
+    title: 'Typed site not added',
+    linesOf: ({ siteName, deviceTime }, { calendar, date }) => [
+      `From ${formatTime(deviceTime, calendar, date)}: “${siteName}”. Too many sites had been typed, so this time has no site.`,
+    ],
+  },
   remeasure: { title: 'Distances measured again' },
   clock_mended: { title: "Counted once the server's clock was right" },
   rebuild: { title: 'Counted again after an upgrade' },
@@ -69,7 +77,7 @@ export function describeEntry({ op, facts = {}, changes = [] }, context) {
     title: op === 'correction' && facts.requestId ? 'Corrected as asked' : (title ?? 'Changed'),
     lines: [
       ...changes.map((each) => describePunchChange(each, context)),
-      ...(linesOf?.(facts) ?? []),
+      ...(linesOf?.(facts, context) ?? []),
     ],
   };
 }

@@ -1,20 +1,39 @@
 import { randomUUID } from 'node:crypto';
 
-import { foldForSearch, MAX_NAMED_SITES_PER_DAY, MAX_SITES, Refusal } from '#rules';
+import {
+  addDays,
+  foldForSearch,
+  MAX_NAMED_SITES,
+  MAX_SITES,
+  NAMED_SITES_DAYS,
+  Refusal,
+  siteForName,
+} from '#rules';
 
+import { recordEvent } from '../../punchLog/index.js';
 import { nextOrdinal } from '../../queries/catalog.js';
 import { lockOrg } from '../../queries/teams.js';
 import { raiseCatalogVersion } from './catalogVersion.js';
 
-const findByName = (trx, orgId, name) =>
-  trx
+/** The `{id}` of the site that a name stands for, if any. One that left the pickers unused comes back. */
+async function findByName({ trx, org, now }, name) {
+  const namesakes = await trx
     .selectFrom('sites')
-    .select('id')
-    .where((eb) => eb.and({ orgId, nameKey: foldForSearch(name), archived: 0 }))
-    .orderBy('provisional')
+    .select(['id', 'archived', 'provisional', 'mergedIntoId'])
+    .where((eb) => eb.and({ orgId: org.id, nameKey: foldForSearch(name) }))
     .orderBy('ordinal')
-    .limit(1)
-    .executeTakeFirst();
+    .execute();
+  const site = siteForName(namesakes);
+  if (site?.archived && site.provisional) {
+    const version = await raiseCatalogVersion(trx, org.id, now);
+    await trx
+      .updateTable('sites')
+      .set({ archived: 0, version })
+      .where('id', '=', site.id)
+      .execute();
+  }
+  return site && { id: site.mergedIntoId ?? site.id };
+}
 
 /** Resolves with its `{id}`, which is `wantedId` unless another team has that. Null past a limit. */
 async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedId, name) {
@@ -22,10 +41,11 @@ async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedI
   const { count } = await trx
     .selectFrom('sites')
     .select((eb) => eb.fn.countAll().as('count'))
-    .where((eb) => eb.and(naming))
+    .where('namedBy', '=', memberId)
+    .where('namedOn', '>', addDays(naming.namedOn, -NAMED_SITES_DAYS))
     .executeTakeFirst();
   const ordinal = await nextOrdinal(trx, 'sites', org.id);
-  if (count >= MAX_NAMED_SITES_PER_DAY || ordinal >= MAX_SITES) return null;
+  if (count >= MAX_NAMED_SITES || ordinal >= MAX_SITES) return null;
 
   const version = await raiseCatalogVersion(trx, org.id, now);
   const row = { orgId: org.id, ordinal, version, name, nameKey: foldForSearch(name), ...naming };
@@ -41,7 +61,7 @@ async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedI
 
 /**
  * The id to store for a punch's or a relabelling's `{siteId, siteName}`, or null for no site. An id
- * that the team does not know reaches its active site of that name, or else a new provisional one.
+ * that the team does not know reaches its site of that name, or else a new provisional one.
  * That locks the team, so where there is a `siteName`, lock it before the writer's member.
  */
 export async function siteIdFor(writer, { siteId, siteName }) {
@@ -51,7 +71,7 @@ export async function siteIdFor(writer, { siteId, siteName }) {
   if (known || !siteName) return known?.id ?? null;
 
   const site =
-    (await findByName(trx, org.id, siteName)) ??
+    (await findByName(writer, siteName)) ??
     (await addProvisionalSite(writer, siteId ?? randomUUID(), siteName));
   if (site && siteId && site.id !== siteId) {
     await trx
@@ -60,6 +80,16 @@ export async function siteIdFor(writer, { siteId, siteName }) {
       .execute();
   }
   return site?.id ?? null;
+}
+
+/** Puts in their days' history the names of the `sent` punches that a limit has left with no site. */
+export async function keepNamesPastLimit(writer, sent, stored) {
+  const names = new Map(sent.map(({ id, siteName }) => [id, siteName]));
+  for (const { id, date, siteId, deviceTime } of stored) {
+    if (siteId || !names.get(id)) continue;
+    const cause = { op: 'site_not_added', byMemberId: writer.memberId };
+    await recordEvent(writer, date, cause, { siteName: names.get(id), deviceTime });
+  }
 }
 
 /** As `siteIdFor`, for a change to a stored punch, which must not lose its site to a limit. */

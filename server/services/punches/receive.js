@@ -3,7 +3,7 @@ import { DATE_IS_FULL, DAY, judgeReceipt, readInstant, surplusOf } from '#rules'
 import { idTaken } from '../../input/refusals.js';
 import { datesAround, rewriteLog, saveMemberRow } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
-import { siteIdFor } from '../common/namedSites.js';
+import { keepNamesPastLimit, siteIdFor } from '../common/namedSites.js';
 import { ownMembership } from '../common/whoseData.js';
 import { alertAdmins } from './alerts.js';
 import { createLogCommitter } from './commits.js';
@@ -46,7 +46,9 @@ async function addToLog(writer, items, sentAt) {
   }
   const times = items.map(({ time }) => time);
   const cause = { op: 'punches', byMemberId: memberId };
-  return rewriteLog(writer, datesAround(times, calendar, standing), add, cause);
+  const outcome = await rewriteLog(writer, datesAround(times, calendar, standing), add, cause);
+  await keepNamesPastLimit(writer, punches, outcome.written);
+  return outcome;
 }
 
 /** Stores the items that are new. `known` then holds every stored punch that the run names. */

@@ -15,6 +15,7 @@ import { readPunches, refuseIfTooManyToRead, toPunch } from '../../queries/punch
 import { listOwnRequests } from '../../queries/requests.js';
 import { readOrg } from '../../queries/teams.js';
 import { createTurns } from '../common/turns.js';
+import { tidyNamedSites } from '../teams/newSites.js';
 import { countIfServerWasSlow, hasFutureCome } from './slowClock.js';
 
 // Every phone pulls often, and each write waits for the disk.
@@ -51,17 +52,19 @@ const markSeen = (db, memberId, now) =>
     return writer.memberRow.version;
   });
 
+// A pull must still work when the disk is full.
+const logFailure = (context, message) => (error) => {
+  context.logger.error({ stack: error.stack }, message);
+};
+
 /** Resolves with the member's version. */
 async function noteContact(context, memberId, now) {
   const { db } = context;
   const [cursor] = await selectCursor(db, { memberId });
   const isStale = Math.abs(now - cursor.lastSeenAt) >= SEEN_PRECISION;
   if (!isStale && !hasFutureCome(cursor, now)) return cursor.version;
-  // A pull must still work when the disk is full.
-  return markSeen(db, memberId, now).catch((error) => {
-    context.logger.error({ stack: error.stack }, 'Could not note when a phone was seen');
-    return cursor.version;
-  });
+  const failed = logFailure(context, 'Could not note when a phone was seen');
+  return (await markSeen(db, memberId, now).catch(failed)) ?? cursor.version;
 }
 
 /** Someone who has left sees only the sites and vehicles that their own punches name. */
@@ -112,8 +115,12 @@ export async function pullChanges(context, userId, { since, ...known }) {
   const member = await findCurrentMember(db, userId);
   if (!member) return { member: null, org: null, rulesVersion: RULES_VERSION };
   const now = clock();
-  const org = await readOrg(db, member.orgId);
   const version = await noteContact(context, member.id, now);
+  if (since !== version)
+    await tidyNamedSites(context, member).catch(
+      logFailure(context, 'Could not tidy the named sites'),
+    );
+  const org = await readOrg(db, member.orgId);
 
   const period = periodOf(calendarOf(org).dateOf(now), org);
   const fromDate = periodBefore(period, org).from;

@@ -55,7 +55,7 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
       }
 
       const typed = readFields(body, readers);
-      const values = toRow({ ...typed, ...derive?.({ ...stored, ...typed }), version });
+      const values = toRow({ ...typed, ...derive?.({ ...stored, ...typed }, typed), version });
       if (stored) await trx.updateTable(table).set(values).where('id', '=', id).execute();
       else await insertRow(trx, orgId, id, values);
       const item = await read(trx, id);
@@ -82,7 +82,11 @@ export const sites = createList({
   noun: 'site',
   fields: SITE_FIELDS,
   max: MAX_SITES,
-  derive: ({ name }) => ({ nameKey: foldForSearch(name) }),
+  // Archiving a new site is an admin's answer too, so no punch brings it back.
+  derive: ({ name }, { archived }) => ({
+    nameKey: foldForSearch(name),
+    ...(archived !== undefined && { provisional: false }),
+  }),
   check: checkPosition,
   toItem: toSite,
   list: listSites,

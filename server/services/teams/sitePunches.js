@@ -1,5 +1,14 @@
-import { mostCentralOf, Refusal, refuseInput, VAGUE_FIX_OVER_M } from '#rules';
+import {
+  checkPosition,
+  mostCentralOf,
+  readersOf,
+  Refusal,
+  refuseInput,
+  SITE_FIELDS,
+  VAGUE_FIX_OVER_M,
+} from '#rules';
 
+import { readFields } from '../../input/fields.js';
 import { notFound } from '../../input/refusals.js';
 import { finishRecounts, requestRecount } from '../../punchLog/index.js';
 import { createLabels } from '../../queries/catalog.js';
@@ -18,19 +27,35 @@ async function readSite(db, orgId, id) {
   return site;
 }
 
-async function markAsMerged(trx, { orgId, siteId, intoId, version }) {
+const PLACE_READERS = readersOf(SITE_FIELDS);
+
+/** The address and the pin that a survivor lacks, from the merged site with any `typed` changes to it. */
+async function placeToCarry(trx, { siteId, intoId, typed }) {
+  const into = await sites.read(trx, intoId);
+  const { address, lat, lng } = { ...(await sites.read(trx, siteId)), ...typed };
+  checkPosition({ lat, lng });
+  return { ...(!into.address && { address }), ...(into.lat === null && { lat, lng }) };
+}
+
+async function markAsMerged(trx, { orgId, siteId, intoId, typed, version }) {
+  const place = await placeToCarry(trx, { siteId, intoId, typed });
   const ofTeam = trx.updateTable('sites').where('orgId', '=', orgId);
   // Sites merged into it earlier follow, so that one step always reaches the surviving site.
   await ofTeam
     .set({ mergedIntoId: intoId, archived: 1, provisional: 0, version })
     .where((eb) => eb('id', '=', siteId).or('mergedIntoId', '=', siteId))
     .execute();
-  await ofTeam.set({ version }).where('id', '=', intoId).execute();
+  await ofTeam
+    .set({ ...place, version })
+    .where('id', '=', intoId)
+    .execute();
 }
 
 /** Moves a site's time and schedule to another, and resolves with that. A repeat changes nothing. */
-export async function mergeSite(context, { id: byMemberId, orgId }, siteId, askedId) {
+export async function mergeSite(context, { id: byMemberId, orgId }, siteId, body) {
   const { db, clock } = context;
+  const { intoId: askedId, ...place } = body;
+  const typed = readFields(place, PLACE_READERS);
   const intoId = await db.transaction().execute(async (trx) => {
     await lockOrg(trx, orgId);
     const [from, into] = [await readSite(trx, orgId, siteId), await readSite(trx, orgId, askedId)];
@@ -41,7 +66,7 @@ export async function mergeSite(context, { id: byMemberId, orgId }, siteId, aske
     if (from.id === into.id) refuseInput('Choose another site to merge it into.');
 
     const version = await raiseCatalogVersion(trx, orgId, clock());
-    await markAsMerged(trx, { orgId, siteId, intoId: into.id, version });
+    await markAsMerged(trx, { orgId, siteId, intoId: into.id, typed, version });
     await moveItems(trx, orgId, { fromId: siteId, intoId: into.id });
     const reason = `Merged "${from.name}" into "${into.name}"`;
     const cause = { op: 'merge', byMemberId, reason, siteId, intoId: into.id };

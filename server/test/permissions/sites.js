@@ -13,6 +13,7 @@ const existingItem = async (team) => ({
 
 export default [
   ['GET /sites', MEMBERS],
+  ['GET /sites/new', ADMINS],
   ['POST /sites', ADMINS, named],
   ['POST /sites/:id', THIS_TEAMS_ADMINS, existing('/sites')],
   [

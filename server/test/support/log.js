@@ -18,6 +18,21 @@ export const shiftOn = (day, from = '08:00', to = '17:00', labels = {}) => [
 
 export const verdictsOf = (results) => results.map(({ rejectReason }) => rejectReason);
 
+/** Stores `count` sites as if the person's punches had named them today. */
+export async function nameSites({ db }, { memberId }, count) {
+  const { orgId } = await db
+    .selectFrom('members')
+    .select('orgId')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const naming = { orgId, archived: 0, namedBy: memberId, namedOn: TODAY };
+  const siteOf = (_, n) => ({ ...naming, id: randomUUID(), name: `New ${n}`, ordinal: 100 + n });
+  await db
+    .insertInto('sites')
+    .values(Array.from({ length: count }, siteOf))
+    .execute();
+}
+
 /** A team at 20:00 today, with sites `A` and `B`, and its member's log at hand. */
 export async function addCrew(server, settings) {
   server.clock.set(at('20:00'));

@@ -15,7 +15,7 @@ const mapTyped = (fields, convert) =>
  * Adds or edits a site or a vehicle. A new `item` has only its id. Fields that have not been typed
  * in follow `item`, which another admin may change. See CatalogScreen for `kind`.
  */
-export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, onClose }) {
+export default function CatalogSheet({ kind, item, detail, isNew, onCreate, onChange, onClose }) {
   const values = mapTyped(kind.fields, (name) => String(item[name] ?? ''));
   const form = useForm({ values, resetOptions: { keepDirtyValues: true, keepErrors: true } });
   const read = (typed) => mapTyped(kind.fields, (name, rule) => rule(typed[name]));
@@ -33,6 +33,7 @@ export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, on
     <FormSheet
       form={form}
       title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
+      detail={detail}
       icon={kind.icon}
       saveTitle={keeping ? 'Keep this site' : 'Save'}
       onSave={(typed) =>
@@ -40,7 +41,7 @@ export default function CatalogSheet({ kind, item, isNew, onCreate, onChange, on
       }
       onClose={onClose}
     >
-      <kind.Fields {...{ form, item, isNew, onClose }} />
+      <kind.Fields {...{ form, item, isNew, changesIn, onClose }} />
       {!isNew && (
         <>
           <Button

@@ -3,8 +3,15 @@ import { useWatch } from 'react-hook-form';
 
 import { Banner, TextField } from '../ui';
 
-/** `others` are the team's other active sites (see useSitePicker). */
-export default function SiteFields({ form, others }) {
+function adviceOn({ address }, canMerge) {
+  const advice = canMerge
+    ? 'If it is the same place, merge them. If not, change the name or give an address.'
+    : 'Change the name, or give an address that tells them apart.';
+  return address ? `It is at ${address}. ${advice}` : advice;
+}
+
+/** `others` are the team's other active sites (see useSitePicker). `onMerge(id)` merges this one into a namesake. */
+export default function SiteFields({ form, others, onMerge }) {
   const nameKey = foldForSearch(useWatch({ control: form.control, name: 'name' }));
   const namesake = others.find((site) => site.nameKey === nameKey);
   return (
@@ -22,7 +29,8 @@ export default function SiteFields({ form, others }) {
         <Banner
           tone="amber"
           title="Another site has this name"
-          text={`${namesake.address ? `It is at ${namesake.address}. ` : ''}Change the name, or give an address that tells them apart.`}
+          text={adviceOn(namesake, Boolean(onMerge))}
+          action={onMerge && { title: 'Merge', onPress: () => onMerge(namesake.id) }}
         />
       )}
       <TextField

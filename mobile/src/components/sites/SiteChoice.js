@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { formatDistance } from '../../words/format';
 import { TAP_WORDS } from '../../words/punches';
+import { addressBeside } from '../../words/sites';
 import { Icon, ListRow, Row, Text, Touchable } from '../ui';
 
 function iconOf(site) {
@@ -12,10 +13,11 @@ function iconOf(site) {
 }
 
 function detailOf({ name, address, archived, distanceM, isNew }) {
-  if (isNew) return 'A new site. An admin checks it later.';
+  if (isNew) return 'Not in this list. Your time counts under this name.';
   const distance = typeof distanceM === 'number' && formatDistance(distanceM);
-  const isInName = name.endsWith(`(${address})`);
-  return [archived && 'Archived', distance, !isInName && address].filter(Boolean).join(' · ');
+  return [archived && 'Archived', distance, addressBeside(name, address)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** A row of the site picker. A null `site` is "No site", and one that `isNew` has only been typed. */

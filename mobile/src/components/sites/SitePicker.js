@@ -24,7 +24,8 @@ function newSiteFor(query, found) {
   if (problemWith(fields.siteName, query)) return [];
   const name = fields.siteName(query);
   const key = foldForSearch(name);
-  const isTaken = key === foldForSearch(NO_SITE_NAME) || found.some((site) => site.nameKey === key);
+  const hasName = ({ nameKey, formerKeys }) => nameKey === key || formerKeys?.includes(key);
+  const isTaken = key === foldForSearch(NO_SITE_NAME) || found.some(hasName);
   return isTaken ? [] : [{ id: 'new', name, isNew: true }];
 }
 
@@ -95,7 +96,14 @@ export default function SitePicker({
       icon="location-outline"
       title={title}
       detail={detail}
-      header={<SearchField label="Search sites" value={query} onChange={setQuery} />}
+      header={
+        <SearchField
+          label="Search sites"
+          placeholder={allowNew ? 'Search, or type a new site' : 'Search sites'}
+          value={query}
+          onChange={setQuery}
+        />
+      }
       list={list}
       onClose={onClose}
     />

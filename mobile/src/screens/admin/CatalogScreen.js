@@ -13,7 +13,6 @@ import {
   toast,
 } from '../../components/ui';
 import { newId } from '../../platform/ids';
-import { useCatalog } from '../../store/online/useCatalog';
 import { searchItems } from '../../utils/searchItems';
 import { formatCount } from '../../words/format';
 
@@ -25,12 +24,13 @@ const inListOrder = (a, b) => isUnchecked(b) - isUnchecked(a) || collator.compar
 const blankDraft = () => ({ item: { id: newId() }, isNew: true });
 
 /**
- * Sites and Vehicles. `kind` is `{plural, noun, icon, purpose, fields, Fields, detailOf, colorOf?}`:
+ * Sites and Vehicles. `kind` is `{plural, noun, icon, purpose, fields, Fields, colorOf?}`:
  * `fields` is the shared table of what can be set, and `Fields` draws them.
+ * `catalog` is what useCatalog gives, and `describe(item)` a row's `{title, detail}`.
  * `onChanged(item, changes)` hears of a saved edit.
  */
-export default function CatalogScreen({ kind, startAdding, onChanged }) {
-  const { query, create, change } = useCatalog(kind.plural);
+export default function CatalogScreen({ kind, catalog, describe, startAdding, onChanged }) {
+  const { query, create, change } = catalog;
   const [search, setSearch] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
   const [draft, setDraft] = useState(() => (startAdding ? blankDraft() : null));
@@ -84,8 +84,7 @@ export default function CatalogScreen({ kind, startAdding, onChanged }) {
       icon={kind.icon}
       tone={item.archived ? 'grey' : 'navy'}
       color={item.archived ? undefined : kind.colorOf?.(item)}
-      title={item.name}
-      detail={kind.detailOf(item)}
+      {...describe(item)}
       trailing={isUnchecked(item) && <Pill tone="amber" text="New" />}
       onPress={() => setDraft({ item, isNew: false })}
     />
@@ -95,7 +94,7 @@ export default function CatalogScreen({ kind, startAdding, onChanged }) {
     <ListScreen
       query={query}
       header={header}
-      items={searchItems(shelf, search, (item) => [item.name, kind.detailOf(item)])}
+      items={searchItems(shelf, search, (item) => Object.values(describe(item)))}
       renderItem={renderItem}
       empty={
         search ? (
@@ -109,6 +108,7 @@ export default function CatalogScreen({ kind, startAdding, onChanged }) {
       {draft && (
         <CatalogSheet
           kind={kind}
+          detail={draft.item.provisional && describe(draft.item).detail}
           isNew={draft.isNew}
           item={(!draft.isNew && all.find(({ id }) => id === draft.item.id)) || draft.item}
           onCreate={add}

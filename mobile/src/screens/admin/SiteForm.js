@@ -5,39 +5,40 @@ import PositionFields from '../../components/map/PositionFields';
 import SitePicker from '../../components/sites/SitePicker';
 import { Banner, Button, confirm, toast, useAction } from '../../components/ui';
 import { useSitePlacing } from '../../store/days/useMapData';
-import { useNames } from '../../store/offline/useNames';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSitePunches } from '../../store/online/useCatalog';
 import { useSession } from '../../store/session/SessionContext';
+import { describeMerge } from '../../words/sites';
 
 /** The fields of a site, and merging it into another. */
-export default function SiteForm({ form, item, isNew, onClose }) {
+export default function SiteForm({ form, item, isNew, changesIn, onClose }) {
   const { org } = useSession();
-  const { siteOf } = useNames();
   const others = useSitePicker().filter(({ id, isTyped }) => id !== item.id && !isTyped);
   const { findPlaces, findStart } = useSitePlacing(isNew ? null : item.id, others);
   const { merge } = useSitePunches();
   const [picking, setPicking] = useState(false);
-  const chosenId = useRef(null);
+  const chosen = useRef(null);
 
-  const merging = useAction(async () => {
-    const intoId = chosenId.current;
-    const into = siteOf(intoId).name;
+  async function askAndMerge(typed) {
+    const into = chosen.current;
+    // The name is the survivor's. An address or a pin that has just been typed goes along.
+    const { name, ...place } = changesIn(typed);
     const agreed = await confirm({
-      title: `Merge into ${into}?`,
-      text: `All the time and the schedule of ${item.name} move there, and it leaves the list. This cannot be undone.`,
+      title: `Merge into ${into.name}?`,
+      text: describeMerge({ ...item, ...place }, into),
       confirmTitle: 'Merge',
       danger: true,
     });
     if (!agreed) return;
-    await merge(item.id, intoId);
-    toast(`Merged into ${into}`);
+    await merge(item.id, { intoId: into.id, ...place });
+    toast(`Merged into ${into.name}`);
     onClose();
-  });
+  }
+  const merging = useAction(() => form.handleSubmit(askAndMerge)());
 
-  function choose({ siteId }) {
+  function mergeInto(siteId) {
     setPicking(false);
-    chosenId.current = siteId;
+    chosen.current = others.find(({ id }) => id === siteId);
     merging.onPress();
   }
 
@@ -49,7 +50,7 @@ export default function SiteForm({ form, item, isNew, onClose }) {
           text="A member named this site at a punch. Keep it, under a better name if you like, or merge it into the site that they meant."
         />
       )}
-      <SiteFields form={form} others={others} />
+      <SiteFields form={form} others={others} onMerge={isNew ? undefined : mergeInto} />
       {org.locationEnabled && (
         <PositionFields
           form={form}
@@ -72,7 +73,7 @@ export default function SiteForm({ form, item, isNew, onClose }) {
           title="Merge into"
           detail={`Where the time of ${item.name} belongs.`}
           sites={others}
-          onChoose={choose}
+          onChoose={({ siteId }) => mergeInto(siteId)}
           onClose={() => setPicking(false)}
         />
       )}

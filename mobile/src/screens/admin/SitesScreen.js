@@ -1,9 +1,10 @@
-import { colorOfSite, SITE_FIELDS } from '@team-attendance/rules';
+import { colorOfSite, SITE_FIELDS, siteDirectoryOf } from '@team-attendance/rules';
 
 import { confirm, explainFailure, toast } from '../../components/ui';
-import { useSitePunches } from '../../store/online/useCatalog';
+import { useCatalog, useNamings, useSitePunches } from '../../store/online/useCatalog';
 import { useSession } from '../../store/session/SessionContext';
 import { formatCount } from '../../words/format';
+import { addressBeside, describeNaming } from '../../words/sites';
 import CatalogScreen from './CatalogScreen';
 import SiteForm from './SiteForm';
 
@@ -14,13 +15,21 @@ const SITES = {
   purpose: 'Add the places where your crew works, and their hours are totalled for each one.',
   fields: SITE_FIELDS,
   Fields: SiteForm,
-  detailOf: (site) => site.address,
   colorOf: colorOfSite,
 };
 
 export default function SitesScreen({ route }) {
   const { org } = useSession();
   const { fixesAt, measure } = useSitePunches();
+  const catalog = useCatalog('sites');
+  const sites = catalog.query.data ?? [];
+  const namingOf = useNamings(sites);
+
+  function describe({ id, address, provisional }) {
+    const title = siteDirectoryOf(sites).siteOf(id).name;
+    const naming = provisional && namingOf(id);
+    return { title, detail: naming ? describeNaming(naming) : addressBeside(title, address) };
+  }
 
   async function offerToMeasure(site) {
     const { count } = await fixesAt(site.id);
@@ -44,5 +53,13 @@ export default function SitesScreen({ route }) {
     );
   }
 
-  return <CatalogScreen kind={SITES} startAdding={route.params?.adding} onChanged={onChanged} />;
+  return (
+    <CatalogScreen
+      kind={SITES}
+      catalog={catalog}
+      describe={describe}
+      startAdding={route.params?.adding}
+      onChanged={onChanged}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { VEHICLE_FIELDS } from '@team-attendance/rules';
 
 import VehicleFields from '../../components/catalog/VehicleFields';
+import { useCatalog } from '../../store/online/useCatalog';
 import CatalogScreen from './CatalogScreen';
 
 const VEHICLES = {
@@ -10,9 +11,10 @@ const VEHICLES = {
   purpose: 'Add your vans and trucks, and the crew can record which one they used.',
   fields: VEHICLE_FIELDS,
   Fields: VehicleFields,
-  detailOf: (vehicle) => vehicle.plate,
 };
 
+const describe = ({ name, plate }) => ({ title: name, detail: plate });
+
 export default function VehiclesScreen() {
-  return <CatalogScreen kind={VEHICLES} />;
+  return <CatalogScreen kind={VEHICLES} catalog={useCatalog('vehicles')} describe={describe} />;
 }

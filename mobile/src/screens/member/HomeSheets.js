@@ -18,13 +18,13 @@ import EarlierSheet from './EarlierSheet';
 
 // Each sheet gets Home's `shift` and `actions`. `closing(choose)` closes it before `choose` runs.
 
-function Sites({ shift, shielded, closing, onChoose, onTravelTo, onClose, ...picker }) {
+function Sites({ shift, isLeaving, shielded, closing, onChoose, onTravelTo, onClose, ...picker }) {
   const { siteOf } = useNames();
   return (
     <SitePicker
       allowNew
       {...picker}
-      sites={useSitePicker()}
+      sites={useSitePicker({ isLeaving })}
       currentId={siteOf(shift.labels.siteId).id}
       shielded={shielded}
       onChoose={closing(onChoose)}
@@ -54,6 +54,7 @@ function Switch({ actions: { tap }, ...props }) {
   return (
     <Sites
       allowNone
+      isLeaving
       title="Where are you now?"
       {...props}
       onChoose={(site) => site.siteId !== siteOf(labels.siteId).id && tap('site_switch', site)}

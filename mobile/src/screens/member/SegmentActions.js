@@ -85,7 +85,8 @@ export default function SegmentActions({
   async function relabel(label, details) {
     closePicker();
     try {
-      for (const punchId of punchIdsFor(label)) await engine.relabel(punchId, details);
+      if (label === 'siteId') await engine.relabelVisit(punchIdsFor(label), details);
+      else await engine.relabel(segment.punchId, details);
     } catch (error) {
       toast(explainFailure(error), 'red');
     }

@@ -1,8 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { MINUTE } from '@team-attendance/rules';
+import { useMemo } from 'react';
 
 import {
   getSiteFixes,
   listCatalog,
+  listNewSites,
   postCatalogChanges,
   postCatalogItem,
   postSiteMeasuring,
@@ -12,6 +15,7 @@ import { useSession } from '../session/SessionContext';
 import { queryKeys } from './queryKeys';
 import { useListWriter } from './useListWriter';
 import { useLiveList } from './useLiveList';
+import { useLiveQuery } from './useLiveQuery';
 
 /** The team's 'sites' or 'vehicles', for managing them. Pickers use the session's saved copies. */
 export function useCatalog(kind) {
@@ -33,6 +37,20 @@ export function useCatalog(kind) {
   return { query, create, change };
 }
 
+/** Gives `namingOf(id)`: who named one of these provisional sites, when, and its minutes, once known. */
+export function useNamings(sites) {
+  const ids = sites.filter(({ provisional }) => provisional).map(({ id }) => id);
+  const { data } = useLiveQuery({
+    queryKey: [...queryKeys.time, 'newSites', ids.at(-1)],
+    refetchInterval: MINUTE,
+    queryFn: listNewSites,
+    enabled: ids.length > 0,
+    placeholderData: keepPreviousData,
+  });
+  const byId = useMemo(() => new Map(data?.map((naming) => [naming.id, naming])), [data]);
+  return (id) => byId.get(id);
+}
+
 /** What an admin can do to the punches of a site. */
 export function useSitePunches() {
   const { refresh } = useSession();
@@ -43,8 +61,8 @@ export function useSitePunches() {
     await refresh();
   }
 
-  async function merge(id, intoId) {
-    await postSiteMerge(id, intoId);
+  async function merge(id, terms) {
+    await postSiteMerge(id, terms);
     await queryClient.cancelQueries({ queryKey: queryKeys.catalog('sites') });
     queryClient.setQueryData(queryKeys.catalog('sites'), (sites) =>
       sites?.filter((site) => site.id !== id),
