@@ -80,7 +80,7 @@ async function addServiceWorker() {
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
-    navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/(join|recover)\//],
+    navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/(app|join|recover)\//],
     importScripts: ['notification-taps.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,

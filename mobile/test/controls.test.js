@@ -1,6 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { CrashGuard, PeriodChooser, QueryState, Text } from '../src/components/ui';
+import { Button, CrashGuard, PeriodChooser, QueryState, Text } from '../src/components/ui';
+
+test.each([{ disabled: true }, { busy: true }])('a button with %p takes no tap', (props) => {
+  const onPress = jest.fn();
+  render(<Button title="Save" onPress={onPress} {...props} />);
+  fireEvent.press(screen.getByText('Save'));
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(onPress).not.toHaveBeenCalled();
+});
 
 test('a crash shows a way on instead of a blank app', () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});

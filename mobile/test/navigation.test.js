@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from './renderApp';
+import { openScreen, press, renderApp } from './renderApp';
 
 const row = (name) => screen.queryByRole('button', { name });
 
@@ -27,4 +27,14 @@ test('a deactivated admin keeps only their own hours, their account and the way 
   await press('Menu');
   const offered = ['Sites', 'Members', 'Export', 'Account', 'Join another team'].filter(row);
   expect(offered).toEqual(['Account', 'Join another team']);
+});
+
+test('Back from a screen of the menu returns to its tab, with the menu shut', async () => {
+  await renderApp();
+  await openScreen('History');
+  await openScreen('Account');
+  expect(screen.queryByRole('tab', { name: 'History' })).toBeNull();
+  await press('Back');
+  expect(await screen.findByRole('tab', { name: 'History', selected: true })).toBeOnTheScreen();
+  expect(row('Sign out')).toBeNull();
 });

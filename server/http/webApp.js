@@ -53,6 +53,7 @@ export async function webApp(app, { root }) {
   for (const link of ['/join/*', '/recover/*']) {
     app.get(link, (request, reply) => reply.sendFile('link.html'));
   }
+  app.get('/app/*', (request, reply) => reply.sendFile('index.html'));
   app.get('/privacy', (request, reply) =>
     reply.type('text/html; charset=utf-8').send(PRIVACY_PAGE),
   );

@@ -28,7 +28,7 @@ const { owner } = await addTeam();
 const asJson = { headers: { 'content-type': 'application/json' } };
 
 test('the web app opens at / and at an invite link, under a policy that suits plain http', async () => {
-  for (const url of ['/', '/join/ABCD2345', '/join/abcd-2345/?from=sms']) {
+  for (const url of ['/', '/app/sites', '/join/ABCD2345', '/join/abcd-2345/?from=sms']) {
     const { body, headers } = await signedOut.get(url, { headers: { 'accept-encoding': 'br' } });
     assert.equal(String(body), PAGE);
     assert.match(headers['content-type'], /^text\/html/);

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { CALLERS, OK, PERMISSIONS } from './permissionTable.js';
 import { ok, startServer } from './support/server.js';
 
-const WEB_APP_ROUTES = ['GET /*', 'GET /join/*', 'GET /recover/*'];
+const WEB_APP_ROUTES = ['GET /*', 'GET /app/*', 'GET /join/*', 'GET /recover/*'];
 
 const served = [];
 const server = await startServer({

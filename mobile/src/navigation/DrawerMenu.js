@@ -15,8 +15,7 @@ export default function DrawerMenu({ screens, isOpen, navigation }) {
 
   function open(name) {
     navigation.closeDrawer();
-    // As a step of its own, or a browser's history would keep the open drawer.
-    setTimeout(() => navigation.navigate(name));
+    navigation.navigate(name);
   }
 
   const groups = Object.entries(DRAWER_GROUPS)

@@ -6,7 +6,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors } from '../constants/theme';
 import DrawerContent from './DrawerContent';
@@ -14,20 +14,13 @@ import Errands from './Errands';
 import ScreenFrame from './ScreenFrame';
 import { isTab, screensFor } from './screens';
 import TabBar from './TabBar';
+import { useBrowserHistory } from './useBrowserHistory';
 
 const Drawer = createDrawerNavigator();
 const Stack = createStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
-
-// Gives a browser's Back button a history of screens. They all live at `/`, and invite links are
-// read elsewhere.
-const LINKING = {
-  prefixes: [],
-  getPathFromState: () => '/',
-  getStateFromPath: () => undefined,
-};
 
 const routesOf = (Navigator, screens) =>
   screens.map((screen) => (
@@ -41,6 +34,7 @@ export default function TeamNavigator({ member, org }) {
   const screens = screensFor(member, org);
   const tabs = screens.filter(isTab).sort((a, b) => a.tab - b.tab);
   const pages = screens.filter((screen) => !isTab(screen));
+  const history = useBrowserHistory(member.id, screens);
 
   const renderTabs = () => (
     <Tabs.Navigator
@@ -70,7 +64,7 @@ export default function TeamNavigator({ member, org }) {
   );
 
   return (
-    <NavigationContainer theme={THEME} linking={Platform.OS === 'web' ? LINKING : undefined}>
+    <NavigationContainer theme={THEME} {...history}>
       <StatusBar style="dark" />
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
         <Stack.Screen name="Main">{renderDrawer}</Stack.Screen>

@@ -1,6 +1,10 @@
+import { linkIn } from '../words/links';
+
 export const readOpenedLink = () => window.location.href;
 
 // A browser loads the page afresh for every link.
 export const watchOpenedLinks = () => () => {};
 
-export const clearOpenedLink = () => window.history.replaceState(window.history.state, '', '/');
+export function clearOpenedLink() {
+  if (linkIn(readOpenedLink())) window.history.replaceState(window.history.state, '', '/');
+}

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Dialog from './Dialog';
@@ -9,14 +9,15 @@ import Toast from './Toast';
  * Draws `confirm` and `toast` over its children. The app has one and so has each sheet, because
  * nothing outside a Modal can cover it, and iOS cannot show two sibling Modals.
  */
-export default function FeedbackLayer({ id = 'app', children }) {
+export default function FeedbackLayer({ id = 'app', onClose, children }) {
   const feedback = useSyncExternalStore(watchFeedback, readFeedback);
   const isTop = feedback.layers.at(-1) === id;
   const question = isTop ? feedback.question : null;
   const toast = isTop ? feedback.toast : null;
   const isCovered = question !== null || isUnderSheet(id);
 
-  useLayoutEffect(() => addLayer(id), [id]);
+  const close = useEffectEvent(() => onClose());
+  useLayoutEffect(() => addLayer(id, () => close()), [id]);
   useEffect(() => (toast ? expireToast() : undefined), [toast]);
 
   return (

@@ -12,12 +12,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useWarningOnExit } from '../../platform/useWarningOnExit';
 import { confirmDiscard, isUnderSheet, readFeedback, watchFeedback } from './feedback';
 import FeedbackLayer from './FeedbackLayer';
 import Heading from './Heading';
 import IconButton from './IconButton';
 import Row from './Row';
-import { useBrowserBack } from './useBrowserBack';
+import { useCloseOnLeaving } from './useCloseOnLeaving';
 
 const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
@@ -62,7 +63,8 @@ export default function Sheet({
     else if (!dirty || (await confirmDiscard())) onClose();
   }
 
-  useBrowserBack(!isCovered && close);
+  useCloseOnLeaving(!isCovered && close);
+  useWarningOnExit(dirty);
 
   return (
     <Modal
@@ -73,7 +75,7 @@ export default function Sheet({
       aria-hidden={isCovered}
       onRequestClose={close}
     >
-      <FeedbackLayer id={id}>
+      <FeedbackLayer id={id} onClose={close}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <View
             onStartShouldSetResponder={() => true}

@@ -4,6 +4,7 @@ const TOAST_MS = 4000;
 
 let state = { question: null, toast: null, layers: [] };
 const listeners = new Set();
+const closers = new Map();
 
 function change(changes) {
   state = { ...state, ...changes };
@@ -18,9 +19,22 @@ export function watchFeedback(listener) {
 }
 
 /** The layer added last is on top, and it alone draws the dialog and the toast. */
-export function addLayer(id) {
+export function addLayer(id, close) {
+  closers.set(id, close);
   change({ layers: [...state.layers, id] });
-  return () => change({ layers: state.layers.filter((layer) => layer !== id) });
+  return () => {
+    closers.delete(id);
+    change({ layers: state.layers.filter((layer) => layer !== id) });
+  };
+}
+
+/** A browser's Back: turns the question down, or else closes the top sheet. False if there is neither. */
+export function dismissTop() {
+  const { question, layers } = state;
+  if (question) question.answer(false);
+  else if (layers.length > 1) closers.get(layers.at(-1))();
+  else return false;
+  return true;
 }
 
 /** True for a layer that a sheet covers in a browser. A phone's Modal hides what is under it by itself. */

@@ -2,10 +2,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
 /**
- * A phone's back button goes to the open sheet, but a browser's goes to the screen under it. This
- * calls `close` for that too, and keeps a stacked screen in place, with whatever was typed.
+ * Calls a sheet's `close` when the screen under it is left, as for a tapped notification. A stacked
+ * screen stays in place, with whatever was typed.
  */
-export function useBrowserBack(close) {
+export function useCloseOnLeaving(close) {
   const navigation = useContext(NavigationContext);
   useEffect(() => {
     if (!navigation || !close) return undefined;

@@ -1,0 +1,2 @@
+// A phone has no history but the navigators' own.
+export const useBrowserHistory = () => ({});
