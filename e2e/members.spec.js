@@ -180,6 +180,7 @@ test('a new password ends other sign-ins, which say why', async ({ page, server,
   await button(page, 'Change password').click();
   await expect(page.getByText('Password changed')).toBeVisible();
   await page.reload();
+  await openScreen(page, 'Home');
   await expectHome(page);
 
   await oldPhone.reload();
