@@ -26,6 +26,38 @@ test('a clock-in that was never tapped counts at once', async ({ page, server, s
   expect(await reconnect()).toMatchObject([{ workedMin: 510, flags: ['time_entered'] }]);
 });
 
+test("at 07:57, 8:00 is still to come, and is not taken for yesterday's", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  await setUpOffline({ page, server, setTime });
+  await setTime(at('07:57', '2027-03-11'));
+  await sayEarlier(page, 'I started earlier', '8:00');
+  await expect(page.getByRole('alert')).toHaveText('That time is still to come.');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Date/)).toContainText('Thu, Mar 11');
+  await field(page, 'Time').fill('7:00');
+  await saveSheet(page);
+  await expect(shown(page, 'In at 07:00')).toBeVisible();
+});
+
+test('a break that was never tapped is asked for after the clock-out', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { play, reconnect, approve } = await setUpOffline({ page, server, setTime });
+  await play(['08:00', 'Clock in', 'Working'], ['16:00', 'Clock out', 'Done']);
+  await sayEarlier(page, 'I took a break', '12:00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter the break in minutes, such as 30.');
+  await field(page, 'Break, in minutes').fill('45');
+  await saveSheet(page, ASK);
+  await reconnect();
+  expect(await approve()).toMatchObject([{ workedMin: 435, breakMin: 45, flags: [] }]);
+});
+
 test('a clock-in tapped late is moved once an admin agrees', async ({ page, server, setTime }) => {
   const { play, reconnect, approve } = await setUpOffline({ page, server, setTime });
   await play(['10:00', 'Clock in', 'Working'], ['16:00', 'Clock out', 'Done']);

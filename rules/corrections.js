@@ -8,7 +8,7 @@ export const MAX_REQUEST_CHANGES = 20;
 
 export function refuseFuture(deviceTime, now) {
   if (Date.parse(deviceTime) > now) {
-    throw new Refusal('future_time', 'A punch cannot be set to a time that is still to come.');
+    throw new Refusal('future_time', 'That time is still to come.');
   }
 }
 

@@ -10,6 +10,7 @@ import { TAPS } from './taps.js';
 
 const MISFITS = {
   clock_in: 'You were already clocked in at that time.',
+  break_start: 'You were not working at a site at that time.',
   break_end: 'You were not on a break at that time.',
   arrive: 'You were not traveling at that time.',
   site_switch: 'You were not working at a site at that time.',
@@ -73,8 +74,18 @@ function restOfStay(shift, time) {
   );
 }
 
+function changesForBreak(start, end, nextStep) {
+  if (end > nextStep.time) {
+    throw new Refusal('out_of_sequence', 'That break would run past your next punch.');
+  }
+  return [
+    { op: 'add', type: 'break_start', deviceTime: toInstant(start) },
+    { op: 'add', type: 'break_end', deviceTime: toInstant(end) },
+  ];
+}
+
 /**
- * How a tap `{action, at}` gets its earlier time. Null if it has not been made and nothing follows
+ * How a tap `{action, at, lastedMin?}` gets its earlier time. Null if it has not been made and nothing follows
  * it, so that it counts at once. Otherwise the changes to ask an admin for. `labelsAfter`
  * gives the labels of a punch that follows a shift as it then stood. Throws a `Refusal` if it cannot fit.
  */
@@ -93,8 +104,9 @@ export function changesForEarlier({ shifts }, tap, labelsAfter) {
 
   const shift = shifts[opensShift ? place + 1 : place];
   const later = shift.steps.filter((step) => step.time >= after);
+  if (tap.lastedMin) return changesForBreak(time, time + tap.lastedMin * MINUTE, later[0]);
   const late = lateTapAmong(later, tap);
-  if (action === 'clock_out' && !late && later.length > 0) {
+  if (['clock_out', 'break_start'].includes(action) && !late && later.length > 0) {
     throw new Refusal('before_last_punch', 'That is before other punches of this shift.');
   }
   const deviceTime = toInstant(time);

@@ -72,9 +72,15 @@ function enteredTime(standing, { action, at }, now) {
   return at;
 }
 
+function endOfBreak(start, { lastedMin }, now) {
+  const end = start + lastedMin * MINUTE;
+  if (end > now) throw new Refusal('future_time', 'That break would not have ended yet.');
+  return end;
+}
+
 /**
  * The punches of a tap, or a `Refusal` if the member's standing no longer allows it. `at` is the time
- * entered for a tap that was forgotten. `opensStretch` follows it with a stretch under the tap's labels.
+ * entered for a tap that was forgotten, and `lastedMin` ends such a break. `opensStretch` follows it with a stretch under the tap's labels.
  * `afterLongShift` lets a clock-in be kept although the last shift is open: it counts once that is closed.
  */
 export function planTap(standing, tap, { now, newId }) {
@@ -87,13 +93,15 @@ export function planTap(standing, tap, { now, newId }) {
   }
   const siteName = siteId && tap.siteName;
   const labels = { siteId, ...(siteName && { siteName }), vehicleId, workType };
-  const punches = types.map((type) => ({
+  const punchOf = (type, time) => ({
     id: newId(type),
     type,
     deviceTime: toInstant(time),
     source,
     ...(time !== now && { tappedAt: toInstant(now) }),
     ...(SEGMENT_OPENERS.includes(type) && labels),
-  }));
+  });
+  const punches = types.map((type) => punchOf(type, time));
+  if (tap.lastedMin) punches.push(punchOf('break_end', endOfBreak(time, tap, now)));
   return { punches };
 }

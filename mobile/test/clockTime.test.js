@@ -68,3 +68,14 @@ describe('in a shift that began at 22:00', () => {
     expect(judge('2027-07-02', '18:00')).toEqual({ isUsual: false });
   });
 });
+
+test('a start is put on the day before only where that is usual', () => {
+  const dateAt = (now, typed) => {
+    const to = at('2027-07-02', now);
+    const [within, usual] = [24, 6].map((hours) => ({ from: to - hours * 3_600_000, to }));
+    return dateThatFits(typed, { calendar, within, usual });
+  };
+  expect(dateAt('07:57', '8:00')).toBe(null);
+  expect(dateAt('07:57', '0:30')).toBe('2027-07-02');
+  expect(dateAt('01:00', '22:00')).toBe('2027-07-01');
+});

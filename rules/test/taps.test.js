@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import {
   changesForEarlier,
   offeredTaps,
+  planTap,
   remindersEndedBy,
   remindersFor,
   replayLog,
@@ -46,13 +47,46 @@ test('the reminder comes an hour past the standard end, or else past the longest
 });
 
 test('"Still working" holds for its own shift only', () => {
-  const standing = standingAfter([[at('08:00'), 'clock_in']]);
-  const statusWith = (start) => {
-    const shown = shownStandingOf(standing, { stillWorking: { start, at: at('02:00', 11) } });
-    return statusAt(shown, at('09:00', 11), '2026-02-11').status;
+  const rows = [[at('08:00'), 'clock_in']];
+  const standing = standingAfter(rows);
+  const statusWith = (start, now = at('09:00', 11)) => {
+    const prefs = { stillWorking: { start, at: at('02:00', 11) } };
+    const shown = shownStandingOf({ replay: replayOf(rows), standing }, prefs);
+    return statusAt(shown, now, '2026-02-11').status;
   };
   assert.equal(statusWith(standing.start), 'working');
   assert.equal(statusWith(standing.start - 1), 'not_started');
+  assert.equal(statusWith(standing.start, at('10:00', 11)), 'not_started');
+});
+
+test('a shift is shown as overdue once a clock-in waits for its end', () => {
+  const rows = [
+    [at('18:00'), 'clock_in'],
+    [at('07:00', 11), 'clock_in'],
+  ];
+  const shown = shownStandingOf({ replay: replayOf(rows), standing: standingAfter(rows) }, {});
+  assert.equal(shown.mustClose, true);
+  assert.equal(statusAt(shown, at('07:00', 11), '2026-02-11').status, 'not_started');
+});
+
+test('a break that was never tapped counts at once, is asked for, or is refused', () => {
+  const rows = [[at('08:00'), 'clock_in']];
+  const tap = { action: 'break_start', at: at('12:00'), lastedMin: 30 };
+  const timesIn = (punches) => punches.map(({ type, deviceTime }) => [type, deviceTime]);
+  const both = [
+    ['break_start', toInstant(at('12:00'))],
+    ['break_end', toInstant(at('12:30'))],
+  ];
+  const planAt = (time) => planTap(standingAfter(rows), tap, { now: at(time), newId: String });
+  const changesIfOutAt = (time) =>
+    changesForEarlier(replayOf([...rows, [at(time), 'clock_out']]), tap);
+
+  assert.equal(changesForEarlier(replayOf(rows), tap), null);
+  assert.deepEqual(timesIn(planAt('14:00').punches), both);
+  assert.throws(() => planAt('12:20'), /not have ended yet/);
+  assert.deepEqual(timesIn(changesIfOutAt('16:00')), both);
+  assert.throws(() => changesIfOutAt('12:20'), /past your next punch/);
+  assert.throws(() => changesIfOutAt('11:00'), /not working/);
 });
 
 test('an earlier tap counts at once, moves a late one, is added, or is refused', () => {

@@ -28,9 +28,9 @@ const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
 const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };
 
 /** How both widgets show a status: `{title, color, buttons: [{action, label, opens, next, ends, fill, color}]}`. */
-export function faceOf(status, profile) {
+export function faceOf(status, { profile, standing }) {
   const buttons = offeredTaps(status, profile)
-    .filter((action) => TAPS[action].onWidget)
+    .filter((action) => TAPS[action].onWidget && !standing?.mustClose)
     .map((action, index) => ({
       action,
       label: TAP_WORDS[action],
@@ -47,7 +47,7 @@ export function situationOf(engine, now) {
   const state = engine?.getState();
   if (!state?.profile.member) return null;
   const { calendar, hours, ...ownLog } = ownLogOf(state);
-  const standing = shownStandingOf(ownLog.standing, state.prefs);
+  const standing = shownStandingOf(ownLog, state.prefs);
   return {
     ...statusAt(standing, now, calendar.dateOf(now)),
     profile: state.profile,

@@ -28,7 +28,7 @@ function ownPart({ status, profile, standing, calendar, hours, isWaiting }, now)
     overdueAfter: hours.limitsOf(now).overdueAt - now,
     isWaiting,
     faces: Object.fromEntries(
-      Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, profile)]),
+      Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, { profile, standing })]),
     ),
     offsets: calendar.offsetsFrom(now - SHIFT_LAPSES_AFTER, OFFSETS_AHEAD),
     // Unused by the widget, but a changed status changes the board, which makes iOS redraw at midnight.

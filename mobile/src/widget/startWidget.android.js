@@ -20,7 +20,7 @@ function viewOf(situation) {
   if (!situation) return NOBODY;
   const { status, clockInAt, overdueSince, isWaiting, profile, standing, calendar } = situation;
   return {
-    ...faceOf(status, profile),
+    ...faceOf(status, situation),
     clockIn: clockInAt ? `${WIDGET_WORDS.clockedIn} ${formatTime(clockInAt, calendar)}` : '',
     note: isWaiting ? WIDGET_WORDS.waiting : '',
     notice: overdueSince ? WIDGET_WORDS.overdue : null,

@@ -5,6 +5,8 @@ import { formatDuration, formatTime } from './format';
 /** For each mend: what the member `says`, which is also a request's reason, and what is then `asked`. */
 export const EARLIER_WORDS = {
   clock_in: { says: 'I started earlier', asked: 'When did you start?' },
+  break_taken: { says: 'I took a break', asked: 'When did your break start?' },
+  break_start: { says: 'My break started earlier', asked: 'When did your break start?' },
   break_end: { says: 'My break ended earlier', asked: 'When did your break end?' },
   arrive: { says: 'I arrived earlier', asked: 'When did you arrive?' },
   site_switch: { says: 'I switched site earlier', asked: 'When did you switch?' },
@@ -15,6 +17,7 @@ export const EARLIER_WORDS = {
 const COUNTS_AT_ONCE = 'This counts at once. Your admin will see that the time was entered.';
 const NEEDS_APPROVAL = 'This goes to an admin. Nothing moves until it is approved.';
 const NEEDS_OWN_APPROVAL = 'Nothing moves until you approve it in Needs review.';
+const JOINS = 'It goes into your waiting request, and the hours below are for all of it.';
 
 /** The time that a request asks for first, or null if it names none. */
 export function timeAskedIn({ date, changes = [] }, calendar) {
@@ -23,15 +26,10 @@ export function timeAskedIn({ date, changes = [] }, calendar) {
 }
 
 /** What saving will do, given `useEarlier`'s preview. */
-export function describeOutcome({ request, replaces, others }, { member, calendar }) {
+export function describeOutcome({ request, joins }, member) {
+  if (!request) return COUNTS_AT_ONCE;
   const approval = isOwner(member) ? NEEDS_OWN_APPROVAL : NEEDS_APPROVAL;
-  return [
-    request ? approval : COUNTS_AT_ONCE,
-    ...replaces.map((old) => `It replaces your request for ${timeAskedIn(old, calendar)}.`),
-    ...(others.length > 0
-      ? ['The hours below leave out what else you asked for on this day.']
-      : []),
-  ].join(' ');
+  return joins ? `${approval} ${JOINS}` : approval;
 }
 
 const isAt = (instant, at) => minutesBetween(Date.parse(instant), at) === 0;
@@ -45,6 +43,11 @@ export function describeEntered(name, at, { segments }) {
   const pause = segments.flatMap(({ breaks }) => breaks).find(({ end }) => isAt(end, at));
   if (name === 'break_end') {
     return pause && `Break of ${formatDuration(minutesBetween(Date.parse(pause.start), at))}`;
+  }
+  if (name === 'break_start' || name === 'break_taken') {
+    const { end } =
+      segments.flatMap(({ breaks }) => breaks).find(({ start }) => isAt(start, at)) ?? {};
+    return end && `Break of ${formatDuration(minutesBetween(at, Date.parse(end)))}`;
   }
   if (name === 'arrive') return ended && `Trip of ${lengthOf([ended])}`;
   if (name === 'site_switch') return begun && `${lengthOf([begun])} there`;

@@ -5,7 +5,12 @@ import { PUNCH_WORDS, REJECTION_WORDS } from './punches';
 
 // A newer server may send a type or a reason that this app does not know.
 export const nameOfPunch = (type) => PUNCH_WORDS[type] ?? 'Punch';
-export const describeRejection = (reason) => REJECTION_WORDS[reason] ?? 'Not counted.';
+
+/** Why a punch does not count, in the same words on every screen. */
+export function describeRejection({ type, rejectReason }) {
+  const isSecondClockIn = type === 'clock_in' && rejectReason === 'sequence';
+  return REJECTION_WORDS[isSecondClockIn ? 'shift_open' : rejectReason] ?? 'Not counted.';
+}
 
 /** "Clock-out at 17:00", as seen from the day of `date`. */
 export const describePunch = ({ type, deviceTime }, calendar, date) =>
@@ -28,7 +33,7 @@ export function describeCauses(causes, day, calendar) {
   const { title, detail, pay } = flagKindOf(flag);
   const subjects = causes.slice(0, MAX_NAMED).map((cause) => punchesOfCause(cause, day));
   const named = subjects.filter(({ punch }) => punch);
-  const reasons = named.map(({ punch }) => describeRejection(punch.rejectReason));
+  const reasons = named.map(({ punch }) => describeRejection(punch));
   const which = [
     ...named.map((subject) => describeSubject(subject, calendar, day.date)),
     causes.length > MAX_NAMED && `And ${causes.length - MAX_NAMED} more.`,

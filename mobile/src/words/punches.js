@@ -58,6 +58,7 @@ export const PUNCH_WORDS = {
 
 export const REJECTION_WORDS = {
   sequence: 'Not counted: it does not follow from the punch before it.',
+  shift_open: 'Not counted: the shift before it had no clock-out.',
   future: "Not counted: the phone's clock was over a day ahead.",
   inactive: 'Not counted: it was made after deactivation.',
   voided: 'Voided by an admin.',

@@ -161,6 +161,18 @@ export function testAsWidget(widget) {
     expect(await sentTo(server)).toEqual(['22:00 clock_in widget']);
   });
 
+  test('while a clock-in waits for the last clock-out, it offers no more than Home', async () => {
+    await signIn();
+    await tapAt('18:00', 'Clock in');
+    await syncDevice();
+    setClock('07:00', '2027-03-11');
+    expect(await texts()).toContain('Clock out');
+    await engine().tap({ action: 'clock_in', afterLongShift: true });
+    await idle();
+    expect(await texts()).toContain('Open the app to close your last shift');
+    expect((await widget.look()).buttons).toEqual({});
+  });
+
   test("a shift is followed for as long as the member's own longest one", async () => {
     const hours = { stdStart: null, stdEnd: null, longestShiftHours: 25 };
     const server = await signIn('mia', {

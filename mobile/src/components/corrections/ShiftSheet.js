@@ -1,5 +1,4 @@
 import {
-  cleanNumber,
   DAY,
   fields,
   MINUTE,
@@ -14,18 +13,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { formatDate } from '../../words/format';
 import { readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
-import { dateThatFits } from '../time/typedTime';
+import { dateThatFits, readBreakMinutes } from '../time/typedTime';
 import { FormSheet, TextField } from '../ui';
 import { SiteChoiceField } from './LabelFields';
 import { describeLength, usualStartOn } from './punchTerms';
 
 const FIRST_REASON = 'This shift was not punched';
-
-function readBreakMinutes(typed) {
-  const minutes = Number(cleanNumber(typed));
-  const isValid = Number.isInteger(minutes) && minutes >= 0;
-  return isValid ? minutes : refuseInput('Enter the break in minutes, such as 30.');
-}
 
 /** What `read` gives, or undefined while it would refuse what has been typed so far. */
 const ifValid = (read) => (problemWith(read) ? undefined : read());
@@ -63,6 +56,7 @@ export default function ShiftSheet({
   date,
   hours,
   detail,
+  reason: firstReason = FIRST_REASON,
   catalog,
   saveTitle,
   renderPreview,
@@ -74,7 +68,7 @@ export default function ShiftSheet({
   const form = useForm({
     defaultValues: {
       ...{ start: { ...blank, isDateChosen: true }, end: blank },
-      ...{ breakMin: '', site: { siteId: null }, reason: FIRST_REASON },
+      ...{ breakMin: '', site: { siteId: null }, reason: firstReason },
     },
   });
   const { control } = form;

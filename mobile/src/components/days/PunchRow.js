@@ -37,7 +37,7 @@ export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, o
           )}
           {Boolean(rejectReason) && (
             <Text variant="detail" color={rejectReason === 'voided' ? colors.detail : colors.red}>
-              {describeRejection(rejectReason)}
+              {describeRejection(punch)}
             </Text>
           )}
           {notes.map((note) => (

@@ -1,52 +1,88 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '../../constants/theme';
-import { formatDate } from '../../words/format';
-import { Avatar, Hero, MenuButton, Pill, Row, Text, useRoom } from '../ui';
+import { colors, radii, spacing, tones } from '../../constants/theme';
+import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
+import { Hero, MenuButton, Row, Text, useRoom } from '../ui';
 
-/** `badge` goes in the top corner, and `children` under the greeting. */
-export default function HomeHero({ teamName, name, today, badge, children }) {
-  // On a short screen the greeting would push the main button out of view.
-  const isRoomy = !useRoom().isShort;
+function Status({ status }) {
   return (
-    <Hero style={!isRoomy && styles.compact}>
-      <Row spread gap={spacing.sm}>
+    <Row gap={spacing.sm} style={styles.shrinks}>
+      <View style={[styles.dot, { backgroundColor: tones[STATUS_TONES[status]].bright }]} />
+      <Text
+        role="status"
+        aria-live="polite"
+        variant="heading"
+        color={colors.onDark}
+        style={styles.shrinks}
+      >
+        {STATUS_WORDS[status]}
+      </Text>
+    </Row>
+  );
+}
+
+const Detail = (props) => (
+  <Text variant="detail" color={colors.onDarkDetail} numberOfLines={1} {...props} />
+);
+
+/**
+ * Who is signed in, their `status` and since `when`, over their `figures`. `badge` goes in the top
+ * corner. On a short screen the status takes the place of the team's name, to leave room beneath.
+ */
+export default function HomeHero({ teamName, name, status, when, figures, badge }) {
+  const { isShort, isCramped } = useRoom();
+  const hasPanel = !isShort || isCramped;
+  return (
+    <Hero style={isShort ? styles.compact : styles.roomy}>
+      <Row gap={isShort ? spacing.sm : spacing.md}>
         <MenuButton variant="onDark" />
-        {isRoomy ? (
-          <Pill onDark icon="business" text={teamName} style={styles.team} />
-        ) : (
-          <Text
-            variant="strong"
-            role="heading"
-            color={colors.onDark}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {name}
-          </Text>
-        )}
-        {badge}
-      </Row>
-      {isRoomy && (
-        <Row>
-          <Avatar name={name} size={sizes.target} />
+        {hasPanel ? (
           <View style={styles.fill}>
-            <Text variant="detail" color={colors.onDarkDetail}>
-              {formatDate(today, 'dddd, MMMM D')}
-            </Text>
-            <Text variant="title" role="heading" color={colors.onDark} numberOfLines={1}>
+            {!isShort && <Detail>{teamName}</Detail>}
+            <Text variant="heading" role="heading" color={colors.onDark} numberOfLines={1}>
               {name}
             </Text>
           </View>
-        </Row>
+        ) : (
+          <View style={styles.fill}>
+            <Status status={status} />
+            <Row gap={spacing.sm}>
+              <Detail role="heading" style={styles.name}>
+                {name}
+              </Detail>
+              <Detail style={styles.shrinks}>{when}</Detail>
+            </Row>
+          </View>
+        )}
+        {badge}
+      </Row>
+      {hasPanel ? (
+        <View style={styles.panel}>
+          <Row wrap spread gap={spacing.xs} style={styles.strip}>
+            <Status status={status} />
+            <Text color={colors.onDarkDetail}>{when}</Text>
+          </Row>
+          {figures}
+        </View>
+      ) : (
+        figures
       )}
-      {children}
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: spacing.sm, padding: spacing.md },
-  team: { flexShrink: 1, alignSelf: 'center' },
+  compact: { gap: spacing.sm, padding: spacing.md, marginVertical: -spacing.sm },
+  roomy: { padding: spacing.lg },
   fill: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  name: { flexShrink: 100, minWidth: spacing.xl, fontWeight: '700' },
+  dot: { width: 10, height: 10, borderRadius: radii.round },
+  panel: {
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.shade,
+    borderRadius: radii.control,
+  },
+  strip: { paddingHorizontal: spacing.lg },
 });

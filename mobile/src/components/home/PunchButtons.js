@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { TAP_ICONS, TAP_WORDS } from '../../words/punches';
-import { Button, Row } from '../ui';
+import { Button, Row, useRoom } from '../ui';
 
 // In order of rank: the first that applies is the main button. One with a `sheet` asks first.
 const BUTTONS = [
@@ -17,13 +16,9 @@ const BUTTONS = [
   { action: 'site_switch', sheet: 'switch' },
 ];
 
-const EarlierLink = memo(function EarlierLink({ onOpen }) {
-  const onPress = () => onOpen('earlier');
-  return <Button variant="quiet" title="Forgot to tap?" onPress={onPress} style={styles.earlier} />;
-});
-
 /** The buttons of the allowed `taps`. `onOpen` gets the name of the sheet that a button needs. */
 export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
+  const { isCramped } = useRoom();
   const [main, ...others] = BUTTONS.filter(({ action }) => taps.includes(action));
   if (!main) return null;
   const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = TAP_WORDS[action] }) => ({
@@ -44,18 +39,17 @@ export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
               variant={other.other ?? 'secondary'}
               style={styles.other}
               {...propsOf(other)}
+              {...(isCramped && { icon: null })}
             />
           ))}
         </Row>
       )}
-      <EarlierLink onOpen={onOpen} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.md },
+  buttons: { gap: spacing.sm },
   disabled: { opacity: 0.5 },
   other: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-  earlier: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -1,7 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../constants/theme';
 import { formatDuration } from '../../words/format';
 import { Figures } from '../ui';
 
@@ -12,13 +10,5 @@ export default memo(function ShiftFigures({ dayName, workedMin, breakMin, stayMi
     [isTravel ? 'This trip' : 'Here']: stayMin === undefined ? '–' : formatDuration(stayMin),
     Break: formatDuration(breakMin),
   };
-  return <Figures figures={figures} style={styles.panel} />;
-});
-
-const styles = StyleSheet.create({
-  panel: {
-    paddingVertical: spacing.md,
-    backgroundColor: colors.page,
-    borderRadius: radii.control,
-  },
+  return <Figures onDark figures={figures} />;
 });

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { formatDate } from '../../words/format';
 import { Chips, DateField, Field } from '../ui';
 import Input from '../ui/Input';
 import { instantsOf } from './clockTime';
@@ -19,7 +20,8 @@ const OCCURRENCES = [
  * time (see clockTime.js); `min` and `max` bound the date.
  *
  * `within`, `usual` and `meaning` are the terms of typedTime.js. The date follows the typed time until
- * one is chosen. `meaning(instant)` words what the time will mean, or throws a `Refusal`. Where only
+ * one is chosen, so a form that `hidesDate` must say in `meaning` when it is another.
+ * `meaning(instant)` words what the time will mean, or throws a `Refusal`, which shows at once. Where only
  * the other half of the clock is usual, the form cannot be saved until the person has said which.
  */
 export default function ClockTimeField({
@@ -66,13 +68,18 @@ export default function ClockTimeField({
   }
 
   function optionFor(value) {
-    const words = [fields.timeOfDay(value.time), judgeClockTime(value, terms).words];
+    const day = value.date !== date && formatDate(value.date);
+    const words = [day, fields.timeOfDay(value.time), judgeClockTime(value, terms).words];
     return { value: value.time, title: words.filter(Boolean).join(' · ') };
   }
 
   const likelier = likelierThan(field.value);
-  const isRepeated =
-    !problemWith(fields.timeOfDay, time) && instantsOf(field.value, calendar).length > 1;
+  const isTime = !problemWith(fields.timeOfDay, time);
+  const isRepeated = isTime && instantsOf(field.value, calendar).length > 1;
+  const { words, problem } = judgeClockTime(field.value, terms);
+  // Half a time is not yet wrong, and neither is a form that has not been touched.
+  const refusal = isTime && (field.value.isTyped || field.value.isDateChosen) && problem;
+  const error = fieldState.invalid ? problemOf(field.value) : !likelier && refusal;
 
   return (
     <View style={styles.fields}>
@@ -87,11 +94,7 @@ export default function ClockTimeField({
           }
         />
       )}
-      <Field
-        label={label}
-        hint={(!likelier && judgeClockTime(field.value, terms).words) || hint}
-        error={fieldState.error?.message}
-      >
+      <Field label={label} hint={(likelier ? refusal : words) || hint} error={error}>
         <Input
           ref={field.ref}
           label={label}
@@ -101,7 +104,7 @@ export default function ClockTimeField({
           autoCapitalize="none"
           autoCorrect={false}
           value={time}
-          invalid={fieldState.invalid}
+          invalid={Boolean(error)}
           onChangeText={(typed) => field.onChange(retyped(field.value, typed))}
           onBlur={field.onBlur}
           {...props}

@@ -1,4 +1,11 @@
-import { datesIn, fields, MINUTE, problemWith, refuseInput } from '@team-attendance/rules';
+import {
+  cleanNumber,
+  datesIn,
+  fields,
+  MINUTE,
+  problemWith,
+  refuseInput,
+} from '@team-attendance/rules';
 
 import { formatDateTime } from '../../words/format';
 import { instantsOf, readClockTime } from './clockTime';
@@ -22,13 +29,17 @@ export function otherHalfOf(typed) {
   return halves.map(fields.timeOfDay).find((half) => half !== time) ?? null;
 }
 
-/** The date on which a typed `time` fits the terms best (the later of two that fit alike), or null if it fits on none. */
+/**
+ * The date on which a typed `time` fits the terms best (the later of two that fit alike), or null if it
+ * fits on none. An earlier date is taken only for a usual time: at 07:57, 8:00 is not yesterday's.
+ */
 export function dateThatFits(time, { calendar, within, usual = within }) {
   const span = within ?? usual;
   if (!span || span.to < span.from || problemWith(fields.timeOfDay, time)) return null;
   const [best] = datesIn({ from: calendar.dateOf(span.from), to: calendar.dateOf(span.to) })
     .flatMap((date) => instantsOf({ date, time }, calendar).map((instant) => ({ date, instant })))
     .filter(({ instant }) => holds(span, instant))
+    .filter(({ date, instant }) => holds(usual, instant) || date >= calendar.dateOf(usual.to))
     .sort(
       (a, b) =>
         distanceFrom(usual, a.instant) - distanceFrom(usual, b.instant) || b.instant - a.instant,
@@ -54,4 +65,10 @@ export function judgeClockTime(clockTime, terms) {
   const { within, usual = within } = terms;
   const lies = (span) => Boolean(span) && holds(span, reading.instant);
   return { words: reading.words, isUsual: lies(usual) && !lies(usual.except) };
+}
+
+export function readBreakMinutes(typed, least = 0) {
+  const minutes = Number(cleanNumber(typed));
+  const isValid = Number.isInteger(minutes) && minutes >= least;
+  return isValid ? minutes : refuseInput('Enter the break in minutes, such as 30.');
 }

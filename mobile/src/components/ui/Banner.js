@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, tones } from '../../constants/theme';
+import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -9,22 +9,29 @@ import { useRoom } from './useRoom';
 
 const ICONS = { red: 'alert-circle', amber: 'warning', green: 'checkmark-circle' };
 
-/** A notice, with an optional `action` of `{title, onPress}` and a cross for `onDismiss`. Shows nothing without words. */
-export default function Banner({ tone = 'navy', icon, title, text, action, onDismiss }) {
+const Action = ({ title, color, onPress }) => (
+  <Touchable label={title} onPress={() => onPress()} style={styles.action}>
+    <Text variant="strong" color={color}>
+      {title}
+    </Text>
+  </Touchable>
+);
+
+/**
+ * A notice, with an optional `action` of `{title, onPress}`, a quieter `otherAction`, and a cross for
+ * `onDismiss`. Shows nothing without words.
+ */
+export default function Banner(props) {
+  const { tone = 'navy', icon, title, text, action, otherAction, onDismiss } = props;
   const { isCramped } = useRoom();
   if (!title && !text) return null;
   const { text: ink, tint, border } = tones[tone];
-  const isBeneath = isCramped || Boolean(onDismiss);
-  const button = action && (
-    <Touchable
-      label={action.title}
-      onPress={() => action.onPress()}
-      style={[styles.action, isBeneath && styles.beneath]}
-    >
-      <Text variant="strong" color={tones.navy.text}>
-        {action.title}
-      </Text>
-    </Touchable>
+  const isBeneath = isCramped || Boolean(onDismiss || otherAction);
+  const buttons = (action || otherAction) && (
+    <View style={isBeneath && [styles.actions, styles.beneath]}>
+      {action && <Action {...action} color={colors.primary} />}
+      {otherAction && <Action {...otherAction} color={colors.detail} />}
+    </View>
   );
   return (
     <View style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
@@ -38,9 +45,9 @@ export default function Banner({ tone = 'navy', icon, title, text, action, onDis
           )}
           {Boolean(text) && <Text color={ink}>{text}</Text>}
         </View>
-        {isBeneath && button}
+        {isBeneath && buttons}
       </View>
-      {!isBeneath && button}
+      {!isBeneath && buttons}
       {onDismiss && (
         <IconButton
           variant="plain"
@@ -65,11 +72,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   body: { flex: 1, paddingVertical: spacing.md },
-  beneath: { alignSelf: 'flex-start', marginBottom: -spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  beneath: { marginTop: -spacing.xs, marginBottom: -spacing.md },
   dismiss: { marginHorizontal: -spacing.sm },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
   },

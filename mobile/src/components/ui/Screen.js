@@ -70,7 +70,7 @@ export default function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[!bare && styles.white, { height: insets.top }]} />
       {!bare && <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} />}
-      <View style={styles.body}>
+      <View style={[styles.body, pinned && styles.overPinned]}>
         {list && <FlatList {...scrolling} {...list} />}
         {scroll && !list ? <ScrollView {...scrolling}>{children}</ScrollView> : children}
         {floating && <View style={styles.floating}>{floating}</View>}
@@ -93,6 +93,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   white: { backgroundColor: colors.card },
   body: { flex: 1 },
+  // Enough to reach the menu, however much is pinned.
+  overPinned: { minHeight: sizes.target + spacing.xl },
   content: {
     width: '100%',
     alignSelf: 'center',

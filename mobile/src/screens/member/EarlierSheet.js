@@ -1,4 +1,4 @@
-import { DAY, fields, problemWith } from '@team-attendance/rules';
+import { fields, problemWith, refuseFuture, toInstant } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -6,8 +6,8 @@ import TotalsPreview from '../../components/corrections/TotalsPreview';
 import SitePicker from '../../components/sites/SitePicker';
 import { clockTimeOf, readClockTime } from '../../components/time/clockTime';
 import ClockTimeField from '../../components/time/ClockTimeField';
-import { judgeClockTime } from '../../components/time/typedTime';
-import { FormSheet, ListRow, Text, toast } from '../../components/ui';
+import { judgeClockTime, readBreakMinutes } from '../../components/time/typedTime';
+import { FormSheet, ListRow, Text, TextField, toast } from '../../components/ui';
 import { useEarlier } from '../../store/offline/useEarlier';
 import { useNames } from '../../store/offline/useNames';
 import { useSitePicker } from '../../store/offline/useSitePicker';
@@ -19,7 +19,10 @@ const firstValuesOf = (option, calendar) => ({
   when: option?.tappedAt
     ? clockTimeOf(option.tappedAt, calendar)
     : { date: option && calendar.dateOf(option.usual.to), time: '' },
+  length: '',
 });
+
+const readLength = (typed) => readBreakMinutes(typed, 1);
 
 function SwitchedTo({ onChoose, onClose }) {
   const sites = useSitePicker();
@@ -39,8 +42,12 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
   const [option, setOption] = useState(first);
   const [site, setSite] = useState(null);
   const form = useForm({ defaultValues: firstValuesOf(first, calendar) });
-  const typed = useWatch({ control: form.control, name: 'when' });
-  const { preview, save } = useEarlier(option, site);
+  const [typed, length] = useWatch({ control: form.control, name: ['when', 'length'] });
+  const hasLength = option?.asksLength && !problemWith(readLength, length);
+  const { preview, save } = useEarlier(
+    option,
+    hasLength ? { lastedMin: readLength(length) } : site,
+  );
   const lacksSite = option?.name === 'site_switch' && !site;
 
   function choose(chosen) {
@@ -72,7 +79,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
           <ListRow
             key={each.name}
             flat
-            icon={TAP_ICONS[each.name]}
+            icon={TAP_ICONS[each.tap.action]}
             title={EARLIER_WORDS[each.name].says}
             onPress={() => choose(each)}
           />
@@ -83,16 +90,21 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
     );
   }
 
-  const { name, within, usual } = option;
+  const { name, within, usual, asksLength } = option;
+  const isWhole = hasLength || !asksLength;
   const { says, asked } = EARLIER_WORDS[name];
   const terms = {
     calendar,
     within,
     usual,
-    meaning: (at) => describeEntered(name, at, preview(at).after),
+    meaning(at) {
+      refuseFuture(toInstant(at), Date.now());
+      return isWhole && describeEntered(name, at, preview(at).after);
+    },
   };
-  const outcome = !judgeClockTime(typed, terms).problem && preview(readClockTime(typed, calendar));
-  const isRefused = !outcome && !problemWith(fields.timeOfDay, typed.time);
+  const { problem } = judgeClockTime(typed, terms);
+  const outcome = isWhole && !problem && preview(readClockTime(typed, calendar));
+  const isRefused = problem && !problemWith(fields.timeOfDay, typed.time);
   const namedSiteOf = (id) => ({
     ...siteOf(id),
     ...(id === site?.siteId && site.siteName && { name: site.siteName }),
@@ -116,13 +128,22 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
         autoFocus
         control={form.control}
         name="when"
-        hidesDate={within.to - within.from < DAY}
+        hidesDate={calendar.dateOf(within.from) === calendar.dateOf(within.to)}
         {...terms}
       />
+      {asksLength && (
+        <TextField
+          control={form.control}
+          name="length"
+          rule={readLength}
+          label="Break, in minutes"
+          keyboardType="number-pad"
+        />
+      )}
       {isRefused && other}
       {outcome && (
         <>
-          <Text variant="detail">{describeOutcome(outcome, { member, calendar })}</Text>
+          <Text variant="detail">{describeOutcome(outcome, member)}</Text>
           <TotalsPreview {...outcome} isRequest={Boolean(outcome.request)} siteOf={namedSiteOf} />
         </>
       )}

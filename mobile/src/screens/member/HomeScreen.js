@@ -1,33 +1,19 @@
 import { useMemo, useState } from 'react';
 
-import HomeHero from '../../components/home/HomeHero';
-import StatusStrip from '../../components/home/StatusStrip';
 import { useJustChanged } from '../../components/home/useJustChanged';
 import OutboxBanners from '../../components/outbox/OutboxBanners';
-import SyncBadge from '../../components/outbox/SyncBadge';
 import { Banner, Screen } from '../../components/ui';
 import { useOutbox } from '../../store/offline/useOutbox';
 import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
-import { formatTime } from '../../words/format';
 import { createHomeActions } from './homeActions';
 import HomeExtras from './HomeExtras';
 import HomeNotice from './HomeNotice';
 import HomeSheets from './HomeSheets';
-import LocationNotice from './LocationNotice';
-import PunchCard from './PunchCard';
+import { ShiftCard, ShiftHero } from './HomeShift';
+import PunchDock from './PunchDock';
 
 // Each part watches the shift or the outbox itself, so that a tap draws again only what it changes.
-
-function Status() {
-  const { calendar } = useSession();
-  const { status, standing, today } = useShift();
-  if (status === 'not_started') return <StatusStrip status={status} />;
-  const [word, time] = status === 'done' ? ['Out', standing.lastPunchAt] : ['In', standing.start];
-  return <StatusStrip status={status} times={`${word} at ${formatTime(time, calendar, today)}`} />;
-}
-
-const Badge = (props) => <SyncBadge outbox={useOutbox()} {...props} />;
 
 const SyncBanners = (props) => <OutboxBanners outbox={useOutbox()} {...props} />;
 
@@ -39,34 +25,25 @@ function Deactivated() {
 }
 
 export default function HomeScreen({ navigation }) {
-  const { engine, member, org } = useSession();
-  const today = useShift((shift) => shift.today);
-  const isAsking = useShift((shift) => Boolean(shift.question));
+  const { engine, member } = useSession();
+  const isOverdue = useShift((shift) => Boolean(shift.question?.isOverdue));
   const [sheet, openSheet] = useState(null);
   const [failure, setFailure] = useState(null);
   const actions = useMemo(() => createHomeActions(engine, { openSheet, setFailure }), [engine]);
-  // Whatever appears or goes puts something else under the thumb.
-  const shielded = useJustChanged(`${sheet?.name} ${isAsking}`);
-  const openOutbox = () => actions.open('outbox');
+  // Either change puts another button under the thumb.
+  const shielded = useJustChanged(`${sheet?.name} ${isOverdue}`);
+  const notice = <HomeNotice {...{ failure, actions, navigation }} />;
 
   return (
     <Screen
       bare
       onRefresh={engine.syncEverything}
-      pinned={<HomeNotice {...{ failure, actions }} />}
+      pinned={<PunchDock {...{ actions, shielded, notice }} />}
     >
-      <HomeHero
-        teamName={org.name}
-        name={member.displayName}
-        today={today}
-        badge={<Badge onPress={openOutbox} />}
-      >
-        <Status />
-      </HomeHero>
+      <ShiftHero actions={actions} />
       {!member.active && <Deactivated />}
-      <PunchCard {...{ actions, shielded }} />
-      <LocationNotice />
-      <SyncBanners onOpen={openOutbox} />
+      <ShiftCard actions={actions} />
+      <SyncBanners onOpen={() => actions.open('outbox')} />
       <HomeExtras {...{ navigation, openSheet }} />
       {sheet && (
         <HomeSheets {...{ sheet, actions, shielded, navigation }} onClose={() => openSheet(null)} />

@@ -1,4 +1,4 @@
-import { mayRelabel } from '@team-attendance/rules';
+import { mayRelabel, TAPS } from '@team-attendance/rules';
 
 import { explainFailure, toast } from '../../components/ui';
 import { locate } from '../../platform/location';
@@ -29,18 +29,22 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
   const shown = (saving) => saving.then(clearFailure, showFailure);
 
   function explainAndLocate(watch) {
-    // On a small phone, Home's own explanation may be below the fold.
-    if (locationNoticeOf(engine.getState()) === 'explanation') toast(LOCATION_EXPLANATION);
+    const isUnexplained = locationNoticeOf(engine.getState()) === 'explanation';
+    // A more urgent notice may have kept Home's own explanation out of view.
+    if (isUnexplained) toast(LOCATION_EXPLANATION);
     return locate(watch);
   }
 
+  const askForEnd = ({ end } = shift().question) =>
+    openSheet({ name: 'clockOut', shiftId: end.id });
+
   async function tap(action, chosen) {
-    const { question } = shift();
+    const question = TAPS[action].opensShift && shift().question;
     const request = { action, ...chosen, afterLongShift: Boolean(question) };
     // Null is the second half of a double tap, which must not hide what the first half said.
     if (!(await engine.tap(request, explainAndLocate))) return;
     clearFailure();
-    if (question) openSheet({ name: 'clockOut', shiftId: question.end.id });
+    if (question) askForEnd(question);
   }
 
   /** Says so before a choice is made, if that could not be saved. A new work type can always begin. */
@@ -77,6 +81,7 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
   return {
     open,
     openSheet,
+    askForEnd,
     showFailure,
     clearFailure,
     tap: (action, chosen) => tap(action, chosen).catch(showFailure),

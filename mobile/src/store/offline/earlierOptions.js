@@ -2,6 +2,7 @@ import { DAY, HOUR, idOfShift, MINUTE, openEndOf, OVERDUE_GRACE } from '@team-at
 
 // An option is one thing that can have been earlier: its `name` (see EARLIER_WORDS), the `tap` that
 // takes the time, and the spans in which that must lie (`within`) and is expected (`usual`).
+// A break that was never tapped also `asksLength`.
 
 const LATEST_START = 12 * HOUR;
 
@@ -75,7 +76,13 @@ export function earlierOptions({ replay, status, question, now }) {
   const finish = end
     ? clockOutOption(end, now)
     : clockOutOption({ from: steps.at(-2).time, to, longAt: shift.longAt }, now);
-  const within = [breakEnd, arrive, inShift('site_switch', shift.start)];
+  const breakStart = status === 'on_break' && inShift('break_start', steps.at(-2).time);
+  const breakTaken = {
+    ...inShift('break_start', shift.start),
+    name: 'break_taken',
+    asksLength: true,
+  };
+  const within = [breakStart, breakTaken, breakEnd, arrive, inShift('site_switch', shift.start)];
   // Under Home's question, "I started" would mean today and yet move the old shift's clock-in.
   const options = question ? [finish, ...within] : [likeliest, start, ...within, finish];
   return [...new Set(options)].filter(Boolean);

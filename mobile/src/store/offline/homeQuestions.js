@@ -3,6 +3,7 @@ import {
   DAY,
   daysOf,
   flagKindOf,
+  isAccepted,
   LONG_BREAK_AFTER,
   mayRelabel,
   MINUTE,
@@ -12,6 +13,13 @@ import {
   stepsAheadOfClock,
 } from '@team-attendance/rules';
 
+import {
+  changesOfPunch,
+  isBreakEndAskedFor,
+  isCauseAskedAbout,
+  isEndAskedFor,
+  isWaiting,
+} from './askedFor';
 import { keyOfCause } from './useDismissed';
 import { unclosedShiftsOf } from './useUnclosedShifts';
 
@@ -19,30 +27,30 @@ import { unclosedShiftsOf } from './useUnclosedShifts';
 
 const RECENT_DAYS = 14;
 
-const isWaiting = ({ state }) => state === 'waiting';
 const isRecent = (instant, now) => now - Date.parse(instant) < RECENT_DAYS * DAY;
 
-/** Whether a waiting request changes one of a cause's punches, or adds the one that it lacks. */
-function isAskedAbout(cause, day, requests) {
-  const ids = Object.values(punchesOfCause(cause, day)).map((punch) => punch?.id);
-  const { lacks } = flagKindOf(cause.flag);
-  const concerns = ({ op, type, punchId }) =>
-    op === 'add' ? !lacks || type === lacks : ids.includes(punchId);
-  return requests.some(
-    (request) => isWaiting(request) && request.date === day.date && request.changes?.some(concerns),
-  );
+const NOT_COUNTED = ['sequence', 'future', 'inactive'];
+
+/** The latest tap, if it does not count: Home's status would otherwise drop back with no word. */
+function notCounted({ replay: { punches }, requests, today }) {
+  const arrivalOf = ({ serverTime }) => (serverTime ? Date.parse(serverTime) : Infinity);
+  const last = punches.reduce((a, b) => (arrivalOf(b) >= arrivalOf(a) ? b : a), punches[0]);
+  if (!NOT_COUNTED.includes(last?.rejectReason) || last.date < addDays(today, -1)) return [];
+  if (isAccepted('rejected_punch', last) || changesOfPunch(last.id, requests).length > 0) return [];
+  // A clock-in with travel is told by its clock-in.
+  const punch = punches.find((each) => each.deviceTime === last.deviceTime && each.rejectReason);
+  return [{ kind: 'not_counted', key: `not counted/${punch.id}`, punch }];
 }
 
 function wrongClock({ replay, requests, now }) {
   const steps = stepsAheadOfClock(replay, now);
-  const changes = requests.filter(isWaiting).flatMap((request) => request.changes ?? []);
-  const isAskedFor = ({ punch }) => changes.some(({ punchId }) => punchId === punch.id);
+  const isAskedFor = ({ punch }) => changesOfPunch(punch.id, requests).length > 0;
   if (steps.every(isAskedFor) || !isRecent(steps[0].punch.deviceTime, now)) return [];
   return [{ kind: 'wrong_clock', key: `clock/${steps.at(-1).punch.id}`, steps }];
 }
 
 /** Only while nothing but a break has followed the clock-in. */
-function otherSite({ segment, stay, day }, { sites, siteOf }) {
+function otherSite({ segment, stay, day, requests }, { sites, siteOf }) {
   const isFirstStay = stay?.punchIds[0] === segment?.shiftId && stay?.segments[0].kind === 'work';
   const site =
     isFirstStay &&
@@ -51,6 +59,7 @@ function otherSite({ segment, stay, day }, { sites, siteOf }) {
       sites,
     );
   if (!site || site.id === siteOf(segment.siteId).id) return [];
+  if (changesOfPunch(segment.shiftId, requests).some((change) => 'siteId' in change)) return [];
   if (!stay.punches.every((punch) => mayRelabel(punch, 'siteId'))) return [];
   return [{ kind: 'other_site', key: keyOfOtherSite(segment), site: siteOf(site.id) }];
 }
@@ -60,6 +69,7 @@ export const keyOfOtherSite = ({ shiftId }) => `site/${shiftId}`;
 function longBreaks({ status, standing, day, now, question, replay, requests }) {
   if (question) return [];
   if (status === 'on_break') {
+    if (isBreakEndAskedFor(replay.shifts.at(-1).steps.at(-1), requests)) return [];
     const minutes = minutesBetween(standing.lastPunchAt, now);
     const key = `on_break/${standing.lastPunchAt}`;
     return minutes * MINUTE > LONG_BREAK_AFTER ? [{ kind: 'running_break', key, minutes }] : [];
@@ -68,7 +78,7 @@ function longBreaks({ status, standing, day, now, question, replay, requests }) 
     replay.shifts.at(-1).steps.some(({ punch }) => punch.id === punchId);
   return day.causes
     .filter((cause) => cause.flag === 'long_break' && isOfLastShift(cause))
-    .filter((cause) => !isAskedAbout(cause, day, requests))
+    .filter((cause) => !isCauseAskedAbout(cause, day, requests))
     .map((cause) => {
       const { first, last } = punchesOfCause(cause, day);
       const minutes = minutesBetween(Date.parse(first.deviceTime), Date.parse(last.deviceTime));
@@ -76,17 +86,21 @@ function longBreaks({ status, standing, day, now, question, replay, requests }) 
     });
 }
 
-const answers = ({ requests, now }) =>
-  requests
-    .filter(
-      ({ state, answeredAt }) =>
-        ['approved', 'declined'].includes(state) && isRecent(answeredAt, now),
-    )
-    .map((request) => ({ kind: 'answer', key: `answer/${request.id}`, request }));
-
 /** Each question as `{kind, key}` with its facts, the most pressing first. */
 export const questionsOf = (shift, context) =>
-  [wrongClock, otherSite, longBreaks, answers].flatMap((ask) => ask(shift, context));
+  [notCounted, wrongClock, otherSite, longBreaks].flatMap((ask) => ask(shift, context));
+
+/** The latest answer about each day that has not been asked about again, as questions, newest first. */
+export function answersOf({ requests, now }) {
+  const answered = requests
+    .filter(({ state }) => ['approved', 'declined'].includes(state))
+    .sort((a, b) => Date.parse(b.answeredAt) - Date.parse(a.answeredAt));
+  const newestFirst = [...requests.filter(isWaiting), ...answered];
+  return answered
+    .filter((request) => request === newestFirst.find(({ date }) => date === request.date))
+    .filter(({ answeredAt }) => isRecent(answeredAt, now))
+    .map((request) => ({ kind: 'answer', key: `answer/${request.id}`, request }));
+}
 
 export const hasMended = (replay, requests) =>
   requests.length > 0 ||
@@ -106,7 +120,7 @@ export function looseEndsOf(shift, dismissed) {
   const recent = { punches: replay.punches.filter(isShown), shifts: replay.shifts.filter(isShown) };
   const isAnsweredElsewhere = (cause, day) =>
     cause.flag === 'missing_clock_out' ||
-    isAskedAbout(cause, day, requests) ||
+    isCauseAskedAbout(cause, day, requests) ||
     unclosed.some(({ clockInId }) => clockInId === cause.punchId);
 
   const causes = daysOf(recent, hours, now).flatMap((bare) => {
@@ -115,10 +129,10 @@ export function looseEndsOf(shift, dismissed) {
       .filter((cause) => flagKindOf(cause.flag).memberMends && !isAnsweredElsewhere(cause, day))
       .map((cause) => ({ date: day.date, key: keyOfCause(cause), cause, day }));
   });
-  const isOnTheCard = ({ id }) => id === question?.end.id || id === segment?.shiftId;
+  const isInView = ({ id }) => id === question?.end.id || id === segment?.shiftId;
   return [
     ...unclosed
-      .filter((end) => !isOnTheCard(end))
+      .filter((end) => !isInView(end) && !isEndAskedFor(end, requests))
       .map((end) => ({ date: end.date, key: end.id, end }))
       .reverse(),
     ...waiting.map((request) => ({ date: request.date, key: request.id, request })),

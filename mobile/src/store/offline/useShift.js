@@ -18,20 +18,21 @@ import { choiceAfterBreak, nextShiftLabels } from '../../taps/labels';
 import { ownDaysOf } from '../../sync/ownDays';
 import { ownLogOf } from '../../sync/ownLog';
 import { useSession } from '../session/SessionContext';
+import { isEndAskedFor } from './askedFor';
 import { thisMinute, watchTime } from './useMinute';
 
-/** What Home asks about a shift that is open past the longest normal one, or null. */
-function questionOf({ replay, standing }, prefs, now) {
-  if (!isLong(standing, now) && !isLong(standing, standing?.lastPunchAt)) return null;
+/**
+ * What Home asks about a shift that is open past the longest normal one, or null. `clockIn` is a punch
+ * that will count once that shift has its `end`.
+ */
+function questionOf({ replay, requests }, shown, now) {
+  if (!shown?.mustClose && (!isLong(shown, now) || shown.excused)) return null;
   const end = openEndOf(replay, idOfShift(replay.shifts.at(-1)));
-  const isWaiting = end.clockInAt > (saidStillWorkingAt(standing, prefs) ?? 0);
-  const isAsked = isWaiting || (isLong(shownStandingOf(standing, prefs), now) && !standing.excused);
-  if (!isAsked) return null;
-  return {
-    end,
-    clockInAt: isWaiting ? end.clockInAt : null,
-    canResume: canContinue(standing, now),
-  };
+  const clockIn = shown.mustClose ? replay.punches.find(({ id }) => id === end.clockInId) : null;
+  const question = { end, clockIn, isOverdue: isOverdue(shown, now) };
+  // Until it is overdue, the question is also the only way to a new shift.
+  if (question.isOverdue && !clockIn && isEndAskedFor(end, requests)) return null;
+  return { ...question, canResume: canContinue(shown, now) };
 }
 
 /** The visit to the present site (see `stayOf`), with its `segments` in the `day`. */
@@ -48,9 +49,10 @@ function shiftOf(state, now) {
   const ownLog = ownLogOf(state);
   const { replay, standing, calendar, hours, requests } = ownLog;
   const today = calendar.dateOf(now);
-  const { status, date } = statusAt(shownStandingOf(standing, prefs), now, today);
-  const question = questionOf(ownLog, prefs, now);
-  const isOpen = isOnTheClock({ status }) && !question;
+  const shown = shownStandingOf(ownLog, prefs);
+  const { status, date } = statusAt(shown, now, today);
+  const question = questionOf(ownLog, shown, now);
+  const isOpen = isOnTheClock({ status });
   const [day = emptyDay(date)] = ownDaysOf(ownLog, { from: date, to: date }, now);
   const segment = isOpen ? day.segments.at(-1) : null;
   const canUndo = saidStillWorkingAt(standing, prefs) > standing?.lastPunchAt;
@@ -59,7 +61,7 @@ function shiftOf(state, now) {
     ...{ status, standing, replay, hours, requests, now, today, day, segment, question },
     stay: segment && stayIn(day, replay.shifts.at(-1)),
     labels: isOpen ? { ...segment, ...choiceAfterBreak(state) } : nextShiftLabels(state, now),
-    taps: question?.clockInAt ? [] : offeredTaps(isOpen ? status : 'not_started', profile),
+    taps: shown?.mustClose ? [] : offeredTaps(status, profile),
     resumed: isOpen && (canUndo || !isCounting) ? { canUndo, isCounting } : null,
   };
 }
@@ -68,8 +70,8 @@ const lastShifts = new WeakMap();
 
 /**
  * The member's shift as Home shows it: its `status`, `day`, open `segment` and `stay` (or null), the
- * `labels` that it has or the next one will get, and the `taps` on offer. While there is a `question`
- * about a long shift, those are the next shift's. `resumed` describes a long one that goes on.
+ * `labels` that it has or the next one will get, and the `taps` on offer. There may be a `question`
+ * about a long shift, and `resumed` describes one that goes on.
  */
 export function presentShift(state) {
   const [ownLog, now] = [ownLogOf(state), thisMinute()];
