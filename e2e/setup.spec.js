@@ -15,7 +15,7 @@ import {
 test('a new owner is led to add a site and invite the crew', async ({ page, server }) => {
   const team = await server.addTeam();
   await signIn(page, team.owner);
-  await button(page, /^Set hours and closing day/).click();
+  await button(page, /^How often do you pay/).click();
   await button(page, 'Save settings').click();
   await expect(shown(page, 'Settings saved')).toBeVisible();
   await button(page, 'Back').click();

@@ -6,7 +6,7 @@ import { isOverdue } from './statusFlow.js';
 import { totalsOf } from './totals.js';
 
 /** Raised whenever the same punches would give other minutes or flags. The first release was 1. */
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 3;
 
 /** In the order of `FLAGS`, and then any from a newer server. */
 function flagsOf(causes) {

@@ -1,5 +1,6 @@
 import { isDate } from './dates.js';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
+import { PAY_PERIODS } from './periods.js';
 import { Refusal } from './refusal.js';
 import { cleanLine, cleanNumber, lengthOf } from './text.js';
 import { canonicalTimeZone } from './zones.js';
@@ -111,6 +112,24 @@ function closingDay(typed) {
   return isValid ? day : refuseInput('The closing day is 1 to 28, or 0 for the end of the month.');
 }
 
+function weeklyOvertimeHours(typed) {
+  const hours = Number(cleanNumber(typed) || NaN);
+  return hours >= 1 && hours <= 80
+    ? hours
+    : refuseInput('Overtime begins after 1 to 80 hours a week.');
+}
+
+function paidBreakMinutes(typed) {
+  const minutes = Number(cleanNumber(typed));
+  const isValid = Number.isInteger(minutes) && minutes >= 0 && minutes <= 30;
+  return isValid ? minutes : refuseInput('A paid break is 0 to 30 whole minutes.');
+}
+
+const payPeriod = (typed) =>
+  PAY_PERIODS.includes(typed)
+    ? typed
+    : refuseInput('The pay period is weekly, fortnightly, twice_monthly or monthly.');
+
 function note(typed) {
   const text = (typed ?? '')
     .replace(/\r\n?/g, '\n')
@@ -139,6 +158,9 @@ export const fields = {
   // Standard hours belong to no one date, and an end before the start already means the next day.
   standardTime: (typed) => timeOfDay(typed).replace('24:', '00:'),
   longestShiftHours,
+  weeklyOvertimeHours,
+  paidBreakMinutes,
+  payPeriod,
   closingDay,
   date: (typed) => (isDate(typed) ? typed : refuseInput('Enter a date as YYYY-MM-DD.')),
   timeZone: (typed) =>

@@ -96,7 +96,3 @@ export function changePeriods(closings, rule, paidThrough) {
   while (changesNothing(earlierClosings.at(-1))) earlierClosings.pop();
   return { ...ruleOf(rule), earlierClosings };
 }
-
-export function changeClosingDay(closings, closingDay, keptUntil) {
-  return changePeriods(closings, { ...closings, closingDay }, keptUntil);
-}

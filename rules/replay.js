@@ -1,4 +1,5 @@
 import { SHIFT_LAPSES_AFTER } from './limits.js';
+import { workedUntilLastPunch } from './segments.js';
 import { canContinue, effectOf, PUNCH_TYPES, STATE_AFTER } from './statusFlow.js';
 
 // A `sequence` verdict is worked out afresh on each replay; any other reason stands.
@@ -25,10 +26,20 @@ function groupByInstant(punches) {
   return groups;
 }
 
+/** What is left of the week's hours when a shift begins after these `earlier` ones, or null with no weekly rule. */
+function weekLeftAfter(earlier, date, hours) {
+  const rule = hours.weeklyRuleOn(date);
+  if (!rule) return null;
+  const last = earlier.at(-1);
+  if (!last || last.date < rule.from) return rule.limitMin;
+  return Math.max(0, last.weekLeftMin - workedUntilLastPunch(last));
+}
+
 /**
  * Replays one member's punches, given in any order, under their `hours` (see `createHours`).
  * Returns `punches` in replay order, with their `date` and `rejectReason` (null when accepted) set on a
- * copy where they differ, and `shifts`: `[{date, start, longAt, overdueAt, state, steps: [{punch, time}]}]`.
+ * copy where they differ, and its `shifts` (see shapes.js). Overtime is right only where the punches
+ * cover `hours.withWholeWeeks`.
  */
 export function replayLog(given, hours) {
   const { calendar } = hours;
@@ -37,8 +48,16 @@ export function replayLog(given, hours) {
 
   function accept({ punch, time }) {
     if (effectOf(punch.type, shifts.at(-1), time) === 'opens') {
-      const limits = hours.limitsOf(time);
-      shifts.push({ date: calendar.dateOf(time), start: time, ...limits, state: null, steps: [] });
+      const date = calendar.dateOf(time);
+      const weekLeftMin = weekLeftAfter(shifts, date, hours);
+      shifts.push({
+        date,
+        start: time,
+        ...hours.limitsOf(time),
+        weekLeftMin,
+        state: null,
+        steps: [],
+      });
     }
     const shift = shifts.at(-1);
     const accepted = judged(punch, shift.date, null);
@@ -67,7 +86,7 @@ export function replayLog(given, hours) {
 
 /**
  * The first date that a change at `time` can affect. The punches whose `date` is on or after
- * any given date replay alone just as they do in the whole log, so nothing earlier need be read.
+ * any given date are judged alone just as they are in the whole log, so nothing earlier need be read.
  * The member's `standing`, if given, narrows it for a change after their last accepted punch.
  */
 export function firstDateAffectedBy(time, calendar, standing) {

@@ -49,25 +49,44 @@ const spanOf = ({ start, end }) => ({
   end: end === null ? null : toInstant(end),
 });
 
-/** The one place where worked minutes are counted. What has no `end` is counted up to `until`. */
-export function minutesOfStretch(stretch, until) {
-  const minutesIn = ({ start, end }) => minutesBetween(start, end ?? until);
-  const breakMin = stretch.breaks.reduce((sum, pause) => sum + minutesIn(pause), 0);
-  return { workedMin: minutesIn(stretch) - breakMin, breakMin };
+const minutesIn = ({ start, end }, until) => minutesBetween(start, end ?? until);
+
+const isPaid = (pause, until, { paidBreakMinutes }) =>
+  paidBreakMinutes > 0 && minutesIn(pause, until) <= paidBreakMinutes;
+
+/**
+ * The one place where worked minutes are counted, for a stretch of `shift`. What has no `end` is
+ * counted up to `until`.
+ */
+export function minutesOfStretch(stretch, until, shift) {
+  let [breakMin, paidBreakMin] = [0, 0];
+  for (const pause of stretch.breaks) {
+    if (isPaid(pause, until, shift)) paidBreakMin += minutesIn(pause, until);
+    else breakMin += minutesIn(pause, until);
+  }
+  return { workedMin: minutesIn(stretch, until) - breakMin, breakMin, paidBreakMin };
 }
 
-function segmentOf(stretch, shiftId, until) {
+export function workedUntilLastPunch(shift) {
+  const until = shift.steps.at(-1).time;
+  const workedIn = (stretch) => minutesOfStretch(stretch, until, shift).workedMin;
+  return stretchesOf(shift).reduce((sum, stretch) => sum + workedIn(stretch), 0);
+}
+
+function segmentOf(stretch, shift, until) {
   return {
     punchId: stretch.opener.id,
     sitePunchId: stretch.sitePunchId,
-    shiftId,
+    shiftId: shift.steps[0].punch.id,
     kind: stretch.kind,
     siteId: stretch.siteId,
     vehicleId: stretch.opener.vehicleId ?? null,
     workType: stretch.opener.workType ?? null,
     ...spanOf(stretch),
-    ...minutesOfStretch(stretch, until),
-    breaks: stretch.breaks.map(spanOf),
+    ...minutesOfStretch(stretch, until, shift),
+    breaks: stretch.breaks.map((pause) =>
+      isPaid(pause, until, shift) ? { ...spanOf(pause), isPaid: true } : spanOf(pause),
+    ),
     earlyMin: 0,
     overtimeMin: 0,
     clockInFix: null,
@@ -79,25 +98,37 @@ function fixOf({ lat, lng, accuracyM = null, distanceM = null }) {
   return typeof lat === 'number' ? { lat, lng, accuracyM, distanceM } : null;
 }
 
-/**
- * A shift's segments. The last has no `end` until the clock-out. What belongs to the whole shift
- * stands on its first (early minutes, the clock-in's fix) and its last (overtime, the clock-out's fix).
- */
-export function segmentsOf(shift, hours, now) {
-  const { start, steps } = shift;
-  const end = countedUntil(shift, now);
-  const segments = stretchesOf(shift).map((stretch) => segmentOf(stretch, steps[0].punch.id, end));
+function markOutsideStandard(segments, { start, end }, hours) {
   const [first, last] = [segments[0], segments.at(-1)];
-
   const workedMin = segments.reduce((sum, segment) => sum + segment.workedMin, 0);
   const standard = hours.standardHoursFor(start, end) ?? { start, end };
   const early = minutesBetween(start, Math.min(end, standard.start));
   const overtime = minutesBetween(Math.max(start, standard.end), end);
   first.earlyMin = Math.max(0, Math.min(early, workedMin));
   last.overtimeMin = Math.max(0, Math.min(overtime, workedMin - first.earlyMin));
+}
 
-  first.clockInFix = fixOf(steps[0].punch);
-  if (shift.state === 'done') last.clockOutFix = fixOf(steps.at(-1).punch);
+function markPastWeeklyLimit(segments, leftMin) {
+  for (const segment of segments) {
+    segment.overtimeMin = Math.max(0, segment.workedMin - leftMin);
+    leftMin = Math.max(0, leftMin - segment.workedMin);
+  }
+}
+
+/**
+ * A shift's segments. The last has no `end` until the clock-out. What belongs to the whole shift
+ * stands on its first (early minutes, the clock-in's fix) and its last (overtime, the clock-out's fix).
+ * Overtime by the week stands on the segments in which it falls.
+ */
+export function segmentsOf(shift, hours, now) {
+  const { start, steps } = shift;
+  const end = countedUntil(shift, now);
+  const segments = stretchesOf(shift).map((stretch) => segmentOf(stretch, shift, end));
+  if (shift.weekLeftMin === null) markOutsideStandard(segments, { start, end }, hours);
+  else markPastWeeklyLimit(segments, shift.weekLeftMin);
+
+  segments[0].clockInFix = fixOf(steps[0].punch);
+  if (shift.state === 'done') segments.at(-1).clockOutFix = fixOf(steps.at(-1).punch);
   return segments;
 }
 

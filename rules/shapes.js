@@ -6,10 +6,10 @@
  * @typedef {object} Org A team.
  * @property {string} id
  * @property {string} name
- * @property {number} closingDay 0 is the end of the month.
- * @property {{to: string, closingDay: number}[]} earlierClosings See periods.js.
+ * @property {string} payPeriod With `closingDay`, `periodAnchor` and `earlierClosings`; see periods.js.
+ * @property {{at: number, from: number}[]} upgrades See upgrades.js.
  * @property {object[]} hoursHistory Its zone too; see terms.js. Its last entry is repeated here, as
- *   `timeZone`, `stdStart`, `stdEnd` and `longestShiftHours`; never count a day from those.
+ *   `timeZone`, `stdStart` and the rest of `termsOf`; never count a day from those.
  * @property {boolean} travelEnabled Likewise `locationEnabled` and `scheduleEnabled`.
  * @property {number} catalogVersion Rises when a site, vehicle or work type changes.
  */
@@ -62,13 +62,15 @@
  * @property {number} start
  * @property {number} longAt When it passes the member's longest normal shift.
  * @property {number} overdueAt When it stops counting on, if it is still open.
+ * @property {number} paidBreakMinutes A break no longer than this is worked time.
+ * @property {?number} weekLeftMin What it can last before it is overtime, if that goes by the week.
  * @property {'working'|'on_break'|'traveling'|'done'} state
  * @property {{punch: Punch, time: number}[]} steps
  */
 
 /**
  * @typedef {object} Standing The end of a member's log: enough to tell their status at any time.
- *   It has the last Shift's `state`, `date`, `start`, `longAt` and `overdueAt`.
+ *   It has the last Shift's `state`, `date`, `start`, `longAt`, `overdueAt` and `paidBreakMinutes`.
  * @property {number} lastPunchAt
  * @property {string} lastPunchDate
  * @property {number} workedMin On the shift's date, up to the last punch.
@@ -84,16 +86,16 @@
  * @property {'work'|'travel'} kind
  * @property {string} start
  * @property {?string} end
- * @property {{start: string, end: ?string}[]} breaks
- * @property {number} workedMin Likewise `breakMin`. A shift's `earlyMin` stand on its first segment,
- *   and its `overtimeMin` on its last.
+ * @property {{start: string, end: ?string, isPaid?: true}[]} breaks
+ * @property {number} workedMin Likewise `breakMin`, and the `paidBreakMin` that it includes. For
+ *   `earlyMin` and `overtimeMin` see `segmentsOf`.
  */
 
 /**
  * @typedef {object} Day One member's shifts that began on one date, from `dayOf` and `withMarks`.
  * @property {string} date
  * @property {string} status `not_started`, or the last Shift's state.
- * @property {number} workedMin Likewise `breakMin`, `travelMin`, `earlyMin` and `overtimeMin`.
+ * @property {number} workedMin Likewise `breakMin`, `paidBreakMin`, `travelMin`, `earlyMin` and `overtimeMin`.
  * @property {Segment[]} segments
  * @property {{siteId: ?string, onSiteMin: number, travelMin: number}[]} sites They add up to `workedMin`.
  * @property {string[]} flags Rows of flagKinds.js.

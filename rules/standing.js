@@ -1,12 +1,7 @@
 import { toInstant } from './dates.js';
 import { isAccepted } from './flags.js';
-import { minutesOfStretch, stretchesOf } from './segments.js';
+import { minutesOfStretch, stretchesOf, workedUntilLastPunch } from './segments.js';
 import { isOverdue } from './statusFlow.js';
-
-const workedUntil = (stretches, until) =>
-  stretches.reduce((sum, stretch) => sum + minutesOfStretch(stretch, until).workedMin, 0);
-
-const workedUntilLastPunch = (shift) => workedUntil(stretchesOf(shift), shift.steps.at(-1).time);
 
 /** What a member's status depends on, apart from the time: small enough to store. Null with no shift. */
 export function standingOf({ shifts }, calendar) {
@@ -18,6 +13,7 @@ export function standingOf({ shifts }, calendar) {
     start: shift.start,
     longAt: shift.longAt,
     overdueAt: shift.overdueAt,
+    paidBreakMinutes: shift.paidBreakMinutes,
     date: shift.date,
     lastPunchAt,
     lastPunchDate: calendar.dateOf(lastPunchAt),
@@ -51,5 +47,5 @@ export function workedMinAt(standing, status, now) {
   const { workedMin, lastPunchAt: start } = standing;
   if (status === 'done') return workedMin;
   const sinceLastPunch = { start, breaks: status === 'on_break' ? [{ start }] : [] };
-  return workedMin + minutesOfStretch(sinceLastPunch, Math.max(start, now)).workedMin;
+  return workedMin + minutesOfStretch(sinceLastPunch, Math.max(start, now), standing).workedMin;
 }

@@ -2,6 +2,7 @@ import { createCalendar } from './calendar.js';
 import { toInstant } from './dates.js';
 import { refuseInput } from './fields.js';
 import { DAY, DEFAULT_LONGEST_SHIFT_HOURS, FUTURE_LIMIT, MAX_CHANGES_OF_HOURS } from './limits.js';
+import { weekOf } from './periods.js';
 
 // A team's terms are its zone and its hours. Their history is `[{since, ...terms}]`, oldest first, and
 // is stored and sent under its released name, the team's `hoursHistory`. The first entry covers all
@@ -10,12 +11,14 @@ import { DAY, DEFAULT_LONGEST_SHIFT_HOURS, FUTURE_LIMIT, MAX_CHANGES_OF_HOURS } 
 
 const startOf = ({ since }) => (since === null ? -Infinity : Date.parse(since));
 
-/** An entry's zone and hours. The first release stored no longest shift. */
-export const termsOf = ({ timeZone, stdStart, stdEnd, longestShiftHours }) => ({
-  timeZone,
-  stdStart,
-  stdEnd,
-  longestShiftHours: longestShiftHours ?? DEFAULT_LONGEST_SHIFT_HOURS,
+/** An entry's zone and hours. Earlier releases stored only some of them. */
+export const termsOf = (entry) => ({
+  timeZone: entry.timeZone,
+  stdStart: entry.stdStart,
+  stdEnd: entry.stdEnd,
+  longestShiftHours: entry.longestShiftHours ?? DEFAULT_LONGEST_SHIFT_HOURS,
+  weeklyOvertimeHours: entry.weeklyOvertimeHours ?? null,
+  paidBreakMinutes: entry.paidBreakMinutes ?? 0,
 });
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
@@ -62,23 +65,34 @@ function firstDateOfHours(hoursFrom, today) {
 }
 
 // A start and an end make sense only as a pair.
-const SET_TOGETHER = [['stdStart', 'stdEnd'], ['longestShiftHours']];
+const STANDARD = ['stdStart', 'stdEnd'];
+const WEEKLY = ['weeklyOvertimeHours'];
+const SET_TOGETHER = [STANDARD, WEEKLY, ['longestShiftHours'], ['paidBreakMinutes']];
 
 /**
  * A team's history after `changes` to its settings. The hours that they name apply from the date
- * `changes.hoursFrom` (by default today), and the zone from `now`. `lastShiftStart` is when the
- * team's latest stored shift began.
+ * `changes.hoursFrom` (by default today), the weekly rule from the start of its week under
+ * `closings`, and the zone from `now`. `lastShiftStart` is when the team's latest stored shift began.
  */
-export function changeHours(history, changes, now, lastShiftStart = -Infinity) {
+export function changeHours(history, changes, now, lastShiftStart = -Infinity, closings = {}) {
   const { timeZone, ...hours } = termsOf({ ...history.at(-1), ...changes });
   const calendar = createCalendar(history);
   const today = calendar.dateOf(now);
-  const hoursStart = calendar.startOf(firstDateOfHours(changes.hoursFrom, today));
-  const named = SET_TOGETHER.filter((names) => names.some((name) => name in changes)).flat();
+  const from = firstDateOfHours(changes.hoursFrom, today);
+  const named = SET_TOGETHER.filter((names) => names.some((name) => name in changes));
   if (named.length === 0 && !changes.timeZone) return history;
-  const namedHours = Object.fromEntries(named.map((name) => [name, hours[name]]));
-  const fromToday = setFrom(history, calendar.startOf(today), hours);
-  const withHours = setFrom(fromToday, hoursStart, namedHours);
+  // The standard hours that replace a weekly rule take over its whole week.
+  const endsWeeklyRule = history.at(-1).weeklyOvertimeHours && !hours.weeklyOvertimeHours;
+  const byWeek = endsWeeklyRule ? [WEEKLY, STANDARD] : [WEEKLY];
+  let withHours = setFrom(history, calendar.startOf(today), hours);
+  for (const names of named) {
+    const start = calendar.startOf(byWeek.includes(names) ? weekOf(from, closings).from : from);
+    withHours = setFrom(
+      withHours,
+      start,
+      Object.fromEntries(names.map((name) => [name, hours[name]])),
+    );
+  }
   const withZone = setFrom(withHours, zoneStart(history, now, lastShiftStart), { timeZone });
   return withoutRepeats(withZone, termsOf);
 }

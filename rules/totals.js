@@ -11,10 +11,19 @@ function minutesBySite(segments) {
 
 /** The totals of any segments: one day's, a period's or a team's. */
 export function totalsOf(segments) {
-  const totals = { workedMin: 0, breakMin: 0, travelMin: 0, earlyMin: 0, overtimeMin: 0 };
+  const totals = {
+    workedMin: 0,
+    breakMin: 0,
+    paidBreakMin: 0,
+    travelMin: 0,
+    earlyMin: 0,
+    overtimeMin: 0,
+  };
   for (const segment of segments) {
     totals.workedMin += segment.workedMin;
     totals.breakMin += segment.breakMin;
+    // A day that an earlier release counted has none.
+    totals.paidBreakMin += segment.paidBreakMin ?? 0;
     totals.earlyMin += segment.earlyMin;
     totals.overtimeMin += segment.overtimeMin;
     if (segment.kind === 'travel') totals.travelMin += segment.workedMin;
@@ -42,6 +51,8 @@ export function shareEarlyAndOvertime(segments) {
   for (const shiftId of new Set(shared.map((segment) => segment.shiftId))) {
     const shift = shared.filter((segment) => segment.shiftId === shiftId);
     const { workedMin, earlyMin, overtimeMin } = totalsOf(shift);
+    // Overtime by the week is shared already.
+    if (overtimeMin > shift.at(-1).overtimeMin) continue;
     // Breaks count toward them, unless that would make them more than was worked.
     const countsBreaks = earlyMin + overtimeMin < workedMin;
     const lengthOf = (segment) => segment.workedMin + (countsBreaks ? segment.breakMin : 0);

@@ -13,7 +13,8 @@ export async function markDay(writer, date, flag, facts) {
   const text = JSON.stringify(marks.sort((a, b) => (a.flag < b.flag ? -1 : 1)));
   if (text === JSON.stringify(stored)) return;
 
-  const replay = replayLog(await readPunches(writer.trx, writer.memberId, range), writer.hours);
+  const { trx, memberId, hours } = writer;
+  const replay = replayLog(await readPunches(trx, memberId, hours.withWholeWeeks(range)), hours);
   const row = toDayRow(writer, partOn(splitByDate(replay), date), text);
   await storeDayRows(writer, rows, new Map([[date, row]]));
   raiseVersion(writer);

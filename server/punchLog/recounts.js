@@ -172,16 +172,32 @@ export async function finishRecounts({ db, clock }, scope = {}, signal) {
 
 export const requestRebuild = (trx) => requestRecount(trx, {}, { op: 'rebuild', byMemberId: null });
 
-/** Requests a rebuild if the stored days are of another format than this release writes. */
-export async function upgradeDays(db) {
-  const { format } = await db.selectFrom('daysFormat').select('format').executeTakeFirstOrThrow();
-  if (format === DAYS_FORMAT) return;
+async function noteUpgrade(trx, upgrade) {
+  for (const row of await trx.selectFrom('orgs').select(['id', 'upgrades']).execute()) {
+    await trx
+      .updateTable('orgs')
+      .set({ upgrades: JSON.stringify([...JSON.parse(row.upgrades), upgrade]) })
+      .where('id', '=', row.id)
+      .execute();
+  }
+}
+
+/**
+ * Requests a rebuild if the stored days are of another format than this release writes. Where the
+ * rules are newer, each team notes when they came (see rules/upgrades.js).
+ */
+export async function upgradeDays({ db, clock }) {
+  const stored = await db.selectFrom('daysFormat').selectAll().executeTakeFirstOrThrow();
+  if (stored.format === DAYS_FORMAT) return;
   await db.transaction().execute(async (trx) => {
     const { numUpdatedRows } = await trx
       .updateTable('daysFormat')
-      .set({ format: DAYS_FORMAT })
+      .set({ format: DAYS_FORMAT, rulesVersion: RULES_VERSION })
       .where('format', '!=', DAYS_FORMAT)
       .executeTakeFirst();
-    if (numUpdatedRows > 0) await requestRebuild(trx);
+    if (Number(numUpdatedRows) === 0) return;
+    const from = stored.rulesVersion;
+    if (from < RULES_VERSION) await noteUpgrade(trx, { at: clock(), from });
+    await requestRebuild(trx);
   });
 }

@@ -62,13 +62,22 @@ function replayEdited(punches, hours, oldReplay) {
   return lapsed ? replayLog(lapsed, hours) : replay;
 }
 
+/** Where overtime goes by the week, a change to these `dates` can move it on the rest of theirs. */
+function laterInTheirWeeks(dates, parts, hours) {
+  const rests = [...dates].map((date) => ({ after: date, to: hours.weeklyRuleOn(date)?.to }));
+  return [...parts.keys()].filter((date) =>
+    rests.some(({ after, to }) => date > after && date <= to),
+  );
+}
+
 /**
  * Replaces the punches dated `from` to a few days after `to` with `edit(punches)`, and stores what
  * then comes out differently. `everyDay` works out again even the days whose punches are as they were.
  * `resumeFrom` is the date from which the rest of the log has to be counted again, if it has to be.
  */
-export async function rewriteExcerpt(writer, range, { edit, cause, everyDay = false }) {
+export async function rewriteExcerpt(writer, asked, { edit, cause, everyDay = false }) {
   const { memberRow, hours } = writer;
+  const range = hours.withWholeWeeks(asked);
   const isBounded = range.to < LAST_BOUNDED_DATE;
   const to = isBounded ? addDays(range.to, EDGE_DATES) : LAST_DATE;
   const excerpt = await readExcerpt(writer, { from: range.from, to });
@@ -82,6 +91,7 @@ export async function rewriteExcerpt(writer, range, { edit, cause, everyDay = fa
   const oldParts = once(() => splitByDate(oldReplay()));
   const touched = new Set(everyDay ? [...parts.keys(), ...rows.keys()] : []);
   for (const { id, date } of changed) touched.add(date).add(stored.get(id)?.date ?? date);
+  for (const date of laterInTheirWeeks(touched, parts, hours)) touched.add(date);
   const dates = [...touched].filter((date) => date <= range.to);
   const goesOn = isBounded && (everyDay || dates.length < touched.size);
   const resumeFrom = goesOn ? addDays(range.to, 1) : null;

@@ -6,7 +6,7 @@ import { readOrg } from './teams.js';
 export const calendarOf = ({ hoursHistory }) => createCalendar(hoursHistory);
 
 /** The hours of a member, or of anything with their `hoursHistory`. */
-export const hoursOf = (org, { hoursHistory }) => createHours(calendarOf(org), hoursHistory);
+export const hoursOf = (org, { hoursHistory }) => createHours(calendarOf(org), hoursHistory, org);
 
 const selectOwnHours = preparedQuery((db, { id }) =>
   db.selectFrom('members').select('hoursHistory').where('id', '=', id),

@@ -1,4 +1,14 @@
-import { DAY, daysOf, emptyDay, flagsWith, replayLog, utcDateOf, withMarks } from '#rules';
+import {
+  DAY,
+  dayOf,
+  emptyDay,
+  flagsWith,
+  partOn,
+  replayLog,
+  splitByDate,
+  utcDateOf,
+  withMarks,
+} from '#rules';
 
 import { preparedQuery } from '../db/prepared.js';
 import { readHours } from './calendars.js';
@@ -14,9 +24,15 @@ const selectDays = preparedQuery((db, range) =>
   daysFrom(db, range).select(['date', 'state', 'marks', 'record']).where('date', '<=', range.to),
 );
 
+/** The dates whose punches `runningDay` needs. */
+export const rangeOfRunningDay = (date, hours) => ({
+  from: hours.weeklyRuleOn(date)?.from ?? date,
+  to: date,
+});
+
 /** An open day's figures are not stored, so it is replayed from its punches. */
 export const runningDay = (date, punches, hours, now) =>
-  daysOf(replayLog(punches, hours), hours, now).find((day) => day.date === date) ?? emptyDay(date);
+  dayOf(partOn(splitByDate(replayLog(punches, hours)), date), hours, now);
 
 // Days travel as JSON text: parsing a month only to write it out again took a third of the call.
 
@@ -30,7 +46,7 @@ const emptyRow = (date) => ({
 async function recordAt(db, membership, { date, state, record }, now) {
   if (state === 'finished') return record;
   const hours = await readHours(db, membership);
-  const punches = await readPunches(db, membership.id, { from: date, to: date });
+  const punches = await readPunches(db, membership.id, rangeOfRunningDay(date, hours));
   return JSON.stringify(runningDay(date, punches, hours, now));
 }
 

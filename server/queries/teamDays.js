@@ -1,8 +1,8 @@
-import { daysBetween, emptyDay } from '#rules';
+import { datesIn, daysBetween, emptyDay } from '#rules';
 
 import { giveWay } from '../db/giveWay.js';
 import { hoursOf } from './calendars.js';
-import { flaggedDays, runningDay } from './days.js';
+import { flaggedDays, rangeOfRunningDay, runningDay } from './days.js';
 import { toPunch } from './punches.js';
 
 const DAYS_PER_CHUNK = 1000;
@@ -12,8 +12,11 @@ const MAX_MEMBERS_PER_CHUNK = 500;
 
 const distinct = (rows, name) => [...new Set(rows.map((row) => row[name]))];
 
-/** Gives `punchesOf(row)` for these rows of `days`. */
-async function readPunchesOn(db, rows) {
+/** Gives `punchesOf(row)`: what it takes to replay each of these rows of `days`. */
+async function readPunchesFor(db, open, hours) {
+  const neededFor = ({ memberId, date }) =>
+    datesIn(rangeOfRunningDay(date, hours.get(memberId))).map((each) => ({ memberId, date: each }));
+  const rows = open.flatMap(neededFor);
   const byDay = new Map();
   const keyOf = ({ memberId, date }) => memberId + date;
   for (const row of rows) byDay.set(keyOf(row), []);
@@ -26,14 +29,14 @@ async function readPunchesOn(db, rows) {
       .execute();
     for (const punch of punches) byDay.get(keyOf(punch))?.push(toPunch(punch));
   }
-  return (row) => byDay.get(keyOf(row));
+  return (row) => neededFor(row).flatMap((day) => byDay.get(keyOf(day)));
 }
 
 /** The days that `rows` of these `members` stand for. A finished row has its `record` or its `sites`. */
 export async function daysInRows(db, { org, members, now }, rows) {
   const isOpen = ({ state }) => state === 'open';
-  const punchesOf = await readPunchesOn(db, rows.filter(isOpen));
   const hours = new Map(members.map((member) => [member.id, hoursOf(org, member)]));
+  const punchesOf = await readPunchesFor(db, rows.filter(isOpen), hours);
   return rows.map((row) => {
     if (isOpen(row)) return runningDay(row.date, punchesOf(row), hours.get(row.memberId), now);
     return row.record ? JSON.parse(row.record) : { date: row.date, sites: JSON.parse(row.sites) };

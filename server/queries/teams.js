@@ -11,10 +11,13 @@ function toOrg(row) {
   return {
     id: row.id,
     name: row.name,
+    payPeriod: row.payPeriod,
+    periodAnchor: row.periodAnchor,
     closingDay: row.closingDay,
     earlierClosings: JSON.parse(row.earlierClosings),
     ...termsOf(hoursHistory.at(-1)),
     hoursHistory,
+    upgrades: JSON.parse(row.upgrades),
     scheduleEnabled: row.scheduleEnabled === 1,
     locationEnabled: row.locationEnabled === 1,
     travelEnabled: row.travelEnabled === 1,

@@ -26,12 +26,18 @@ export const uuid = {
   lowerCase: true,
 };
 
-export const nullable = (schema) => ({ ...schema, type: [schema.type, 'null'] });
+export const nullable = (schema) => ({
+  ...schema,
+  type: [...new Set([schema.type, 'null'].flat())],
+});
 
 /** The schemas of a table of fields from `rules`, such as `SETTINGS`. */
 export const typesOf = (table) =>
   Object.fromEntries(
-    Object.entries(table).map(([name, { type }]) => [name, type === 'string' ? text : { type }]),
+    Object.entries(table).map(([name, { type, optional }]) => {
+      const schema = type === 'string' ? text : { type };
+      return [name, optional ? nullable(schema) : schema];
+    }),
   );
 
 /** Properties that are not named are dropped. */

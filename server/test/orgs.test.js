@@ -50,7 +50,12 @@ test('changed hours apply from today, and past days keep theirs', async () => {
     [
       { since: null, timeZone: 'UTC', stdStart: '08:00', stdEnd: '17:00' },
       { since: '2026-03-10T00:00:00.000Z', timeZone: 'UTC', stdStart: '07:30', stdEnd: '16:00' },
-    ].map((entry) => ({ ...entry, longestShiftHours: 12 })),
+    ].map((entry) => ({
+      ...entry,
+      longestShiftHours: 12,
+      weeklyOvertimeHours: null,
+      paidBreakMinutes: 0,
+    })),
   );
 });
 

@@ -17,9 +17,10 @@ const { HOUR, toInstant } = rules;
 const server = await startServer();
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 40);
 
-// Whole hours make equal times and the limits of 16 and 48 hours common.
+// Whole hours make equal times and the limits of 16 and 48 hours common, and halves a paid break.
 const instant = fc
-  .integer({ min: -200, max: 30 })
+  .tuple(fc.integer({ min: -200, max: 30 }), fc.constantFrom(0, 0, 0, 0.5))
+  .map(([whole, part]) => whole + part)
   .map((hours) => toInstant(Date.parse(at('20:00')) + hours * HOUR));
 const type = fc.constantFrom(...rules.PUNCH_TYPES, 'clock_in', 'clock_in', 'clock_out');
 const site = fc.constantFrom('A', 'B', 'none');
@@ -52,6 +53,9 @@ const steps = fc.array(
       ),
       stdStart: fc.constantFrom('08:00', '22:00'),
       longestShiftHours: fc.constantFrom(4, 12, 30),
+      weeklyOvertimeHours: fc.constantFrom(undefined, null, 6, 30),
+      paidBreakMinutes: fc.constantFrom(0, 30),
+      periodAnchor: fc.constantFrom(undefined, '2026-03-02', '2026-03-05', '2026-03-08'),
       hoursFrom: fc.constantFrom(undefined, '2026-03-05'),
     }),
   ),
@@ -86,7 +90,10 @@ const ACTIONS = {
 
 const byId = (punches) => new Map(punches.map((punch) => [punch.id, punch]));
 
-const figuresOf = (day) => rules.totalsOf(day?.segments ?? []);
+function figuresOf(day) {
+  const { paidBreakMin, ...figures } = rules.totalsOf(day?.segments ?? []);
+  return figures;
+}
 
 /** A day that was finished and now has other minutes has a new entry that says so. */
 async function checkHistory(crew, days, phone) {
@@ -114,7 +121,7 @@ async function checkAgainstReplay(crew, phone) {
 
   const now = server.clock();
   const calendar = rules.createCalendar(pulled.org.hoursHistory);
-  const hours = rules.createHours(calendar, pulled.member.hoursHistory);
+  const hours = rules.createHours(calendar, pulled.member.hoursHistory, pulled.org);
   const stored = (await ok(crew.member.get('/sync'))).punches;
   const replay = rules.replayLog(stored, hours);
   assert.deepEqual(byId(stored), byId(replay.punches));
@@ -161,8 +168,8 @@ async function checkAgainstReplay(crew, phone) {
 
 test('stored verdicts, days, status and review always equal a replay of the whole log', () =>
   fc.assert(
-    fc.asyncProperty(steps, async (story) => {
-      const crew = { ...(await addCrew(server)), sentIds: [] };
+    fc.asyncProperty(steps, fc.constantFrom(null, 10), async (story, weeklyOvertimeHours) => {
+      const crew = { ...(await addCrew(server, { weeklyOvertimeHours })), sentIds: [] };
       const phone = { version: 0, log: new Map(), finished: new Map() };
       let log = [];
       for (const each of story) {

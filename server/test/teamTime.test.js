@@ -17,7 +17,15 @@ test('time by person adds up each member’s days, and a day at two sites is one
     punch('clock_in', at('16:00'), { siteId: A }),
   );
   assert.deepEqual((await ok(admin.get(`/team/member-time?${RANGE}`))).members, [
-    { memberId, days: 2, workedMin: 825, breakMin: 45, earlyMin: 30, overtimeMin: 240 },
+    {
+      memberId,
+      days: 2,
+      workedMin: 825,
+      breakMin: 45,
+      paidBreakMin: 0,
+      earlyMin: 30,
+      overtimeMin: 240,
+    },
   ]);
   const { sites, personDays } = await ok(admin.get(`/team/site-time?${RANGE}`));
   assert.deepEqual([personDays, ...sites.map((site) => site.personDays).sort()], [2, 1, 2]);

@@ -11,7 +11,8 @@ export function calendarOf(org) {
 }
 
 /** A member whom the first release saved has no history of their own. */
-export const hoursOf = (org, member) => createHours(calendarOf(org), member.hoursHistory ?? []);
+export const hoursOf = (org, member) =>
+  createHours(calendarOf(org), member.hoursHistory ?? [], org);
 
 /** The server's marks, with `fix_requested` as the phone's own requests have it. */
 function marksWith(marks, requests) {

@@ -55,6 +55,9 @@ export function formatAge(instant, now) {
   return age < MINUTE ? 'just now' : `${formatSpan(age)} ago`;
 }
 
+/** "25th". */
+export const formatOrdinal = (number) => moment.localeData().ordinal(number);
+
 export const formatDistance = (metres) =>
   metres < 1000 ? `${metres} m` : `${(metres / 1000).toFixed(1)} km`;
 

@@ -7,7 +7,7 @@ export { finishRecounts };
  * server answers. Resolves with a function that stops it.
  */
 export async function startUpkeep(context) {
-  await upgradeDays(context.db);
+  await upgradeDays(context);
   const stopping = new AbortController();
   // Whatever is left after a failure is done when it is next read or written.
   const running = finishRecounts(context, {}, stopping.signal).catch((error) =>

@@ -1,13 +1,13 @@
 import {
-  addDays,
-  changeClosingDay,
   changeHours,
   changeOwnHours,
+  changePeriods,
   checkStandardHours,
   fields,
+  FIRST_DATE,
   firstDateAffectedBy,
   firstDifference,
-  periodOf,
+  isSamePeriodRule,
   readOwnHours,
   readSettings,
 } from '#rules';
@@ -15,7 +15,7 @@ import {
 import { toRow } from '../../db/rows.js';
 import { readFields } from '../../input/fields.js';
 import { finishRecounts, requestRecount } from '../../punchLog/index.js';
-import { calendarOf } from '../../queries/calendars.js';
+import { calendarOf, hoursOf } from '../../queries/calendars.js';
 import { coveredThrough } from '../../queries/payRuns.js';
 import { lockOrg, readOrg } from '../../queries/teams.js';
 import { raiseCatalogVersion } from '../common/catalogVersion.js';
@@ -25,6 +25,8 @@ const readHoursFrom = (body) => readFields(body, { hoursFrom: fields.date });
 export const settingsRow = (settings) =>
   toRow({
     name: settings.name,
+    payPeriod: settings.payPeriod,
+    periodAnchor: settings.periodAnchor,
     closingDay: settings.closingDay,
     scheduleEnabled: settings.scheduleEnabled,
     locationEnabled: settings.locationEnabled,
@@ -46,11 +48,24 @@ async function lastShiftStartIn(trx, orgId) {
   return rows.reduce((last, row) => Math.max(last, startOf(row)), -Infinity);
 }
 
-async function closingsAfter(trx, before, closingDay) {
-  if (closingDay === before.closingDay) return {};
-  const covered = await coveredThrough(trx, before.id);
-  const lastEnd = covered && addDays(periodOf(addDays(covered, 1), before).from, -1);
-  return changeClosingDay(before, closingDay, lastEnd);
+async function closingsAfter(trx, before, settings) {
+  if (isSamePeriodRule(before, settings)) return before;
+  return changePeriods(before, settings, await coveredThrough(trx, before.id));
+}
+
+/** The first date whose figures can differ between two states of a team, or null if none can. */
+function firstDateToRecount(before, after) {
+  const firstWeekly = before.hoursHistory.find(({ weeklyOvertimeHours }) => weeklyOvertimeHours);
+  const starts = [firstDifference(before.hoursHistory, after.hoursHistory) ?? Infinity];
+  if (firstWeekly && !isSamePeriodRule(before, after)) {
+    const keptUntil = after.earlierClosings.at(-1)?.to ?? FIRST_DATE;
+    starts.push(Math.max(Date.parse(firstWeekly.since ?? FIRST_DATE), Date.parse(keptUntil)));
+  }
+  const changedAt = Math.min(...starts);
+  if (changedAt === Infinity) return null;
+  const date = firstDateAffectedBy(changedAt, calendarOf(after));
+  // A week that was counted as one is counted again as one.
+  return hoursOf(before, { hoursHistory: [] }).weeklyRuleOn(date)?.from ?? date;
 }
 
 const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>
@@ -61,11 +76,12 @@ const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>
     const settings = { ...before, ...changes };
     checkStandardHours(settings);
     const lastShiftStart = await lastShiftStartIn(trx, orgId);
-    const hoursHistory = changeHours(before.hoursHistory, changes, now, lastShiftStart);
-    const closings = await closingsAfter(trx, before, settings.closingDay);
+    const closings = await closingsAfter(trx, before, settings);
+    const hoursHistory = changeHours(before.hoursHistory, changes, now, lastShiftStart, closings);
+    const { earlierClosings } = closings;
     await trx
       .updateTable('orgs')
-      .set(settingsRow({ ...settings, ...closings, hoursHistory }))
+      .set(settingsRow({ ...settings, earlierClosings, hoursHistory }))
       .where('id', '=', orgId)
       .execute();
     // The catalog that phones keep has work types only while the schedule is on.
@@ -73,11 +89,8 @@ const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>
       await raiseCatalogVersion(trx, orgId, now);
     }
     const org = await readOrg(trx, orgId);
-    const changedAt = firstDifference(before.hoursHistory, hoursHistory);
-    if (changedAt !== null) {
-      const from = firstDateAffectedBy(changedAt, calendarOf(org));
-      await requestRecount(trx, { orgId, from }, { op: 'hours', byMemberId });
-    }
+    const from = firstDateToRecount(before, org);
+    if (from) await requestRecount(trx, { orgId, from }, { op: 'hours', byMemberId });
     return org;
   });
 

@@ -1,14 +1,25 @@
-import { fields } from '@team-attendance/rules';
+import { fields, leastLongestShiftOf, MINUTE } from '@team-attendance/rules';
+import { useWatch } from 'react-hook-form';
 
+import { formatDuration } from '../../words/format';
 import { TextField } from '../ui';
+import { hoursTypedIn } from './standardHours';
 
-export default function LongestShiftField({ control }) {
+/** `hasStandardHours` says whether the form's start and end times count. */
+export default function LongestShiftField({ control, hasStandardHours }) {
+  const typed = useWatch({ control });
+  const standard = hasStandardHours && hoursTypedIn(typed);
+  const leastMin = standard ? leastLongestShiftOf(standard) / MINUTE : 0;
   return (
     <TextField
       control={control}
       name="longestShiftHours"
       label="Longest normal shift, in hours"
-      hint="A longer one is flagged for review."
+      hint={
+        leastMin > typed.longestShiftHours * 60
+          ? `With these standard hours, only a shift of over ${formatDuration(leastMin)} is flagged.`
+          : 'A longer one is flagged for review.'
+      }
       rule={fields.longestShiftHours}
       keyboardType="number-pad"
     />

@@ -1,10 +1,16 @@
-import { fields } from '@team-attendance/rules';
+import { fields, longestShiftOf, MINUTE } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
+import { formatDuration } from '../../words/format';
 import { Chips, FormSheet, Text, useLiveForm } from '../ui';
 import HoursFromField from './HoursFromField';
 import LongestShiftField from './LongestShiftField';
-import { formatHours, readMeantHours, standardHoursValues } from './standardHours';
+import {
+  formatHours,
+  NO_STANDARD_HOURS,
+  readMeantHours,
+  standardHoursValues,
+} from './standardHours';
 import StandardHoursFields from './StandardHoursFields';
 
 const KINDS = [
@@ -12,7 +18,6 @@ const KINDS = [
   { value: 'own', title: 'Their own' },
   { value: 'none', title: 'None' },
 ];
-const NO_TIMES = { stdStart: null, stdEnd: null };
 
 function valuesOf({ hours }, org) {
   const times = standardHoursValues(hours?.stdStart ? hours : org);
@@ -30,7 +35,7 @@ export default function OwnHoursSheet({ member, name, org, today, onSave, onClos
   function save(typed) {
     const hoursFrom = typed.hoursFrom ?? undefined;
     if (typed.kind === 'team') return onSave({ hours: null, hoursFrom });
-    const times = typed.kind === 'own' ? readMeantHours(typed) : NO_TIMES;
+    const times = typed.kind === 'own' ? readMeantHours(typed) : NO_STANDARD_HOURS;
     const longest = fields.longestShiftHours(typed.longestShiftHours);
     // Left out where it is the team's, so that it follows the team's.
     const longestShiftHours = longest === org.longestShiftHours ? undefined : longest;
@@ -56,12 +61,19 @@ export default function OwnHoursSheet({ member, name, org, today, onSave, onClos
       />
       {kind.value === 'team' && (
         <Text variant="detail">
-          {formatHours(org)}, and shifts of up to {org.longestShiftHours} hours.
+          {formatHours(org)}, and shifts of up to {formatDuration(longestShiftOf(org) / MINUTE)}.
         </Text>
       )}
       {kind.value === 'own' && <StandardHoursFields form={form} />}
-      {kind.value === 'none' && <Text variant="detail">No time counts as early or overtime.</Text>}
-      {kind.value !== 'team' && <LongestShiftField control={control} />}
+      {kind.value === 'none' && !org.weeklyOvertimeHours && (
+        <Text variant="detail">No time counts as early or overtime.</Text>
+      )}
+      {Boolean(org.weeklyOvertimeHours) && (
+        <Text variant="detail">Overtime goes by the week, whatever their standard hours.</Text>
+      )}
+      {kind.value !== 'team' && (
+        <LongestShiftField control={control} hasStandardHours={kind.value === 'own'} />
+      )}
       <HoursFromField control={control} today={today} />
     </FormSheet>
   );

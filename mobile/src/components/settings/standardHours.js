@@ -1,5 +1,6 @@
 import {
   checkStandardHours,
+  DEFAULT_SETTINGS,
   fields,
   likelierStandardHours,
   problemWith,
@@ -18,7 +19,10 @@ function readTimes(typed) {
   return hours;
 }
 
-export const formatHours = ({ stdStart, stdEnd }) => `${stdStart} – ${stdEnd}`;
+export const NO_STANDARD_HOURS = { stdStart: null, stdEnd: null };
+
+export const formatHours = ({ stdStart, stdEnd }) =>
+  stdStart ? `${stdStart} – ${stdEnd}` : 'No standard hours';
 
 export function describeHours(hours) {
   const nextDay = hours.stdEnd < hours.stdStart ? ' next day' : '';
@@ -26,11 +30,10 @@ export function describeHours(hours) {
 }
 
 /** The form's values for `StandardHoursFields`. `meantHours` are those that need no question. */
-export const standardHoursValues = ({ stdStart, stdEnd }) => ({
-  stdStart,
-  stdEnd,
-  meantHours: formatHours({ stdStart, stdEnd }),
-});
+export function standardHoursValues(hours) {
+  const { stdStart, stdEnd } = hours.stdStart ? hours : DEFAULT_SETTINGS;
+  return { stdStart, stdEnd, meantHours: formatHours({ stdStart, stdEnd }) };
+}
 
 /** Typed standard hours, or null while they cannot be read. */
 export const hoursTypedIn = (typed) => (problemWith(readTimes, typed) ? null : readTimes(typed));

@@ -9,8 +9,8 @@ import { useMemberChange } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 
 function describe(hours, org) {
-  if (!hours) return `Team's, ${formatHours(org)}`;
-  return hours.stdStart ? formatHours(hours) : 'No standard hours';
+  if (hours) return formatHours(hours);
+  return org.stdStart ? `Team's, ${formatHours(org)}` : "Team's, no standard hours";
 }
 
 /** A member's hours, on their sheet in Members. */

@@ -1,12 +1,15 @@
-import { fields, readSettings, SETTINGS } from '@team-attendance/rules';
+import { fields, readSettings, SETTINGS, termsOf } from '@team-attendance/rules';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
-import ClosingDayField from '../../components/settings/ClosingDayField';
 import HoursFromField from '../../components/settings/HoursFromField';
 import LongestShiftField from '../../components/settings/LongestShiftField';
-import { readMeantHours, standardHoursValues } from '../../components/settings/standardHours';
-import StandardHoursFields from '../../components/settings/StandardHoursFields';
+import OvertimeFields, {
+  hasStandardHours,
+  overtimeValues,
+  readOvertime,
+} from '../../components/settings/OvertimeFields';
+import PayPeriodFields from '../../components/settings/PayPeriodFields';
 import TimeZoneField from '../../components/settings/TimeZoneField';
 import {
   Banner,
@@ -37,20 +40,30 @@ const SWITCHES = [
   { name: 'scheduleEnabled', title: 'Schedule', detail: 'A chart of planned work for each site.' },
 ];
 
-const settingsOf = (org) =>
-  Object.fromEntries(Object.keys(SETTINGS).map((name) => [name, org[name]]));
+const FROM_ITS_WEEK =
+  "Overtime is counted again from the start of this date's week. Earlier weeks keep their figures.";
 
-const valuesOf = (org) => ({
-  ...settingsOf(org),
-  ...standardHoursValues(org),
-  longestShiftHours: String(org.longestShiftHours),
+// A team that an earlier release saved on this phone lacks the newer settings.
+const settingsOf = (org) =>
+  Object.fromEntries(
+    Object.entries(SETTINGS).map(([name, { initial }]) => [
+      name,
+      name in org ? org[name] : initial,
+    ]),
+  );
+
+const valuesOf = (settings) => ({
+  ...settings,
+  ...overtimeValues(settings),
+  longestShiftHours: String(settings.longestShiftHours),
+  paidBreakMinutes: String(settings.paidBreakMinutes),
   hoursFrom: null,
 });
 
 /** A date that is chosen with no new hours backdates the present ones. */
-function withHoursFrom(changes, hoursFrom, { stdStart, stdEnd, longestShiftHours }) {
+function withHoursFrom(changes, hoursFrom, settings) {
   if (!hoursFrom) return changes;
-  const present = { stdStart, stdEnd, longestShiftHours };
+  const { timeZone, ...present } = termsOf(settings);
   const hasNewHours = Object.keys(present).some((name) => name in changes);
   return { ...(!hasNewHours && present), ...changes, hoursFrom };
 }
@@ -61,16 +74,21 @@ export default function TeamSettingsScreen() {
   const change = useSettingsChange();
   const [zoneSearch, setZoneSearch] = useState(null);
   const towns = useTowns(zoneSearch);
-  const form = useLiveForm(valuesOf(org));
+  const saved = settingsOf(org);
+  const form = useLiveForm(valuesOf(saved));
   const { control } = form;
+  const [overtime, keepsStandardHours] = useWatch({
+    control,
+    name: ['overtime', 'keepsStandardHours'],
+  });
   const { isDirty } = form.formState;
   useLeaveGuard(isDirty);
 
   const { submit, busy, error } = useSubmit(form, async (typed) => {
-    const settings = { ...readSettings(typed), ...readMeantHours(typed) };
-    const changes = changesBetween(settingsOf(org), settings);
-    const saved = await change(withHoursFrom(changes, typed.hoursFrom, settings));
-    form.reset(valuesOf(saved), { keepDirtyValues: false });
+    const settings = readSettings({ ...typed, ...readOvertime(typed) });
+    const changes = changesBetween(saved, settings);
+    const answer = await change(withHoursFrom(changes, typed.hoursFrom, settings));
+    form.reset(valuesOf(settingsOf(answer)), { keepDirtyValues: false });
     toast('Settings saved');
   });
 
@@ -79,18 +97,31 @@ export default function TeamSettingsScreen() {
       notice={<Banner tone="red" text={error} />}
       footer={<Button grow title="Save settings" busy={busy} onPress={submit} />}
     >
-      <Card
-        title="Standard hours"
-        detail="Time before them is early; time after them is overtime. Members can have their own."
-        icon="time"
-      >
-        <StandardHoursFields form={form} />
-        <LongestShiftField control={control} />
-        <HoursFromField control={control} today={today} />
+      <Card title="Pay period" icon="calendar">
+        <PayPeriodFields control={control} today={today} org={org} />
+      </Card>
+      <Card title="Hours" icon="time">
+        <OvertimeFields form={form} />
+        <LongestShiftField
+          control={control}
+          hasStandardHours={hasStandardHours({ overtime, keepsStandardHours })}
+        />
+        <TextField
+          control={control}
+          name="paidBreakMinutes"
+          label="Paid breaks, up to minutes"
+          hint="A break no longer than this counts as worked time. With 0, none does."
+          rule={fields.paidBreakMinutes}
+          keyboardType="number-pad"
+        />
+        <HoursFromField
+          control={control}
+          today={today}
+          hint={overtime === 'weekly' || org.weeklyOvertimeHours ? FROM_ITS_WEEK : undefined}
+        />
       </Card>
       <Card title="Team" icon="business">
         <TextField control={control} name="name" label="Team name" rule={fields.teamName} />
-        <ClosingDayField control={control} today={today} org={org} />
         <TimeZoneField
           control={control}
           deviceZone={deviceTimeZone()}

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { DAY, DEFAULT_SETTINGS, isOwner } from '@team-attendance/rules';
 
-import { formatHours } from '../../components/settings/standardHours';
 import { Button, Card, ListRow } from '../../components/ui';
 import { useEngineState } from '../../store/offline/useEngineState';
 import { useCanChangeTeam } from '../../store/online/useCanChangeTeam';
@@ -12,7 +11,9 @@ const DONE = { icon: 'checkmark-circle', tone: 'green', detail: 'Done' };
 const ASKS_FOR_HOURS = 7 * DAY;
 
 const hasOwnHours = (org) =>
-  ['stdStart', 'stdEnd', 'closingDay'].some((name) => org[name] !== DEFAULT_SETTINGS[name]);
+  ['stdStart', 'stdEnd', 'weeklyOvertimeHours', 'payPeriod', 'closingDay'].some(
+    (name) => org[name] !== DEFAULT_SETTINGS[name],
+  );
 
 /** Leads a new owner to their hours, a first site and a first crew member. Draws nothing for anyone else. */
 export default function TeamSetup() {
@@ -34,8 +35,8 @@ export default function TeamSetup() {
     <Card title="Set up your team" icon="flag">
       <ListRow
         flat
-        title="Set hours and closing day"
-        detail={`Now ${formatHours(org)}, closing at the month's end`}
+        title="How often do you pay?"
+        detail={`Now every month, with overtime after ${org.stdEnd}`}
         icon="time"
         {...(hasHours && DONE)}
         onPress={() => navigation.navigate('TeamSettings')}

@@ -1,0 +1,6 @@
+export const PAY_PERIOD_TITLES = {
+  weekly: 'Every week',
+  fortnightly: 'Every two weeks',
+  twice_monthly: 'Twice a month',
+  monthly: 'Every month',
+};
