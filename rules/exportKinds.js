@@ -5,6 +5,9 @@ export const EXPORT_TYPES = {
   schedule: { title: 'Schedule', needs: 'scheduleEnabled' },
 };
 
+/** The type of export that gives the file of a pay run. It is no report of dates. */
+export const PAY_RUN = 'pay_run';
+
 /**
  * What the server writes. For PDF that is a print-ready page, which the app turns into the file.
  * `maxCells` keeps a file within what the server, a spreadsheet and a phone's printer can hold.

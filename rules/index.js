@@ -17,6 +17,7 @@ export * from './flags.js';
 export * from './hours.js';
 export * from './limits.js';
 export * from './palette.js';
+export * from './pay.js';
 export * from './periods.js';
 export * from './positions.js';
 export * from './product.js';

@@ -52,3 +52,11 @@ export function preparedForList(build) {
     return rows;
   };
 }
+
+/** Inserts a list of rows, of which it takes these `columns`. */
+export const preparedInsert = (table, columns) =>
+  preparedForList((db, rows) =>
+    db
+      .insertInto(table)
+      .values(rows.map((row) => Object.fromEntries(columns.map((name) => [name, row[name]])))),
+  );

@@ -19,6 +19,7 @@ const STATUS_OF_CODE = {
   last_owner: 409,
   membership_closed: 409,
   name_taken: 409,
+  nothing_owed: 409,
   photo_limit: 409,
   recently_recovered: 409,
   team_in_use: 409,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { dayOf, isRunning, LABELS, partOn, totalsOf } from '#rules';
 
-import { preparedForList } from '../db/prepared.js';
+import { preparedInsert } from '../db/prepared.js';
 import { raiseVersion, saveMemberRow } from './writer.js';
 
 // A change to a log leaves a row of `dayEvents` on each day that it concerns, and a row of
@@ -16,13 +16,6 @@ import { raiseVersion, saveMemberRow } from './writer.js';
  * @property {string} [changeId] For `isRecorded`.
  */
 
-const insertInto = (table, columns) =>
-  preparedForList((db, rows) =>
-    db
-      .insertInto(table)
-      .values(rows.map((row) => Object.fromEntries(columns.map((name) => [name, row[name]])))),
-  );
-
 const SHARED = [
   'memberId',
   'date',
@@ -34,8 +27,8 @@ const SHARED = [
   'before',
   'after',
 ];
-const insertEvents = insertInto('dayEvents', [...SHARED, 'facts']);
-const insertChanges = insertInto('punchChanges', [...SHARED, 'id', 'punchId', 'ordinal']);
+const insertEvents = preparedInsert('dayEvents', [...SHARED, 'facts']);
+const insertChanges = preparedInsert('punchChanges', [...SHARED, 'id', 'punchId', 'ordinal']);
 
 function rowFor({ memberId, memberRow, now }, cause) {
   const { op, byMemberId, reason = null, changeId, ...facts } = cause;

@@ -1,6 +1,7 @@
 import { causeAppliesFrom, dayOf, flagCausesOf } from '#rules';
 
 import { preparedForList, preparedQuery } from '../db/prepared.js';
+import { noteDayChanges } from './dayChanges.js';
 
 // A row of `days` is `finished` or `open`. A finished day is stored whole, as `record`. Its `sites`
 // and `causes` stand apart, so that totals and the review list need not parse the rest. An open day
@@ -72,7 +73,9 @@ export function toDayRow({ memberId, org, hours }, part, marks = NO_MARKS) {
 const countOfFlagged = (row) => Number(Boolean(row) && row.reviewFrom !== null);
 
 /** Stores `wanted`, a map from date to row or null, and brings `rows`, what was stored, into line. */
-export async function storeDayRows({ trx, memberRow }, rows, wanted) {
+export async function storeDayRows(writer, rows, wanted) {
+  const { trx, memberRow } = writer;
+  await noteDayChanges(writer, rows, wanted);
   const changed = [];
   for (const [date, row] of wanted) {
     const stored = rows.get(date);

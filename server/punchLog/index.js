@@ -8,6 +8,7 @@ import { lockLog, raiseVersion, saveMemberRow } from './writer.js';
 // excerpt of the member's log, under the lock on their row, and stores what came out differently.
 
 export { isRecorded, recordEvent } from './audit.js';
+export { raiseTeamVersions, watchDaysThrough } from './dayChanges.js';
 export { markDay } from './marks.js';
 export { finishRecounts, requestRebuild, requestRecount, upgradeDays } from './recounts.js';
 export { createExcerptCache } from './excerpts.js';

@@ -13,6 +13,7 @@ const toMember = (row) => ({
   orgId: row.orgId,
   userId: row.userId,
   displayName: row.displayName,
+  payrollId: row.payrollId,
   role: row.role,
   active: row.active === 1,
   notifyTeamPunches: row.notifyTeamPunches === 1,

@@ -10,7 +10,7 @@ const collator = new Intl.Collator('en', { numeric: true });
 const inNameOrder = (things) => things.sort((a, b) => collator.compare(a.name, b.name));
 
 /** Sorted by `name`, which is made to differ between namesakes by adding their `detailOf`. */
-function withDistinctNames(things, nameOf, detailOf) {
+export function withDistinctNames(things, nameOf, detailOf) {
   const counts = new Map();
   const keys = things.map((thing) => foldForSearch(nameOf(thing)));
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);

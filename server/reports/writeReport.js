@@ -8,14 +8,21 @@ import { giveWay } from '../db/giveWay.js';
 import { calendarOf } from '../queries/calendars.js';
 import { attendanceParts } from './attendance.js';
 import { refuseIfTooLarge } from './columns.js';
+import { payRunHeading, payRunParts, readPayRunScope } from './payRun.js';
 import { scheduleParts } from './schedule.js';
+import { readScope } from './scope.js';
 import { siteSheetParts } from './siteSheet.js';
 
 const REPORTS = {
   attendance: { partsOf: attendanceParts },
   site_sheet: { partsOf: siteSheetParts },
   schedule: { partsOf: scheduleParts, legend: CHART_LEGEND },
+  pay_run: { partsOf: payRunParts, scopeOf: readPayRunScope, heading: payRunHeading },
 };
+
+/** What a request's file covers, with its dates `from` and `to`. */
+export const readScopeOf = (db, orgId, request) =>
+  (REPORTS[request.type].scopeOf ?? readScope)(db, orgId, request);
 
 const WORKER = new URL('./writers/worker.js', import.meta.url);
 // Each batch costs a round trip between the threads.
@@ -31,11 +38,12 @@ const headingOf = ({ type, org, from, to, now, sites, isEverySite }) => ({
 });
 
 /**
- * Writes the report of `scope` (see readScope, plus `type`, `format` and `now`) to `path`. Rows are
+ * Writes the report of `scope` (see readScopeOf, plus `type`, `format` and `now`) to `path`. Rows are
  * read here a slice at a time, and a thread turns them into the file, so that punches never wait long.
  */
 export async function writeReport(db, scope, { path, onRows, signal }) {
-  const workerData = { path, format: scope.format, heading: headingOf(scope) };
+  const heading = (REPORTS[scope.type].heading ?? headingOf)(scope);
+  const workerData = { path, format: scope.format, heading };
   const worker = new Worker(WORKER, { workerData, stdin: true });
   worker.on('error', (error) => worker.stdin.destroy(error));
 

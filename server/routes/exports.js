@@ -1,4 +1,4 @@
-import { EXPORT_FORMATS, EXPORT_TYPES } from '#rules';
+import { EXPORT_FORMATS, EXPORT_TYPES, PAY_RUN } from '#rules';
 
 import { checkBeforePayroll } from '../services/exports/checks.js';
 import { createExports } from '../services/exports/exports.js';
@@ -10,12 +10,17 @@ const RANGE = { querystring: object({ from: text, to: text }) };
 
 const REQUEST = object(
   {
-    type: { enum: Object.keys(EXPORT_TYPES) },
+    type: { enum: [...Object.keys(EXPORT_TYPES), PAY_RUN] },
     format: { enum: Object.keys(EXPORT_FORMATS) },
+  },
+  {
+    id: uuid,
     periodStart: text,
     periodEnd: text,
+    payRunId: uuid,
+    memberIds: SOME_IDS,
+    siteIds: SOME_IDS,
   },
-  { id: uuid, memberIds: SOME_IDS, siteIds: SOME_IDS },
 );
 
 export function exportRoutes(app, context) {

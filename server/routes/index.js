@@ -9,6 +9,7 @@ import { mapRoutes } from './maps.js';
 import { memberRoutes } from './members.js';
 import { noteRoutes } from './notes.js';
 import { orgRoutes } from './orgs.js';
+import { payRunRoutes } from './payRuns.js';
 import { photoRoutes } from './photos.js';
 import { punchRoutes } from './punches.js';
 import { requestRoutes } from './requests.js';
@@ -31,6 +32,7 @@ export const routeModules = [
   memberRoutes,
   noteRoutes,
   orgRoutes,
+  payRunRoutes,
   photoRoutes,
   punchRoutes,
   requestRoutes,

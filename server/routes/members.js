@@ -8,6 +8,7 @@ import { boolean, forAdmins, idParams, integer, nullable, object, text, uuid } f
 
 const CHANGES = {
   displayName: text,
+  payrollId: nullable(text),
   role: { enum: ROLES },
   active: boolean,
   notifyTeamPunches: boolean,

@@ -15,7 +15,7 @@ async function setUp(settings) {
   };
 }
 
-test("a phone that fell silent on the last day is named, unless that day's shift was finished", async () => {
+test('a phone that fell silent on the last day is named, since another shift may have followed', async () => {
   const { member, memberId, send, check } = await setUp();
   const isNamed = async () =>
     (await check('2026-03-01', '2026-03-11')).wentSilent.some((one) => one.memberId === memberId);
@@ -28,6 +28,8 @@ test("a phone that fell silent on the last day is named, unless that day's shift
   server.clock.set(at('17:00', 11));
   await send(...shiftOn(11));
   server.clock.set(at('09:00', 14));
+  assert.equal(await isNamed(), true);
+  await ok(member.get('/sync'));
   assert.equal(await isNamed(), false);
 });
 
@@ -82,4 +84,12 @@ test('the check names silent phones, unpaid shifts, requests, new sites and time
     const { silent } = await crew.check('2026-03-01', periodEnd);
     assert.deepEqual(silent, [{ memberId, lastSeenAt: at('20:00') }]);
   }
+});
+
+test('someone with no account is never a silent phone', async () => {
+  const { admin, check } = await setUp();
+  const { id } = await ok(admin.post('/members', { displayName: 'Pat' }));
+  const { silent, wentSilent } = await check('2026-03-01', '2026-03-09');
+  assert.ok(silent.length > 0);
+  assert.ok(![...silent, ...wentSilent].some(({ memberId }) => memberId === id));
 });

@@ -5,7 +5,7 @@ import { EXPORT_FORMATS, exportNameOf, HOUR, Refusal } from '#rules';
 
 import { createExportFiles } from '../../gateways/exportFiles.js';
 import { notFound } from '../../input/refusals.js';
-import { readScope } from '../../reports/scope.js';
+import { readScopeOf } from '../../reports/writeReport.js';
 import { refuseIfDiskIsLow } from '../common/diskRoom.js';
 import { BEAT_EVERY, createJobs } from './jobs.js';
 import { createTeamQueue } from './queue.js';
@@ -63,8 +63,8 @@ export function createExports(serverContext) {
   async function prepare(job, request) {
     await refuseIfDiskIsLow(context);
     // The job reads its scope afresh, since it may wait for its turn.
-    await readScope(db, job.orgId, request);
-    if (!(await jobs.add(job))) {
+    const { from, to, run: payRun } = await readScopeOf(db, job.orgId, request);
+    if (!(await jobs.add({ ...job, periodStart: from, periodEnd: to, payRunId: payRun?.id }))) {
       if (await jobs.find(job.orgId, job.id)) return () => {};
       throw new Refusal('id_taken', 'That id is already in use.');
     }
@@ -77,10 +77,10 @@ export function createExports(serverContext) {
   /** Sent again with its `id`, it gives the first job and makes no other. */
   async function create(by, request) {
     const { id: createdBy, orgId } = by;
-    const { id = randomUUID(), type, format, periodStart, periodEnd } = request;
+    const { id = randomUUID(), type, format } = request;
     const earlier = await jobs.find(orgId, id);
     if (earlier) return earlier;
-    const job = { id, orgId, type, format, periodStart, periodEnd, createdBy };
+    const job = { id, orgId, type, format, createdBy };
     let prepared;
     const finished = track(queue.run(orgId, () => (prepared = prepare(job, request))));
     await Promise.race([finished, wait(ANSWER_WITHIN, null, { ref: false })]);

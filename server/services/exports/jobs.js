@@ -16,6 +16,7 @@ function toJob(row, now) {
   return {
     ...{ id, orgId, type, format, periodStart, periodEnd, createdBy, rowCount, state },
     createdAt: toInstant(row.createdAt),
+    payRunId: row.payRunId,
     failure: JSON.parse(row.failure),
     filePath: state === 'done' ? `/exports/${id}/file` : null,
   };

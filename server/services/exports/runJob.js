@@ -1,8 +1,7 @@
 import { Refusal } from '#rules';
 
 import { finishRecounts } from '../../punchLog/index.js';
-import { readScope } from '../../reports/scope.js';
-import { writeReport } from '../../reports/writeReport.js';
+import { readScopeOf, writeReport } from '../../reports/writeReport.js';
 import { refuseIfDiskIsLow } from '../common/diskRoom.js';
 
 /** Writes a job's file, counting in `progress.rowCount`. */
@@ -11,7 +10,7 @@ export async function writeJobFile(context, job, { request, progress, signal }) 
   signal.throwIfAborted();
   await refuseIfDiskIsLow(context);
   const now = clock();
-  const scope = { ...job, ...(await readScope(db, job.orgId, request)), now };
+  const scope = { ...job, ...(await readScopeOf(db, job.orgId, request)), now };
   // After the scope is read, so that no time is left at a site that it knows as merged.
   await finishRecounts(context, { orgId: job.orgId }, signal);
   const path = await files.pathToWrite(job.id);

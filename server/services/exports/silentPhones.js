@@ -7,30 +7,31 @@ import { calendarOf } from '../../queries/calendars.js';
 const HEARD_ON_LEAVING = 2 * MINUTE;
 
 /** 'silent' or 'wentSilent' for a member whose phone may still hold punches of the range, else null. */
-function silenceOf({ active, deactivatedAt, lastSeenAt, standing }, { calendar, from, to, today }) {
+function silenceOf({ active, deactivatedAt, lastSeenAt }, { calendar, from, to, today }) {
   const [lastDay] = [to, today, ...(active ? [] : [calendar.dateOf(deactivatedAt)])].sort();
   const wasHeardFrom = (time) => lastSeenAt !== null && lastSeenAt >= time;
   if (!active && (lastDay < from || wasHeardFrom(deactivatedAt - HEARD_ON_LEAVING))) return null;
   if (!wasHeardFrom(calendar.startOf(lastDay))) return active ? 'silent' : 'wentSilent';
-  if (lastDay === today || wasHeardFrom(calendar.startOf(addDays(lastDay, 1)))) return null;
-  const { state, date } = JSON.parse(standing) ?? {};
-  return state === 'done' && date === lastDay ? null : 'wentSilent';
+  return lastDay === today || wasHeardFrom(calendar.startOf(addDays(lastDay, 1)))
+    ? null
+    : 'wentSilent';
 }
 
 /**
  * `silent` are the active members not heard from since the range's last day began. `wentSilent` were
- * last heard from on that day, with no shift of it finished, or were deactivated while silent.
+ * last heard from on that day, or were deactivated while silent. People with no account have no phone.
  */
 export async function findSilentPhones(db, { org, from, to, now }) {
   const calendar = calendarOf(org);
   const terms = { calendar, from, to, today: calendar.dateOf(now) };
   const rows = await db
     .selectFrom('members')
-    .select(['id', 'active', 'deactivatedAt', 'lastSeenAt', 'standing'])
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['members.id', 'active', 'deactivatedAt', 'lastSeenAt'])
     .where('orgId', '=', org.id)
-    .where('userId', 'is not', null)
+    .where('users.deletedAt', 'is', null)
     .orderBy('joinedAt')
-    .orderBy('id')
+    .orderBy('members.id')
     .execute();
   const found = { silent: [], wentSilent: [] };
   for (const row of rows) {

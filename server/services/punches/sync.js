@@ -15,6 +15,7 @@ import { readPunches, refuseIfTooManyToRead, toPunch } from '../../queries/punch
 import { listOwnRequests } from '../../queries/requests.js';
 import { readOrg } from '../../queries/teams.js';
 import { createTurns } from '../common/turns.js';
+import { readOwnPay } from '../pay/owed.js';
 import { tidyNamedSites } from '../teams/newSites.js';
 import { countIfServerWasSlow, hasFutureCome } from './slowClock.js';
 
@@ -96,13 +97,14 @@ async function readNewer(db, window) {
   return punches.concat(rows.map(toPunch));
 }
 
-async function changesSince(db, { memberId, fromDate }, since = -1) {
+async function changesSince(db, { memberId, fromDate }, terms, since = -1) {
   const extras = await readDayExtras(db, memberId, { from: fromDate, to: LAST_DATE });
   return {
     punches: await readNewer(db, { memberId, fromDate, since }),
     dayExtras: [...extras].map(([date, day]) => ({ date, ...day })),
     marks: await listMarks(db, { memberId, fromDate }),
     requests: await listOwnRequests(db, memberId, fromDate),
+    pay: await readOwnPay(db, terms),
   };
 }
 
@@ -132,7 +134,9 @@ export async function pullChanges(context, userId, { since, ...known }) {
     rulesVersion: RULES_VERSION,
     version,
     fromDate,
-    ...(since === version ? { punches: [] } : await changesSince(db, window, since)),
+    ...(since === version
+      ? { punches: [] }
+      : await changesSince(db, window, { org, member, now }, since)),
     ...(await selectCount(db, window))[0],
     catalogVersion: org.catalogVersion,
     ...(await readCatalogFor(db, { member, org, fromDate }, known)),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { editableMemberFields, fields, isOwner, Refusal } from '#rules';
+import { editableMemberFields, fields, isOwner, payrollIdField, Refusal } from '#rules';
 
 import { lockRow, toRow } from '../../db/rows.js';
 import { asSent, readFields } from '../../input/fields.js';
@@ -13,6 +13,7 @@ import { setOwnHours } from './settings.js';
 
 const READERS = {
   displayName: fields.displayName,
+  payrollId: payrollIdField,
   role: asSent,
   active: asSent,
   notifyTeamPunches: asSent,
@@ -46,6 +47,20 @@ export const revokeInvites = (trx, column, id) =>
     .where(column, '=', id)
     .where('usedAt', 'is', null)
     .execute();
+
+/** Two people under one ID would have their hours paid to one of them. */
+async function refuseIfPayrollIdIsTaken(trx, { id, orgId, payrollId, active }) {
+  if (!payrollId || !active) return;
+  const other = await trx
+    .selectFrom('members')
+    .select('id')
+    .where((eb) => eb.and({ orgId, payrollId, active: 1 }))
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (other) {
+    throw new Refusal('conflict', `Another member has the payroll ID ${payrollId}.`, { payrollId });
+  }
+}
 
 async function refuseIfCannotReturn(trx, { userId, displayName, hasAccount }) {
   if (userId === null) return;
@@ -101,6 +116,7 @@ const storeChanges = ({ db, clock }, membership, memberId, body) =>
       throw await lastOwnerRefusal(trx, target);
     }
     if (changed.active && !target.active) await refuseIfCannotReturn(trx, target);
+    await refuseIfPayrollIdIsTaken(trx, changed);
     if (changed.active !== target.active) changes.deactivatedAt = changed.active ? null : clock();
 
     await trx

@@ -52,8 +52,15 @@ export async function addRecords(server) {
   const item = { siteId, workType: 'Slab', startDate: dates[0], endDate: dates[9] };
   await ok(owner.post('/schedule-items', item));
   const photo = await ok(sendPhoto(owner, dates[0]));
+  const run = await ok(owner.post('/pay-runs', { from: dates[100], through: dates[200] }));
+  const late = [
+    ['clock_in', '20:00'],
+    ['clock_out', '21:00'],
+  ].map(([type, time]) => newPunch(type, Date.parse(`${dates[50]}T${time}Z`)));
+  await ok(sendPunches(owner, owner.memberId, late));
 
   const paths = [
+    ...['/pay-runs', `/pay-runs/${run.id}`, `/pay-runs/next?through=${dates[210]}`],
     ...['/me', '/invites', '/sites', '/vehicles', '/schedule-items', `/photos/${photo.id}`],
     ...[`/punches?${recentRange()}`, `/days?${recentRange()}`],
   ];
