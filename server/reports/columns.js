@@ -2,10 +2,10 @@ import { datesIn, EXPORT_FORMATS, Refusal } from '#rules';
 
 // A report is a sequence of parts, `{table, rows, site?}`, which every writer takes alike.
 //
-// - A table is `{name, columns, frozen?, isSummary?, isSigned?}`. Its first part may have no rows.
-//   An `isSigned` table gives each site a printed sheet of its own, for its client.
-// - A row is `{cells, fills?, kind?}`, with values and colours in the order of the columns. A row of
-//   `kind` 'total', 'bar' or 'note' has no minutes of its own.
+// - A table is `{name, columns, frozen?, isSummary?, isSigned?, isOneSheet?}`. Its first part may have no rows.
+//   An `isSigned` table gives each site a printed sheet for its client, or `isOneSheet` all its sites.
+// - A row is `{cells, fills?, kind?, openAt?}`, with values and colours in the order of the columns.
+//   One with a `kind`, such as 'total', has no minutes of its own. `openAt` lists the cells of open shifts.
 // - The parts of one `site` follow each other, and their rows' first cell is its name.
 
 /** Widths in characters, by type. Days are of type 'minutes', or 'bar': a colour and no value. */

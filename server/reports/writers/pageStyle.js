@@ -29,7 +29,8 @@ td.position { white-space: pre }
 .days .thin td.day { height: 2.6mm; padding: .5mm 0 .8mm }
 .sheet + .sheet { break-before: page }
 .sheet h2 { margin-top: 3mm; padding: 1.5mm 2.5mm; font-size: 13pt; overflow-wrap: anywhere }
-.sheet p { font-size: 9pt }
+.sheet p { font-size: 9pt; break-after: avoid }
+.sheet .note { margin-top: 2mm; break-before: avoid }
 .sheet .days { width: auto; font-size: 8.5pt }
 .sheet .days td:first-child { width: 45mm; min-width: 30mm }
 .sheet .days th, .sheet .days td { padding: .5mm 1mm }

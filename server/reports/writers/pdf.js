@@ -1,17 +1,25 @@
 import { pipeline } from 'node:stream/promises';
 
-import moment from 'moment';
-
 import { formatHundredths } from '../../../rules/durations.js';
-import { DAYS_PER_PAGE, inkOn } from './look.js';
+import { inkOn } from './look.js';
 import { STYLE } from './pageStyle.js';
+import {
+  columnRuns,
+  datesOf,
+  dayTitleOf,
+  hasOpenShift,
+  OPEN_MARK,
+  OPEN_NOTE,
+  placedColumns,
+  signedTablesOf,
+  SIGNING_LINES,
+  WHOLE_PERIOD,
+  wholeSites,
+} from './siteTables.js';
 
 // This writes a print-ready page. The app turns it into the PDF, with the fonts of the phone.
 
-// Fewer than on a chart, so that a client can read each day's figures.
-const DAYS_PER_SIGNED_TABLE = 16;
-const SIGNING =
-  '<div class="signing"><span>Name</span><span>Date</span><span>Signature</span></div>';
+const SIGNING = `<div class="signing">${SIGNING_LINES.map((line) => `<span>${line}</span>`).join('')}</div>`;
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const escaped = (value) => String(value).replace(/[&<>"]/g, (sign) => ENTITIES[sign]);
@@ -29,10 +37,10 @@ function textOf(value, type) {
 
 const classOf = ({ type, isDay }) => (isDay ? `day ${type}` : type);
 
-function rowHtml(columns, { cells, fills, kind }) {
+function rowHtml(columns, { cells, fills, kind, openAt }) {
   const cellsHtml = columns.map(
     ({ at, ...column }) =>
-      `<td class="${classOf(column)}"${painted(fills?.[at])}>${textOf(cells[at], column.type)}</td>`,
+      `<td class="${classOf(column)}"${painted(fills?.[at])}>${textOf(cells[at], column.type)}${openAt?.includes(at) ? OPEN_MARK : ''}</td>`,
   );
   const opening = { total: '<tr class="total">', bar: '<tr class="thin">' }[kind] ?? '<tr>';
   return `${opening}${cellsHtml.join('')}</tr>\n`;
@@ -50,36 +58,22 @@ const rowsHtml = (columns, rows) =>
 
 /** Says whose table this is, and of which dates, on every page. Sums after the dates are the whole period's. */
 function bandHtml(columns, site) {
-  const days = columns.filter(({ isDay }) => isDay).map(({ title }) => title);
   const sumCount = columns.filter(({ isSum }) => isSum).length;
   const cell = (span, html) =>
     `<th class="site" colspan="${span}"${painted(site.color)}>${html}</th>`;
-  const dates = days.length > 0 ? ` · ${days[0]} to ${days.at(-1)}` : '';
-  const name = cell(columns.length - sumCount, `<bdi>${escaped(site.name)}</bdi>${dates}`);
-  return `<tr>${name}${sumCount > 0 ? cell(sumCount, 'Whole period') : ''}</tr>`;
+  const dates = datesOf(columns);
+  const name = cell(
+    columns.length - sumCount,
+    `<bdi>${escaped(site.name)}</bdi>${dates && ` · ${dates}`}`,
+  );
+  return `<tr>${name}${sumCount > 0 ? cell(sumCount, WHOLE_PERIOD) : ''}</tr>`;
 }
 
 function tableOpening(columns, site) {
-  const titleOf = ({ title, isDay }) =>
-    isDay ? moment.utc(title).format('D[<br>]dd') : escaped(title);
+  const titleOf = ({ title, isDay }) => (isDay ? dayTitleOf(title, '<br>') : escaped(title));
   const headers = columns.map((column) => `<th class="${classOf(column)}">${titleOf(column)}</th>`);
   const band = site ? bandHtml(columns, site) : '';
   return `<table${site ? ' class="days"' : ''}><thead>${band}<tr>${headers.join('')}</tr></thead>\n`;
-}
-
-const placedColumns = ({ columns }) => columns.map((column, at) => ({ ...column, at }));
-
-/** The columns in runs that fit a page. Each repeats those before the days; the last has the totals. */
-function columnRuns(table) {
-  // The site's column is left out, since its name heads the table.
-  const columns = placedColumns(table).slice(1);
-  const days = columns.filter(({ isDay }) => isDay);
-  const leading = columns.filter(({ at }) => at < days[0].at);
-  const runs = [];
-  const runLength = table.isSigned ? DAYS_PER_SIGNED_TABLE : DAYS_PER_PAGE;
-  while (days.length > 0) runs.push([...leading, ...days.splice(0, runLength)]);
-  runs.at(-1).push(...columns.filter(({ isSum }) => isSum));
-  return runs;
 }
 
 /** A run of dates with no bar in it would be a table of nothing. */
@@ -92,17 +86,18 @@ function* chartTables({ table, site, rows }) {
 
 const titleHtml = ({ title, subtitle }) => `<h1>${escaped(title)}</h1><p>${escaped(subtitle)}</p>`;
 
-/** One client's pages, which name no other site. Each table has those with time in its columns. */
-function* signedSheet({ table, site, rows }, heading) {
+/** One client's pages, which name no other sites than these. */
+function* signedSheet(sites, heading) {
   yield `<section class="sheet">${titleHtml(heading)}`;
-  yield `<h2${painted(site.color)}><bdi>${escaped(site.name)}</bdi></h2>`;
-  if (site.address) yield `<p>${escaped(site.address)}</p>`;
-  for (const run of columnRuns(table)) {
-    const hasDays = run.some(({ at, isDay }) => isDay && rows.at(-1).cells[at]);
-    const columns = run.filter(({ isDay }) => hasDays || !isDay);
-    const shown = rows.filter(({ cells }) => columns.slice(1).some(({ at }) => cells[at]));
-    if (shown.length > 0) yield `${tableOpening(columns, site)}${rowsHtml(columns, shown)}</table>`;
+  for (const part of sites) {
+    const { site } = part;
+    yield `<h2${painted(site.color)}><bdi>${escaped(site.name)}</bdi></h2>`;
+    if (site.address) yield `<p>${escaped(site.address)}</p>`;
+    for (const { columns, rows } of signedTablesOf(part)) {
+      yield `${tableOpening(columns, site)}${rowsHtml(columns, rows)}</table>`;
+    }
   }
+  if (hasOpenShift(sites)) yield `<p class="note">${OPEN_NOTE}</p>`;
   yield `${SIGNING}</section>\n`;
 }
 
@@ -110,20 +105,6 @@ function headingHtml({ legend = [], places, ...heading }) {
   const keys = legend.map((key) => `<span class="key"${painted(key.color)}>${key.title}</span>`);
   const lines = [...places.map(escaped), keys.join('')].map((line) => `<p>${line}</p>`);
   return `${titleHtml(heading)}${lines.join('')}\n`;
-}
-
-/** Joins the parts of each site, since its dates are printed in runs. */
-async function* wholeSites(parts) {
-  let held = null;
-  for await (const part of parts) {
-    if (held?.site && held.site.id === part.site?.id) {
-      held.rows.push(...part.rows);
-      continue;
-    }
-    if (held) yield held;
-    held = part;
-  }
-  yield held;
 }
 
 function noRecordsHtml(table) {
@@ -141,7 +122,7 @@ async function* bodyOf(parts, heading) {
     if (!hasBegun && table.isSummary) yield noRecordsHtml(mainTable);
     hasBegun = true;
     if (site) {
-      yield* table.isSigned ? signedSheet(part, heading) : chartTables(part);
+      yield* part.sheet ? signedSheet(part.sheet, heading) : chartTables(part);
       continue;
     }
     const columns = placedColumns(table);

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import ExcelJS from 'exceljs';
 
+import { MINUTE } from '#rules';
+
 import { ok } from './server.js';
 
 export const MARCH = { periodStart: '2026-03-01', periodEnd: '2026-03-31' };
@@ -52,3 +54,18 @@ export async function exportWorkbook(admin, type, rest) {
 
 export const exportPage = async (admin, type, rest) =>
   (await exportFile(admin, type, 'pdf', rest)).file.toString();
+
+// exceljs reads a duration as that long after Excel's day zero.
+export const minutesIn = (cell) => Math.round((cell.value - Date.UTC(1899, 11, 30)) / MINUTE);
+
+export const fillOf = (cell) => cell.fill?.fgColor?.argb.replace('FF', '#') ?? null;
+
+/** The cells that hold a value, row by row. Merged ones count once. */
+export function rowsIn(sheet) {
+  const rows = [];
+  sheet.eachRow((row) => {
+    rows.push([]);
+    row.eachCell((cell) => cell.master === cell && rows.at(-1).push(cell));
+  });
+  return rows;
+}
