@@ -3,7 +3,9 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { runInBackground } from './src/platform/background';
 import { reportError } from './src/platform/crashReports';
-// Runs now: in a browser it reads a tapped notification's address, which the navigator rewrites.
+// These two run now. A browser makes its offer to install only once, and the navigator rewrites a
+// tapped notification's address.
+import './src/platform/homeScreen';
 import './src/platform/notifications';
 import { startReminders } from './src/store/offline/startReminders';
 import { device, syncDevice } from './src/store/session/device';

@@ -7,6 +7,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
+import { writeManifest } from './web-manifest.js';
 import { writePages } from './web-pages.js';
 
 const ROOT = path.dirname(import.meta.dirname);
@@ -17,6 +18,7 @@ const STAMP = '.sources';
 const SOURCES = [
   'package-lock.json',
   'scripts/build-web.js',
+  'scripts/web-manifest.js',
   'scripts/web-pages.js',
   'rules',
   'mobile/assets',
@@ -76,7 +78,7 @@ async function addServiceWorker() {
     globDirectory: DRAFT,
     globPatterns: ['**/*'],
     // The default skips node_modules, which is where Expo puts the icon font.
-    globIgnores: ['link.html'],
+    globIgnores: ['link.html', 'icon-*.png'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
@@ -102,6 +104,7 @@ const stamp = path.join(WEB, STAMP);
 if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== fingerprint) {
   exportApp();
   writePages(DRAFT);
+  await writeManifest(DRAFT);
   filesIn(DRAFT).filter(isFirstScript).forEach(compileEarly);
   await addServiceWorker();
   const compressible = filesIn(DRAFT).filter((file) => COMPRESSIBLE.test(file));

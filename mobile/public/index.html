@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="only light" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
     <style>
       html,
       body,
@@ -20,12 +22,33 @@
       }
       #root {
         display: flex;
+        /* The notch of a phone that is held sideways. Screens mind the top and the bottom. */
+        padding: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left);
+      }
+      #unloaded {
+        margin: auto;
+        font: 1rem system-ui;
+        text-align: center;
+        animation: wait 10s;
+      }
+      #unloaded a {
+        display: block;
+        padding: 1rem;
+      }
+      @keyframes wait {
+        from,
+        to {
+          visibility: hidden;
+        }
       }
     </style>
     <script src="/offline.js" defer></script>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- The app takes its place, unless a weak signal has lost one of its scripts. -->
+      <p id="unloaded">The app has not loaded yet. <a href="">Reload</a></p>
+    </div>
   </body>
 </html>

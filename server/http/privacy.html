@@ -28,6 +28,7 @@
   </head>
   <body>
     <main>
+      <p><a href="/">Back to the app</a></p>
       <h1>Privacy</h1>
       <p>
         Team Attendance records working hours. Your data is kept on this server, by whoever runs it:

@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Button, Hero, IconTile, ListRow, Pill, Row, Text } from '../components/ui';
+import { Avatar, Button, Hero, IconTile, ListRow, Pill, RELOAD, Row, Text } from '../components/ui';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { isInstalledPage } from '../platform/homeScreen';
 import { useSignOut } from '../screens/entry/useSignOut';
 import { useSession } from '../store/session/SessionContext';
 import { describeRole } from '../words/roles';
@@ -62,6 +63,7 @@ export default function DrawerMenu({ screens, isOpen, navigation }) {
             ))}
           </View>
         ))}
+        {isInstalledPage && <Button variant="quiet" {...RELOAD} />}
       </ScrollView>
       <View style={[styles.foot, { paddingBottom: insets.bottom + spacing.md }]}>
         <Button variant="caution" icon="log-out-outline" title="Sign out" onPress={signOut} />

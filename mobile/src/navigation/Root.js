@@ -1,6 +1,6 @@
 import { lazy, useState } from 'react';
 
-import { Deferred } from '../components/ui/basics';
+import { Deferred, Spinner, Starting } from '../components/ui/basics';
 import { loadSharedCode } from '../platform/laterCode';
 import { readOpenedLink } from '../platform/openedLink';
 import SignInScreen from '../screens/entry/SignInScreen';
@@ -28,7 +28,7 @@ function SignedIn() {
   const [Ready] = useState(() => imported?.default);
   if (Ready) return <Ready />;
   return (
-    <Deferred>
+    <Deferred fallback={<Starting><Spinner /></Starting>}>
       <LazySignedIn />
     </Deferred>
   );
@@ -38,6 +38,7 @@ export default function Root() {
   const { phase, user } = useSession();
   return (
     <OpenedLinkProvider>
+      {phase === 'loading' && <Starting />}
       {phase === 'signed_out' && <SignInScreen onUse={fetchAhead} />}
       {user && <SignedIn />}
     </OpenedLinkProvider>

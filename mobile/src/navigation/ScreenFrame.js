@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { CrashGuard, Deferred, Screen, ScreenContext, Spinner } from '../components/ui';
+import { CrashGuard, Deferred, Screen, ScreenContext, Spinner, Starting } from '../components/ui';
 import { useSession } from '../store/session/SessionContext';
 import { isTab } from './screens';
 
@@ -18,7 +18,7 @@ export default function ScreenFrame({ screen, navigation, route }) {
   const body = <screen.Body navigation={navigation} route={route} />;
   const loading = (
     <Screen>
-      <Spinner />
+      <Starting><Spinner /></Starting>
     </Screen>
   );
 

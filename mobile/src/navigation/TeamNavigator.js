@@ -15,6 +15,7 @@ import ScreenFrame from './ScreenFrame';
 import { isTab, screensFor } from './screens';
 import TabBar from './TabBar';
 import { useBrowserHistory } from './useBrowserHistory';
+import { useUpkeep } from './useUpkeep';
 
 const Drawer = createDrawerNavigator();
 const Stack = createStackNavigator();
@@ -35,6 +36,7 @@ export default function TeamNavigator({ member, org }) {
   const tabs = screens.filter(isTab).sort((a, b) => a.tab - b.tab);
   const pages = screens.filter((screen) => !isTab(screen));
   const history = useBrowserHistory(member.id, screens);
+  useUpkeep();
 
   const renderTabs = () => (
     <Tabs.Navigator

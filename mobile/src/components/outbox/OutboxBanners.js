@@ -1,9 +1,16 @@
+import { useEffect } from 'react';
+
+import { fetchNewRelease, updatesByReload } from '../../platform/newRelease';
 import { formatCount } from '../../words/format';
 import { countOf, WORDS_FOR_OLDER } from '../../words/outbox';
-import { Banner } from '../ui';
+import { Banner, RELOAD } from '../ui';
 
 /** Speaks up when phone and server are out of step: after a restore, or in their rules. */
 export default function OutboxBanners({ outbox: { offered, older }, onOpen }) {
+  const canUpdate = older === 'app' && updatesByReload;
+  useEffect(() => {
+    if (canUpdate) fetchNewRelease();
+  }, [canUpdate]);
   return (
     <>
       {offered.length > 0 && (
@@ -14,7 +21,7 @@ export default function OutboxBanners({ outbox: { offered, older }, onOpen }) {
           action={{ title: 'Review', onPress: onOpen }}
         />
       )}
-      {older && <Banner tone="amber" {...WORDS_FOR_OLDER[older]} />}
+      {older && <Banner tone="amber" {...WORDS_FOR_OLDER[older]} action={canUpdate && RELOAD} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { updatesByReload } from '../../platform/newRelease';
 import { formatDateTime } from '../../words/format';
 import { describeEntry } from '../../words/outbox';
-import { Button, confirm, ListRow, Text, useAction } from '../ui';
+import { Button, confirm, ListRow, RELOAD, Text, useAction } from '../ui';
 
 /** An unsent entry. One that was set aside gives its reason, and can be discarded. */
 export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
@@ -29,12 +30,15 @@ export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
           {`Set aside: ${entry.problem.message}`}
         </Text>
       )}
+      {entry.problem?.code === 'newer_app' && updatesByReload && (
+        <Button variant="secondary" {...RELOAD} style={styles.action} />
+      )}
       {entry.problem && (
         <Button
           variant="caution"
           title="Discard"
           onPress={discard.onPress}
-          style={styles.discard}
+          style={styles.action}
         />
       )}
     </ListRow>
@@ -42,5 +46,5 @@ export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
 }
 
 const styles = StyleSheet.create({
-  discard: { alignSelf: 'flex-start', marginTop: spacing.sm },
+  action: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { colors } from '../../constants/theme';
 import { reportError } from '../../platform/crashReports';
 import Button from './Button';
 import EmptyState from './EmptyState';
+import { RELOAD } from './reloadAction';
 
 // React remembers a failed import, so only a reload can fetch the screen again.
 const isUnfetched = (error) => error?.name === 'AsyncRequireError';
@@ -18,11 +18,9 @@ export default function CrashGuard({ onLeave, children }) {
         icon="construct-outline"
         title="Something went wrong"
         text="Your punches are safe on this device."
-        action={{
-          title: 'Try again',
-          onPress: isUnfetched(error) ? reloadAppAsync : resetErrorBoundary,
-        }}
+        action={isUnfetched(error) ? RELOAD : { title: 'Try again', onPress: resetErrorBoundary }}
       />
+      {!isUnfetched(error) && <Button variant="quiet" {...RELOAD} />}
       {onLeave && <Button variant="quiet" title="Back" onPress={onLeave} />}
     </View>
   );

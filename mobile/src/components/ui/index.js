@@ -23,7 +23,6 @@ export { default as Screen } from './Screen';
 export { default as SearchField } from './SearchField';
 export { default as SelectField } from './SelectField';
 export { default as Sheet } from './Sheet';
-export { default as Spinner } from './Spinner';
 export { default as Stepper } from './Stepper';
 export { default as SwitchRow } from './SwitchRow';
 export { default as Touchable } from './Touchable';

@@ -7,6 +7,7 @@ import InviteNotice from '../../components/entry/InviteNotice';
 import PasswordField from '../../components/entry/PasswordField';
 import PrivacyLink from '../../components/entry/PrivacyLink';
 import { Banner, Button, Card, Text, useSubmit } from '../../components/ui/basics';
+import { hasStorageApart } from '../../platform/homeScreen';
 import { useInvitePreview } from '../../store/online/useInvitePreview';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
@@ -47,6 +48,12 @@ export default function CredentialsCard({ onForgot }) {
           tone="amber"
           title="Your sign-in has expired"
           text="Sign in again. Anything not yet sent is safe on this device."
+        />
+      )}
+      {hasStorageApart && !signInExpired && !isNew && (
+        <Banner
+          title="Coming from your browser?"
+          text="Sign in once more here. If punches are still pending in the browser, open the app there with a signal to send them."
         />
       )}
       <InviteNotice code={code} preview={preview} />

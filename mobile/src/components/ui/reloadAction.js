@@ -1,0 +1,4 @@
+import { reloadAppAsync } from 'expo';
+
+/** A button's props for a dead end. A page on a home screen has no reload button of its own. */
+export const RELOAD = { title: 'Reload', icon: 'refresh', onPress: () => reloadAppAsync() };
