@@ -42,9 +42,9 @@ test('a new release leaves an open app working, and takes over at the next launc
   await waitForOfflineCopy(page);
   publishRelease(server.webDir);
   const isWaiting = () =>
-    page.evaluate(async () =>
-      Boolean((await (await navigator.serviceWorker.ready).update()).waiting),
-    );
+    page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
+  // As when an installed app comes back to the front.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect.poll(isWaiting).toBe(true);
 
   await openScreen(page, 'Team settings');

@@ -28,7 +28,13 @@ function SignedIn() {
   const [Ready] = useState(() => imported?.default);
   if (Ready) return <Ready />;
   return (
-    <Deferred fallback={<Starting><Spinner /></Starting>}>
+    <Deferred
+      fallback={
+        <Starting>
+          <Spinner />
+        </Starting>
+      }
+    >
       <LazySignedIn />
     </Deferred>
   );

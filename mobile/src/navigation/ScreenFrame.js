@@ -18,7 +18,9 @@ export default function ScreenFrame({ screen, navigation, route }) {
   const body = <screen.Body navigation={navigation} route={route} />;
   const loading = (
     <Screen>
-      <Starting><Spinner /></Starting>
+      <Starting>
+        <Spinner />
+      </Starting>
     </Screen>
   );
 

@@ -34,12 +34,7 @@ export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
         <Button variant="secondary" {...RELOAD} style={styles.action} />
       )}
       {entry.problem && (
-        <Button
-          variant="caution"
-          title="Discard"
-          onPress={discard.onPress}
-          style={styles.action}
-        />
+        <Button variant="caution" title="Discard" onPress={discard.onPress} style={styles.action} />
       )}
     </ListRow>
   );

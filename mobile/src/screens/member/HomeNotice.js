@@ -3,6 +3,7 @@ import { useJustChanged } from '../../components/home/useJustChanged';
 import { Banner, useRoom } from '../../components/ui';
 import { answersOf, hasMended, questionsOf } from '../../store/offline/homeQuestions';
 import { dismiss, useDismissed } from '../../store/offline/useDismissed';
+import { useInstallOffer } from '../../store/offline/useInstallOffer';
 import { useLocationNotice } from '../../store/offline/useLocationNotice';
 import { useNames } from '../../store/offline/useNames';
 import { useOutbox } from '../../store/offline/useOutbox';
@@ -24,6 +25,7 @@ function useNotices({ failure, actions, navigation }) {
   const dismissed = useDismissed();
   const location = useLocationNotice();
   const reminders = useReminders();
+  const installing = useInstallOffer();
   const { question, resumed, replay, requests, today } = shift;
   const { waiting, setAside, waitReason } = outbox;
   const trying = (act) => () => act().catch(actions.showFailure);
@@ -84,6 +86,16 @@ function useNotices({ failure, actions, navigation }) {
         action: { title: 'Remind me', onPress: trying(() => reminders.setOn(true)) },
         onDismiss: trying(() => reminders.setOn(false)),
       },
+    installing.way && {
+      key: 'install',
+      icon: 'phone-portrait-outline',
+      title: 'Put this app on your home screen',
+      action:
+        installing.way === 'prompt'
+          ? { title: 'Install', onPress: trying(installing.install) }
+          : { title: 'Show me how', onPress: () => actions.open('install') },
+      onDismiss: trying(installing.dismiss),
+    },
   ];
 }
 

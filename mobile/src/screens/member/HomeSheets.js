@@ -1,11 +1,13 @@
 import { openEndOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
+import InstallSheet from '../../components/home/InstallSheet';
 import WorkTypeSheet from '../../components/home/WorkTypeSheet';
 import OutboxSheet from '../../components/outbox/OutboxSheet';
 import SitePicker from '../../components/sites/SitePicker';
 import VehiclePicker from '../../components/sites/VehiclePicker';
 import { earlierOptions, wrongClockOption } from '../../store/offline/earlierOptions';
+import { useInstallOffer } from '../../store/offline/useInstallOffer';
 import { useNames } from '../../store/offline/useNames';
 import { useOutbox } from '../../store/offline/useOutbox';
 import { useShift } from '../../store/offline/useShift';
@@ -124,8 +126,21 @@ function Outbox({ onClose }) {
   return <OutboxSheet outbox={useOutbox()} {...{ sites, calendar, onClose }} />;
 }
 
+function Install({ actions, closing, onClose }) {
+  const { dismiss } = useInstallOffer();
+  return (
+    <InstallSheet
+      hasUnsent={useOutbox().entries.length > 0}
+      onShowUnsent={() => actions.open('outbox')}
+      onDone={closing(() => dismiss().catch(actions.showFailure))}
+      onClose={onClose}
+    />
+  );
+}
+
 const SHEETS = {
   outbox: Outbox,
+  install: Install,
   site: Site,
   switch: Switch,
   arrive: Arrive,
