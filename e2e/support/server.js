@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
 import bcrypt from 'bcryptjs';
 
@@ -90,6 +91,14 @@ export async function startServer({ webDir, newTeams } = {}) {
     setTime: (instant) => (offset = new Date(instant).getTime() - Date.now()),
     addPerson,
     addTeam,
+    /** Refuses connections, as a stopped server does. Resolves with a function that ends this. */
+    async stopListening() {
+      const closed = once(app.server.close(), 'close');
+      app.server.closeAllConnections();
+      await closed;
+      const { port, hostname } = new URL(url);
+      return () => once(app.server.listen(port, hostname), 'listening');
+    },
     async stop() {
       const closed = app.close();
       app.server.closeAllConnections();
