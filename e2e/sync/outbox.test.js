@@ -13,14 +13,14 @@ const server = await startServer();
 test('a failed save says so and changes nothing, for both punches of a tap', async () => {
   const { tap, phone, status, typesOnServer } = await signedInPhone(server);
   phone.writeFails = () => true;
-  await assert.rejects(tap('clock_in_with_travel'), { code: 'not_saved' });
+  await assert.rejects(tap('clock_in_with_travel'), { code: 'no_space' });
   assert.deepEqual([status(), phone.entries, await typesOnServer()], ['not_started', [], []]);
 });
 
 test('a tap that said "Not saved" does not come back at the next launch', async () => {
   const { tap, phone, finish, typesOnServer } = await signedInPhone(server);
   phone.writeFails = () => 'lingers';
-  await assert.rejects(tap('clock_in'), { code: 'not_saved' });
+  await assert.rejects(tap('clock_in'), { code: 'no_space' });
   phone.writeFails = () => false;
   await tap('clock_in');
   await finish(phone.launch());

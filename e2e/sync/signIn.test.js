@@ -78,3 +78,17 @@ test('signing up again after a lost reply reaches the new account', async () => 
   await finish(phone.device.signUp(credentials));
   assert.equal(phone.device.getState().user.email, 'new.hand@example.com');
 });
+
+test('signing out keeps each person’s reminders and dismissed notices, and nothing else', async () => {
+  const { phone, finish, people, signIn, siteIds } = await signedInPhone(server);
+  const lasting = { reminders: true, dismissed: ['answer/1'], locationMissed: false };
+  await finish(phone.engine.remember(lasting));
+  await finish(phone.engine.chooseForNextShift({ siteId: siteIds[0] }));
+  const prefsOf = async (person) => {
+    await finish(phone.device.signOut());
+    await finish(signIn(phone, person));
+    return phone.engine.getState().prefs;
+  };
+  assert.deepEqual(await prefsOf(people[1]), {});
+  assert.deepEqual(await prefsOf(people[0]), lasting);
+});

@@ -9,7 +9,7 @@ const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: tru
 const NONE = { type: 'NONE', isConnected: false, isInternetReachable: false };
 
 function startTriggers() {
-  const engine = { sync: jest.fn(), stopWaitingForFixes: jest.fn() };
+  const engine = { sync: jest.fn(), pull: jest.fn(), stopWaitingForFixes: jest.fn() };
   const queryClient = new QueryClient();
   renderHook(() => useSyncTriggers(engine, queryClient));
   engine.sync.mockClear();
@@ -32,6 +32,13 @@ test('an open app sends now and then, whoever queued the entries', () => {
   const engine = startTriggers();
   jest.advanceTimersByTime(60_000);
   expect(engine.sync).toHaveBeenCalledTimes(2);
+});
+
+test('an open app asks for its member’s role in time to show it within 10 seconds', () => {
+  jest.useFakeTimers();
+  const engine = startTriggers();
+  jest.advanceTimersByTime(9000);
+  expect(engine.pull).toHaveBeenCalledTimes(1);
 });
 
 test('leaving the app ends the wait for a fix, and iOS’s `inactive` does not', () => {

@@ -91,7 +91,7 @@ export function createDevice(parts) {
   const deleteAccount = (password) =>
     turns.runExclusive(async () => {
       await changes.deleteAccount(signedIn(), password);
-      await leave();
+      await leave({ isDeleted: true });
       await calls.setTokens(null);
     });
 

@@ -39,22 +39,22 @@ export function createSeat({ storage, calls, ...engineParts }) {
     state.set({ loaded: true, server, user: showUser(user, server), engine });
   }
 
-  async function wipe(leavingUserId) {
-    await wipeSavedCopies(storage, leavingUserId);
+  async function wipe(leaver) {
+    await wipeSavedCopies(storage, leaver);
     await engineParts.photoFiles.forgetSent();
   }
 
   /** The outbox stays, to be sent when its owner next signs in. For `keepsLog`, see `wipeSavedCopies`. */
-  async function leave({ signInExpired = false, keepsLog = signInExpired } = {}) {
+  async function leave({ signInExpired = false, keepsLog = signInExpired, isDeleted } = {}) {
     const { user, engine } = state.get();
     await storage.remove([USER_KEY]);
     await engine?.stop();
     state.set({ user: null, engine: null, signInExpired });
-    await wipe(keepsLog ? null : user?.id);
+    await wipe({ leavingUserId: keepsLog ? null : user?.id, isDeleted });
   }
 
   async function enter({ email, ...tokens }, onEntering) {
-    await wipe(null);
+    await wipe();
     await calls.setTokens(tokens);
     const user = { id: tokens.userId, email: fields.accountEmail(email) };
     const engine = await loadEngine(user.id);

@@ -13,6 +13,7 @@ function callsAs(client, asUser) {
   return {
     pull: (params) => client.get('/sync', { params, asUser }),
     sendPunches: (batch) => post('/punches', batch),
+    undoPunch: (punchId, body) => post(`/punches/${punchId}/undo`, body),
     sendDetails: (punchId, details) => post(`/punches/${punchId}/details`, details),
     sendNote: (date, body) => post(`/days/${date}/note`, body),
     sendPhoto: (params, bytes) =>

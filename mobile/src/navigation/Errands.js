@@ -25,12 +25,20 @@ function useOpeningOfTabs() {
   useNotificationTaps(open);
 }
 
+/** A new role decides which screens there are, so each change of screen asks for it. */
+function useRefreshOnMove() {
+  const { refresh } = useSession();
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('state', () => refresh()), [navigation, refresh]);
+}
+
 function RunningErrands() {
   const { code } = useOpenedLink();
   useAlertDelivery(toast);
   useLostPhotos(toast);
   useSavedSchedule();
   useOpeningOfTabs();
+  useRefreshOnMove();
   useEffect(keepScreensAtHand, []);
   return code !== '' && <InviteLinkOpener key={code} />;
 }

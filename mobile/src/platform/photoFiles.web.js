@@ -1,5 +1,4 @@
-import { openDB } from 'idb';
-
+import { browserDatabase } from './browserDatabase';
 import { dataUriOf } from './dataUri';
 import { imageTypeOf } from './imageType';
 
@@ -7,25 +6,22 @@ const STORE = 'photos';
 // A browser that runs short of space drops all of a site's data, the outbox included.
 const MAX_SENT_KEPT = 50;
 
-let opening;
-const database = () =>
-  (opening ??= openDB('team-attendance-photos', 1, {
-    upgrade: (db) => db.createObjectStore(STORE).createIndex('sentAt', 'sentAt'),
-  }));
+const withDatabase = browserDatabase('team-attendance-photos', (db) =>
+  db.createObjectStore(STORE).createIndex('sentAt', 'sentAt'),
+);
 
-async function write(work) {
-  const { store, done } = (await database()).transaction(STORE, 'readwrite', {
-    durability: 'strict',
+const write = (work) =>
+  withDatabase((db) => {
+    const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
+    return Promise.all([work(store), done]);
   });
-  await Promise.all([work(store), done]);
-}
 
 async function keepNewestSent(store, count) {
   const newestFirst = (await store.index('sentAt').getAllKeys()).reverse();
   await Promise.all(newestFirst.slice(count).map((id) => store.delete(id)));
 }
 
-const read = async (id) => (await (await database()).get(STORE, id))?.bytes ?? null;
+const read = async (id) => (await withDatabase((db) => db.get(STORE, id)))?.bytes ?? null;
 
 export const photoFiles = {
   async save(id, image) {

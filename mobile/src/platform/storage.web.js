@@ -1,28 +1,32 @@
-import { openDB } from 'idb';
+import { browserDatabase } from './browserDatabase';
 
 // IndexedDB, because localStorage reaches the disk only seconds after a write and has no
 // transactions between tabs.
 const STORE = 'entries';
-const database = openDB('team-attendance', 1, { upgrade: (db) => db.createObjectStore(STORE) });
+const withDatabase = browserDatabase('team-attendance', (db) => db.createObjectStore(STORE));
 const otherTabs = new BroadcastChannel('team-attendance');
 
 const startingWith = (prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
 async function write(keys, work) {
-  const transaction = (await database).transaction(STORE, 'readwrite', { durability: 'strict' });
-  const [result] = await Promise.all([work(transaction.store), transaction.done]);
+  const [result] = await withDatabase((db) => {
+    const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
+    return Promise.all([work(store), done]);
+  });
   otherTabs.postMessage(keys);
   return result;
 }
 
 export const storage = {
-  get: async (key) => (await (await database).get(STORE, key)) ?? null,
+  get: async (key) => (await withDatabase((db) => db.get(STORE, key))) ?? null,
   set: (key, text) => write([key], (store) => store.put(text, key)),
-  keys: async (prefix) => (await database).getAllKeys(STORE, startingWith(prefix)),
+  keys: (prefix) => withDatabase((db) => db.getAllKeys(STORE, startingWith(prefix))),
   async list(prefix) {
-    const { store } = (await database).transaction(STORE);
     const range = startingWith(prefix);
-    const [keys, texts] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+    const [keys, texts] = await withDatabase((db) => {
+      const { store } = db.transaction(STORE);
+      return Promise.all([store.getAllKeys(range), store.getAll(range)]);
+    });
     return keys.map((key, index) => [key, texts[index]]);
   },
   remove: (keys) => write(keys, (store) => Promise.all(keys.map((key) => store.delete(key)))),

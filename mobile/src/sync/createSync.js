@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createClockWatch } from './clockWatch.js';
+import { refuseUnsaved } from './notSaved.js';
 import { createObservable } from './observable.js';
 import { createOutbox } from './outbox.js';
 import { pull } from './pull/index.js';
@@ -105,11 +106,13 @@ export function createSync({ userId, storage, calls, clock, newId, photoFiles, o
     return writes.waitForUnlock();
   }
 
-  const queue = createQueue({ state, outbox, newId, send });
-  const remember = (changes) => saved.update('prefs', (prefs) => ({ ...prefs, ...changes }));
+  const onUnsaved = (error) => refuseUnsaved(error, onSyncFailure);
+  const queue = createQueue({ state, outbox, newId, send, onUnsaved });
+  const remember = (changes) =>
+    saved.update('prefs', (prefs) => ({ ...prefs, ...changes })).catch(onUnsaved);
 
   return {
-    parts: { ...parts, newId, send, queue, remember },
+    parts: { ...parts, newId, send, queue, remember, onUnsaved },
     getState: state.get,
     subscribe: state.subscribe,
     load,

@@ -4,7 +4,7 @@ import { fields, MAX_PHOTOS_PER_DAY, PHOTO_LIMIT_MESSAGE, Refusal } from '@team-
 import { ownLogOf } from './ownLog.js';
 
 /** A day's note and photos. Each action resolves once it is on disk, and waits for no network. */
-export function createDayActions({ state, outbox, clock, newId, photoFiles, queue }) {
+export function createDayActions({ state, outbox, clock, newId, photoFiles, queue, onUnsaved }) {
   async function setNote(date, note) {
     const day = ownLogOf(state.get()).dayExtras.find((extras) => extras.date === date);
     // Later than the note that it replaces, whatever the phone's clock says. A version is a time.
@@ -19,7 +19,7 @@ export function createDayActions({ state, outbox, clock, newId, photoFiles, queu
     if (day?.photos.length >= MAX_PHOTOS_PER_DAY)
       throw new Refusal('photo_limit', PHOTO_LIMIT_MESSAGE);
     const id = newId();
-    await photoFiles.save(id, image);
+    await photoFiles.save(id, image).catch(onUnsaved);
     await queue({ id, kind: 'photo', date });
   }
 

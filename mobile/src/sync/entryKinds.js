@@ -2,6 +2,7 @@ import * as dayExtras from './kinds/dayExtras.js';
 import * as details from './kinds/details.js';
 import * as punches from './kinds/punches.js';
 import * as requests from './kinds/requests.js';
+import { undo } from './kinds/undo.js';
 
 /**
  * Every kind of outbox entry. `title` and `icon` list it, and its `lane` sends it. Its logic gives:
@@ -14,6 +15,7 @@ import * as requests from './kinds/requests.js';
  */
 export const ENTRY_KINDS = {
   punches: { lane: 'punches', icon: 'time', ...punches.tap },
+  undo: { lane: 'changes', title: 'Undo', icon: 'arrow-undo', ...undo },
   details: {
     lane: 'changes',
     title: 'Site, vehicle or work type change',

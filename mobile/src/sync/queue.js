@@ -1,9 +1,9 @@
-import { Refusal, siteDirectoryOf } from '@team-attendance/rules';
+import { siteDirectoryOf } from '@team-attendance/rules';
 
 import { ownerOf } from './savedCopy.js';
 
 /** Gives `queue(content, shownWith)`, which resolves with the entry once it is on disk, and has it sent. */
-export function createQueue({ state, outbox, newId, send }) {
+export function createQueue({ state, outbox, newId, send, onUnsaved }) {
   return async function queue(content, shownWith) {
     const { member, sites } = state.get().profile;
     const siteId = (content.punches?.at(-1) ?? content.details)?.siteId;
@@ -14,12 +14,7 @@ export function createQueue({ state, outbox, newId, send }) {
       owner: (content.memberId ?? member.id) === member.id ? ownerOf(member) : undefined,
       siteName: siteId ? siteDirectoryOf(sites).find(siteId)?.name : undefined,
     };
-    const entry = await outbox.add({ ...head, ...content }, shownWith).catch(() => {
-      throw new Refusal(
-        'not_saved',
-        'Not saved. The phone could not store this; free some space and try again.',
-      );
-    });
+    const entry = await outbox.add({ ...head, ...content }, shownWith).catch(onUnsaved);
     send();
     return entry;
   };

@@ -17,6 +17,7 @@ export const emptySavedCopy = () => ({ ...EMPTY });
 
 const readPart = (part, text) => ({ ...EMPTY[part], ...readJson(text) });
 const isLogKey = (key) => key.endsWith('/log');
+const isPrefsKey = (key) => key.endsWith('/prefs');
 
 /** What tells whose a log or an entry is, should a restore erase their member and their account. */
 export const ownerOf = ({ email, orgId }) => ({ email, orgId });
@@ -28,13 +29,25 @@ export function siteNamesFor(punches, sites, knownNames) {
   return Object.fromEntries([...ids].map((id) => [id, find(id)?.name ?? knownNames[id]]));
 }
 
+// What a person has chosen on this phone. It says nothing of their hours, and on a shared phone they are soon back.
+const LASTING_PREFS = ['reminders', 'dismissed', 'locationMissed'];
+
+function lastingOf(text) {
+  const prefs = readPart('prefs', text);
+  return JSON.stringify(Object.fromEntries(LASTING_PREFS.map((name) => [name, prefs[name]])));
+}
+
 /**
- * Wipes all but the logs of those who did not choose to leave. Restoring the server from a backup
- * ends sign-ins, and a phone's log is then the only copy of the punches made since.
+ * Wipes all but each person's lasting choices, and the logs of those who did not choose to leave. Restoring
+ * the server from a backup ends sign-ins, and a phone's log is then the only copy of the punches made since.
  */
-export async function wipeSavedCopies(storage, leavingUserId) {
-  const isKept = (key) => isLogKey(key) && !key.startsWith(`${SAVED_PREFIX}${leavingUserId}/`);
-  await storage.remove((await storage.keys(SAVED_PREFIX)).filter((key) => !isKept(key)));
+export async function wipeSavedCopies(storage, { leavingUserId, isDeleted } = {}) {
+  const isOfLeaver = (key) => key.startsWith(`${SAVED_PREFIX}${leavingUserId}/`);
+  const isKept = (key) =>
+    isPrefsKey(key) ? !(isDeleted && isOfLeaver(key)) : isLogKey(key) && !isOfLeaver(key);
+  const keys = await storage.keys(SAVED_PREFIX);
+  await storage.remove(keys.filter((key) => !isKept(key)));
+  for (const key of keys.filter(isPrefsKey).filter(isKept)) await storage.update(key, lastingOf);
 }
 
 /** Every log on the phone, each with its `userId` and its `key` in storage. */
@@ -86,11 +99,11 @@ export function createSavedCopy({ userId, storage, state, inTurn }) {
     );
 
   /** `sent` is what the `arrivals` were sent as, whose `siteName` the catalog may not have yet. */
-  const confirmPunches = (memberId, arrivals, sent) =>
+  const confirmPunches = (memberId, arrivals, sent = []) =>
     confirm(memberId, (log) => {
       const punches = newestOf(log.punches, arrivals);
       const names = { ...log.siteNames };
-      arrivals.forEach(({ siteId }, at) => (names[siteId] ??= sent[at].siteName));
+      arrivals.forEach(({ siteId }, at) => (names[siteId] ??= sent[at]?.siteName));
       const siteNames = siteNamesFor(punches, state.get().profile.sites, names);
       return { punches, siteNames };
     });

@@ -11,3 +11,15 @@ export const noVerdict = () =>
 export function expectNamed(named, wanted) {
   if (named !== wanted) throw noVerdict();
 }
+
+/**
+ * For an entry that takes a call for each of its `items`. Has `confirm` save the replies that came,
+ * and is refused for good only once nothing else is left to try.
+ */
+export async function sendEach(items, send, confirm) {
+  const outcomes = await Promise.allSettled(items.map(send));
+  const replies = outcomes.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
+  if (replies.length > 0) await confirm(replies);
+  const errors = outcomes.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+  if (errors.length > 0) throw errors.find((error) => !isFinalRefusal(error)) ?? errors[0];
+}

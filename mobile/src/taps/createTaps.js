@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { TAPS } from '@team-attendance/rules';
+import { TAPS, toInstant } from '@team-attendance/rules';
 
 import { FIX_WAIT_MS } from '../sync/kinds/punches.js';
 import { ownLogOf } from '../sync/ownLog.js';
 import { createFixWait } from './fixWait.js';
 import { nextShiftLabels, withChoice } from './labels.js';
+import { timeOfNextTap, undoableTapOf } from './latestTap.js';
 import { planOwnTap } from './planning.js';
 
 /** Longer than a double tap, and shorter than anyone's decision to punch again. */
@@ -24,8 +25,8 @@ export function createTaps(parts) {
    * Resolves with `{punches}`, or null for the second half of a double tap.
    */
   async function tap(request, locate) {
-    const now = request.madeAt ?? clock.now();
     const current = state.get();
+    const now = timeOfNextTap(current, request.madeAt ?? clock.now());
     const isLive = request.at === undefined;
     // The clock is checked too, because Android holds timers back between widget taps.
     if (isLive && current.settling && Math.abs(now - lastTapAt) < SETTLE_MS) return null;
@@ -41,6 +42,19 @@ export function createTaps(parts) {
     clock.setTimeout(() => state.set({ settling: false }), SETTLE_MS);
     if (wantsFix) attachFix(entry, locate);
     return plan;
+  }
+
+  /** Takes back the latest tap. Resolves with false if there is none left to take back. */
+  async function undo() {
+    const now = clock.now();
+    const latest = undoableTapOf(state.get(), now);
+    if (!latest) return false;
+    await queue({
+      kind: 'undo',
+      punchIds: latest.punches.map(({ id }) => id),
+      undoneAt: toInstant(now),
+    });
+    return true;
   }
 
   /** Queues the punches of one tap made outside the app. Their ids make a second import harmless. */
@@ -61,6 +75,7 @@ export function createTaps(parts) {
 
   return {
     tap: (request, locate) => turns.runExclusive(() => tap(request, locate)),
+    undo: () => turns.runExclusive(undo),
     importPunches: (memberId, punches) =>
       turns.runExclusive(() => importPunches(memberId, punches)),
     stopWaitingForFixes,

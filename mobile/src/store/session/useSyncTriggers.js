@@ -6,6 +6,8 @@ import { afterPaint } from '../../platform/afterPaint';
 import { onReconnect } from '../../platform/connectivity';
 
 const SYNC_EVERY_MS = 30_000;
+// A change of role or active state must show within 10 seconds, the call included.
+const PULL_EVERY_MS = 8_000;
 
 /** Syncs on launch, on coming to the front, on reconnecting, and now and then while in front. */
 export function useSyncTriggers(engine, queryClient) {
@@ -22,12 +24,16 @@ export function useSyncTriggers(engine, queryClient) {
       engine.sync();
       queryClient.invalidateQueries();
     });
+    const whileInFront = (work, ms) => setInterval(() => focusManager.isFocused() && work(), ms);
     // It sends too, for what another tab left unsent when it was closed.
-    const timer = setInterval(() => focusManager.isFocused() && engine.sync(), SYNC_EVERY_MS);
+    const timers = [
+      whileInFront(engine.sync, SYNC_EVERY_MS),
+      whileInFront(engine.pull, PULL_EVERY_MS),
+    ];
     return () => {
       appState.remove();
       stopListening();
-      clearInterval(timer);
+      timers.forEach((timer) => clearInterval(timer));
     };
   }, [engine, queryClient]);
 }

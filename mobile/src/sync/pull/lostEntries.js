@@ -59,6 +59,16 @@ function relabellings(pairs, log) {
   });
 }
 
+const undoEntries = (pairs) =>
+  pairs
+    .filter(([seen, stored]) => seen.undoneAt && !isVoided(stored))
+    .map(([seen]) => ({
+      id: idOfLoss(seen),
+      kind: 'undo',
+      punchIds: [seen.id],
+      undoneAt: seen.undoneAt,
+    }));
+
 const requestEntries = (requests) =>
   requests
     .filter(({ state }) => state === 'waiting')
@@ -103,7 +113,7 @@ export const entriesForAllOf = (log) => [
 export function lostEntries(log, { reply, isWhole }) {
   const stored = new Map(reply.punches.map((punch) => [punch.id, punch]));
   const missing = isWhole ? inWindow(log.punches, reply).filter(({ id }) => !stored.has(id)) : [];
-  const undone = log.punches
+  const reverted = log.punches
     .map((seen) => [seen, stored.get(seen.id)])
     .filter(
       ([seen, now]) => now?.version < seen.version || (now && seen.editedBy && !now.editedBy),
@@ -111,14 +121,15 @@ export function lostEntries(log, { reply, isWhole }) {
   const requests = inWindow(log.requests, reply).filter(
     ({ id }) => reply.requests?.every((request) => request.id !== id) ?? false,
   );
-  const wentBack = reply.version < log.version || undone.length + missing.length > 0;
+  const wentBack = reply.version < log.version || reverted.length + missing.length > 0;
   const noteOn = (date) => reply.dayExtras?.find((day) => day.date === date)?.note;
   const notes = inWindow(log.dayExtras, reply).filter(({ date, note }) => note !== noteOn(date));
   const [corrected, relabelled] = [true, false].map((isCorrected) =>
-    undone.filter(([seen]) => Boolean(seen.editedBy) === isCorrected),
+    reverted.filter(([seen]) => !seen.undoneAt && Boolean(seen.editedBy) === isCorrected),
   );
   return [
     ...punchEntries(missing, log),
+    ...undoEntries(reverted),
     ...correctionRequests(corrected, log),
     ...relabellings(relabelled, log),
     ...requestEntries(requests),
