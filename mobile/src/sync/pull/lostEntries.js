@@ -130,10 +130,11 @@ export function lostEntries(log, { reply, isWhole }) {
   return [
     ...punchEntries(missing, log),
     ...undoEntries(reverted),
+    // First, since a new request takes in what still waits about its day.
+    ...withdrawals(log, reply),
     ...correctionRequests(corrected, log),
     ...relabellings(relabelled, log),
     ...requestEntries(requests),
-    ...withdrawals(log, reply),
     ...(wentBack ? noteEntries(notes, log) : []),
   ];
 }
