@@ -30,7 +30,7 @@ export function siteNamesFor(punches, sites, knownNames) {
 }
 
 // What a person has chosen on this phone. It says nothing of their hours, and on a shared phone they are soon back.
-const LASTING_PREFS = ['reminders', 'dismissed', 'locationMissed'];
+const LASTING_PREFS = ['reminders', 'dismissed', 'locationMissed', 'installDismissed'];
 
 function lastingOf(text) {
   const prefs = readPart('prefs', text);
