@@ -20,25 +20,12 @@ import {
   test,
 } from './support/fixtures.js';
 import { at, DATE, daysOf, expectPending, setUpCrew } from './support/punching.js';
+import { request, reviewOn, sendMessage, sendRequest } from './support/requests.js';
 
 const YESTERDAY = '2027-03-09';
-const request = (page, reason) => figure(page, `Request: ${reason}`);
 
 // A member's phone asks for an answer twice a minute.
 test.slow();
-
-async function sendRequest(page, reason) {
-  await field(page, 'Reason').fill(reason);
-  await button(page, 'Send request').click();
-  await expect(request(page, reason)).toBeVisible();
-}
-
-async function reviewOn(newPhone, owner) {
-  const office = await newPhone();
-  await signIn(office, owner);
-  await openScreen(office, 'Needs review');
-  return office;
-}
 
 test('a late clock-in and an unended break, both still pending, are mended with no signal', async ({
   page,
@@ -128,7 +115,7 @@ test('a missed day is asked for with no signal, declined with a reason, and aske
   await scan(office, 'Declining');
   await button(sheet(office, 'Decline this request?'), 'Decline').click();
   await expect(request(page, 'Phone was flat')).toContainText(
-    /Declined by Olive.*You left at four/,
+    /Declined by Olive.*You left at four.*hours unchanged/s,
     {
       timeout: 45_000,
     },
@@ -151,8 +138,7 @@ test('a plain message is withdrawn before it has left the phone', async ({
   await signIn(page, mia);
   await openScreen(page, 'Today');
   await page.context().setOffline(true);
-  await button(page, 'Ask for a fix').click();
-  await sendRequest(page, 'Wrong day');
+  await sendMessage(page, 'Wrong day');
   await button(page, 'Withdraw').click();
   await answer(page, 'Withdraw');
   await expect(request(page, 'Wrong day')).toBeHidden();

@@ -64,7 +64,7 @@ test('a retyped switch replaces the first, and takes a later change of work alon
   await saveSheet(page, ASK);
   await reconnect();
   await switchEarlier(page, '14 Elm Road', '11:00');
-  await expect(page.getByText(/It replaces your request for 10:00/)).toBeVisible();
+  await expect(page.getByText(/goes into your waiting request/)).toBeVisible();
   await saveSheet(page, ASK);
   await reconnect();
   const [{ sites: minutes }] = await approve();

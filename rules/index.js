@@ -1,6 +1,7 @@
 export * from './calendar.js';
 export * from './catalog.js';
 export * from './causes.js';
+export * from './changes.js';
 export * from './codes.js';
 export * from './correctionPreview.js';
 export * from './corrections.js';
@@ -25,6 +26,7 @@ export * from './refusal.js';
 export * from './relabelling.js';
 export * from './reminders.js';
 export * from './replay.js';
+export * from './requests.js';
 export * from './roles.js';
 export * from './sameMinute.js';
 export * from './schedule.js';

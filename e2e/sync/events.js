@@ -81,7 +81,7 @@ export function createEvents(world, { taps, requests, voided, times, backups }) 
 
   function withdraw(phone) {
     const request = phone.engine && phone.ownLog.requests.find(({ state }) => state === 'waiting');
-    const record = requests.find(({ reason }) => reason === request?.reason);
+    const record = requests.find(({ id }) => id && id === request?.id);
     if (!record) return;
     phone.engine.withdrawRequest(request.id).then(() => (record.isWithdrawn = true), ignore);
   }

@@ -58,17 +58,22 @@ export function checkTaps(person, stored, story) {
 export function checkRequests(person, stored, story) {
   const asked = story.requests.filter((request) => request.person === person);
   const own = stored.filter(({ reason }) => !story.backups || !reason.includes('restored'));
-  const reasons = own.map(({ reason }) => reason);
-  assert.equal(new Set(reasons).size, reasons.length, 'a request is stored twice');
+  assert.ok(own.length <= asked.length, 'a request is stored twice');
   assert.ok(
-    reasons.every((reason) => asked.some((request) => request.reason === reason)),
+    own
+      .flatMap(({ reason }) => reason.split(' · '))
+      .every((reason) => asked.some((request) => request.reason === reason)),
     'a request that this person never made was stored',
   );
+  const waitingOn = stored.filter(({ state }) => state === 'waiting').map(({ date }) => date);
+  assert.equal(new Set(waitingOn).size, waitingOn.length, 'two requests wait about one day');
   // A restore may take a request along with its answer, or bring it back from another phone.
   if (story.backups) return;
-  for (const { id, isWithdrawn } of asked.filter((request) => request.id)) {
+  for (const { id, reason, isWithdrawn } of asked.filter((request) => request.id)) {
     const request = own.find((each) => each.id === id);
     assert.ok(request, 'a request that showed success was lost');
+    const next = own.find((each) => each.id === request.replacedBy) ?? request;
+    assert.ok(next.reason.split(' · ').includes(reason), 'a mend was lost to a later one');
     assert.ok(!isWithdrawn || request.state !== 'waiting', 'a withdrawal was lost');
   }
 }

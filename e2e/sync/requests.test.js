@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { HOUR, MINUTE, toInstant } from '#rules';
+import { HOUR, isWaiting, MINUTE, toInstant } from '#rules';
 
 import { ok, startServer } from '../../server/test/support/server.js';
 import { signedInPhone } from './support.js';
@@ -76,4 +76,59 @@ test('a request with no reason is refused on the phone, and nothing is queued', 
     code: 'invalid_input',
   });
   assert.deepEqual(phone.entries, []);
+});
+
+const shiftUntil = (end) =>
+  Object.entries({ clock_in: '08:00', clock_out: end }).map(([type, time]) => ({
+    op: 'add',
+    type,
+    deviceTime: `2026-03-05T${time}:00.000Z`,
+  }));
+
+async function askingForShifts() {
+  const world = await signedInPhone(server);
+  const { phone, finish, owner } = world;
+  const endsOf = (requests) =>
+    requests.filter(isWaiting).map(({ changes }) => changes.at(-1).deviceTime.slice(11, 16));
+  const listed = async () => (await ok(owner.get('/requests'))).requests;
+  return {
+    ...world,
+    askUntil: (end) =>
+      finish(
+        phone.engine.askForFix({ date: '2026-03-05', reason: 'Forgot', changes: shiftUntil(end) }),
+      ),
+    endsOnPhone: () => endsOf(phone.ownLog.requests),
+    endsOnServer: async () => endsOf(await listed()),
+    async approveAndCount() {
+      await ok(owner.post(`/requests/${(await listed()).find(isWaiting).id}/approve`));
+      return (await world.daysOnServer(world.person))[0].workedMin;
+    },
+  };
+}
+
+for (const fate of ['lost_request', 'lost_reply']) {
+  test(`two mends of a day are one request on phone and server, through a ${fate}`, async () => {
+    const { askUntil, wait, ...world } = await askingForShifts();
+    world.signal(fate);
+    await askUntil('12:00');
+    await wait(MINUTE);
+    await askUntil('17:00');
+    assert.deepEqual(world.endsOnPhone(), ['17:00']);
+    world.signal('ok');
+    await wait(2 * MINUTE);
+    assert.deepEqual([world.endsOnPhone(), await world.endsOnServer()], [['17:00'], ['17:00']]);
+    assert.deepEqual([await world.approveAndCount(), world.phone.entries], [540, []]);
+  });
+}
+
+test('a mend made with no signal still fits when its request is approved meanwhile', async () => {
+  const { askUntil, wait, ...world } = await askingForShifts();
+  await askUntil('12:00');
+  await wait(MINUTE);
+  world.signal('lost_request');
+  await askUntil('17:00');
+  assert.equal(await world.approveAndCount(), 240);
+  world.signal('ok');
+  await wait(2 * MINUTE);
+  assert.equal(await world.approveAndCount(), 540);
 });

@@ -17,6 +17,8 @@ const toRequest = (row) => ({
   answeredBy: row.answeredBy,
   answeredByName: row.answeredByName,
   declineReason: row.declineReason,
+  gainedMin: row.gainedMin,
+  replacedBy: row.replacedBy,
 });
 
 const selectRequests = (db) =>
@@ -46,6 +48,12 @@ const selectOwn = preparedQuery((db, { memberId, fromDate }) =>
 /** A member's requests about the dates from `fromDate` on, oldest first. */
 export const listOwnRequests = async (db, memberId, fromDate) =>
   (await selectOwn(db, { memberId, fromDate })).map(toRequest);
+
+/** A member's requests about one date, oldest first. */
+export async function listDayRequests(db, { memberId, date }) {
+  const ofDay = selectRequests(db).where((eb) => eb.and({ memberId, date }));
+  return (await ofDay.orderBy('askedAt').orderBy('requests.id').execute()).map(toRequest);
+}
 
 /** A team's newest requests, narrowed by any of `memberId`, `date` and `state`. */
 export async function listTeamRequests(db, orgId, narrowing) {

@@ -18,7 +18,9 @@ export const CHANGE = object(
   },
 );
 
+export const CHANGES = { ...list(CHANGE, MAX_CHANGES), minItems: 1 };
+
 export const CORRECTION = object(
-  { reason: text, changes: { ...list(CHANGE, MAX_CHANGES), minItems: 1 } },
+  { reason: text, changes: CHANGES },
   { memberId: uuid, seenVersion: integer },
 );

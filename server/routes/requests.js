@@ -7,13 +7,20 @@ import {
   listRequests,
   withdrawRequest,
 } from '../services/punches/requests.js';
-import { CHANGE } from './changeSchemas.js';
+import { CHANGE, CHANGES } from './changeSchemas.js';
 import { forAdmins, idParams, integer, list, object, text, uuid } from './schemas.js';
 
 const REQUEST = object(
   { date: text, reason: text },
-  { id: uuid, memberId: uuid, changes: list(CHANGE, MAX_REQUEST_CHANGES) },
+  {
+    id: uuid,
+    memberId: uuid,
+    changes: list(CHANGE, MAX_REQUEST_CHANGES),
+    drops: list(uuid, MAX_REQUEST_CHANGES),
+  },
 );
+
+const APPROVAL = object({}, { seenVersion: integer, changes: CHANGES, reason: text });
 
 const NARROWING = object(
   {},
@@ -30,12 +37,14 @@ export function requestRoutes(app, context) {
   app.get(
     '/requests',
     { config: { access: 'anyMember' }, schema: { querystring: NARROWING } },
-    async ({ caller, query }) => ({ requests: await listRequests(context, caller, query) }),
+    async ({ caller, query, signal }) => ({
+      requests: await listRequests(context, caller, query, signal),
+    }),
   );
 
   app.post(
     '/requests/:id/approve',
-    forAdmins({ params: idParams, body: object({}, { seenVersion: integer }) }),
+    forAdmins({ params: idParams, body: APPROVAL }),
     ({ caller, params, body }) => approveRequest(context, caller, params.id, body),
   );
 

@@ -62,15 +62,17 @@ test('a request is stored once and applied once, however often each is sent', as
   await refused(answer(request, 'decline', { reason: 'No' }), 409, 'conflict');
 });
 
-test('only the answer to the last waiting request clears the flag', async () => {
+test('only an answer or a withdrawal clears the flag', async () => {
   const { admin, member, memberId, ask, answer, figures } = await addLateStart();
-  const [first, second] = [await ok(ask()), await ok(ask({ changes: undefined }))];
+  const first = await ok(ask());
   await ok(admin.post('/review/accept', { memberId, date: TODAY }));
+  assert.deepEqual(await figures(), [[420, ['fix_requested']]]);
   await refused(answer(first, 'decline', { reason: ' ' }), 400, 'invalid_input');
   const declined = await ok(answer(first, 'decline', { reason: 'The gate was shut' }));
   assert.deepEqual([declined.state, declined.declineReason], ['declined', 'The gate was shut']);
-  assert.deepEqual(await figures(), [[420, ['fix_requested']]]);
+  assert.deepEqual(await figures(), [[420, []]]);
 
+  const second = await ok(ask({ changes: undefined }));
   assert.equal((await ok(member.post(`/requests/${second.id}/withdraw`))).state, 'withdrawn');
   assert.deepEqual(await figures(), [[420, []]]);
   await refused(answer(second, 'approve'), 409, 'conflict');

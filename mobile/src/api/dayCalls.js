@@ -22,8 +22,8 @@ export const postAcceptances = async (days) =>
 export const listRequests = async (narrowing) =>
   (await client.get('/requests', { params: narrowing })).requests;
 
-export const postApproval = (id, seenVersion) =>
-  client.post(`/requests/${id}/approve`, { seenVersion }, REPEATABLE);
+/** `body` has the `seenVersion`, and any `changes` of the admin's own with their `reason`. */
+export const postApproval = (id, body) => client.post(`/requests/${id}/approve`, body, REPEATABLE);
 
 export const postDecline = (id, reason) =>
   client.post(`/requests/${id}/decline`, { reason }, REPEATABLE);

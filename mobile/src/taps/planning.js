@@ -1,13 +1,19 @@
 import {
   applyCorrection,
   changesForEarlier,
+  changesOf,
   daysOf,
   emptyDay,
   firstDateAffectedBy,
+  heldOn,
+  idOfChange,
   planTap,
+  Refusal,
   refusalOfTap,
+  replayAsAsked,
   replayLog,
   standingToClose,
+  withMend,
 } from '@team-attendance/rules';
 
 import { ownLogOf } from '../sync/ownLog.js';
@@ -22,7 +28,7 @@ export function planOwnTap(state, tap, { now, newId }) {
   return planTap(from, { ...tap, ...labelsForTap(state, tap, now) }, { now, newId });
 }
 
-const previewId = (type = 'added') => `preview/${type}`;
+const previewId = (type) => `preview/${type}`;
 
 /** The day that holds a mend, `before` and `after` it. `mend` replays the punches from `since` on with it. */
 function outcomeOf(state, { since, punchId, now }, mend) {
@@ -40,15 +46,54 @@ function outcomeOf(state, { since, punchId, now }, mend) {
   };
 }
 
-/** What a request for these `changes` would make of its day: `{request: {date, changes}, before, after}`. */
+function askedReplayOf(state, now) {
+  const { replay, requests, hours } = ownLogOf(state);
+  return replayAsAsked(replay.punches, requests, { hours, now });
+}
+
+/** The date of the shift that a change puts its punch in, whether or not it fits there. */
+function dateOfChange(state, change, now) {
+  const id = idOfChange(change);
+  const { punches } = askedReplayOf(state, now);
+  const moved = { ...punches.find((punch) => punch.id === id), ...change, id };
+  const log = [...punches.filter((punch) => punch.id !== id), moved];
+  return replayLog(log, ownLogOf(state).hours).punches.find((punch) => punch.id === id).date;
+}
+
+/**
+ * What the day's request would make of it with these `changes`: `{request: {date, changes}, before,
+ * after}`, and whether it `joins` one that waits.
+ */
 export function previewRequest(state, changes, now) {
-  const [{ punchId = previewId(), deviceTime }] = changes;
-  const outcome = outcomeOf(
-    state,
-    { since: Date.parse(deviceTime), punchId, now },
-    (punches, hours) => applyCorrection(punches, changes, { hours, now, newId: previewId }).replay,
-  );
-  return { ...outcome, request: { date: outcome.after.date, changes } };
+  const { replay, requests } = ownLogOf(state);
+  const named = changesOf({ changes });
+  const date = dateOfChange(state, named[0], now);
+  const joins = heldOn(requests, date, replay.punches).changes.length > 0;
+  const all = withMend(requests, { date, changes: named }, replay.punches).changes;
+
+  function mend(punches, hours) {
+    try {
+      return applyCorrection(punches, all, { hours, now }).replay;
+    } catch (error) {
+      if (!joins || error.code !== 'conflict') throw error;
+      throw new Refusal('conflict', 'That does not fit with what you have asked for on this day.');
+    }
+  }
+  const subject = { since: Date.parse(named[0].deviceTime), punchId: idOfChange(named[0]), now };
+  return { ...outcomeOf(state, subject, mend), request: { date, changes }, joins };
+}
+
+/** `changesForEarlier`, which may also build on a punch that is only asked for so far. */
+function changesToAskFor(state, tap, now) {
+  const changesIn = (replay) =>
+    changesForEarlier(replay, tap, (shift) => labelsWithin(shift, tap, state.profile));
+  try {
+    return changesIn(ownLogOf(state).replay);
+  } catch (error) {
+    const changes = changesIn(askedReplayOf(state, now));
+    if (!changes) throw error;
+    return changes;
+  }
 }
 
 /**
@@ -56,8 +101,7 @@ export function previewRequest(state, changes, now) {
  * where it needs an admin's approval. Throws a `Refusal` if it does not fit.
  */
 export function previewEarlier(state, tap, now) {
-  const labelsAfter = (shift) => labelsWithin(shift, tap, state.profile);
-  const changes = !tap.shiftId && changesForEarlier(ownLogOf(state).replay, tap, labelsAfter);
+  const changes = !tap.shiftId && changesToAskFor(state, tap, now);
   if (changes) return previewRequest(state, changes, now);
   const added = planOwnTap(state, tap, { now, newId: previewId }).punches;
   return outcomeOf(state, { since: tap.at, punchId: added[0].id, now }, (punches, hours) =>

@@ -65,6 +65,8 @@ const ENTRY_KINDS = {
   },
   photo_removed: { title: 'Photo removed' },
   request_asked: { title: 'Fix asked for' },
+  request_changed: { title: 'Request changed' },
+  request_replied: { title: 'Answered, hours unchanged' },
   request_approved: { title: 'Request approved' },
   request_declined: { title: 'Request declined' },
   request_withdrawn: { title: 'Request withdrawn' },

@@ -66,8 +66,8 @@ export async function resolveChanges(writer, given) {
   return { changes, times: instants.filter(Boolean).map(Date.parse) };
 }
 
-/** Why changes that reach over these dates are too many to apply at once, or null if they are not. */
-export async function problemWithSpan(db, memberId, { from, to }) {
+/** Whether a member has over `count` punches on these dates. It reads no more than that many. */
+export async function holdsMoreThan(db, memberId, { from, to }, count) {
   const onePast = await db
     .selectFrom('punches')
     .select('date')
@@ -75,12 +75,16 @@ export async function problemWithSpan(db, memberId, { from, to }) {
     .where('date', '>=', from)
     .where('date', '<=', to)
     .limit(1)
-    .offset(MAX_SPANNED_PUNCHES)
+    .offset(count)
     .executeTakeFirst();
-  return onePast
+  return Boolean(onePast);
+}
+
+/** Why changes that reach over these dates are too many to apply at once, or null if they are not. */
+export const problemWithSpan = async (db, memberId, span) =>
+  (await holdsMoreThan(db, memberId, span, MAX_SPANNED_PUNCHES))
     ? 'These changes lie too far apart. Make them one day at a time. To move a punch, void it and add a new one.'
     : null;
-}
 
 function refuseStale(punches, dates, seenVersion) {
   if (!punches.some(({ date, version }) => dates.has(date) && version > seenVersion)) return;

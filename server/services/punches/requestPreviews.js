@@ -1,43 +1,61 @@
-import { randomUUID } from 'node:crypto';
-
-import { compareCorrection, newestVersionOf, rangesToPreview, totalsOf } from '#rules';
+import { newestVersionOf, previewOfRequest, rangesToPreview } from '#rules';
 
 import { giveWay } from '../../db/giveWay.js';
 import { readHours } from '../../queries/calendars.js';
 import { findPunches, readPunches } from '../../queries/punches.js';
-import { problemWithSpan } from './corrections.js';
+import { holdsMoreThan, problemWithSpan } from './corrections.js';
 
-async function previewOf(db, { memberId, date, changes }, hours, now) {
+// A preview replays about a week. This is a year's punches, so only a flooded log runs out of it.
+const PUNCHES_PER_MEMBER = 2000;
+
+/** The punches that a request names, and the dates that its preview has to replay. */
+async function reachOf(db, { memberId, date, changes }, calendar) {
   const ids = changes.map(({ punchId }) => punchId).filter(Boolean);
-  const named = [...(await findPunches(db, ids)).values()];
-  const ranges = rangesToPreview(date, [...changes, ...named], hours.calendar);
-  const span = { from: ranges[0].from, to: ranges.at(-1).to };
-  const problem = await problemWithSpan(db, memberId, span);
-  if (problem) return { version: 0, punches: named, conflict: problem, days: [] };
+  const named = [...(await findPunches(db, ids)).values()].filter((p) => p.memberId === memberId);
+  const ranges = rangesToPreview(date, [...changes, ...named], calendar);
+  return { named, ranges, span: { from: ranges[0].from, to: ranges.at(-1).to } };
+}
+
+async function previewWithin(db, request, { named, ranges, span }, terms) {
+  const conflict = await problemWithSpan(db, request.memberId, span);
+  if (conflict) return { version: 0, punches: named, conflict, days: [], replayed: 0 };
 
   const punches = [];
-  for (const range of ranges) punches.push(...(await readPunches(db, memberId, range)));
-  const terms = { date, hours, now, newId: randomUUID };
-  const { days, conflict } = compareCorrection(punches, changes, terms);
+  for (const range of ranges) punches.push(...(await readPunches(db, request.memberId, range)));
+  const preview = previewOfRequest(punches, request, terms);
   return {
     version: newestVersionOf(punches),
     punches: named,
-    conflict: conflict ?? null,
-    days: (days ?? []).map(({ before, after }) => ({
-      date: before.date,
-      before: totalsOf(before.segments),
-      after: totalsOf(after.segments),
-    })),
+    ...preview,
+    replayed: punches.length,
   };
 }
 
-/** Gives each waiting request a `preview` of what approving it would do now. */
-export async function withPreviews({ db, clock }, orgId, requests) {
-  const hoursById = new Map();
+/** What approving a request would do now, under its member's lock. */
+export const previewFor = async ({ trx, hours, now }, request) =>
+  previewWithin(trx, request, await reachOf(trx, request, hours.calendar), { hours, now });
+
+/**
+ * Gives each waiting request a `preview` of what approving it would do now, or null once its member's
+ * share of the work is spent. With `isOneDay` a member's first always has one. Stops at the `signal`.
+ */
+export async function withPreviews({ db, clock }, orgId, requests, { isOneDay, signal }) {
+  const members = new Map();
   for (const request of requests.filter(({ state }) => state === 'waiting')) {
+    if (signal?.aborted) break;
     const id = request.memberId;
-    if (!hoursById.has(id)) hoursById.set(id, await readHours(db, { id, orgId }));
-    request.preview = await previewOf(db, request, hoursById.get(id), clock());
+    const isFirst = !members.has(id);
+    if (isFirst) members.set(id, { hours: await readHours(db, { id, orgId }), spent: 0 });
+    const member = members.get(id);
+    const reach = await reachOf(db, request, member.hours.calendar);
+    const share = Math.max(0, PUNCHES_PER_MEMBER - member.spent);
+    request.preview = null;
+    if ((isOneDay && isFirst) || !(await holdsMoreThan(db, id, reach.span, share))) {
+      const terms = { hours: member.hours, now: clock() };
+      const { replayed, ...preview } = await previewWithin(db, request, reach, terms);
+      member.spent += replayed;
+      request.preview = preview;
+    }
     await giveWay();
   }
   return requests;

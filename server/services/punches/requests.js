@@ -2,20 +2,33 @@ import { randomUUID } from 'node:crypto';
 
 import {
   addDays,
+  changesOf,
   CLOCK_TOLERANCE,
   fields,
+  gainOf,
+  idOfChange,
   isAdmin,
+  isWaiting,
   mayVouchFor,
+  outcomeOfRequest,
   Refusal,
   refuseFuture,
+  refuseTooManyChanges,
+  withMend,
 } from '#rules';
 
 import { idTaken, notAllowed, notFound } from '../../input/refusals.js';
-import { markDay, openWriter, recordEvent } from '../../punchLog/index.js';
-import { countRequests, findRequest, listTeamRequests } from '../../queries/requests.js';
+import { markDay, recordEvent } from '../../punchLog/index.js';
+import { findPunches, readPunches } from '../../queries/punches.js';
+import {
+  countRequests,
+  findRequest,
+  listDayRequests,
+  listTeamRequests,
+} from '../../queries/requests.js';
 import { changeableMembership, visibleMemberId } from '../common/whoseData.js';
 import { applyChanges, openWriterFor, readChange, resolveChanges } from './corrections.js';
-import { withPreviews } from './requestPreviews.js';
+import { previewFor, withPreviews } from './requestPreviews.js';
 
 const MAX_WAITING = 100;
 const MAX_PER_DATE = 20;
@@ -30,72 +43,125 @@ async function recordState(writer, { id, date }, cause) {
   return findRequest(trx, id);
 }
 
-async function refuseNew({ trx, memberId, calendar, now }, date, changes) {
+async function refuseNew({ trx, memberId, calendar, now }, { date, changes }, ofDay) {
   if (date > addDays(calendar.dateOf(now), 1) && changes.every(({ op }) => op === 'add')) {
     throw new Refusal('future_time', 'That day is still to come.');
   }
   for (const { deviceTime } of changes) refuseFuture(deviceTime, now + CLOCK_TOLERANCE);
-  if ((await countRequests(trx, { memberId, state: 'waiting' })) >= MAX_WAITING) {
+  const waiting = await countRequests(trx, { memberId, state: 'waiting' });
+  if (waiting >= MAX_WAITING && !ofDay.some(isWaiting)) {
     throw new Refusal('request_limit', `${MAX_WAITING} of your requests are waiting already.`);
   }
-  if ((await countRequests(trx, { memberId, date })) >= MAX_PER_DATE) {
+  if (ofDay.length >= MAX_PER_DATE) {
     throw new Refusal('request_limit', `A day takes ${MAX_PER_DATE} requests at most.`);
   }
 }
 
+/** The `{reason, changes}` to store for a mend: its own, joined to what waits about its day. */
+async function joinToWaiting(writer, mend, ofDay) {
+  const { trx, memberId } = writer;
+  const ids = [...ofDay.filter(isWaiting), mend].flatMap(changesOf).map(idOfChange);
+  const named = (await findPunches(trx, [...ids, ...mend.drops])).values();
+  const range = { from: mend.date, to: mend.date };
+  const punches = [...named, ...(ofDay.length > 0 ? await readPunches(trx, memberId, range) : [])];
+  const own = punches.filter((punch) => punch.memberId === memberId);
+  const { reason, changes } = withMend(ofDay, mend, own);
+  refuseTooManyChanges(changes);
+  return { reason, changes: JSON.stringify((await resolveChanges(writer, changes)).changes) };
+}
+
+/** Stores a request in the place of those that wait about its day. */
+async function store(writer, mend, ofDay) {
+  const { trx, memberId, org, now } = writer;
+  const { id, date } = mend;
+  // A day's requests are read in this order, whatever the clock does.
+  const askedAt = Math.max(now, ...ofDay.map((old) => Date.parse(old.askedAt) + 1));
+  const joined = await joinToWaiting(writer, mend, ofDay);
+  await trx
+    .updateTable('requests')
+    .set({ state: 'withdrawn', replacedBy: id, answeredAt: now })
+    .where((eb) => eb.and({ memberId, date, state: 'waiting' }))
+    .execute();
+  // Another member's lock does not keep them from sending the same id at this moment.
+  const stored = await trx
+    .insertInto('requests')
+    .values({ id, memberId, orgId: org.id, date, ...joined, state: 'waiting', askedAt })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!stored) throw idTaken();
+}
+
 /** Stores a member's request, once however often it is sent, and also if it no longer fits their day. */
 export async function askForFix(context, caller, body) {
-  const { id = randomUUID() } = body;
+  const { id = randomUUID(), drops = [] } = body;
   const [date, reason] = [fields.date(body.date), fields.reason(body.reason)];
-  const given = (body.changes ?? []).map(readChange);
+  const mend = { id, date, reason, drops, changes: (body.changes ?? []).map(readChange) };
   const membership = await changeableMembership(context, caller, body.memberId);
-  const { id: memberId, orgId } = membership;
+  const memberId = membership.id;
 
   return context.db.transaction().execute(async (trx) => {
-    const writer = await openWriterFor(trx, membership, given, context.clock());
+    const writer = await openWriterFor(trx, membership, mend.changes, context.clock());
     const known = await findRequest(trx, id);
     if (known && known.memberId !== memberId) throw idTaken();
     if (known) return known;
 
-    await refuseNew(writer, date, given);
-    const changes = JSON.stringify((await resolveChanges(writer, given)).changes);
-    await trx
-      .insertInto('requests')
-      .values({ id, memberId, orgId, date, reason, changes, state: 'waiting', askedAt: writer.now })
-      .execute();
-    return recordState(writer, { id, date }, { op: 'request_asked', byMemberId: memberId, reason });
+    const ofDay = await listDayRequests(trx, { memberId, date });
+    await refuseNew(writer, mend, ofDay);
+    await store(writer, mend, ofDay);
+    const op = ofDay.some(isWaiting) ? 'request_changed' : 'request_asked';
+    return recordState(writer, mend, { op, byMemberId: memberId, reason });
   });
 }
 
 /** One's own, or for admins the team's. Those that wait have a `preview`. */
-export async function listRequests(context, caller, query) {
+export async function listRequests(context, caller, query, signal) {
   const { membership } = caller;
   const isWholeTeam = isAdmin(membership) && !query.memberId;
-  const requests = await listTeamRequests(context.db, membership.orgId, {
-    memberId: isWholeTeam ? undefined : await visibleMemberId(context.db, caller, query.memberId),
-    date: query.date && fields.date(query.date),
-    state: query.state,
-  });
-  return withPreviews(context, membership.orgId, requests);
+  const memberId = isWholeTeam
+    ? undefined
+    : await visibleMemberId(context.db, caller, query.memberId);
+  const date = query.date && fields.date(query.date);
+  const narrowing = { memberId, date, state: query.state };
+  const requests = await listTeamRequests(context.db, membership.orgId, narrowing);
+  const isOneDay = Boolean(memberId && date);
+  return withPreviews(context, membership.orgId, requests, { isOneDay, signal });
 }
 
-/** Ends a waiting request with `state`, after `apply`. The same answer again changes nothing. */
-const answer = ({ db, clock }, { id, memberId }, { state, by, declineReason = null }, apply) =>
+/** Whether a request that was replaced is still asked for, in whole or in part, by a later one. */
+async function livesOn(trx, request) {
+  const ids = changesOf(request).map(idOfChange);
+  const holdsPartOfIt = (later) =>
+    ['waiting', 'approved'].includes(later.state) &&
+    later.askedAt > request.askedAt &&
+    changesOf(later).some((change) => ids.includes(idOfChange(change)));
+  return (await listDayRequests(trx, request)).some(holdsPartOfIt);
+}
+
+/**
+ * Ends a waiting request with `state`. `apply` makes any `changes`, and resolves with the minutes
+ * gained. The same answer again changes nothing.
+ */
+const answer = ({ db, clock }, { id, memberId }, terms, apply) =>
   db.transaction().execute(async (trx) => {
-    const writer = await openWriter(trx, memberId, clock());
+    const { state, by, declineReason = null, changes = [] } = terms;
+    const writer = await openWriterFor(trx, { id: memberId, orgId: by.orgId }, changes, clock());
     const request = await findRequest(trx, id);
+    if (request.replacedBy && (state !== 'withdrawn' || (await livesOn(trx, request)))) {
+      throw new Refusal('conflict', 'That request has been changed since. Look at it again.');
+    }
     if (request.state === state) return request;
-    if (request.state !== 'waiting') {
+    if (!isWaiting(request)) {
       throw new Refusal('conflict', `That request has already been ${request.state}.`);
     }
-    await apply?.(writer, request);
+    const gainedMin = (await apply?.(writer, request)) ?? null;
     await trx
       .updateTable('requests')
-      .set({ state, declineReason, answeredAt: writer.now, answeredBy: by.id })
+      .set({ state, declineReason, gainedMin, answeredAt: writer.now, answeredBy: by.id })
       .where('id', '=', id)
       .execute();
-    const cause = { op: `request_${state}`, byMemberId: by.id, reason: declineReason };
-    return recordState(writer, request, cause);
+    const op = `request_${outcomeOfRequest({ ...request, state, gainedMin })}`;
+    return recordState(writer, request, { op, byMemberId: by.id, reason: declineReason });
   });
 
 async function readTeamRequest({ db }, { orgId }, id) {
@@ -104,18 +170,25 @@ async function readTeamRequest({ db }, { orgId }, id) {
   return request;
 }
 
-export async function approveRequest(context, { membership: by }, id, { seenVersion } = {}) {
+/** Applies a request's changes, or in their place the admin's own `changes`, with their `reason`. */
+export async function approveRequest(context, { membership: by }, id, body) {
   const request = await readTeamRequest(context, by, id);
   if (!mayVouchFor(by, request.memberId)) throw notAllowed();
+  const own = body.changes?.map(readChange);
+  const changes = own ?? changesOf(request);
+  const reason = fields.reason(body.reason ?? request.reason);
 
-  async function apply(writer, { changes, reason, memberId }) {
-    if (changes.length === 0) return;
-    const terms = { by, reason, seenVersion, requestId: id, askedBy: memberId };
+  async function apply(writer) {
+    if (changes.length === 0) return null;
+    const gainedMin = gainOf(await previewFor(writer, { ...request, changes }));
+    const { seenVersion } = body;
+    const terms = { by, reason, seenVersion, requestId: id, askedBy: request.memberId };
     await applyChanges(writer, changes, terms).catch((error) => {
-      throw error instanceof Refusal ? new Refusal('conflict', error.message) : error;
+      throw error instanceof Refusal && !own ? new Refusal('conflict', error.message) : error;
     });
+    return gainedMin;
   }
-  return answer(context, request, { state: 'approved', by }, apply);
+  return answer(context, request, { state: 'approved', by, changes }, apply);
 }
 
 export async function declineRequest(context, { membership: by }, id, body) {

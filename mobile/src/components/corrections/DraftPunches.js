@@ -41,7 +41,12 @@ export default function DraftPunches({ rows, date, calendar, names, onOpen, onAd
       )}
       <Row wrap gap={spacing.sm}>
         <Button grow variant="secondary" title="Add a punch" onPress={onAdd} />
-        <Button grow variant="secondary" title="Add a shift" onPress={onAddShift} />
+        <Button
+          grow
+          variant={rows.length > 0 ? 'secondary' : 'primary'}
+          title="Add a shift"
+          onPress={onAddShift}
+        />
       </Row>
     </Card>
   );

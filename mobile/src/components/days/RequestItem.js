@@ -6,14 +6,21 @@ import { describeAnswer, linesOfRequest, pillOfRequest } from '../../words/reque
 import { TotalsLines } from '../corrections/TotalsPreview';
 import { Banner, Pill, Row, Text } from '../ui';
 
+/** What keeps a request from being approved as it is, as a Banner's props. */
+function problemOf({ state, preview, problem }) {
+  if (state === 'refused') return { tone: 'red', title: 'The server refused this', text: problem };
+  if (state !== 'waiting' || !preview?.conflict) return null;
+  return { tone: 'amber', title: 'It no longer fits this day', text: preview.conflict };
+}
+
 /** A request for a fix, with the hours before and after while it has a `preview`. `children` are its buttons. */
 export default function RequestItem({ request, punches = [], calendar, names, children }) {
-  const { date, state, reason } = request;
+  const { date, state, reason, changes } = request;
   const preview = state === 'waiting' ? request.preview : undefined;
   const named = [...(preview?.punches ?? []), ...punches];
   // Once approved, the changes are in the day's history.
-  const lines =
-    state === 'approved' ? [] : linesOfRequest(request, named, { calendar, date, ...names });
+  const isSpeltOut = state !== 'approved' && preview !== null;
+  const lines = isSpeltOut ? linesOfRequest(request, named, { calendar, date, ...names }) : [];
   const answer = describeAnswer(request, calendar);
   return (
     <View role="group" aria-label={`Request: ${reason}`} style={styles.request}>
@@ -30,7 +37,13 @@ export default function RequestItem({ request, punches = [], calendar, names, ch
           <TotalsLines keeps={['workedMin']} {...compared} siteOf={names.siteOf} />
         </View>
       ))}
-      <Banner tone="amber" text={preview?.conflict && `It no longer fits. ${preview.conflict}`} />
+      {state === 'waiting' && changes.length === 0 && (
+        <Text variant="detail">
+          Words only. The hours stay unchanged unless an admin enters times.
+        </Text>
+      )}
+      {preview === null && <Text variant="detail">Too many punches to show its hours here.</Text>}
+      <Banner {...problemOf(request)} />
       {answer && <Text>{answer}</Text>}
       {children}
     </View>

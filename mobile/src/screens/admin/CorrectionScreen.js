@@ -28,6 +28,7 @@ import { DraftPunchSheet, DraftShiftSheet } from './DraftSheets';
 
 const AS_CORRECTION = {
   title: 'Correct punches',
+  reasonLabel: 'Reason',
   reasonHint: 'The member sees this, with the original times.',
   saveTitle: (count) => `Save ${formatCount(count, 'change')}`,
   saveShiftTitle: 'Save the shift',
@@ -36,10 +37,18 @@ const AS_CORRECTION = {
 
 const AS_REQUEST = {
   title: 'Ask for a fix',
+  reasonLabel: 'Reason',
   reasonHint: 'Nothing moves until an admin approves.',
   saveTitle: () => 'Send request',
   saveShiftTitle: 'Send request',
   done: 'Request saved',
+};
+
+const AS_MESSAGE = {
+  ...AS_REQUEST,
+  reasonLabel: 'Message',
+  reasonHint: 'A message alone adds no hours. An admin enters the times, or replies.',
+  saveTitle: () => 'Send message',
 };
 
 const TOO_MANY = `A request holds up to ${MAX_REQUEST_CHANGES} changes.`;
@@ -48,43 +57,51 @@ const TOO_MANY = `A request holds up to ${MAX_REQUEST_CHANGES} changes.`;
  * Changes to one day, saved together: an admin's correction, or a member's request. The route's `start`
  * is where to begin: `{punchId}` for a saved punch, `{type, ...}` for a new one (see PunchSheet),
  * `{shift: true}` for a whole shift, or `{changes}` that are already made. It may suggest a `reason`.
- * The route's `asks` makes it a request.
+ * The route's `asks` makes it a request, which may take the place of the refused one of `refusedId`.
+ * With `answers`, a request's `{id, reason}`, the correction is the answer to it.
  */
 export default function CorrectionScreen({ navigation, route }) {
   return <DayDraft key={route.params.date} {...{ navigation, route }} />;
 }
 
 function DayDraft({ navigation, route }) {
-  const { date, start, asks } = route.params;
-  const { member, calendar } = useSession();
+  const { date, start, asks, answers, refusedId } = route.params;
+  const { member, calendar, engine } = useSession();
   const owner = useDayOwner(route.params.memberId);
   const isRequest = Boolean(asks) || !isAdmin(member);
-  const words = isRequest ? AS_REQUEST : AS_CORRECTION;
-  const [opened, setOpened] = useState(start?.changes ? null : start);
+  const [opened, setOpened] = useState(
+    start?.punchId || start?.type || start?.shift ? start : null,
+  );
+  const [isWriting, setIsWriting] = useState(start?.changes?.length === 0);
   const savesInSheet = Boolean(opened?.shift) && opened === start;
   const [isSaved, setIsSaved] = useState(false);
   const draft = useCorrection({
-    ...{ memberId: owner.id, date, isRequest },
+    ...{ memberId: owner.id, date, isRequest, answersId: answers?.id },
     ...{ firstChanges: start?.changes, isSheetOpen: Boolean(opened) },
   });
-  const { query, changes, preview, byOthers } = draft;
+  const { query, held, changes, preview, byOthers } = draft;
+  const asRequest = changes.length > 0 ? AS_REQUEST : AS_MESSAGE;
+  const words = isRequest ? asRequest : AS_CORRECTION;
   const catalog = useCorrectionCatalog(changes, query.data);
   const [ownDay] = useOwnDays(date, date).days;
   const shiftToSave = useRef([]);
-  const form = useForm({ defaultValues: { reason: start?.reason ?? '' } });
-  const { submit, busy, error } = useSubmit(form, async ({ reason }) =>
-    setIsSaved(await draft.save(reason, shiftToSave.current.splice(0))),
-  );
+  const form = useForm({ defaultValues: { reason: start?.reason ?? held.reason } });
+  const { submit, busy, error } = useSubmit(form, async ({ reason }) => {
+    const wasSaved = await draft.save(reason, shiftToSave.current.splice(0));
+    if (refusedId) await engine.discard(refusedId);
+    setIsSaved(wasSaved);
+  });
 
   const isDone = isSaved || (draft.hasArrived && !busy && !opened);
-  const isBegun = changes.length > 0 || form.formState.isDirty;
+  const isBegun = draft.isChanged || form.formState.isDirty;
+  const { done } = isRequest ? AS_REQUEST : AS_CORRECTION;
   useLeaveGuard(isBegun && !isDone);
   // Leaves a render later, once the guard has been lifted.
   useEffect(() => {
     if (!isDone) return;
-    toast(words.done);
+    toast(done);
     navigation.goBack();
-  }, [isDone, words, navigation]);
+  }, [isDone, done, navigation]);
 
   // The shift joins the draft, so that after a failure the screen carries on with it.
   function saveShift(reason, shiftChanges) {
@@ -102,6 +119,7 @@ function DayDraft({ navigation, route }) {
       <DraftShiftSheet
         {...{ ...shared, isRequest }}
         detail={`${owner.name} · ${formatDate(date)}`}
+        reason={opened.reason}
         saving={savesInSheet ? { title: words.saveShiftTitle, onSave: saveShift } : undefined}
       />
     );
@@ -109,9 +127,10 @@ function DayDraft({ navigation, route }) {
 
   const renderDraft = () => (
     <>
-      {isRequest && ownDay?.requests?.some(({ state }) => state === 'waiting') && (
-        <Banner text="A request for this day is waiting. What it asks for is not shown here." />
+      {isRequest && Boolean(held.reason) && (
+        <Banner text="Your request about this day is waiting. What you change here goes into it." />
       )}
+      {answers && <Banner title={`${owner.name} wrote`} text={`“${answers.reason}”`} />}
       <DraftPunches
         {...{ date, calendar }}
         names={catalog}
@@ -133,18 +152,25 @@ function DayDraft({ navigation, route }) {
           <TextField
             control={form.control}
             name="reason"
-            label="Reason"
+            label={words.reasonLabel}
+            autoFocus={isWriting && !draft.isChanged}
             rule={fields.reason}
             hint={words.reasonHint}
           />
         </Card>
       )}
+      {isRequest && !canSave && (
+        <Button
+          variant="quiet"
+          title="Write a message instead"
+          onPress={() => setIsWriting(true)}
+        />
+      )}
       {opened && renderSheet()}
     </>
   );
 
-  // A request with no changes is a plain message.
-  const canSave = Boolean(preview) && (isRequest || changes.length > 0);
+  const canSave = Boolean(preview) && (draft.isChanged || (isRequest && isWriting));
   const problem =
     preview?.conflict ?? (isRequest && changes.length > MAX_REQUEST_CHANGES && TOO_MANY);
   const isStale = byOthers.length > 0 && changes.length > 0;
@@ -174,7 +200,7 @@ function DayDraft({ navigation, route }) {
 
   const isCutOff = ownDay?.punches.some(({ pending }) => pending) || query.error || query.isPaused;
   const stepBy = (days) =>
-    isBegun
+    isBegun || answers
       ? undefined
       : () => navigation.setParams({ date: addDays(date, days), start: undefined });
   return (

@@ -98,7 +98,8 @@ export default function ReviewScreen({ navigation }) {
         >
           <FlagPills flags={flags} />
         </ListRow>
-        {!ticked && requests.map((request) => <DayRequest key={request.id} request={request} />)}
+        {!ticked &&
+          requests.map((request, at) => <DayRequest key={at} {...{ request, navigation }} />)}
       </View>
     );
   }

@@ -7,7 +7,7 @@ import PunchesCard from '../../components/days/PunchesCard';
 import WorkedHero from '../../components/days/WorkedHero';
 import SiteTimeCard from '../../components/sites/SiteTimeCard';
 import { Banner, Button, Card, EmptyState, explainFailure, Pill } from '../../components/ui';
-import { useDayChanges, useDayRequests } from '../../store/days/useDays';
+import { useDayChanges } from '../../store/days/useDays';
 import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useMemberNames } from '../../store/online/useMembers';
@@ -16,7 +16,7 @@ import { describeDaySpan } from '../../words/days';
 import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import DayExtras from './DayExtras';
 import DayFlags from './DayFlags';
-import DayRequest from './DayRequest';
+import DayRequests from './DayRequests';
 import MissingClockOut from './MissingClockOut';
 import SegmentActions from './SegmentActions';
 
@@ -39,7 +39,6 @@ export default function DayBody({ day, owner, navigation }) {
   const names = useNames();
   const ownStatus = useOwnStatus();
   const changes = useDayChanges(owner.id, day);
-  const requests = useDayRequests(owner.id, day).filter(({ state }) => state !== 'withdrawn');
   const nameOf = useMemberNames();
   const [openId, setOpenId] = useState(null);
   const { date, segments, punches } = day;
@@ -49,9 +48,6 @@ export default function DayBody({ day, owner, navigation }) {
   const canCorrect = member.active;
   const canRelabel = Boolean(day.isOnPhone) && member.active;
   const isPresent = isPresentDay(date, ownStatus);
-  const hasAsked =
-    isRequest &&
-    requests.some(({ state, changes: asked }) => state === 'waiting' && asked?.length > 0);
   const pill = pillOf(day);
 
   function correct(start) {
@@ -64,15 +60,9 @@ export default function DayBody({ day, owner, navigation }) {
 
   return (
     <>
-      {requests.length > 0 && (
-        <Card title="Requests">
-          {requests.map((request) => (
-            <DayRequest key={request.id} {...{ request, punches }} />
-          ))}
-        </Card>
-      )}
+      <DayRequests {...{ date, owner, punches, navigation }} />
       {canRelabel && <MissingClockOut date={date} />}
-      <DayFlags {...{ day, owner }} onMend={canCorrect && !hasAsked && correct} />
+      <DayFlags {...{ day, owner }} onMend={canCorrect && correct} />
       {punches.length === 0 ? (
         <Card>
           <EmptyState

@@ -5,8 +5,10 @@ import FlagsCard from '../../components/days/FlagsCard';
 import UnpaidSheet from '../../components/days/UnpaidSheet';
 import { confirm, toast, useAction } from '../../components/ui';
 import { editsThatCount, mendOf } from '../../store/days/mends';
+import { useDayRequests } from '../../store/days/useDayRequests';
 import { useHours } from '../../store/days/useHours';
 import { useAnswers } from '../../store/days/useReview';
+import { isCauseAskedAbout } from '../../store/offline/askedFor';
 import { useSession } from '../../store/session/SessionContext';
 import { describeCauses } from '../../words/flags';
 import { formatDuration } from '../../words/format';
@@ -22,13 +24,15 @@ function minutesUncounted({ date, punches }, hours) {
 export default function DayFlags({ day, owner, onMend }) {
   const { member, calendar } = useSession();
   const hours = useHours(owner.id);
+  const requests = useDayRequests(owner.id, day.date);
   const answers = useAnswers();
   const [isWarning, setIsWarning] = useState(false);
   const kept = `The day stays at ${formatDuration(day.workedMin)} worked`;
 
   function rowOf(flag) {
     const causes = day.causes.filter((cause) => cause.flag === flag);
-    const mend = onMend && flagKindOf(flag).memberMends && mendOf(causes[0], day, calendar);
+    const open = causes.find((cause) => !isCauseAskedAbout(cause, day, requests));
+    const mend = onMend && open && flagKindOf(flag).memberMends && mendOf(open, day, calendar);
     function onPress() {
       setIsWarning(false);
       onMend(mend.start);
@@ -36,6 +40,7 @@ export default function DayFlags({ day, owner, onMend }) {
     return {
       flag,
       ...describeCauses(causes, day, calendar),
+      note: !open && 'The request above is about this.',
       aim: JSON.stringify(mend?.start),
       mend: mend && { title: mend.title, onPress },
     };

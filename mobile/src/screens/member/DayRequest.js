@@ -1,4 +1,10 @@
-import { fields, mayVouchFor } from '@team-attendance/rules';
+import {
+  changesOf,
+  fields,
+  isWaiting,
+  mayVouchFor,
+  outstandingChanges,
+} from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -8,45 +14,75 @@ import { useAnswers } from '../../store/days/useReview';
 import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
 
-function DeclineSheet({ onSave, onClose }) {
+const AS_DECLINE = {
+  button: 'Decline',
+  title: 'Decline this request?',
+  label: 'Reason',
+  saveTitle: 'Decline',
+  done: 'Request declined',
+};
+
+const AS_REPLY = {
+  button: 'Reply',
+  title: 'Reply to this message',
+  label: 'Reply',
+  saveTitle: 'Send reply',
+  done: 'Reply sent. The hours are unchanged.',
+};
+
+const wordsFor = ({ changes }) => (changes.length > 0 ? AS_DECLINE : AS_REPLY);
+
+/** Answers `request` with words, which leave the hours as they are. */
+function DeclineSheet({ request, onClose }) {
+  const answers = useAnswers();
   const form = useForm({ defaultValues: { reason: '' } });
+  const { title, label, saveTitle, done } = wordsFor(request);
+
+  async function decline({ reason }) {
+    await answers.decline(request, reason);
+    toast(done);
+  }
+
   return (
-    <FormSheet
-      {...{ form, onClose }}
-      title="Decline this request?"
-      saveTitle="Decline"
-      onSave={({ reason }) => onSave(reason)}
-    >
+    <FormSheet {...{ form, title, saveTitle, onClose }} onSave={decline}>
       <TextField
         autoFocus
         control={form.control}
         name="reason"
-        label="Reason"
+        label={label}
         rule={fields.reason}
-        hint="The member sees this."
+        hint="The member sees this, and that the hours are unchanged."
       />
     </FormSheet>
   );
 }
 
-/** A request on Day detail or in Needs review: an admin answers it, and its member can withdraw it. */
-export default function DayRequest({ request, punches }) {
+/** Where an admin begins who makes the change: at what was asked for, or else at a missed shift. */
+function startOfAnswer(request) {
+  const { reason, preview } = request;
+  const changes = outstandingChanges(changesOf(request), preview.punches);
+  if (changes.length > 0) return { reason, changes };
+  return { reason, shift: preview.days[0]?.before.workedMin === 0 };
+}
+
+/** A request on Day detail or in Needs review: an admin answers it, and its member changes or withdraws it. */
+export default function DayRequest({ request, punches, navigation }) {
   const { member, calendar, engine } = useSession();
   const names = useNames();
   const answers = useAnswers();
-  const [isDeclining, setIsDeclining] = useState(false);
-  const { id, memberId = member.id, state, preview } = request;
-  const isWaiting = state === 'waiting';
+  // The request as it was read: if it is changed meanwhile, the server refuses this answer.
+  const [declining, setDeclining] = useState(null);
+  const { id, memberId = member.id, date, reason, changes, preview } = request;
+  const mayAnswer = isWaiting(request) && !request.isUnconfirmed && mayVouchFor(member, memberId);
+  const isApprovable = changes.length > 0 && !preview?.conflict;
+  const openDraft = (params) => navigation.navigate('Correction', { memberId, date, ...params });
 
   const approve = useAction(async () => {
     await answers.approve(request);
     toast('Request approved');
   });
 
-  async function decline(reason) {
-    await answers.decline(request, reason);
-    toast('Request declined');
-  }
+  const makeChange = () => openDraft({ start: startOfAnswer(request), answers: { id, reason } });
 
   const withdraw = useAction(async () => {
     const question = { title: 'Withdraw this request?', text: 'The day stays as it is.' };
@@ -55,16 +91,32 @@ export default function DayRequest({ request, punches }) {
 
   return (
     <RequestItem {...{ request, punches, calendar, names }}>
-      {isWaiting && preview && mayVouchFor(member, memberId) && (
+      {mayAnswer && (
         <Row>
-          <Button grow variant="secondary" title="Decline" onPress={() => setIsDeclining(true)} />
-          {!preview.conflict && <Button grow icon="checkmark" title="Approve" {...approve} />}
+          <Button
+            grow
+            variant="secondary"
+            title={wordsFor(request).button}
+            onPress={() => setDeclining(request)}
+          />
+          {preview && isApprovable && <Button grow icon="checkmark" title="Approve" {...approve} />}
+          {preview && !isApprovable && <Button grow title="Make the change" onPress={makeChange} />}
         </Row>
       )}
-      {isWaiting && memberId === member.id && (
-        <Button variant="quiet" title="Withdraw" {...withdraw} />
+      {isWaiting(request) && memberId === member.id && (
+        <Row>
+          <Button grow variant="quiet" title="Withdraw" {...withdraw} />
+          {member.active && (
+            <Button
+              grow
+              variant="quiet"
+              title="Change it"
+              onPress={() => openDraft({ asks: true })}
+            />
+          )}
+        </Row>
       )}
-      {isDeclining && <DeclineSheet onSave={decline} onClose={() => setIsDeclining(false)} />}
+      {declining && <DeclineSheet request={declining} onClose={() => setDeclining(null)} />}
     </RequestItem>
   );
 }

@@ -1,38 +1,16 @@
 import {
   compareCorrection,
-  LABELS,
+  idOfChange,
+  isChangeMade,
+  isSameMinute,
+  labelsThatDiffer,
   MINUTE,
   minutesBetween,
+  outstandingChanges,
   replayLog,
   SEGMENT_OPENERS,
   toInstant,
 } from '@team-attendance/rules';
-
-export const idOfChange = (change) => change.punchId ?? change.id;
-
-// Times are typed to the minute, and a stored one may have seconds.
-const isSameMinute = (a, b) => minutesBetween(Date.parse(a), Date.parse(b)) === 0;
-
-const labelsThatDiffer = (wanted, punch) =>
-  LABELS.filter((name) => wanted[name] !== undefined && wanted[name] !== (punch[name] ?? null));
-
-function isDone(change, punch) {
-  if (change.op === 'void') return punch.rejectReason === 'voided';
-  const hasTime = !change.deviceTime || isSameMinute(change.deviceTime, punch.deviceTime);
-  // The server may have stored a site that was given by name under another id.
-  const wanted = change.siteName && punch.editedBy ? { ...change, siteId: undefined } : change;
-  return hasTime && labelsThatDiffer(wanted, punch).length === 0 && !punch.rejectReason;
-}
-
-/** The changes that `punches` do not show yet. An add that has arrived is from then on an edit. */
-export const outstandingChanges = (changes, punches) =>
-  changes.flatMap((change) => {
-    const punch = punches.find(({ id }) => id === idOfChange(change));
-    if (!punch || (change.op === 'add' && change.type !== punch.type)) return [change];
-    if (isDone(change, punch)) return [];
-    const { id, type, ...entered } = change;
-    return [change.op === 'add' ? { ...entered, op: 'edit', punchId: id } : change];
-  });
 
 /** The day's punches and the added ones, each as `{saved, change, punch}`, in their new order. */
 function draftRows(saved, changes, corrected) {
@@ -110,7 +88,7 @@ export function changesByOthers(seen, punches, { date, changes }) {
     const before = seenById.get(after.id);
     const op = [before?.date, after.date].includes(date) && changeBetween(before, after);
     const own = changes.find((change) => idOfChange(change) === after.id);
-    if (!op || (own && (own.op === 'add' || isDone(own, after)))) return [];
+    if (!op || (own && (own.op === 'add' || isChangeMade(own, after)))) return [];
     return [{ op, punchType: after.type, before, after }];
   });
 }

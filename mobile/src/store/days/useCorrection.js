@@ -1,20 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { newestVersionOf, rangesToPreview } from '@team-attendance/rules';
+import {
+  heldOn,
+  idOfChange,
+  newestVersionOf,
+  outstandingChanges,
+  rangesToPreview,
+  withMend,
+} from '@team-attendance/rules';
 import { useState } from 'react';
 
-import { listPunches, postCorrection } from '../../api/dayCalls';
+import { listPunches, postApproval, postCorrection } from '../../api/dayCalls';
 import { ownLogOf } from '../../sync/ownLog';
 import { useEngineState } from '../offline/useEngineState';
 import { useMinute } from '../offline/useMinute';
 import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useSession } from '../session/SessionContext';
-import {
-  changesByOthers,
-  idOfChange,
-  outstandingChanges,
-  previewCorrection,
-} from './correctionDraft';
+import { changesByOthers, previewCorrection } from './correctionDraft';
+import { useDayRequests } from './useDayRequests';
 import { useHours } from './useHours';
 import { useTimeRefresh } from './useTimeRefresh';
 
@@ -56,17 +59,21 @@ const joined = (list, more) => [...without(list, more.map(idOfChange)), ...more]
 
 /**
  * Unsaved changes to a member's day, one per punch, and what they would do: an admin's correction, or
- * with `isRequest` the member's request. `byOthers` is what has been changed elsewhere since the
+ * with `isRequest` the member's mend of what is `held` by their waiting request. A correction may be
+ * the answer to the request of `answersId`. `byOthers` is what has been changed elsewhere since the
  * editing began; nothing is saved until `keepMine()` says that it has been seen.
  */
-export function useCorrection({ firstChanges = [], isSheetOpen, ...subject }) {
+export function useCorrection({ firstChanges = [], isSheetOpen, answersId, ...subject }) {
   const { memberId, date, isRequest } = subject;
   const { engine } = useSession();
   const hours = useHours(memberId);
   const refreshTime = useTimeRefresh();
   const [changes, setChanges] = useState(firstChanges);
   const [isSent, setIsSent] = useState(false);
+  const [drops, setDrops] = useState([]);
   const { query, punches, readFor } = usePunchesAround(subject, changes);
+  const requests = useDayRequests(memberId, date, { enabled: isRequest });
+  const held = heldOn(isRequest ? requests : [], date, punches ?? []);
   const [seen, setSeen] = useState(punches);
   const isEditing = isSheetOpen || changes.length > 0;
   if (seen !== punches && (!seen || !isEditing)) setSeen(punches);
@@ -81,7 +88,9 @@ export function useCorrection({ firstChanges = [], isSheetOpen, ...subject }) {
     if (changesByOthers(seen, latest, { date, changes: all }).length > 0) return false;
     setIsSent(true);
     const seenVersion = newestVersionOf(latest);
-    await postCorrection({ memberId, reason, changes: left, seenVersion }).catch(async (error) => {
+    const body = { reason, changes: left, seenVersion };
+    const post = answersId ? postApproval(answersId, body) : postCorrection({ memberId, ...body });
+    await post.catch(async (error) => {
       const afterwards = await readFor(all).catch(() => latest);
       if (outstandingChanges(all, afterwards).length > 0) throw error;
     });
@@ -93,7 +102,7 @@ export function useCorrection({ firstChanges = [], isSheetOpen, ...subject }) {
     const all = joined(changes, more);
     setChanges(all);
     if (isRequest) {
-      await engine.askForFix({ date, reason, changes: all });
+      await engine.askForFix({ date, reason, changes: all, drops });
       return true;
     }
     const isSaved = await correct(reason, all);
@@ -102,21 +111,32 @@ export function useCorrection({ firstChanges = [], isSheetOpen, ...subject }) {
   }
 
   const isReady = Boolean(punches && hours && seen);
+  const withHeld = (own) =>
+    isRequest ? withMend(requests, { date, changes: own, drops }, punches ?? []).changes : own;
   const previewWith = (more) =>
-    previewCorrection(punches, joined(changes, more), { date, hours, now: Date.now() });
+    previewCorrection(punches, withHeld(joined(changes, more)), { date, hours, now: Date.now() });
+
+  /** Whatever was drafted or asked for about these punches gives way to `more`. */
+  function replace(ids, more) {
+    const heldIds = held.changes.map(idOfChange).filter((id) => ids.includes(id));
+    setDrops((list) => [...new Set([...list, ...heldIds])]);
+    setChanges((list) => [...without(list, ids), ...more]);
+  }
 
   return {
     query: punches ? { data: isReady ? punches : undefined } : query,
     hours,
-    changes,
+    held,
+    changes: withHeld(changes),
+    isChanged: changes.length + drops.length > 0,
     preview: isReady && previewWith([]),
     previewWith,
     byOthers: isReady && !isRequest ? changesByOthers(seen, punches, { date, changes }) : [],
     keepMine: () => setSeen(punches),
     /** True once a save that got no answer turns out to have been made. */
     hasArrived: isSent && changes.length > 0 && outstandingChanges(changes, punches).length === 0,
-    put: (...more) => setChanges((list) => joined(list, more)),
-    undo: (punchId) => setChanges((list) => without(list, [punchId])),
+    put: (...more) => replace(more.map(idOfChange), more),
+    undo: (punchId) => replace([punchId], []),
     save,
   };
 }

@@ -1,8 +1,6 @@
-import { addDays, emptyDay, mayVouchFor, MINUTE, newestVersionOf } from '@team-attendance/rules';
+import { addDays, emptyDay, MINUTE, newestVersionOf } from '@team-attendance/rules';
 
-import { listDayChanges, listDays, listPunches, listRequests } from '../../api/dayCalls';
-import { ownLogOf } from '../../sync/ownLog';
-import { useEngineState } from '../offline/useEngineState';
+import { listDayChanges, listDays, listPunches } from '../../api/dayCalls';
 import { useOwnDays } from '../offline/useOwnTime';
 import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
@@ -79,23 +77,4 @@ export function useDayChanges(memberId, { date, punches, flags, note, photos, wo
     refetchInterval: MINUTE,
     gcTime: MINUTE,
   });
-}
-
-/** A day's requests, oldest first. One's own are on the phone; only the server's have a `preview`. */
-export function useDayRequests(memberId, { date, flags, isOnPhone }) {
-  const { member } = useSession();
-  const { requests } = useEngineState(ownLogOf);
-  const isAnswerable = flags.includes('fix_requested') && mayVouchFor(member, memberId);
-  const { data = [] } = useLiveQuery({
-    queryKey: queryKeys.requests(memberId, date),
-    queryFn: () => listRequests({ memberId, date }),
-    enabled: !isOnPhone || isAnswerable,
-  });
-  const previewOf = (id) => data.find((request) => request.id === id)?.preview;
-  const onPhone = requests.filter((request) => memberId === member.id && request.date === date);
-  const isOnlyOnServer = ({ id }) => !isOnPhone && !onPhone.some((request) => request.id === id);
-  return [
-    ...data.filter(isOnlyOnServer).reverse(),
-    ...onPhone.map((request) => ({ ...request, preview: previewOf(request.id) })),
-  ];
 }

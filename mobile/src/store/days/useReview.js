@@ -57,7 +57,8 @@ export function useAnswers() {
       const accepted = await answer(postAcceptances(days.map(acceptanceOf)), days);
       return accepted.filter((day) => acceptableCauses(day).length > 0).length;
     },
-    approve: (request) => answer(postApproval(request.id, request.preview?.version), [request]),
+    approve: (request) =>
+      answer(postApproval(request.id, { seenVersion: request.preview.version }), [request]),
     decline: (request, reason) => answer(postDecline(request.id, reason), [request]),
   };
 }

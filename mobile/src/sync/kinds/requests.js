@@ -1,31 +1,38 @@
-import { isDate, toInstant } from '@team-attendance/rules';
+import { isDate, isWaiting, toInstant, withMend, withNewRequest } from '@team-attendance/rules';
 
 import { expectNamed } from '../verdicts.js';
 
+const isFullList = (list) => Array.isArray(list) && list.every(Boolean);
+
 function confirmRequest(saved, memberId, answer) {
   // A reply can be older than a pull, and a request never returns to waiting.
-  const newest = (known) => (known.id === answer.id && known.state === 'waiting' ? answer : known);
+  const newest = (known) => (known.id === answer.id && isWaiting(known) ? answer : known);
   return saved.confirmBesidePunches(memberId, ({ requests }) => ({
     requests: requests.some(({ id }) => id === answer.id)
       ? requests.map(newest)
-      : [...requests, answer],
+      : withNewRequest(requests, answer),
   }));
 }
 
-/** A request for a fix. It has its entry's id. */
+/** A mend of a day, which joins what waits about it. The request that holds both has the entry's id. */
 export const request = {
-  isWhole: ({ date, reason, changes }) =>
-    isDate(date) && typeof reason === 'string' && Array.isArray(changes) && changes.every(Boolean),
-  punchIdsOf: ({ changes }) => changes.map(({ punchId }) => punchId),
+  isWhole: ({ date, reason, changes, drops = [], punchIds = [] }) =>
+    isDate(date) && typeof reason === 'string' && [changes, drops, punchIds].every(isFullList),
+  punchIdsOf: ({ changes, punchIds = [] }) => [
+    ...punchIds,
+    ...changes.map(({ punchId }) => punchId),
+  ],
 
-  layOver(own, { id, memberId, date, reason, changes, createdAt }) {
+  layOver(own, entry) {
+    const { id, memberId, date, createdAt } = entry;
     if (own.requests.some((known) => known.id === id)) return;
-    const asked = { id, memberId, date, reason, changes, askedAt: toInstant(createdAt) };
-    own.requests = [...own.requests, { ...asked, state: 'waiting', pending: true }];
+    const joined = withMend(own.requests, entry, [...own.punches.values()]);
+    const asked = { id, memberId, date, ...joined, askedAt: toInstant(createdAt) };
+    own.requests = withNewRequest(own.requests, { ...asked, state: 'waiting', pending: true });
   },
 
-  async deliver({ id, memberId, date, reason, changes }, { calls, saved }) {
-    const answer = await calls.askForFix({ id, memberId, date, reason, changes });
+  async deliver({ id, memberId, date, reason, changes, drops }, { calls, saved }) {
+    const answer = await calls.askForFix({ id, memberId, date, reason, changes, drops });
     expectNamed(answer.id, id);
     await confirmRequest(saved, memberId, answer);
   },
@@ -38,7 +45,7 @@ export const withdrawal = {
 
   layOver(own, { requestId }) {
     own.requests = own.requests.map((known) =>
-      known.id === requestId && known.state === 'waiting'
+      known.id === requestId && isWaiting(known)
         ? { ...known, state: 'withdrawn', pending: true }
         : known,
     );

@@ -131,6 +131,7 @@ export function lostEntries(log, { reply, isWhole }) {
     ...punchEntries(missing, log),
     ...undoEntries(reverted),
     // First, since a new request takes in what still waits about its day.
+    // Before any request, which would take in what still waits about its day.
     ...withdrawals(log, reply),
     ...correctionRequests(corrected, log),
     ...relabellings(relabelled, log),
