@@ -17,7 +17,7 @@ function flagsOf(causes) {
 /** The day of one date's part of a replay (see `splitByDate`), as it stands at `now`. */
 export function dayOf({ date, punches, shifts }, hours, now) {
   const segments = shifts.flatMap((shift) => segmentsOf(shift, hours, now));
-  const causes = flagCausesOf(punches, shifts, now);
+  const causes = flagCausesOf({ date, punches, shifts }, hours, now);
   const lastShift = shifts.at(-1);
   return {
     date,

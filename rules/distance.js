@@ -22,3 +22,9 @@ export function distanceOfFix(fix, place) {
   const distanceM = distanceBetween(fix, place);
   return fix.accuracyM > VAGUE_FIX_OVER_M && fix.accuracyM > distanceM ? null : distanceM;
 }
+
+export const FAR_FROM_SITE_M = 500;
+
+/** Whether a fix, which lies `distanceM` from a place, was clearly not made there. */
+export const isFar = (fix, distanceM = fix.distanceM) =>
+  distanceM > FAR_FROM_SITE_M + (fix.accuracyM ?? 0);

@@ -37,7 +37,7 @@ const FLAG_KINDS = {
   long_shift: {
     title: 'Long shift',
     detail: 'A shift lasted longer than the longest normal one.',
-    pay: 'All of it is paid, apart from breaks.',
+    pay: 'All of it is paid, apart from unpaid breaks.',
     about: 'shift',
     memberMends: true,
     lapses: true,
@@ -61,6 +61,12 @@ const FLAG_KINDS = {
     mend: 'Add the arrival',
     memberMends: true,
     lapses: true,
+  },
+  far_from_site: {
+    title: 'Far from the site',
+    detail: 'A clock-in was made over 500 m from its site.',
+    pay: 'The time is paid, and counts for that site.',
+    memberMends: true,
   },
   clock_skew: {
     title: 'Phone clock wrong',

@@ -1,3 +1,4 @@
+import { isFar } from './distance.js';
 import { flagKindOf } from './flagKinds.js';
 import {
   CLOCK_TOLERANCE,
@@ -7,7 +8,7 @@ import {
   LONG_TRAVEL_AFTER,
   MINUTE,
 } from './limits.js';
-import { minutesBetween } from './segments.js';
+import { minutesBetween, stretchesOf } from './segments.js';
 import { isOverdue, SHIFT_OPENERS } from './statusFlow.js';
 
 /** What the server decides about a punch once, when it first arrives. Times are epoch milliseconds. */
@@ -62,6 +63,15 @@ function flagOnStep({ punch, time }, previous) {
   return neverArrived ? 'long_travel' : null;
 }
 
+function beganFarFromSite(shift) {
+  const [{ punch }] = shift.steps;
+  if (!isFar(punch)) return false;
+  const [{ kind, siteId, start, end }] = stretchesOf(shift);
+  const wasLeftAtOnce = end !== null && minutesBetween(start, end) <= 1;
+  // A phone knows of a new site before the server has measured to it.
+  return kind === 'work' && siteId === punch.distanceSiteId && !wasLeftAtOnce;
+}
+
 /** `[{flag, punch, span}]`. The `span` of what ran too long is its start and end, as text. */
 function causesInShift(shift, now) {
   const { start, longAt, state, steps } = shift;
@@ -71,6 +81,7 @@ function causesInShift(shift, now) {
     const flag = flagOnStep(step, previous);
     if (flag) causes.push({ flag, punch: step.punch, span: `${previous.time}-${step.time}` });
   }
+  if (beganFarFromSite(shift)) causes.push({ flag: 'far_from_site', punch: steps[0].punch });
   const last = steps.at(-1);
   if (isOverdue(shift, now)) causes.push({ flag: 'missing_clock_out', punch: steps[0].punch });
   if (state === 'done' && isOver(longAt - start, start, last.time)) {
@@ -109,12 +120,12 @@ export const isAccepted = (flag, punch) => Boolean(punch.acceptedFlags?.includes
  * Why a day is flagged: `[{flag, punchId}]`. Each cause hangs on a punch, and an admin's
  * acceptance is kept in that punch's `acceptedFlags`, so a new cause raises the flag again.
  */
-export function flagCausesOf(punches, shifts, now) {
+export function flagCausesOf({ date, punches, shifts }, hours, now) {
   return [
     ...punches.flatMap((punch) => flagsOn(punch).map((flag) => ({ flag, punch }))),
     ...shifts.flatMap((shift) => causesInShift(shift, now)),
   ]
-    .filter(({ flag, punch }) => !isAccepted(flag, punch))
+    .filter(({ flag, punch }) => !isAccepted(flag, punch) && hours.mayRaise(flag, date))
     .map(({ flag, punch }) => ({ flag, punchId: punch.id }));
 }
 

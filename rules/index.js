@@ -46,5 +46,6 @@ export * from './terms.js';
 export * from './text.js';
 export * from './totals.js';
 export * from './undo.js';
+export * from './unusual.js';
 export * from './wrongClock.js';
 export * from './zones.js';

@@ -56,7 +56,7 @@ function totalsFor(part, hours) {
 /** The row for a date's `part` of a replay (see `splitByDate`), or null if it needs none. */
 export function toDayRow({ memberId, org, hours }, part, marks = NO_MARKS) {
   if (part.punches.length === 0 && marks === NO_MARKS) return null;
-  const causes = flagCausesOf(part.punches, part.shifts, Infinity);
+  const causes = flagCausesOf(part, hours, Infinity);
   for (const cause of causes) cause.from = causeAppliesFrom(cause, part);
   const earliest = marks === NO_MARKS ? Math.min(...causes.map(({ from }) => from)) : 0;
   return {

@@ -1,6 +1,14 @@
 import { sql } from 'kysely';
 
-import { addDays, FIRST_DATE, LAST_DATE, RULES_VERSION } from '#rules';
+import {
+  addDays,
+  distanceOfFix,
+  FAR_FROM_SITE_M,
+  FIRST_DATE,
+  isFar,
+  LAST_DATE,
+  RULES_VERSION,
+} from '#rules';
 
 import { giveWay } from '../db/giveWay.js';
 import { preparedQuery } from '../db/prepared.js';
@@ -19,10 +27,20 @@ const PUNCHES_PER_STEP = 500;
 const MS_PER_TRANSACTION = 15;
 const MEMBERS_PER_TRANSACTION = 100;
 
-/** Jobs that alter the punches whose `column` holds the cause's `siteId`. Others only count again. */
+const MEASURE_AGAIN = { column: 'distanceSiteId', alter: () => ({ distanceSiteId: null }) };
+
+/**
+ * Jobs that alter the punches whose `column` holds the cause's `siteId`, or those of them that it
+ * `picks`, which `narrow` finds sooner. Others only count again.
+ */
 const SITE_JOBS = {
   merge: { column: 'siteId', alter: ({ intoId }) => ({ siteId: intoId }) },
-  remeasure: { column: 'distanceSiteId', alter: () => ({ distanceSiteId: null }) },
+  remeasure: MEASURE_AGAIN,
+  repin: {
+    ...MEASURE_AGAIN,
+    narrow: (query) => query.where('distanceM', '>', FAR_FROM_SITE_M),
+    picks: (punch, { pin }) => isFar(punch) && !isFar(punch, distanceOfFix(punch, pin)),
+  },
 };
 
 const toLine = (job) => `${JSON.stringify(job)}\n`;
@@ -38,7 +56,8 @@ const within =
  * Notes that days dated `from` on (by default all) are to be counted again, for a `memberId`, an
  * `orgId` or everyone. Call it in the transaction that makes them stale, and `finishRecounts` after it.
  * The cause `{op: 'merge', siteId, intoId}` also moves a site's punches, and
- * `{op: 'remeasure', siteId}` measures their distances again.
+ * `{op: 'remeasure', siteId}` measures their distances again. `{op: 'repin', siteId, pin}` does so
+ * for those that were far from the old pin and are not from this one.
  */
 export function requestRecount(trx, { from = FIRST_DATE, ...scope }, cause) {
   // Locked in the order of a shared commit.
@@ -84,13 +103,15 @@ async function countAgain(writer, from, cause) {
 }
 
 async function alterSite(writer, from, cause) {
-  const { column, alter } = SITE_JOBS[cause.op];
+  const { column, alter, narrow = (query) => query, picks = () => true } = SITE_JOBS[cause.op];
   const first = await datesFrom(writer.trx, { memberId: writer.memberId, from })
     .where(column, '=', cause.siteId)
+    .$call(narrow)
     .executeTakeFirst();
   if (!first) return null;
   const range = await rangeOfStep(writer, first.date);
-  const concerns = (punch) => punch.date <= range.to && punch[column] === cause.siteId;
+  const concerns = (punch) =>
+    punch.date <= range.to && punch[column] === cause.siteId && picks(punch, cause);
   const edit = (punches) =>
     punches.map((punch) => (concerns(punch) ? { ...punch, ...alter(cause) } : punch));
   await rewriteExcerpt(writer, range, { edit, cause });

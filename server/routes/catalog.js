@@ -1,4 +1,5 @@
 import { sites, vehicles } from '../services/teams/catalog.js';
+import { listMisplacedSites } from '../services/teams/misplacedSites.js';
 import { describeNewSites } from '../services/teams/newSites.js';
 import { measureAgain, mergeSite, readSiteFixes } from '../services/teams/sitePunches.js';
 import { forAdmins, idParams, nullable, object, text, typesOf, uuid } from './schemas.js';
@@ -39,6 +40,10 @@ export function catalogRoutes(app, context) {
   app.get('/sites/new', forAdmins(), ({ caller }) =>
     describeNewSites(context, caller.membership.orgId),
   );
+
+  app.get('/sites/misplaced', forAdmins(), async ({ caller }) => ({
+    sites: await listMisplacedSites(context, caller.membership.orgId),
+  }));
 
   const { address, lat, lng } = schemasOf(sites.fields);
   app.post(

@@ -32,9 +32,7 @@ test('overtime by the week falls on its last dates, and moves with an earlier da
   assert.deepEqual(await overtimeOf(crew), { 6: 60, 7: 480 });
   const [{ before, after }] = (await crew.entries('2026-03-06')).slice(-1);
   assert.deepEqual([before.overtimeMin, after.overtimeMin], [0, 60]);
-  const { unusual = [] } = await ok(
-    crew.admin.get('/exports/checks?from=2026-03-01&to=2026-03-10'),
-  );
+  const { unusual } = await ok(crew.admin.get('/exports/checks?from=2026-03-01&to=2026-03-10'));
   assert.deepEqual(unusual, []);
 });
 

@@ -5,16 +5,18 @@ import { flagsAt } from '../../queries/days.js';
 import { readFlaggedRows, readTeamDays } from '../../queries/teamDays.js';
 import { teamTermsFor } from '../days/teamTime.js';
 import { findSilentPhones } from './silentPhones.js';
+import { findUnusual } from './unusual.js';
 
 const MAX_LISTED = 20_000;
 
 const capped = (list) => list.slice(0, MAX_LISTED);
 
-/** The days with a shift that is `open` or `uncounted`, or with `noSite` time, and the sites in use. */
+/** The days with a shift that is `open`, `uncounted` or `unusual`, or with `noSite` time, and the sites in use. */
 async function inspectDays(db, terms) {
-  const found = { open: [], uncounted: [], noSite: [], siteIds: new Set() };
-  for await (const { member, days } of readTeamDays(db, { ...terms, sitesOnly: true })) {
-    for (const { date, status, sites, segments = [] } of days) {
+  const found = { open: [], uncounted: [], unusual: [], noSite: [], siteIds: new Set() };
+  for await (const { member, days } of readTeamDays(db, terms)) {
+    found.unusual.push(...(await findUnusual(db, terms, { member, days })));
+    for (const { date, status, sites, segments } of days) {
       const day = { memberId: member.id, date };
       const isOpen = isOnTheClock({ status });
       if (isOpen) found.open.push(day);
@@ -59,7 +61,7 @@ const listOtherRequests = (db, { org, from, to }) =>
 export async function checkBeforePayroll(context, orgId, query) {
   const { db } = context;
   const terms = await teamTermsFor(context, orgId, query);
-  const { open, uncounted, noSite, siteIds } = await inspectDays(db, terms);
+  const { open, uncounted, unusual, noSite, siteIds } = await inspectDays(db, terms);
   const hasSites = (await nextOrdinal(db, 'sites', orgId)) > 0;
   const provisional = await listProvisionalSites(db, orgId);
   return {
@@ -68,6 +70,7 @@ export async function checkBeforePayroll(context, orgId, query) {
     ...(await findSilentPhones(db, terms)),
     noSite: hasSites ? capped(noSite) : [],
     uncounted: capped(uncounted),
+    unusual: capped(unusual),
     newSites: provisional.filter(({ id }) => siteIds.has(id)),
   };
 }

@@ -14,6 +14,7 @@ import {
 import { toRow } from '../../db/rows.js';
 import { readFields } from '../../input/fields.js';
 import { idTaken, notFound } from '../../input/refusals.js';
+import { finishRecounts, requestRecount } from '../../punchLog/index.js';
 import { listSites, listVehicles, nextOrdinal, toSite, toVehicle } from '../../queries/catalog.js';
 import { raiseCatalogVersion } from '../common/catalogVersion.js';
 import { createTurns } from '../common/turns.js';
@@ -25,7 +26,7 @@ const inTurn = createTurns();
 const published = ({ version, mergedIntoId, ...item }) => item;
 
 /** A team's list of named things that punches point at, so they are archived and never deleted. */
-function createList({ table, noun, fields, max, derive, check, toItem, list }) {
+function createList({ table, noun, fields, max, derive, check, follow, toItem, list }) {
   const readers = readersOf(fields);
   const findRow = (db, id) =>
     db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
@@ -44,7 +45,7 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
       .execute();
   }
 
-  const save = ({ db, clock }, { orgId, id, body, mayCreate }) =>
+  const store = ({ db, clock }, { orgId, id, body, mayCreate }) =>
     db.transaction().execute(async (trx) => {
       const version = await raiseCatalogVersion(trx, orgId, clock());
       const stored = await findRow(trx, id);
@@ -60,8 +61,15 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
       else await insertRow(trx, orgId, id, values);
       const item = await read(trx, id);
       check?.(item);
+      if (stored) await follow?.(trx, stored, item);
       return item;
     });
+
+  async function save(context, terms) {
+    const item = await store(context, terms);
+    if (follow) await finishRecounts(context, { orgId: terms.orgId });
+    return item;
+  }
 
   return {
     fields,
@@ -77,6 +85,13 @@ function createList({ table, noun, fields, max, derive, check, toItem, list }) {
   };
 }
 
+/** A pin that is put right clears the flags of the clock-ins that were made there. */
+async function followPin(trx, before, { id: siteId, lat, lng }) {
+  if (before.lat === null || (before.lat === lat && before.lng === lng)) return;
+  const cause = { op: 'repin', byMemberId: null, siteId, pin: { lat, lng } };
+  await requestRecount(trx, { orgId: before.orgId }, cause);
+}
+
 export const sites = createList({
   table: 'sites',
   noun: 'site',
@@ -88,6 +103,7 @@ export const sites = createList({
     ...(archived !== undefined && { provisional: false }),
   }),
   check: checkPosition,
+  follow: followPin,
   toItem: toSite,
   list: listSites,
 });

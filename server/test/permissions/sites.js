@@ -14,6 +14,7 @@ const existingItem = async (team) => ({
 export default [
   ['GET /sites', MEMBERS],
   ['GET /sites/new', ADMINS],
+  ['GET /sites/misplaced', ADMINS],
   ['POST /sites', ADMINS, named],
   ['POST /sites/:id', THIS_TEAMS_ADMINS, existing('/sites')],
   [
