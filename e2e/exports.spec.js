@@ -138,8 +138,9 @@ test('one client’s sheet starts from Time by site, and a new site is named on 
     await mia.punch(['clock_in', '2026-03-10T08:00Z', elm], ['clock_out', '2026-03-10T09:30Z']);
   });
   await expect(button(page, /^14 Elm Road.*New site/)).toBeVisible();
-  await button(page, 'Site: All sites').click();
-  await button(page.getByRole('dialog'), /^14 Elm Road/).click();
+  await button(page, 'Sites: All sites').click();
+  await page.getByRole('checkbox', { name: /^14 Elm Road/ }).click();
+  await button(page, 'Done').click();
   const { name, bytes } = await download(page);
   expect(name).toBe('attendance_2026-02-26_2026-03-25_14-Elm-Road.csv');
   expect(bytes.toString()).not.toContain('Noor');

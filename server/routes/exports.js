@@ -2,11 +2,12 @@ import { EXPORT_FORMATS, EXPORT_TYPES, PAY_RUN } from '#rules';
 
 import { checkBeforePayroll } from '../services/exports/checks.js';
 import { createExports } from '../services/exports/exports.js';
+import { checkSites } from '../services/exports/siteChecks.js';
 import { forAdmins, idParams, list, nullable, object, text, uuid } from './schemas.js';
 
 const SOME_IDS = nullable(list(uuid, 10_000));
 
-const RANGE = { querystring: object({ from: text, to: text }) };
+const RANGE = { querystring: object({ from: text, to: text }, { siteIds: text }) };
 
 const REQUEST = object(
   {
@@ -33,7 +34,12 @@ export function exportRoutes(app, context) {
   );
 
   app.get('/exports/checks', forAdmins(RANGE), ({ caller, query }) =>
-    checkBeforePayroll(context, caller.membership.orgId, query),
+    query.siteIds
+      ? checkSites(context, caller.membership.orgId, {
+          ...query,
+          siteIds: query.siteIds.toLowerCase().split(','),
+        })
+      : checkBeforePayroll(context, caller.membership.orgId, query),
   );
 
   app.get('/exports/:id', forAdmins({ params: idParams }), ({ caller, params }) =>

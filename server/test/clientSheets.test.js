@@ -13,7 +13,7 @@ import {
   rowsIn,
   sendPunches,
 } from './support/reports.js';
-import { ok, startServer } from './support/server.js';
+import { ok, refused, startServer } from './support/server.js';
 
 const server = await startServer({ now: '2026-03-31T20:00:00Z' });
 
@@ -142,4 +142,35 @@ test('in Excel a month fits the page’s width at a size that can be read, under
   // At 11 points, A4 landscape holds about 150 characters.
   const characters = worksheets[0].columns.reduce((sum, { width }) => sum + width, 0);
   assert.ok((11 * 150) / characters > 9, `${characters} characters wide`);
+});
+
+test('the check of a client’s sheet names only the days, phones and new sites that bear on it', async () => {
+  const team = await server.addTeam();
+  const { admin, member } = team;
+  const [quay, depot] = [await addSite(team, 'Quay'), await addSite(team, 'Depot')];
+  await work(member, 2, { siteId: quay.id });
+  await work(member, 3, { siteName: 'Elm Road' });
+  await work(member, 4);
+  await sendPunches(server, member, [['clock_in', at('08:00', 5), { siteId: quay.id }]]);
+  await sendPunches(server, admin, [['clock_in', at('08:00', 31), { siteId: depot.id }]]);
+  await team.addMember('Noor');
+  const check = (query) => admin.get(`/exports/checks?from=2026-03-01&to=2026-03-31${query}`);
+  const namedBy = async (query) =>
+    [
+      ...new Set(
+        Object.values(await ok(check(query)))
+          .flat()
+          .map((one) => one.date ?? one.name ?? one.memberId),
+      ),
+    ].sort();
+
+  assert.ok((await namedBy('')).includes('Elm Road'));
+  assert.deepEqual(await namedBy(`&siteIds=${quay.id}`), ['2026-03-02', '2026-03-05']);
+  assert.deepEqual(await namedBy(`&siteIds=${quay.id},${depot.id}`), [
+    '2026-03-02',
+    '2026-03-05',
+    '2026-03-31',
+  ]);
+  const foreign = await addSite(await server.addTeam(), 'Quay');
+  await refused(check(`&siteIds=${foreign.id}`), 404, 'not_found');
 });

@@ -21,11 +21,12 @@ function detailOf({ name, address, archived, distanceM, isNew }) {
 }
 
 /** A row of the site picker. A null `site` is "No site", and one that `isNew` has only been typed. */
-export default function SiteChoice({ site, noneLabel, isCurrent, onPick, onTravel }) {
+export default function SiteChoice({ site, noneLabel, isCurrent, isCheckbox, onPick, onTravel }) {
   const name = site?.isNew ? `Use "${site.name}"` : (site?.name ?? noneLabel);
   return (
     <Row role="group" aria-label={name} gap={spacing.sm}>
       <ListRow
+        {...(isCheckbox && { role: 'checkbox', 'aria-checked': isCurrent })}
         icon={iconOf(site)}
         color={site?.isNew ? undefined : colorOfSite(site)}
         title={name}

@@ -35,8 +35,8 @@ function choiceOf(site) {
 }
 
 /**
- * Chooses among `sites` (see useSitePicker) and marks `currentId`. `onChoose` gets `{siteId}`.
- * `allowNone` adds "No site" (or `noneLabel`), whose id is null. `allowNew` offers a typed name that
+ * Chooses among `sites` (see useSitePicker) and marks `currentId`, or as checkboxes the `chosenIds`.
+ * `onChoose` gets `{siteId}`. `allowNone` adds "No site" (or `noneLabel`), whose id is null. `allowNew` offers a typed name that
  * is not listed, as `{siteId, siteName}` with a fresh id. With `onTravelTo`, the other sites also
  * offer "Travel there". The caller closes it. While `shielded`, its rows take no touch.
  */
@@ -45,12 +45,14 @@ export default function SitePicker({
   detail,
   sites,
   currentId,
+  chosenIds,
   allowNone,
   noneLabel = NO_SITE_NAME,
   allowNew,
   shielded,
   onChoose,
   onTravelTo,
+  footer,
   onClose,
 }) {
   const [query, setQuery] = useState('');
@@ -82,7 +84,8 @@ export default function SitePicker({
       <SiteChoice
         site={site}
         noneLabel={noneLabel}
-        isCurrent={(site?.id ?? null) === currentId}
+        isCheckbox={Boolean(chosenIds)}
+        isCurrent={chosenIds?.includes(site.id) ?? (site?.id ?? null) === currentId}
         onPick={(picked) => onChoose(choiceOf(picked))}
         onTravel={onTravelTo && ((picked) => onTravelTo(choiceOf(picked)))}
       />
@@ -105,6 +108,7 @@ export default function SitePicker({
         />
       }
       list={list}
+      footer={footer}
       onClose={onClose}
     />
   );

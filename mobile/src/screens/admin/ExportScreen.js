@@ -5,7 +5,7 @@ import { checkOf, concernsIn, summaryOf } from '../../components/exports/concern
 import ExportStatus from '../../components/exports/ExportStatus';
 import MembersField from '../../components/exports/MembersField';
 import PayrollCheck from '../../components/exports/PayrollCheck';
-import SiteField from '../../components/sites/SiteField';
+import SitesField from '../../components/exports/SitesField';
 import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
 import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
@@ -15,8 +15,7 @@ import { useMemberNames, useMembers } from '../../store/online/useMembers';
 import { usePayrollCheck } from '../../store/online/usePayrollCheck';
 import { useSession } from '../../store/session/SessionContext';
 
-const ALL_SITES = { id: null, name: 'All sites' };
-const FOR_PAYROLL = { type: 'attendance', format: 'csv', siteId: null };
+const FOR_PAYROLL = { type: 'attendance', format: 'csv', siteIds: [] };
 const FOR_A_CLIENT = { type: 'site_sheet', format: 'pdf' };
 
 const optionsOf = (kinds, org) =>
@@ -30,7 +29,9 @@ export default function ExportScreen({ navigation, route }) {
   return (
     <ExportForm
       key={JSON.stringify(params)}
-      initial={params ? { ...FOR_A_CLIENT, ...params } : FOR_PAYROLL}
+      initial={
+        params ? { ...FOR_A_CLIENT, period: params.period, siteIds: [params.siteId] } : FOR_PAYROLL
+      }
       navigation={navigation}
     />
   );
@@ -44,11 +45,10 @@ function ExportForm({ initial, navigation }) {
   const members = useMembers();
   const sites = useSitePicker({ withArchived: true });
   const [choice, setChoice] = useState({ period: periodOf(today, org), ...initial, memberIds: [] });
-  const { period, type, format, memberIds, siteId } = choice;
+  const { period, type, format, memberIds, siteIds } = choice;
   const { byMember } = EXPORT_TYPES[type];
-  const site = siteId ? siteOf(siteId) : ALL_SITES;
 
-  const query = usePayrollCheck(period, { enabled: Boolean(byMember) });
+  const query = usePayrollCheck(period, { enabled: Boolean(byMember), siteIds });
   const check = useMemo(
     () => query.data && checkOf(query.data, memberIds),
     [query.data, memberIds],
@@ -57,10 +57,11 @@ function ExportForm({ initial, navigation }) {
   const exporting = useExport({ onWritten: query.refetch });
 
   const request = {
-    ...{ type, format, memberIds, siteIds: siteId ? [siteId] : [] },
+    ...{ type, format, memberIds, siteIds },
     ...{ periodStart: period.from, periodEnd: period.to },
   };
-  const start = () => exporting.mutate({ request, label: siteId ? site.name : '' });
+  const label = siteIds.map((id) => siteOf(id).name).join(' ');
+  const start = () => exporting.mutate({ request, label });
 
   const choose = (name) => (value) => {
     setChoice({ ...choice, [name]: value });
@@ -117,13 +118,7 @@ function ExportForm({ initial, navigation }) {
           onChange={choose('format')}
         />
         {sites.length > 0 && (
-          <SiteField
-            allowNone
-            noneLabel={ALL_SITES.name}
-            site={site}
-            choices={sites}
-            onChange={choose('siteId')}
-          />
+          <SitesField sites={sites} siteOf={siteOf} value={siteIds} onChange={choose('siteIds')} />
         )}
         {byMember && (
           <MembersField query={members} value={memberIds} onChange={choose('memberIds')} />

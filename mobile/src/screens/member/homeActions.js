@@ -60,7 +60,10 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
   async function saveSite(site) {
     const { segment, stay } = shift();
     if (!segment) return engine.chooseForNextShift(site);
-    for (const { id } of stay.punches) await engine.relabel(id, site);
+    await engine.relabelVisit(
+      stay.punches.map(({ id }) => id),
+      site,
+    );
     // Whatever was chosen answers "You seem to be at…".
     if (stay.punches[0].type === 'clock_in') await dismiss(engine, keyOfOtherSite(segment));
   }

@@ -36,8 +36,8 @@ function questionOf({ replay, requests }, shown, now) {
 }
 
 /** The visit to the present site (see `stayOf`), with its `segments` in the `day`. */
-function stayIn(day, shift) {
-  const stay = stayOf(shift, day.segments.at(-1).punchId);
+function stayIn(day, shift, { stayStarts }) {
+  const stay = stayOf(shift, day.segments.at(-1).punchId, stayStarts);
   return {
     ...stay,
     segments: day.segments.filter(({ punchId }) => stay.punchIds.includes(punchId)),
@@ -59,7 +59,7 @@ function shiftOf(state, now) {
   const isCounting = !isOverdue(standing, now);
   return {
     ...{ status, standing, replay, hours, requests, now, today, day, segment, question },
-    stay: segment && stayIn(day, replay.shifts.at(-1)),
+    stay: segment && stayIn(day, replay.shifts.at(-1), prefs),
     labels: isOpen ? { ...segment, ...choiceAfterBreak(state) } : nextShiftLabels(state, now),
     taps: shown?.mustClose ? [] : offeredTaps(status, profile),
     resumed: isOpen && (canUndo || !isCounting) ? { canUndo, isCounting } : null,

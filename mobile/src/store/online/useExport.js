@@ -7,13 +7,20 @@ import { newId } from '../../platform/ids';
 import { shareFile, sharePageAsPdf } from '../../platform/reportFiles';
 
 const POLL_MS = 1000;
-const MAX_LABEL_LENGTH = 40;
+// A long label keeps its start, the client's name, and its end, which tells their sites apart.
+const LABEL_START = 32;
+const LABEL_END = 16;
+
+function cutInTheMiddle(text) {
+  const letters = [...text];
+  if (letters.length <= LABEL_START + LABEL_END) return text;
+  return [...letters.slice(0, LABEL_START), '-', ...letters.slice(-LABEL_END)].join('');
+}
 
 /** One client's file has their site in its name, so that it is not sent to another. */
 function fileNameOf(job, label = '') {
   const safe = label.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
-  const end = [...safe].slice(-MAX_LABEL_LENGTH).join('');
-  return `${[exportNameOf(job), end].filter(Boolean).join('_')}.${job.format}`;
+  return `${[exportNameOf(job), cutInTheMiddle(safe)].filter(Boolean).join('_')}.${job.format}`;
 }
 
 /** Fetches a finished job's file, and gives the function that hands it over. */

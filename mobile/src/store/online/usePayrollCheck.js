@@ -7,12 +7,14 @@ import { useLiveQuery } from './useLiveQuery';
 // An old answer could be a false all-clear.
 const NEVER_KEPT = { gcTime: 0, meta: { saved: false } };
 
-/** What `GET /exports/checks` says of a period. */
-export const usePayrollCheck = (period, { enabled }) =>
-  useLiveQuery({
-    queryKey: queryKeys.payrollCheck(period),
-    queryFn: () => getPayrollCheck(period),
+/** What `GET /exports/checks` says of a period, and of some `siteIds` if any are given. */
+export function usePayrollCheck(period, { enabled, siteIds = [] }) {
+  const terms = { ...period, ...(siteIds.length > 0 && { siteIds: siteIds.join() }) };
+  return useLiveQuery({
+    queryKey: queryKeys.payrollCheck(terms),
+    queryFn: () => getPayrollCheck(terms),
     refetchInterval: MINUTE / 2,
     enabled,
     ...NEVER_KEPT,
   });
+}
