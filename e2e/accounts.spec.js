@@ -82,7 +82,7 @@ test('an admin’s code gets a member back to her hours and her unsent punches',
   expect(await punchesOf(team.owner, mia)).toHaveLength(4);
   await expectHerHours(page);
   await openScreen(page, 'Account');
-  await expect(page.getByText(/Adam made a sign-in code for you .* It was used/)).toBeVisible();
+  await expect(page.getByText(/Adam gave a sign-in code on .* It was used/)).toBeVisible();
   await scan(page, 'Account');
 });
 
@@ -167,14 +167,6 @@ test('leaving waits for what is unsent, and keeps her hours in view', async ({
   await field(page, 'Team name').fill('Mia’s Own');
   await button(page, 'Create team').click();
   await expect(shown(page, 'Mia’s Own is ready')).toBeVisible();
-});
-
-test('the last owner of a crew is told why they cannot leave', async ({ page, server }) => {
-  await signIn(page, (await addMia(server)).team.owner);
-  await openScreen(page, 'Account');
-  await button(page, 'Leave team').click();
-  await answer(page, 'Leave team');
-  await expect(page.getByText('Make someone else an owner first')).toBeVisible();
 });
 
 test('deleting an account says what is kept, also when its reply is lost', async ({

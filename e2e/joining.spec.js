@@ -65,7 +65,7 @@ test('Acceptance check 1: create and join', async ({ page, newPhone }) => {
   await expect(shown(page.getByRole('dialog'), 'Sam')).toBeVisible();
   await button(page, 'Close').click();
   await openScreen(page, 'Members');
-  await expect(button(page, /^Sam sam@example.com Member/)).toBeVisible();
+  await expect(button(page, 'Sam sam@example.com')).toBeVisible();
 });
 
 test('Acceptance check 2: expired code', async ({ page, server, setTime }) => {

@@ -118,9 +118,9 @@ test('an admin deactivates a member, revokes live codes, and reactivates them', 
   await expect(hers.getByRole('tab')).toHaveCount(3);
   await expect(button(hers, 'Clock in')).toBeHidden();
 
-  await button(page, /^Mia .* Deactivated/).click();
+  await button(page, /^Mia .* Not active/).click();
   await button(page, 'Reactivate').click();
-  await expect(button(page, /^Mia .* Member/)).toBeVisible();
+  await expect(button(page, `Mia ${mia.email}`)).toBeVisible();
   await hers.reload();
   await expect(button(hers, 'Clock in')).toBeVisible();
 });
@@ -172,10 +172,11 @@ test('a new password ends other sign-ins, which say why', async ({ page, server,
   await expect(shown(page, 'Mia Chen')).toBeVisible();
 
   await field(page, 'Current password').fill('not my password');
-  await field(page, 'New password').fill('a better password');
+  await field(page, 'New password').fill(mia.password);
   await button(page, 'Change password').click();
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await field(page, 'Current password').fill(mia.password);
+  await field(page, 'New password').fill('a better password');
   await loseNextReply(page, '/me/password');
   await button(page, 'Change password').click();
   await expect(page.getByText('Password changed')).toBeVisible();

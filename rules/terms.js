@@ -1,5 +1,5 @@
 import { createCalendar } from './calendar.js';
-import { toInstant } from './dates.js';
+import { addDays, toInstant } from './dates.js';
 import { refuseInput } from './fields.js';
 import { DAY, DEFAULT_LONGEST_SHIFT_HOURS, FUTURE_LIMIT, MAX_CHANGES_OF_HOURS } from './limits.js';
 import { weekOf } from './periods.js';
@@ -49,14 +49,17 @@ function setFrom(history, start, values) {
 
 // A new zone begins after the last stored shift did, so it moves none. It takes the place of a zone
 // that was chosen within a day and that no shift has used, so that a mistake leaves no trace.
-function zoneStart(history, now, lastShiftStart) {
+// And it begins before the old zone reached a date that is yet to come, as dates never run backwards.
+function zoneStart(history, timeZone, now, lastShiftStart) {
+  const today = createCalendar([{ timeZone }]).dateOf(now);
+  const latest = Math.min(now, createCalendar(history).startOf(addDays(today, 1)));
   const earliest = Math.min(lastShiftStart, now + FUTURE_LIMIT) + 1;
   const unused = history.find(
     (entry, at) =>
       startOf(entry) >= Math.max(earliest, now - DAY) &&
       entry.timeZone !== history[at - 1].timeZone,
   );
-  return Math.min(unused ? startOf(unused) : Infinity, Math.max(now, earliest));
+  return Math.min(unused ? startOf(unused) : Infinity, Math.max(latest, earliest));
 }
 
 function firstDateOfHours(hoursFrom, today) {
@@ -93,7 +96,9 @@ export function changeHours(history, changes, now, lastShiftStart = -Infinity, c
       Object.fromEntries(names.map((name) => [name, hours[name]])),
     );
   }
-  const withZone = setFrom(withHours, zoneStart(history, now, lastShiftStart), { timeZone });
+  const withZone = setFrom(withHours, zoneStart(history, timeZone, now, lastShiftStart), {
+    timeZone,
+  });
   return withoutRepeats(withZone, termsOf);
 }
 

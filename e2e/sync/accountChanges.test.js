@@ -48,18 +48,24 @@ test('a deleted account leaves nothing on its phone', async () => {
   assert.deepEqual([...phone.disk], [['tokens', 'null']]);
 });
 
-test('punches kept on another phone do not count twice for someone who deletes their account and joins again', async () => {
-  const { phone, finish, tap, owner, person, ...world } = await signedInPhone(server);
-  await tap('clock_in');
-  await ok(person.post('/me/delete', { password: PASSWORD }));
-  await finish(phone.engine.sync());
-  await finish(phone.device.signUp({ email: person.email, password: PASSWORD }));
-  const { code } = await ok(owner.post('/invites'));
-  await finish(phone.device.joinTeam({ code, displayName: 'Mia again' }));
-  await finish(phone.engine.sendOffered());
-  const again = { memberId: phone.engine.getState().profile.member.id };
-  assert.deepEqual(
-    [await world.typesOnServer(), await world.typesOnServer(again), phone.entries],
-    [['clock_in'], [], []],
-  );
-});
+for (const [when, learn] of [
+  ['while it is signed in', ({ phone, finish }) => finish(phone.engine.sync())],
+  ['after it signed out', ({ phone, finish }) => finish(phone.device.signOut())],
+]) {
+  test(`another phone starts clean for an account that was deleted ${when} and made again`, async () => {
+    const world = await withPendingPunch();
+    const { phone, finish, owner, person } = world;
+    const { id: userId } = phone.device.getState().user;
+    await ok(person.post('/me/delete', { password: PASSWORD }));
+    await learn(world);
+    assert.equal(phone.device.getState().signInExpired, false);
+    world.signal('ok');
+    await finish(phone.device.signUp({ email: person.email, password: PASSWORD }));
+    const { code } = await ok(owner.post('/invites'));
+    await finish(phone.device.joinTeam({ code, displayName: 'Mia again' }));
+    assert.deepEqual(
+      [phone.entries, [...phone.disk.keys()].filter((key) => key.includes(userId))],
+      [[], []],
+    );
+  });
+}

@@ -65,7 +65,8 @@
         </li>
         <li>
           An admin can give you a code that sets a new password. Your Account screen shows who gave
-          one.
+          one, and your team's admins see that too. For 30 days after such a code was used, the
+          account cannot be deleted.
         </li>
         <li>Whoever runs this server can read its database and backups.</li>
         <li>
@@ -84,8 +85,13 @@
       <p>
         This erases your address, password, sign-ins and alert devices at once. Your team keeps your
         hours, with their notes, photos and positions, under your name, since you were paid by them.
-        A team with nobody else in it is deleted whole. Backups and files exported earlier remain
-        until their keepers delete them.
+        It also keeps who gave you sign-in codes. A team in which nobody else has an account is
+        deleted whole, with its files.
+      </p>
+      <p>
+        Backups, a PostgreSQL server's own files and logs, and files that were downloaded earlier
+        can hold older copies until their keepers replace them. A file that your team exported stays
+        on this server for up to 7 days, and has your address if a colleague has your name.
       </p>
     </main>
   </body>

@@ -25,6 +25,7 @@ test('an e-mail address ignores case and outer spaces', async () => {
     org: null,
     canDiscardTeam: false,
     signInCodes: [],
+    isLastOwner: false,
     obstacles: { leave: null, delete: null },
     erasedWithAccount: [],
     teamToReopen: null,

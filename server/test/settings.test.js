@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { HOUR } from '#rules';
@@ -123,4 +124,27 @@ test('a new closing day draws all periods afresh while none is paid', async () =
     );
   await ok(owner.post('/settings', { closingDay: 25 }));
   assert.deepEqual(await periods(), Array(2).fill(['2026-02-26', '2026-03-25']));
+});
+
+test('a new zone whose date is behind the old one’s gives today that date', async () => {
+  const own = await startServer({ now: '2027-01-10T13:20:00+01:00' });
+  const { owner, member } = await own.addTeam({ timeZone: 'Pacific/Auckland' });
+  own.clock.set('2027-01-10T13:24:00+01:00');
+  await ok(owner.post('/settings', { timeZone: 'Europe/Berlin' }));
+  own.clock.set('2027-01-10T17:00:00+01:00');
+  const punches = Object.entries({ clock_in: '14:00', clock_out: '17:00' }).map(([type, time]) => ({
+    ...{ id: randomUUID(), type },
+    deviceTime: `2027-01-10T${time}:00+01:00`,
+  }));
+  await ok(member.post('/punches', { punches }));
+  const { days } = await ok(member.get('/days?from=2027-01-10&to=2027-01-11'));
+  assert.deepEqual(
+    days.map(({ date, workedMin, earlyMin, overtimeMin }) => [
+      date,
+      workedMin,
+      earlyMin,
+      overtimeMin,
+    ]),
+    [['2027-01-10', 180, 0, 0]],
+  );
 });

@@ -61,17 +61,13 @@ export async function discardTeam({ engine, calls }) {
   await changeTeam(engine, calls.discardTeam, (member) => member?.id !== id);
 }
 
-/** Resolves with the new tokens. If a try whose reply was lost got through, the new password is the current one. */
-export const setPassword = ({ calls }, passwords) =>
-  calls.setPassword(passwords).catch((error) => {
-    if (error.code !== 'wrong_password') throw error;
-    return calls.setPassword({ ...passwords, currentPassword: passwords.newPassword });
-  });
+export const reopenTeam = ({ engine, calls }) =>
+  changeTeam(engine, calls.reopenTeam, (member) => member?.active);
 
 /** Nobody could send anything for this account afterwards, so what is set aside stops it too. */
-export async function deleteAccount({ engine, calls }, password) {
+export async function deleteAccount({ engine, calls }, proof) {
   await sendFirst(engine, Boolean);
-  await calls.deleteAccount(password).catch(async (error) => {
+  await calls.deleteAccount(proof).catch(async (error) => {
     if (!error.mayBeSaved) throw error;
     const failure = await engine.pull();
     if (!failure) throw notDone();

@@ -52,7 +52,7 @@ export function createDevice(parts) {
       .runExclusive(async () => {
         // A new password or another tab may have brought fresh tokens since the refusal.
         const hasEnded = (await calls.readTokens())?.userId !== userId;
-        if (hasEnded && state.get().user?.id === userId) await leave({ signInExpired: true });
+        if (hasEnded && state.get().user?.id === userId) await seat.expire();
       })
       // The next call finds the same and reports it again.
       .catch(() => {}),
@@ -74,9 +74,7 @@ export function createDevice(parts) {
 
   // In turn, so that a call refused with the old tokens cannot sign out before the new ones are saved.
   const setPassword = (passwords) =>
-    turns.runExclusive(async () =>
-      calls.setTokens(await changes.setPassword(signedIn(), passwords)),
-    );
+    turns.runExclusive(async () => calls.setTokens(await signedIn().calls.setPassword(passwords)));
 
   /** Resolves with the address as it was stored. */
   const setEmail = (credentials) =>
@@ -88,9 +86,9 @@ export function createDevice(parts) {
     });
 
   // In turn, so that the end of this sign-in is not taken for an expiry.
-  const deleteAccount = (password) =>
+  const deleteAccount = (password, options) =>
     turns.runExclusive(async () => {
-      await changes.deleteAccount(signedIn(), password);
+      await changes.deleteAccount(signedIn(), { password, ...options });
       await leave({ isDeleted: true });
       await calls.setTokens(null);
     });
@@ -119,6 +117,7 @@ export function createDevice(parts) {
     createTeam: (team) => changes.createTeam(signedIn(), team),
     joinTeam: (invite) => changes.joinTeam(signedIn(), invite),
     leaveTeam: () => changes.leaveTeam(signedIn()),
+    reopenTeam: () => changes.reopenTeam(signedIn()),
     discardTeam: () => changes.discardTeam(signedIn()),
   };
 }

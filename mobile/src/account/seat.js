@@ -5,6 +5,7 @@ import { wipeSavedCopies } from '../sync/savedCopy.js';
 import { readJson } from '../sync/storedJson.js';
 import { pullOrThrow } from './accountChanges.js';
 import { createEngine } from './createEngine.js';
+import { forgetDeletedAccounts } from './deletedAccounts.js';
 
 // Kept apart from the tokens, so that punching works even when the secure store cannot be read.
 const USER_KEY = 'signed-in-user';
@@ -53,8 +54,19 @@ export function createSeat({ storage, calls, ...engineParts }) {
     await wipe({ leavingUserId: keepsLog ? null : user?.id, isDeleted });
   }
 
+  const forgetDeleted = (presentUserId) =>
+    forgetDeletedAccounts({ storage, calls, photoFiles: engineParts.photoFiles }, presentUserId);
+
+  /** For a sign-in that the server has ended. That of a deleted account has not just expired. */
+  async function expire() {
+    const { id } = state.get().user;
+    await leave({ signInExpired: true });
+    if ((await forgetDeleted()).includes(id)) state.set({ signInExpired: false });
+  }
+
   async function enter({ email, ...tokens }, onEntering) {
     await wipe();
+    await forgetDeleted(tokens.userId);
     await calls.setTokens(tokens);
     const user = { id: tokens.userId, email: fields.accountEmail(email) };
     const engine = await loadEngine(user.id);
@@ -75,5 +87,5 @@ export function createSeat({ storage, calls, ...engineParts }) {
     state.set({ user: showUser(user) });
   }
 
-  return { state, load, enter, leave, saveUser };
+  return { state, load, enter, leave, expire, saveUser };
 }

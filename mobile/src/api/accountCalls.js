@@ -11,9 +11,10 @@ function callsAs(client, asUser) {
     joinTeam: (invite) => repeat('/invites/join', invite),
     leaveTeam: () => post('/me/leave'),
     discardTeam: () => post('/orgs/discard'),
+    reopenTeam: () => post('/orgs/reopen'),
     setPassword: (passwords) => repeat('/me/password', passwords),
     setEmail: (credentials) => repeat('/me/email', credentials),
-    deleteAccount: (password) => post('/me/delete', { password }),
+    deleteAccount: (proof) => post('/me/delete', proof),
   };
 }
 
@@ -23,6 +24,8 @@ export const createAccountCalls = (client) => ({
     client.post('/auth/signup', credentials, { anonymous: true, repeatable: true }),
   recover: (proof) => client.post('/auth/recover', proof, { anonymous: true, repeatable: true }),
   endSignIn: (refreshToken) => client.post('/auth/logout', { refreshToken }, ANONYMOUS),
+  findDeleted: async (userIds) =>
+    (await client.post('/auth/deleted', { userIds }, ANONYMOUS)).userIds,
   readServer: client.readServer,
   readTokens: client.readTokens,
   setTokens: client.setTokens,

@@ -4,7 +4,7 @@ const REPEATABLE = { repeatable: true };
 
 export const listInvites = async () => (await client.get('/invites')).invites;
 
-export const postInvite = (id) => client.post('/invites', { id }, REPEATABLE);
+export const postInvite = (invite) => client.post('/invites', invite, REPEATABLE);
 
 export const postInviteRevocation = (id) => client.post(`/invites/${id}/revoke`, {}, REPEATABLE);
 

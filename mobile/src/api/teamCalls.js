@@ -4,6 +4,8 @@ const REPEATABLE = { repeatable: true };
 
 export const listMembers = async () => (await client.get('/members')).members;
 
+export const postPerson = (person) => client.post('/members', person, REPEATABLE);
+
 export const postMember = (id, changes) => client.post(`/members/${id}`, changes, REPEATABLE);
 
 export const postSettings = (changes) => client.post('/settings', changes, REPEATABLE);
@@ -12,6 +14,6 @@ export const postSettings = (changes) => client.post('/settings', changes, REPEA
 export const postSignInCode = (id) => client.post(`/members/${id}/sign-in-code`, {}, REPEATABLE);
 
 export async function getAccount() {
-  const { canDiscardTeam, signInCodes } = await client.get('/me');
-  return { canDiscardTeam, signInCodes };
+  const { user: _user, member: _member, org: _org, ...account } = await client.get('/me');
+  return account;
 }

@@ -7,7 +7,8 @@ import { useInvitePreview } from '../store/online/useInvitePreview';
 import { useOpenedLink } from '../store/session/OpenedLinkContext';
 import { useSession } from '../store/session/SessionContext';
 
-function wordsOnOwnTeam(member, { name }) {
+function wordsOnOwnTeam(member, { name }, { memberName }) {
+  if (memberName) return [`This invite is for ${memberName}, who has to sign up with it`];
   if (isAdmin(member)) return [`This link works: it lets anyone join ${name}`];
   if (member.active) return [`You are already in ${name}`];
   return [`Only an admin can bring you back into ${name}`, 'red'];
@@ -23,7 +24,7 @@ export default function InviteLinkOpener() {
 
   const answer = useEffectEvent(() => {
     if (data && !data.isSameTeam) return navigation.navigate('JoinTeam');
-    if (data) toast(...wordsOnOwnTeam(member, org));
+    if (data) toast(...wordsOnOwnTeam(member, org, data));
     else toast(`That invite could not be used. ${explainFailure(error)}`, 'red');
     return forget();
   });

@@ -10,6 +10,7 @@ export const describeUsage = ({ useCount }) => (useCount ? `${useCount} joined` 
 /** Pill props. `state` is the server's, since a phone's clock may be wrong. */
 export function describeInvite({ state, expiresAt }, now) {
   if (state === 'revoked') return { text: 'Revoked', tone: 'red' };
+  if (state === 'used') return { text: 'Used', tone: 'grey' };
   if (state === 'expired') return { text: 'Expired', tone: 'grey' };
   const left = Date.parse(expiresAt) - now;
   // A code made a moment ago should read 7 days, not 6.
@@ -23,14 +24,21 @@ const codeLines = ({ code, expiresAt }, link, calendar) => [
 ];
 
 export const inviteMessage = ({ invite, teamName, link, calendar }) =>
-  [`Join ${teamName} on Team Attendance.`, ...codeLines(invite, link, calendar)].join('\n');
+  [
+    invite.memberName
+      ? `Join ${teamName} on Team Attendance, as ${invite.memberName}.`
+      : `Join ${teamName} on Team Attendance.`,
+    ...codeLines(invite, link, calendar),
+  ].join('\n');
 
 export const signInCodeMessage = (given, calendar) =>
   ['Choose a new password for Team Attendance.', ...codeLines(given, given.link, calendar)].join(
     '\n',
   );
 
-/** What a member is told of a sign-in code that was made for their account. */
-export const describeSignInCode = ({ issuerName, issuedAt, usedAt }, calendar) =>
-  `${issuerName} made a sign-in code for you on ${formatDateTime(issuedAt, calendar)}. ` +
-  (usedAt ? `It was used on ${formatDateTime(usedAt, calendar)}.` : 'It has not been used.');
+export function describeSignInCode({ issuerName, issuedAt, usedAt }, calendar) {
+  const issued = formatDateTime(issuedAt, calendar);
+  return usedAt
+    ? `${issuerName} gave a sign-in code on ${issued}. It was used on ${formatDateTime(usedAt, calendar)}.`
+    : `${issuerName} gave a sign-in code on ${issued}. It has not been used.`;
+}

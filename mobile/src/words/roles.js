@@ -18,8 +18,11 @@ export const ROLE_WORDS = {
 
 /** Pill props. */
 export function describeRole({ active, role }) {
-  const { text, tone } = active ? ROLE_WORDS[role] : { text: 'Deactivated', tone: 'red' };
+  const { text, tone } = active ? ROLE_WORDS[role] : { text: 'Not active', tone: 'red' };
   return { text, tone };
 }
 
-export const addressOf = ({ email }) => email ?? 'Account deleted';
+export const isAccountDeleted = ({ userId, email }) => Boolean(userId) && !email;
+
+export const addressOf = (member) =>
+  member.email ?? (isAccountDeleted(member) ? 'Account deleted' : 'No account');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fields, Refusal } from '#rules';
+import { fields, isOwner, Refusal } from '#rules';
 
 import { isDuplicate } from '../../db/violations.js';
 import { hashPassword, passwordMatches } from '../../gateways/passwords.js';
@@ -12,7 +12,7 @@ import {
   signUpLimits,
   spendAttempt,
 } from '../common/rateLimits.js';
-import { findTeamToReopen, obstacleToLeaving } from '../teams/ownership.js';
+import { findTeamToReopen, hasFellowOwner, obstacleToLeaving } from '../teams/ownership.js';
 import { canDiscardTeam } from '../teams/teams.js';
 import { planDeletion } from './deletion.js';
 import { listSignInCodes } from './signInCodes.js';
@@ -108,6 +108,7 @@ export async function describeAccount(context, userId) {
     org: member && (await readOrg(db, member.orgId)),
     canDiscardTeam: await canDiscardTeam(db, member),
     signInCodes: await listSignInCodes(context, userId),
+    isLastOwner: isOwner(member) && !(await hasFellowOwner(db, member)),
     obstacles: {
       leave: asReply(member?.active && (await obstacleToLeaving(db, member))),
       delete: asReply(deletion.obstacle),

@@ -1,9 +1,16 @@
+import { useRef } from 'react';
+
+import { newId } from '../../platform/ids';
 import PasswordField from '../entry/PasswordField';
 import { Banner, Button, Card, toast, useSubmit } from '../ui';
 
 export default function PasswordCard({ form, onSave, children }) {
+  // Kept until it succeeds, so that a try whose reply was lost can be made again.
+  const changeId = useRef(null);
   const { submit, busy, error } = useSubmit(form, async (values) => {
-    await onSave(values);
+    changeId.current ??= newId();
+    await onSave({ ...values, id: changeId.current });
+    changeId.current = null;
     form.reset();
     toast('Password changed. Other devices are signed out.');
   });

@@ -19,6 +19,7 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
     workedMin > 0 && `${formatDuration(workedMin)}${clockOutAt ? '' : ' so far'}`,
   ].filter(Boolean);
   const heard = lastSeenAt ? `Last heard ${formatAge(lastSeenAt, now)}` : 'Not heard from yet';
+  const facts = [!row.active && 'Not active', row.hasAccount !== false && heard].filter(Boolean);
   return (
     <Touchable onPress={() => onOpen(row)} style={styles.row}>
       {!isCompact && <Avatar name={displayName} />}
@@ -45,7 +46,7 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
             </Text>
           )}
           <Text variant="detail" style={styles.shrinks}>
-            {row.active ? heard : `Deactivated · ${heard}`}
+            {facts.join(' · ')}
           </Text>
         </Row>
         {overdueSince && (

@@ -29,7 +29,7 @@ export default function EntryPage({ icon, title, detail, onFocus, children }) {
               <Text variant="title" role="heading" color={colors.onDark} centered>
                 {title}
               </Text>
-              <Text color={colors.onDarkDetail} centered>
+              <Text color={colors.onDarkDetail} centered style={styles.detail}>
                 {detail}
               </Text>
             </View>
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   brand: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
+  detail: { alignSelf: 'stretch' },
   logo: {
     width: LOGO_SIZE,
     height: LOGO_SIZE,

@@ -5,10 +5,12 @@ import CodeField from './CodeField';
 import InviteNotice from './InviteNotice';
 import NameField from './NameField';
 
-/** `linkCode` is the code that came by link, and `preview` the query about it. */
+/** `linkCode` is the code that came by link, and `preview` the query about the code in the form. */
 export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
   const { submit, busy, error } = useSubmit(form, onJoin);
-  const isFromLink = useWatch({ control: form.control, name: 'code' }) === linkCode;
+  const code = useWatch({ control: form.control, name: 'code' });
+  const isFromLink = code === linkCode;
+  const memberName = preview.data?.memberName;
   const refusal = form.formState.errors.root?.type ?? (isFromLink && preview.error?.code);
 
   function onType(typed) {
@@ -18,21 +20,27 @@ export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
 
   return (
     <Card title="Join your crew" detail="Ask your foreman for the invite code.">
-      {isFromLink && <InviteNotice code={linkCode} preview={preview} />}
+      {(isFromLink || Boolean(memberName)) && <InviteNotice code={code} preview={preview} />}
       <CodeField
         control={form.control}
         isRefused={refusal === 'not_found' || refusal === 'expired'}
         onType={onType}
         onFilled={() => form.setFocus('displayName')}
       />
-      <NameField
-        control={form.control}
-        hint="As it should appear on timesheets."
-        onChange={() => form.clearErrors('displayName')}
-        onSubmitEditing={submit}
-      />
+      {!memberName && (
+        <NameField
+          control={form.control}
+          hint="As it should appear on timesheets."
+          onChange={() => form.clearErrors('displayName')}
+          onSubmitEditing={submit}
+        />
+      )}
       <Banner tone="red" text={error} />
-      <Button title="Join team" busy={busy} onPress={submit} />
+      <Button
+        title={memberName ? `Join as ${memberName}` : 'Join team'}
+        busy={busy}
+        onPress={submit}
+      />
     </Card>
   );
 }

@@ -1,8 +1,11 @@
-import { fields, lineField } from '@team-attendance/rules';
+import { fields, refuseInput } from '@team-attendance/rules';
 
 import { TextField } from '../ui/basics';
 
-const KNOWN = { rule: lineField('your password'), autoComplete: 'current-password' };
+// Spaces count in a password.
+const anyPassword = (typed) => typed || refuseInput('Enter your password.');
+
+const KNOWN = { rule: anyPassword, autoComplete: 'current-password' };
 const NEW = { rule: fields.password, autoComplete: 'new-password', hint: 'At least 8 characters.' };
 
 export default function PasswordField({ isNew, ...props }) {

@@ -37,7 +37,8 @@ export default function RecoverCard({ code, onPaste, onRecover, onBack }) {
       <Banner tone="red" text={error} />
       <Button title="Set password" busy={busy} onPress={submit} />
       <Text variant="detail" centered>
-        An owner gets a new password from whoever runs the server.
+        An owner gets a new password from whoever runs the server. If you never joined a team,
+        nothing is lost: sign up again with another address.
       </Text>
       <Button variant="secondary" title="Back to sign in" disabled={busy} onPress={onBack} />
     </Card>

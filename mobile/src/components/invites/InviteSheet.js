@@ -6,8 +6,15 @@ import { Banner, Button, confirm, Heading, ListRow, Sheet, useAction } from '../
 import InviteTicket from './InviteTicket';
 import ShareButtons from './ShareButtons';
 
+const WHY_OVER = {
+  revoked: 'This code was revoked. Create a new one to invite more people.',
+  expired: 'This code has expired. Create a new one to invite more people.',
+  used: 'This code was for one person, and has been used.',
+};
+
 export default function InviteSheet({ invite, link, teamName, calendar, onRevoke, onClose }) {
   const isActive = invite.state === 'active';
+  const heading = invite.memberName ? `Invite ${invite.memberName}` : 'Invite your crew';
   const message = inviteMessage({ invite, teamName, link, calendar });
 
   const revoking = useAction(async () => {
@@ -22,7 +29,12 @@ export default function InviteSheet({ invite, link, teamName, calendar, onRevoke
 
   return (
     <Sheet
-      title={isActive ? 'Invite your crew' : groupCode(invite.code)}
+      title={isActive ? heading : groupCode(invite.code)}
+      detail={
+        isActive &&
+        invite.memberName &&
+        'Whoever uses it gets their hours, so give it to nobody else.'
+      }
       icon="ticket-outline"
       onClose={onClose}
       footer={isActive && <ShareButtons noun="Invite" message={message} />}
@@ -34,10 +46,7 @@ export default function InviteSheet({ invite, link, teamName, calendar, onRevoke
           validUntil={formatDateTime(invite.expiresAt, calendar)}
         />
       ) : (
-        <Banner
-          tone="grey"
-          text={`This code ${invite.revoked ? 'was revoked' : 'has expired'}. Create a new one to invite more people.`}
-        />
+        <Banner tone="grey" text={WHY_OVER[invite.state]} />
       )}
       <Heading title={describeUsage(invite)} />
       {invite.joined.map(({ memberId, displayName, joinedAt }) => (

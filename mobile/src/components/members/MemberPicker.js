@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { addressOf, describeRole } from '../../words/roles';
-import { EmptyState, ListRow, Pill, QueryState, SearchField, Sheet } from '../ui';
+import { EmptyState, QueryState, SearchField, Sheet } from '../ui';
 import { findMembers, NOBODY_MATCHES } from './findMembers';
+import MemberRow from './MemberRow';
 
 /**
  * Chooses among the members of a `query`, deactivated ones too. Given `chosenIds`, each row is a
@@ -14,12 +14,9 @@ export default function MemberPicker({ query, chosenIds, onPick, ...sheet }) {
   function renderItem({ item: member }) {
     const isChosen = chosenIds?.includes(member.id);
     return (
-      <ListRow
+      <MemberRow
         {...(chosenIds && { role: 'checkbox', 'aria-checked': isChosen })}
-        avatar={member.displayName}
-        title={member.displayName}
-        detail={addressOf(member)}
-        trailing={!member.active && <Pill {...describeRole(member)} />}
+        member={member}
         selected={isChosen}
         onPress={() => onPick(member.id)}
       />

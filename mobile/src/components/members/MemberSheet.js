@@ -2,7 +2,7 @@ import { fields, ROLES } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
-import { addressOf, ROLE_WORDS } from '../../words/roles';
+import { addressOf, isAccountDeleted, ROLE_WORDS } from '../../words/roles';
 import { Button, Chips, FormSheet, Text, TextField, useAction, useLiveForm } from '../ui';
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].text }));
@@ -29,7 +29,7 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
         rule={fields.displayName}
         autoCapitalize="words"
       />
-      {editable.includes('role') && (
+      {editable.includes('role') && member.hasAccount && (
         <>
           <Chips
             label="Role"
@@ -42,7 +42,7 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
         </>
       )}
       {children}
-      {editable.includes('active') && member.email !== null && (
+      {editable.includes('active') && !isAccountDeleted(member) && (
         <Button
           variant={member.active ? 'caution' : 'secondary'}
           icon={member.active ? 'person-remove-outline' : 'person-add-outline'}

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { groupCode } from '@team-attendance/rules';
 import { useState } from 'react';
 
-import InviteSheet from '../../components/invites/InviteSheet';
 import {
   AddButton,
   Banner,
@@ -10,36 +9,28 @@ import {
   ListRow,
   ListScreen,
   Pill,
-  toast,
   useAction,
 } from '../../components/ui';
 import { useMinute } from '../../store/offline/useMinute';
-import { useInviteRevoking, useInvites } from '../../store/online/useInvites';
-import { useSession } from '../../store/session/SessionContext';
+import { useInviteCreation, useInvites } from '../../store/online/useInvites';
 import { describeInvite, describeUsage } from '../../words/invites';
-import { webLinkOf } from '../../words/links';
+import OpenedInvite from './OpenedInvite';
 
 export default function InvitesScreen() {
-  const { server, org, calendar } = useSession();
-  const { query, create } = useInvites(useIsFocused());
-  const { revoke } = useInviteRevoking();
+  const query = useInvites(useIsFocused());
+  const create = useInviteCreation();
   const [openId, setOpenId] = useState(null);
-  const opened = query.data?.find(({ id }) => id === openId);
   const now = useMinute();
   const creating = useAction(async () => setOpenId((await create()).id));
-
-  async function revokeOpened() {
-    await revoke(openId);
-    setOpenId(null);
-    toast('Code revoked');
-  }
 
   const renderInvite = (invite) => (
     <ListRow
       icon="ticket-outline"
       tone={invite.state === 'active' ? 'navy' : 'grey'}
       title={groupCode(invite.code)}
-      detail={describeUsage(invite)}
+      detail={[invite.memberName && `For ${invite.memberName}`, describeUsage(invite)]
+        .filter(Boolean)
+        .join('\n')}
       trailing={<Pill {...describeInvite(invite, now)} />}
       onPress={() => setOpenId(invite.id)}
     />
@@ -64,16 +55,7 @@ export default function InvitesScreen() {
       }
       floating={<AddButton title="Create code" {...creating} />}
     >
-      {opened && (
-        <InviteSheet
-          invite={opened}
-          link={webLinkOf({ kind: 'join', code: opened.code, address: server.address })}
-          teamName={org.name}
-          calendar={calendar}
-          onRevoke={revokeOpened}
-          onClose={() => setOpenId(null)}
-        />
-      )}
+      {openId && <OpenedInvite id={openId} onClose={() => setOpenId(null)} />}
     </ListScreen>
   );
 }

@@ -1,41 +1,40 @@
-import { editableMemberFields, isAdmin, mayGiveSignInCode } from '@team-attendance/rules';
+import { editableMemberFields, isAdmin, isOwner } from '@team-attendance/rules';
 import { useState } from 'react';
 
+import AddPeopleSheet from '../../components/members/AddPeopleSheet';
 import { findMembers, NOBODY_MATCHES } from '../../components/members/findMembers';
+import MemberRow from '../../components/members/MemberRow';
 import MemberSheet from '../../components/members/MemberSheet';
-import SignInCodeSheet from '../../components/members/SignInCodeSheet';
 import {
-  Button,
+  AddButton,
   confirm,
   EmptyState,
   Figures,
   Hero,
-  ListRow,
   ListScreen,
-  Pill,
   SearchField,
   toast,
-  useAction,
 } from '../../components/ui';
 import { useInviteRevoking } from '../../store/online/useInvites';
 import {
   useLiveMembers,
   useMemberChange,
   useMemberNames,
-  useSignInCodes,
+  usePeopleAdding,
 } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
-import { addressOf, describeRole } from '../../words/roles';
+import { promotionQuestion } from '../../words/promotion';
+import MemberAccess from './MemberAccess';
 import OwnHoursField from './OwnHoursField';
 
 export default function MembersScreen() {
   const { member: me, calendar } = useSession();
   const query = useLiveMembers();
   const nameOf = useMemberNames();
-  const giveSignInCode = useSignInCodes();
-  const [givenCode, setGivenCode] = useState(null);
+  const addPeople = usePeopleAdding();
+  const [isAdding, setAdding] = useState(false);
   const change = useMemberChange();
-  const { listLive, revoke } = useInviteRevoking();
+  const { listTeamCodes, revoke } = useInviteRevoking();
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState(null);
   const members = query.data ?? [];
@@ -43,22 +42,25 @@ export default function MembersScreen() {
   const opened = members.find(({ id }) => id === openId);
   const editable = opened ? editableMemberFields(me, opened) : [];
 
-  const givingCode = useAction(async () => setGivenCode(await giveSignInCode(openId)));
-
   /** Resolves with false if the owner thinks better of it. */
   async function save(changes) {
-    const question = {
-      title: `Make ${nameOf(openId)} an owner?`,
-      text: 'An owner can change every setting and role, and can demote or deactivate you.',
-      confirmTitle: 'Make owner',
-      danger: true,
-    };
-    if (changes.role === 'owner' && !(await confirm(question))) return false;
+    if (changes.role) {
+      // Read afresh, since a sign-in code may have been used a moment ago.
+      const { data } = await query.refetch({ throwOnError: true });
+      const member = data.find(({ id }) => id === openId);
+      const question = promotionQuestion({
+        name: nameOf(openId),
+        member,
+        role: changes.role,
+        calendar,
+      });
+      if (question && !(await confirm(question))) return false;
+    }
     return change(openId, changes);
   }
 
   async function offerToRevokeCodes() {
-    const live = await listLive();
+    const live = await listTeamCodes();
     if (live.length === 0) return;
     const codes = live.length === 1 ? 'the live invite code' : `${live.length} live invite codes`;
     const agreed = await confirm({
@@ -78,19 +80,19 @@ export default function MembersScreen() {
       confirmTitle: 'Deactivate',
       danger: true,
     };
-    if (!isActive && !(await confirm(question))) return;
+    // The last owner is refused by the server, and is spared the question.
+    const isLastOwner = isOwner(opened) && active.filter(isOwner).length === 1;
+    if (!isActive && !isLastOwner && !(await confirm(question))) return;
     if (!(await save({ ...otherChanges, active: isActive }))) return;
     setOpenId(null);
     toast(`${opened.displayName} is ${isActive ? 'active again' : 'deactivated'}`);
-    if (!isActive && openId !== me.id) await offerToRevokeCodes();
+    if (!isActive && openId !== me.id && opened.userId) await offerToRevokeCodes();
   }
 
   const renderMember = (member) => (
-    <ListRow
-      avatar={member.displayName}
+    <MemberRow
+      member={member}
       title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
-      detail={addressOf(member)}
-      trailing={<Pill {...describeRole(member)} />}
       onPress={editableMemberFields(me, member).length > 0 ? () => setOpenId(member.id) : undefined}
     />
   );
@@ -103,7 +105,7 @@ export default function MembersScreen() {
           figures={{
             Active: active.length,
             Admins: active.filter(isAdmin).length,
-            Deactivated: members.length - active.length,
+            'Not active': members.length - active.length,
           }}
         />
       </Hero>
@@ -118,7 +120,9 @@ export default function MembersScreen() {
       items={findMembers(members, search)}
       renderItem={renderMember}
       empty={<EmptyState {...NOBODY_MATCHES} />}
+      floating={<AddButton title="Add a person" onPress={() => setAdding(true)} />}
     >
+      {isAdding && <AddPeopleSheet onAdd={addPeople} onClose={() => setAdding(false)} />}
       {opened && (
         <MemberSheet
           member={opened}
@@ -128,22 +132,7 @@ export default function MembersScreen() {
           onClose={() => setOpenId(null)}
         >
           {editable.includes('hours') && <OwnHoursField member={opened} name={nameOf(openId)} />}
-          {mayGiveSignInCode(me, opened) && (
-            <Button
-              variant="secondary"
-              icon="key-outline"
-              title="Give a sign-in code"
-              {...givingCode}
-            />
-          )}
-          {givenCode && (
-            <SignInCodeSheet
-              given={givenCode}
-              name={nameOf(openId)}
-              calendar={calendar}
-              onClose={() => setGivenCode(null)}
-            />
-          )}
+          <MemberAccess member={opened} name={nameOf(openId)} />
         </MemberSheet>
       )}
     </ListScreen>

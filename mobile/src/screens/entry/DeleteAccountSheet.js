@@ -1,15 +1,23 @@
 import { useForm } from 'react-hook-form';
 
 import PasswordField from '../../components/entry/PasswordField';
-import { FormSheet, Text, toast } from '../../components/ui';
+import { Banner, FormSheet, Text, toast } from '../../components/ui';
 import { useSession } from '../../store/session/SessionContext';
 
-export default function DeleteAccountSheet({ onClose }) {
+function describeErased({ teamName, people }) {
+  if (people === 0) return `${teamName} is deleted too, with all that it holds.`;
+  return people === 1
+    ? `${teamName} is deleted too, with the hours of 1 other person. Export them first.`
+    : `${teamName} is deleted too, with the hours of ${people} other people. Export them first.`;
+}
+
+/** `erased` are the teams that go with the account, as `GET /me` has just listed them. */
+export default function DeleteAccountSheet({ erased = [], onClose }) {
   const { user, member, org, deleteAccount } = useSession();
   const form = useForm({ defaultValues: { password: '' } });
 
   async function erase({ password }) {
-    await deleteAccount(password);
+    await deleteAccount(password, { eraseTeams: erased.some(({ people }) => people > 0) });
     toast('Your account is deleted');
   }
 
@@ -26,10 +34,11 @@ export default function DeleteAccountSheet({ onClose }) {
       onClose={onClose}
     >
       <Text>Your address, password and sign-ins are erased. This cannot be undone.</Text>
-      {member && (
+      <Banner tone="red" text={erased.map(describeErased).join('\n')} />
+      {member && !erased.some(({ teamName }) => teamName === org.name) && (
         <Text>
-          {org.name} keeps your hours, notes and photos under your name. A team with nobody else in
-          it is deleted whole. If you use another phone too, let it send everything first.
+          {org.name} keeps your hours, notes and photos under your name. If you use another phone
+          too, let it send everything first.
         </Text>
       )}
       <PasswordField control={form.control} />

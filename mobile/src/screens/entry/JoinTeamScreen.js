@@ -2,18 +2,18 @@ import { useEffect } from 'react';
 
 import JoinCard from '../../components/entry/JoinCard';
 import { Banner, confirm, EmptyState, explainFailure, Screen, toast } from '../../components/ui';
-import { useAccount } from '../../store/online/useAccount';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
 import { leavingQuestion } from '../../words/leaving';
 import { useFinishFirst } from './useFinishFirst';
 import { useJoinForm } from './useJoinForm';
+import { useWayOut } from './useWayOut';
 import WaysIn from './WaysIn';
 
 /** Moves to another team. An account is in one at a time, so an active member leaves theirs on the way. */
 export default function JoinTeamScreen({ navigation }) {
   const { member, org, leaveTeam, discardTeam } = useSession();
-  const account = useAccount({ enabled: member.active });
+  const checkWayOut = useWayOut();
   const unfinished = useFinishFirst();
   const link = useOpenedLink();
   const joining = useJoinForm(member.displayName);
@@ -37,8 +37,9 @@ export default function JoinTeamScreen({ navigation }) {
     });
   }
 
-  async function leaveAndJoin(values) {
-    if (!(await confirm({ ...leavingQuestion(org), confirmTitle: 'Leave and join' }))) return;
+  async function leaveAndJoin(values, isLastOwner) {
+    if (!(await confirm({ ...leavingQuestion(org, isLastOwner), confirmTitle: 'Leave and join' })))
+      return;
     await leaveTeam();
     await join(values);
   }
@@ -50,8 +51,9 @@ export default function JoinTeamScreen({ navigation }) {
     } catch (error) {
       // The server checks the code first, so no team is left for a mistyped one.
       if (error.code !== 'already_in_team') throw error;
-      const { data } = await account.refetch({ throwOnError: true });
-      await (data.canDiscardTeam ? discardAndJoin(values) : leaveAndJoin(values));
+      const account = await checkWayOut('leave');
+      if (account?.canDiscardTeam) await discardAndJoin(values);
+      else if (account) await leaveAndJoin(values, account.isLastOwner);
     }
   }
 

@@ -9,11 +9,12 @@ import { useSession } from '../../store/session/SessionContext';
  * could close their shift from this phone, or see what it has not sent.
  */
 export function useFinishFirst() {
-  const { org } = useSession();
+  const { org, member } = useSession();
   const { status, overdueSince } = useOwnStatus();
   const { waiting } = useOutbox();
   const title = 'Finish here first';
-  if (isOnTheClock({ status }) || overdueSince) {
+  // Only an admin can close the overdue shift of someone who has left.
+  if (isOnTheClock({ status }) || (overdueSince && member.active)) {
     return { title, text: `Clock out of ${org.name}, and let everything be sent.` };
   }
   if (waiting.length === 0) return null;

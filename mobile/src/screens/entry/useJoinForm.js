@@ -1,6 +1,6 @@
-import { Refusal } from '@team-attendance/rules';
+import { CODE_LENGTH, Refusal } from '@team-attendance/rules';
 import { useEffect, useRef } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { confirm, toast } from '../../components/ui';
 import { useInvitePreview } from '../../store/online/useInvitePreview';
@@ -15,20 +15,23 @@ const confirmIsNew = (displayName) =>
     cancelTitle: 'Yes, that is me',
   });
 
-const BEEN_HERE = new Refusal(
-  'been_here',
-  'Sign out, and sign in to your earlier account. If you forgot its address or password, ask an admin for a sign-in code and choose “Forgot password?”.',
-);
+const WAY_IN = {
+  withAccount:
+    'Sign out, and sign in to your earlier account. If you forgot its address or password, ask an admin for a sign-in code and choose “Forgot password?”.',
+  withNone:
+    'Ask an admin for your own invite, which brings your hours with it. They find it under Members, by your name.',
+};
 
 /** JoinCard's props: the joining form, filled in from an invite link, and what submits it. */
 export function useJoinForm(displayName = '') {
   const { joinTeam } = useSession();
   const link = useOpenedLink();
-  const preview = useInvitePreview(link.code);
   const form = useForm({
     defaultValues: { code: link.code, displayName },
     reValidateMode: 'onSubmit',
   });
+  const code = useWatch({ control: form.control, name: 'code' });
+  const preview = useInvitePreview(code.length === CODE_LENGTH ? code : '');
   const { setValue } = form;
   const isNewHere = useRef(false);
 
@@ -42,8 +45,11 @@ export function useJoinForm(displayName = '') {
     } catch (error) {
       if (error.code !== 'name_taken') throw error;
       isNewHere.current = await confirmIsNew(values.displayName);
-      if (!isNewHere.current) throw BEEN_HERE;
-      return joinAsNewcomer(values);
+      if (isNewHere.current) return joinAsNewcomer(values);
+      throw new Refusal(
+        'been_here',
+        WAY_IN[error.values?.hasAccount === false ? 'withNone' : 'withAccount'],
+      );
     }
   }
 

@@ -5,8 +5,8 @@ import EmailSheet from '../../components/account/EmailSheet';
 import NameCard from '../../components/account/NameCard';
 import PasswordCard from '../../components/account/PasswordCard';
 import PrivacyLink from '../../components/entry/PrivacyLink';
+import SignInCodeRecord from '../../components/members/SignInCodeRecord';
 import {
-  Banner,
   Button,
   Card,
   confirm,
@@ -21,35 +21,42 @@ import {
 import { useAccount } from '../../store/online/useAccount';
 import { useMemberChange } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
-import { describeSignInCode } from '../../words/invites';
 import { leavingQuestion } from '../../words/leaving';
 import { describeRole } from '../../words/roles';
 import DeleteAccountSheet from '../entry/DeleteAccountSheet';
 import { useFinishFirst } from '../entry/useFinishFirst';
+import { tell, useWayOut } from '../entry/useWayOut';
 import ReminderRow from './ReminderRow';
 
-const CODES_SHOWN = 3;
-
 export default function AccountScreen({ navigation }) {
-  const { server, user, member, org, calendar, setPassword, setEmail, leaveTeam } = useSession();
+  const { server, user, member, org, calendar } = useSession();
+  const { setPassword, setEmail, leaveTeam, reopenTeam } = useSession();
   const changeMember = useMemberChange();
-  const signInCodes = useAccount().data?.signInCodes ?? [];
+  const account = useAccount().data;
+  const checkWayOut = useWayOut();
   const unfinished = useFinishFirst();
   const [sheet, setSheet] = useState(null);
   const nameForm = useLiveForm({ displayName: member.displayName });
   const passwordForm = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   useLeaveGuard([nameForm.formState.isDirty, passwordForm.formState.isDirty].includes(true));
 
-  const onceFinished = (action) => () =>
-    unfinished ? confirm({ ...unfinished, confirmTitle: 'OK', cancelTitle: null }) : action();
+  async function checkWay(way) {
+    if (!unfinished) return checkWayOut(way);
+    await tell(unfinished);
+    return null;
+  }
 
-  const leaving = useAction(
-    onceFinished(async () => {
-      if (!(await confirm(leavingQuestion(org)))) return;
-      await leaveTeam();
-      toast(`You left ${org.name}`);
-    }),
-  );
+  const leaving = useAction(async () => {
+    const present = await checkWay('leave');
+    if (!present || !(await confirm(leavingQuestion(org, present.isLastOwner)))) return;
+    await leaveTeam();
+    toast(`You left ${org.name}`);
+  });
+  const deleting = useAction(async () => (await checkWay('delete')) && setSheet('delete'));
+  const reopening = useAction(async () => {
+    await reopenTeam();
+    toast(`${account.teamToReopen.teamName} is open again`);
+  });
 
   return (
     <Screen>
@@ -72,10 +79,15 @@ export default function AccountScreen({ navigation }) {
           <ReminderRow />
         </Card>
       )}
+      {!member.active && account?.teamToReopen && (
+        <Button
+          icon="business-outline"
+          title={`Reopen ${account.teamToReopen.teamName}`}
+          {...reopening}
+        />
+      )}
       <PasswordCard form={passwordForm} onSave={setPassword}>
-        {signInCodes.slice(0, CODES_SHOWN).map((given) => (
-          <Banner key={given.issuedAt} icon="key" text={describeSignInCode(given, calendar)} />
-        ))}
+        <SignInCodeRecord codes={account?.signInCodes} calendar={calendar} />
       </PasswordCard>
       <ListRow
         icon="enter-outline"
@@ -85,17 +97,14 @@ export default function AccountScreen({ navigation }) {
       {member.active && (
         <Button variant="caution" icon="exit-outline" title="Leave team" {...leaving} />
       )}
-      <Button
-        variant="caution"
-        icon="trash-outline"
-        title="Delete account"
-        onPress={onceFinished(() => setSheet('delete'))}
-      />
+      <Button variant="caution" icon="trash-outline" title="Delete account" {...deleting} />
       <PrivacyLink address={server.address} />
       {sheet === 'email' && (
         <EmailSheet email={user.email} onSave={setEmail} onClose={() => setSheet(null)} />
       )}
-      {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(null)} />}
+      {sheet === 'delete' && (
+        <DeleteAccountSheet erased={account?.erasedWithAccount} onClose={() => setSheet(null)} />
+      )}
     </Screen>
   );
 }

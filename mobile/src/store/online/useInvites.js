@@ -9,32 +9,31 @@ import { useListWriter } from './useListWriter';
 const queryKey = queryKeys.invites;
 const POLL_MS = 5000;
 
+const listLive = async () => (await listInvites()).filter(({ state }) => state === 'active');
+
 /** While `isShown`, polling keeps the counts moving while a foreman watches the crew join. */
-export function useInvites(isShown) {
-  const query = useQuery({
-    queryKey,
-    queryFn: listInvites,
-    refetchInterval: POLL_MS,
-    subscribed: isShown,
-  });
+export const useInvites = (isShown) =>
+  useQuery({ queryKey, queryFn: listInvites, refetchInterval: POLL_MS, subscribed: isShown });
+
+/** Returns `create(memberId?)`. A person who has a live code of their own gets that one again. */
+export function useInviteCreation() {
   const write = useListWriter(queryKey);
   // Kept until the server answers, so that a retry after a lost reply makes no second code.
   const draftId = useRef(null);
-
-  async function create() {
+  return async (memberId) => {
+    const live = memberId && (await listLive()).find((invite) => invite.memberId === memberId);
+    if (live) return write(live);
     draftId.current ??= newId();
-    const invite = await postInvite(draftId.current);
+    const invite = await postInvite({ id: draftId.current, memberId });
     draftId.current = null;
     return write(invite);
-  }
-
-  return { query, create };
+  };
 }
 
 export function useInviteRevoking() {
   const write = useListWriter(queryKey);
   return {
-    listLive: async () => (await listInvites()).filter(({ state }) => state === 'active'),
+    listTeamCodes: async () => (await listLive()).filter(({ memberId }) => !memberId),
     revoke: async (id) => write(await postInviteRevocation(id)),
   };
 }

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { isAdmin } from '@team-attendance/rules';
-import { useMemo } from 'react';
+import { foldForSearch, isAdmin, Refusal } from '@team-attendance/rules';
+import { useMemo, useState } from 'react';
 
-import { listMembers, postMember, postSignInCode } from '../../api/teamCalls';
+import { listMembers, postMember, postPerson, postSignInCode } from '../../api/teamCalls';
+import { newId } from '../../platform/ids';
 import { webLinkOf } from '../../words/links';
 import { distinctNames } from '../../words/namesakes';
 import { useSession } from '../session/SessionContext';
@@ -35,6 +36,29 @@ export function useMemberChange() {
     const saved = await write(await postMember(id, changes));
     if (id === member.id) await engine.confirmProfile({ member: saved });
     return saved;
+  };
+}
+
+/** Returns `add(names)`. A name keeps its id, so a list that failed halfway can be sent again. */
+export function usePeopleAdding() {
+  const write = useListWriter(queryKey);
+  const [ids] = useState(() => new Map());
+  return async (names) => {
+    const keys = names.map(foldForSearch);
+    const taken = (await listMembers()).find(({ id, displayName }) => {
+      const key = foldForSearch(displayName);
+      return keys.includes(key) && ids.get(key) !== id;
+    });
+    if (taken) {
+      throw new Refusal(
+        'name_taken',
+        `${taken.displayName} is already in the team. If this is someone else, add an initial.`,
+      );
+    }
+    for (const [at, key] of keys.entries()) {
+      if (!ids.has(key)) ids.set(key, newId());
+      await write(await postPerson({ id: ids.get(key), displayName: names[at] }));
+    }
   };
 }
 

@@ -21,10 +21,10 @@ const NO_PROFILE = emptySavedCopy().profile;
 const subscribeToNothing = () => () => {};
 
 const { signIn, signUp, recover, signOut, setPassword, setEmail, deleteAccount } = device;
-const { createTeam, joinTeam, leaveTeam, discardTeam } = device;
+const { createTeam, joinTeam, leaveTeam, reopenTeam, discardTeam } = device;
 const ACTIONS = {
   ...{ signIn, signUp, recover, signOut, setPassword, setEmail, deleteAccount },
-  ...{ createTeam, joinTeam, leaveTeam, discardTeam },
+  ...{ createTeam, joinTeam, leaveTeam, reopenTeam, discardTeam },
 };
 
 function phaseOf(loaded, user, member) {

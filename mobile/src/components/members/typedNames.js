@@ -1,0 +1,16 @@
+import { cleanLine, fields, foldForSearch, refuseInput } from '@team-attendance/rules';
+
+const MAX_NAMES = 100;
+const LIST_MARK = /^(?:[-–—•*·]|\d{1,3}[.)])\s*/;
+
+/** The names in a typed or pasted list, one to a line, without its bullets or numbers. */
+export function namesIn(typed) {
+  const lines = typed.split(/[\r\n\u2028]+/).map((line) => cleanLine(line).replace(LIST_MARK, ''));
+  const names = lines.filter(Boolean).map(fields.displayName);
+  if (names.length === 0) refuseInput('Enter a name.');
+  if (names.length > MAX_NAMES) refuseInput(`Add up to ${MAX_NAMES} people at a time.`);
+  const keys = names.map(foldForSearch);
+  const twice = names.find((name, at) => keys.indexOf(keys[at]) < at);
+  if (twice) refuseInput(`${twice} is listed twice. If these are two people, add an initial.`);
+  return names;
+}
