@@ -146,7 +146,7 @@ test('left unmended, whatever the punches reveal is in Needs review', async ({
   await on(10, clockIn('08:00'), ['12:00', 'Start break', 'On break'], clockOut('17:00'));
   await on(11, ['08:00', 'Clock in with travel', 'Traveling'], clockOut('17:00'));
   await on(12, clockIn('18:00'));
-  await on(13, ['07:00', 'Still working', 'Working'], clockOut('07:01'));
+  await on(13, clockOut('07:01'));
   await on(14, clockIn('08:00'));
   await setTime(at('08:00', '2027-03-15'));
   await expectStatus(page, 'Not started');

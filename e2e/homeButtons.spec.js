@@ -140,6 +140,27 @@ test('nor does what follows a tap, or a shift that runs long', async ({
 test.describe('with no signal', () => {
   test.use({ serviceWorkers: 'allow' });
 
+  test('the latest tap can be undone for two minutes, and leaves no minute behind', async ({
+    page,
+    server,
+    setTime,
+  }) => {
+    await holdAsPhone(page, SMALL_PHONE);
+    const { play, reconnect } = await setUpOffline({ page, server, setTime });
+    await play(['08:00', 'Clock in with travel', 'Traveling'], ['08:01', 'Undo', 'Not started']);
+    await expect(button(page, 'Undo')).toBeHidden();
+    await play(['09:00', 'Clock in', 'Working'], ['12:00', 'Clock out', 'Done']);
+    await play(['12:01', 'Undo', 'Working'], ['13:00', 'Start break', 'On break']);
+    await expectInView(button(page, 'Undo'));
+    const places = await placesOf(page, ON_BREAK);
+    await setTime(at('13:03'));
+    await expect(button(page, 'Undo')).toBeHidden();
+    expect(await placesOf(page, ON_BREAK)).toEqual(places);
+
+    await play(['13:30', 'End break', 'Working'], ['17:00', 'Clock out', 'Done']);
+    expect(await reconnect()).toMatchObject([{ workedMin: 450, travelMin: 0, flags: [] }]);
+  });
+
   test('a day over two sites needs no scrolling, and reaches the board', async ({
     page,
     newPhone,

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, paddingVertical: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  beneath: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  beneath: { marginBottom: -spacing.md },
   dismiss: { marginHorizontal: -spacing.sm },
   action: {
     minHeight: sizes.target,

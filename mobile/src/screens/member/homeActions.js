@@ -47,6 +47,10 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
     if (question) askForEnd(question);
   }
 
+  async function undo() {
+    if (await engine.undo()) toast('Your last tap is undone');
+  }
+
   /** Says so before a choice is made, if that could not be saved. A new work type can always begin. */
   function open(name) {
     const { segment } = shift();
@@ -88,6 +92,7 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
     showFailure,
     clearFailure,
     tap: (action, chosen) => tap(action, chosen).catch(showFailure),
+    undo: () => shown(undo()),
     setSite: (site) => shown(saveSite(site)),
     setVehicle: (vehicleId) => shown(saveLabel({ vehicleId })),
     pickWorkType: (...choice) => shown(saveWorkType(...choice)),

@@ -12,14 +12,13 @@ import {
   statusAt,
   stayOf,
 } from '@team-attendance/rules';
-import { useCallback, useSyncExternalStore } from 'react';
 
 import { choiceAfterBreak, nextShiftLabels } from '../../taps/labels';
 import { ownDaysOf } from '../../sync/ownDays';
 import { ownLogOf } from '../../sync/ownLog';
-import { useSession } from '../session/SessionContext';
 import { isEndAskedFor } from './askedFor';
-import { thisMinute, watchTime } from './useMinute';
+import { thisMinute } from './useMinute';
+import { useTimedState } from './useTimedState';
 
 /**
  * What Home asks about a shift that is open past the longest normal one, or null. `clockIn` is a punch
@@ -83,14 +82,5 @@ export function presentShift(state) {
 }
 
 /** The `presentShift`, or the part of it that `select` gives. */
-export function useShift(select = (shift) => shift) {
-  const { engine } = useSession();
-  const subscribe = useCallback(
-    (onChange) => {
-      const stops = [engine.subscribe(onChange), watchTime(onChange)];
-      return () => stops.forEach((stop) => stop());
-    },
-    [engine],
-  );
-  return useSyncExternalStore(subscribe, () => select(presentShift(engine.getState())));
-}
+export const useShift = (select = (shift) => shift) =>
+  useTimedState((state) => select(presentShift(state)));
