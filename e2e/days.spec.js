@@ -85,7 +85,7 @@ test('Acceptance check 7: closing period', async ({ page, server, setTime }) => 
   await signIn(page, mia);
   await openScreen(page, 'History');
   await expect(shown(page, 'Feb 26 – Mar 25')).toBeVisible();
-  await expect(shown(page, 'Closing period · 2026')).toBeVisible();
+  await expect(shown(page, 'Pay period · 2026')).toBeVisible();
   await expectFigures(page, 'Worked: 2h 00m');
   await expect(button(page, 'Next period')).toBeDisabled();
 
@@ -114,7 +114,7 @@ for (const [closingDay, today, period, years] of [
     await signIn(page, (await addTeam(server, { closingDay })).owner);
     await openScreen(page, 'History');
     await expect(shown(page, period)).toBeVisible();
-    await expect(shown(page, `Closing period · ${years}`)).toBeVisible();
+    await expect(shown(page, `Pay period · ${years}`)).toBeVisible();
   });
 }
 

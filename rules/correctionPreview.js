@@ -8,12 +8,13 @@ import { replayLog } from './replay.js';
 const REACH_DAYS = 3;
 
 /** The ranges of dates whose punches a preview of these changes to `date` needs. None overlap. */
-export function rangesToPreview(date, changes, calendar) {
+export function rangesToPreview(date, changes, { calendar, withWholeWeeks }) {
   const timed = changes.filter(({ deviceTime }) => deviceTime);
   const dates = [date, ...timed.map(({ deviceTime }) => calendar.dateOf(Date.parse(deviceTime)))];
   const ranges = [];
   for (const each of dates.sort()) {
-    const [from, to] = [addDays(each, -REACH_DAYS), addDays(each, REACH_DAYS)];
+    const reach = { from: addDays(each, -REACH_DAYS), to: addDays(each, REACH_DAYS) };
+    const { from, to } = withWholeWeeks(reach);
     if (ranges.at(-1)?.to >= from) ranges.at(-1).to = to;
     else ranges.push({ from, to });
   }

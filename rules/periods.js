@@ -77,7 +77,7 @@ export function weeksIn({ from, to }, closings) {
 }
 
 /** The weekday on which a team's weeks begin. Sunday is 0. */
-export const firstWeekdayOf = (closings) => moment.utc(ruleOf(closings).periodAnchor).day();
+export const firstWeekdayOf = (closings) => new Date(ruleOf(closings).periodAnchor).getUTCDay();
 
 /** The end of the last whole period up to `date`. */
 export const lastPeriodEndBy = (date, closings) =>

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { addCrew, at, punch, shiftOn } from './support/log.js';
@@ -28,12 +29,55 @@ test('overtime by the week falls on its last dates, and moves with an earlier da
     [...Array(5).fill([480, 0, 0]), [480, 0, 480]],
   );
 
-  await ok(crew.correct({ op: 'edit', punchId: punches[1].id, deviceTime: at('16:00', 2) }));
+  const change = { op: 'edit', punchId: punches[1].id, deviceTime: at('16:00', 2) };
+  const request = { id: randomUUID(), date: '2026-03-02', reason: 'Stayed on', changes: [change] };
+  await ok(crew.member.post('/requests', request));
+  const [{ preview }] = (await ok(crew.admin.get('/requests?state=waiting'))).requests;
+  assert.deepEqual(
+    preview.days.map(({ date, after }) => [date, after.workedMin, after.overtimeMin]),
+    [
+      ['2026-03-02', 540, 0],
+      ['2026-03-06', 480, 60],
+    ],
+  );
+
+  await ok(crew.admin.post('/pay-runs', { from: '2026-03-02', through: '2026-03-08' }));
+  await ok(crew.correct(change));
+  const { members } = await ok(crew.admin.get('/pay-runs/next?through=2026-03-08'));
+  assert.deepEqual(members[0].lines, [
+    { date: '2026-03-02', workedMin: 60, overtimeMin: 0, earlyMin: 0, isAdjustment: true },
+    { date: '2026-03-06', workedMin: 0, overtimeMin: 60, earlyMin: 0, isAdjustment: true },
+  ]);
   assert.deepEqual(await overtimeOf(crew), { 6: 60, 7: 480 });
   const [{ before, after }] = (await crew.entries('2026-03-06')).slice(-1);
   assert.deepEqual([before.overtimeMin, after.overtimeMin], [0, 60]);
   const { unusual } = await ok(crew.admin.get('/exports/checks?from=2026-03-01&to=2026-03-10'));
   assert.deepEqual(unusual, []);
+});
+
+test('what is paid keeps its periods and its overtime under a new anchor', async () => {
+  const crew = await addCrew(server, { payPeriod: 'weekly', weeklyOvertimeHours: 20 });
+  await crew.send(...eightHoursOn(2, 3, 4, 9));
+  // An unclosed shift has no stored figures, and its overtime moves all the same.
+  await crew.send(punch('clock_in', at('07:00', 6)), punch('break_start', at('09:00', 6)));
+  await ok(crew.admin.post('/pay-runs', { through: '2026-03-08' }));
+  await ok(crew.owner.post('/settings', { periodAnchor: '2026-03-04' }));
+  assert.deepEqual(await overtimeOf(crew), { 4: 240, 6: 120 });
+  const periodOf = (date) => ok(crew.member.get(`/periods?date=${date}`));
+  assert.deepEqual(await periodOf('2026-03-04'), { from: '2026-03-02', to: '2026-03-08' });
+  assert.deepEqual(await periodOf('2026-03-09'), { from: '2026-03-09', to: '2026-03-10' });
+
+  const monday = await crew.punches('2026-03-02', '2026-03-02');
+  await ok(crew.correct(...monday.map(({ id }) => ({ op: 'void', punchId: id }))));
+  const { members } = await ok(crew.admin.get('/pay-runs/next?through=2026-03-08'));
+  assert.deepEqual(
+    members[0].lines.map(({ workedMin, overtimeMin }) => [workedMin, overtimeMin]),
+    [
+      [-480, 0],
+      [0, -240],
+      [0, -120],
+    ],
+  );
 });
 
 test("a running shift's overtime counts the week before it", async () => {

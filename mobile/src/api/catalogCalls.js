@@ -14,6 +14,8 @@ export const listNewSites = async () => (await client.get('/sites/new')).sites;
 /** `merge` is `{intoId}`, with any `address`, `lat` and `lng` that were typed for the merged site. */
 export const postSiteMerge = (id, merge) => post(`/sites/${id}/merge`, merge);
 
+export const listMisplacedSites = async () => (await client.get('/sites/misplaced')).sites;
+
 export const getSiteFixes = (id) => client.get(`/sites/${id}/fixes`);
 
 export const postSiteMeasuring = (id) => post(`/sites/${id}/measure`);

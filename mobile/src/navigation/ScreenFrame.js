@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { firstWeekdayOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -10,9 +11,10 @@ import { isTab } from './screens';
 export default function ScreenFrame({ screen, navigation, route }) {
   const { org } = useSession();
   const isFocused = useIsFocused();
+  const firstWeekday = firstWeekdayOf(org ?? {});
   const info = useMemo(
-    () => ({ title: screen.title, teamName: org?.name, isTab: isTab(screen) }),
-    [screen, org?.name],
+    () => ({ title: screen.title, teamName: org?.name, isTab: isTab(screen), firstWeekday }),
+    [screen, org?.name, firstWeekday],
   );
 
   const body = <screen.Body navigation={navigation} route={route} />;

@@ -33,7 +33,8 @@ const previewId = (type) => `preview/${type}`;
 /** The day that holds a mend, `before` and `after` it. `mend` replays the punches from `since` on with it. */
 function outcomeOf(state, { since, punchId, now }, mend) {
   const { replay, hours, calendar } = ownLogOf(state);
-  const firstDate = firstDateAffectedBy(since, calendar);
+  const affected = firstDateAffectedBy(since, calendar);
+  const firstDate = hours.weeklyRuleOn(affected)?.from ?? affected;
   const punches = replay.punches.filter(({ date }) => date >= firstDate);
   const mended = mend(punches, hours);
   const dateIn = (log) => log.find(({ id }) => id === punchId)?.date;

@@ -9,10 +9,10 @@ import { holdsMoreThan, problemWithSpan } from './corrections.js';
 const PUNCHES_PER_MEMBER = 2000;
 
 /** The punches that a request names, and the dates that its preview has to replay. */
-async function reachOf(db, { memberId, date, changes }, calendar) {
+async function reachOf(db, { memberId, date, changes }, hours) {
   const ids = changes.map(({ punchId }) => punchId).filter(Boolean);
   const named = [...(await findPunches(db, ids)).values()].filter((p) => p.memberId === memberId);
-  const ranges = rangesToPreview(date, [...changes, ...named], calendar);
+  const ranges = rangesToPreview(date, [...changes, ...named], hours);
   return { named, ranges, span: { from: ranges[0].from, to: ranges.at(-1).to } };
 }
 
@@ -33,7 +33,7 @@ async function previewWithin(db, request, { named, ranges, span }, terms) {
 
 /** What approving a request would do now, under its member's lock. */
 export const previewFor = async ({ trx, hours, now }, request) =>
-  previewWithin(trx, request, await reachOf(trx, request, hours.calendar), { hours, now });
+  previewWithin(trx, request, await reachOf(trx, request, hours), { hours, now });
 
 /**
  * Gives each waiting request a `preview` of what approving it would do now, or null once its member's
@@ -47,7 +47,7 @@ export async function withPreviews({ db, clock }, orgId, requests, { isOneDay, s
     const isFirst = !members.has(id);
     if (isFirst) members.set(id, { hours: await readHours(db, { id, orgId }), spent: 0 });
     const member = members.get(id);
-    const reach = await reachOf(db, request, member.hours.calendar);
+    const reach = await reachOf(db, request, member.hours);
     const share = Math.max(0, PUNCHES_PER_MEMBER - member.spent);
     request.preview = null;
     if ((isOneDay && isFirst) || !(await holdsMoreThan(db, id, reach.span, share))) {

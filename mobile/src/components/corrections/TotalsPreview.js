@@ -10,10 +10,13 @@ import { Card, Icon, Row, Text } from '../ui';
 const TOTALS = {
   Worked: 'workedMin',
   Break: 'breakMin',
+  'Paid break': 'paidBreakMin',
   Travel: 'travelMin',
   Early: 'earlyMin',
   Overtime: 'overtimeMin',
 };
+
+const SHOWN_IF_MOVED = ['paidBreakMin', 'travelMin'];
 
 function minutesAt({ sites }, siteId) {
   const site = sites.find((each) => each.siteId === siteId);
@@ -25,7 +28,7 @@ function linesOf(before, after, siteOf) {
   return [
     ...Object.entries(TOTALS)
       .map(([name, id]) => ({ id, name, was: before[id], is: after[id] }))
-      .filter(({ id, was, is }) => id !== 'travelMin' || was !== is),
+      .filter(({ id, was, is }) => !SHOWN_IF_MOVED.includes(id) || was !== is),
     ...[...siteIds].map((id) => ({
       ...siteOf(id),
       was: minutesAt(before, id),

@@ -10,7 +10,12 @@ const MARK = 36;
 function factsOf(segment, clock, vehicle) {
   const { breaks, workType, clockInFix, clockOutFix } = segment;
   return [
-    ...breaks.map((pause) => ['cafe-outline', `Break ${describeSpan(pause, clock)}`]),
+    ...breaks.map((pause) => [
+      'cafe-outline',
+      pause.isPaid
+        ? `Paid break ${describeSpan(pause, clock)}`
+        : `Break ${describeSpan(pause, clock)}`,
+    ]),
     vehicle && ['car-outline', vehicle],
     workType && ['hammer-outline', workType],
     clockInFix && ['locate-outline', describeFix('Clock-in', clockInFix)],

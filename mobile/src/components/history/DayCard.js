@@ -10,7 +10,12 @@ import SiteDot from '../sites/SiteDot';
 import { Icon, ListRow, Row, Text } from '../ui';
 import DateTile from './DateTile';
 
-const EXTRAS = { Break: 'breakMin', Early: 'earlyMin', Overtime: 'overtimeMin' };
+const EXTRAS = {
+  Break: 'breakMin',
+  'Paid break': 'paidBreakMin',
+  Early: 'earlyMin',
+  Overtime: 'overtimeMin',
+};
 
 export default function DayCard({ day, calendar, siteOf, onPress }) {
   const { date, flags, pending } = day;

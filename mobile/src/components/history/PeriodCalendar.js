@@ -11,7 +11,7 @@ const monthOf = (date) => date.slice(0, 7);
 
 const hoursOf = (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
-/** The month view of a closing `period`: each month that it touches, with only the period's dates. */
+/** The month view of a pay `period`: each month that it touches, with only the period's dates. */
 export default function PeriodCalendar({ period, days, today, onOpen }) {
   const months = [...new Set([period.from, period.to].map(monthOf))];
 

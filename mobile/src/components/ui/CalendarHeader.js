@@ -6,10 +6,10 @@ import Row from './Row';
 import Stepper from './Stepper';
 import Text from './Text';
 
-const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
 
 /** Replaces the library's header, whose arrows are too small for a glove and have no names. */
-export default function CalendarHeader({ month, addMonth, hideArrows }) {
+export default function CalendarHeader({ month, addMonth, hideArrows, firstDay }) {
   const title = formatDate(month.toString('yyyy-MM-dd'), 'MMMM YYYY');
   return (
     <View style={styles.header}>
@@ -26,7 +26,7 @@ export default function CalendarHeader({ month, addMonth, hideArrows }) {
         />
       )}
       <Row aria-hidden gap={0}>
-        {WEEKDAYS.map((name) => (
+        {[...WEEKDAYS.slice(firstDay), ...WEEKDAYS.slice(0, firstDay)].map((name) => (
           <Text
             key={name}
             variant="caption"

@@ -3,6 +3,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 
 import CalendarDay from './CalendarDay';
 import CalendarHeader from './CalendarHeader';
+import { ScreenContext } from './ScreenContext';
 
 // Weeks sit close, so that one with no dates takes no room.
 const THEME = { 'stylesheet.calendar.main': { week: { flexDirection: 'row', marginVertical: 1 } } };
@@ -20,10 +21,11 @@ function Day({ date: { dateString: date } }) {
  * leave a date out. The library is large, so import this file lazily.
  */
 export default function MonthCalendar({ dayOf, ...props }) {
+  const { firstWeekday } = useContext(ScreenContext);
   return (
     <DayContext value={dayOf}>
       <Calendar
-        firstDay={1}
+        firstDay={firstWeekday}
         hideExtraDays
         theme={THEME}
         customHeader={CalendarHeader}

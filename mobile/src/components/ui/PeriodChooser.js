@@ -1,5 +1,4 @@
-import { addDays, MAX_RANGE_DAYS, periodBefore, periodOf } from '@team-attendance/rules';
-import moment from 'moment';
+import { addDays, MAX_RANGE_DAYS, periodBefore, periodOf, weekOf } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +16,7 @@ const OPTIONS = [
   { value: 'custom', title: 'Any dates' },
 ];
 
-/** Monday to Sunday, as the calendar draws its weeks. */
-function weekBefore(date) {
-  const to = addDays(date, -moment.utc(date).isoWeekday());
-  return { from: addDays(to, -6), to };
-}
+const isSame = (a, b) => a.from === b.from && a.to === b.to;
 
 const clamp = (date, min, max) => [min, date, max].sort()[1];
 
@@ -32,11 +27,12 @@ export default function PeriodChooser({ value, today, closings, onChange }) {
   const presets = {
     current,
     previous: periodBefore(current, closings),
-    lastWeek: weekBefore(today),
+    lastWeek: weekOf(addDays(weekOf(today, closings).from, -1), closings),
   };
-  const matching = Object.keys(presets).find(
-    (name) => presets[name].from === value.from && presets[name].to === value.to,
-  );
+  const matching = Object.keys(presets).find((name) => isSame(presets[name], value));
+  const isRepeat = ({ value: name }) =>
+    name === 'lastWeek' && isSame(presets.lastWeek, presets.previous);
+  const options = OPTIONS.filter((option) => !isRepeat(option));
   const choice = wantsCustom || !matching ? 'custom' : matching;
 
   function choose(name) {
@@ -50,7 +46,7 @@ export default function PeriodChooser({ value, today, closings, onChange }) {
 
   return (
     <View style={styles.chooser}>
-      <Chips label="Period" inPairs options={OPTIONS} value={choice} onChange={choose} />
+      <Chips label="Period" inPairs options={options} value={choice} onChange={choose} />
       {choice === 'custom' ? (
         <Row>
           <DateField grow withYear label="From" value={value.from} onChange={startOn} />

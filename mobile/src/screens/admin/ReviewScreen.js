@@ -22,6 +22,7 @@ import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { formatCount, formatDate, formatDuration } from '../../words/format';
 import DayRequest from '../member/DayRequest';
+import MisplacedSites from './MisplacedSites';
 
 const MAX_NAMED = 5;
 
@@ -129,13 +130,16 @@ export default function ReviewScreen({ navigation }) {
       query={query}
       header={
         count > 0 && (
-          <Heading
-            title={formatCount(count, 'day')}
-            detail={
-              ticked ? 'Tap the days to accept.' : `Open a day to fix or accept it.${cutShort}`
-            }
-            trailing={switchMode}
-          />
+          <>
+            <MisplacedSites days={days} />
+            <Heading
+              title={formatCount(count, 'day')}
+              detail={
+                ticked ? 'Tap the days to accept.' : `Open a day to fix or accept it.${cutShort}`
+              }
+              trailing={switchMode}
+            />
+          </>
         )
       }
       items={days}

@@ -1,12 +1,14 @@
-import { addDays, isAdmin, periodOf, totalsOf } from '@team-attendance/rules';
-import { useState } from 'react';
+import { addDays, isAdmin, periodOf, totalsOf, weeksIn } from '@team-attendance/rules';
+import { Fragment, useState } from 'react';
 
 import WorkedHero from '../../components/days/WorkedHero';
 import DayCard from '../../components/history/DayCard';
 import PeriodCalendar from '../../components/history/PeriodCalendar';
+import WeekTotal from '../../components/history/WeekTotal';
 import MemberPicker from '../../components/members/MemberPicker';
 import SiteTimeCard from '../../components/sites/SiteTimeCard';
 import {
+  Card,
   Chips,
   Deferred,
   EmptyState,
@@ -30,7 +32,7 @@ const VIEWS = [
   { value: 'month', title: 'Month', icon: 'calendar-outline' },
 ];
 
-/** The closing period around the route's `date`, for its `memberId`: by default today's, and one's own. */
+/** The pay period around the route's `date`, for its `memberId`: by default today's, and one's own. */
 export default function HistoryScreen({ navigation, route }) {
   const { member, org, calendar } = useSession();
   const { siteOf } = useNames();
@@ -52,6 +54,15 @@ export default function HistoryScreen({ navigation, route }) {
     if (id !== owner.id) navigation.navigate('MemberHistory', { memberId: id, date });
   }
 
+  const weeks = weeksIn(period, org);
+  const workedWeeks = (days) =>
+    weeks
+      .map((week) => ({
+        week,
+        days: days.filter((day) => day.date >= week.from && day.date <= week.to),
+      }))
+      .filter((each) => each.days.length > 0);
+
   const renderList = (days) =>
     days.length === 0 ? (
       <EmptyState
@@ -60,14 +71,19 @@ export default function HistoryScreen({ navigation, route }) {
         text="Each day with a punch, note or photo shows up here. The arrows above step to other periods."
       />
     ) : (
-      [...days]
+      workedWeeks(days)
         .reverse()
-        .map((day) => (
-          <DayCard
-            key={day.date}
-            {...{ day, calendar, siteOf }}
-            onPress={() => openDay(day.date)}
-          />
+        .map((each) => (
+          <Fragment key={each.week.from}>
+            {weeks.length > 1 && <WeekTotal {...each} />}
+            {each.days.reverse().map((day) => (
+              <DayCard
+                key={day.date}
+                {...{ day, calendar, siteOf }}
+                onPress={() => openDay(day.date)}
+              />
+            ))}
+          </Fragment>
         ))
     );
 
@@ -89,6 +105,13 @@ export default function HistoryScreen({ navigation, route }) {
         ) : (
           <Deferred>
             <PeriodCalendar {...{ period, days, today }} onOpen={openDay} />
+            {weeks.length > 1 && days.length > 0 && (
+              <Card title="By week">
+                {workedWeeks(days).map((each) => (
+                  <WeekTotal key={each.week.from} {...each} />
+                ))}
+              </Card>
+            )}
           </Deferred>
         )}
       </>
@@ -110,7 +133,7 @@ export default function HistoryScreen({ navigation, route }) {
       onRefresh={query.refetch}
     >
       <Stepper
-        eyebrow={`Closing period · ${formatYears(period)}`}
+        eyebrow={`Pay period · ${formatYears(period)}`}
         title={formatDates(period)}
         onPrevious={stepTo(addDays(period.from, -1))}
         onNext={period.to < today ? stepTo(addDays(period.to, 1)) : undefined}

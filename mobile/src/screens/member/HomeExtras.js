@@ -1,3 +1,4 @@
+import { isRelabelledLate, mayRelabel } from '@team-attendance/rules';
 import { memo } from 'react';
 
 import DaySoFar from '../../components/home/DaySoFar';
@@ -11,6 +12,12 @@ import { useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import TeamSetup from '../admin/TeamSetup';
 
+/** A wrong site moves no time, so for a while it takes no admin. */
+function isOwnToRelabel({ flag, punchId }, { punches }, now) {
+  const punch = punches.find(({ id }) => id === punchId);
+  return flag === 'far_from_site' && mayRelabel(punch, 'siteId') && !isRelabelledLate(punch, now);
+}
+
 const Extras = memo(function Extras({ shift, navigation, openSheet }) {
   const { member, calendar } = useSession();
   const { siteOf } = useNames();
@@ -20,6 +27,9 @@ const Extras = memo(function Extras({ shift, navigation, openSheet }) {
   function open({ date, end, cause, day }) {
     if (end) return openSheet({ name: 'clockOut', shiftId: end.id });
     if (!cause || !member.active) return openDay(date);
+    if (isOwnToRelabel(cause, day, shift.now)) {
+      return openSheet({ name: 'farSite', punchId: cause.punchId });
+    }
     const { start } = mendOf(cause, day, calendar) ?? {};
     return navigation.navigate('Correction', { memberId: member.id, date, start });
   }

@@ -1,4 +1,4 @@
-import { openEndOf } from '@team-attendance/rules';
+import { idOfShift, openEndOf, stayOf, stretchesOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import InstallSheet from '../../components/home/InstallSheet';
@@ -14,7 +14,7 @@ import { useShift } from '../../store/offline/useShift';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
-import { formatDuration, formatTime } from '../../words/format';
+import { formatDateTime, formatDuration, formatTime } from '../../words/format';
 import ClockOutSheet from './ClockOutSheet';
 import EarlierSheet from './EarlierSheet';
 
@@ -114,6 +114,27 @@ function ClockOut({ shift, sheet, onClose }) {
   return end && <ClockOutSheet end={end} onClose={onClose} />;
 }
 
+const EarlierEnd = ({ sheet: { start, within }, onClose }) => (
+  <ClockOutSheet end={{ start, ...within }} onClose={onClose} />
+);
+
+/** For a clock-in that was made far from its site. Its shift may be over. */
+function FarSite({ shift, sheet: { punchId }, actions, ...props }) {
+  const { engine, calendar } = useSession();
+  const began = shift.replay.shifts.findLast((each) => idOfShift(each) === punchId);
+  if (!began) return null;
+  const punchIds = stayOf(began, stretchesOf(began)[0].opener.id).punches.map(({ id }) => id);
+  return (
+    <Sites
+      {...props}
+      shift={{ labels: began.steps[0].punch }}
+      title="Which site was it?"
+      detail={`You clocked in ${formatDateTime(began.start, calendar)}.`}
+      onChoose={(site) => engine.relabelVisit(punchIds, site).catch(actions.showFailure)}
+    />
+  );
+}
+
 function WrongClock({ shift, sheet: { steps }, onClose }) {
   const { calendar } = useSession();
   const punch = describePunch(steps[0].punch, calendar, shift.today);
@@ -148,6 +169,8 @@ const SHEETS = {
   workType: WorkType,
   earlier: Earlier,
   clockOut: ClockOut,
+  earlierEnd: EarlierEnd,
+  farSite: FarSite,
   wrongClock: WrongClock,
 };
 

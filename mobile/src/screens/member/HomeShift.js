@@ -48,7 +48,7 @@ export function ShiftHero({ actions }) {
           <ShiftFigures
             dayName={nameOfDay(day.date, today)}
             workedMin={day.workedMin}
-            breakMin={day.breakMin}
+            breakMin={day.breakMin + day.paidBreakMin}
             stayMin={stay ? minutesOfStay(stay) : undefined}
             isTravel={segment?.kind === 'travel'}
           />

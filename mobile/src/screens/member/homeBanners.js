@@ -75,8 +75,27 @@ export const BANNERS = {
     title: `You seem to be at ${site.name}. Change?`,
     action: { title: 'Change', onPress: () => actions.setSite({ siteId: site.id }) },
   }),
+  running_long: ({ start, end }, { actions, calendar }) => ({
+    tone: 'amber',
+    title: 'Are you still working?',
+    lead: `You clocked in ${formatDateTime(start, calendar)}.`,
+    action: { title: EARLIER_WORDS.clock_out.says, onPress: () => actions.askForEnd({ end }) },
+  }),
+  ended_long: ({ start, minutes, usualMin, within }, { actions, calendar }) => ({
+    tone: 'amber',
+    title: `Was that shift ${formatDuration(minutes)} long?`,
+    lead: `It began ${formatDateTime(start, calendar)}. Yours are mostly ${formatDuration(usualMin)} or less.`,
+    action: {
+      title: EARLIER_WORDS.clock_out.says,
+      onPress: () => actions.openSheet({ name: 'earlierEnd', start, within }),
+    },
+  }),
   running_break: ({ minutes }, home) =>
-    longBreak(`Still on a break after ${formatDuration(minutes)}?`, 'A break is not paid.', home),
+    longBreak(
+      `Still on a break after ${formatDuration(minutes)}?`,
+      'A break this long is not paid.',
+      home,
+    ),
   ended_break: ({ minutes }, home) =>
     longBreak(`Was your break ${formatDuration(minutes)} long?`, 'None of it is paid.', home),
   answer: ({ request: { state, date, declineReason } }, { openDay }) => ({

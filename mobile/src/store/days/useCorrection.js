@@ -31,14 +31,14 @@ async function fetchPunches(memberId, ranges) {
  * `readFor(changes)` reads the server's afresh, as far as those changes reach.
  */
 function usePunchesAround({ memberId, date, isRequest }, changes) {
-  const { calendar } = useSession();
-  const own = useEngineState(ownLogOf).replay.punches;
+  // Dates and weeks are the same for the whole team, so one's own hours tell anyone's ranges.
+  const { replay, hours } = useEngineState(ownLogOf);
   const savedFrom = useEngineState(({ log }) => log.fromDate);
   const isOnPhone = isRequest && (!savedFrom || date >= savedFrom);
   const queryClient = useQueryClient();
 
   function optionsFor(list) {
-    const ranges = rangesToPreview(date, list, calendar);
+    const ranges = rangesToPreview(date, list, hours);
     return {
       queryKey: queryKeys.correction(memberId, ranges),
       queryFn: () => fetchPunches(memberId, ranges),
@@ -51,7 +51,7 @@ function usePunchesAround({ memberId, date, isRequest }, changes) {
   const [fetched, setFetched] = useState(query.data);
   if (query.data && query.data !== fetched) setFetched(query.data);
   const readFor = (list) => queryClient.fetchQuery(optionsFor(list));
-  return { query, punches: isOnPhone ? own : fetched, readFor };
+  return { query, punches: isOnPhone ? replay.punches : fetched, readFor };
 }
 
 const without = (list, ids) => list.filter((change) => !ids.includes(idOfChange(change)));

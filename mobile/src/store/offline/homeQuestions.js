@@ -3,14 +3,17 @@ import {
   DAY,
   daysOf,
   flagKindOf,
+  idOfShift,
   isAccepted,
   LONG_BREAK_AFTER,
   mayRelabel,
   MINUTE,
   minutesBetween,
+  openEndOf,
   punchesOfCause,
   siteAtFix,
   stepsAheadOfClock,
+  usualLengthBefore,
 } from '@team-attendance/rules';
 
 import {
@@ -26,6 +29,7 @@ import { unclosedShiftsOf } from './useUnclosedShifts';
 // What Home has to ask or tell a member, from their `shift` (see useShift).
 
 const RECENT_DAYS = 14;
+const ASKS_AFTERWARDS = 3 * DAY;
 
 const isRecent = (instant, now) => now - Date.parse(instant) < RECENT_DAYS * DAY;
 
@@ -86,9 +90,46 @@ function longBreaks({ status, standing, day, now, question, replay, requests }) 
     });
 }
 
+/** A shift past the longest normal one has its own question and flag, so this is about shorter ones. */
+function unusualLength({ replay, requests, now }, place) {
+  const shift = replay.shifts[place];
+  const { start, longAt, steps, state } = shift;
+  const { usualMin, limitMin } = usualLengthBefore(replay.shifts, place) ?? {};
+  const isDone = state === 'done';
+  const [end, lastSign] = isDone
+    ? [steps.at(-1).time, steps.at(-2).time]
+    : [now, steps.at(-1).time];
+  const minutes = minutesBetween(start, end);
+  // A punch past the limit shows that they were still there.
+  const isForgotten = minutes > limitMin && minutesBetween(start, lastSign) <= limitMin;
+  const isPastLongest = isDone ? minutes > minutesBetween(start, longAt) : now >= longAt;
+  if (!isForgotten || isPastLongest || now - end > ASKS_AFTERWARDS) return [];
+
+  const facts = { key: `unusual/${idOfShift(shift)}`, start, minutes, usualMin };
+  if (!isDone) {
+    const open = openEndOf(replay, idOfShift(shift));
+    return isEndAskedFor(open, requests) ? [] : [{ kind: 'running_long', ...facts, end: open }];
+  }
+  const { punch } = steps.at(-1);
+  const isAnswered =
+    punch.originalDeviceTime ||
+    Date.parse(punch.tappedAt) > end ||
+    requests.some(({ changes }) => changes?.some(({ punchId }) => punchId === punch.id));
+  const within = { from: lastSign, to: end, longAt: start + limitMin * MINUTE };
+  return isAnswered ? [] : [{ kind: 'ended_long', ...facts, within }];
+}
+
+/** The shift before the present one too: a forgotten clock-out is often tapped just before a clock-in. */
+const unusualLengths = (shift) =>
+  [1, 2]
+    .map((back) => shift.replay.shifts.length - back)
+    .flatMap((place) => (place < 0 ? [] : unusualLength(shift, place)));
+
 /** Each question as `{kind, key}` with its facts, the most pressing first. */
 export const questionsOf = (shift, context) =>
-  [notCounted, wrongClock, otherSite, longBreaks].flatMap((ask) => ask(shift, context));
+  [notCounted, wrongClock, otherSite, longBreaks, unusualLengths].flatMap((ask) =>
+    ask(shift, context),
+  );
 
 /** The latest answer about each day that has not been asked about again, as questions, newest first. */
 export function answersOf({ requests, now }) {

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import {
   getSiteFixes,
   listCatalog,
+  listMisplacedSites,
   listNewSites,
   postCatalogChanges,
   postCatalogItem,
@@ -51,15 +52,33 @@ export function useNamings(sites) {
   return (id) => byId.get(id);
 }
 
-/** What an admin can do to the punches of a site. */
-export function useSitePunches() {
+/** Returns a function for after a change that can show in any reply. */
+function useReadAgain() {
   const { refresh } = useSession();
   const queryClient = useQueryClient();
-
-  async function readAgain() {
+  return async () => {
     queryClient.invalidateQueries();
     await refresh();
-  }
+  };
+}
+
+/** The `places` where a site's crew clocks in far from its pin, given how many days are flagged for that. */
+export function useMisplacedSites(farCount) {
+  const readAgain = useReadAgain();
+  const { data = [] } = useLiveQuery({
+    queryKey: [...queryKeys.time, 'misplacedSites', farCount],
+    queryFn: listMisplacedSites,
+    enabled: farCount > 0,
+  });
+  const movePin = ({ siteId, lat, lng }) =>
+    postCatalogChanges('sites', siteId, { lat, lng }).then(readAgain);
+  return { places: data, movePin };
+}
+
+/** What an admin can do to the punches of a site. */
+export function useSitePunches() {
+  const queryClient = useQueryClient();
+  const readAgain = useReadAgain();
 
   async function merge(id, terms) {
     await postSiteMerge(id, terms);
