@@ -166,6 +166,7 @@ const VISITS = {
       await scan(page, 'Time by site, opened to days');
     },
   },
+  Payroll: { open: 'Payroll' },
   Export: { open: 'Export', more: (page) => scanSheet(page, /^Members:/) },
   Schedule: {
     open: 'Schedule',

@@ -16,7 +16,7 @@ import {
 
 const HEADER =
   'date,member,site,vehicle,in,out,break,worked,early,overtime,punch location,distance';
-const ALL_CLEAR = 'Nothing to check, and every phone has been heard from.';
+const ALL_CLEAR = 'No day is flagged or still open.';
 
 /** Opens Export on March 10, in a team that closes on the 25th. Mia and Noor worked on March 2. */
 async function openExport({ page, server, setTime }, addMore) {
@@ -46,7 +46,7 @@ test('the present period is exported as CSV, for everyone or for some', async ({
 }) => {
   await openExport({ page, server, setTime });
   await expect(shown(page, 'Feb 26 – Mar 25, 2026')).toBeVisible();
-  await expect(shown(page, ALL_CLEAR)).toBeVisible();
+  await expect(page.getByText(/marks nothing as paid/)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Schedule' })).toHaveCount(0);
   const lineOf = (name) =>
     `2026-03-02,${name},第2工区 <b>,,2026-03-02 07:30,2026-03-02 18:00,0,630,30,60,,\r\n`;
@@ -91,6 +91,7 @@ test('open shifts and flagged days are named first, and lead to their day', asyn
     await mia.punch(['clock_in', '2026-03-10T08:00Z']);
     await noor.punch(['clock_in', '2026-03-09T08:00Z']);
   });
+  await choose(page, 'Site attendance sheet');
   await expect(
     page.getByText(/^1 open shift, 1 flagged day, 1 shift with no clock-out/),
   ).toBeVisible();
@@ -99,7 +100,7 @@ test('open shifts and flagged days are named first, and lead to their day', asyn
   await expect(button(page, /^Correct/)).toBeVisible();
 });
 
-test('with no signal it says so, and keeps the choices', async ({
+test('with no signal it says so, and the format is remembered', async ({
   page,
   context,
   server,
@@ -111,6 +112,7 @@ test('with no signal it says so, and keeps the choices', async ({
   await button(page, 'Create file').click();
   await expect(page.getByRole('alert')).toContainText('This needs a signal');
   await context.setOffline(false);
+  await page.reload();
   expect((await download(page)).name).toMatch(/\.xlsx$/);
 });
 
@@ -120,6 +122,8 @@ test('a shift that opens after the all-clear is named as the file is made', asyn
   setTime,
 }) => {
   const { site, mia } = await openExport({ page, server, setTime });
+  await choose(page, 'Site attendance sheet');
+  await choose(page, 'CSV');
   await expect(shown(page, ALL_CLEAR)).toBeVisible();
   await mia.punch(['clock_in', '2026-03-10T08:00Z', { siteId: site.id }]);
   await download(page);
@@ -137,10 +141,10 @@ test('one client’s sheet starts from Time by site, and a new site is named on 
     const elm = { siteId: randomUUID(), siteName: '14 Elm Road' };
     await mia.punch(['clock_in', '2026-03-10T08:00Z', elm], ['clock_out', '2026-03-10T09:30Z']);
   });
-  await expect(button(page, /^14 Elm Road.*New site/)).toBeVisible();
   await button(page, 'Sites: All sites').click();
   await page.getByRole('checkbox', { name: /^14 Elm Road/ }).click();
   await button(page, 'Done').click();
+  await expect(button(page, /^14 Elm Road.*New site/)).toBeVisible();
   const { name, bytes } = await download(page);
   expect(name).toBe('attendance_2026-02-26_2026-03-25_14-Elm-Road.csv');
   expect(bytes.toString()).not.toContain('Noor');

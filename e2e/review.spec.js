@@ -216,6 +216,7 @@ test('a flag from a newer server is shown plainly on every screen', async ({
   await button(page, /^Olive/).click();
   await expect(figure(page, 'Flags')).toContainText('Update the app to see why.');
   await openScreen(page, 'Export');
+  await page.getByRole('radio', { name: 'Site attendance sheet' }).click();
   await expect(page.getByText(/Needs a look/).filter({ visible: true })).toBeVisible();
 });
 

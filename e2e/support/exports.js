@@ -1,16 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { answer, button } from './steps.js';
+import { button } from './steps.js';
 
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
-/** Presses "Create file", gives any `reply`, and resolves with the `{name, bytes}` that the browser saved. */
-export async function download(page, reply) {
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Create file').click(),
-    reply && answer(page, reply),
-  ]);
+/** Resolves with the `{name, bytes}` that the browser saves when `start` has run. */
+export async function download(page, start = () => button(page, 'Create file').click()) {
+  const [file] = await Promise.all([page.waitForEvent('download'), start()]);
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 

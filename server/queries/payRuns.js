@@ -83,7 +83,9 @@ export async function withMembers(db, row) {
     const count = shares.push({ ...share, lines: unpackLines(share.lines) });
     if (count % SHARES_PER_SLICE === 0) await giveWay();
   }
-  return { ...toPayRun(row), members: membersIn(shares) };
+  const members = membersIn(shares);
+  await giveWay();
+  return { ...toPayRun(row), members };
 }
 
 const lastOf = async (query, column) =>

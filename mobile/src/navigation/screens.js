@@ -37,6 +37,7 @@ const SCREENS = [
   { name: 'Correction', title: 'Correct punches', who: isActive, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
   { name: 'PunchMap', title: 'Punch map', icon: 'map', group: 'work', who: isActive, needs: 'locationEnabled', Body: lazy(() => import('../screens/member/PunchMapScreen')) },
   { name: 'Review', title: 'Needs review', icon: 'flag', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
+  { name: 'Payroll', title: 'Payroll', icon: 'wallet', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/PayrollScreen')) },
   { name: 'SiteTime', title: 'Time by site', icon: 'bar-chart', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
   { name: 'Export', title: 'Export', icon: 'download', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
   { name: 'Schedule', title: 'Schedule', icon: 'calendar-number', group: 'work', who: isActive, needs: 'scheduleEnabled', Body: lazy(() => import('../screens/member/ScheduleScreen')) },

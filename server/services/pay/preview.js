@@ -41,5 +41,6 @@ export async function previewRun(context, orgId, query) {
     .filter(({ bookmark }) => bookmark.through)
     .map(({ memberId, bookmark }) => ({ memberId, through: bookmark.through }));
   const members = membersIn(shares);
+  await giveWay();
   return { from, through, isFirst: !latest.standing, seen, members, running, paid, causes };
 }

@@ -95,7 +95,10 @@ async function tryRun(context, { id: createdBy, orgId }, { id, seen, request }) 
     running: JSON.stringify(draft.running),
   };
   await giveWay();
-  return (await storeRun(db, run, draft)) ? { ...toPayRun(run), members } : null;
+  if (!(await storeRun(db, run, draft))) return null;
+  // Punches that waited for the commit do not also wait for a large team's reply.
+  await giveWay();
+  return { ...toPayRun(run), members };
 }
 
 /** Pays what is owed. Sent again with its `id`, it gives the first run and makes no other. */

@@ -2,11 +2,22 @@ import { flagKindOf } from '@team-attendance/rules';
 
 import { formatCount, formatDateTime, formatDuration } from '../../words/format';
 
+/** Days outside someone's hours have one cause, which is mended once. */
+function oneRowEach(days) {
+  const rows = new Map();
+  for (const { memberId, minutes } of days) {
+    const row = rows.get(memberId) ?? { id: 'hours', memberId, dayCount: 0, minutes: 0 };
+    rows.set(memberId, { ...row, dayCount: row.dayCount + 1, minutes: row.minutes + minutes });
+  }
+  return [...rows.values()];
+}
+
 /** A check narrowed to `memberIds`, where none means everyone. */
 export function checkOf(check, memberIds) {
   const chosen = (list = []) =>
     list.filter(({ memberId }) => memberIds.length === 0 || memberIds.includes(memberId));
   const days = chosen(check.days);
+  const unusual = (wanted) => chosen(check.unusual).filter(({ kind }) => kind === wanted);
   const flagsBut = (listedApart) =>
     days
       .map((day) => ({ ...day, flags: day.flags.filter((flag) => !listedApart.includes(flag)) }))
@@ -19,6 +30,8 @@ export function checkOf(check, memberIds) {
     open: days.filter(({ open }) => open),
     uncounted: chosen(check.uncounted),
     flagged: flagsBut(['fix_requested']),
+    long: unusual('long'),
+    outsideHours: oneRowEach(unusual('outside_hours')),
     noSite: chosen(check.noSite),
     silent: [...chosen(check.silent), ...chosen(check.wentSilent)],
     newSites: check.newSites ?? [],
@@ -51,6 +64,18 @@ const CONCERNS = {
     icon: 'flag-outline',
     describe: () => 'Unpaid after its last punch',
   },
+  long: {
+    nouns: ['unusually long day'],
+    icon: 'hourglass-outline',
+    describe: ({ minutes, usualMin }) =>
+      `A shift of ${formatDuration(minutes)}, where theirs are up to ${formatDuration(usualMin)}`,
+  },
+  outsideHours: {
+    nouns: ['person outside their hours', 'people outside their hours'],
+    icon: 'moon-outline',
+    describe: ({ dayCount, minutes }) =>
+      `${formatDuration(minutes)} early or overtime on ${formatCount(dayCount, 'day')}. Are their hours set right?`,
+  },
   noSite: {
     nouns: ['day with "No site" time', 'days with "No site" time'],
     icon: 'location-outline',
@@ -70,14 +95,14 @@ export const summaryOf = (check) =>
     .map(([kind, { nouns }]) => formatCount(check[kind].length, ...nouns))
     .join(', ');
 
-/** One `{key, memberId, date, name, icon, reasons}` for each day, silent member, and new site. */
+/** One `{key, kind, memberId, date, name, icon, reasons}` for each day, silent member, and new site. */
 export function concernsIn(check, calendar) {
   const byKey = new Map();
   for (const [kind, { icon, describe }] of Object.entries(CONCERNS)) {
     for (const found of check[kind]) {
       const { id, memberId, date, name } = found;
       const key = [id, memberId, date].join();
-      if (!byKey.has(key)) byKey.set(key, { key, memberId, date, name, icon, reasons: [] });
+      if (!byKey.has(key)) byKey.set(key, { key, kind, memberId, date, name, icon, reasons: [] });
       byKey.get(key).reasons.push(describe(found, calendar));
     }
   }

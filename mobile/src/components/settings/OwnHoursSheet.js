@@ -23,12 +23,12 @@ function valuesOf({ hours }, org) {
   const times = standardHoursValues(hours?.stdStart ? hours : org);
   const kind = hours ? (hours.stdStart ? 'own' : 'none') : 'team';
   const longestShiftHours = String(hours?.longestShiftHours ?? org.longestShiftHours);
-  return { kind, ...times, longestShiftHours, hoursFrom: null };
+  return { kind, ...times, longestShiftHours };
 }
 
 /** Gives a member the team's hours, their own or none. `onSave` gets `{hours, hoursFrom}`. */
-export default function OwnHoursSheet({ member, name, org, today, onSave, onClose }) {
-  const form = useLiveForm(valuesOf(member, org));
+export default function OwnHoursSheet({ member, name, org, today, from = null, onSave, onClose }) {
+  const form = useLiveForm({ ...valuesOf(member, org), hoursFrom: from });
   const { control } = form;
   const { field: kind } = useController({ control, name: 'kind' });
 

@@ -23,6 +23,7 @@ export { default as Screen } from './Screen';
 export { default as SearchField } from './SearchField';
 export { default as SelectField } from './SelectField';
 export { default as Sheet } from './Sheet';
+export { default as ShortList } from './ShortList';
 export { default as Stepper } from './Stepper';
 export { default as SwitchRow } from './SwitchRow';
 export { default as Touchable } from './Touchable';

@@ -1,12 +1,22 @@
-import { EXPORT_FORMATS, EXPORT_TYPES, periodOf } from '@team-attendance/rules';
+import { EXPORT_TYPES, periodOf } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
 import { checkOf, concernsIn, summaryOf } from '../../components/exports/concerns';
 import ExportStatus from '../../components/exports/ExportStatus';
+import FormatChips from '../../components/exports/FormatChips';
 import MembersField from '../../components/exports/MembersField';
 import PayrollCheck from '../../components/exports/PayrollCheck';
 import SitesField from '../../components/exports/SitesField';
-import { Button, Card, Chips, PeriodChooser, QueryState, Screen } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Chips,
+  PeriodChooser,
+  QueryState,
+  Screen,
+} from '../../components/ui';
+import { useFileFormat } from '../../store/offline/useFileFormat';
 import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useSitePicker } from '../../store/offline/useSitePicker';
@@ -15,11 +25,11 @@ import { useMemberNames, useMembers } from '../../store/online/useMembers';
 import { usePayrollCheck } from '../../store/online/usePayrollCheck';
 import { useSession } from '../../store/session/SessionContext';
 
-const FOR_PAYROLL = { type: 'attendance', format: 'csv', siteIds: [] };
-const FOR_A_CLIENT = { type: 'site_sheet', format: 'pdf' };
+const FOR_THE_OFFICE = { type: 'attendance', siteIds: [] };
+const FOR_A_CLIENT = { type: 'site_sheet' };
 
-const optionsOf = (kinds, org) =>
-  Object.entries(kinds)
+const typesFor = (org) =>
+  Object.entries(EXPORT_TYPES)
     .filter(([, { needs }]) => !needs || org[needs])
     .map(([value, { title }]) => ({ value, title }));
 
@@ -30,7 +40,9 @@ export default function ExportScreen({ navigation, route }) {
     <ExportForm
       key={JSON.stringify(params)}
       initial={
-        params ? { ...FOR_A_CLIENT, period: params.period, siteIds: [params.siteId] } : FOR_PAYROLL
+        params
+          ? { ...FOR_A_CLIENT, period: params.period, siteIds: [params.siteId] }
+          : FOR_THE_OFFICE
       }
       navigation={navigation}
     />
@@ -45,16 +57,19 @@ function ExportForm({ initial, navigation }) {
   const members = useMembers();
   const sites = useSitePicker({ withArchived: true });
   const [choice, setChoice] = useState({ period: periodOf(today, org), ...initial, memberIds: [] });
-  const { period, type, format, memberIds, siteIds } = choice;
+  const { period, type, memberIds, siteIds } = choice;
+  const [format, setFormat] = useFileFormat(type, type === FOR_A_CLIENT.type ? 'pdf' : 'csv');
   const { byMember } = EXPORT_TYPES[type];
+  // What people are paid is checked in Payroll.
+  const isForClient = Boolean(byMember) && (type === FOR_A_CLIENT.type || siteIds.length > 0);
 
-  const query = usePayrollCheck(period, { enabled: Boolean(byMember), siteIds });
+  const query = usePayrollCheck(period, { enabled: isForClient, siteIds });
   const check = useMemo(
-    () => query.data && checkOf(query.data, memberIds),
+    () => query.data && checkOf({ ...query.data, unusual: [] }, memberIds),
     [query.data, memberIds],
   );
   const concerns = useMemo(() => (check ? concernsIn(check, calendar) : []), [check, calendar]);
-  const exporting = useExport({ onWritten: query.refetch });
+  const exporting = useExport({ onWritten: () => isForClient && query.refetch() });
 
   const request = {
     ...{ type, format, memberIds, siteIds },
@@ -75,7 +90,7 @@ function ExportForm({ initial, navigation }) {
   }
 
   function warning() {
-    if (!byMember) return null;
+    if (!isForClient) return null;
     if (!check || query.isError) return 'It could not be checked.';
     const summary = summaryOf(check);
     return summary && `Still to check: ${summary}.`;
@@ -87,7 +102,7 @@ function ExportForm({ initial, navigation }) {
         <ExportStatus
           exporting={exporting}
           warning={warning()}
-          concernCount={byMember ? concerns.length : 0}
+          concernCount={isForClient ? concerns.length : 0}
         />
       }
       footer={
@@ -99,24 +114,12 @@ function ExportForm({ initial, navigation }) {
           onPress={start}
         />
       }
-      onRefresh={query.refetch}
+      onRefresh={isForClient ? query.refetch : undefined}
     >
       <Card>
         <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
-        <Chips
-          label="Report"
-          grow
-          options={optionsOf(EXPORT_TYPES, org)}
-          value={type}
-          onChange={choose('type')}
-        />
-        <Chips
-          label="Format"
-          grow
-          options={optionsOf(EXPORT_FORMATS, org)}
-          value={format}
-          onChange={choose('format')}
-        />
+        <Chips label="Report" grow options={typesFor(org)} value={type} onChange={choose('type')} />
+        <FormatChips value={format} onChange={setFormat} />
         {sites.length > 0 && (
           <SitesField sites={sites} siteOf={siteOf} value={siteIds} onChange={choose('siteIds')} />
         )}
@@ -124,7 +127,13 @@ function ExportForm({ initial, navigation }) {
           <MembersField query={members} value={memberIds} onChange={choose('memberIds')} />
         )}
       </Card>
-      {byMember && (
+      {byMember && !isForClient && (
+        <Banner
+          text="This is a report, and marks nothing as paid. Pay wages from Payroll."
+          action={{ title: 'Payroll', onPress: () => navigation.navigate('Payroll') }}
+        />
+      )}
+      {isForClient && (
         <QueryState query={members.data ? query : members}>
           {() => (
             <PayrollCheck {...{ check, concerns, nameOf }} isStale={query.isError} onOpen={open} />

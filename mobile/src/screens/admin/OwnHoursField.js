@@ -1,12 +1,9 @@
 import { useState } from 'react';
 
-import OwnHoursSheet from '../../components/settings/OwnHoursSheet';
 import { formatHours } from '../../components/settings/standardHours';
 import { SelectField } from '../../components/ui';
-import { useTimeRefresh } from '../../store/days/useTimeRefresh';
-import { useOwnStatus } from '../../store/offline/useOwnTime';
-import { useMemberChange } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
+import OwnHoursEditor from './OwnHoursEditor';
 
 function describe(hours, org) {
   if (hours) return formatHours(hours);
@@ -16,15 +13,7 @@ function describe(hours, org) {
 /** A member's hours, on their sheet in Members. */
 export default function OwnHoursField({ member, name }) {
   const { org } = useSession();
-  const { today } = useOwnStatus();
-  const change = useMemberChange();
-  const refreshTime = useTimeRefresh();
   const [isOpen, setIsOpen] = useState(false);
-
-  async function save(changes) {
-    await change(member.id, changes);
-    await refreshTime(member.id);
-  }
 
   return (
     <>
@@ -34,13 +23,7 @@ export default function OwnHoursField({ member, name }) {
         text={describe(member.hours, org)}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <OwnHoursSheet
-          {...{ member, name, org, today }}
-          onSave={save}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <OwnHoursEditor member={member} name={name} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

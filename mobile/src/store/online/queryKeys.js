@@ -15,6 +15,9 @@ export const queryKeys = {
   board: [...time, 'board'],
   review: [...time, 'review'],
   teamTime: (by, period) => [...time, 'team', by, period],
+  payRuns: [...time, 'payRuns'],
+  payRun: (id) => [...time, 'payRun', id],
+  nextPayRun: (terms) => [...time, 'nextPayRun', terms],
   payrollCheck: (period) => [...time, 'payrollCheck', period],
 
   correction: (memberId, ranges) => ['correction', memberId, ranges],

@@ -44,7 +44,7 @@ const refusalOf = ({ failure }) =>
  * `onWritten`, and opens the share sheet with the file. It resolves with the file's name. `job` is the
  * report as the server last described it.
  */
-export function useExport({ onWritten }) {
+export function useExport({ onWritten } = {}) {
   const [job, setJob] = useState(null);
   const isOnScreen = useRef(false);
   useEffect(() => {
@@ -65,7 +65,7 @@ export function useExport({ onWritten }) {
     if (latest.state === 'failed') throw refusalOf(latest);
 
     const name = fileNameOf(latest, label);
-    const [share] = await Promise.all([download(latest, name), onWritten()]);
+    const [share] = await Promise.all([download(latest, name), onWritten?.()]);
     if (isOnScreen.current) await share();
     return name;
   }

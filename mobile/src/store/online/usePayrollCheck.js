@@ -5,7 +5,7 @@ import { queryKeys } from './queryKeys';
 import { useLiveQuery } from './useLiveQuery';
 
 // An old answer could be a false all-clear.
-const NEVER_KEPT = { gcTime: 0, meta: { saved: false } };
+export const NEVER_KEPT = { gcTime: 0, meta: { saved: false } };
 
 /** What `GET /exports/checks` says of a period, and of some `siteIds` if any are given. */
 export function usePayrollCheck(period, { enabled, siteIds = [] }) {

@@ -6,7 +6,7 @@ import { inWindow } from './fetchChanges.js';
 
 function logAfter(known, { reply, catalog, isWhole }, now) {
   const { version, fromDate, member } = reply;
-  const { dayExtras, marks, requests } = { ...known, ...reply };
+  const { dayExtras, marks, requests, pay } = { ...known, ...reply };
   // A phone whose clock is months behind must still see the shift that it has open.
   const recently = firstDateAffectedBy(now, calendarOf(reply.org));
   const outside = known.punches.filter(({ date }) => date < fromDate && date >= recently);
@@ -14,7 +14,7 @@ function logAfter(known, { reply, catalog, isWhole }, now) {
   const punches = newestOf([...outside, ...inside], reply.punches);
   return {
     ...{ memberId: member.id, owner: ownerOf(member), version, fromDate },
-    ...{ punches, dayExtras, marks, requests },
+    ...{ punches, dayExtras, marks, requests, pay },
     siteNames: siteNamesFor(punches, catalog.sites, known.siteNames),
   };
 }

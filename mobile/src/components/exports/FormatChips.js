@@ -1,0 +1,9 @@
+import { EXPORT_FORMATS } from '@team-attendance/rules';
+
+import { Chips } from '../ui';
+
+const OPTIONS = Object.entries(EXPORT_FORMATS).map(([value, { title }]) => ({ value, title }));
+
+export default function FormatChips({ value, onChange }) {
+  return <Chips label="Format" grow options={OPTIONS} value={value} onChange={onChange} />;
+}

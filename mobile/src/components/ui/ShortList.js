@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import Button from './Button';
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 50;
+
+/** The first few `items` of a list in a card, and a button for more. `renderItem` gives each its key. */
+export default function ShortList({ items, renderItem }) {
+  const [shownCount, setShownCount] = useState(FIRST_ROWS);
+  return (
+    <>
+      {items.slice(0, shownCount).map((item) => renderItem(item))}
+      {items.length > shownCount && (
+        <Button
+          variant="secondary"
+          title={`Show more (${items.length - shownCount})`}
+          onPress={() => setShownCount(shownCount + MORE_ROWS)}
+        />
+      )}
+    </>
+  );
+}
