@@ -30,7 +30,11 @@ test('an owner renames and promotes one of two namesakes', async ({ page, server
   await signIn(page, team.owner);
   await openScreen(page, 'Members');
   await field(page, 'Search members').fill('jose');
-  await expect(button(page, /^Olive/)).toBeHidden();
+  await button(page, /^Olive/).click();
+  await expect(field(page, 'Name')).toBeHidden();
+  await field(page, 'Payroll ID (optional)').fill('007');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await team.owner.get('/me')).member.payrollId).toBe('007');
   await button(page, new RegExp(second.email)).click();
   await field(page, 'Name').fill('José Luis');
   await page.getByRole('radio', { name: 'Admin' }).click();

@@ -1,4 +1,4 @@
-import { fields, ROLES } from '@team-attendance/rules';
+import { fields, payrollIdField, ROLES } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
@@ -9,7 +9,11 @@ const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].tex
 
 /** `editable` lists the fields that the viewer may change. Only changed ones are saved. */
 export default function MemberSheet({ member, editable, onSave, onSetActive, onClose, children }) {
-  const form = useLiveForm({ displayName: member.displayName, role: member.role });
+  const form = useLiveForm({
+    displayName: member.displayName,
+    role: member.role,
+    payrollId: member.payrollId ?? '',
+  });
   const { field: role } = useController({ control: form.control, name: 'role' });
   const changesIn = (values) => changesBetween(form.formState.defaultValues, values);
   const toggling = useAction(() => onSetActive(!member.active, changesIn(form.getValues())));
@@ -22,13 +26,25 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
       onSave={(values) => onSave(changesIn(values))}
       onClose={onClose}
     >
-      <TextField
-        control={form.control}
-        name="displayName"
-        label="Name"
-        rule={fields.displayName}
-        autoCapitalize="words"
-      />
+      {editable.includes('displayName') && (
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Name"
+          rule={fields.displayName}
+          autoCapitalize="words"
+        />
+      )}
+      {editable.includes('payrollId') && (
+        <TextField
+          control={form.control}
+          name="payrollId"
+          label="Payroll ID (optional)"
+          rule={payrollIdField}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
       {editable.includes('role') && member.hasAccount && (
         <>
           <Chips

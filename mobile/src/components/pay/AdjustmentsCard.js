@@ -28,10 +28,10 @@ export default function AdjustmentsCard({ preview, range, nameOf, onOpenDay }) {
       <ListRow
         flat
         key={memberId + date}
-        title={nameOf(memberId)}
+        title={`${nameOf(memberId)} · ${formatDate(date, 'MMM D, YYYY')}`}
         onPress={() => onOpenDay(memberId, date)}
       >
-        <Text>{`${formatDate(date, 'ddd, MMM D, YYYY')} · ${describeAdjustment(line)}`}</Text>
+        <Text>{describeAdjustment(line)}</Text>
         <Text variant="detail">{describeCause(line, cause, nameOf)}</Text>
       </ListRow>
     );

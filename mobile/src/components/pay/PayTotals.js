@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { formatCount } from '../../words/format';
-import { countPeople, figuresOfPay, formatPay } from '../../words/pay';
+import { figuresOfPay, formatPay } from '../../words/pay';
 import FigureHero from '../days/FigureHero';
 import { Figures, Pill } from '../ui';
 
@@ -26,13 +26,7 @@ export default function PayTotals({ totals, concernCount, isBrief }) {
     );
   }
   return (
-    <FigureHero
-      label="To pay"
-      value={total}
-      detail={countPeople(totals.memberCount)}
-      trailing={concerns}
-      figures={figuresOfPay(totals)}
-    />
+    <FigureHero label="To pay" value={total} trailing={concerns} figures={figuresOfPay(totals)} />
   );
 }
 

@@ -8,15 +8,14 @@ import { Text } from '../ui';
 import DayCell from './DayCell';
 import DayHeads from './DayHeads';
 
-const WIDTHS = { name: 116, day: 27, roomyDay: 48, week: 40, total: 56 };
+const WIDTHS = { name: 104, day: 26, roomyDay: 48, week: 38, total: 52 };
 // Lower than a thumb needs, so that twelve people fit a laptop.
 const ROW_HEIGHT = 36;
 
 const dayCountOf = (weeks) => daysBetween(weeks[0].from, weeks.at(-1).to) + 1;
 
-const dayWidthFor = (weeks, width, totalCount = 2) =>
-  (width - WIDTHS.name - totalCount * WIDTHS.total - weeks.length * WIDTHS.week) /
-  dayCountOf(weeks);
+const dayWidthFor = (weeks, width) =>
+  (width - WIDTHS.name - 2 * WIDTHS.total - weeks.length * WIDTHS.week) / dayCountOf(weeks);
 
 /** Whether these `weeks` can be shown side by side. */
 export const fitsSideBySide = (weeks, width) => dayWidthFor(weeks, width) >= WIDTHS.day;

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { formatDates } from '../../words/format';
 import { Button, Row, Stepper, Text, useRoom } from '../ui';
 import { CELL_KINDS, CellFace } from './DayCell';
-import PeriodRows from './PeriodRows';
+import PeriodRows, { fitsSideBySide } from './PeriodRows';
 import WeekRows from './WeekRows';
 
 const PEOPLE_AT_A_TIME = 25;
@@ -14,17 +14,28 @@ const PHONE_MARGIN = 11;
 
 const KEY = Object.entries(CELL_KINDS).filter(([, { title }]) => title);
 
-/**
- * `rows` (see `timesheetRows`) over `weeks`. With a `width` to lay them side by side it shows them all,
- * and otherwise one at a time.
- */
+/** The `weeks` in pages: each as many as fit side by side in a `width`, or with none, one. */
+function pagesOf(weeks, width) {
+  const pages = [];
+  for (const week of weeks) {
+    const last = pages.at(-1);
+    if (last && width && fitsSideBySide([...last, week], width)) last.push(week);
+    else pages.push([week]);
+  }
+  return pages;
+}
+
+const datesOf = (weeks) => ({ from: weeks[0].from, to: weeks.at(-1).to });
+
+/** `rows` (see `timesheetRows`) over `weeks`. A wide screen gives its `width`, for a line a person. */
 export default function Timesheet({ rows, weeks, width, nameOf, onOpenDay }) {
   const { gutter } = useRoom();
   const [shownCount, setShownCount] = useState(PEOPLE_AT_A_TIME);
-  const [step, setStep] = useState(0);
-  const place = Math.min(step, weeks.length - 1);
+  const pages = pagesOf(weeks, width);
+  const hasHours = (page) => rows.some((row) => row.totalsIn(datesOf(page)).workedMin > 0);
+  const [step, setStep] = useState(() => Math.max(0, pages.findIndex(hasHours)));
+  const place = Math.min(step, pages.length - 1);
   const shared = { rows: rows.slice(0, shownCount), nameOf, onOpenDay };
-  const isOnlyWeek = weeks.length === 1;
 
   return (
     <View
@@ -32,21 +43,21 @@ export default function Timesheet({ rows, weeks, width, nameOf, onOpenDay }) {
       aria-label="Timesheet"
       style={[styles.sheet, !width && { marginHorizontal: PHONE_MARGIN - gutter }]}
     >
-      {!width && !isOnlyWeek && (
+      {pages.length > 1 && (
         <View style={styles.padded}>
           <Stepper
-            unit="week"
-            eyebrow={`Week ${place + 1} of ${weeks.length}`}
-            title={formatDates(weeks[place])}
+            unit={width ? 'weeks' : 'week'}
+            eyebrow={!width && `Week ${place + 1} of ${pages.length}`}
+            title={formatDates(datesOf(pages[place]))}
             onPrevious={place > 0 ? () => setStep(place - 1) : undefined}
-            onNext={place < weeks.length - 1 ? () => setStep(place + 1) : undefined}
+            onNext={place < pages.length - 1 ? () => setStep(place + 1) : undefined}
           />
         </View>
       )}
       {width ? (
-        <PeriodRows {...shared} weeks={weeks} width={width} />
+        <PeriodRows {...shared} weeks={pages[place]} width={width} />
       ) : (
-        <WeekRows {...shared} week={weeks[place]} isOnlyWeek={isOnlyWeek} />
+        <WeekRows {...shared} week={weeks[place]} isOnlyWeek={weeks.length === 1} />
       )}
       <View style={[styles.padded, styles.foot]}>
         {rows.length > shownCount && (

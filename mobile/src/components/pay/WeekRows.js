@@ -2,7 +2,7 @@ import { datesIn } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
-import { describeAdjustment, formatPay } from '../../words/pay';
+import { formatBriefly, formatPay } from '../../words/pay';
 import { Row, Text } from '../ui';
 import DayCell from './DayCell';
 import DayHeads from './DayHeads';
@@ -14,9 +14,9 @@ function describe(row, week, isOnlyWeek) {
   const { workedMin, overtimeMin } = row.totalsIn(week);
   const { adjustedMin } = row.totals;
   return [
-    !isOnlyWeek && `This week ${formatPay(workedMin)}`,
-    overtimeMin > 0 && `Overtime ${formatPay(overtimeMin)}`,
-    adjustedMin !== 0 && `Adjustments ${describeAdjustment({ workedMin: adjustedMin })}`,
+    !isOnlyWeek && `Week ${formatBriefly(workedMin)}`,
+    overtimeMin > 0 && `Overtime ${formatBriefly(overtimeMin)}`,
+    adjustedMin !== 0 && `Adjustments ${formatBriefly(adjustedMin)}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -9,6 +9,7 @@ import {
   Figures,
   NameAndTotal,
   QueryState,
+  Row,
   Sheet,
   ShortList,
   Text,
@@ -46,6 +47,8 @@ export default function PayRunSheet({ run, isLatest, onUndone, onClose }) {
     <Button
       key={format}
       grow
+      variant="secondary"
+      icon="download-outline"
       title={title}
       label={`${title} file`}
       disabled={file.isPending}
@@ -54,7 +57,9 @@ export default function PayRunSheet({ run, isLatest, onUndone, onClose }) {
   ));
 
   const renderPerson = ({ memberId, displayName, workedMin }) => (
-    <NameAndTotal key={memberId} name={displayName} total={formatPay(workedMin)} />
+    <Row key={memberId}>
+      <NameAndTotal name={displayName} total={formatPay(workedMin)} variant="body" />
+    </Row>
   );
 
   return (
@@ -72,6 +77,9 @@ export default function PayRunSheet({ run, isLatest, onUndone, onClose }) {
           text={`${nameOf(run.undoneBy, 'An admin')} · ${formatDateTime(run.undoneAt, calendar)}`}
         />
       )}
+      <Row>
+        <NameAndTotal name="Total" total={formatPay(run.totals.workedMin)} totalVariant="figure" />
+      </Row>
       <Figures figures={figuresOfPay(run.totals)} />
       <QueryState query={query}>
         {({ members }) => <ShortList items={members} renderItem={renderPerson} />}

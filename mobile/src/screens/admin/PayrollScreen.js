@@ -12,7 +12,6 @@ import FirstRunCard from '../../components/pay/FirstRunCard';
 import { payCheckOf } from '../../components/pay/payCheck';
 import PayStatus from '../../components/pay/PayStatus';
 import PayTotals from '../../components/pay/PayTotals';
-import { fitsSideBySide } from '../../components/pay/PeriodRows';
 import Timesheet from '../../components/pay/Timesheet';
 import { timesheetRows } from '../../components/pay/timesheetRows';
 import {
@@ -44,7 +43,7 @@ import {
 import OwnHoursEditor from './OwnHoursEditor';
 import PayRunSheet from './PayRunSheet';
 
-const WIDE_FROM = 900;
+const WIDE_FROM = 860;
 const MAX_WIDTH = 1500;
 
 export default function PayrollScreen({ navigation }) {
@@ -86,7 +85,6 @@ function Payroll({ runs, members, navigation }) {
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * useRoom().gutter;
   const isWide = width >= WIDE_FROM;
   const weeks = range ? weeksIn({ from: range.from, to: terms.through }, org) : [];
-  const isSideBySide = width > sizes.content && weeks.length > 0 && fitsSideBySide(weeks, width);
 
   const { payRuns } = runs.data;
   const openedRun = payRuns.find(({ id }) => id === opened.runId);
@@ -117,7 +115,7 @@ function Payroll({ runs, members, navigation }) {
 
   function renderSheet() {
     if (isOwed) {
-      const layout = { weeks, width: isSideBySide ? width : null };
+      const layout = { weeks, width: isWide ? width : null };
       return (
         <Timesheet
           key={period.from}
@@ -160,7 +158,7 @@ function Payroll({ runs, members, navigation }) {
 
   return (
     <Screen
-      maxWidth={isWide || isSideBySide ? MAX_WIDTH : undefined}
+      maxWidth={isWide ? MAX_WIDTH : undefined}
       notice={
         <PayStatus
           {...{ paying, file }}
@@ -180,6 +178,7 @@ function Payroll({ runs, members, navigation }) {
           disabled={!isOwed}
           busy={paying.isPending || (paying.isSuccess && previewQuery.isFetching)}
           onPress={pay}
+          style={styles.pay}
         />
       }
       onRefresh={() => Promise.all([runs, previewQuery].map((query) => query.refetch()))}
@@ -247,5 +246,6 @@ function Payroll({ runs, members, navigation }) {
 
 const styles = StyleSheet.create({
   period: { flex: 1, minWidth: 280 },
+  pay: { maxWidth: sizes.content, marginHorizontal: 'auto' },
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', gap: spacing.lg },
 });

@@ -18,11 +18,13 @@ const MAX_SHEET_DAYS = 93;
 const earliest = (...dates) => dates.sort()[0];
 const latest = (...dates) => dates.sort().at(-1);
 
-/** The timesheet's dates: the period, and any before it that were passed over. */
-function rangeOf(period, preview, paidThrough) {
-  const unpaidFrom = paidThrough ? latest(addDays(paidThrough, 1), preview.from) : preview.from;
-  const from = preview.isFirst ? preview.from : earliest(period.from, unpaidFrom);
-  return { from: latest(from, addDays(period.to, -MAX_SHEET_DAYS)), to: period.to };
+/** The timesheet's dates: the period, and any unpaid days before it. */
+function rangeOf(period, { isFirst, from, members }) {
+  const firstDates = members.flatMap(
+    ({ lines }) => lines.find((line) => !line.isAdjustment)?.date ?? [],
+  );
+  const start = isFirst ? from : earliest(period.from, ...firstDates);
+  return { from: latest(start, addDays(period.to, -MAX_SHEET_DAYS)), to: period.to };
 }
 
 /** The check also has to reach the run's oldest line. */
@@ -59,7 +61,7 @@ export function usePayroll({ payRuns, paidThrough }) {
 
   const previewQuery = useNextPayRun(terms);
   const preview = previewQuery.data;
-  const range = preview && rangeOf(period, preview, paidThrough);
+  const range = preview && rangeOf(period, preview);
   const checked = preview && rangeToCheck(range, preview);
   const checkQuery = usePayrollCheck(checked, { enabled: Boolean(preview) });
 
