@@ -1,3 +1,4 @@
+import { disputedBreaksIn, isReplayVerdict, repeats } from './makers.js';
 import { Refusal } from './refusal.js';
 import { LABELS } from './relabelling.js';
 import { replayLog } from './replay.js';
@@ -51,6 +52,18 @@ const countedBesides = (byId, punches) =>
     ({ id, rejectReason }) => !rejectReason && !punches.some((punch) => punch.id === id),
   );
 
+const toStep = (punch) => ({ punch, time: Date.parse(punch.deviceTime) });
+
+/** Those that only repeat one of these punches, and would take its place once it has moved. */
+const duplicatesOf = (punches, byId) =>
+  [...byId.values()].filter(
+    (other) =>
+      other.rejectReason === 'duplicate' &&
+      punches.some((punch) => repeats(toStep(other), toStep(punch))),
+  );
+
+const voided = (punch) => ({ ...punch, rejectReason: 'voided' });
+
 function edit(change, { byId, judged, now }) {
   const { punchId, deviceTime } = change;
   const punch = { ...findEditable(byId, punchId), ...labelsIn(change) };
@@ -61,7 +74,7 @@ function edit(change, { byId, judged, now }) {
   const moving = partner && partner.rejectReason !== 'voided' ? [punch, partner] : [punch];
   const typed = { type: moving.length > 1 ? 'clock_in' : punch.type, deviceTime };
   const time = timeInItsMinute(typed, countedBesides(byId, moving), { isNew: false });
-  return moving.map((each) => retimed(each, time));
+  return [...moving.map((each) => retimed(each, time)), ...duplicatesOf(moving, byId).map(voided)];
 }
 
 function add(change, { byId, now, newId }) {
@@ -85,12 +98,12 @@ function add(change, { byId, now, newId }) {
 const OPERATIONS = {
   edit,
   add,
-  void: ({ punchId }, { byId }) => [{ ...findEditable(byId, punchId), rejectReason: 'voided' }],
+  void: ({ punchId }, { byId }) => [voided(findEditable(byId, punchId))],
 };
 
 function refuseNewRejections(replay, mustStand, calendar) {
   const broken = replay.punches.find(
-    ({ id, rejectReason }) => rejectReason === 'sequence' && mustStand.has(id),
+    ({ id, rejectReason }) => isReplayVerdict(rejectReason) && mustStand.has(id),
   );
   if (!broken) return;
   const name = broken.type.replace('_', ' ');
@@ -106,6 +119,18 @@ const flaggedAsOwnEdit = (punch) => ({
   receiptFlags: [...(punch.receiptFlags ?? []).filter(isOtherFlag), 'own_edit'],
   acceptedFlags: (punch.acceptedFlags ?? []).filter(isOtherFlag),
 });
+
+/** A break that a correction puts beside another maker's is a second break, not a second version. */
+function withBreaksVouchedFor(replay, changed, hours) {
+  const ids = new Set(changed.map(({ after }) => after.id));
+  const meant = replay.shifts.flatMap(disputedBreaksIn).filter(({ id }) => ids.has(id));
+  if (meant.length === 0) return replay;
+  const vouched = (punch) =>
+    meant.includes(punch)
+      ? { ...punch, acceptedFlags: [...new Set(punch.acceptedFlags).add('two_versions')] }
+      : punch;
+  return replayLog(replay.punches.map(vouched), hours);
+}
 
 /**
  * Applies an admin's changes to a member's punches, all or none; instants are UTC.
@@ -124,11 +149,15 @@ export function applyCorrection(punches, changes, terms) {
         editedBy,
         editReason: reason,
       };
-      changed.push({ op: change.op, before: byId.get(punch.id) ?? null, after });
+      changed.push({
+        op: punch.rejectReason === 'voided' ? 'void' : change.op,
+        before: byId.get(punch.id) ?? null,
+        after,
+      });
       byId.set(punch.id, after);
     }
   }
-  const replay = replayLog([...byId.values()], hours);
+  const replay = withBreaksVouchedFor(replayLog([...byId.values()], hours), changed, hours);
   const mustStand = [
     ...judged.filter((punch) => !punch.rejectReason),
     ...changed.map((c) => c.after),

@@ -17,6 +17,12 @@ const FLAG_KINDS = {
     pay: 'Nothing moves until it is approved.',
     needsAnswer: true,
   },
+  two_versions: {
+    title: 'Two versions',
+    detail: 'Two people recorded this day differently.',
+    pay: 'Until one is kept, the earlier punch counts and every break comes off.',
+    leavesUnpaid: true,
+  },
   rejected_punch: {
     title: 'Rejected punch',
     detail: 'A punch could not be counted.',
@@ -83,7 +89,8 @@ const FLAG_KINDS = {
   },
   late_arrival: {
     title: 'Sent late',
-    detail: 'A punch or its labels reached the server over 48 hours late, or after deactivation.',
+    detail:
+      'A punch or its labels reached the server over 48 hours late, or after its sender lost the right to make it.',
     pay: 'It counts as sent.',
     doubtsTime: true,
   },

@@ -8,17 +8,22 @@ import {
   LONG_TRAVEL_AFTER,
   MINUTE,
 } from './limits.js';
+import { disputedBreaksIn } from './makers.js';
 import { minutesBetween, stretchesOf } from './segments.js';
 import { isOverdue, SHIFT_OPENERS } from './statusFlow.js';
 
-/** What the server decides about a punch once, when it first arrives. Times are epoch milliseconds. */
-export function judgeReceipt(punch, { now, sentAt, deactivatedAt }) {
+/**
+ * What the server decides about a punch once, when it first arrives. Times are epoch milliseconds.
+ * `leadUntil` is when the right of the crew lead who sent it ended.
+ */
+export function judgeReceipt(punch, { now, sentAt, deactivatedAt, leadUntil = Infinity }) {
   const time = Date.parse(punch.deviceTime);
   const madeAt = punch.tappedAt ? Date.parse(punch.tappedAt) : time;
   const isDeactivated = typeof deactivatedAt === 'number';
 
   let rejectReason = null;
   if (time - now > FUTURE_LIMIT) rejectReason = 'future';
+  else if (Math.max(time, madeAt) > leadUntil) rejectReason = 'not_leading';
   else if (isDeactivated && time > deactivatedAt && SHIFT_OPENERS.includes(punch.type)) {
     rejectReason = 'inactive';
   }
@@ -29,7 +34,8 @@ export function judgeReceipt(punch, { now, sentAt, deactivatedAt }) {
     punch.clockWentBack;
   const receiptFlags = [];
   if (isClockWrong) receiptFlags.push('clock_skew');
-  if (now - madeAt > LATE_AFTER || isDeactivated) receiptFlags.push('late_arrival');
+  if (now - madeAt > LATE_AFTER || isDeactivated || leadUntil !== Infinity)
+    receiptFlags.push('late_arrival');
   if (punch.restored) receiptFlags.push('restored');
   return { rejectReason, receiptFlags };
 }
@@ -39,12 +45,14 @@ export const isRelabelledLate = (punch, now) => now - Date.parse(punch.deviceTim
 
 function flagsOn(punch) {
   const { receiptFlags = [] } = punch;
+  if (punch.rejectReason === 'duplicate') return [];
   if (punch.undoneAt) return receiptFlags;
   // Voiding can add to one's own pay too, by taking out a break.
   if (punch.rejectReason === 'voided') return receiptFlags.filter((flag) => flag === 'own_edit');
   const gap = punch.tappedAt ? Date.parse(punch.tappedAt) - Date.parse(punch.deviceTime) : 0;
   const flags = [
-    punch.rejectReason && 'rejected_punch',
+    punch.rejectReason &&
+      (punch.rejectReason === 'other_version' ? 'two_versions' : 'rejected_punch'),
     Math.abs(gap) > CLOCK_TOLERANCE && 'time_entered',
     ...receiptFlags,
   ].filter((flag) => flag && !(punch.originalDeviceTime && flagKindOf(flag).doubtsTime));
@@ -82,6 +90,7 @@ function causesInShift(shift, now) {
     if (flag) causes.push({ flag, punch: step.punch, span: `${previous.time}-${step.time}` });
   }
   if (beganFarFromSite(shift)) causes.push({ flag: 'far_from_site', punch: steps[0].punch });
+  for (const punch of disputedBreaksIn(shift)) causes.push({ flag: 'two_versions', punch });
   const last = steps.at(-1);
   if (isOverdue(shift, now)) causes.push({ flag: 'missing_clock_out', punch: steps[0].punch });
   if (state === 'done' && isOver(longAt - start, start, last.time)) {

@@ -1,3 +1,4 @@
+import { makerOf } from './makers.js';
 import { SEGMENT_OPENERS } from './statusFlow.js';
 
 /** What a punch that begins a segment says about it. */
@@ -26,8 +27,11 @@ export const labelsChangedBy = (details, punch) =>
  */
 export function applyRelabelling(punches, punchId, details) {
   const target = punches.find(({ id }) => id === punchId);
-  const isSameTap = ({ type, deviceTime }) =>
-    target?.type === 'travel_start' && type === 'clock_in' && deviceTime === target.deviceTime;
+  const isSameTap = (punch) =>
+    target?.type === 'travel_start' &&
+    punch.type === 'clock_in' &&
+    punch.deviceTime === target.deviceTime &&
+    makerOf(punch) === makerOf(target);
   return punches.map((punch) => {
     if (punch !== target && !isSameTap(punch)) return punch;
     const labels = labelsChangedBy(details, punch).filter((label) => mayRelabel(punch, label));

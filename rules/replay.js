@@ -1,9 +1,9 @@
 import { SHIFT_LAPSES_AFTER } from './limits.js';
+import { isReplayVerdict, mayEcho, verdictOn } from './makers.js';
 import { workedUntilLastPunch } from './segments.js';
 import { canContinue, effectOf, PUNCH_TYPES, STATE_AFTER } from './statusFlow.js';
 
-// A `sequence` verdict is worked out afresh on each replay; any other reason stands.
-const takesPart = ({ rejectReason }) => !rejectReason || rejectReason === 'sequence';
+const takesPart = ({ rejectReason }) => !rejectReason || isReplayVerdict(rejectReason);
 
 const inReplayOrder = (a, b) =>
   a.time - b.time ||
@@ -57,6 +57,7 @@ export function replayLog(given, hours) {
         weekLeftMin,
         state: null,
         steps: [],
+        echoes: [],
       });
     }
     const shift = shifts.at(-1);
@@ -66,10 +67,15 @@ export function replayLog(given, hours) {
     punches.push(accepted);
   }
 
-  function reject({ punch, time }) {
+  function reject(step) {
+    const { punch, time } = step;
     const shift = shifts.at(-1);
-    const date = canContinue(shift, time) ? shift.date : calendar.dateOf(time);
-    punches.push(judged(punch, date, punch.rejectReason ?? 'sequence'));
+    const reason = takesPart(punch) ? verdictOn(step, shift, hours) : punch.rejectReason;
+    const isEcho = reason === 'duplicate' || reason === 'other_version';
+    const date = isEcho || canContinue(shift, time) ? shift.date : calendar.dateOf(time);
+    const rejected = judged(punch, date, reason);
+    if (isEcho) shift.echoes.push({ punch: rejected, time });
+    punches.push(rejected);
   }
 
   const isAllowed = ({ punch, time }) =>
@@ -91,5 +97,6 @@ export function replayLog(given, hours) {
  */
 export function firstDateAffectedBy(time, calendar, standing) {
   if (!standing || time <= standing.lastPunchAt) return calendar.dateOf(time - SHIFT_LAPSES_AFTER);
-  return canContinue(standing, time) ? standing.date : calendar.dateOf(time);
+  const isNear = canContinue(standing, time) || mayEcho(standing, standing.lastPunchAt, time);
+  return isNear ? standing.date : calendar.dateOf(time);
 }

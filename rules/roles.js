@@ -17,6 +17,7 @@ export function editableMemberFields(actor, target) {
     isSelf && 'notifyTeamPunches',
     manages && 'active',
     manages && 'hours',
+    (manages || (isSelf && isAdmin(actor))) && 'leadsCrew',
     isAdmin(actor) && 'payrollId',
     isOwner(actor) && 'role',
   ].filter(Boolean);

@@ -23,6 +23,7 @@
  * @property {?string} email Null once the account is deleted.
  * @property {'owner'|'admin'|'member'} role
  * @property {boolean} active
+ * @property {boolean} leadsCrew May punch for others, as admins always may.
  * @property {?{stdStart: ?string, stdEnd: ?string, longestShiftHours?: number}} hours Null for the team's.
  * @property {{from: string, hours: ?object}[]} hoursHistory Oldest first.
  * @property {string} joinedAt
@@ -47,7 +48,7 @@
  * @property {?string} siteId With `vehicleId` and `workType`, its labels; see relabelling.js.
  * @property {?number} lat With `lng` and `accuracyM`, its fix. Only a clock-in or clock-out has one.
  * @property {string} date The date of its shift. Set by the replay.
- * @property {?string} rejectReason Null if it counts. Only `sequence` is set by the replay.
+ * @property {?string} rejectReason Null if it counts. The replay sets those of makers.js.
  * @property {string} serverTime When it arrived. This and the rest are absent while it is pending.
  * @property {string[]} receiptFlags Raised once, on arrival or by a correction.
  * @property {string[]} acceptedFlags
@@ -66,6 +67,7 @@
  * @property {?number} weekLeftMin What it can last before it is overtime, if that goes by the week.
  * @property {'working'|'on_break'|'traveling'|'done'} state
  * @property {{punch: Punch, time: number}[]} steps
+ * @property {{punch: Punch, time: number}[]} echoes Uncounted, since another maker's punch came first.
  */
 
 /**
@@ -75,6 +77,7 @@
  * @property {string} lastPunchDate
  * @property {number} workedMin On the shift's date, up to the last punch.
  * @property {?string} siteId
+ * @property {string} [byName] The crew lead who made the last punch.
  * @property {boolean} excused An admin has accepted that its clock-out is missing.
  */
 

@@ -7,7 +7,8 @@ import { isOverdue } from './statusFlow.js';
 export function standingOf({ shifts }, calendar) {
   const shift = shifts.at(-1);
   if (!shift) return null;
-  const lastPunchAt = shift.steps.at(-1).time;
+  const { time: lastPunchAt, punch } = shift.steps.at(-1);
+  const { byName } = punch;
   return {
     state: shift.state,
     start: shift.start,
@@ -23,6 +24,7 @@ export function standingOf({ shifts }, calendar) {
       .reduce((sum, each) => sum + workedUntilLastPunch(each), 0),
     siteId: stretchesOf(shift).at(-1).siteId,
     excused: isAccepted('missing_clock_out', shift.steps[0].punch),
+    ...(byName && { byName }),
   };
 }
 

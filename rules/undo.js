@@ -1,5 +1,6 @@
 import { toInstant } from './dates.js';
 import { LATE_AFTER, MINUTE } from './limits.js';
+import { makerOf } from './makers.js';
 import { Refusal } from './refusal.js';
 
 export const UNDO_WINDOW = 2 * MINUTE;
@@ -8,17 +9,22 @@ export const UNDO_WINDOW = 2 * MINUTE;
 export const tapTimeOf = ({ tappedAt, originalDeviceTime, deviceTime }) =>
   Date.parse(tappedAt ?? originalDeviceTime ?? deviceTime);
 
+const isEntered = ({ tappedAt, deviceTime }) => tappedAt > deviceTime;
+const isAtOnce = (first, second) => first.deviceTime === second.deviceTime;
+const isEnteredBreak = (start, end) =>
+  isEntered(start) && start.tappedAt === (end.tappedAt ?? end.deviceTime);
+
 // What one tap can write together; see `planTap`.
-const PAIRS = [
-  ['clock_in', 'travel_start'],
-  ['break_end', 'site_switch'],
-];
+const PAIRS = {
+  'clock_in travel_start': isAtOnce,
+  'break_end site_switch': isAtOnce,
+  'break_start break_end': isEnteredBreak,
+};
+
+const isPair = (first, second) => PAIRS[`${first.type} ${second.type}`]?.(first, second);
 
 const isSameTap = (a, b) =>
-  a.deviceTime === b.deviceTime &&
-  (a.byMemberId ?? null) === (b.byMemberId ?? null) &&
-  !b.editedBy &&
-  PAIRS.some((pair) => a.type !== b.type && pair.includes(a.type) && pair.includes(b.type));
+  makerOf(a) === makerOf(b) && !b.editedBy && (isPair(a, b) || isPair(b, a));
 
 /**
  * What the server decides about taking back a stored punch `now`: `{undoneAt, isLate}`, or a `Refusal`.

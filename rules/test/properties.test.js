@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import {
+  applyCorrection,
   changeHours,
   createCalendar,
   daysOf,
@@ -11,6 +12,8 @@ import {
   HOUR,
   PUNCH_TYPES,
   replayLog,
+  standingOf,
+  versionsOf,
 } from '../index.js';
 import { historyOf, hoursIn, punchesOf } from './fixtures.js';
 
@@ -24,10 +27,12 @@ const gap = fc.oneof(
   fc.integer({ min: 1, max: 5 * HOUR }),
   fc.constantFrom(16 * HOUR, 30 * HOUR, 48 * HOUR),
 );
-const tap = fc.tuple(gap, fc.constantFrom(...PUNCH_TYPES), fc.constantFrom('A', 'B', 'C', null));
+const maker = fc.constantFrom({}, {}, { byMemberId: 'lead' }, { source: 'correction' });
+const site = fc.constantFrom('A', 'B', 'C', null);
+const tap = fc.tuple(gap, fc.constantFrom(...PUNCH_TYPES), site, maker);
 const logs = fc.array(tap, { minLength: 1, maxLength: 60, size: 'max' }).map((taps) => {
   let time = START;
-  return punchesOf(taps.map(([wait, type, siteId]) => [(time += wait), type, siteId]));
+  return punchesOf(taps.map(([wait, ...rest]) => [(time += wait), ...rest]));
 });
 const settings = fc.record({
   timeZone: fc.constantFrom(...ZONES),
@@ -87,7 +92,8 @@ holds(
   anyHours,
   ([, [late, ...rest]], hours) => {
     const stored = replayLog(rest, hours).punches;
-    const from = firstDateAffectedBy(Date.parse(late.deviceTime), hours.calendar);
+    const standing = standingOf(replayLog(rest, hours), hours.calendar);
+    const from = firstDateAffectedBy(Date.parse(late.deviceTime), hours.calendar, standing);
     const earlier = stored.filter(({ date }) => date < from);
     const replayed = replayLog([...stored.filter(({ date }) => date >= from), late], hours);
     const whole = replayLog([...rest, late], hours);
@@ -108,3 +114,23 @@ holds(
     assert.deepEqual(settled(daysOf(replay, hours, now)), settled(daysOf(replay, hours, Infinity)));
   },
 );
+
+holds('a day with two versions offers each, and any can be kept', logs, anyHours, (log, hours) => {
+  const terms = { hours, now: Infinity };
+  const replay = replayLog(log, hours);
+  for (const { date, flags } of daysOf(replay, hours, Infinity)) {
+    const punches = replay.punches.filter(
+      (punch) => punch.date === date && punch.rejectReason !== 'sequence',
+    );
+    const versions = versionsOf(punches, date, terms);
+    assert.equal(versions.length > 1, flags.includes('two_versions'));
+    for (const { changes, day } of versions) {
+      const kept = applyCorrection(punches, changes, terms).replay;
+      const minutes = daysOf(kept, hours, Infinity).map(({ workedMin }) => workedMin);
+      assert.equal(
+        minutes.reduce((a, b) => a + b),
+        day.workedMin,
+      );
+    }
+  }
+});

@@ -19,6 +19,28 @@ const toAlert = (row) => ({
   text: row.oldText,
 });
 
+/** A crew's tap has a row for each person, so that it can be undone for some of them. */
+function toAlerts(rows) {
+  const taps = new Map();
+  for (const row of rows) {
+    const tapId = row.tapId ?? row.punchId;
+    taps.set(tapId, [row, ...(taps.get(tapId) ?? [])]);
+  }
+  return [...taps.values()].map((tap) => {
+    const { byMemberId, byName } = tap[0];
+    if (!byMemberId || tap.every(({ memberId }) => memberId === byMemberId)) return toAlert(tap[0]);
+    const members = tap.map(({ punchId, memberId, memberName }) => ({
+      punchId,
+      memberId,
+      memberName,
+    }));
+    return { ...toAlert(tap[0]), byMemberId, byName, members };
+  });
+}
+
+const factsOf = ({ recipientIds, text, members, ...facts }) =>
+  members?.map((member) => ({ ...facts, ...member, tapId: facts.punchId })) ?? facts;
+
 const alertsOf = (db, recipientId) =>
   db.selectFrom('alerts').where('recipientId', '=', recipientId);
 
@@ -42,12 +64,15 @@ async function highest(query, column) {
 async function append(trx, recipientId, events) {
   await lockRow(trx, 'members', recipientId);
   const last = await highest(alertsOf(trx, recipientId), 'ordinal');
-  const rows = events.slice(-KEPT_PER_ADMIN).map(({ recipientIds, text, ...facts }, index) => ({
-    ...toRow(facts),
-    recipientId,
-    ordinal: last + index + 1,
-    deviceTime: Date.parse(facts.deviceTime),
-  }));
+  const rows = events
+    .flatMap(factsOf)
+    .slice(-KEPT_PER_ADMIN)
+    .map((facts, index) => ({
+      ...toRow(facts),
+      recipientId,
+      ordinal: last + index + 1,
+      deviceTime: Date.parse(facts.deviceTime),
+    }));
   await trx
     .insertInto('alerts')
     .values(rows)
@@ -138,12 +163,12 @@ export function createPushLog(db) {
         .where((eb) => eb.and(device))
         .returning('token')
         .executeTakeFirst());
-    const claimed = isClaimed ? rows : [];
-    return { count: claimed.length, newest: claimed.slice(0, NAMED_IN_BACKLOG).map(toAlert) };
+    const claimed = isClaimed ? toAlerts(rows) : [];
+    return { count: claimed.length, newest: claimed.slice(0, NAMED_IN_BACKLOG) };
   }
 
   /** An admin's log, the latest to arrive first. */
-  const list = async (memberId) => (await rowsAfter(memberId, 0)).map(toAlert);
+  const list = async (memberId) => toAlerts(await rowsAfter(memberId, 0));
 
   return { register, notifyTeam, collect, list, flush };
 }

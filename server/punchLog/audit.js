@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { dayOf, isRunning, LABELS, partOn, totalsOf } from '#rules';
+import { dayOf, isReplayVerdict, isRunning, LABELS, partOn, totalsOf } from '#rules';
 
 import { preparedInsert } from '../db/prepared.js';
 import { raiseVersion, saveMemberRow } from './writer.js';
@@ -45,7 +45,7 @@ export async function recordEvent(writer, date, cause, facts) {
 }
 
 const EDITABLE = ['deviceTime', 'originalDeviceTime', 'editedBy', 'editReason', ...LABELS];
-const lastingReasonOf = ({ rejectReason }) => (rejectReason === 'sequence' ? null : rejectReason);
+const lastingReasonOf = ({ rejectReason }) => (isReplayVerdict(rejectReason) ? null : rejectReason);
 
 const newlyAccepted = (before, after) =>
   (after.acceptedFlags ?? []).filter((flag) => !before?.acceptedFlags.includes(flag));

@@ -17,6 +17,7 @@ const toMember = (row) => ({
   role: row.role,
   active: row.active === 1,
   notifyTeamPunches: row.notifyTeamPunches === 1,
+  leadsCrew: row.leadsCrew === 1,
   hasAccount: row.email !== null,
   email: row.email,
   ...ownHoursIn(row),

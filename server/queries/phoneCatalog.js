@@ -22,10 +22,10 @@ const readCatalog = async (db, org, since) => ({
 
 /**
  * The catalog's part of `GET /sync`, which `catalogAfter` reads. A phone at version `catalogSince`
- * gets the changes. The first release's app names its version as `catalog`, and gets all or nothing.
+ * gets the changes.
  */
-export async function readPhoneCatalog(db, org, { catalog, catalogSince }) {
-  if ((catalogSince ?? catalog) === org.catalogVersion) return {};
+export async function readPhoneCatalog(db, org, { catalogSince }) {
+  if (catalogSince === org.catalogVersion) return {};
   if (!(catalogSince < org.catalogVersion)) return readCatalog(db, org);
   const changes = await readCatalog(db, org, catalogSince);
   const checksum =

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts.js';
 import { alertRoutes } from './alerts.js';
 import { catalogRoutes } from './catalog.js';
+import { crewRoutes } from './crew.js';
 import { dayRoutes } from './days.js';
 import { exportRoutes } from './exports.js';
 import { healthRoutes } from './health.js';
@@ -24,6 +25,7 @@ export const routeModules = [
   accountRoutes,
   alertRoutes,
   catalogRoutes,
+  crewRoutes,
   dayRoutes,
   exportRoutes,
   healthRoutes,

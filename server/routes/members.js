@@ -12,6 +12,7 @@ const CHANGES = {
   role: { enum: ROLES },
   active: boolean,
   notifyTeamPunches: boolean,
+  leadsCrew: boolean,
   hours: nullable(
     object(
       { stdStart: nullable(text), stdEnd: nullable(text) },

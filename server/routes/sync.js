@@ -9,13 +9,12 @@ export function syncRoutes(app, context) {
     {
       config: { access: 'account' },
       schema: {
-        querystring: object({}, { since: version, catalog: version, catalogSince: version }),
+        querystring: object({}, { since: version, catalogSince: version }),
       },
     },
     ({ caller, query }) =>
       pullChanges(context, caller.userId, {
         since: readVersion(query.since),
-        catalog: readVersion(query.catalog),
         catalogSince: readVersion(query.catalogSince),
       }),
   );

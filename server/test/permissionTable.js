@@ -1,5 +1,6 @@
 import accounts from './permissions/accounts.js';
 import alerts from './permissions/alerts.js';
+import crews from './permissions/crews.js';
 import notesAndPhotos from './permissions/notesAndPhotos.js';
 import payroll from './permissions/payroll.js';
 import punches from './permissions/punches.js';
@@ -13,6 +14,7 @@ export { CALLERS, OK } from './permissions/callers.js';
 export const PERMISSIONS = [
   accounts,
   alerts,
+  crews,
   notesAndPhotos,
   payroll,
   punches,

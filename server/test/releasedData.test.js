@@ -28,8 +28,8 @@ test("the first release's history reads as entries", async () => {
   const { owner, released } = await openReleasedData('0.1.0');
   const histories = Object.entries(released.answers).filter(([, { changes }]) => changes?.length);
   assert.ok(histories.length > 0);
-  for (const [url] of histories) {
-    const { entries, changes } = await ok(owner.get(url));
+  for (const [url, { changes }] of histories) {
+    const { entries } = await ok(owner.get(url));
     assert.deepEqual(
       entries.flatMap((entry) => entry.changes),
       changes,

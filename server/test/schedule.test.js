@@ -167,11 +167,12 @@ test('the actual span follows the log: late tags, rejections, voids and night sh
 
 test('phones hear of work types, but not while the schedule is off', async () => {
   const { owner, member, add, items, siteId } = await setUp();
-  let catalog = 0;
+  let catalog = null;
   async function pull() {
-    const reply = await ok(member.get(`/sync?catalog=${catalog}`));
+    const reply = await ok(member.get('/sync'));
+    const isNews = catalog !== reply.catalogVersion;
     catalog = reply.catalogVersion;
-    return reply.workTypes;
+    return isNews ? reply.workTypes : undefined;
   }
   assert.deepEqual(await pull(), {});
   for (const name of ['Paint', 'Roof', 'PAINT']) await add(name, 2, 4);

@@ -9,7 +9,9 @@ import { ok, startServer } from './support/server.js';
 const server = await startServer();
 
 const pull = (person, last) =>
-  ok(person.get(last ? `/sync?since=${last.version}&catalog=${last.catalogVersion}` : '/sync'));
+  ok(
+    person.get(last ? `/sync?since=${last.version}&catalogSince=${last.catalogVersion}` : '/sync'),
+  );
 const idsOf = (items) => items.map(({ id }) => id);
 
 test('someone with no team pulls nothing', async () => {
@@ -54,7 +56,7 @@ test('a later pull brings only what has changed, though the clock stands still o
   await ok(member.post(`/days/${TODAY}/note`, { note: 'Rain' }));
   assert.deepEqual((await next()).dayExtras, [{ date: TODAY, note: 'Rain', photos: [] }]);
   await ok(admin.post('/vehicles', { name: 'Van' }));
-  assert.equal((await next()).vehicles.length, 1);
+  assert.equal((await next()).catalogChanges.vehicles.length, 1);
 });
 
 test('a deactivated member sees only the sites that their own punches name', async () => {

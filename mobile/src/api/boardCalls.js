@@ -1,6 +1,6 @@
 import { client } from './client';
 
-export const getTeamStatus = () => client.get('/team/status');
+export const getTeamStatus = (seen) => client.get('/team/status', { params: { seen } });
 
 export const getSiteTime = (period) => client.get('/team/site-time', { params: period });
 

@@ -36,12 +36,12 @@ async function findByName({ trx, org, now }, name) {
 }
 
 /** Resolves with its `{id}`, which is `wantedId` unless another team has that. Null past a limit. */
-async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedId, name) {
-  const naming = { namedBy: memberId, namedOn: calendar.dateOf(now) };
+async function addProvisionalSite({ trx, org, calendar, now }, wantedId, name, namedBy) {
+  const naming = { namedBy, namedOn: calendar.dateOf(now) };
   const { count } = await trx
     .selectFrom('sites')
     .select((eb) => eb.fn.countAll().as('count'))
-    .where('namedBy', '=', memberId)
+    .where('namedBy', '=', namedBy)
     .where('namedOn', '>', addDays(naming.namedOn, -NAMED_SITES_DAYS))
     .executeTakeFirst();
   const ordinal = await nextOrdinal(trx, 'sites', org.id);
@@ -64,7 +64,7 @@ async function addProvisionalSite({ trx, org, memberId, calendar, now }, wantedI
  * that the team does not know reaches its site of that name, or else a new provisional one.
  * That locks the team, so where there is a `siteName`, lock it before the writer's member.
  */
-export async function siteIdFor(writer, { siteId, siteName }) {
+export async function siteIdFor(writer, { siteId, siteName }, namedBy = writer.memberId) {
   const { trx, org, labels } = writer;
   if (siteName) await lockOrg(trx, org.id);
   const known = await labels.find('site', siteId);
@@ -72,7 +72,7 @@ export async function siteIdFor(writer, { siteId, siteName }) {
 
   const site =
     (await findByName(writer, siteName)) ??
-    (await addProvisionalSite(writer, siteId ?? randomUUID(), siteName));
+    (await addProvisionalSite(writer, siteId ?? randomUUID(), siteName, namedBy));
   if (site && siteId && site.id !== siteId) {
     await trx
       .insertInto('siteAliases')
@@ -85,16 +85,16 @@ export async function siteIdFor(writer, { siteId, siteName }) {
 /** Puts in their days' history the names of the `sent` punches that a limit has left with no site. */
 export async function keepNamesPastLimit(writer, sent, stored) {
   const names = new Map(sent.map(({ id, siteName }) => [id, siteName]));
-  for (const { id, date, siteId, deviceTime } of stored) {
+  for (const { id, date, siteId, deviceTime, byMemberId } of stored) {
     if (siteId || !names.get(id)) continue;
-    const cause = { op: 'site_not_added', byMemberId: writer.memberId };
+    const cause = { op: 'site_not_added', byMemberId: byMemberId ?? writer.memberId };
     await recordEvent(writer, date, cause, { siteName: names.get(id), deviceTime });
   }
 }
 
 /** As `siteIdFor`, for a change to a stored punch, which must not lose its site to a limit. */
-export async function namedSiteId(writer, labels) {
-  const id = await siteIdFor(writer, labels);
+export async function namedSiteId(writer, labels, namedBy) {
+  const id = await siteIdFor(writer, labels, namedBy);
   if (id) return id;
   throw new Refusal('conflict', 'No more new sites can be named for now. Ask an admin to add it.');
 }

@@ -1,8 +1,13 @@
+import { hash } from 'node:crypto';
+
+import { sql } from 'kysely';
+
 import {
-  firstDateAffectedBy,
+  CHECKSUM_MODULUS,
   FLAGS,
   foldForSearch,
   isOnTheClock,
+  MINUTE,
   statusAt,
   toInstant,
   workedMinAt,
@@ -11,18 +16,29 @@ import {
 import { preparedQuery } from '../../db/prepared.js';
 import { instantOrNull } from '../../db/rows.js';
 import { calendarOf } from '../../queries/calendars.js';
-import { countForReview, flaggedDays, flagsAt } from '../../queries/days.js';
+import { countForReview, flaggedDays } from '../../queries/days.js';
 import { readOrg } from '../../queries/teams.js';
 
 const selectMembers = preparedQuery((db, { orgId }) =>
   db
     .selectFrom('members')
-    .select(['id', 'displayName', 'active', 'standing', 'lastSeenAt'])
+    .select(['id', 'displayName', 'active', 'standing', 'lastSeenAt', 'userId'])
     .where('orgId', '=', orgId),
 );
 
-const selectRecentlyFlagged = preparedQuery((db, terms) =>
-  flaggedDays(db, terms).select(['memberId', 'date']).where('date', '>=', terms.from),
+const sumOf = (column) => sql`sum(${sql.ref(column)} % ${sql.lit(CHECKSUM_MODULUS)})`.as(column);
+
+// Any change to a member's punches or days raises their version.
+const selectTraces = preparedQuery((db, { orgId }) =>
+  db
+    .selectFrom('members')
+    .select(['version', 'lastSeenAt', 'deactivatedAt'].map(sumOf))
+    .select(sql`string_agg(${sql.ref('displayName')}, ',')`.as('names'))
+    .where('orgId', '=', orgId),
+);
+
+const selectFlaggedOn = preparedQuery((db, terms) =>
+  flaggedDays(db, terms).select('memberId').where('date', '=', terms.date),
 );
 
 const selectEmails = (db, memberIds) =>
@@ -49,37 +65,34 @@ async function addEmailsToNamesakes(db, rows) {
   }
 }
 
-/** Those of the day that the member is in, of today, and of a shift that waits for its clock-out. */
-function flagsOf({ date, overdueSince }, flagged = [], now, today) {
-  if (flagged.length === 0 && !overdueSince) return [];
-  const flags = flagged
-    .filter((day) => day.date === date || day.date === today)
-    .flatMap((day) => flagsAt(day, now).flags);
-  if (overdueSince) flags.push('missing_clock_out');
-  return FLAGS.filter((flag) => flags.includes(flag));
+/** Gives each row the flags of the day that its member is in, of today, and of an overdue shift. */
+async function addFlags(db, rows, { orgId, now, today }) {
+  const byId = new Map(rows.map((row) => [row.memberId, row]));
+  for (const date of new Set([today, ...rows.map((row) => row.date)])) {
+    for (const { memberId, causes, marks } of await selectFlaggedOn(db, { orgId, now, date })) {
+      const row = byId.get(memberId);
+      if (!row || (date !== today && date !== row.date)) continue;
+      const raised = [...JSON.parse(causes), ...JSON.parse(marks)];
+      row.flags.push(...raised.filter(({ from = 0 }) => from <= now).map(({ flag }) => flag));
+    }
+  }
+  for (const row of rows) {
+    if (row.flags.length > 1) row.flags = FLAGS.filter((flag) => row.flags.includes(flag));
+  }
 }
 
-/** Active members, and deactivated ones who are still on the clock. */
-export async function readBoard({ db, clock }, orgId) {
-  const now = clock();
-  const calendar = calendarOf(await readOrg(db, orgId));
-  const today = calendar.dateOf(now);
-  const flaggedByMember = new Map();
-  const from = firstDateAffectedBy(now, calendar);
-  for (const day of await selectRecentlyFlagged(db, { orgId, now, from })) {
-    flaggedByMember.set(day.memberId, [...(flaggedByMember.get(day.memberId) ?? []), day]);
-  }
-
-  const members = [];
-  for (const row of await selectMembers(db, { orgId })) {
-    const standing = JSON.parse(row.standing);
+async function readRows(db, { orgId, now, today }) {
+  const rows = [];
+  for (const member of await selectMembers(db, { orgId })) {
+    const standing = JSON.parse(member.standing);
     const current = statusAt(standing, now, today);
     const { status, date, siteId, clockInAt, overdueSince } = current;
-    if (!row.active && !isOnTheClock(current)) continue;
-    members.push({
-      memberId: row.id,
-      displayName: row.displayName,
-      active: row.active === 1,
+    if (!member.active && !isOnTheClock(current)) continue;
+    rows.push({
+      memberId: member.id,
+      displayName: member.displayName,
+      active: member.active === 1,
+      hasAccount: member.userId !== null,
       status,
       date,
       siteId,
@@ -87,10 +100,27 @@ export async function readBoard({ db, clock }, orgId) {
       clockOutAt: status === 'done' ? toInstant(standing.lastPunchAt) : null,
       workedMin: workedMinAt(standing, status, now),
       overdueSince,
-      lastSeenAt: instantOrNull(row.lastSeenAt),
-      flags: flagsOf(current, flaggedByMember.get(row.id), now, today),
+      lastSeenAt: instantOrNull(member.lastSeenAt),
+      flags: overdueSince ? ['missing_clock_out'] : [],
+      byName: (clockInAt && standing.byName) ?? null,
     });
   }
+  return rows;
+}
+
+/**
+ * Active members, and deactivated ones who are still on the clock. `seen` stands for the minute and
+ * the members' rows, and a caller who gives the present one gets nothing else.
+ */
+export async function readBoard({ db, clock }, orgId, query = {}) {
+  const now = clock();
+  const today = calendarOf(await readOrg(db, orgId)).dateOf(now);
+  const traces = [Math.floor(now / MINUTE), today, await selectTraces(db, { orgId })];
+  const seen = hash('sha1', JSON.stringify(traces), 'base64url');
+  if (seen === query.seen) return { seen };
+
+  const members = await readRows(db, { orgId, now, today });
+  await addFlags(db, members, { orgId, now, today });
   await addEmailsToNamesakes(db, members);
-  return { members, reviewCount: await countForReview(db, { orgId, now }) };
+  return { members, reviewCount: await countForReview(db, { orgId, now }), seen };
 }

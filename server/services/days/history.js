@@ -3,8 +3,6 @@ import { fields, toInstant } from '#rules';
 import { preparedQuery } from '../../db/prepared.js';
 import { membershipToRead } from './days.js';
 
-// `changes` lists only these, since the first release's app can word no others.
-const MADE_BY_HAND = ['edit', 'add', 'void', 'details', 'accept'];
 const OF_A_CORRECTION = ['edit', 'add', 'void'];
 
 // More than one entry can have, so that every page has at least one.
@@ -75,7 +73,7 @@ async function readPage(db, terms) {
 }
 
 /**
- * A day's history, oldest first: `entries`, each with its punches' `changes`, and those by themselves.
+ * A day's history, oldest first: `entries`, each with its punches' `changes`.
  * If it `hasOlder` ones, ask again with the first entry's id as `before`.
  */
 export async function readHistory(context, caller, typedDate, query) {
@@ -91,7 +89,6 @@ export async function readHistory(context, caller, typedDate, query) {
   }
   return {
     entries: [...entries].sort(([a], [b]) => a - b).map(([, entry]) => entry),
-    changes: changes.filter(({ op }) => MADE_BY_HAND.includes(op)).map(parsed),
     hasOlder,
   };
 }

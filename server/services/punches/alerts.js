@@ -1,4 +1,4 @@
-import { ADMIN_ROLES, replayLog, segmentOfPunch } from '#rules';
+import { ADMIN_ROLES, replayLog, segmentOfPunch, tapTimeOf } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
 import { notFound } from '../../input/refusals.js';
@@ -23,37 +23,66 @@ const selectListeners = preparedQuery((db, { orgId }) =>
     .where('role', 'in', ADMIN_ROLES),
 );
 
+function whoDid({ memberName, byName, members }, verb) {
+  if (!byName) return `${memberName} ${verb}`;
+  return `${byName} ${verb} ${members.length > 1 ? `${members.length} people` : memberName}`;
+}
+
 /** "Mia clocked in at Site A, 07:30", with the date if the punch is not from today. */
-function describe({ memberName, type, deviceTime, siteName, onTheWay }, calendar, now) {
+function describe(alert, calendar, now) {
+  const { type, deviceTime, siteName, onTheWay } = alert;
   const place = siteName ? `${onTheWay ? ' on the way to' : ' at'} ${siteName}` : '';
   const [date, time] = calendar.dateTimeOf(Date.parse(deviceTime)).split(' ');
   const when = date === calendar.dateOf(now) ? time : `${date} ${time}`;
-  return `${memberName} ${VERBS[type]}${place}, ${when}`;
+  return `${whoDid(alert, VERBS[type])}${place}, ${when}`;
 }
 
 const worded = (alerts, org, now) =>
   alerts.map((alert) => ({ ...alert, text: alert.text ?? describe(alert, calendarOf(org), now) }));
 
-async function eventsFor({ db, clock }, { org, memberRow, punches }, labels) {
-  const dates = punches.map(({ date }) => date).sort();
-  // A clock-out names no site: its shift does.
-  const stored = await readPunches(db, memberRow.id, { from: dates[0], to: dates.at(-1) });
-  const replay = replayLog(stored, hoursOf(org, memberRow));
-  const alerts = [];
-  for (const punch of punches) {
-    const segment = segmentOfPunch(punch, replay);
-    const site = await labels.find('site', segment?.siteId);
-    alerts.push({
-      punchId: punch.id,
-      memberId: memberRow.id,
-      memberName: memberRow.displayName,
-      type: punch.type,
-      deviceTime: punch.deviceTime,
-      siteName: site?.name ?? null,
-      onTheWay: segment?.kind === 'travel',
-    });
+const makerIdOf = (punch) => punch.byMemberId ?? punch.memberId;
+
+/** The news among `outcomes`, as lists of `{punch, memberRow}`: one list a tap, however many it went for. */
+function tapsIn(outcomes) {
+  const taps = new Map();
+  for (const { memberRow, accepted } of outcomes) {
+    for (const punch of accepted.filter(isNews)) {
+      const key = `${makerIdOf(punch)} ${punch.type} ${tapTimeOf(punch)} ${punch.deviceTime.slice(0, 16)}`;
+      taps.set(key, [...(taps.get(key) ?? []), { punch, memberRow }]);
+    }
   }
-  return worded(alerts, org, clock());
+  return [...taps.values()];
+}
+
+/** Gives `segmentOf({punch, memberRow})`. A clock-out names no site: its shift does. */
+function createSegmentFinder(db, org) {
+  const replays = new Map();
+  return async ({ punch, memberRow }) => {
+    const key = memberRow.id + punch.date;
+    if (!replays.has(key)) {
+      const stored = await readPunches(db, memberRow.id, { from: punch.date, to: punch.date });
+      replays.set(key, replayLog(stored, hoursOf(org, memberRow)));
+    }
+    return segmentOfPunch(punch, replays.get(key));
+  };
+}
+
+function alertOf(tap, segment, site) {
+  const members = tap.map(({ punch, memberRow }) => ({
+    punchId: punch.id,
+    memberId: memberRow.id,
+    memberName: memberRow.displayName,
+  }));
+  const { type, deviceTime } = tap[0].punch;
+  const led = tap.find(({ punch }) => punch.byMemberId)?.punch;
+  return {
+    ...members[0],
+    type,
+    deviceTime,
+    siteName: site?.name ?? null,
+    onTheWay: segment?.kind === 'travel',
+    ...(led && { byMemberId: led.byMemberId, byName: led.byName, members }),
+  };
 }
 
 async function logFailure({ logger }, work) {
@@ -65,28 +94,30 @@ async function logFailure({ logger }, work) {
 }
 
 async function announce(context, outcomes) {
-  const teams = new Map();
-  for (const { org, memberRow, accepted } of outcomes) {
-    const punches = accepted.filter(isNews);
-    if (punches.length === 0) continue;
-    if (!teams.has(org.id)) {
-      const listeners = await selectListeners(context.db, { orgId: org.id });
-      teams.set(org.id, { listeners, labels: createLabels(context.db, org.id) });
-    }
-    const { listeners, labels } = teams.get(org.id);
-    const recipientIds = listeners.map(({ id }) => id).filter((id) => id !== memberRow.id);
+  const { db, clock, push } = context;
+  const taps = tapsIn(outcomes);
+  if (taps.length === 0) return;
+  const { org } = outcomes[0];
+  const listeners = await selectListeners(db, { orgId: org.id });
+  if (listeners.length === 0) return;
+  const [labels, segmentOf] = [createLabels(db, org.id), createSegmentFinder(db, org)];
+  for (const tap of taps) {
+    const recipientIds = listeners
+      .map(({ id }) => id)
+      .filter((id) => id !== makerIdOf(tap[0].punch));
     if (recipientIds.length === 0) continue;
-    for (const event of await eventsFor(context, { org, memberRow, punches }, labels)) {
-      // Not awaited: a slow gateway must not hold up the punch's reply.
-      logFailure(context, () => context.push.notifyTeam({ ...event, recipientIds }));
-    }
+    const segment = await segmentOf(tap[0]);
+    const alert = alertOf(tap, segment, await labels.find('site', segment?.siteId));
+    const [event] = worded([alert], org, clock());
+    // Not awaited: a slow gateway must not hold up the punch's reply.
+    logFailure(context, () => push.notifyTeam({ ...event, recipientIds }));
   }
 }
 
 /**
- * Runs after a commit with `[{org, memberRow, accepted}]`: the punches that it made accepted, whether
- * new or rejected until now. Admins with alerts on hear of each clock-in and clock-out but their
- * own. A failure is logged and costs no punch.
+ * Runs after a call's commits with one team's `[{org, memberRow, accepted}]`: the punches that they
+ * made accepted, whether new or rejected until now. Admins with alerts on hear once of each clock-in
+ * and clock-out that they did not tap themselves. A failure is logged and costs no punch.
  */
 export const alertAdmins = (context, outcomes) =>
   logFailure(context, () => announce(context, outcomes));

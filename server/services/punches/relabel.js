@@ -11,32 +11,23 @@ import {
 } from '#rules';
 
 import { asSent, readFields } from '../../input/fields.js';
-import { notFound } from '../../input/refusals.js';
 import { isRecorded, openWriter, rewriteLog } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
 import { lockOrg } from '../../queries/teams.js';
 import { namedSiteId } from '../common/namedSites.js';
-import { changeableMembership } from '../common/whoseData.js';
+import { asSeenBy } from './crew.js';
+import { findMadePunch } from './madePunch.js';
 
 const READERS = { siteId: asSent, vehicleId: asSent, workType: fields.workType };
 const NOUNS = { siteId: 'site', vehicleId: 'vehicle', workType: 'work type' };
 
-async function ownerOf(db, userId, punchId) {
-  const row = await db
-    .selectFrom('punches')
-    .innerJoin('members', 'members.id', 'punches.memberId')
-    .select('memberId')
-    .where('punches.id', '=', punchId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  if (!row) throw notFound('punch');
-  return row.memberId;
-}
-
-async function detailsToStore(writer, details, siteName) {
+async function detailsToStore(writer, details, siteName, namedBy) {
   if (!siteName) return writer.labels.refuseUnknown(details);
   await writer.labels.refuseUnknown({ vehicleId: details.vehicleId });
-  return { ...details, siteId: await namedSiteId(writer, { siteId: details.siteId, siteName }) };
+  return {
+    ...details,
+    siteId: await namedSiteId(writer, { siteId: details.siteId, siteName }, namedBy),
+  };
 }
 
 function refuseHeld(punch, labels) {
@@ -51,32 +42,33 @@ const flaggedAsLate = (punch, now) => ({
   acceptedFlags: punch.acceptedFlags.filter((flag) => flag !== 'late_arrival'),
 });
 
-/** A member's change to the site, vehicle or work type of a segment. No time changes. */
+/** A change to the site, vehicle or work type of a segment, by its member or lead. No time changes. */
 export async function relabelPunch(context, caller, punchId, body) {
   const { db, clock } = context;
   const sent = readFields(body, READERS);
   const siteName = body.siteName ? fields.siteName(body.siteName) : null;
-  const memberId = await ownerOf(db, caller.userId, punchId);
-  const { orgId } = await changeableMembership(context, caller, memberId);
+  const { memberId, actor, isRightOver } = await findMadePunch(context, caller, punchId, {
+    orOwn: true,
+  });
 
-  return db.transaction().execute(async (trx) => {
-    if (siteName) await lockOrg(trx, orgId);
+  const relabelled = await db.transaction().execute(async (trx) => {
+    if (siteName) await lockOrg(trx, actor.orgId);
     const writer = await openWriter(trx, memberId, clock());
     const before = (await findPunches(trx, [punchId])).get(punchId);
     if (body.changeId && (await isRecorded(writer, body.changeId))) return before;
     if (!SEGMENT_OPENERS.includes(before.type)) {
       refuseInput('Only a punch that begins a segment has a site, vehicle and work type.');
     }
-    const details = await detailsToStore(writer, sent, siteName);
+    const details = await detailsToStore(writer, sent, siteName, actor.id);
     const labels = labelsChangedBy(details, before);
     refuseHeld(before, labels);
 
-    const isLate = labels.length > 0 && isRelabelledLate(before, writer.now);
+    const isLate = labels.length > 0 && (isRightOver || isRelabelledLate(before, writer.now));
     const edit = (punches) =>
       applyRelabelling(punches, punchId, details).map((punch) =>
         isLate && punch.id === punchId ? flaggedAsLate(punch, writer.now) : punch,
       );
-    const cause = { op: 'details', byMemberId: memberId, changeId: body.changeId };
+    const cause = { op: 'details', byMemberId: actor.id, changeId: body.changeId };
     const { written } = await rewriteLog(
       writer,
       { from: before.date, to: before.date },
@@ -85,4 +77,5 @@ export async function relabelPunch(context, caller, punchId, body) {
     );
     return written.find(({ id }) => id === punchId) ?? before;
   });
+  return asSeenBy(actor.id, relabelled);
 }

@@ -20,16 +20,21 @@ function readFix(sent) {
 }
 
 /**
- * One item of a batch, whatever it is: `{id, time, punch, fix}`, or `{id, problem}` if its id, type or
- * time is bad. A bad optional field only becomes null, since the tap itself was real.
+ * One item of a batch, whatever it is: `{id, time, punch, fix, forMemberId, byMemberId}`, or
+ * `{id, refusal}` if its id, type, time or person is bad. Any other bad field only becomes null, since
+ * the tap itself was real.
  */
 export function readSentPunch(sent) {
   const id = readId(sent?.id);
-  if (!id) return { id, problem: 'This punch has no valid id.' };
+  const bad = (problem) => ({ id, refusal: { code: 'invalid_input', message: problem } });
+  if (!id) return bad('This punch has no valid id.');
   const { type, source = 'app' } = sent;
-  if (!PUNCH_TYPES.includes(type)) return { id, problem: 'This punch is of an unknown type.' };
+  if (!PUNCH_TYPES.includes(type)) return bad('This punch is of an unknown type.');
   const deviceTime = readInstant(sent.deviceTime);
-  if (!deviceTime) return { id, problem: 'This punch has no valid time.' };
+  if (!deviceTime) return bad('This punch has no valid time.');
+  const forMemberId = readId(sent.forMemberId);
+  if (!forMemberId && (sent.forMemberId ?? null) !== null)
+    return bad('This punch names nobody valid.');
   const punch = {
     id,
     type,
@@ -43,5 +48,6 @@ export function readSentPunch(sent) {
     clockWentBack: sent.clockWentBack === true,
     restored: sent.restored === true,
   };
-  return { id, time: Date.parse(deviceTime), punch, fix: readFix(sent) };
+  const byMemberId = punch.restored ? readId(sent.byMemberId) : null;
+  return { id, time: Date.parse(deviceTime), punch, fix: readFix(sent), forMemberId, byMemberId };
 }

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { editableMemberFields, fields, isOwner, payrollIdField, Refusal } from '#rules';
+import {
+  editableMemberFields,
+  endOfCrewRight,
+  fields,
+  isOwner,
+  payrollIdField,
+  Refusal,
+} from '#rules';
 
 import { lockRow, toRow } from '../../db/rows.js';
 import { asSent, readFields } from '../../input/fields.js';
@@ -17,6 +24,7 @@ const READERS = {
   role: asSent,
   active: asSent,
   notifyTeamPunches: asSent,
+  leadsCrew: asSent,
 };
 
 /** The caller has locked the team, and any user, whom it has found in no team. */
@@ -112,12 +120,17 @@ const storeChanges = ({ db, clock }, membership, memberId, body) =>
     if (changed.role !== target.role && !target.hasAccount) {
       throw new Refusal('conflict', `${target.displayName} needs an account for another role.`);
     }
+    if (changes.leadsCrew && !target.hasAccount) {
+      throw new Refusal('conflict', `${target.displayName} needs an account to lead a crew.`);
+    }
     if (isOwner(target) && !isOwner(changed) && !(await hasFellowOwner(trx, target))) {
       throw await lastOwnerRefusal(trx, target);
     }
     if (changed.active && !target.active) await refuseIfCannotReturn(trx, target);
     await refuseIfPayrollIdIsTaken(trx, changed);
     if (changed.active !== target.active) changes.deactivatedAt = changed.active ? null : clock();
+    const rightEnd = endOfCrewRight(await lockRow(trx, 'members', memberId));
+    if (rightEnd !== null) changes.ledCrewUntil = Math.min(rightEnd, clock());
 
     await trx
       .updateTable('members')

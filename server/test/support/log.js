@@ -48,6 +48,8 @@ export async function addCrew(server, settings) {
     return (await ok(member.post('/punches', batch))).results;
   }
 
+  const entries = async (date = TODAY) => (await ok(member.get(`/days/${date}/history`))).entries;
+
   async function boardRow() {
     const { members } = await ok(admin.get('/team/status'));
     return members.find((row) => row.memberId === memberId);
@@ -63,8 +65,9 @@ export async function addCrew(server, settings) {
     days: (...range) => read('days', ...range),
     punches: (...range) => read('punches', ...range),
     review: () => ok(admin.get('/review')),
-    history: async (date = TODAY) => (await ok(member.get(`/days/${date}/history`))).changes,
-    entries: async (date = TODAY) => (await ok(member.get(`/days/${date}/history`))).entries,
+    entries,
+    history: async (date) =>
+      (await entries(date)).flatMap(({ changes }) => changes).filter(({ op }) => op !== 'received'),
     accept: (date = TODAY) => ok(admin.post('/review/accept', { memberId, date })),
     relabel: ({ id }, details) => member.post(`/punches/${id}/details`, details),
     correct: (...changes) => admin.post('/corrections', { memberId, reason: 'Asked to', changes }),

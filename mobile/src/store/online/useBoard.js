@@ -4,9 +4,14 @@ import { getMemberTime, getSiteTime, getTeamStatus } from '../../api/boardCalls'
 import { queryKeys } from './queryKeys';
 import { useLiveQuery } from './useLiveQuery';
 
+// The server leaves out what has not changed since the last poll.
+async function pollBoard({ client, queryKey }) {
+  const last = client.getQueryData(queryKey);
+  return { ...last, ...(await getTeamStatus(last?.seen)) };
+}
+
 /** `{members, reviewCount}` */
-export const useTeamStatus = () =>
-  useLiveQuery({ queryKey: queryKeys.board, queryFn: getTeamStatus });
+export const useTeamStatus = () => useLiveQuery({ queryKey: queryKeys.board, queryFn: pollBoard });
 
 const TIME_CALLS = { sites: getSiteTime, members: getMemberTime };
 
