@@ -65,8 +65,11 @@ const PARTED_BY = {
   site_switch: SEGMENT_OPENERS,
 };
 
-const isSameKind = (a, b) =>
-  a.type === b.type && (a.type !== 'site_switch' || (a.siteId ?? null) === (b.siteId ?? null));
+// A site that is not listed yet gets a new id each time that it is typed.
+const isSameSite = (a, b) =>
+  (a.siteId ?? null) === (b.siteId ?? null) || (Boolean(a.siteName) && a.siteName === b.siteName);
+
+const isSameKind = (a, b) => a.type === b.type && (a.type !== 'site_switch' || isSameSite(a, b));
 
 /** The punches, counted or not, where `changes` would put them. */
 function timelineOf(punches, changes) {

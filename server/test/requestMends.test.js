@@ -76,6 +76,23 @@ test('a mend that was made before its phone heard the answer is kept', async () 
   }
 });
 
+test('a switch asked for again, to a site that is typed again, is one switch', async () => {
+  const { send, ask } = await addAsker();
+  const later = punch('site_switch', at('14:00'));
+  await send(punch('clock_in', at('08:00')), later, punch('clock_out', at('17:00')));
+  const switchAt = (time, siteId = randomUUID()) =>
+    ask([
+      { ...add('site_switch', time), siteId, siteName: '14 Elm Road' },
+      { op: 'edit', punchId: later.id, siteId },
+    ]);
+  await switchAt('10:00');
+  const { changes } = await switchAt('11:00');
+  assert.deepEqual(
+    changes.map(({ deviceTime }) => deviceTime),
+    [undefined, at('11:00')],
+  );
+});
+
 test('withdrawing a request that another phone has added to says so', async () => {
   const { member, ask, wouldPay } = await addAsker();
   const withdraw = ({ id }) => member.post(`/requests/${id}/withdraw`);

@@ -44,18 +44,27 @@ export async function openWriterFor(trx, { id, orgId }, changes, now) {
   return openWriter(trx, id, now);
 }
 
+/** The changes with the ids of the team's own sites, some of which may be made for them. */
+export async function resolveLabels(writer, given) {
+  const changes = [];
+  for (const { siteName, ...change } of given) {
+    if (siteName) change.siteId = await namedSiteId(writer, { siteId: change.siteId, siteName });
+    changes.push(await writer.labels.refuseUnknown(change));
+  }
+  return changes;
+}
+
 /**
  * Checks what the changes name. Resolves with the `changes` as they are stored, and the `times`, old
  * and new, that they touch.
  */
 export async function resolveChanges(writer, given) {
-  const { trx, memberId, labels } = writer;
+  const { trx, memberId } = writer;
   const idOf = (change) => (change.op === 'add' ? change.id : change.punchId);
   const named = await findPunches(trx, given.map(idOf).filter(Boolean));
-  const [changes, instants] = [[], []];
-  for (const { siteName, ...change } of given) {
-    if (siteName) change.siteId = await namedSiteId(writer, { siteId: change.siteId, siteName });
-    changes.push(await labels.refuseUnknown(change));
+  const changes = await resolveLabels(writer, given);
+  const instants = [];
+  for (const change of changes) {
     const punch = named.get(idOf(change));
     const isTheirs = punch?.memberId === memberId;
     if (punch && !isTheirs && change.op === 'add') throw idTaken();

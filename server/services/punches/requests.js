@@ -27,7 +27,13 @@ import {
   listTeamRequests,
 } from '../../queries/requests.js';
 import { changeableMembership, visibleMemberId } from '../common/whoseData.js';
-import { applyChanges, openWriterFor, readChange, resolveChanges } from './corrections.js';
+import {
+  applyChanges,
+  openWriterFor,
+  readChange,
+  resolveChanges,
+  resolveLabels,
+} from './corrections.js';
 import { previewFor, withPreviews } from './requestPreviews.js';
 
 const MAX_WAITING = 100;
@@ -65,7 +71,8 @@ async function joinToWaiting(writer, mend, ofDay) {
   const range = { from: mend.date, to: mend.date };
   const punches = [...named, ...(ofDay.length > 0 ? await readPunches(trx, memberId, range) : [])];
   const own = punches.filter((punch) => punch.memberId === memberId);
-  const { reason, changes } = withMend(ofDay, mend, own);
+  const resolved = { ...mend, changes: await resolveLabels(writer, mend.changes) };
+  const { reason, changes } = withMend(ofDay, resolved, own);
   refuseTooManyChanges(changes);
   return { reason, changes: JSON.stringify((await resolveChanges(writer, changes)).changes) };
 }
