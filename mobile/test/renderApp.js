@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import App from '../App';
 import { clearFeedback } from '../src/components/ui';
@@ -29,9 +30,14 @@ export async function renderApp({ signedIn = true, ...options } = {}) {
   return server;
 }
 
-/** Presses the last control with this name, which is the one on top. */
+const isShielded = (view) =>
+  Boolean(view) &&
+  (StyleSheet.flatten(view.props.style)?.pointerEvents === 'none' || isShielded(view.parent));
+
+/** Presses the last control with this name, which is the one on top, once it takes taps. */
 export async function press(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
+  await waitFor(() => expect(isShielded(controls.at(-1))).toBe(false));
   await act(async () => void fireEvent.press(controls.at(-1)));
 }
 

@@ -1,7 +1,10 @@
 import { changesOf, isWaiting } from '@team-attendance/rules';
+import { StyleSheet } from 'react-native';
 
 import RequestItem from '../../components/days/RequestItem';
 import { Banner, Button, Card, Row, useAction } from '../../components/ui';
+import Steady from '../../components/ui/Steady';
+import { spacing } from '../../constants/theme';
 import { useDayRequests, useRefusedRequests } from '../../store/days/useDayRequests';
 import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
@@ -39,19 +42,24 @@ export default function DayRequests({ date, owner, ...shared }) {
   const refused = useRefusedRequests(owner.id, date, requests);
   const answered = requests.filter(({ state }) => state === 'approved' || state === 'declined');
   const shown = [...requests.filter(isWaiting), ...answered.slice(-1)];
-  if (shown.length + refused.requests.length + refused.withdrawals.length === 0) return null;
+  const rows = [...refused.withdrawals, ...refused.requests, ...shown].map(({ id }) => id);
+  if (rows.length === 0) return null;
   return (
     <Card title="Requests">
-      {refused.withdrawals.map((entry) => (
-        <RefusedWithdrawal key={entry.id} entry={entry} />
-      ))}
-      {refused.requests.map((request) => (
-        <RefusedRequest key={request.id} {...{ request, ...shared }} />
-      ))}
-      {shown.map((request, place) => (
-        // By place, so that a reply being typed outlasts a change to its request.
-        <DayRequest key={place} {...{ request, ...shared }} />
-      ))}
+      <Steady rows={rows} style={styles.rows}>
+        {refused.withdrawals.map((entry) => (
+          <RefusedWithdrawal key={entry.id} entry={entry} />
+        ))}
+        {refused.requests.map((request) => (
+          <RefusedRequest key={request.id} {...{ request, ...shared }} />
+        ))}
+        {shown.map((request, place) => (
+          // By place, so that a reply being typed outlasts a change to its request.
+          <DayRequest key={place} {...{ request, ...shared }} />
+        ))}
+      </Steady>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: spacing.lg } });

@@ -1,5 +1,5 @@
 import { DockNotice } from '../../components/home/Dock';
-import { useJustChanged } from '../../components/home/useJustChanged';
+import { useJustChanged } from '../../components/ui/useJustChanged';
 import { Banner, useRoom } from '../../components/ui';
 import { answersOf, hasMended, questionsOf } from '../../store/offline/homeQuestions';
 import { dismiss, useDismissed } from '../../store/offline/useDismissed';

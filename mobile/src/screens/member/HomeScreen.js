@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useJustChanged } from '../../components/home/useJustChanged';
+import { useJustChanged } from '../../components/ui/useJustChanged';
 import OutboxBanners from '../../components/outbox/OutboxBanners';
 import { Banner, Screen } from '../../components/ui';
 import { useOutbox } from '../../store/offline/useOutbox';
