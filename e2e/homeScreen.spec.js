@@ -5,7 +5,7 @@ import { button, enterCredentials, expect, shown, signIn, test } from './support
 import { expectInView, holdAsPhone, SMALL_PHONE } from './support/phone.js';
 import { expectPending, expectStatus, punch, setUpCrew, typesOf } from './support/punching.js';
 
-const OFFER = 'Put this app on your home screen';
+const OFFER = 'Put this app on your home screen.';
 
 /** iOS says by `navigator.standalone` whether a page was opened from its icon. */
 const actAsIphone = (page, { fromIcon }) =>

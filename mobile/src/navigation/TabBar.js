@@ -22,6 +22,7 @@ export default function TabBar({ tabs, state, navigation }) {
       {tabs.map(({ name, title, tabTitle = title, icon }) => {
         const selected = name === current;
         const ink = selected ? colors.onDark : colors.onDarkDetail;
+        const glyph = selected ? icon : `${icon}-outline`;
         return (
           <Touchable
             key={name}
@@ -33,10 +34,10 @@ export default function TabBar({ tabs, state, navigation }) {
           >
             {name === 'Home' ? (
               <View style={styles.home}>
-                <Icon name={icon} size={26} color={colors.onDark} />
+                <Icon name={glyph} size={26} color={colors.navy} />
               </View>
             ) : (
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
+              <Icon name={glyph} size={24} color={ink} />
             )}
             <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {tabTitle}
@@ -71,11 +72,11 @@ const styles = StyleSheet.create({
     height: HOME_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    // Not green, which is the colour of Clock in.
-    backgroundColor: colors.primary,
+    // Pale, since a solid colour is what a punch button has.
+    backgroundColor: colors.tint,
     borderRadius: radii.round,
     borderWidth: 3,
-    borderColor: colors.card,
+    borderColor: colors.navy,
     ...shadows.raised,
   },
   dot: { width: spacing.xs, height: spacing.xs, borderRadius: radii.round },

@@ -89,7 +89,7 @@ function useNotices({ failure, actions, navigation }) {
     installing.way && {
       key: 'install',
       icon: 'phone-portrait-outline',
-      title: 'Put this app on your home screen',
+      lead: 'Put this app on your home screen.',
       action:
         installing.way === 'prompt'
           ? { title: 'Install', onPress: trying(installing.install) }
