@@ -28,9 +28,10 @@ async function letPunchesArrive(page) {
 export const test = base.extend({
   // Set with test.use({ newTeams: false }).
   newTeams: [true, { option: true }],
+  trustProxy: [false, { option: true }],
 
-  server: async ({ newTeams }, use) => {
-    const server = await startServer({ newTeams });
+  server: async ({ newTeams, trustProxy }, use) => {
+    const server = await startServer({ newTeams, trustProxy });
     await use(server);
     await server.stop();
   },

@@ -13,12 +13,12 @@ export const PASSWORD = 'correct horse';
 const QUICK_HASH = bcrypt.hashSync(PASSWORD, 4);
 
 /** The real server, serving the web build from an empty SQLite file. Its clock runs, and can be set. */
-export async function startServer({ webDir, newTeams } = {}) {
+export async function startServer(options) {
   const storage = await createStorage({ postgres: false });
   const db = await openDatabase(storage);
   let offset = 0;
   const clock = () => Date.now() + offset;
-  const app = buildApp({ db, clock, dataDir: storage.dataDir, webDir, newTeams });
+  const app = buildApp({ db, clock, dataDir: storage.dataDir, ...options });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   let people = 0;
 

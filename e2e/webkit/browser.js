@@ -1,22 +1,15 @@
 // Debian's WebKitGTK, driven by W3C WebDriver. It needs a display, which `xvfb-run` gives.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 
 import { expect } from '@playwright/test';
+
+import { freePort } from '../support/freePort.js';
 
 const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf';
 
 /** Tries `check` until it no longer throws. */
 export const eventually = (check) => expect(check).toPass({ timeout: 30_000, intervals: [200] });
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** Opens a browser that closes when the test `t` ends. Controls are found by their accessible label. */
 export async function openWebKit(t) {
