@@ -75,7 +75,7 @@ test('the site sheet downloads as Excel, and prints as PDF', async ({ page, serv
   await choose(page, 'Site attendance sheet');
   await choose(page, 'Excel');
   const [sheet] = (await new ExcelJS.Workbook().xlsx.load((await download(page)).bytes)).worksheets;
-  expect(sheet.getColumn(2).values.slice(1)).toEqual(['member', 'Mia', 'Noor', 'Total']);
+  expect(sheet.getColumn(1).values.join(' ')).toMatch(/第2工区 <b>.*Mia Noor Total +Name/);
 
   await choose(page, 'PDF');
   await button(page, 'Create file').click();

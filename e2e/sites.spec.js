@@ -160,7 +160,7 @@ test("a day at unlisted sites, with no signal, is kept or merged and ends in eac
   await signIn(office, team.owner);
   await openScreen(office, 'Sites');
   await expect(shown(office, '2 new sites to check')).toBeVisible();
-  await expect(button(office, /^14 Elm Road/)).toContainText('Named by Mia on Mar 10 · 5h 00m');
+  await expect(button(office, /^14 Elm Road/)).toContainText('Named by Mia on Mar 10 5h 00m');
   await scan(office, 'New sites');
   await button(office, /^14 Elm Road/).click();
   await field(office, 'Site name').fill('Elm Surgery');

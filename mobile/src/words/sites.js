@@ -7,8 +7,8 @@ export const addressBeside = (name, address) => (name.endsWith(`(${address})`) ?
 export function describeNaming({ namedByName, namedOn, minutes }) {
   const date = formatDate(namedOn, 'MMM D');
   return minutes > 0
-    ? `Named by ${namedByName} on ${date} · ${formatDuration(minutes)} so far`
-    : `Named by ${namedByName} on ${date} · No time`;
+    ? `Named by ${namedByName} on ${date}\n${formatDuration(minutes)} so far`
+    : `Named by ${namedByName} on ${date}\nNo time`;
 }
 
 /** What a merge of `from` into `into` does. Each has a `name`, and any `address` and `lat`. */
