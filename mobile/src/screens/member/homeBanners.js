@@ -1,11 +1,9 @@
 import { EARLIER_WORDS } from '../../words/earlier';
 import { describePunch, describeRejection } from '../../words/flags';
-import { formatDate, formatDateTime, formatDuration, shorten } from '../../words/format';
+import { formatDateTime, formatDuration } from '../../words/format';
+import { noticeOfAnswer } from '../../words/requests';
 
 // A Banner's props for what Home asks or tells. A short screen shows a `lead`, but no `text`.
-
-// The whole of a reason is on its day.
-const MAX_QUOTED = 70;
 
 const notCounted = (punch, { calendar, today }) => ({
   tone: 'amber',
@@ -98,13 +96,9 @@ export const BANNERS = {
     ),
   ended_break: ({ minutes }, home) =>
     longBreak(`Was your break ${formatDuration(minutes)} long?`, 'None of it is paid.', home),
-  answer: ({ request: { state, date, declineReason } }, { openDay }) => ({
-    tone: state === 'approved' ? 'green' : 'amber',
-    title:
-      state === 'approved'
-        ? `Your fix for ${formatDate(date)} was approved`
-        : `Your fix for ${formatDate(date)} was declined`,
-    lead: declineReason && shorten(declineReason, MAX_QUOTED),
-    action: { title: 'See the day', onPress: () => openDay(date) },
-  }),
+  answer({ request }, { openDay }) {
+    const { text, ...notice } = noticeOfAnswer(request);
+    const action = { title: 'See the day', onPress: () => openDay(request.date) };
+    return { ...notice, lead: text, action };
+  },
 };

@@ -1,8 +1,6 @@
-import { flagKindOf, punchesOfCause } from '@team-attendance/rules';
+import { flagKindOf, isWaiting, punchesOfCause } from '@team-attendance/rules';
 
 // What a member's waiting requests already hold, so that Home does not ask for it again.
-
-export const isWaiting = ({ state }) => state === 'waiting';
 
 const changesIn = (requests) => requests.filter(isWaiting).flatMap(({ changes }) => changes ?? []);
 

@@ -5,6 +5,8 @@ import {
   flagKindOf,
   idOfShift,
   isAccepted,
+  isWaiting,
+  latestAnswers,
   LONG_BREAK_AFTER,
   mayRelabel,
   MINUTE,
@@ -16,13 +18,7 @@ import {
   usualLengthBefore,
 } from '@team-attendance/rules';
 
-import {
-  changesOfPunch,
-  isBreakEndAskedFor,
-  isCauseAskedAbout,
-  isEndAskedFor,
-  isWaiting,
-} from './askedFor';
+import { changesOfPunch, isBreakEndAskedFor, isCauseAskedAbout, isEndAskedFor } from './askedFor';
 import { keyOfCause } from './useDismissed';
 import { unclosedShiftsOf } from './useUnclosedShifts';
 
@@ -36,7 +32,8 @@ const isRecent = (instant, now) => now - Date.parse(instant) < RECENT_DAYS * DAY
 const NOT_COUNTED = ['sequence', 'future', 'inactive'];
 
 /** The latest tap, if it does not count: Home's status would otherwise drop back with no word. */
-function notCounted({ replay: { punches }, requests, today }) {
+function notCounted({ replay, requests, today }) {
+  const punches = replay.punches.filter(({ byMemberId }) => !byMemberId);
   const arrivalOf = ({ serverTime }) => (serverTime ? Date.parse(serverTime) : Infinity);
   const last = punches.reduce((a, b) => (arrivalOf(b) >= arrivalOf(a) ? b : a), punches[0]);
   if (!NOT_COUNTED.includes(last?.rejectReason) || last.date < addDays(today, -1)) return [];
@@ -132,16 +129,10 @@ export const questionsOf = (shift, context) =>
   );
 
 /** The latest answer about each day that has not been asked about again, as questions, newest first. */
-export function answersOf({ requests, now }) {
-  const answered = requests
-    .filter(({ state }) => ['approved', 'declined'].includes(state))
-    .sort((a, b) => Date.parse(b.answeredAt) - Date.parse(a.answeredAt));
-  const newestFirst = [...requests.filter(isWaiting), ...answered];
-  return answered
-    .filter((request) => request === newestFirst.find(({ date }) => date === request.date))
+export const answersOf = ({ requests, now }) =>
+  latestAnswers(requests)
     .filter(({ answeredAt }) => isRecent(answeredAt, now))
     .map((request) => ({ kind: 'answer', key: `answer/${request.id}`, request }));
-}
 
 export const hasMended = (replay, requests) =>
   requests.length > 0 ||
