@@ -22,15 +22,18 @@ test('someone with no team pulls nothing', async () => {
   });
 });
 
-test('a first pull brings this closing period and the one before', async () => {
+test('a first pull brings the periods of the last 62 days', async () => {
   const { member, memberId, send, A, B } = await addCrew(server, { closingDay: 25 });
-  const log = ['01-25', '01-26'].map((day) => punch('clock_in', `2026-${day}T08:00:00Z`));
+  const log = ['12-25', '12-26'].map((day) => punch('clock_in', `2025-${day}T08:00:00Z`));
   await send(...log);
   const reply = await pull(member);
   assert.deepEqual(
     [reply.member.id, reply.fromDate, reply.count, idsOf(reply.punches), idsOf(reply.sites)],
-    [memberId, '2026-01-26', 1, [log[1].id], [A, B]],
+    [memberId, '2025-12-26', 1, [log[1].id], [A, B]],
   );
+  for (const settings of [{ payPeriod: 'weekly' }, { closingDay: 6, weeklyOvertimeHours: 40 }]) {
+    assert.equal((await pull((await addCrew(server, settings)).member)).fromDate, '2026-01-05');
+  }
 });
 
 test('a later pull brings only what has changed, though the clock stands still or goes back', async () => {

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
-import { CHECKSUM_MODULUS, LAST_DATE, MINUTE, periodBefore, periodOf, RULES_VERSION } from '#rules';
+import { addDays, CHECKSUM_MODULUS, LAST_DATE, MINUTE, periodOf, RULES_VERSION } from '#rules';
 
 import { giveWay } from '../../db/giveWay.js';
 import { preparedQuery } from '../../db/prepared.js';
 import { lockLog, saveMemberRow } from '../../punchLog/index.js';
-import { calendarOf } from '../../queries/calendars.js';
+import { calendarOf, hoursOf } from '../../queries/calendars.js';
 import { listSites, listVehicles } from '../../queries/catalog.js';
 import { listMarks } from '../../queries/days.js';
 import { findCurrentMember } from '../../queries/members.js';
@@ -84,7 +84,7 @@ const readCatalogFor = (db, { member, org, fromDate }, known) =>
     member.active ? readPhoneCatalog(db, org, known) : readOwnCatalog(db, member, fromDate),
   );
 
-// Far more than two periods of ordinary punching, which so never wait for a turn.
+// Far more than a phone keeps of ordinary punching, which so never waits for a turn.
 const ROWS_PER_SLICE = 1500;
 
 async function readNewer(db, window) {
@@ -108,6 +108,14 @@ async function changesSince(db, { memberId, fromDate }, terms, since = -1) {
   };
 }
 
+const DAYS_ON_PHONES = 62;
+
+/** Whole periods, so that History has each in one piece, and whole weeks where overtime needs them. */
+function firstDateOnPhones(org, now) {
+  const period = periodOf(addDays(calendarOf(org).dateOf(now), -DAYS_ON_PHONES), org);
+  return hoursOf(org, { hoursHistory: [] }).withWholeWeeks(period).from;
+}
+
 /**
  * What a phone keeps for working offline, less what it has: its log as of version `since`, and the
  * catalog as `readPhoneCatalog` says. Versions are read first, so a change meanwhile is sent again.
@@ -124,8 +132,7 @@ export async function pullChanges(context, userId, { since, ...known }) {
     );
   const org = await readOrg(db, member.orgId);
 
-  const period = periodOf(calendarOf(org).dateOf(now), org);
-  const fromDate = periodBefore(period, org).from;
+  const fromDate = firstDateOnPhones(org, now);
   const window = { memberId: member.id, fromDate };
   await refuseIfTooManyToRead(db, member.id, { from: fromDate });
   return {

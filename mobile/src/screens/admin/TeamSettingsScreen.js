@@ -109,7 +109,7 @@ export default function TeamSettingsScreen() {
         <TextField
           control={control}
           name="paidBreakMinutes"
-          label="Paid breaks, up to minutes"
+          label="Longest paid break, in minutes"
           hint="A break no longer than this counts as worked time. With 0, none does."
           rule={fields.paidBreakMinutes}
           keyboardType="number-pad"

@@ -3,6 +3,7 @@ import { Fragment, useState } from 'react';
 
 import WorkedHero from '../../components/days/WorkedHero';
 import DayCard from '../../components/history/DayCard';
+import PayCard from '../../components/history/PayCard';
 import PeriodCalendar from '../../components/history/PeriodCalendar';
 import WeekTotal from '../../components/history/WeekTotal';
 import MemberPicker from '../../components/members/MemberPicker';
@@ -20,6 +21,7 @@ import {
 } from '../../components/ui';
 import { useDayOwner, useDays } from '../../store/days/useDays';
 import { useNames } from '../../store/offline/useNames';
+import { useOwnPay } from '../../store/offline/useOwnPay';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useMembers } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
@@ -39,6 +41,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { today } = useOwnStatus();
   const { memberId, date = today } = route.params ?? {};
   const owner = useDayOwner(memberId);
+  const pay = useOwnPay();
   const period = periodOf(date, org);
   const query = useDays({ memberId: owner.id, ...period });
   const [view, setView] = useState('list');
@@ -98,6 +101,7 @@ export default function HistoryScreen({ navigation, route }) {
           detail={formatCount(worked.length, 'day')}
           trailing={isPending && <Pill onDark {...PENDING_PILL} />}
         />
+        {owner.isOwn && pay && <PayCard pay={pay} onOpen={openDay} />}
         <SiteTimeCard minutes={totals.sites} siteOf={siteOf} />
         <Chips label="View" hideLabel grow options={VIEWS} value={view} onChange={setView} />
         {view === 'list' ? (
