@@ -2,26 +2,33 @@ import assert from 'node:assert/strict';
 
 import { HOUR, MINUTE, toInstant } from '#rules';
 
+import { leadingLogOf } from '../../mobile/src/taps/crew.js';
 import { allowedTaps } from '../../rules/test/allowedTaps.js';
 import { FAULTS } from './network.js';
 
 const WAITS = [200, 1000, 5000, MINUTE, 20 * MINUTE, 3 * HOUR, 3 * HOUR, 17 * HOUR];
 const CLOCK_ERRORS = [0, 0, 3 * MINUTE, -3 * MINUTE, 2 * HOUR, -2 * HOUR, 30 * HOUR, -30 * HOUR];
 
-const ignore = () => {};
+export const ignore = () => {};
 
-/** What can happen next. None waits for its outcome: the scheduler decides how far each gets. */
-export function createEvents(world, { taps, requests, voided, times, backups }) {
+const leadingOf = (phone) => leadingLogOf(phone.engine.getState(), phone.now());
+
+export const personOn = (phone, people) =>
+  people.find(({ userId }) => userId === phone.device.getState().user?.id);
+
+/**
+ * What can happen next. None waits for its outcome: the scheduler decides how far each gets.
+ * `moreWith(tap)` gives further events.
+ */
+export function createEvents(world, { taps, undos, requests, voided, times, backups }, moreWith) {
   const { chance, scheduler, people, siteIds } = world;
-  const personOn = (phone) =>
-    people.find(({ userId }) => userId === phone.device.getState().user?.id);
 
   function tap(phone) {
     if (!phone.engine) return changeUser(phone);
-    const action = chance.pick(allowedTaps(phone.ownLog.standing, phone.now()));
+    const action = chance.pick(allowedTaps(leadingOf(phone).standing, phone.now()));
     const record = {
       phone,
-      person: personOn(phone),
+      person: personOn(phone, people),
       action,
       outcome: 'cut short',
       label: `tap ${taps.length}`,
@@ -32,6 +39,11 @@ export function createEvents(world, { taps, requests, voided, times, backups }) 
         Object.assign(record, plan ? { outcome: 'shown', ...plan } : { outcome: 'refused' }),
       () => (record.outcome = 'refused'),
     );
+  }
+
+  function undo(phone) {
+    const latest = () => phone.attempts.findLast(({ kind }) => kind === 'undo').punchIds;
+    phone.engine?.undo().then((isDone) => isDone && undos.push(...latest()), ignore);
   }
 
   async function changeUser(phone) {
@@ -46,12 +58,12 @@ export function createEvents(world, { taps, requests, voided, times, backups }) 
   }
 
   function relabel(phone) {
-    const opener = phone.engine && phone.ownLog.replay.shifts.at(-1)?.steps[0].punch;
+    const opener = phone.engine && leadingOf(phone).replay.shifts.at(-1)?.steps[0].punch;
     if (opener) phone.engine.relabel(opener.id, { siteId: chance.pick(siteIds) }).catch(ignore);
   }
 
   function correct() {
-    const person = chance.pick(people);
+    const person = chance.pick(world.everybody);
     scheduler.park(async () => {
       const punch = chance.pick(await world.punchesOnServer(person));
       if (!punch) return;
@@ -72,7 +84,7 @@ export function createEvents(world, { taps, requests, voided, times, backups }) 
   function ask(phone) {
     const punch = phone.engine && phone.ownLog.replay.punches.at(-1);
     if (!punch) return;
-    const record = { person: personOn(phone), reason: `request ${requests.length}` };
+    const record = { person: personOn(phone, people), reason: `request ${requests.length}` };
     requests.push(record);
     const changes = [{ op: 'edit', punchId: punch.id, siteId: chance.pick(siteIds) }];
     const asking = phone.engine.askForFix({ date: punch.date, reason: record.reason, changes });
@@ -112,6 +124,8 @@ export function createEvents(world, { taps, requests, voided, times, backups }) 
     ...Array(8).fill(waitThenTap),
     tap,
     (phone) => (waitThenTap(phone), tap(phone)),
+    (phone) => (waitThenTap(phone), undo(phone)),
+    undo,
     wait,
     relabel,
     correct,
@@ -124,5 +138,6 @@ export function createEvents(world, { taps, requests, voided, times, backups }) 
     (phone) => phone.launch(),
     (phone) => phone.engine?.sync(),
     (phone) => (phone.clockError = chance.pick(CLOCK_ERRORS)),
+    ...(moreWith?.(tap) ?? []),
   ];
 }

@@ -10,6 +10,9 @@ const REPLIES_FROM_ELSEWHERE = {
   gateway_not_found: { status: 404, data: '{"error":"Not Found","message":"No such route"}' },
 };
 
+// As an older release answers a path that it lacks.
+const NO_SUCH_ROUTE = { status: 404, data: '{"error":"not_found","message":"No such route"}' };
+
 export const FAULTS = [
   'lost_request',
   'lost_reply',
@@ -52,6 +55,7 @@ export function createAdapter({ app, scheduler, fateOf, isAlive }) {
       else if (fate === 'lost_request') fail('ERR_NETWORK');
       else if (fate === 'lost_reply') deliver(() => fail('ECONNABORTED'));
       else if (fate in REPLIES_FROM_ELSEWHERE) reply(REPLIES_FROM_ELSEWHERE[fate]);
+      else if (fate === 'no_such_route') reply(NO_SUCH_ROUTE);
       else if (fate === 'arrives_after_timeout') fail('ECONNABORTED');
       else deliver(reply);
       if (fate === 'repeated' || fate === 'arrives_after_timeout') {

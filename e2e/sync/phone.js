@@ -22,11 +22,15 @@ function createStorage({ phone, scheduler, isAlive }) {
         scheduler.park(() => phone.callsToDisk.shift()?.());
       });
   const keys = (prefix) => [...disk.keys()].filter((key) => key.startsWith(prefix));
+  const set = call(true, (key, text) => void disk.set(key, text));
   return {
     get: call(false, (key) => disk.get(key) ?? null),
     keys: call(false, keys),
     list: call(false, (prefix) => keys(prefix).map((key) => [key, disk.get(key)])),
-    set: call(true, (key, text) => void disk.set(key, text)),
+    set(key, text) {
+      if (isAlive() && key.startsWith('outbox/')) phone.attempts.push(JSON.parse(text));
+      return set(key, text);
+    },
     remove: call(true, (doomed) => doomed.forEach((key) => disk.delete(key))),
     update: call(true, (key, change) => {
       const text = change(disk.get(key) ?? null);
@@ -56,6 +60,8 @@ export function createPhone({ app, scheduler, chance, newId, tamper = (parts) =>
     photos: new Map(),
     callsToDisk: [],
     requests: [],
+    /** Each outbox entry that the app has tried to store. */
+    attempts: [],
     fateOf: () => 'ok',
     writeFails: () => false,
     clockError: 0,

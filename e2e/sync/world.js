@@ -58,11 +58,15 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
       )
     )[name];
 
+  const people = [team.member, team.admin];
   return {
     chance,
     scheduler,
     owner: team.owner,
-    people: [team.member, team.admin],
+    people,
+    /** The `people`, and any who have no account. */
+    everybody: [...people],
+    addMember: team.addMember,
     siteIds,
     addPhone,
     async backUp() {

@@ -11,6 +11,7 @@ const isOffered = ({ problem }) => problem.code === OFFERED.code;
 export function createEngine(surroundings) {
   const { parts, ...core } = createSync(surroundings);
   const taps = createTaps(parts);
+  const requests = createRequestActions(parts);
   let collectOutsideTaps = () => {};
 
   const afterCollecting =
@@ -21,6 +22,13 @@ export function createEngine(surroundings) {
     };
   const sync = afterCollecting(core.sync);
 
+  /** A mend from `previewRequest` may also be for a crew, or only for them. */
+  async function askForFix({ crewRequests = [], withMe = true, ...request }) {
+    const id = withMe ? await requests.askForFix(request) : null;
+    if (crewRequests.length > 0) await taps.askForCrew(request.reason, crewRequests);
+    return id;
+  }
+
   async function syncWith(isWanted) {
     await parts.outbox.release(isWanted);
     await sync();
@@ -30,7 +38,8 @@ export function createEngine(surroundings) {
     ...core,
     ...taps,
     ...createRelabelling(parts),
-    ...createRequestActions(parts),
+    ...requests,
+    askForFix,
     ...createDayActions(parts),
     tap: afterCollecting(taps.tap),
     sync,

@@ -13,6 +13,10 @@ function callsAs(client, asUser) {
   return {
     pull: (params) => client.get('/sync', { params, asUser }),
     sendPunches: (batch) => post('/punches', batch),
+    pullCrew: () => client.get('/crew', { asUser }),
+    pullCrewPunches: (params) => client.get('/crew/punches', { params, asUser }),
+    sendCrewPunches: (batch) => post('/crew/punches', batch),
+    askForCrewFix: (request) => post('/crew/requests', request),
     undoPunch: (punchId, body) => post(`/punches/${punchId}/undo`, body),
     sendDetails: (punchId, details) => post(`/punches/${punchId}/details`, details),
     sendNote: (date, body) => post(`/days/${date}/note`, body),

@@ -4,6 +4,7 @@ import { createClockWatch } from './clockWatch.js';
 import { refuseUnsaved } from './notSaved.js';
 import { createObservable } from './observable.js';
 import { createOutbox } from './outbox.js';
+import { leadsCrew, pullCrew } from './pull/crew.js';
 import { pull } from './pull/index.js';
 import { createQueue } from './queue.js';
 import { createRetryLoop } from './retryLoop.js';
@@ -12,7 +13,7 @@ import { sendChanges } from './sendChanges.js';
 import { sendPunches } from './sendPunches.js';
 
 /**
- * One signed-in user's outbox, saved copy and senders. Its state is `{profile, log, prefs, entries,
+ * One signed-in user's outbox, saved copy and senders. Its state is `{profile, log, crew, prefs, entries,
  * settling, waitReason}`, where `waitReason` is the error that holds entries back, or null.
  * `parts` is what actions are built from.
  */
@@ -44,11 +45,12 @@ export function createSync({ userId, storage, calls, clock, newId, photoFiles, o
   /** A lane that sends entries, and then has the phone learn what they changed. */
   const sendingLane = (name, work) =>
     lane(name, async () => {
-      const { revision } = state.get().log;
+      const { log, crew } = state.get();
       try {
         await work();
       } finally {
-        if (state.get().log.revision !== revision) lanes.pull.run();
+        if (state.get().log.revision !== log.revision) lanes.pull.run();
+        if (state.get().crew.revision !== crew.revision) lanes.crew.run();
       }
     });
 
@@ -62,8 +64,15 @@ export function createSync({ userId, storage, calls, clock, newId, photoFiles, o
     changes: sendingLane('changes', () => sendChanges('changes', parts)),
     photos: sendingLane('photos', () => sendChanges('photos', parts)),
     pull: lane('pull', async () => {
+      const led = leadsCrew(state.get().profile.member);
       if (await pull(parts)) send();
       clockWatch.noteContact();
+      // So a lead who signs in has their crew before their first tap.
+      const error = leadsCrew(state.get().profile.member) !== led && (await lanes.crew.run());
+      if (error) throw error;
+    }),
+    crew: lane('crew', async () => {
+      if (await pullCrew(parts)) send();
     }),
   };
 
@@ -76,7 +85,7 @@ export function createSync({ userId, storage, calls, clock, newId, photoFiles, o
 
   /** Sends and pulls once. Never rejects: what fails is tried again. */
   async function sync() {
-    await Promise.all([send(), lanes.pull.run()]);
+    await Promise.all([send(), lanes.pull.run().then(lanes.crew.run)]);
   }
 
   /** For an entry that was set aside, once the member has read why. */

@@ -27,7 +27,8 @@ function build({ profile: { member, org }, log, entries }) {
   const saved = log.memberId === member.id ? log : emptySavedCopy().log;
   const own = { ...saved, punches: new Map(saved.punches.map((punch) => [punch.id, punch])) };
   for (const entry of entries) {
-    if (!entry.problem && entry.memberId === member.id) ENTRY_KINDS[entry.kind].layOver(own, entry);
+    if (!entry.problem && entry.memberId === member.id)
+      ENTRY_KINDS[entry.kind].layOver?.(own, entry);
   }
 
   const { dayExtras, requests } = own;

@@ -10,14 +10,35 @@ const EMPTY = {
     ...{ memberId: null, revision: 0, fromDate: null, siteNames: {} },
     ...{ punches: [], dayExtras: [], requests: [], marks: [] },
   },
+  crew: {
+    leadId: null,
+    revision: 0,
+    fromDate: '',
+    heardAt: 0,
+    members: [],
+    punches: [],
+    siteNames: {},
+  },
   prefs: {},
 };
 
 export const emptySavedCopy = () => ({ ...EMPTY });
 
+/** What is saved of the crew that the present member leads. */
+export const savedCrewOf = ({ crew, profile }) =>
+  crew.leadId === profile.member?.id ? crew : EMPTY.crew;
+
+/** Punches in a Map, by their `memberId`. */
+export function byMember(punches) {
+  const groups = new Map(punches.map(({ memberId }) => [memberId, []]));
+  for (const punch of punches) groups.get(punch.memberId).push(punch);
+  return groups;
+}
+
 const readPart = (part, text) => ({ ...EMPTY[part], ...readJson(text) });
-const isLogKey = (key) => key.endsWith('/log');
-const isPrefsKey = (key) => key.endsWith('/prefs');
+const isPart = (part) => (key) => key.endsWith(`/${part}`);
+const isPrefsKey = isPart('prefs');
+const holdsPunches = (key) => isPart('log')(key) || isPart('crew')(key);
 
 /** What tells whose a log or an entry is, should a restore erase their member and their account. */
 export const ownerOf = ({ email, orgId }) => ({ email, orgId });
@@ -30,7 +51,13 @@ export function siteNamesFor(punches, sites, knownNames) {
 }
 
 // What a person has chosen on this phone. It says nothing of their hours, and on a shared phone they are soon back.
-const LASTING_PREFS = ['reminders', 'dismissed', 'locationMissed', 'installDismissed'];
+const LASTING_PREFS = [
+  'reminders',
+  'dismissed',
+  'locationMissed',
+  'installDismissed',
+  'fileFormats',
+];
 
 function lastingOf(text) {
   const prefs = readPart('prefs', text);
@@ -38,30 +65,30 @@ function lastingOf(text) {
 }
 
 /**
- * Wipes all but each person's lasting choices, and the logs of those who did not choose to leave. Restoring
+ * Wipes all but each person's lasting choices, and the punches of those who did not choose to leave. Restoring
  * the server from a backup ends sign-ins, and a phone's log is then the only copy of the punches made since.
  */
 export async function wipeSavedCopies(storage, { leavingUserId, isDeleted } = {}) {
   const isOfLeaver = (key) => key.startsWith(`${SAVED_PREFIX}${leavingUserId}/`);
   const isKept = (key) =>
-    isPrefsKey(key) ? !(isDeleted && isOfLeaver(key)) : isLogKey(key) && !isOfLeaver(key);
+    isPrefsKey(key) ? !(isDeleted && isOfLeaver(key)) : holdsPunches(key) && !isOfLeaver(key);
   const keys = await storage.keys(SAVED_PREFIX);
   await storage.remove(keys.filter((key) => !isKept(key)));
   for (const key of keys.filter(isPrefsKey).filter(isKept)) await storage.update(key, lastingOf);
 }
 
-/** Every log on the phone, each with its `userId` and its `key` in storage. */
-export async function readLogsOfAll(storage) {
-  const logs = [];
-  for (const key of (await storage.keys(SAVED_PREFIX)).filter(isLogKey)) {
-    logs.push({ ...readPart('log', await storage.get(key)), key, userId: key.split('/')[1] });
+/** Everybody's `log` or `crew` on the phone, each with its `userId` and its `key` in storage. */
+export async function readPartOfAll(storage, part) {
+  const found = [];
+  for (const key of (await storage.keys(SAVED_PREFIX)).filter(isPart(part))) {
+    found.push({ ...readPart(part, await storage.get(key)), key, userId: key.split('/')[1] });
   }
-  return logs;
+  return found;
 }
 
 /**
  * What the phone keeps for working offline, in `state`: the `profile` (member, team, sites and
- * vehicles), the recent `log`, and `prefs`. Unlike the outbox, it can be fetched again.
+ * vehicles), the member's recent `log`, a lead's `crew`, and `prefs`. Unlike the outbox, it can be fetched again.
  */
 export function createSavedCopy({ userId, storage, state, inTurn }) {
   const keyOf = (part) => `${SAVED_PREFIX}${userId}/${part}`;
@@ -90,23 +117,32 @@ export function createSavedCopy({ userId, storage, state, inTurn }) {
       state.set({ [part]: lastSeen[part].value });
     });
 
-  /** Records what the server has just confirmed, unless the saved log is another membership's. */
-  const confirm = (memberId, change) =>
-    update('log', (log) =>
-      (log.memberId ?? memberId) === memberId
-        ? { ...log, ...change(log), memberId, revision: log.revision + 1 }
-        : log,
+  /** Records what the server has just confirmed, unless the saved `part` is another membership's. */
+  const confirmIn = (part, whose) => (memberId, change) =>
+    update(part, (stored) =>
+      (stored[whose] ?? memberId) === memberId
+        ? { ...stored, ...change(stored), [whose]: memberId, revision: stored.revision + 1 }
+        : stored,
     );
+  const confirm = confirmIn('log', 'memberId');
+  const confirmCrew = confirmIn('crew', 'leadId');
 
-  /** `sent` is what the `arrivals` were sent as, whose `siteName` the catalog may not have yet. */
-  const confirmPunches = (memberId, arrivals, sent = []) =>
-    confirm(memberId, (log) => {
-      const punches = newestOf(log.punches, arrivals);
-      const names = { ...log.siteNames };
+  /**
+   * Each of the `arrivals` goes to its own member's log, whoever sent it. `sent` is what they were sent
+   * as, whose `siteName` the catalog may not have yet.
+   */
+  async function confirmPunches(senderId, arrivals, sent = []) {
+    const adding = (added) => (stored) => {
+      const punches = newestOf(stored.punches, added);
+      const names = { ...stored.siteNames };
       arrivals.forEach(({ siteId }, at) => (names[siteId] ??= sent[at]?.siteName));
-      const siteNames = siteNamesFor(punches, state.get().profile.sites, names);
-      return { punches, siteNames };
-    });
+      return { punches, siteNames: siteNamesFor(punches, state.get().profile.sites, names) };
+    };
+    const own = arrivals.filter(({ memberId }) => memberId === senderId);
+    const others = arrivals.filter(({ memberId }) => memberId !== senderId);
+    if (own.length > 0) await confirm(senderId, adding(own));
+    if (others.length > 0) await confirmCrew(senderId, adding(others));
+  }
 
   /** For notes, photos and requests. Stepping back makes the next pull bring the server's, should they be newer. */
   const confirmBesidePunches = (memberId, change) =>

@@ -1,4 +1,8 @@
+import { TAPS } from '@team-attendance/rules';
+
 import { FIX_WAIT_MS } from '../sync/kinds/punches.js';
+
+export const takesFix = ({ type }) => Boolean(TAPS[type].takesFix);
 
 /**
  * Holds a saved punch back for its location, and releases it with the best fix so far.
@@ -32,9 +36,10 @@ export function createFixWait({ outbox, clock, remember, send }) {
     return best;
   }
 
-  async function attachFix({ id, fixDueAt, punches: [first, ...rest] }, locate) {
+  async function attachFix({ id, fixDueAt, punches }, locate) {
     const fix = await bestFix(fixDueAt, locate);
-    await outbox.amend(id, { fixDueAt: null, punches: [{ ...first, ...fix }, ...rest] });
+    const placed = punches.map((punch) => (takesFix(punch) ? { ...punch, ...fix } : punch));
+    await outbox.amend(id, { fixDueAt: null, punches: placed });
     send();
     await remember({ locationMissed: !fix, ...(fix && { lastFix: fix }) });
   }

@@ -7,7 +7,10 @@ import {
   withTypedSites,
 } from '@team-attendance/rules';
 
+import { latestTimeOf, madeForOthersOf } from '../sync/crewLogs.js';
 import { ownLogOf } from '../sync/ownLog.js';
+import { savedCrewOf } from '../sync/savedCopy.js';
+import { leadingLogOf } from './crew.js';
 
 // Labels are `{siteId, siteName?, vehicleId, workType}`. `siteName` goes with a site that was typed in.
 
@@ -32,17 +35,34 @@ export function withChoice({ siteName, ...labels }, choice) {
   return { ...labels, siteId, ...ofSite, ...chosen };
 }
 
+const allMadeForOthers = (state) => [...madeForOthersOf(state).values()].flat();
+
+/** The time of the member's last punch: their own, or while they are off the clock, one for others. */
+export function lastPunchAtOf(state) {
+  const { standing } = ownLogOf(state);
+  if (standing && standing.state !== 'done') return standing.lastPunchAt;
+  return (
+    Math.max(standing?.lastPunchAt ?? 0, Date.parse(latestTimeOf(allMadeForOthers(state))) || 0) ||
+    null
+  );
+}
+
 /** What the member has chosen since their last punch, under this name in `prefs`. */
 function choiceIn(state, name) {
   const { afterPunchAt, ...choice } = state.prefs[name] ?? {};
-  return afterPunchAt === (ownLogOf(state).standing?.lastPunchAt ?? null) ? choice : null;
+  return afterPunchAt !== undefined && afterPunchAt === lastPunchAtOf(state) ? choice : null;
 }
 
 function typedSitesIn(state) {
   const { profile, log } = state;
   const { find } = siteDirectoryOf(profile.sites);
-  const names = new Map(log.memberId === profile.member.id ? Object.entries(log.siteNames) : []);
-  for (const labels of [...ownLogOf(state).replay.punches, choiceIn(state, 'choice')]) {
+  const own = log.memberId === profile.member.id && log.siteNames;
+  const names = new Map(Object.entries({ ...savedCrewOf(state).siteNames, ...own }));
+  for (const labels of [
+    ...ownLogOf(state).replay.punches,
+    ...allMadeForOthers(state),
+    choiceIn(state, 'choice'),
+  ]) {
     if (labels?.siteId && labels.siteName) names.set(labels.siteId, labels.siteName);
   }
   return [...names].filter(([id, name]) => name && !find(id));
@@ -67,7 +87,7 @@ export const choiceAfterBreak = (state) => choiceIn(state, 'afterBreak');
 
 /** What Clock in will use: the member's choice, or else where they usually start that shift. */
 export function nextShiftLabels(state, now) {
-  const { replay, standing, calendar } = ownLogOf(state);
+  const { replay, standing, calendar } = leadingLogOf(state, now);
   const { find, usableId } = siteDirectoryOf(knownSitesOf(state));
   const hasJustLeft =
     standing?.state === 'done' &&
@@ -106,7 +126,7 @@ export function labelsWithin(shift, tap, profile) {
 
 /** The labels of a `tap` made at `now`, with any that it names, and `opensStretch` (see `planTap`). */
 export function labelsForTap(state, tap, now) {
-  const { replay, standing } = ownLogOf(state);
+  const { replay, standing } = leadingLogOf(state, now);
   if (TAPS[tap.action].opensShift || !standing || standing.state === 'done') {
     return withChoice(nextShiftLabels(state, now), chosenIn(tap));
   }

@@ -1,5 +1,6 @@
 import { RULES_VERSION, tapTimeOf, UNDO_WINDOW } from '@team-attendance/rules';
 
+import { madeForOthersOf } from '../sync/crewLogs.js';
 import { ownLogOf } from '../sync/ownLog.js';
 
 // A tap's punches are those with its time, so it needs no record that a kill could lose.
@@ -7,20 +8,23 @@ import { ownLogOf } from '../sync/ownLog.js';
 /** How far a tap's time may be moved on to keep it apart from the one before. */
 const NUDGE_MS = 1000;
 
-const isTappedByMember = ({ byMemberId, editedBy, restored }) =>
-  !byMemberId && !editedBy && !restored;
+const isTapped = ({ editedBy, restored }) => !editedBy && !restored;
 
 const latestTaps = new WeakMap();
 
-/** The signed-in member's latest tap: `{at, punches}`. */
+/** The signed-in member's latest tap, for themself or for others: `{at, punches}`. */
 function latestTapOf(state) {
-  const ownLog = ownLogOf(state);
-  if (!latestTaps.has(ownLog)) {
-    const made = ownLog.replay.punches.filter(isTappedByMember);
-    const at = made.reduce((latest, punch) => Math.max(latest, tapTimeOf(punch)), 0);
-    latestTaps.set(ownLog, { at, punches: made.filter((punch) => tapTimeOf(punch) === at) });
-  }
-  return latestTaps.get(ownLog);
+  const [ownLog, forOthers] = [ownLogOf(state), madeForOthersOf(state)];
+  const last = latestTaps.get(ownLog);
+  if (last?.forOthers === forOthers) return last.tap;
+  const own = ownLog.replay.punches.filter(({ byMemberId }) => !byMemberId);
+  const made = [own, ...forOthers.values()].flat().filter(isTapped);
+  const times = made.map(tapTimeOf);
+  const at = times.reduce((latest, time) => Math.max(latest, time), 0);
+  const isLeft = (punch, index) => times[index] === at && punch.rejectReason !== 'voided';
+  const tap = { at, punches: made.filter(isLeft) };
+  latestTaps.set(ownLog, { forOthers, tap });
+  return tap;
 }
 
 /** The time of a tap made when the clock reads `now`, which a coarse clock can read twice. */
@@ -33,6 +37,7 @@ export function timeOfNextTap(state, now) {
 export function undoableTapOf(state, now) {
   const tap = latestTapOf(state);
   const isRecent = now > tap.at - NUDGE_MS && now - tap.at <= UNDO_WINDOW;
-  const isStanding = tap.punches.some(({ rejectReason }) => rejectReason !== 'voided');
-  return isRecent && isStanding && state.profile.rulesVersion >= RULES_VERSION ? tap : null;
+  return isRecent && tap.punches.length > 0 && state.profile.rulesVersion >= RULES_VERSION
+    ? tap
+    : null;
 }

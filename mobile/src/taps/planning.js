@@ -7,32 +7,24 @@ import {
   firstDateAffectedBy,
   heldOn,
   idOfChange,
-  planTap,
   Refusal,
-  refusalOfTap,
   replayAsAsked,
   replayLog,
-  standingToClose,
   withMend,
 } from '@team-attendance/rules';
 
-import { ownLogOf } from '../sync/ownLog.js';
-import { labelsForTap, labelsWithin } from './labels.js';
+import { crewOf, leadingLogOf } from './crew.js';
+import { requestsAlongside } from './crewMends.js';
+import { planCrewTap } from './crewPlanning.js';
+import { labelsWithin } from './labels.js';
 
-/** `planTap` on the engine's state. With a `shiftId`, the tap is the clock-out that this shift lacks. */
-export function planOwnTap(state, tap, { now, newId }) {
-  const refusal = refusalOfTap(tap.action, state.profile);
-  if (refusal) throw refusal;
-  const { replay, standing } = ownLogOf(state);
-  const from = tap.shiftId ? standingToClose(replay, tap.shiftId, tap.at) : standing;
-  return planTap(from, { ...tap, ...labelsForTap(state, tap, now) }, { now, newId });
-}
+// What a mend would make of the shift that Home shows.
 
 const previewId = (type) => `preview/${type}`;
 
 /** The day that holds a mend, `before` and `after` it. `mend` replays the punches from `since` on with it. */
 function outcomeOf(state, { since, punchId, now }, mend) {
-  const { replay, hours, calendar } = ownLogOf(state);
+  const { replay, hours, calendar } = leadingLogOf(state, now);
   const affected = firstDateAffectedBy(since, calendar);
   const firstDate = hours.weeklyRuleOn(affected)?.from ?? affected;
   const punches = replay.punches.filter(({ date }) => date >= firstDate);
@@ -48,7 +40,7 @@ function outcomeOf(state, { since, punchId, now }, mend) {
 }
 
 function askedReplayOf(state, now) {
-  const { replay, requests, hours } = ownLogOf(state);
+  const { replay, requests, hours } = leadingLogOf(state, now);
   return replayAsAsked(replay.punches, requests, { hours, now });
 }
 
@@ -58,7 +50,19 @@ function dateOfChange(state, change, now) {
   const { punches } = askedReplayOf(state, now);
   const moved = { ...punches.find((punch) => punch.id === id), ...change, id };
   const log = [...punches.filter((punch) => punch.id !== id), moved];
-  return replayLog(log, ownLogOf(state).hours).punches.find((punch) => punch.id === id).date;
+  return replayLog(log, leadingLogOf(state, now).hours).punches.find((punch) => punch.id === id)
+    .date;
+}
+
+/** The guide's `request`, with the same for each who was with the lead. `askForFix` takes it. */
+function withCrew(state, request, now) {
+  const { replay } = leadingLogOf(state, now);
+  const { withMe } = crewOf(state, now);
+  const crewRequests = requestsAlongside(state, { replay, changes: request.changes }, now);
+  if (!withMe && crewRequests.length === 0) {
+    throw new Refusal('not_allowed_now', 'You did not make that punch, so ask an admin.');
+  }
+  return { ...request, crewRequests, withMe };
 }
 
 /**
@@ -66,7 +70,7 @@ function dateOfChange(state, change, now) {
  * after}`, and whether it `joins` one that waits.
  */
 export function previewRequest(state, changes, now) {
-  const { replay, requests } = ownLogOf(state);
+  const { replay, requests } = leadingLogOf(state, now);
   const named = changesOf({ changes });
   const date = dateOfChange(state, named[0], now);
   const joins = heldOn(requests, date, replay.punches).changes.length > 0;
@@ -81,7 +85,11 @@ export function previewRequest(state, changes, now) {
     }
   }
   const subject = { since: Date.parse(named[0].deviceTime), punchId: idOfChange(named[0]), now };
-  return { ...outcomeOf(state, subject, mend), request: { date, changes }, joins };
+  return {
+    ...outcomeOf(state, subject, mend),
+    request: withCrew(state, { date, changes }, now),
+    joins,
+  };
 }
 
 /** `changesForEarlier`, which may also build on a punch that is only asked for so far. */
@@ -89,7 +97,7 @@ function changesToAskFor(state, tap, now) {
   const changesIn = (replay) =>
     changesForEarlier(replay, tap, (shift) => labelsWithin(shift, tap, state.profile));
   try {
-    return changesIn(ownLogOf(state).replay);
+    return changesIn(leadingLogOf(state, now).replay);
   } catch (error) {
     const changes = changesIn(askedReplayOf(state, now));
     if (!changes) throw error;
@@ -104,7 +112,9 @@ function changesToAskFor(state, tap, now) {
 export function previewEarlier(state, tap, now) {
   const changes = !tap.shiftId && changesToAskFor(state, tap, now);
   if (changes) return previewRequest(state, changes, now);
-  const added = planOwnTap(state, tap, { now, newId: previewId }).punches;
+  const { punches: planned } = planCrewTap(state, tap, { now, newId: previewId });
+  const { guideId } = crewOf(state, now);
+  const added = planned.filter(({ forMemberId = guideId }) => forMemberId === guideId);
   return outcomeOf(state, { since: tap.at, punchId: added[0].id, now }, (punches, hours) =>
     replayLog([...punches, ...added], hours),
   );

@@ -111,6 +111,7 @@ export default function IosWidget(props, environment) {
   ));
 
   let note = own.isWaiting ? words.waiting : '';
+  if (own.hasCrew) note = words.withCrew;
   if (lastTap) note = words.uncollected;
   if (isOverdue && !standing.excused) note = words.overdue;
   const clockIn = isCurrent

@@ -8,7 +8,7 @@ import {
 } from '@team-attendance/rules';
 
 import { colors, tones } from '../constants/theme';
-import { ownLogOf } from '../sync/ownLog';
+import { crewOf, leadingLogOf } from '../taps/crew';
 import { STATUS_TONES, STATUS_WORDS, TAP_WORDS } from '../words/punches';
 
 /** As in app.config.js. */
@@ -18,6 +18,7 @@ export const WIDGET_WORDS = {
   signedOut: 'Open the app to sign in',
   clockedIn: 'In at',
   overdue: 'Open the app to close your last shift',
+  withCrew: 'Open the app to punch for your crew',
   waiting: 'Waiting to send',
   uncollected: 'Saved. Open the app to send it now',
   stale: 'Your status had changed. Check it and tap again',
@@ -28,9 +29,9 @@ const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
 const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };
 
 /** How both widgets show a status: `{title, color, buttons: [{action, label, opens, next, ends, fill, color}]}`. */
-export function faceOf(status, { profile, standing }) {
+export function faceOf(status, { profile, standing, hasCrew }) {
   const buttons = offeredTaps(status, profile)
-    .filter((action) => TAPS[action].onWidget && !standing?.mustClose)
+    .filter((action) => TAPS[action].onWidget && !standing?.mustClose && !hasCrew)
     .map((action, index) => ({
       action,
       label: TAP_WORDS[action],
@@ -46,14 +47,16 @@ export function faceOf(status, { profile, standing }) {
 export function situationOf(engine, now) {
   const state = engine?.getState();
   if (!state?.profile.member) return null;
-  const { calendar, hours, ...ownLog } = ownLogOf(state);
-  const standing = shownStandingOf(ownLog, state.prefs);
+  const { calendar, hours, ...log } = leadingLogOf(state, now);
+  const standing = shownStandingOf(log, state.prefs);
   return {
     ...statusAt(standing, now, calendar.dateOf(now)),
     profile: state.profile,
     standing,
     calendar,
     hours,
-    isWaiting: state.entries.some(({ kind }) => kind === 'punches'),
+    isWaiting: state.entries.some(({ punches }) => punches),
+    // A widget could not say who a tap went for and who was left out, so it takes none for a crew.
+    hasCrew: crewOf(state, now).companionIds.length > 0,
   };
 }

@@ -20,15 +20,16 @@ const LOOK = {
 // Over a year of daylight saving, should the app stay closed.
 const OFFSETS_AHEAD = 4;
 
-function ownPart({ status, profile, standing, calendar, hours, isWaiting }, now) {
+function ownPart({ status, profile, standing, calendar, hours, isWaiting, hasCrew }, now) {
   return {
     userId: profile.member.userId,
     memberId: profile.member.id,
     standing,
     overdueAfter: hours.limitsOf(now).overdueAt - now,
     isWaiting,
+    hasCrew,
     faces: Object.fromEntries(
-      Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, { profile, standing })]),
+      Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, { profile, standing, hasCrew })]),
     ),
     offsets: calendar.offsetsFrom(now - SHIFT_LAPSES_AFTER, OFFSETS_AHEAD),
     // Unused by the widget, but a changed status changes the board, which makes iOS redraw at midnight.

@@ -18,11 +18,12 @@ const NOBODY = {
 
 function viewOf(situation) {
   if (!situation) return NOBODY;
-  const { status, clockInAt, overdueSince, isWaiting, profile, standing, calendar } = situation;
+  const { status, clockInAt, overdueSince, isWaiting, hasCrew, profile, standing, calendar } =
+    situation;
   return {
     ...faceOf(status, situation),
     clockIn: clockInAt ? `${WIDGET_WORDS.clockedIn} ${formatTime(clockInAt, calendar)}` : '',
-    note: isWaiting ? WIDGET_WORDS.waiting : '',
+    note: [hasCrew && WIDGET_WORDS.withCrew, isWaiting && WIDGET_WORDS.waiting].find(Boolean) ?? '',
     notice: overdueSince ? WIDGET_WORDS.overdue : null,
     shown: `${profile.member.id}/${standing?.lastPunchAt ?? 0}`,
   };

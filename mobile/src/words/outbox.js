@@ -1,8 +1,13 @@
+import { formatCount } from './format';
 import { PUNCH_WORDS } from './punches';
 
-/** "Clock in with travel" is one entry but two punches, and counts as two. */
+/** One person's punches of a tap. */
+const firstPersonsOf = (punches) =>
+  punches.filter(({ forMemberId }) => forMemberId === punches[0].forMemberId);
+
+/** "Clock in with travel" is one entry but two punches, and counts as two. A crew's tap counts as one person's. */
 export const countOf = (entries) =>
-  entries.reduce((count, entry) => count + (entry.punches?.length ?? 1), 0);
+  entries.reduce((count, { punches }) => count + (punches ? firstPersonsOf(punches).length : 1), 0);
 
 /** Such as `['3 pending', '1 set aside']`, for the badge and for the question on signing out. */
 export function countsOfUnsent(entries) {
@@ -20,9 +25,17 @@ export function describeEntry({ title, punches, details, createdAt, siteName }) 
   const labels = punches?.[0] ?? details ?? {};
   const site = { siteId: labels.siteId, namedAs: labels.siteName ?? siteName };
   if (!punches) return { title, time: createdAt, ...site };
-  const [first, ...rest] = punches.map(({ type }) => PUNCH_WORDS[type]);
+  const [first, ...rest] = firstPersonsOf(punches).map(({ type }) => PUNCH_WORDS[type]);
   const names = [first, ...rest.map((name) => name.toLowerCase())];
-  return { title: names.join(' and '), time: punches[0].deviceTime, ...site };
+  const people =
+    punches.some(({ forMemberId }) => forMemberId) &&
+    new Set(punches.map(({ forMemberId }) => forMemberId)).size;
+  const tapped = names.join(' and ');
+  return {
+    title: people ? `${tapped} · ${formatCount(people, 'person', 'people')}` : tapped,
+    time: punches[0].deviceTime,
+    ...site,
+  };
 }
 
 const MAY_DIFFER =

@@ -3,14 +3,14 @@ import { REMINDER_IDS, remindersFor } from '@team-attendance/rules';
 
 import { reportError } from '../../platform/crashReports';
 import { cancelReminder, setReminder } from '../../platform/reminders';
-import { ownLogOf } from '../../sync/ownLog';
+import { leadingLogOf } from '../../taps/crew';
 import { watchDevice } from '../../account/watchDevice';
 import { REMINDER_TEXTS } from '../../words/reminders';
 
 function wantedBy(engine) {
   const state = engine?.getState();
   if (!state?.profile.member || !state.prefs.reminders) return {};
-  const { standing, hours } = ownLogOf(state);
+  const { standing, hours } = leadingLogOf(state, Date.now());
   return remindersFor(standing, hours);
 }
 

@@ -9,11 +9,12 @@ import { useTimedState } from './useTimedState';
  * the `count` of people that it went for, and `undo()`.
  */
 export function useUndo() {
-  const { engine } = useSession();
+  const { engine, member } = useSession();
   const tap = useTimedState((state) => undoableTapOf(state, Date.now()));
   return useMemo(() => {
     if (!tap) return null;
     const { type, deviceTime } = tap.punches[0];
-    return { type, deviceTime, count: 1, undo: () => engine.undo() };
-  }, [engine, tap]);
+    const count = new Set(tap.punches.map(({ memberId = member.id }) => memberId)).size;
+    return { type, deviceTime, count, undo: () => engine.undo() };
+  }, [engine, member.id, tap]);
 }

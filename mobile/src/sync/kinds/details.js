@@ -2,6 +2,13 @@ import { applyRelabelling } from '@team-attendance/rules';
 
 import { expectNamed } from '../verdicts.js';
 
+/** Resolves with the punch as the server now has it. */
+export async function sendDetails({ id, punchId, details, siteName }, calls) {
+  const punch = await calls.sendDetails(punchId, { siteName, ...details, changeId: id });
+  expectNamed(punch.id, punchId);
+  return punch;
+}
+
 /** A change to the site, vehicle or work type of the segment that a punch begins. */
 export const relabelling = {
   isWhole: ({ punchId, details }) => typeof punchId === 'string' && Boolean(details),
@@ -16,9 +23,7 @@ export const relabelling = {
     }
   },
 
-  async deliver({ id, memberId, punchId, details, siteName }, { calls, saved }) {
-    const punch = await calls.sendDetails(punchId, { siteName, ...details, changeId: id });
-    expectNamed(punch.id, punchId);
-    await saved.confirmPunches(memberId, [punch], [details]);
+  async deliver(entry, { calls, saved }) {
+    await saved.confirmPunches(entry.memberId, [await sendDetails(entry, calls)], [entry.details]);
   },
 };

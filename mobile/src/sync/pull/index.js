@@ -1,15 +1,13 @@
 import { fetchChanges } from './fetchChanges.js';
 import { offerFormerRecords } from './formerMembership.js';
+import { giveBack } from './giveBack.js';
 import { lostEntries } from './lostEntries.js';
 import { saveChanges } from './saveChanges.js';
 
-/** Puts what the server lacks into the outbox, before the log that shows it is overwritten. */
 async function rescue(log, changes, parts) {
   const { member } = changes.reply;
   const lost = log.memberId === member.id ? lostEntries(log, changes) : [];
-  for (const entry of lost) await parts.outbox.add({ ...entry, memberId: member.id });
-  // A change that reached the server before the lost punch that it names was refused for that.
-  if (lost.length > 0) await parts.outbox.release(({ problem }) => problem.code === 'not_found');
+  await giveBack(lost, member.id, parts.outbox);
   if (log.memberId && log.memberId !== member.id) await parts.saved.keepFormerLog(log);
   if (changes.isWhole && member.active) await offerFormerRecords(member, parts);
   return lost.length > 0;

@@ -18,7 +18,8 @@ function punchEntry(punch, log) {
   const tappedAt = punch.originalDeviceTime ? null : punch.tappedAt;
   const labels = withSiteName({ siteId, vehicleId, workType }, log);
   const sent = { id, type, deviceTime, tappedAt, source, lat, lng, accuracyM, ...labels };
-  return { id, kind: 'punches', punches: [{ ...sent, restored: true }] };
+  const by = punch.byMemberId && { byMemberId: punch.byMemberId };
+  return { id, kind: 'punches', punches: [{ ...sent, ...by, restored: true }] };
 }
 
 function labelsLost([seen, stored], log) {
