@@ -73,3 +73,39 @@ test('a Wi-Fi login page is not shared as the file', async () => {
   await screen.findByText(/This Wi-Fi may need a login/);
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test('a clean pay run takes three taps from the drawer, and ends at the share sheet', async () => {
+  shareAsync.mockClear();
+  const joinedAt = '2020-01-01T00:00:00Z';
+  const figures = { workedMin: 480, overtimeMin: 0, earlyMin: 0 };
+  const previewOf = ({ through }) => ({
+    ...{ from: '2020-01-01', through, seen: 'as shown', running: [], paid: [], causes: [] },
+    members: [
+      {
+        ...{ memberId: 'mia', displayName: 'Mia', ...figures, adjustedMin: 0 },
+        lines: [{ date: through, ...figures, isAdjustment: false }],
+      },
+    ],
+  });
+  const server = await renderApp({
+    role: 'admin',
+    member: { joinedAt },
+    org: { createdAt: joinedAt },
+    headers: { 'content-disposition': 'attachment; filename="pay-run_2026-03-01_2026-03-31.csv"' },
+    routes: {
+      'GET /pay-runs': { payRuns: [], paidThrough: null },
+      'GET /pay-runs/next': ({ params }) => previewOf(params),
+      'GET /exports/checks': { days: [], uncounted: [] },
+      'POST /pay-runs': ({ body }) => ({ ...body, number: 7 }),
+      'POST /exports': ({ body }) => ({ ...body, ...PERIOD, state: 'done', rowCount: 1 }),
+      'GET /exports/:id/file': () => Uint8Array.of(1).buffer,
+    },
+  });
+  await openScreen('Payroll');
+  await press('Pay 1 person · 8h 00m');
+  await press('Pay and create the file');
+  await screen.findByText('pay-run_2026-03-01_2026-03-31_run-7.csv');
+  const [{ id, seen }] = server.posted('/pay-runs');
+  expect([seen, server.posted('/exports')[0].payRunId]).toEqual(['as shown', id]);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});

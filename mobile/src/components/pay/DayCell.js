@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   inCell: { flex: 1, marginHorizontal: 1, marginVertical: 2 },
   marked: { borderWidth: 1, borderColor: tones.amber.bright },
   roomy: { fontSize: 13, fontVariant: ['tabular-nums'] },
-  dense: { fontSize: 11, fontWeight: '600', letterSpacing: -0.4, marginHorizontal: -4 },
+  dense: { fontSize: 11, fontWeight: '500', letterSpacing: -0.6, marginHorizontal: -4 },
 });

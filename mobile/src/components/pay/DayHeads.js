@@ -20,5 +20,5 @@ export default function DayHeads({ week }) {
 }
 
 const styles = StyleSheet.create({
-  head: { flex: 1, alignItems: 'center' },
+  head: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

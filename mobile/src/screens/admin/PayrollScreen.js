@@ -1,4 +1,4 @@
-import { PAY_RUN, totalsOfPayRun, weeksIn } from '@team-attendance/rules';
+import { editableMemberFields, PAY_RUN, totalsOfPayRun, weeksIn } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -24,6 +24,7 @@ import {
   Row,
   Screen,
   Stepper,
+  toast,
   useRoom,
 } from '../../components/ui';
 import { sizes, spacing } from '../../constants/theme';
@@ -72,7 +73,7 @@ function useSheet({ range, terms: { memberIds }, previewQuery, checkQuery }, tea
 }
 
 function Payroll({ runs, members, navigation }) {
-  const { org, calendar } = useSession();
+  const { member: me, org, calendar } = useSession();
   const nameOf = useMemberNames();
   const payroll = usePayroll(runs.data);
   const { period, range, terms, hasEnded, previewQuery, checkQuery } = payroll;
@@ -95,8 +96,13 @@ function Payroll({ runs, members, navigation }) {
 
   const close = () => setOpened({});
   const openDay = (memberId, date) => navigation.navigate('Day', { memberId, date });
-  const openConcern = ({ kind, memberId, date }) =>
-    kind === 'outsideHours' ? setOpened({ memberId }) : openDay(memberId, date);
+
+  function openConcern({ kind, memberId, date }) {
+    if (kind !== 'outsideHours') return openDay(memberId, date);
+    const member = members.data.find(({ id }) => id === memberId);
+    if (editableMemberFields(me, member).includes('hours')) return setOpened({ member });
+    return toast('Only an owner can set the hours of an admin or an owner.', 'red');
+  }
 
   async function pay() {
     const { preview, totals, check } = sheet;
@@ -232,10 +238,10 @@ function Payroll({ runs, members, navigation }) {
           onClose={close}
         />
       )}
-      {opened.memberId && (
+      {opened.member && (
         <OwnHoursEditor
-          member={members.data.find(({ id }) => id === opened.memberId)}
-          name={nameOf(opened.memberId)}
+          member={opened.member}
+          name={nameOf(opened.member.id)}
           from={range?.from}
           onClose={close}
         />
