@@ -43,7 +43,7 @@ test("a night shift's missing clock-out says what stays unpaid, and lands on the
   await openScreen(page, 'Needs review');
   await button(page, /^Mia/).click();
   await button(page, 'Accept').click();
-  const warning = sheet(page, 'Some time stays unpaid');
+  const warning = sheet(page, 'Mend it first?');
   await expect(warning).toContainText('Nothing after its last punch is paid.');
   await scan(page, 'Accepting unpaid time');
   await button(warning, 'Add the clock-out').click();
@@ -68,8 +68,8 @@ test('accepting punches that were not counted offers to count them', async ({
   await openScreen(page, 'Needs review');
   await button(page, /^Mia/).click();
   await button(page, 'Accept').click();
-  const warning = sheet(page, 'Some time stays unpaid');
-  await expect(warning).toContainText('8h 00m more goes unpaid');
+  const warning = sheet(page, 'Mend it first?');
+  await expect(warning).toContainText('8h 00m stays unpaid');
   await button(warning, 'Count it').click();
   await expectFigures(page, 'Worked: from 0m to 8h 00m');
   await saveCorrection(page, 'She did work');
@@ -113,7 +113,8 @@ test("several days are accepted at once, namesakes are told apart, and one's own
 }) => {
   const { team, mia } = await setUpCrew({ server, setTime });
   const [otherMia, adam] = [await team.addMember('Mia'), await team.addMember('Adam', 'admin')];
-  for (const person of [mia, otherMia, adam]) await person.punch(...shiftOn(YESTERDAY, '22:00'));
+  for (const person of [mia, otherMia, adam])
+    await person.punch(...shiftOn(YESTERDAY, '17:00'), ['clock_in', at('08:02', YESTERDAY)]);
   await signIn(page, adam);
   await openScreen(page, 'Needs review');
   await button(page, new RegExp(`^Mia \\(${otherMia.email}`)).click();
@@ -122,7 +123,7 @@ test("several days are accepted at once, namesakes are told apart, and one's own
 
   await openScreen(page, 'Needs review');
   await button(page, 'Select').click();
-  await button(page, 'Select all').click();
+  await button(page, 'Select all small').click();
   await scan(page, 'Selecting days');
   await loseNextReply(page, '/review/accept-days');
   await button(page, 'Accept 2 days').click();

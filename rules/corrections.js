@@ -107,18 +107,41 @@ function refuseNewRejections(replay, mustStand, calendar) {
   );
   if (!broken) return;
   const name = broken.type.replace('_', ' ');
+  const earlier = replay.punches.slice(0, replay.punches.indexOf(broken));
+  const before = earlier.findLast(({ rejectReason }) => !rejectReason);
   const when = calendar.dateTimeOf(Date.parse(broken.deviceTime));
-  throw new Refusal('conflict', `The ${name} at ${when} would be out of sequence.`);
+  if (before?.type !== 'break_start') {
+    throw new Refusal('conflict', `The ${name} at ${when} would be out of sequence.`);
+  }
+  const since = calendar.dateTimeOf(Date.parse(before.deviceTime)).split(' ')[1];
+  throw new Refusal('conflict', `The ${name} at ${when} would be inside the break from ${since}.`);
 }
 
 const isOtherFlag = (flag) => flag !== 'own_edit';
 
-/** Each own edit needs a second person afresh. Another's edit does not vouch for an earlier one. */
+/** Each own edit needs a second person afresh. */
 const flaggedAsOwnEdit = (punch) => ({
   ...punch,
   receiptFlags: [...(punch.receiptFlags ?? []).filter(isOtherFlag), 'own_edit'],
   acceptedFlags: (punch.acceptedFlags ?? []).filter(isOtherFlag),
 });
+
+/** That second person has seen the days that they correct, and need not accept them as well. */
+function withOwnEditsVouchedFor(replay, changed, hours) {
+  const ids = new Set(changed.map(({ after }) => after.id));
+  const dates = new Set(replay.punches.filter(({ id }) => ids.has(id)).map(({ date }) => date));
+  const waits = ({ date, receiptFlags, acceptedFlags }) =>
+    dates.has(date) && receiptFlags?.includes('own_edit') && !acceptedFlags?.includes('own_edit');
+  if (!replay.punches.some(waits)) return replay;
+  const vouched = (punch) =>
+    ids.has(punch.id)
+      ? { ...punch, receiptFlags: punch.receiptFlags.filter(isOtherFlag) }
+      : { ...punch, acceptedFlags: [...punch.acceptedFlags, 'own_edit'] };
+  return replayLog(
+    replay.punches.map((punch) => (waits(punch) ? vouched(punch) : punch)),
+    hours,
+  );
+}
 
 /** A break that a correction puts beside another maker's is a second break, not a second version. */
 function withBreaksVouchedFor(replay, changed, hours) {
@@ -133,12 +156,13 @@ function withBreaksVouchedFor(replay, changed, hours) {
 }
 
 /**
- * Applies an admin's changes to a member's punches, all or none; instants are UTC.
+ * Applies an admin's changes to a member's punches, all or none; instants are UTC. One who
+ * `vouches` also accepts the own edits of those days.
  * Returns the new `replay`, and `changed`: `[{op, before, after}]` for the history.
  * Throws a `Refusal` coded `future_time`, `not_found` or `conflict`.
  */
 export function applyCorrection(punches, changes, terms) {
-  const { hours, now, newId, editedBy, reason, isOwnEdit } = terms;
+  const { hours, now, newId, editedBy, reason, isOwnEdit, vouches } = terms;
   const judged = replayLog(punches, hours).punches;
   const byId = new Map(judged.map((punch) => [punch.id, punch]));
   const changed = [];
@@ -157,7 +181,8 @@ export function applyCorrection(punches, changes, terms) {
       byId.set(punch.id, after);
     }
   }
-  const replay = withBreaksVouchedFor(replayLog([...byId.values()], hours), changed, hours);
+  const corrected = withBreaksVouchedFor(replayLog([...byId.values()], hours), changed, hours);
+  const replay = vouches ? withOwnEditsVouchedFor(corrected, changed, hours) : corrected;
   const mustStand = [
     ...judged.filter((punch) => !punch.rejectReason),
     ...changed.map((c) => c.after),

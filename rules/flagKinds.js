@@ -1,3 +1,4 @@
+import * as stakes from './flagStakes.js';
 import { isAdmin, isOwner } from './roles.js';
 
 /**
@@ -6,7 +7,9 @@ import { isAdmin, isOwner } from './roles.js';
  * - `detail` says what happened, and `pay` what that does to the hours.
  * - `about` is what a cause names besides its punch: the `span`, a break or trip, that it ends, or its `shift`.
  * - `lacks` is the punch that was probably forgotten, and `mend` the title of the button that adds it.
- * - `memberMends`: the member is asked to mend it. `leavesUnpaid`: accepting it gives up time.
+ * - `stake` tells the minutes that ride on a cause; by default, all that its shift pays. With
+ *   `neverSmall` it is not accepted along with others, however few they are.
+ * - `memberMends`: the member is asked to mend it, with `reason` filled in. `officeOnly`: only admins see it.
  * - `needsAnswer`: it cannot be accepted. `lapses`: its acceptance ends when its start or end moves.
  * - `doubtsTime`: it goes once an admin has set the punch's time.
  */
@@ -21,14 +24,16 @@ const FLAG_KINDS = {
     title: 'Two versions',
     detail: 'Two people recorded this day differently.',
     pay: 'Until one is kept, the earlier punch counts and every break comes off.',
-    leavesUnpaid: true,
+    stake: stakes.otherVersion,
+    neverSmall: true,
   },
   rejected_punch: {
     title: 'Rejected punch',
     detail: 'A punch could not be counted.',
     pay: 'The day is paid as if it had not been made.',
+    stake: stakes.uncountedPunch,
     memberMends: true,
-    leavesUnpaid: true,
+    reason: 'A punch was not counted',
   },
   missing_clock_out: {
     title: 'Missing clock-out',
@@ -37,8 +42,9 @@ const FLAG_KINDS = {
     about: 'shift',
     lacks: 'clock_out',
     mend: 'Add the clock-out',
+    stake: stakes.unclosedShift,
     memberMends: true,
-    leavesUnpaid: true,
+    reason: 'The clock-out was not punched',
   },
   long_shift: {
     title: 'Long shift',
@@ -46,6 +52,7 @@ const FLAG_KINDS = {
     pay: 'All of it is paid, apart from unpaid breaks.',
     about: 'shift',
     memberMends: true,
+    reason: 'The clock-out was punched late',
     lapses: true,
   },
   long_break: {
@@ -55,7 +62,9 @@ const FLAG_KINDS = {
     about: 'span',
     lacks: 'break_end',
     mend: "Add the break's end",
+    stake: stakes.breakBefore,
     memberMends: true,
+    reason: "The break's end was not punched in time",
     lapses: true,
   },
   long_travel: {
@@ -65,26 +74,34 @@ const FLAG_KINDS = {
     about: 'span',
     lacks: 'arrive',
     mend: 'Add the arrival',
+    stake: stakes.tripBefore,
     memberMends: true,
+    reason: 'The arrival was not punched',
     lapses: true,
   },
   far_from_site: {
     title: 'Far from the site',
     detail: 'A clock-in was made over 500 m from its site.',
     pay: 'The time is paid, and counts for that site.',
+    stake: stakes.firstStay,
+    neverSmall: true,
     memberMends: true,
+    reason: 'The wrong site was chosen',
   },
   clock_skew: {
     title: 'Phone clock wrong',
     detail: "The phone's clock was over 5 minutes off.",
     pay: 'The time shown is the one that is paid.',
     memberMends: true,
+    reason: "The phone's clock was wrong",
     doubtsTime: true,
   },
   time_entered: {
     title: 'Time entered',
     detail: 'A punch has a time other than when it was tapped.',
     pay: 'The time shown is the one that is paid.',
+    stake: stakes.enteredTime,
+    officeOnly: true,
     doubtsTime: true,
   },
   late_arrival: {
@@ -92,17 +109,23 @@ const FLAG_KINDS = {
     detail:
       'A punch or its labels reached the server over 48 hours late, or after its sender lost the right to make it.',
     pay: 'It counts as sent.',
+    officeOnly: true,
     doubtsTime: true,
   },
   own_edit: {
     title: 'Own correction',
     detail: 'An admin corrected their own day.',
     pay: 'It counts, and a second person has to accept it.',
+    stake: stakes.ownEdit,
+    neverSmall: true,
+    officeOnly: true,
   },
   restored: {
     title: 'Sent again',
     detail: 'A phone sent a punch that the server had lost.',
     pay: 'It counts as the member last saw it.',
+    stake: stakes.nothing,
+    officeOnly: true,
   },
 };
 
@@ -113,6 +136,14 @@ const UNKNOWN_KIND = { title: 'Needs a look', detail: 'Update the app to see why
 /** A flag's row. A newer server may send one that this app does not know. */
 export const flagKindOf = (flag) =>
   Object.hasOwn(FLAG_KINDS, flag) ? FLAG_KINDS[flag] : UNKNOWN_KIND;
+
+/** A day without the flags that are none of this viewer's business. */
+export function withFlagsFor(viewer, day) {
+  const isShown = (flag) => !flagKindOf(flag).officeOnly;
+  if (isAdmin(viewer) || day.flags.every(isShown)) return day;
+  const causes = day.causes.filter(({ flag }) => isShown(flag));
+  return { ...day, flags: day.flags.filter(isShown), causes };
+}
 
 /** Whether `viewer` may accept this member's flags and approve their requests: one's own take an owner. */
 export const mayVouchFor = (viewer, memberId) =>

@@ -39,6 +39,7 @@ export * from './settings.js';
 export * from './shownStanding.js';
 export * from './siteDirectory.js';
 export * from './siteHabits.js';
+export * from './stakes.js';
 export * from './standardDay.js';
 export * from './standing.js';
 export * from './statusFlow.js';

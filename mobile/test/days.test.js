@@ -133,7 +133,7 @@ test('accepting a day names only the causes that were shown', async () => {
   await press(/Sam/);
   expect(await screen.findByText(/Clock-in at 09:00.\s+Not counted/)).toBeOnTheScreen();
   await press('Accept');
-  await press('Accept, and leave it unpaid');
+  await press('Accept');
   expect(await screen.findByText('Day accepted')).toBeOnTheScreen();
   const causes = [{ flag: 'rejected_punch', punchId: 'clock_in 09:00' }];
   expect(server.posted('/review/accept-days')).toEqual([

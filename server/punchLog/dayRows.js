@@ -1,4 +1,4 @@
-import { causeAppliesFrom, dayOf, flagCausesOf } from '#rules';
+import { causeAppliesFrom, dayOf, flagCausesOf, withStakes } from '#rules';
 
 import { preparedForList, preparedQuery } from '../db/prepared.js';
 import { noteDayChanges } from './dayChanges.js';
@@ -56,7 +56,7 @@ function totalsFor(part, hours) {
 /** The row for a date's `part` of a replay (see `splitByDate`), or null if it needs none. */
 export function toDayRow({ memberId, org, hours }, part, marks = NO_MARKS) {
   if (part.punches.length === 0 && marks === NO_MARKS) return null;
-  const causes = flagCausesOf(part, hours, Infinity);
+  const causes = withStakes(flagCausesOf(part, hours, Infinity), part, hours);
   for (const cause of causes) cause.from = causeAppliesFrom(cause, part);
   const earliest = marks === NO_MARKS ? Math.min(...causes.map(({ from }) => from)) : 0;
   return {

@@ -6,6 +6,7 @@ import {
   partOn,
   replayLog,
   splitByDate,
+  stakesOf,
   utcDateOf,
   withMarks,
 } from '#rules';
@@ -96,12 +97,12 @@ export async function listMarks(db, { memberId, fromDate }) {
   return rows.flatMap(({ date, marks }) => JSON.parse(marks).map((mark) => ({ ...mark, date })));
 }
 
-/** The `{flags, causes}` of a row of `flaggedDays`, as they stand at `now`. */
+/** The `{flags, causes, stakes}` of a row of `flaggedDays`, as they stand at `now`. */
 export function flagsAt(row, now) {
-  const causes = JSON.parse(row.causes)
-    .filter(({ from }) => from <= now)
-    .map(({ flag, punchId }) => ({ flag, punchId }));
-  return flagsWith(causes, JSON.parse(row.marks));
+  const stored = JSON.parse(row.causes).filter(({ from }) => from <= now);
+  const { flags, causes } = flagsWith(stored, JSON.parse(row.marks));
+  const stakes = stakesOf(causes);
+  return { flags, causes: causes.map(({ flag, punchId }) => ({ flag, punchId })), stakes };
 }
 
 /** A query for a team's flagged days that selects what `flagsAt` reads. */

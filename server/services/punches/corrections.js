@@ -111,10 +111,12 @@ export async function applyChanges(writer, given, { by, reason, seenVersion, ...
   const problem = await problemWithSpan(writer.trx, memberId, span);
   if (problem) throw new Refusal('conflict', problem);
   const isOwnEdit = !mayVouchFor(by, memberId);
+  // Whoever answers a request may have seen nothing else of its day.
+  const vouches = !isOwnEdit && !facts.requestId;
   const dates = new Set();
 
   function edit(punches) {
-    const terms = { hours, now, newId: randomUUID, editedBy: by.id, reason, isOwnEdit };
+    const terms = { hours, now, newId: randomUUID, editedBy: by.id, reason, isOwnEdit, vouches };
     const { replay, changed } = applyCorrection(punches, changes, terms);
     const ids = new Set(changed.map(({ after }) => after.id));
     for (const { id, date } of [...punches, ...replay.punches]) if (ids.has(id)) dates.add(date);

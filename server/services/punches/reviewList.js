@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { sizeOfStakes } from '#rules';
+
 import { preparedQuery } from '../../db/prepared.js';
 import { countForReview, flaggedDays, flagsAt } from '../../queries/days.js';
 
@@ -30,13 +32,21 @@ function toListedDay(row, now) {
   return { memberId, displayName, date, workedMin: workedMinOf(row), ...flagsAt(row, now) };
 }
 
+const largestFirst = (rows, now) =>
+  rows
+    .map((row) => toListedDay(row, now))
+    .map((day) => ({ day, size: sizeOfStakes(day.stakes) }))
+    .sort((a, b) => b.size - a.size)
+    .map(({ day }) => day);
+
 /**
- * Flagged days, newest first, and the `count` of them all. Those with a request lead, however old:
- * someone waits for an answer, and newer flags must not hide that.
+ * The newest flagged days, the largest stakes first, and the `count` of them all. Those with a
+ * request lead, however old: someone waits for an answer, and newer flags must not hide that.
  */
 export async function listForReview({ db, clock }, orgId) {
   const terms = { orgId, now: clock() };
-  const rows = [...(await selectMarked(db, terms)), ...(await selectUnmarked(db, terms))];
-  const days = rows.slice(0, MAX_LISTED).map((row) => toListedDay(row, terms.now));
+  const marked = await selectMarked(db, terms);
+  const others = (await selectUnmarked(db, terms)).slice(0, MAX_LISTED - marked.length);
+  const days = [marked, others].flatMap((rows) => largestFirst(rows, terms.now));
   return { days, count: await countForReview(db, terms) };
 }

@@ -4,12 +4,13 @@ import {
   MINUTE,
   minutesBetween,
   refuseFuture,
+  refuseInput,
   STATE_AFTER,
   toInstant,
 } from '@team-attendance/rules';
 
 import { describePunch } from '../../words/flags';
-import { formatDuration } from '../../words/format';
+import { formatDuration, formatTime } from '../../words/format';
 
 // Where a typed punch is expected among the day's `others` that count, and what it would mean there.
 
@@ -100,6 +101,13 @@ function usualFor(type, punch, day) {
 /** A time typed in the minute of the punch that ends a span would land just after that punch. */
 const beforeLastMinute = ({ from, to }) => ({ from, to: to - (to % MINUTE) - 1 });
 
+function refuseSplitInBreak(time, { others, hours, date }) {
+  const last = splitAt(others, time).earlier.at(-1);
+  if (last?.type !== 'break_start' || timeOf(last) === time) return;
+  const since = formatTime(last.deviceTime, hours.calendar, date);
+  refuseInput(`That is inside the break from ${since}. Split before or after it.`);
+}
+
 /** ClockTimeField's terms for a punch of `type`. `day` is `{others, date, hours}`. */
 export function termsOfPunch(type, punch, day) {
   const { calendar } = day.hours;
@@ -110,6 +118,7 @@ export function termsOfPunch(type, punch, day) {
     usual: within ?? usualFor(type, punch, day),
     meaning(time) {
       refuseFuture(toInstant(time), Date.now());
+      if (within) refuseSplitInBreak(time, day);
       return meaningOf(type, time, { ...day, calendar });
     },
   };

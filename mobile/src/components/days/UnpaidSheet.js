@@ -5,9 +5,9 @@ export default function UnpaidSheet({ detail, flags, accept, onClose }) {
   return (
     <Sheet
       icon="warning-outline"
-      title="Some time stays unpaid"
+      title="Mend it first?"
       detail={detail}
-      footer={<Button grow variant="caution" title="Accept, and leave it unpaid" {...accept} />}
+      footer={<Button grow variant="caution" title="Accept as it is" {...accept} />}
       onClose={onClose}
     >
       {flags.flatMap(({ flag, title, detail: words, mend }) => [

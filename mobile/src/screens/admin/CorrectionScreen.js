@@ -103,6 +103,12 @@ function DayDraft({ navigation, route }) {
     navigation.goBack();
   }, [isDone, done, navigation]);
 
+  // An error about the draft as it was must not outlast its mending.
+  function open(sheet) {
+    form.clearErrors('root');
+    setOpened(sheet);
+  }
+
   // The shift joins the draft, so that after a failure the screen carries on with it.
   function saveShift(reason, shiftChanges) {
     const { conflict } = draft.previewWith(shiftChanges);
@@ -135,9 +141,9 @@ function DayDraft({ navigation, route }) {
         {...{ date, calendar }}
         names={catalog}
         rows={preview.rows}
-        onOpen={({ punch }) => setOpened({ punchId: punch.id })}
-        onAdd={() => setOpened({ type: likelyNextType(preview.rows), choosesType: true })}
-        onAddShift={() => setOpened({ shift: true })}
+        onOpen={({ punch }) => open({ punchId: punch.id })}
+        onAdd={() => open({ type: likelyNextType(preview.rows), choosesType: true })}
+        onAddShift={() => open({ shift: true })}
       />
       {changes.length > 0 &&
         preview.days?.map((compared) => (

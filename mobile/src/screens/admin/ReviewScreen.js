@@ -1,9 +1,10 @@
-import { flagKindOf, mayVouchFor } from '@team-attendance/rules';
+import { flagKindOf, isSmallStake, mayVouchFor, SMALL_STAKE_MIN } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import FlagPills from '../../components/days/FlagPills';
 import DateTile from '../../components/history/DateTile';
+import SmallEntries from '../../components/review/SmallEntries';
+import StakeLines from '../../components/review/StakeLines';
 import {
   Button,
   confirm,
@@ -17,67 +18,83 @@ import {
   useRoom,
 } from '../../components/ui';
 import { colors, spacing, surfaces } from '../../constants/theme';
+import { keyOfDay as keyOf, reviewRowsOf } from '../../store/days/reviewRows';
 import { acceptableCauses, useAnswers, useReview } from '../../store/days/useReview';
 import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { describeAdded, describeStakes, describeUnpaid } from '../../words/stakes';
 import DayRequest from '../member/DayRequest';
 import MisplacedSites from './MisplacedSites';
 
 const MAX_NAMED = 5;
 
-const keyOf = ({ memberId, date }) => `${memberId} ${date}`;
+/** A request that is changed, or answered on a day that stays flagged, moves the buttons too. */
+const shapeOf = ({ key, day }) => [key, ...(day?.requests ?? []).map(({ id }) => id)].join();
 
-function describeUnpaid(days, nameOf) {
-  const unpaid = days.filter(({ flags }) => flags.some((flag) => flagKindOf(flag).leavesUnpaid));
-  if (unpaid.length === 0) return null;
-  const named = unpaid
-    .slice(0, MAX_NAMED)
-    .map((day) => `${nameOf(day.memberId, day.displayName)}, ${formatDate(day.date, 'MMM D')}`);
-  const more = unpaid.length > MAX_NAMED ? ` and ${unpaid.length - MAX_NAMED} more` : '';
-  return (
-    `Uncounted punches, and the time after the last punch of an unclosed shift, stay unpaid: ` +
-    `${named.join('; ')}${more}. Open a day to count them.`
-  );
+/** What accepting these days comes to, with each that is not small by name. */
+function describeAccepting(days, nameOf, calendar) {
+  const stakes = days.flatMap((day) => day.stakes);
+  const large = days.filter((day) => !isSmallStake(day.stakes));
+  const lineOf = ({ memberId, displayName, date, flags, stakes: own }) =>
+    [
+      `${nameOf(memberId, displayName)}, ${formatDate(date, 'MMM D')}`,
+      ...flags.map((flag) => flagKindOf(flag).title),
+      describeStakes(own, calendar, date),
+    ].join(' · ');
+  return [
+    ['The hours stay as they are.', describeAdded(stakes), describeUnpaid(stakes)]
+      .filter(Boolean)
+      .join(' '),
+    ...large.slice(0, MAX_NAMED).map(lineOf),
+    large.length > MAX_NAMED && `And ${large.length - MAX_NAMED} more that are not small.`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 export default function ReviewScreen({ navigation }) {
-  const { member } = useSession();
+  const { member, calendar } = useSession();
   const query = useReview();
   const nameOf = useMemberNames();
   const answers = useAnswers();
   const { isNarrow } = useRoom();
   // Each day as it was when it was ticked, so that a cause which arises later is not accepted unseen.
   const [ticked, setTicked] = useState(null);
+  const [showsSmall, setShowsSmall] = useState(false);
   const { days = [], count } = query.data ?? {};
-  const cutShort = count > days.length ? ` The first ${days.length} are listed.` : '';
+  const cutShort = count > days.length ? ` The newest ${days.length} are listed.` : '';
 
   // A request may mend the very flag that would be accepted, so it is answered first.
   const isAcceptable = (day) =>
-    mayVouchFor(member, day.memberId) && !day.requests?.length && acceptableCauses(day).length > 0;
+    mayVouchFor(member, day.memberId) && !day.requests.length && acceptableCauses(day).length > 0;
   const acceptable = days.filter(isAcceptable);
   const chosen = acceptable.map((day) => ticked?.[keyOf(day)]).filter(Boolean);
   const toggle = (day) => setTicked({ ...ticked, [keyOf(day)]: ticked[keyOf(day)] ? null : day });
-  const tickAll = () =>
-    setTicked({ ...ticked, ...Object.fromEntries(acceptable.map((day) => [keyOf(day), day])) });
+  const small = acceptable.filter(({ stakes }) => isSmallStake(stakes));
+  const tickSmall = () =>
+    setTicked({ ...ticked, ...Object.fromEntries(small.map((day) => [keyOf(day), day])) });
+  const isOpen = showsSmall || Boolean(ticked);
+  const rows = reviewRowsOf(days, { isAcceptable, isOpen });
 
-  const accept = useAction(async () => {
-    const unpaid = describeUnpaid(chosen, nameOf);
+  async function accept(list) {
     const agreed = await confirm({
-      title: `Accept ${formatCount(chosen.length, 'day')}?`,
-      text: ['The hours stay as they are.', unpaid].filter(Boolean).join('\n\n'),
+      title: `Accept ${formatCount(list.length, 'day')}?`,
+      text: describeAccepting(list, nameOf, calendar),
       confirmTitle: 'Accept',
-      danger: Boolean(unpaid),
+      danger: list.some(({ stakes }) => !isSmallStake(stakes)),
     });
     if (!agreed) return;
-    const changed = await answers.accept(chosen);
+    const changed = await answers.accept(list);
     setTicked(null);
     if (changed > 0) toast(`${formatCount(changed, 'day')} changed meanwhile. Look again.`, 'red');
-    else toast(`${formatCount(chosen.length, 'day')} accepted`);
-  });
+    else toast(`${formatCount(list.length, 'day')} accepted`);
+  }
+  const acceptChosen = useAction(() => accept(chosen));
+  const acceptGathered = useAction(() => accept(rows.find((row) => row.days).days));
 
   function renderDay(day) {
-    const { memberId, displayName, date, workedMin, flags, requests = [] } = day;
+    const { memberId, displayName, date, workedMin, requests } = day;
     const open = () => navigation.navigate('Day', { memberId, date });
     const tick = isAcceptable(day) ? () => toggle(day) : undefined;
     const worked = workedMin > 0 ? ` · ${formatDuration(workedMin)}` : '';
@@ -97,13 +114,22 @@ export default function ReviewScreen({ navigation }) {
           selected={ticked ? isTicked : undefined}
           onPress={ticked ? tick : open}
         >
-          <FlagPills flags={flags} />
+          <StakeLines {...{ day, calendar }} />
         </ListRow>
         {!ticked &&
           requests.map((request, at) => <DayRequest key={at} {...{ request, navigation }} />)}
       </View>
     );
   }
+
+  const renderSmallEntries = (gathered) => (
+    <SmallEntries
+      days={gathered}
+      isOpen={isOpen}
+      accept={acceptGathered}
+      onToggle={() => setShowsSmall(!showsSmall)}
+    />
+  );
 
   const switchMode = (ticked || acceptable.length > 1) && (
     <Button
@@ -115,12 +141,14 @@ export default function ReviewScreen({ navigation }) {
 
   const footer = ticked && (
     <>
-      {acceptable.length > 0 && <Button variant="secondary" title="Select all" onPress={tickAll} />}
+      {small.length > 0 && (
+        <Button variant="secondary" title="Select all small" onPress={tickSmall} />
+      )}
       <Button
         grow
         title={`Accept ${formatCount(chosen.length, 'day')}`}
         disabled={chosen.length === 0}
-        {...accept}
+        {...acceptChosen}
       />
     </>
   );
@@ -135,16 +163,19 @@ export default function ReviewScreen({ navigation }) {
             <Heading
               title={formatCount(count, 'day')}
               detail={
-                ticked ? 'Tap the days to accept.' : `Open a day to fix or accept it.${cutShort}`
+                ticked
+                  ? `Tap the days to accept. Small is ${formatDuration(SMALL_STAKE_MIN)} or less.`
+                  : `Requests come first, then the largest.${cutShort}`
               }
               trailing={switchMode}
             />
           </>
         )
       }
-      items={days}
-      keyOf={keyOf}
-      renderItem={renderDay}
+      items={ticked ? rows.filter(({ day }) => day) : rows}
+      keyOf={({ key }) => key}
+      shapeOf={shapeOf}
+      renderItem={(row) => (row.day ? renderDay(row.day) : renderSmallEntries(row.days))}
       footer={count > 0 && footer}
       empty={
         <EmptyState

@@ -1,10 +1,20 @@
-import { compareCorrection, flagKindOf, isAdmin, mayVouchFor } from '@team-attendance/rules';
+import {
+  flagKindOf,
+  isAdmin,
+  isSmallStake,
+  mayVouchFor,
+  partOn,
+  replayLog,
+  splitByDate,
+  stakesOf,
+  withStakes,
+} from '@team-attendance/rules';
 import { useState } from 'react';
 
 import FlagsCard from '../../components/days/FlagsCard';
 import UnpaidSheet from '../../components/days/UnpaidSheet';
 import { confirm, toast, useAction } from '../../components/ui';
-import { editsThatCount, mendOf } from '../../store/days/mends';
+import { mendOf } from '../../store/days/mends';
 import { useDayRequests } from '../../store/days/useDayRequests';
 import { useHours } from '../../store/days/useHours';
 import { useAnswers } from '../../store/days/useReview';
@@ -12,12 +22,11 @@ import { isCauseAskedAbout } from '../../store/offline/askedFor';
 import { useSession } from '../../store/session/SessionContext';
 import { describeCauses } from '../../words/flags';
 import { formatDuration } from '../../words/format';
+import { describeStakes, describeUnpaid } from '../../words/stakes';
 
-/** The minutes that counting the punches refused for their time would add. */
-function minutesUncounted({ date, punches }, hours) {
-  const now = Date.now();
-  const { days } = compareCorrection(punches, editsThatCount(punches, now), { date, hours, now });
-  return days ? days[0].after.workedMin - days[0].before.workedMin : 0;
+function stakesIn({ date, punches, causes }, hours) {
+  const part = partOn(splitByDate(replayLog(punches, hours)), date);
+  return stakesOf(withStakes(causes, part, hours));
 }
 
 /** A day's flags, each with its mend, and Accept for whoever may. `onMend` gets the mend's `start`. */
@@ -27,7 +36,9 @@ export default function DayFlags({ day, owner, onMend }) {
   const requests = useDayRequests(owner.id, day.date);
   const answers = useAnswers();
   const [isWarning, setIsWarning] = useState(false);
-  const kept = `The day stays at ${formatDuration(day.workedMin)} worked`;
+  const kept = `The day stays at ${formatDuration(day.workedMin)} worked.`;
+  const stakes = hours && day.causes.length > 0 ? stakesIn(day, hours) : [];
+  const lost = stakes.filter(({ effect }) => effect === 'unpaid');
 
   function rowOf(flag) {
     const causes = day.causes.filter((cause) => cause.flag === flag);
@@ -40,13 +51,18 @@ export default function DayFlags({ day, owner, onMend }) {
     return {
       flag,
       ...describeCauses(causes, day, calendar),
+      stake: describeStakes(
+        stakes.filter((stake) => stake.flag === flag),
+        calendar,
+        day.date,
+      ),
       note: !open && 'The request above is about this.',
       aim: JSON.stringify(mend?.start),
       mend: mend && { title: mend.title, onPress },
     };
   }
   const rows = day.flags.filter((flag) => !flagKindOf(flag).needsAnswer).map(rowOf);
-  const unpaid = rows.filter(({ flag }) => flagKindOf(flag).leavesUnpaid);
+  const unpaid = rows.filter(({ flag }) => lost.some((stake) => stake.flag === flag));
 
   async function acceptShown() {
     const changed = await answers.accept([{ ...day, memberId: owner.id }]);
@@ -56,18 +72,12 @@ export default function DayFlags({ day, owner, onMend }) {
   }
   const acceptUnpaid = useAction(acceptShown);
   const accept = useAction(async () => {
-    if (unpaid.length > 0) return setIsWarning(true);
-    const text = `${kept}.`;
+    if (!isSmallStake(lost)) return setIsWarning(true);
+    const text = [kept, describeUnpaid(lost)].filter(Boolean).join(' ');
     if (await confirm({ title: 'Accept this day as it is?', text, confirmTitle: 'Accept' })) {
       await acceptShown();
     }
   });
-
-  function describeUnpaid() {
-    const minutes = hours ? minutesUncounted(day, hours) : 0;
-    const lost = minutes > 0 ? `, and ${formatDuration(minutes)} more goes unpaid` : '';
-    return `${kept}${lost}.`;
-  }
 
   function withoutRepeatedMend(row, place) {
     // One's own clock-out is entered with the button above these, and needs no approval.
@@ -81,7 +91,7 @@ export default function DayFlags({ day, owner, onMend }) {
     <>
       <FlagsCard
         flags={rows.map(withoutRepeatedMend)}
-        accept={mayVouchFor(member, owner.id) && accept}
+        accept={mayVouchFor(member, owner.id) && { ...accept, disabled: !hours }}
         footnote={
           isAdmin(member)
             ? 'This is your own day, so an owner or another admin has to accept it.'
@@ -90,7 +100,7 @@ export default function DayFlags({ day, owner, onMend }) {
       />
       {isWarning && (
         <UnpaidSheet
-          detail={describeUnpaid()}
+          detail={[describeUnpaid(lost), kept].filter(Boolean).join(' ')}
           flags={unpaid}
           accept={acceptUnpaid}
           onClose={() => setIsWarning(false)}

@@ -5,15 +5,10 @@ import { describePunch, nameOfPunch } from '../../words/flags';
 const timeOf = ({ deviceTime }) => Date.parse(deviceTime);
 
 /** The edits that count the punches which were refused only for their time, now that it has come. */
-export const editsThatCount = (punches, now) =>
+const editsThatCount = (punches, now) =>
   punches
     .filter((punch) => ['future', 'inactive'].includes(punch.rejectReason) && timeOf(punch) <= now)
     .map(({ id }) => ({ op: 'edit', punchId: id }));
-
-const forgotten = (type) => ({
-  type,
-  reason: `The ${nameOfPunch(type).toLowerCase()} was not punched`,
-});
 
 function lacksClockIn(punch, punches) {
   if (punch.rejectReason !== 'sequence' || SHIFT_OPENERS.includes(punch.type)) return false;
@@ -25,20 +20,23 @@ function lacksClockIn(punch, punches) {
 export function mendOf(cause, day, calendar) {
   const { punch, first, last } = punchesOfCause(cause, day);
   if (!punch || punch.rejectReason === 'voided') return null;
-  const { lacks, mend, about } = flagKindOf(cause.flag);
+  const { lacks, mend, about, reason } = flagKindOf(cause.flag);
 
   if (first && lacks && punch.type !== lacks) {
     const after = about === 'shift' ? last : first;
     const detail = `The punch before it: ${describePunch(after, calendar, day.date)}.`;
-    return { title: mend, start: { ...forgotten(lacks), afterId: after.id, detail } };
+    return { title: mend, start: { type: lacks, reason, afterId: after.id, detail } };
   }
   const changes = editsThatCount(day.punches, Date.now());
   if (changes.some(({ punchId }) => punchId === punch.id)) {
-    return { title: changes.length > 1 ? 'Count them' : 'Count it', start: { changes } };
+    return { title: changes.length > 1 ? 'Count them' : 'Count it', start: { changes, reason } };
   }
   if (lacksClockIn(punch, day.punches)) {
-    return { title: 'Add the clock-in', start: forgotten('clock_in') };
+    return {
+      title: 'Add the clock-in',
+      start: { type: 'clock_in', reason: 'The clock-in was not punched' },
+    };
   }
   const title = `Change the ${nameOfPunch(punch.type).toLowerCase()}`;
-  return { title, start: { punchId: punch.id } };
+  return { title, start: { punchId: punch.id, reason } };
 }

@@ -2,9 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import {
   heldOn,
   idOfChange,
+  mayVouchFor,
   newestVersionOf,
   outstandingChanges,
   rangesToPreview,
+  withFlagsFor,
   withMend,
 } from '@team-attendance/rules';
 import { useState } from 'react';
@@ -65,7 +67,7 @@ const joined = (list, more) => [...without(list, more.map(idOfChange)), ...more]
  */
 export function useCorrection({ firstChanges = [], isSheetOpen, answersId, ...subject }) {
   const { memberId, date, isRequest } = subject;
-  const { engine } = useSession();
+  const { engine, member } = useSession();
   const hours = useHours(memberId);
   const refreshTime = useTimeRefresh();
   const [changes, setChanges] = useState(firstChanges);
@@ -113,8 +115,14 @@ export function useCorrection({ firstChanges = [], isSheetOpen, answersId, ...su
   const isReady = Boolean(punches && hours && seen);
   const withHeld = (own) =>
     isRequest ? withMend(requests, { date, changes: own, drops }, punches ?? []).changes : own;
-  const previewWith = (more) =>
-    previewCorrection(punches, withHeld(joined(changes, more)), { date, hours, now: Date.now() });
+
+  function previewWith(more) {
+    const vouches = !isRequest && !answersId && mayVouchFor(member, memberId);
+    const terms = { date, hours, now: Date.now(), vouches };
+    const preview = previewCorrection(punches, withHeld(joined(changes, more)), terms);
+    const days = preview.days?.map((day) => ({ ...day, after: withFlagsFor(member, day.after) }));
+    return { ...preview, days };
+  }
 
   /** Whatever was drafted or asked for about these punches gives way to `more`. */
   function replace(ids, more) {

@@ -1,4 +1,4 @@
-import { addDays, emptyDay, MINUTE, newestVersionOf } from '@team-attendance/rules';
+import { addDays, emptyDay, MINUTE, newestVersionOf, withFlagsFor } from '@team-attendance/rules';
 
 import { listDayChanges, listDays, listPunches } from '../../api/dayCalls';
 import { useOwnDays } from '../offline/useOwnTime';
@@ -24,8 +24,9 @@ function useSavedPart(memberId, from, to) {
   const { member, engine } = useSession();
   const { days, savedFrom } = useOwnDays(from, to);
   const holds = (date) => memberId === member.id && (!savedFrom || date >= savedFrom);
-  const saved = days.filter(({ date }) => holds(date));
-  return { days: saved, holds, savedFrom, refetch: engine.sync };
+  const shown = (day) => withFlagsFor(member, day);
+  const saved = days.filter(({ date }) => holds(date)).map(shown);
+  return { days: saved, holds, shown, savedFrom, refetch: engine.sync };
 }
 
 /** A member's days in date order, as a query. One's own come from the phone as far as it has them. */
@@ -39,7 +40,10 @@ export function useDays({ memberId, from, to, enabled = true }) {
     refetchInterval: MINUTE,
   });
   if (saved.holds(from)) return { data: saved.days.sort(byDate), refetch: saved.refetch };
-  return { ...query, data: query.data && [...query.data, ...saved.days].sort(byDate) };
+  return {
+    ...query,
+    data: query.data && [...query.data.map(saved.shown), ...saved.days].sort(byDate),
+  };
 }
 
 async function fetchDay(memberId, date) {
@@ -56,7 +60,7 @@ export function useDay(memberId, date) {
     queryFn: () => fetchDay(memberId, date),
     enabled: !saved.holds(date),
   });
-  if (!saved.holds(date)) return query;
+  if (!saved.holds(date)) return { ...query, data: query.data && saved.shown(query.data) };
   const data = { ...blankDay(date), ...saved.days[0], isOnPhone: true };
   return { data, refetch: saved.refetch };
 }

@@ -1,4 +1,4 @@
-import { flagKindOf } from '@team-attendance/rules';
+import { flagKindOf, stakesOf } from '@team-attendance/rules';
 
 import {
   getReview,
@@ -18,6 +18,8 @@ async function fetchReview() {
   const waiting = review.days.some(isAsked) ? await listRequests({ state: 'waiting' }) : [];
   const days = review.days.map((day) => ({
     ...day,
+    // An older server tells none, and nothing is then taken for small.
+    stakes: day.stakes ?? stakesOf(day.causes),
     requests: waiting.filter(
       ({ memberId, date }) => memberId === day.memberId && date === day.date,
     ),

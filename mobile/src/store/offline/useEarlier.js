@@ -1,4 +1,4 @@
-import { changesForWrongClock } from '@team-attendance/rules';
+import { changesForWrongClock, withFlagsFor } from '@team-attendance/rules';
 
 import { previewEarlier, previewRequest } from '../../taps/planning';
 import { useSession } from '../session/SessionContext';
@@ -8,14 +8,15 @@ import { useSession } from '../session/SessionContext';
  * is `previewEarlier`'s. `save` makes the tap, or asks for the fix, and resolves with whether it asked.
  */
 export function useEarlier(option, site) {
-  const { engine } = useSession();
+  const { engine, member } = useSession();
   const tapAt = (at) => ({ ...option.tap, ...site, at });
 
   function preview(at) {
     const state = engine.getState();
-    return option.steps
+    const outcome = option.steps
       ? previewRequest(state, changesForWrongClock(option.steps, at), Date.now())
       : previewEarlier(state, tapAt(at), Date.now());
+    return { ...outcome, after: withFlagsFor(member, outcome.after) };
   }
 
   async function save(at, reason) {

@@ -1,0 +1,37 @@
+import { formatDifference, minutesOfEffect } from '@team-attendance/rules';
+
+import { formatDuration, formatTime } from './format';
+
+const AMOUNTS = {
+  unpaid: (minutes) => `${formatDuration(minutes)} unpaid`,
+  added: formatDifference,
+  doubted: (minutes) => `${formatDuration(minutes)} in doubt`,
+};
+
+const amountsIn = (stakes) =>
+  Object.entries(AMOUNTS)
+    .filter(([effect]) => stakes.some((stake) => stake.effect === effect && stake.minutes))
+    .map(([effect, word]) => word(minutesOfEffect(stakes, effect)));
+
+const MAX_SPANS = 2;
+
+/** One flag's stakes, as "+45m · 08:00 → 07:15". A time that the punches do not tell is a question mark. */
+export function describeStakes(stakes, calendar, date) {
+  const timeOf = (instant) => (instant ? formatTime(instant, calendar, date) : '?');
+  const spans = stakes
+    .filter(({ from, to }) => from || to)
+    .map(({ from, to }) => `${timeOf(from)} → ${timeOf(to)}`);
+  return [...amountsIn(stakes), ...(spans.length > MAX_SPANS ? [] : spans)].join(' · ');
+}
+
+/** What accepting gives up, or null if that is nothing or cannot be told. */
+export function describeUnpaid(stakes) {
+  const minutes = minutesOfEffect(stakes, 'unpaid');
+  return minutes > 0 ? `${formatDuration(minutes)} stays unpaid.` : null;
+}
+
+/** What times that were entered by hand do to the pay, or null if nothing. */
+export function describeAdded(stakes) {
+  const minutes = minutesOfEffect(stakes, 'added');
+  return minutes === 0 ? null : `Entered times come to ${formatDifference(minutes)}.`;
+}
