@@ -8,6 +8,8 @@ const MAX_LISTED = 200;
 const toRequest = (row) => ({
   id: row.id,
   memberId: row.memberId,
+  byMemberId: row.byMemberId,
+  byName: row.byName,
   date: row.date,
   reason: row.reason,
   changes: JSON.parse(row.changes),
@@ -25,8 +27,13 @@ const selectRequests = (db) =>
   db
     .selectFrom('requests')
     .leftJoin('members', 'members.id', 'requests.answeredBy')
+    .leftJoin('members as leads', 'leads.id', 'requests.byMemberId')
     .selectAll('requests')
-    .select('members.displayName as answeredByName');
+    .select(['members.displayName as answeredByName', 'leads.displayName as byName']);
+
+/** Those of the crew lead `byMemberId`, or with null a member's own. The two are never joined. */
+export const askedBy = (byMemberId) => (eb) =>
+  eb('byMemberId', byMemberId ? '=' : 'is', byMemberId);
 
 /** The request of this id, or null. With no `orgId` it may be any team's. */
 export async function findRequest(db, id, { orgId } = {}) {
@@ -40,18 +47,28 @@ export async function findRequest(db, id, { orgId } = {}) {
 const selectOwn = preparedQuery((db, { memberId, fromDate }) =>
   selectRequests(db)
     .where('memberId', '=', memberId)
+    .where(askedBy(null))
     .where('date', '>=', fromDate)
     .orderBy('askedAt')
     .orderBy('requests.id'),
 );
 
-/** A member's requests about the dates from `fromDate` on, oldest first. */
+/** A member's own requests about the dates from `fromDate` on, oldest first. */
 export const listOwnRequests = async (db, memberId, fromDate) =>
   (await selectOwn(db, { memberId, fromDate })).map(toRequest);
 
-/** A member's requests about one date, oldest first. */
-export async function listDayRequests(db, { memberId, date }) {
-  const ofDay = selectRequests(db).where((eb) => eb.and({ memberId, date }));
+/** What a crew lead has asked about the dates from `fromDate` on: the newest, oldest first. */
+export async function listLeadsRequests(db, byMemberId, fromDate) {
+  const asked = selectRequests(db).where(askedBy(byMemberId)).where('date', '>=', fromDate);
+  const rows = await asked.orderBy('askedAt', 'desc').limit(MAX_LISTED).execute();
+  return rows.reverse().map(toRequest);
+}
+
+/** One asker's requests about a member's date, oldest first. */
+export async function listDayRequests(db, { memberId, date, byMemberId }) {
+  const ofDay = selectRequests(db)
+    .where((eb) => eb.and({ memberId, date }))
+    .where(askedBy(byMemberId));
   return (await ofDay.orderBy('askedAt').orderBy('requests.id').execute()).map(toRequest);
 }
 

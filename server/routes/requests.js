@@ -15,6 +15,7 @@ const REQUEST = object(
   {
     id: uuid,
     memberId: uuid,
+    forMemberId: uuid,
     changes: list(CHANGE, MAX_REQUEST_CHANGES),
     drops: list(uuid, MAX_REQUEST_CHANGES),
   },
@@ -28,11 +29,14 @@ const NARROWING = object(
 );
 
 export function requestRoutes(app, context) {
-  app.post(
-    '/requests',
-    { config: { access: 'account' }, schema: { body: REQUEST } },
-    ({ caller, body }) => askForFix(context, caller, body),
-  );
+  // The second path is there for the same reason as `/crew/punches`.
+  for (const path of ['/requests', '/crew/requests']) {
+    app.post(
+      path,
+      { config: { access: 'account' }, schema: { body: REQUEST } },
+      ({ caller, body }) => askForFix(context, caller, body),
+    );
+  }
 
   app.get(
     '/requests',

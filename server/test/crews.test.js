@@ -161,6 +161,32 @@ test('a lead relabels and undoes what they tapped, and the member may relabel it
   );
 });
 
+test("a lead asks for a fix of their own punches only, apart from the member's request", async () => {
+  const { admin, member, lead, memberId, send, sendAs, forMia, days } = await setUp();
+  const [clockIn, clockOut] = [forMia('clock_in', '08:00'), punch('clock_out', at('16:00'))];
+  await sendAs(lead, clockIn);
+  await send(clockOut);
+  const own = await ok(member.post('/requests', { date: TODAY, reason: 'Private' }));
+  const ask = ({ id }, rest) => {
+    const changes = [{ op: 'edit', punchId: id, deviceTime: at('09:00') }];
+    return lead.post('/requests', { memberId, date: TODAY, reason: 'Came late', changes, ...rest });
+  };
+  await refused(ask(clockOut), 404, 'not_found');
+  await refused(ask(clockIn, { date: '2026-03-09' }), 403, 'forbidden');
+  await refused(ask(clockIn, { id: own.id }), 409, 'id_taken');
+  await refused(lead.post(`/requests/${own.id}/withdraw`), 403, 'forbidden');
+
+  const asked = await ok(ask(clockIn));
+  assert.deepEqual([asked.reason, asked.byName], ['Came late', 'Lee']);
+  await refused(member.post(`/requests/${asked.id}/withdraw`), 403, 'forbidden');
+  await ok(admin.post(`/requests/${asked.id}/approve`));
+  assert.equal((await days())[0].workedMin, 420);
+  const inBrief = ({ requests }) =>
+    requests.map(({ id, state, gainedMin }) => [id, state, gainedMin]);
+  assert.deepEqual(inBrief(await ok(lead.get('/crew/punches'))), [[asked.id, 'approved', null]]);
+  assert.deepEqual(inBrief(await ok(member.get('/sync'))), [[own.id, 'waiting', null]]);
+});
+
 test('admins get one alert for the van, which names one new site and shrinks with an undo', async () => {
   const { admin, lead, memberId, addPerson, sendAs } = await setUp();
   await ok(admin.post(`/members/${admin.memberId}`, { notifyTeamPunches: true }));

@@ -13,7 +13,9 @@ import { notAllowed } from '../../input/refusals.js';
 import { calendarOf } from '../../queries/calendars.js';
 import { readMember } from '../../queries/members.js';
 import { toPunch } from '../../queries/punches.js';
+import { listLeadsRequests } from '../../queries/requests.js';
 import { readOrg } from '../../queries/teams.js';
+import { asSeenByAsker } from './askers.js';
 
 // All that a crew lead learns of other people: their status, and the punches that the lead made.
 
@@ -48,7 +50,7 @@ export async function listCrew({ db, clock }, { id, orgId }) {
 export const asSeenBy = (viewerId, punch) =>
   punch.memberId === viewerId ? punch : { ...punch, editReason: null };
 
-/** The latest punches that a member made for others, unless they are still as `seen`. */
+/** The latest punches that a member made for others, unless they are still as `seen`, and their requests about them. */
 export async function pullCrewPunches({ db, clock }, { id, orgId }, query) {
   const fromDate = addDays(await todayIn(db, orgId, clock()), -CREW_DAYS);
   const made = db
@@ -59,7 +61,13 @@ export async function pullCrewPunches({ db, clock }, { id, orgId }, query) {
     .orderBy('id')
     .limit(MAX_PULLED);
   const seen = checksumOf(await made.select('version').execute());
-  if (String(seen) === query.seen) return { fromDate, seen };
+  const requests = (await listLeadsRequests(db, id, fromDate)).map(asSeenByAsker);
+  if (String(seen) === query.seen) return { fromDate, seen, requests };
   const rows = await made.selectAll().execute();
-  return { fromDate, seen, punches: rows.reverse().map((row) => asSeenBy(id, toPunch(row))) };
+  return {
+    fromDate,
+    seen,
+    requests,
+    punches: rows.reverse().map((row) => asSeenBy(id, toPunch(row))),
+  };
 }

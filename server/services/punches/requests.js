@@ -21,12 +21,14 @@ import { idTaken, notAllowed, notFound } from '../../input/refusals.js';
 import { markDay, recordEvent } from '../../punchLog/index.js';
 import { findPunches, readPunches } from '../../queries/punches.js';
 import {
+  askedBy,
   countRequests,
   findRequest,
   listDayRequests,
   listTeamRequests,
 } from '../../queries/requests.js';
 import { changeableMembership, visibleMemberId } from '../common/whoseData.js';
+import { asSeenByAsker, findAsker, refuseOthersPunches } from './askers.js';
 import {
   applyChanges,
   openWriterFor,
@@ -70,7 +72,9 @@ async function joinToWaiting(writer, mend, ofDay) {
   const named = (await findPunches(trx, [...ids, ...mend.drops])).values();
   const range = { from: mend.date, to: mend.date };
   const punches = [...named, ...(ofDay.length > 0 ? await readPunches(trx, memberId, range) : [])];
-  const own = punches.filter((punch) => punch.memberId === memberId);
+  const isKnown = (punch) =>
+    !mend.byMemberId || punch.byMemberId === mend.byMemberId || ids.includes(punch.id);
+  const own = punches.filter((punch) => punch.memberId === memberId && isKnown(punch));
   const resolved = { ...mend, changes: await resolveLabels(writer, mend.changes) };
   const { reason, changes } = withMend(ofDay, resolved, own);
   refuseTooManyChanges(changes);
@@ -80,7 +84,7 @@ async function joinToWaiting(writer, mend, ofDay) {
 /** Stores a request in the place of those that wait about its day. */
 async function store(writer, mend, ofDay) {
   const { trx, memberId, org, now } = writer;
-  const { id, date } = mend;
+  const { id, date, byMemberId } = mend;
   // A day's requests are read in this order, whatever the clock does.
   const askedAt = Math.max(now, ...ofDay.map((old) => Date.parse(old.askedAt) + 1));
   const joined = await joinToWaiting(writer, mend, ofDay);
@@ -88,36 +92,43 @@ async function store(writer, mend, ofDay) {
     .updateTable('requests')
     .set({ state: 'withdrawn', replacedBy: id, answeredAt: now })
     .where((eb) => eb.and({ memberId, date, state: 'waiting' }))
+    .where(askedBy(byMemberId))
     .execute();
   // Another member's lock does not keep them from sending the same id at this moment.
   const stored = await trx
     .insertInto('requests')
-    .values({ id, memberId, orgId: org.id, date, ...joined, state: 'waiting', askedAt })
+    .values({ id, memberId, byMemberId, orgId: org.id, date, ...joined, state: 'waiting', askedAt })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirst();
   if (!stored) throw idTaken();
 }
 
-/** Stores a member's request, once however often it is sent, and also if it no longer fits their day. */
+/** Stores a member's or their lead's request, once however often it is sent, and also if it no longer fits their day. */
 export async function askForFix(context, caller, body) {
   const { id = randomUUID(), drops = [] } = body;
   const [date, reason] = [fields.date(body.date), fields.reason(body.reason)];
-  const mend = { id, date, reason, drops, changes: (body.changes ?? []).map(readChange) };
-  const membership = await changeableMembership(context, caller, body.memberId);
-  const memberId = membership.id;
+  const changes = (body.changes ?? []).map(readChange);
+  const { memberId, orgId, byMemberId } = await findAsker(
+    context,
+    caller,
+    body.forMemberId ?? body.memberId,
+    date,
+  );
+  const mend = { id, date, reason, drops, changes, byMemberId };
 
   return context.db.transaction().execute(async (trx) => {
-    const writer = await openWriterFor(trx, membership, mend.changes, context.clock());
+    const writer = await openWriterFor(trx, { id: memberId, orgId }, changes, context.clock());
     const known = await findRequest(trx, id);
-    if (known && known.memberId !== memberId) throw idTaken();
-    if (known) return known;
+    if (known && (known.memberId !== memberId || known.byMemberId !== byMemberId)) throw idTaken();
+    if (known) return asSeenByAsker(known);
 
-    const ofDay = await listDayRequests(trx, { memberId, date });
+    const ofDay = await listDayRequests(trx, { memberId, date, byMemberId });
+    await refuseOthersPunches(trx, mend, ofDay);
     await refuseNew(writer, mend, ofDay);
     await store(writer, mend, ofDay);
     const op = ofDay.some(isWaiting) ? 'request_changed' : 'request_asked';
-    return recordState(writer, mend, { op, byMemberId: memberId, reason });
+    return recordState(writer, mend, { op, byMemberId: byMemberId ?? memberId, reason });
   });
 }
 
@@ -189,7 +200,13 @@ export async function approveRequest(context, { membership: by }, id, body) {
     if (changes.length === 0) return null;
     const gainedMin = gainOf(await previewFor(writer, { ...request, changes }));
     const { seenVersion } = body;
-    const terms = { by, reason, seenVersion, requestId: id, askedBy: request.memberId };
+    const terms = {
+      by,
+      reason,
+      seenVersion,
+      requestId: id,
+      askedBy: request.byMemberId ?? request.memberId,
+    };
     await applyChanges(writer, changes, terms).catch((error) => {
       throw error instanceof Refusal && !own ? new Refusal('conflict', error.message) : error;
     });
@@ -207,6 +224,6 @@ export async function declineRequest(context, { membership: by }, id, body) {
 export async function withdrawRequest(context, caller, id) {
   const request = await findRequest(context.db, id);
   if (!request) throw notFound('request');
-  const by = await changeableMembership(context, caller, request.memberId);
+  const by = await changeableMembership(context, caller, request.byMemberId ?? request.memberId);
   return answer(context, request, { state: 'withdrawn', by });
 }

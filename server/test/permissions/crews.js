@@ -21,5 +21,10 @@ export default [
     THIS_MEMBER,
     ({ member }) => ({ body: { memberId: member.memberId, punches: [clockIn()] } }),
   ],
+  [
+    'POST /crew/requests',
+    THIS_MEMBER,
+    ({ member }) => ({ body: { forMemberId: member.memberId, date: DATE, reason: 'Left early' } }),
+  ],
   ['POST /corrections/keep', THIS_TEAMS_ADMINS, dayWithTwoVersions],
 ];
