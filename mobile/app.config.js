@@ -1,5 +1,6 @@
 const { blockedPermissions } = require('./native/blockedPermissions');
 const firebase = require('./native/firebase');
+const privacyManifests = require('./native/privacyManifest');
 
 const APP_ID = process.env.APP_ID ?? 'app.teamattendance';
 // Expo reads this file without Babel, so it cannot import src/constants.
@@ -59,6 +60,12 @@ module.exports = {
     // Only the system's own https. This answers App Store Connect's question at each upload.
     config: { usesNonExemptEncryption: false },
     googleServicesFile: firebase.files.ios,
+    privacyManifests,
+    infoPlist: {
+      // A release would otherwise have none, and iOS would not let it reach a server in the office.
+      NSLocalNetworkUsageDescription:
+        "Your punches go to your team's server, which may be on this network.",
+    },
   },
   android: {
     package: APP_ID,

@@ -1,51 +1,18 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 
-import { drawPhoto } from '../../server/test/support/photos.js';
-import { PASSWORD } from '../support/server.js';
 import { MOBILE } from './project.js';
-import { SERVER_ADDRESS } from './rig/network.js';
 import { labelOf } from './rig/screen.js';
 import { widgetOf } from './rig/widgets.js';
-
-export const DATE = '2027-03-10';
-
-const inviteLink = (code) =>
-  `teamattendance://join/${code}?server=${encodeURIComponent(SERVER_ADDRESS)}`;
-
-export async function chooseServer(phone) {
-  phone.launch();
-  await phone.type(/server address/, SERVER_ADDRESS);
-  await phone.tap('Continue');
-  await phone.tap('Use this server');
-}
-
-async function enterCredentials(phone, email, action) {
-  await phone.type('E-mail', email);
-  await phone.type('Password', PASSWORD);
-  await phone.tap(action);
-}
-
-async function signIn(phone, person) {
-  await chooseServer(phone);
-  await enterCredentials(phone, person.email, 'Sign in');
-  await phone.see('Not started');
-}
-
-const THE_DAY = `from=${DATE}&to=${DATE}`;
-
-const punchesOf = async (person) => (await person.get(`/punches?${THE_DAY}`)).punches;
-
-/** Resolves with the person's punches, once the server has that many. */
-const sentPunches = (count, person, phone) =>
-  phone.waitFor(`${count} punches on the server`, async () => {
-    const punches = await punchesOf(person);
-    return punches.length === count && punches;
-  });
-
-// To the ten minutes, since the clock runs on while a journey does.
-const summaryOf = (punches) =>
-  punches.map(({ deviceTime, type, source }) => `${deviceTime.slice(11, 15)}0 ${type} ${source}`);
+import {
+  DATE,
+  enterCredentials,
+  inviteLink,
+  punchesOf,
+  sentPunches,
+  signIn,
+  summaryOf,
+} from './steps.js';
 
 async function firstLaunch({ phone, team }) {
   const { code } = await team.owner.post('/invites');
@@ -93,21 +60,6 @@ async function offlineDay({ phone, team, setClock }) {
   await phone.see('All sent');
 }
 
-async function tapAndPocket({ phone, team }) {
-  await team.owner.post('/settings', { locationEnabled: true });
-  const mia = await team.addMember('Mia');
-  // Too rough a fix to end the wait for a better one.
-  phone.hardware.position = { latitude: 53.41, longitude: -2.99, accuracy: 90 };
-  await signIn(phone, mia);
-  await phone.tap('Clock in');
-  await phone.waitFor('a fix', () => phone.hardware.fixesGiven > 0);
-  phone.pocket();
-  const [{ lat, lng, accuracyM }] = await sentPunches(1, mia, phone);
-  assert.deepEqual([lat, lng, accuracyM], [53.41, -2.99, 90]);
-  phone.takeOut();
-  await phone.see('All sent');
-}
-
 async function widgetAndBackgroundTurn({ phone, team, server, setClock }) {
   const mia = await team.addMember('Mia');
   const { scheduled } = phone.hardware;
@@ -135,37 +87,6 @@ async function widgetAndBackgroundTurn({ phone, team, server, setClock }) {
     '08:00 clock_in app',
     '17:00 clock_out widget',
   ]);
-}
-
-const workOneHour = (person) =>
-  person.punch(['clock_in', `${DATE}T06:00:00Z`], ['clock_out', `${DATE}T07:00:00Z`]);
-
-async function photoAndExport({ phone, team }) {
-  const { hardware } = phone;
-  await workOneHour(await team.addMember('Mia'));
-  hardware.cameraSees = await drawPhoto();
-  await signIn(phone, team.owner);
-  await phone.tap('Today');
-  await phone.tap('Add photo from camera');
-  await phone.waitFor('the upload', async () => {
-    const { days } = await team.owner.get(`/days?${THE_DAY}`);
-    return days[0]?.photos.length === 1;
-  });
-
-  await phone.tap('Menu');
-  await phone.tap('Export');
-  for (const [index, format] of ['CSV', 'Excel', 'PDF'].entries()) {
-    await phone.tap(format);
-    await phone.tap('Create file');
-    await phone.waitFor(`the ${format} file`, () => hardware.shared[index]);
-  }
-  const [csv, workbook, pdf] = hardware.shared;
-  assert.match(String(csv.bytes), /Mia/);
-  assert.match(String(workbook.bytes), /^PK/);
-  assert.match(pdf.uri, /\.pdf$/);
-  assert.match(hardware.printed[0].html, /Mia/);
-  // Android would otherwise print at the phone's font scale.
-  assert.equal(hardware.printed[0].textZoom, 100);
 }
 
 // The taps that lead to each screen that is neither a tab nor in the menu.
@@ -213,9 +134,7 @@ async function everyScreen({ phone, team }) {
 export const JOURNEYS = {
   'a first launch from an invite link, through sign-up to a clock-in': firstLaunch,
   'an offline day with kills and relaunches, then the reconnect': offlineDay,
-  'a punch leaves a pocketed phone, with the fix that it has': tapAndPocket,
   'a widget tap with the app closed ends the reminder, and a background turn sends it':
     widgetAndBackgroundTurn,
-  'a photo, and an export in each format': photoAndExport,
   'every screen opens': everyScreen,
 };

@@ -28,7 +28,6 @@ const ANDROID_PERMISSIONS = [
 
 const IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
-  // expo-dev-launcher's, which a build step of its own removes from releases.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMotionUsageDescription',
@@ -151,21 +150,27 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
       );
     });
 
-    test("declares the iOS widget's use of shared defaults, in the widget itself", () => {
+    test('gives the app and its iOS widget a privacy manifest each', () => {
       const project = IOSConfig.XcodeUtils.getPbxproj(folder);
-      const resourcesOf = (target) => {
+      const files = ['TeamAttendance', 'ExpoWidgetsTarget'].map((target) => {
         const [uuid] = IOSConfig.Target.findNativeTargetByName(project, target);
-        return project.pbxResourcesBuildPhaseObj(uuid).files.map(({ comment }) => comment);
-      };
-      assert.deepEqual(resourcesOf('ExpoWidgetsTarget'), ['PrivacyInfo.xcprivacy in Resources']);
-      assert.ok(!resourcesOf('TeamAttendance').includes('PrivacyInfo.xcprivacy in Resources'));
-      const privacy = plist.parse(read('ios/ExpoWidgetsTarget/PrivacyInfo.xcprivacy'));
-      assert.deepEqual(privacy.NSPrivacyAccessedAPITypes[0].NSPrivacyAccessedAPITypeReasons, [
-        '1C8F.1',
+        const [own, ...others] = project
+          .pbxResourcesBuildPhaseObj(uuid)
+          .files.filter(({ comment }) => comment === 'PrivacyInfo.xcprivacy in Resources');
+        assert.deepEqual(others, []);
+        const privacy = plist.parse(read(`ios/${target}/PrivacyInfo.xcprivacy`));
+        const [{ NSPrivacyAccessedAPITypeReasons: reasons }] = privacy.NSPrivacyAccessedAPITypes;
+        assert.deepEqual(reasons, ['1C8F.1']);
+        return project.pbxFileReferenceSection()[project.pbxBuildFileSection()[own.value].fileRef]
+          .path;
+      });
+      assert.deepEqual(files, [
+        '"TeamAttendance/PrivacyInfo.xcprivacy"',
+        '"PrivacyInfo.xcprivacy"',
       ]);
     });
 
-    test('compiles both widget libraries with their patches', async () => {
+    test('compiles both widget libraries with their patches, and our own module', async () => {
       const source = (platform, name, file) =>
         fs.readFileSync(path.join(linked[platform][name], file), 'utf8');
       assert.match(
@@ -181,8 +186,9 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
         /cancelsReminders/,
       );
       // A precompiled copy would lack the patch.
-      const { configuration } = await askAutolinking(folder, 'resolve', 'apple');
+      const { configuration, modules } = await askAutolinking(folder, 'resolve', 'apple');
       assert.deepEqual(configuration.buildFromSource, ['expo-widgets']);
+      assert.match(JSON.stringify(modules), /"podName":"BackgroundTime"/);
     });
 
     test("raises Android's 6 MB limit on storage", () => {
@@ -219,6 +225,8 @@ for (const { name, id, hasKeys, settings } of BUILDS) {
       assert.deepEqual(await androidPermissions(manifest, linked.android), ANDROID_PERMISSIONS);
       const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
       assert.deepEqual(asked.sort(), IOS_PERMISSIONS);
+      // A build step of expo-dev-launcher's removes its own text from releases.
+      assert.doesNotMatch(info.NSLocalNetworkUsageDescription, /Expo Dev Launcher/);
       assert.deepEqual(info.UIBackgroundModes, ['fetch', 'processing']);
       assert.equal(info.ITSAppUsesNonExemptEncryption, false);
     });

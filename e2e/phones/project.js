@@ -51,6 +51,7 @@ export async function exportApp(platform, ...options) {
 const BUILD_INPUTS = [
   'app.config.js',
   'assets',
+  'modules',
   'native',
   'package.json',
   'react-native.config.js',

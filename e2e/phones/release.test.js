@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 
 import { startServer } from '../support/server.js';
-import { chooseServer, DATE, JOURNEYS } from './journeys.js';
+import { DEVICE_JOURNEYS } from './deviceJourneys.js';
+import { JOURNEYS } from './journeys.js';
 import { buildOf, exportRelease } from './rig/build.js';
 import { createPhone } from './rig/phone.js';
+import { chooseServer, DATE } from './steps.js';
 
 /** A new phone and a server with one team, at 08:00. */
 async function setUp(t, build) {
@@ -42,7 +44,7 @@ for (const platform of ['android', 'ios']) {
       build = buildOf(platform, bundle);
     });
 
-    for (const [name, journey] of Object.entries(JOURNEYS)) {
+    for (const [name, journey] of Object.entries({ ...JOURNEYS, ...DEVICE_JOURNEYS })) {
       test(name, async (t) => {
         const world = await setUp(t, build);
         await journey(world);

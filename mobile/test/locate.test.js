@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { allowLocation, locate } from '../src/platform/location';
 import { phone } from './phoneHardware';
 
@@ -29,6 +31,13 @@ test('a good fix ends the wait', async () => {
   [65, 20].map(at).forEach(phone.reportFix);
   expect(await found).toMatchObject({ accuracyM: 20 });
   expect(phone.watches.size).toBe(0);
+});
+
+test('an invalid fix is ignored, and so is an old one on iOS, which hands over its cache', async () => {
+  const { found, stop } = await startLocating();
+  [at(-1), { ...at(40), ageMs: 16_000 }, at(65)].forEach(phone.reportFix);
+  stop();
+  expect(await found).toMatchObject({ accuracyM: Platform.OS === 'ios' ? 65 : 40 });
 });
 
 test("Android's settings dialog is never shown", async () => {

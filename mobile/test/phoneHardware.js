@@ -8,6 +8,8 @@ import { File } from 'expo-file-system';
 
 export const phone = {};
 
+const fixAt = ({ ageMs = 0, ...coords }) => ({ coords, timestamp: Date.now() - ageMs });
+
 export const resetPhone = () =>
   Object.assign(phone, {
     allowed: { camera: true, location: true, notifications: true },
@@ -18,7 +20,7 @@ export const resetPhone = () =>
     fix: () => Promise.reject(new Error('Current location is unavailable')),
     /** The watches that are running, each `{options, onPosition}`. */
     watches: new Set(),
-    reportFix: (coords) => phone.watches.forEach(({ onPosition }) => onPosition({ coords })),
+    reportFix: (coords) => phone.watches.forEach(({ onPosition }) => onPosition(fixAt(coords))),
     /** Runs while the system's question is on screen, which it is once. */
     duringLocationQuestion: async () => {},
     locationRequests: 0,
@@ -99,7 +101,7 @@ export const location = {
     const { watches } = phone;
     const watch = { options, onPosition };
     watches.add(watch);
-    phone.fix().then((coords) => onPosition({ coords }), onFailure);
+    phone.fix().then((coords) => onPosition(fixAt(coords)), onFailure);
     return { remove: () => watches.delete(watch) };
   },
 };

@@ -159,7 +159,12 @@ test('an address that is not one of our servers is refused with its cause', asyn
   for (const [typed, cause] of [
     ['shop.example', /shop.example answered, but not as a Team Attendance server/],
     ['api.example', /api.example answered, but not as/],
-    ['typo.example', /No answer from typo.example/],
+    [
+      'typo.example',
+      Platform.OS === 'ios'
+        ? /No answer from typo.example.*Local Network/
+        : /No answer from typo.example.*certificate/,
+    ],
     ['http://plain.example', /only reaches https/],
     ['http://192.168.1.5:3000', Platform.OS === 'android' ? /only reaches https/ : /No answer/],
   ]) {

@@ -44,6 +44,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('../src/platform/backgroundTime.ios', () =>
+  jest.requireActual('../src/platform/backgroundTime.js'),
+);
 jest.mock('expo-image-manipulator', () => require('./phoneHardware').imageManipulator);
 jest.mock('expo-image-picker', () => require('./phoneHardware').imagePicker);
 jest.mock('expo-location', () => require('./phoneHardware').location);

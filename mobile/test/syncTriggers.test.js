@@ -9,7 +9,12 @@ const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: tru
 const NONE = { type: 'NONE', isConnected: false, isInternetReachable: false };
 
 function startTriggers() {
-  const engine = { sync: jest.fn(), pull: jest.fn(), stopWaitingForFixes: jest.fn() };
+  const engine = {
+    sync: jest.fn(),
+    pull: jest.fn(),
+    stopWaitingForFixes: jest.fn(),
+    getState: () => ({ entries: [] }),
+  };
   const queryClient = new QueryClient();
   renderHook(() => useSyncTriggers(engine, queryClient));
   engine.sync.mockClear();

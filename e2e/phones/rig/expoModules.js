@@ -21,6 +21,18 @@ function fileModules({ runtime, hardware }) {
     return runtime.answer({ uri });
   }
 
+  async function picked(pictures) {
+    const assets = await Promise.all(pictures.map(saveInCache));
+    if (assets.length === 0) return { canceled: true, assets: null };
+    return { canceled: false, assets: assets.map(({ uri }) => ({ uri, mimeType: 'image/jpeg' })) };
+  }
+
+  function takePendingPhoto() {
+    const result = hardware.pendingPhoto;
+    hardware.pendingPhoto = null;
+    return result;
+  }
+
   const imageOf = (uri) =>
     inert({ width: 800, height: 600, saveAsync: () => saveInCache(files.get(uri)) });
 
@@ -32,9 +44,15 @@ function fileModules({ runtime, hardware }) {
     }),
     ExponentImagePicker: expoModule({
       requestCameraPermissionsAsync: () => runtime.answer(ALLOWED),
-      launchCameraAsync: async () => ({
-        assets: [{ ...(await saveInCache(hardware.cameraSees)), mimeType: 'image/jpeg' }],
-      }),
+      async launchCameraAsync() {
+        hardware.pendingPhoto = await picked([hardware.cameraSees]);
+        hardware.behindCamera();
+        await runtime.answer();
+        return takePendingPhoto();
+      },
+      getPendingResultAsync: () => runtime.answer(takePendingPhoto()),
+      launchImageLibraryAsync: ({ selectionLimit }) =>
+        picked(hardware.gallery.slice(0, selectionLimit)),
     }),
     ExpoImageManipulator: expoModule({
       manipulate: (uri) => inert({ renderAsync: () => runtime.answer(imageOf(uri)) }),
@@ -46,46 +64,70 @@ function fileModules({ runtime, hardware }) {
       },
     }),
     ExpoSharing: expoModule({
-      shareAsync: async (uri) => hardware.shared.push({ uri, bytes: files.get(uri) }),
+      // The app that it is shared with gets an address, and reads the file later.
+      shareAsync: async (uri, { mimeType }) => hardware.shared.push({ uri, mimeType }),
     }),
   };
 }
 
-function locationModule({ runtime, hardware }) {
+function locationModule({ runtime, platform, hardware, now }) {
   const location = expoModule({
     getForegroundPermissionsAsync: () => runtime.answer(ALLOWED),
     hasServicesEnabledAsync: () => runtime.answer(true),
     async watchPositionImplAsync(watchId) {
       await runtime.answer();
-      location.emit('Expo.locationChanged', { watchId, location: { coords: hardware.position } });
+      const cached = platform === 'ios' && hardware.cachedFix;
+      hardware.cachedFix = { coords: hardware.position, timestamp: now() };
+      for (const fix of [cached, hardware.cachedFix].filter(Boolean)) {
+        location.emit('Expo.locationChanged', { watchId, location: fix });
+        await runtime.answer();
+      }
       hardware.fixesGiven += 1;
     },
   });
   return location;
 }
 
-const notificationModules = ({ runtime, hardware: { scheduled } }) => ({
+const notificationModules = ({ runtime, hardware: { scheduled, shown } }) => ({
   ExpoNotificationPermissionsModule: expoModule({
     getPermissionsAsync: () => runtime.answer(ALLOWED),
     requestPermissionsAsync: () => runtime.answer(ALLOWED),
   }),
   ExpoNotificationScheduler: expoModule({
-    scheduleNotificationAsync: async (id, content, trigger) => scheduled.set(id, trigger),
+    scheduleNotificationAsync: async (id, content, trigger) =>
+      scheduled.set(id, { content, trigger }),
     cancelScheduledNotificationAsync: async (id) => scheduled.delete(id),
+  }),
+  ExpoNotificationPresenter: expoModule({
+    dismissNotificationAsync: async (id) => shown.delete(id),
   }),
 });
 
-function widgetModule({ runtime, hardware }) {
-  class Widget extends SharedObject {
-    constructor(name, layout) {
-      super();
-      hardware.widget = { timeline: [], ...hardware.widget, layout };
-    }
+/** Our own module, with the system's side of it: a left app is suspended once it has no task. */
+function backgroundTimeModule({ runtime }) {
+  const tasks = new Set();
+  let [lastId, isLeft] = [0, false];
 
-    getTimeline = () => runtime.answer(structuredClone(hardware.widget.timeline));
-    updateTimeline = (entries) => (hardware.widget.timeline = structuredClone(entries));
+  function suspendIfIdle() {
+    if (!isLeft || tasks.size > 0) return;
+    isLeft = false;
+    runtime.suspend();
   }
-  return expoModule({ Widget });
+
+  return expoModule({
+    beginAsync() {
+      tasks.add(++lastId);
+      return runtime.answer(lastId);
+    },
+    async endAsync(id) {
+      tasks.delete(id);
+      suspendIfIdle();
+    },
+    suspendWhenIdle() {
+      isLeft = true;
+      suspendIfIdle();
+    },
+  });
 }
 
 const SILENT = [
@@ -99,7 +141,6 @@ const SILENT = [
   'ExpoNotificationCategoriesModule',
   'ExpoNotificationChannelGroupManager',
   'ExpoNotificationChannelManager',
-  'ExpoNotificationPresenter',
   'ExpoNotificationsEmitter',
   'ExpoNotificationsHandlerModule',
   'ExpoPushTokenManager',
@@ -134,7 +175,11 @@ export function installExpoModules(parts) {
     }),
     ...fileModules(parts),
     ...notificationModules(parts),
-    ...(platform === 'ios' && { ExpoUI: expoModule(), ExpoWidgets: widgetModule(parts) }),
+    ...(platform === 'ios' && {
+      ExpoUI: expoModule(),
+      ExpoWidgets: expoModule({ Widget: hardware.sharedDefaults.Widget }),
+      BackgroundTime: backgroundTimeModule(parts),
+    }),
   };
   runtime.context.expo = {
     modules,

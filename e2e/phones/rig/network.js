@@ -18,6 +18,8 @@ export function networkModules({ runtime, platform, hardware, serverUrl, complai
   async function exchange(id, { method, url, headers, data, responseType }) {
     if (!url.startsWith(`${SERVER_ADDRESS}/`)) return complain(`A request went to ${url}`);
     if (!hardware.hasSignal) throw new Error('The Internet connection appears to be offline.');
+    await hardware.slowLine;
+    if (runtime.isSuspended()) throw new Error('The network connection was lost.');
     const body = data?.base64 ? Buffer.from(data.base64, 'base64') : data?.string;
     const reply = await fetch(url.replace(SERVER_ADDRESS, serverUrl), { method, headers, body });
     const bytes = Buffer.from(await reply.arrayBuffer());

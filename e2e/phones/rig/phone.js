@@ -1,3 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { createSharedDefaults } from '../../../mobile/test/widget/iosRuntime.js';
 import { installExpoModules } from './expoModules.js';
 import { createFabric } from './fabric.js';
 import { createRuntime } from './runtime.js';
@@ -7,18 +10,33 @@ import { installTurboModules } from './turboModules.js';
 /** All that outlasts the app's process. Tests read it and change it. */
 const newHardware = () => ({
   hasSignal: true,
+  /** A promise that every request waits for. */
+  slowLine: null,
   position: null,
+  /** `{coords, timestamp}` of the last fix that any app took. */
+  cachedFix: null,
   fixesGiven: 0,
   cameraSees: null,
+  /** Runs while the camera is open. */
+  behindCamera: () => {},
+  /** The camera's result, until an app has taken it. */
+  pendingPhoto: null,
+  gallery: [],
   rows: new Map(),
   secrets: new Map(),
   files: new Map(),
   scheduled: new Map(),
+  /** The notifications on show, by identifier. */
+  shown: new Map(),
   printed: [],
   shared: [],
   widget: null,
+  sharedDefaults: createSharedDefaults(),
   backgroundTask: null,
 });
+
+// Enough for the app to answer an event, and for no call to the server.
+const TURNS_BEFORE_SUSPENSION = 3;
 
 /** A phone with a `build` (`{platform, script, manifest}`) installed, and not yet launched. */
 export function createPhone({ platform, script, manifest }, server) {
@@ -33,7 +51,17 @@ export function createPhone({ platform, script, manifest }, server) {
     const runtime = createRuntime({ now: server.now, complain });
     const started = { runtime, fabric: createFabric(runtime, complain), isTaskDone: false };
     const endTask = () => (started.isTaskDone = true);
-    const parts = { runtime, platform, hardware, manifest, appState, link, complain, endTask };
+    const parts = {
+      runtime,
+      platform,
+      hardware,
+      manifest,
+      appState,
+      link,
+      complain,
+      endTask,
+      now: server.now,
+    };
     installTurboModules({ ...parts, serverUrl: server.url });
     app = Object.assign(started, { expo: installExpoModules(parts) });
     runtime.load(script);
@@ -60,13 +88,26 @@ export function createPhone({ platform, script, manifest }, server) {
       app.runtime.run(() => registry().runApplication('main', { rootTag: 1, fabric: true }));
     },
     kill: () => app.runtime.kill(),
-    /** Leaves the app. Its timers stand still, as the system has them. */
-    pocket() {
+    /** Leaves the app. Its timers stand still, and iOS suspends it unless it has asked for time. */
+    async pocket() {
       app.runtime.pauseTimers();
       enter('background');
+      for (let turn = 0; turn < TURNS_BEFORE_SUSPENSION; turn++) await nextTurn();
+      app.expo.BackgroundTime?.suspendWhenIdle();
+    },
+    isSuspended: () => app.runtime.isSuspended(),
+    /** Opens a link in the app that is running. */
+    openLink: (url) => app.runtime.emit('url', { url }),
+    /** Shows the notifications whose time has come. */
+    ring() {
+      for (const [id, request] of hardware.scheduled) {
+        if (request.trigger.timestamp > server.now()) continue;
+        hardware.scheduled.delete(id);
+        hardware.shown.set(id, request.content);
+      }
     },
     takeOut() {
-      app.runtime.resumeTimers();
+      app.runtime.resume();
       enter('active');
     },
     setSignal(hasSignal) {

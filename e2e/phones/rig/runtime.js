@@ -22,6 +22,8 @@ export function createRuntime({ now, complain }) {
   let lastTimerId = 0;
   let overdueTimers = null;
   let isAlive = true;
+  // What native code has for a suspended process, which gets it when it is resumed.
+  let heldBack = null;
 
   function run(work) {
     try {
@@ -55,7 +57,7 @@ export function createRuntime({ now, complain }) {
       startTimer(() => work(...args), ms, repeats);
 
   /** Native code answers in a later turn, also while timers are paused, and never after a kill. */
-  const soon = (work) => void setImmediate(run, work);
+  const soon = (work) => void setImmediate(() => (heldBack ? heldBack.push(work) : run(work)));
 
   vm.runInContext(SET_CLOCK, context)(now);
   Object.assign(context, {
@@ -91,9 +93,11 @@ export function createRuntime({ now, complain }) {
     emit: (name, event) => soon(() => callables.RCTDeviceEventEmitter().emit(name, event)),
     load: (script) => run(() => script.runInContext(context)),
     pauseTimers: () => (overdueTimers ??= []),
-    resumeTimers() {
-      overdueTimers?.forEach(soon);
-      overdueTimers = null;
+    suspend: () => (heldBack ??= []),
+    isSuspended: () => heldBack !== null,
+    resume() {
+      [...(heldBack ?? []), ...(overdueTimers ?? [])].forEach(soon);
+      [heldBack, overdueTimers] = [null, null];
     },
     kill() {
       isAlive = false;

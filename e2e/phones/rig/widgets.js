@@ -19,15 +19,14 @@ function androidWidget(phone, now) {
   };
 }
 
-function iosWidget({ hardware }, now) {
-  const extension = runIosWidget(buildIosRuntime(MOBILE), hardware.widget.layout, now);
-  const entry = () => hardware.widget.timeline[0];
+function iosWidget({ hardware: { sharedDefaults, scheduled } }, now) {
+  const extension = runIosWidget(buildIosRuntime(MOBILE), sharedDefaults.layout(), now);
+  const draw = () => extension.draw(sharedDefaults.propsOnShow());
   return {
-    texts: () => extension.draw(entry().props).texts,
+    texts: () => draw().texts,
     tap(label) {
-      const { props } = entry();
-      Object.assign(props, extension.press(props, extension.draw(props).targets[label]));
-      props.cancelsReminders.forEach((id) => hardware.scheduled.delete(id));
+      const { cancelsReminders } = sharedDefaults.press(extension, draw().targets[label]);
+      cancelsReminders.forEach((id) => scheduled.delete(id));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { PRODUCT, Refusal } from '@team-attendance/rules';
+import { Platform } from 'react-native';
 
 import { hostOf } from '../words/links';
 import { client } from './client';
@@ -6,8 +7,23 @@ import { client } from './client';
 const notOurs = (host) =>
   `${host} answered, but not as a Team Attendance server. Check the address, and whether this Wi-Fi needs a login.`;
 
+// A phone reports these as it does a lost signal.
+const OTHER_SILENCES = {
+  android: [
+    'If it opens in a browser, its certificate may be a private one, which Android apps do not trust.',
+  ],
+  ios: [
+    'For a server on this Wi-Fi, allow Local Network for this app in Settings.',
+    'A private certificate has to be trusted there too.',
+  ],
+};
+
 const CAUSES = {
-  offline: (host) => `No answer from ${host}. Check the address and your signal.`,
+  offline: (host) =>
+    [
+      `No answer from ${host}. Check the address and your signal.`,
+      ...(OTHER_SILENCES[Platform.OS] ?? []),
+    ].join(' '),
   server_error: (host) => `${host} has a problem. Try again in a moment.`,
   not_found: (host) => `${host} is no Team Attendance server, or one that needs an update first.`,
 };

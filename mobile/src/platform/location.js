@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 // A watch, because iOS holds a single fix back until it is within 10 m, which indoors is never.
 const EVERY_FIX = {
@@ -11,6 +12,13 @@ const EVERY_FIX = {
 
 // Enough to tell one site from the next, so a punch waits no longer for a better fix.
 const GOOD_ENOUGH_M = 30;
+
+const STALE_AFTER_MS = 15_000;
+
+// iOS starts with the last fix that it has, however old, and marks an invalid one by a negative
+// accuracy. Android drops old ones itself, and may date a fix by another clock than the phone's.
+const isUsable = ({ coords, timestamp }) =>
+  !(coords.accuracy < 0) && (Platform.OS !== 'ios' || Date.now() - timestamp <= STALE_AFTER_MS);
 
 const errorOf = (fix) => fix?.accuracyM ?? Infinity;
 
@@ -34,7 +42,9 @@ export async function locate({ onStart, onFix, signal } = {}) {
   const finished = new Promise((resolve) => (finish = resolve));
   signal?.addEventListener('abort', finish);
 
-  function consider({ coords }) {
+  function consider(position) {
+    if (!isUsable(position)) return;
+    const { coords } = position;
     const fix = { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
     if (errorOf(fix) > errorOf(best)) return;
     best = fix;

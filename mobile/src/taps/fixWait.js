@@ -13,6 +13,7 @@ export const takesFix = ({ type }) => Boolean(TAPS[type].takesFix);
  */
 export function createFixWait({ outbox, clock, remember, send }) {
   const releases = new Set();
+  let attached = Promise.resolve();
 
   async function bestFix(fixDueAt, locate) {
     const search = new AbortController();
@@ -46,8 +47,16 @@ export function createFixWait({ outbox, clock, remember, send }) {
 
   return {
     // If the fix cannot be stored, the punch stands without it, and goes when the wait runs out.
-    attachFix: (entry, locate) => attachFix(entry, locate).catch(() => {}),
-    /** For when the app leaves the screen, after which the system soon stops its timers. */
-    stopWaitingForFixes: () => releases.forEach((release) => release()),
+    attachFix(entry, locate) {
+      attached = Promise.allSettled([attached, attachFix(entry, locate)]).then(() => {});
+    },
+    /**
+     * For when the app leaves the screen, after which the system soon stops its timers. Resolves once
+     * the punches are free to go.
+     */
+    stopWaitingForFixes() {
+      releases.forEach((release) => release());
+      return attached;
+    },
   };
 }

@@ -14,8 +14,9 @@ import {
 /**
  * Babel turns this function into text, which iOS runs alone in the widget's own process. It sees
  * @expo/ui and its props, and nothing else: no other import, and no helper that Babel would add
- * for spreads or array patterns. `board` comes from `boardOf`; a tap is added to `taps`. Both are
- * JSON text, because iOS keeps props in UserDefaults, which throws on a null.
+ * for spreads or array patterns. `board` comes from `boardOf`; a tap is added to `taps`, and
+ * `collected` has the `keyOfTap` of those that the app has taken. All are JSON text,
+ * because iOS keeps props in UserDefaults, which throws on a null.
  */
 export default function IosWidget(props, environment) {
   'widget';
@@ -23,7 +24,10 @@ export default function IosWidget(props, environment) {
     return <Text modifiers={[containerBackground('clear', 'widget')]}>Team Attendance</Text>;
   }
   const { look, words, limits, own, scope } = JSON.parse(props.board);
-  const taps = JSON.parse(props.taps);
+  const collected = JSON.parse(props.collected || '[]');
+  const taps = JSON.parse(props.taps).filter(
+    (tap) => !collected.includes([tap.memberId, tap.action, tap.madeAt].join('/')),
+  );
   const now = Date.now();
 
   const textStyle = (size, weight, color) => [

@@ -73,3 +73,45 @@ export function runIosWidget(runtime, layout, now = () => Date.now()) {
     press: (props, target) => context.__expoWidgetHandlePress(props, { ...HOME_SCREEN, target }),
   };
 }
+
+const WIDGET = 'PunchWidget';
+const TAPPED = `${WIDGET}Taps`;
+
+/** What app and widget share in UserDefaults, as the library's Swift keeps it with our patch. */
+export function createSharedDefaults() {
+  const [layouts, timelines] = [{}, {}];
+  const propsOf = (name) => timelines[name]?.[0].props;
+  const propsOnShow = () => ({ ...propsOf(WIDGET), ...propsOf(TAPPED) });
+
+  const defaults = {
+    timelines,
+    propsOnShow,
+    layout: () => layouts[WIDGET],
+    /** Runs in the instant before each of the app's writes. */
+    beforeWrite: () => {},
+
+    /** The app's side, as in WidgetObject.swift. */
+    Widget: class {
+      constructor(name, layout) {
+        this.name = name;
+        layouts[name] = layout;
+      }
+
+      getTimeline = async () => structuredClone(timelines[this.name] ?? []);
+
+      updateTimeline(entries) {
+        defaults.beforeWrite();
+        timelines[this.name] = structuredClone(entries);
+      }
+    },
+
+    /** A tap, as in AppIntent.swift, which the app hears nothing of. Gives the props that it changed. */
+    press(extension, target) {
+      const changed = extension.press(propsOnShow(), target);
+      const props = { ...propsOf(TAPPED), ...changed };
+      if (changed) timelines[TAPPED] = [{ timestamp: Date.now(), props }];
+      return changed;
+    },
+  };
+  return defaults;
+}

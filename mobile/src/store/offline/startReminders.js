@@ -28,7 +28,9 @@ export function startReminders(device) {
     for (const id of REMINDER_IDS) {
       const at = wanted[id] ?? null;
       if (at === held[id]) continue;
-      await cancelReminder(id);
+      // One that fell due while the app was closed is on show, or about to be.
+      const isDue = at !== null && at <= Date.now() && held[id] === undefined;
+      if (!isDue) await cancelReminder(id);
       if (at > Date.now()) await setReminder(id, at, REMINDER_TEXTS[id]);
       held[id] = at;
     }

@@ -3,11 +3,17 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { afterPaint } from '../../platform/afterPaint';
+import { finishBeforeSuspension } from '../../platform/backgroundTime';
 import { onReconnect } from '../../platform/connectivity';
 
 const SYNC_EVERY_MS = 30_000;
 // A change of role or active state must show within 10 seconds, the call included.
 const PULL_EVERY_MS = 8_000;
+
+async function sendOnLeaving(engine) {
+  await engine.stopWaitingForFixes();
+  if (engine.getState().entries.some(({ problem }) => !problem)) await engine.sync();
+}
 
 /** Syncs on launch, on coming to the front, on reconnecting, and now and then while in front. */
 export function useSyncTriggers(engine, queryClient) {
@@ -18,7 +24,7 @@ export function useSyncTriggers(engine, queryClient) {
       focusManager.setFocused(state === 'active');
       if (state === 'active') engine.sync();
       // Not on `inactive`, which iOS reports for its own questions and for Control Centre.
-      if (state === 'background') engine.stopWaitingForFixes();
+      if (state === 'background') finishBeforeSuspension(() => sendOnLeaving(engine));
     });
     const stopListening = onReconnect(() => {
       engine.sync();
