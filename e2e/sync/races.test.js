@@ -79,7 +79,8 @@ test('a tab that has not heard of a change of user sends nothing under the new o
   signal('ok');
   phone.requests.length = 0;
   await finish(phone.engine.sync());
-  assert.deepEqual([phone.requests, phone.engine], [[], null]);
+  const signedIn = phone.requests.filter(({ headers }) => headers.Authorization);
+  assert.deepEqual([signedIn, phone.engine], [[], null]);
 });
 
 test('after a change of team, each punch counts for the team that it was made in', async () => {

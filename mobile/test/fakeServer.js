@@ -1,6 +1,7 @@
 import {
   checksumOf,
   DEFAULT_SETTINGS,
+  FIRST_DATE,
   periodBefore,
   periodOf,
   PRODUCT,
@@ -97,7 +98,7 @@ export function startFakeServer({ role = 'member', member, org, routes, ...rest 
       ...{ email: 'mia@example.com', notifyTeamPunches: false, deactivatedAt: null, ...member },
     },
     ...{ sites: [], vehicles: [], workTypes: {}, punches: [], dayExtras: [], offline: false },
-    ...{ marks: [], fixRequests: [], rulesVersion: RULES_VERSION },
+    ...{ marks: [], crew: [], fixRequests: [], rulesVersion: RULES_VERSION },
     requests: [],
     /** The bodies posted to `url` so far. */
     posted: (url) =>
@@ -111,6 +112,15 @@ export function startFakeServer({ role = 'member', member, org, routes, ...rest 
       'GET /me': { canDiscardTeam: false, signInCodes: [] },
       'GET /sync': () => syncReply(server),
       'GET /members': () => ({ members: [server.member] }),
+      'GET /crew': () => ({
+        members: server.crew.map((id) => ({
+          memberId: id,
+          displayName: id,
+          status: 'not_started',
+          since: null,
+        })),
+      }),
+      'GET /crew/punches': { fromDate: FIRST_DATE, punches: [] },
       'GET /sites': () => ({ sites: server.sites }),
       'GET /vehicles': () => ({ vehicles: server.vehicles }),
       'POST /punches': ({ body }) => receivePunches(server, body),

@@ -43,6 +43,18 @@ test("each reminder is set by a widget's punch, and cancelled by the one that it
   await expectReminders();
 });
 
+test('a lead who is off the clock is reminded of their crew’s shift', async () => {
+  const server = await renderApp({ member: { leadsCrew: true }, crew: ['omar'] });
+  const tap = widgetTaps();
+  await switchReminder();
+  server.offline = true;
+  await act(() => device.getState().engine.chooseCrew(['omar'], { withMe: false }));
+  await tap('clock_in');
+  await expectReminders('Still at work?');
+  await tap('clock_out');
+  await expectReminders();
+});
+
 test('switching off or signing out cancels the reminder', async () => {
   await renderApp();
   await widgetTaps()('clock_in');

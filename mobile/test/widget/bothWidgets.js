@@ -185,6 +185,28 @@ export function testAsWidget(widget) {
     expect(await sentTo(server)).toEqual(['08:00 clock_in widget', '08:00 clock_out widget']);
   });
 
+  test('with a crew it shows their status, and leaves the punching to the app', async () => {
+    const server = await signIn('mia', { member: { leadsCrew: true }, crew: ['omar'] });
+    const { buttons } = await widget.look();
+    await engine().chooseCrew(['omar'], { withMe: false });
+    await idle();
+    await buttons['Clock in']();
+    server.offline = true;
+    await tapInAppAt('08:05', { action: 'clock_in' });
+    expect(await texts()).toEqual([
+      'Working',
+      'In at 08:05',
+      'Open the app to punch for your crew',
+    ]);
+    expect(
+      engine()
+        .getState()
+        .entries.map(({ kind }) => kind),
+    ).toEqual(['crew_punches']);
+    await tapInAppAt('16:00', { action: 'clock_out' });
+    expect(Object.keys((await widget.look()).buttons)).toContain('Clock in');
+  });
+
   test("signed out, it shows nobody's data", async () => {
     await signIn();
     await tapAt('08:00', 'Clock in');
