@@ -125,8 +125,11 @@ test('accepting covers the causes that the admin saw, and a new one raises the f
   const causeOf = ({ id }) => ({ flag: 'rejected_punch', punchId: id });
   await send(stray[0]);
   const listed = { memberId, displayName: 'Mia', date: TODAY, flags: ['rejected_punch'] };
+  const stakes = [
+    { flag: 'rejected_punch', effect: 'doubted', minutes: 60, from: at('08:00'), to: at('09:00') },
+  ];
   assert.deepEqual(await review(), {
-    days: [{ ...listed, workedMin: 540, causes: [causeOf(stray[0])] }],
+    days: [{ ...listed, workedMin: 540, causes: [causeOf(stray[0])], stakes }],
     count: 1,
   });
 

@@ -138,15 +138,22 @@ async function checkAgainstReplay(crew, phone) {
 
   const isOpen = (date) =>
     replay.shifts.some((shift) => shift.date === date && shift.state !== 'done');
-  const flagged = days.filter(({ flags }) => flags.length > 0).reverse();
+  const stakesIn = ({ date, causes }) =>
+    rules.stakesOf(rules.withStakes(causes, rules.splitByDate(replay).get(date), hours));
+  const flagged = days
+    .filter(({ flags }) => flags.length > 0)
+    .map((day) => ({ ...day, stakes: stakesIn(day) }))
+    .reverse()
+    .sort((a, b) => rules.sizeOfStakes(b.stakes) - rules.sizeOfStakes(a.stakes));
   assert.deepEqual(await crew.review(), {
-    days: flagged.map(({ date, workedMin, flags, causes }) => ({
+    days: flagged.map(({ date, workedMin, flags, causes, stakes }) => ({
       memberId,
       displayName: 'Mia',
       date,
       workedMin: isOpen(date) ? null : workedMin,
       flags,
       causes,
+      stakes,
     })),
     count: flagged.length,
   });
