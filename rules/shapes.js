@@ -121,4 +121,6 @@
  * @property {string} reason
  * @property {Change[]} changes None in a plain message.
  * @property {'waiting'|'approved'|'declined'|'withdrawn'} state
+ * @property {?string} replacedBy The later request that took this one in; see requests.js.
+ * @property {?number} gainedMin The worked minutes that its approval added.
  */
