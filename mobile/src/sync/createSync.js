@@ -98,7 +98,7 @@ export function createSync({ userId, storage, calls, clock, newId, photoFiles, o
   /** Saves the `org` or `member` that a write answered with, so that it shows with no signal. */
   async function confirmProfile(reply) {
     await saved.confirmProfile(reply);
-    lanes.pull.run();
+    lanes.pull.run().then(lanes.crew.run);
   }
 
   // The outbox is read first: another tab confirms an entry in the log before dropping it.

@@ -107,15 +107,17 @@ function changesToAskFor(state, tap, now) {
 
 /**
  * What a tap with an earlier time `at` would make of its day: `{before, after}`, with a `request`
- * where it needs an admin's approval. Throws a `Refusal` if it does not fit.
+ * where it needs an admin's approval, or else the plan's `memberIds` and `leftOut`.
+ * Throws a `Refusal` if it does not fit.
  */
 export function previewEarlier(state, tap, now) {
   const changes = !tap.shiftId && changesToAskFor(state, tap, now);
   if (changes) return previewRequest(state, changes, now);
-  const { punches: planned } = planCrewTap(state, tap, { now, newId: previewId });
+  const { punches: planned, ...people } = planCrewTap(state, tap, { now, newId: previewId });
   const { guideId } = crewOf(state, now);
   const added = planned.filter(({ forMemberId = guideId }) => forMemberId === guideId);
-  return outcomeOf(state, { since: tap.at, punchId: added[0].id, now }, (punches, hours) =>
+  const outcome = outcomeOf(state, { since: tap.at, punchId: added[0].id, now }, (punches, hours) =>
     replayLog([...punches, ...added], hours),
   );
+  return { ...outcome, ...people };
 }

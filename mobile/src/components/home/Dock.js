@@ -4,11 +4,11 @@ import { colors, sizes, spacing } from '../../constants/theme';
 import { useRoom } from '../ui';
 
 /** Its room comes from what scrolls above. It scrolls itself only where very large text leaves too little. */
-export function DockNotice({ shielded, children }) {
+export function DockPart({ shielded, children }) {
   const { gutter } = useRoom();
   return (
     <ScrollView
-      style={[styles.notice, shielded && styles.shielded]}
+      style={[styles.part, shielded && styles.shielded]}
       contentContainerStyle={[styles.column, { paddingHorizontal: gutter }]}
     >
       {children}
@@ -16,12 +16,12 @@ export function DockNotice({ shielded, children }) {
   );
 }
 
-/** The foot of Home: a `notice` over the buttons, which never scroll or shrink, and take no touches while `shielded`. */
-export default function Dock({ notice, shielded, children }) {
+/** The foot of Home: some DockParts `above` the buttons, which never scroll or shrink, and take no touches while `shielded`. */
+export default function Dock({ above, shielded, children }) {
   const { gutter } = useRoom();
   return (
     <View style={styles.dock}>
-      {notice}
+      {above}
       <View style={[styles.column, { paddingHorizontal: gutter }]}>
         {children}
         {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
-  notice: { flexGrow: 0, flexShrink: 1 },
+  part: { flexGrow: 0, flexShrink: 1, minHeight: sizes.target },
   shielded: { pointerEvents: 'none' },
 });

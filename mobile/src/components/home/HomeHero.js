@@ -26,10 +26,10 @@ const Detail = (props) => (
 );
 
 /**
- * Who is signed in, their `status` and since `when`, over their `figures`. `badge` goes in the top
+ * Who is signed in, their `status` and since `when`, over their `figures` and a `note`. `badge` goes in the top
  * corner. On a short screen the status takes the place of the team's name, to leave room beneath.
  */
-export default function HomeHero({ teamName, name, status, when, figures, badge }) {
+export default function HomeHero({ teamName, name, status, when, figures, note, badge }) {
   const { isShort, isCramped } = useRoom();
   const hasPanel = !isShort || isCramped;
   return (
@@ -50,7 +50,7 @@ export default function HomeHero({ teamName, name, status, when, figures, badge 
               <Detail role="heading" style={styles.name}>
                 {name}
               </Detail>
-              <Detail style={styles.shrinks}>{when}</Detail>
+              {status !== 'not_started' && <Detail style={styles.when}>{when}</Detail>}
             </Row>
           </View>
         )}
@@ -67,16 +67,22 @@ export default function HomeHero({ teamName, name, status, when, figures, badge 
       ) : (
         figures
       )}
+      {Boolean(note) && (
+        <Text variant="detail" color={colors.onDarkDetail} centered>
+          {note}
+        </Text>
+      )}
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
   compact: { gap: spacing.sm, padding: spacing.md, marginVertical: -spacing.sm },
-  roomy: { padding: spacing.lg },
+  roomy: { gap: spacing.md, padding: spacing.lg },
   fill: { flex: 1 },
   shrinks: { flexShrink: 1 },
-  name: { flexShrink: 100, minWidth: spacing.xl, fontWeight: '700' },
+  name: { flexShrink: 1, fontWeight: '700' },
+  when: { maxWidth: '75%' },
   dot: { width: 10, height: 10, borderRadius: radii.round },
   panel: {
     gap: spacing.md,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { withCount } from '../../words/crew';
 import { TAP_ICONS, TAP_WORDS } from '../../words/punches';
 import { Button, Row, useRoom } from '../ui';
 
@@ -16,13 +17,13 @@ const BUTTONS = [
   { action: 'site_switch', sheet: 'switch' },
 ];
 
-/** The buttons of the allowed `taps`. `onOpen` gets the name of the sheet that a button needs. */
-export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
+/** The buttons of the allowed `taps`, which go for a crew of `count` if that is set. `onOpen` gets the name of the sheet that a button needs. */
+export default function PunchButtons({ taps, count, disabled, onTap, onOpen }) {
   const { isCramped } = useRoom();
   const [main, ...others] = BUTTONS.filter(({ action }) => taps.includes(action));
   if (!main) return null;
   const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = TAP_WORDS[action] }) => ({
-    title,
+    title: withCount(title, count),
     icon,
     onPress: () => (sheet ? onOpen(sheet) : onTap(action)),
   });
@@ -39,7 +40,7 @@ export default function PunchButtons({ taps, disabled, onTap, onOpen }) {
               variant={other.other ?? 'secondary'}
               style={styles.other}
               {...propsOf(other)}
-              {...(isCramped && { icon: null })}
+              {...((isCramped || count) && { icon: null })}
             />
           ))}
         </Row>

@@ -1,3 +1,4 @@
+import { isAdmin } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -26,6 +27,7 @@ import { describeRole } from '../../words/roles';
 import DeleteAccountSheet from '../entry/DeleteAccountSheet';
 import { useFinishFirst } from '../entry/useFinishFirst';
 import { tell, useWayOut } from '../entry/useWayOut';
+import LeadingRow from './LeadingRow';
 import ReminderRow from './ReminderRow';
 
 export default function AccountScreen({ navigation }) {
@@ -77,6 +79,7 @@ export default function AccountScreen({ navigation }) {
       {member.active && (
         <Card>
           <ReminderRow />
+          {isAdmin(member) && <LeadingRow />}
         </Card>
       )}
       {!member.active && account?.teamToReopen && (

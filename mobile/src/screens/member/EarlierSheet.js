@@ -10,10 +10,12 @@ import { judgeClockTime, readBreakMinutes } from '../../components/time/typedTim
 import { FormSheet, ListRow, Text, TextField, toast } from '../../components/ui';
 import { useEarlier } from '../../store/offline/useEarlier';
 import { useNames } from '../../store/offline/useNames';
+import { useShift } from '../../store/offline/useShift';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
 import { describeEntered, describeOutcome, EARLIER_WORDS } from '../../words/earlier';
 import { TAP_ICONS } from '../../words/punches';
+import CrewOfMend from './CrewOfMend';
 
 const firstValuesOf = (option, calendar) => ({
   when: option?.tappedAt
@@ -39,6 +41,7 @@ function SwitchedTo({ onChoose, onClose }) {
 export default function EarlierSheet({ first, options, detail, onOther, onClose }) {
   const { member, calendar } = useSession();
   const { siteOf } = useNames();
+  const isOwn = useShift((shift) => shift.isOwn);
   const [option, setOption] = useState(first);
   const [site, setSite] = useState(null);
   const form = useForm({ defaultValues: firstValuesOf(first, calendar) });
@@ -144,7 +147,10 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
       {outcome && (
         <>
           <Text variant="detail">{describeOutcome(outcome, member)}</Text>
-          <TotalsPreview {...outcome} isRequest={Boolean(outcome.request)} siteOf={namedSiteOf} />
+          <CrewOfMend outcome={outcome} />
+          {isOwn && (
+            <TotalsPreview {...outcome} isRequest={Boolean(outcome.request)} siteOf={namedSiteOf} />
+          )}
         </>
       )}
     </FormSheet>

@@ -8,7 +8,7 @@ import { mendOf } from '../../store/days/mends';
 import { looseEndsOf } from '../../store/offline/homeQuestions';
 import { useDismissed } from '../../store/offline/useDismissed';
 import { useNames } from '../../store/offline/useNames';
-import { useShift } from '../../store/offline/useShift';
+import { useOwnShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import TeamSetup from '../admin/TeamSetup';
 
@@ -47,6 +47,6 @@ const Extras = memo(function Extras({ shift, navigation, openSheet }) {
 
 /** What a punch does not need. It lies under Home's buttons, and is drawn just after them. */
 export default function HomeExtras(props) {
-  const shift = useAfterPaint(useShift());
+  const shift = useAfterPaint(useOwnShift());
   return shift && <Extras shift={shift} {...props} />;
 }

@@ -1,24 +1,27 @@
-import { DockNotice } from '../../components/home/Dock';
+import { DockPart } from '../../components/home/Dock';
 import { useJustChanged } from '../../components/ui/useJustChanged';
 import { Banner, useRoom } from '../../components/ui';
-import { answersOf, hasMended, questionsOf } from '../../store/offline/homeQuestions';
+import { answersOf, hasMended, leftBehindOf, questionsOf } from '../../store/offline/homeQuestions';
+import { useCrew } from '../../store/offline/useCrew';
 import { dismiss, useDismissed } from '../../store/offline/useDismissed';
 import { useInstallOffer } from '../../store/offline/useInstallOffer';
 import { useLocationNotice } from '../../store/offline/useLocationNotice';
 import { useNames } from '../../store/offline/useNames';
 import { useOutbox } from '../../store/offline/useOutbox';
 import { useReminders } from '../../store/offline/useReminders';
-import { useShift } from '../../store/offline/useShift';
+import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { formatCount } from '../../words/format';
 import { countOf, reasonForWait } from '../../words/outbox';
 import { LOCATION_EXPLANATION } from '../../words/punches';
 import { REMINDER_WORDS } from '../../words/reminders';
-import { bannerOfLongShift, bannerOfResumed, BANNERS } from './homeBanners';
+import { bannerOfLongShift, bannerOfResumed, bannerOfTrouble, BANNERS } from './homeBanners';
 
 /** All that Home could say, as a Banner's props with a `key`, the most urgent first. */
-function useNotices({ failure, actions, navigation }) {
+function useNotices({ trouble, actions, navigation }) {
   const shift = useShift();
+  const own = useOwnShift();
+  const crew = useCrew();
   const outbox = useOutbox();
   const { engine, member, calendar, sites } = useSession();
   const { siteOf } = useNames();
@@ -26,12 +29,12 @@ function useNotices({ failure, actions, navigation }) {
   const location = useLocationNotice();
   const reminders = useReminders();
   const installing = useInstallOffer();
-  const { question, resumed, replay, requests, today } = shift;
+  const { question, resumed, isOwn, today } = shift;
   const { waiting, setAside, waitReason } = outbox;
   const trying = (act) => () => act().catch(actions.showFailure);
   const openOutbox = () => actions.open('outbox');
   const openDay = (date) => navigation.navigate('Day', { date });
-  const home = { actions, calendar, today, openDay, canStart: member.active };
+  const home = { actions, calendar, today, openDay, isOwn, canStart: member.active };
 
   function firstOf(questions) {
     const first = questions.find(({ key }) => !dismissed.has(key));
@@ -41,8 +44,9 @@ function useNotices({ failure, actions, navigation }) {
   }
 
   return [
-    failure && { key: 'failure', tone: 'red', lead: failure, onDismiss: actions.clearFailure },
+    trouble && { key: 'trouble', ...bannerOfTrouble(trouble), onDismiss: actions.clearTrouble },
     question && { key: `long/${question.isOverdue}`, ...bannerOfLongShift(question, home) },
+    firstOf(leftBehindOf(crew, own)),
     setAside.length > 0 && {
       key: 'set aside',
       tone: 'red',
@@ -68,7 +72,7 @@ function useNotices({ failure, actions, navigation }) {
         text: reasonForWait(outbox),
         action: { title: 'View', onPress: openOutbox },
       },
-    firstOf(answersOf(shift)),
+    firstOf(answersOf(own)),
     location.notice === 'missed' && {
       key: 'no location',
       tone: 'amber',
@@ -78,7 +82,7 @@ function useNotices({ failure, actions, navigation }) {
       onDismiss: trying(location.dismiss),
     },
     !reminders.isAnswered &&
-      hasMended(replay, requests) && {
+      hasMended(own.replay, own.requests) && {
         key: 'reminders',
         icon: 'alarm-outline',
         title: REMINDER_WORDS.offer,
@@ -106,8 +110,8 @@ export default function HomeNotice(home) {
   const shielded = useJustChanged(key);
   if (!key) return null;
   return (
-    <DockNotice key={key} shielded={shielded}>
+    <DockPart key={key} shielded={shielded}>
       <Banner {...banner} text={lead ?? (!isShort && text)} />
-    </DockNotice>
+    </DockPart>
   );
 }

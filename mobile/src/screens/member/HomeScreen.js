@@ -28,11 +28,11 @@ export default function HomeScreen({ navigation }) {
   const { engine, member } = useSession();
   const isOverdue = useShift((shift) => Boolean(shift.question?.isOverdue));
   const [sheet, openSheet] = useState(null);
-  const [failure, setFailure] = useState(null);
-  const actions = useMemo(() => createHomeActions(engine, { openSheet, setFailure }), [engine]);
+  const [trouble, setTrouble] = useState(null);
+  const actions = useMemo(() => createHomeActions(engine, { openSheet, setTrouble }), [engine]);
   // Either change puts another button under the thumb.
   const shielded = useJustChanged(`${sheet?.name} ${isOverdue}`);
-  const notice = <HomeNotice {...{ failure, actions, navigation }} />;
+  const notice = <HomeNotice {...{ trouble, actions, navigation }} />;
 
   return (
     <Screen

@@ -16,6 +16,7 @@ import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
 import { formatDateTime, formatDuration, formatTime } from '../../words/format';
 import ClockOutSheet from './ClockOutSheet';
+import CrewSheet from './CrewSheet';
 import EarlierSheet from './EarlierSheet';
 
 // Each sheet gets Home's `shift` and `actions`. `closing(choose)` closes it before `choose` runs.
@@ -161,6 +162,7 @@ function Install({ actions, closing, onClose }) {
 
 const SHEETS = {
   outbox: Outbox,
+  crew: CrewSheet,
   install: Install,
   site: Site,
   switch: Switch,

@@ -9,8 +9,9 @@ import { Card, useRoom } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useNames } from '../../store/offline/useNames';
 import { useOutbox } from '../../store/offline/useOutbox';
-import { useShift } from '../../store/offline/useShift';
+import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
+import { describeLedPunch } from '../../words/crew';
 import { formatDate, formatTime } from '../../words/format';
 import { nameOfDay } from '../../words/punches';
 
@@ -26,13 +27,17 @@ function describeWhen({ status, standing, today }, calendar) {
   return `In at ${formatTime(standing.start, calendar, today)}`;
 }
 
+const lastLedPunchOf = ({ replay }) =>
+  replay.shifts.at(-1).steps.findLast(({ punch }) => punch.byName)?.punch;
+
 const Badge = (props) => <SyncBadge outbox={useOutbox()} {...props} />;
 
 /** The member's status and running minutes. */
 export function ShiftHero({ actions }) {
   const { member, org, calendar } = useSession();
-  const shift = useShift();
+  const shift = useOwnShift();
   const { status, day, today, segment, stay, resumed } = shift;
+  const led = status !== 'not_started' && lastLedPunchOf(shift);
   const { isShort } = useRoom();
   // Before a shift, a short screen has more use for the site than for three noughts.
   const hasFigures = resumed?.isCounting !== false && !(isShort && status === 'not_started');
@@ -42,6 +47,7 @@ export function ShiftHero({ actions }) {
       name={member.displayName}
       status={status}
       when={describeWhen(shift, calendar)}
+      note={led && describeLedPunch(led, calendar, today)}
       badge={<Badge onPress={() => actions.open('outbox')} />}
       figures={
         hasFigures && (

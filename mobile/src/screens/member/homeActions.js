@@ -19,14 +19,14 @@ function isFree(label, { day, segment, stay }) {
 
 /**
  * Home's taps and label changes. Each reads the shift when it runs, so no button is drawn again to
- * keep them current. A failure stays until the next action: a member who pockets the phone must
- * still find out that a tap failed.
+ * keep them current. Their trouble, `{failure}` or `{leftOut}`, stays until the next action: whoever
+ * pockets the phone must still find out that a tap failed, or missed someone.
  */
-export function createHomeActions(engine, { openSheet, setFailure }) {
+export function createHomeActions(engine, { openSheet, setTrouble }) {
   const shift = () => presentShift(engine.getState());
-  const showFailure = (error) => setFailure(explainFailure(error));
-  const clearFailure = () => setFailure(null);
-  const shown = (saving) => saving.then(clearFailure, showFailure);
+  const showFailure = (error) => setTrouble({ failure: explainFailure(error) });
+  const clearTrouble = () => setTrouble(null);
+  const shown = (saving) => saving.then(clearTrouble, showFailure);
 
   function explainAndLocate(watch) {
     const isUnexplained = locationNoticeOf(engine.getState()) === 'explanation';
@@ -38,13 +38,19 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
   const askForEnd = ({ end } = shift().question) =>
     openSheet({ name: 'clockOut', shiftId: end.id });
 
+  /** Says who a tap left out, once it is saved. Rejects as it does. */
+  async function report(tapping) {
+    const plan = await tapping;
+    // Null is the second half of a double tap, which must not hide what the first half said.
+    if (plan) setTrouble(plan.leftOut.length > 0 ? { leftOut: plan.leftOut } : null);
+    return plan;
+  }
+
   async function tap(action, chosen) {
     const question = TAPS[action].opensShift && shift().question;
     const request = { action, ...chosen, afterLongShift: Boolean(question) };
-    // Null is the second half of a double tap, which must not hide what the first half said.
-    if (!(await engine.tap(request, explainAndLocate))) return;
-    clearFailure();
-    if (question) askForEnd(question);
+    const plan = await report(engine.tap(request, explainAndLocate));
+    if (plan && question) askForEnd(question);
   }
 
   async function undo() {
@@ -57,7 +63,7 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
     const label = LABEL_OF_SHEET[name];
     const canBeginAnew = name === 'workType' && segment?.kind === 'work';
     const isHeld = Boolean(segment && label) && !isFree(label, shift());
-    if (isHeld && !canBeginAnew) return setFailure(HELD_BY_ADMIN);
+    if (isHeld && !canBeginAnew) return setTrouble({ failure: HELD_BY_ADMIN });
     return openSheet({ name, isHeld });
   }
 
@@ -89,15 +95,17 @@ export function createHomeActions(engine, { openSheet, setFailure }) {
     open,
     openSheet,
     askForEnd,
+    report,
     showFailure,
-    clearFailure,
+    clearTrouble,
     tap: (action, chosen) => tap(action, chosen).catch(showFailure),
     undo: () => shown(undo()),
+    takeAlong: (people) => shown(engine.chooseCrew(people.map(({ memberId }) => memberId))),
     setSite: (site) => shown(saveSite(site)),
     setVehicle: (vehicleId) => shown(saveLabel({ vehicleId })),
     pickWorkType: (...choice) => shown(saveWorkType(...choice)),
     // This one rejects, so that its form can show why and keep what was typed.
-    saveWorkType: (...choice) => saveWorkType(...choice).then(clearFailure),
+    saveWorkType: (...choice) => saveWorkType(...choice).then(clearTrouble),
     sayStillWorking: (isSo) => shown(engine.sayStillWorking(isSo)),
   };
 }

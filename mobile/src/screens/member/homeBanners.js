@@ -1,3 +1,4 @@
+import { describeLeftOut, namesOf } from '../../words/crew';
 import { EARLIER_WORDS } from '../../words/earlier';
 import { describePunch, describeRejection } from '../../words/flags';
 import { formatDateTime, formatDuration } from '../../words/format';
@@ -11,9 +12,20 @@ const notCounted = (punch, { calendar, today }) => ({
   lead: describeRejection(punch),
 });
 
+/** For the trouble of the last action; see homeActions.js. */
+export const bannerOfTrouble = ({ failure, leftOut }) =>
+  failure
+    ? { tone: 'red', lead: failure }
+    : {
+        tone: 'amber',
+        icon: 'people',
+        title: 'That tap left someone out',
+        lead: describeLeftOut(leftOut),
+      };
+
 /** For useShift's `question`. The big button is already the likeliest answer. */
 export function bannerOfLongShift({ end, clockIn, isOverdue, canResume }, home) {
-  const { actions, calendar, canStart } = home;
+  const { actions, calendar, isOwn, canStart } = home;
   const began = formatDateTime(end.start, calendar);
   const finished = { title: EARLIER_WORDS.clock_out.says, onPress: actions.askForEnd };
   const carryOn = canResume && {
@@ -22,6 +34,11 @@ export function bannerOfLongShift({ end, clockIn, isOverdue, canResume }, home) 
   };
   if (clockIn) return { ...notCounted(clockIn, home), otherAction: carryOn };
   const asked = { tone: 'amber', lead: `You clocked in ${began}.`, action: finished };
+  if (!isOwn) {
+    const lead = `Their shift began ${began}.`;
+    const action = { ...finished, title: 'They finished earlier' };
+    return { ...asked, title: 'Is the crew still working?', lead, action };
+  }
   if (isOverdue) {
     return { ...asked, title: 'Your last shift has no clock-out', otherAction: carryOn };
   }
@@ -50,6 +67,13 @@ const longBreak = (title, text, { actions }) => ({
 
 /** For each kind of question in homeQuestions.js. */
 export const BANNERS = {
+  left_behind: ({ people }, { actions }) => ({
+    tone: 'amber',
+    icon: 'people',
+    title: 'Still on the clock',
+    lead: namesOf(people),
+    action: { title: 'Clock them out', onPress: () => actions.open('crew') },
+  }),
   not_counted: ({ punch }, home) => ({
     ...notCounted(punch, home),
     tone: 'red',

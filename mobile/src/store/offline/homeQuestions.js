@@ -5,6 +5,7 @@ import {
   flagKindOf,
   idOfShift,
   isAccepted,
+  isOnTheClock,
   isWaiting,
   latestAnswers,
   LONG_BREAK_AFTER,
@@ -123,10 +124,22 @@ const unusualLengths = (shift) =>
     .flatMap((place) => (place < 0 ? [] : unusualLength(shift, place)));
 
 /** Each question as `{kind, key}` with its facts, the most pressing first. */
-export const questionsOf = (shift, context) =>
-  [notCounted, wrongClock, otherSite, longBreaks, unusualLengths].flatMap((ask) =>
-    ask(shift, context),
-  );
+export function questionsOf(shift, context) {
+  // Of another's log, a lead's phone knows too little to ask.
+  if (!shift.isOwn) return [];
+  const asks = [notCounted, wrongClock, otherSite, longBreaks, unusualLengths];
+  return asks.flatMap((ask) => ask(shift, context));
+}
+
+/**
+ * Those whom a lead put on the clock and no button goes for any more (see useCrew). They are told of
+ * once the lead's `own` shift is over, or sooner if theirs is overdue.
+ */
+export function leftBehindOf(crew, own) {
+  const people = crew?.stillOn.filter((each) => !isOnTheClock(own) || !isOnTheClock(each)) ?? [];
+  const key = ['left behind', own.today, ...people.map(({ memberId }) => memberId)].join('/');
+  return people.length > 0 ? [{ kind: 'left_behind', key, people }] : [];
+}
 
 /** The latest answer about each day that has not been asked about again, as questions, newest first. */
 export const answersOf = ({ requests, now }) =>

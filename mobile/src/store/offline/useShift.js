@@ -13,6 +13,7 @@ import {
   stayOf,
 } from '@team-attendance/rules';
 
+import { leadingLogOf } from '../../taps/crew';
 import { choiceAfterBreak, nextShiftLabels } from '../../taps/labels';
 import { ownDaysOf } from '../../sync/ownDays';
 import { ownLogOf } from '../../sync/ownLog';
@@ -43,21 +44,21 @@ function stayIn(day, shift, { stayStarts }) {
   };
 }
 
-function shiftOf(state, now) {
+function shiftOf(state, log, now) {
   const { profile, prefs } = state;
-  const ownLog = ownLogOf(state);
-  const { replay, standing, calendar, hours, requests } = ownLog;
+  const { replay, standing, calendar, hours, requests } = log;
   const today = calendar.dateOf(now);
-  const shown = shownStandingOf(ownLog, prefs);
+  const shown = shownStandingOf(log, prefs);
   const { status, date } = statusAt(shown, now, today);
-  const question = questionOf(ownLog, shown, now);
+  const question = questionOf(log, shown, now);
   const isOpen = isOnTheClock({ status });
-  const [day = emptyDay(date)] = ownDaysOf(ownLog, { from: date, to: date }, now);
+  const [day = emptyDay(date)] = ownDaysOf(log, { from: date, to: date }, now);
   const segment = isOpen ? day.segments.at(-1) : null;
   const canUndo = saidStillWorkingAt(standing, prefs) > standing?.lastPunchAt;
   const isCounting = !isOverdue(standing, now);
   return {
     ...{ status, standing, replay, hours, requests, now, today, day, segment, question },
+    isOwn: log === ownLogOf(state),
     stay: segment && stayIn(day, replay.shifts.at(-1), prefs),
     labels: isOpen ? { ...segment, ...choiceAfterBreak(state) } : nextShiftLabels(state, now),
     taps: shown?.mustClose ? [] : offeredTaps(status, profile),
@@ -67,20 +68,26 @@ function shiftOf(state, now) {
 
 const lastShifts = new WeakMap();
 
-/**
- * The member's shift as Home shows it: its `status`, `day`, open `segment` and `stay` (or null), the
- * `labels` that it has or the next one will get, and the `taps` on offer. There may be a `question`
- * about a long shift, and `resumed` describes one that goes on.
- */
-export function presentShift(state) {
-  const [ownLog, now] = [ownLogOf(state), thisMinute()];
-  const last = lastShifts.get(ownLog);
+function shiftIn(state, log) {
+  const now = thisMinute();
+  const last = lastShifts.get(log);
   if (last?.prefs === state.prefs && last.shift.now === now) return last.shift;
-  const shift = shiftOf(state, now);
-  lastShifts.set(ownLog, { prefs: state.prefs, shift });
+  const shift = shiftOf(state, log, now);
+  lastShifts.set(log, { prefs: state.prefs, shift });
   return shift;
 }
+
+/**
+ * The shift that Home's buttons act on: its `status`, `day`, open `segment` and `stay` (or null), the
+ * `labels` that it has or the next one will get, and the `taps` on offer. There may be a `question`
+ * about a long shift, and `resumed` describes one that goes on. It `isOwn` unless a lead is off the
+ * clock, and then it is that of one of their crew.
+ */
+export const presentShift = (state) => shiftIn(state, leadingLogOf(state, thisMinute()));
 
 /** The `presentShift`, or the part of it that `select` gives. */
 export const useShift = (select = (shift) => shift) =>
   useTimedState((state) => select(presentShift(state)));
+
+/** The same of the member's own shift, whoever the buttons act on. Only this one's hours are shown. */
+export const useOwnShift = () => useTimedState((state) => shiftIn(state, ownLogOf(state)));

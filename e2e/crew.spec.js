@@ -1,0 +1,265 @@
+// A lead's phone is the clock of a whole van.
+import { scan } from './support/axe.js';
+import { expectFigures, sheet } from './support/days.js';
+import { saveSheet, sayEarlier } from './support/earlier.js';
+import {
+  button,
+  expect,
+  field,
+  openScreen,
+  shown,
+  signIn,
+  test,
+  waitForOfflineCopy,
+} from './support/fixtures.js';
+import { enlargeText, expectInView, holdAsPhone, SMALL_PHONE } from './support/phone.js';
+import { at, expectPending, expectStatus, punch, setUpCrew } from './support/punching.js';
+
+test.use({ serviceWorkers: 'allow' });
+
+/** The lead Lena on a small phone with no signal. Mia has a phone of her own; Ben and Cem have none. */
+async function setUpVan({ page, server, setTime }, before = () => {}) {
+  const settings = { siteNames: ['Depot', 'Harbour'], travelEnabled: true };
+  const { team, sites, mia } = await setUpCrew({ server, setTime }, settings);
+  const lena = await team.addMember('Lena');
+  await team.owner.post(`/members/${lena.memberId}`, { leadsCrew: true });
+  const ids = { Lena: lena.memberId, Mia: mia.memberId };
+  for (const displayName of ['Ben', 'Cem']) {
+    ids[displayName] = (await team.owner.post('/members', { displayName })).id;
+  }
+  await before({ mia });
+  await holdAsPhone(page, SMALL_PHONE);
+  await signIn(page, lena);
+  await waitForOfflineCopy(page);
+  await button(page, /^With you/).click();
+  await expect(page.getByRole('checkbox', { name: /Cem/ })).toBeVisible();
+  await saveSheet(page, 'Done');
+  await page.context().setOffline(true);
+
+  /** A button of Home, which must be in view. */
+  async function tap(name, time, day = 10) {
+    if (time) await setTime(at(time, `2027-03-${day}`));
+    await expectInView(button(page, name));
+    await button(page, name).click();
+  }
+
+  async function tick(...names) {
+    for (const name of names) {
+      const box = page.getByRole('checkbox', { name: new RegExp(name) });
+      const wasChecked = await box.isChecked();
+      await box.click();
+      await expect(box).toBeChecked({ checked: !wasChecked });
+    }
+  }
+
+  async function part(name, way) {
+    await button(sheet(page, 'Who is with you?'), new RegExp(name)).click();
+    await button(sheet(page, name), new RegExp(`^${way}`)).click();
+  }
+
+  /** Sends everything, and gives each person's days as the server has them. */
+  async function reconnect() {
+    await page.context().setOffline(false);
+    await button(page, /^\d+ pending|^All sent/).click();
+    await button(page, 'Sync now').click();
+    await expect(shown(page, 'Everything has been sent')).toBeVisible();
+    await saveSheet(page, 'Close');
+    return daysByName();
+  }
+
+  async function daysByName() {
+    const daysOf = async ([name, id]) => [
+      name,
+      (await team.owner.get(`/days?memberId=${id}&from=2027-03-10&to=2027-03-31`)).days,
+    ];
+    return Object.fromEntries(await Promise.all(Object.entries(ids).map(daysOf)));
+  }
+
+  return { team, sites, mia, tap, tick, part, reconnect, daysByName };
+}
+
+const minutesOf = (days) =>
+  Object.fromEntries(
+    Object.entries(days).map(([name, own]) => [name, own.map(({ workedMin }) => workedMin)]),
+  );
+
+test("a van's three days with no signal", async ({ page, newPhone, server, setTime }) => {
+  test.slow();
+  const { team, sites, mia, tap, tick, part, reconnect } = await setUpVan({
+    page,
+    server,
+    setTime,
+  });
+
+  // Wednesday: everyone travels together. Cem comes late, and Ben leaves early.
+  await tap('With you: Nobody');
+  await tick('Ben', 'Mia');
+  await scan(page, 'Who is with you?');
+  await saveSheet(page, 'Done');
+  await tap('Clock in with travel (3)', '08:00');
+  await expectStatus(page, 'Traveling');
+  await tap('Somewhere else (3)', '08:30');
+  await button(page.getByRole('dialog'), /^Depot/).click();
+  await expectStatus(page, 'Working');
+  await tap(/^With you/, '09:00');
+  await tick('Cem');
+  await saveSheet(page, 'Add now (1)');
+  await tap('Start break (4)', '12:00');
+  await expectStatus(page, 'On break');
+  await tap('End break (4)', '12:30');
+  await expectStatus(page, 'Working');
+  await tap('Switch site (4)', '13:00');
+  await button(page.getByRole('dialog'), /^Harbour/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await tap(/^With you/, '15:00');
+  await part('Ben', 'Finished earlier');
+  await field(page, 'Time').fill('14:00');
+  await expect(shown(page, 'Shift of 6h 00m')).toBeVisible();
+  await button(page, 'Save').click();
+  await scan(page, "A lead's Home");
+  await tap('Clock out (3)', '16:00');
+  await expectStatus(page, 'Done');
+
+  // Thursday: nobody is chosen until the last crew is taken along. The break is entered later.
+  await setTime(at('08:00', '2027-03-11'));
+  await expectInView(button(page, 'Clock in'));
+  await expectInView(button(page, 'Last crew: Ben, Cem, Mia'));
+  await tap('Take along (3)');
+  await tap('Clock in (4)');
+  await expectStatus(page, 'Working');
+  await tap('Wrong site?', '09:00', 11);
+  await field(page, 'Search sites').fill('14 Elm Road');
+  await button(page, /^Use "14 Elm Road"/).click();
+  await setTime(at('14:00', '2027-03-11'));
+  await sayEarlier(page, 'I took a break', '12:00');
+  await field(page, 'Break, in minutes').fill('60');
+  await expect(shown(page, 'It goes for: Lena, Ben, Cem, Mia.')).toBeVisible();
+  await saveSheet(page);
+  await tap(/^With you/, '15:00', 11);
+  await part('Cem', 'Carries on without me');
+  await tap('Clock out (3)', '16:00', 11);
+  await expectInView(shown(page, 'Still on the clock'));
+  await tap('Clock them out', '17:00', 11);
+  await part('Cem', 'Clock out now');
+  await expect(shown(page, 'Still on the clock')).toBeHidden();
+
+  // Friday: she clocks in alone, adds the crew from then, and forgets to clock out.
+  await tap('Clock in', '08:00', 12);
+  await expectStatus(page, 'Working');
+  await tap('With you: Nobody', '10:00', 12);
+  await button(page, 'Tick them all').click();
+  await tick('Mia');
+  await saveSheet(page, 'From 08:00');
+  await tap('I finished earlier', '08:00', 13);
+  await field(page, 'Time').fill('15:00');
+  await expect(shown(page, 'It goes for: Lena, Ben, Cem.')).toBeVisible();
+  await saveSheet(page);
+
+  const days = await reconnect();
+  expect(minutesOf(days)).toEqual({
+    Lena: [450, 420, 420],
+    Mia: [450, 420],
+    Ben: [330, 420, 420],
+    Cem: [390, 480, 420],
+  });
+  expect(days.Cem[0].segments).toMatchObject([
+    { siteId: sites[0].id, workedMin: 210 },
+    { siteId: sites[1].id, workedMin: 180 },
+  ]);
+  const elm = (await team.owner.get('/sites')).sites.find(({ name }) => name === '14 Elm Road');
+  for (const own of Object.values(days)) expect(own[1].sites).toMatchObject([{ siteId: elm.id }]);
+
+  const own = await newPhone();
+  await signIn(own, mia);
+  await expect(button(own, /^With you|^Last crew/)).toBeHidden();
+});
+
+test('a tap says whom it left out, and someone chosen by mistake is taken off', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, tap, tick, part, reconnect, daysByName } = await setUpVan(
+    { page, server, setTime },
+    ({ mia }) => mia.punch(['clock_in', at('07:30')]),
+  );
+  await tap('With you: Nobody');
+  await tick('Ben', 'Cem', 'Mia');
+  await saveSheet(page, 'Done');
+  await tap('Clock in (4)');
+  await expectInView(shown(page, 'Already working: Mia.'));
+  await enlargeText(page, 1.6);
+  for (const name of ['Clock out (4)', 'Start break (4)', 'Switch site (4)', /^With you/, 'Undo']) {
+    await expectInView(button(page, name));
+  }
+  await enlargeText(page, 1 / 1.6);
+
+  await tap(/^With you/);
+  await part('Ben', 'Chosen by mistake');
+  await button(page, 'Take off').click();
+  await expect(shown(page, 'Ben is taken off')).toBeVisible();
+  await tap(/^With you/, '10:00');
+  await part('Cem', 'Chosen by mistake');
+  await button(page, 'Take off').click();
+  await expect(shown(page, 'Your request is saved')).toBeVisible();
+  await tap('Clock out (2)', '16:00');
+  await expectStatus(page, 'Done');
+  await expect(shown(page, 'Still on the clock')).toBeHidden();
+
+  await reconnect();
+  const { requests } = await team.owner.get('/requests?state=waiting');
+  await team.owner.post(`/requests/${requests[0].id}/approve`);
+  const { Ben, Cem, ...rest } = minutesOf(await daysByName());
+  expect(rest).toEqual({ Lena: [480], Mia: [510] });
+  expect([...Ben, ...Cem].filter(Boolean)).toEqual([]);
+});
+
+test('a lead off the clock punches for others, who see it on their own phones', async ({
+  page,
+  newPhone,
+  server,
+  setTime,
+}) => {
+  const { mia, tap, tick, reconnect } = await setUpVan({ page, server, setTime });
+  await tap('With you: Nobody');
+  await tick('Ben', 'Mia');
+  await page.getByRole('switch', { name: 'Clock me in too' }).click();
+  await saveSheet(page, 'Done');
+  await tap('Clock in (2)');
+  await expectInView(button(page, 'Crew, without you: Ben, Mia'));
+  await tap('Start break (2)', '12:00');
+  await expectInView(button(page, 'End break (2)'));
+  await tap('Undo');
+  await expectInView(button(page, 'Start break (2)'));
+  await expectStatus(page, 'Not started');
+  await reconnect();
+
+  const own = await newPhone();
+  await signIn(own, mia);
+  await expect(shown(own, 'Lena clocked you in at 08:00')).toBeVisible();
+  await expectFigures(own, 'Today: 4h 00m');
+  await setTime(at('14:00'));
+  await punch(own, 'Clock out', 'Done');
+  await expectPending(own, 0);
+  await reconnect();
+  await tap('Clock out (1)', '16:00');
+  await expectInView(button(page, 'Clock in'));
+  expect(minutesOf(await reconnect())).toEqual({ Lena: [], Mia: [360], Ben: [480], Cem: [] });
+});
+
+test("an admin's Home has the crew's row only once they ask for it", async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team } = await setUpCrew({ server, setTime });
+  await signIn(page, team.owner);
+  await expect(button(page, 'Clock in')).toBeVisible();
+  await expect(button(page, /^With you/)).toBeHidden();
+  await openScreen(page, 'Account');
+  await page.getByRole('switch', { name: 'Punch for a crew' }).click();
+  await openScreen(page, 'Home');
+  await button(page, 'With you: Nobody').click();
+  await expect(page.getByRole('checkbox', { name: /Mia/ })).toBeVisible();
+});
