@@ -30,11 +30,7 @@ test('an owner renames and promotes one of two namesakes', async ({ page, server
   await signIn(page, team.owner);
   await openScreen(page, 'Members');
   await field(page, 'Search members').fill('jose');
-  await button(page, /^Olive/).click();
-  await expect(field(page, 'Name')).toBeHidden();
-  await field(page, 'Payroll ID (optional)').fill('007');
-  await button(page, 'Save').click();
-  await expect.poll(async () => (await team.owner.get('/me')).member.payrollId).toBe('007');
+  await expect(button(page, /^Olive/)).toBeHidden();
   await button(page, new RegExp(second.email)).click();
   await field(page, 'Name').fill('José Luis');
   await page.getByRole('radio', { name: 'Admin' }).click();
@@ -115,7 +111,11 @@ test('an admin deactivates a member, revokes live codes, and reactivates them', 
   await expect
     .poll(async () => (await team.owner.get('/invites')).invites.map(({ state }) => state))
     .toEqual(['revoked', 'revoked']);
-  await expect(button(page, /^Olive/)).toBeHidden();
+  await button(page, /^Olive/).click();
+  await expect(field(page, 'Name')).toBeHidden();
+  await field(page, 'Payroll ID (optional)').fill('007');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await team.owner.get('/me')).member.payrollId).toBe('007');
 
   const hers = await newPhone();
   await signIn(hers, mia);

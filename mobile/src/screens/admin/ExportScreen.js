@@ -114,7 +114,7 @@ function ExportForm({ initial, navigation }) {
           onPress={start}
         />
       }
-      onRefresh={isForClient ? query.refetch : undefined}
+      onRefresh={(isForClient ? query : members).refetch}
     >
       <Card>
         <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
