@@ -245,3 +245,17 @@ test('a team that is erased takes its pay runs with it', async () => {
     await ok(one.post('/me/delete', { password: PASSWORD }));
   assert.deepEqual(await counts(), [0, 0, 0, 0]);
 });
+
+test('with weekly overtime, an hour more on a paid Monday is overtime on the Friday', async () => {
+  const { owner, work, pay } = await setUp();
+  await ok(owner.post('/settings', { weeklyOvertimeHours: 40, hoursFrom: MAR_2 }));
+  const monday = await work(2);
+  for (const day of [3, 4, 5, 6, 7]) await work(day);
+  const [first] = (await pay()).members;
+  assert.deepEqual([first.workedMin, first.overtimeMin], [2880, 480]);
+  await monday.endAt('17:00');
+  assert.deepEqual((await pay()).members[0].lines, [
+    { date: MAR_2, workedMin: 60, overtimeMin: 0, earlyMin: 0, isAdjustment: true },
+    { date: '2026-03-06', workedMin: 0, overtimeMin: 60, earlyMin: 0, isAdjustment: true },
+  ]);
+});
