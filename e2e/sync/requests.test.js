@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { HOUR, isWaiting, MINUTE, toInstant } from '#rules';
@@ -131,4 +132,39 @@ test('a mend made with no signal still fits when its request is approved meanwhi
   world.signal('ok');
   await wait(2 * MINUTE);
   assert.equal(await world.approveAndCount(), 540);
+});
+
+test("the second release's unsent requests about one day open whole, and arrive as one", async () => {
+  const { phone, person, finish, wait, ...world } = await askingForShifts();
+  const at = (time) => `2026-03-05T${time}:00.000Z`;
+  const punches = Object.entries({
+    clock_in: '10:00',
+    break_start: '12:00',
+    clock_out: '16:30',
+  }).map(([type, time]) => ({ id: randomUUID(), type, deviceTime: at(time) }));
+  const asking = (reason, change, id = randomUUID()) => ({
+    ...{ id, kind: 'request', date: '2026-03-05' },
+    ...{ reason, changes: [change] },
+  });
+  const startAt = (time) => ({ op: 'edit', punchId: punches[0].id, deviceTime: at(time) });
+  const retyped = randomUUID();
+  [
+    { id: randomUUID(), kind: 'punches', punches },
+    asking('Started earlier', startAt('08:00'), retyped),
+    asking('Break', { op: 'add', type: 'break_end', deviceTime: at('12:30') }),
+    asking('Started earlier', startAt('07:30')),
+    { id: randomUUID(), kind: 'request_withdrawal', requestId: retyped, punchIds: [punches[0].id] },
+  ].forEach((entry, order) => {
+    const head = { format: 1, order, createdAt: phone.now(), memberId: person.memberId };
+    phone.disk.set(`outbox/${person.userId}/${entry.id}`, JSON.stringify({ ...head, ...entry }));
+  });
+  world.signal('lost_request');
+  await finish(phone.launch());
+  assert.deepEqual(
+    phone.ownLog.requests.filter(isWaiting).map(({ reason, changes }) => [reason, changes.length]),
+    [['Started earlier · Break', 2]],
+  );
+  world.signal('ok');
+  await wait(2 * MINUTE);
+  assert.deepEqual([await world.approveAndCount(), phone.entries], [510, []]);
 });

@@ -15,14 +15,20 @@ const amountsIn = (stakes) =>
 
 const MAX_SPANS = 2;
 
-/** One flag's stakes, as "+45m · 08:00 → 07:15". A time that the punches do not tell is a question mark. */
-export function describeStakes(stakes, calendar, date) {
+/** Stakes as an `amount`, "+45m", and `times`, "08:00 → 07:15". A time that the punches do not tell is "?". */
+export function wordsOfStakes(stakes, calendar, date) {
   const timeOf = (instant) => (instant ? formatTime(instant, calendar, date) : '?');
   const spans = stakes
     .filter(({ from, to }) => from || to)
     .map(({ from, to }) => `${timeOf(from)} → ${timeOf(to)}`);
-  return [...amountsIn(stakes), ...(spans.length > MAX_SPANS ? [] : spans)].join(' · ');
+  const times = spans.length > MAX_SPANS ? '' : spans.join(', ');
+  return { amount: amountsIn(stakes).join(', '), times };
 }
+
+export const describeStakes = (...terms) =>
+  Object.values(wordsOfStakes(...terms))
+    .filter(Boolean)
+    .join(' · ');
 
 /** What accepting gives up, or null if that is nothing or cannot be told. */
 export function describeUnpaid(stakes) {

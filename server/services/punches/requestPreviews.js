@@ -45,15 +45,20 @@ export async function withPreviews({ db, clock }, orgId, requests, { isOneDay, s
     if (signal?.aborted) break;
     const id = request.memberId;
     const isFirst = !members.has(id);
-    if (isFirst) members.set(id, { hours: await readHours(db, { id, orgId }), spent: 0 });
+    if (isFirst)
+      members.set(id, { hours: await readHours(db, { id, orgId }), left: PUNCHES_PER_MEMBER });
     const member = members.get(id);
-    const reach = await reachOf(db, request, member.hours);
-    const share = Math.max(0, PUNCHES_PER_MEMBER - member.spent);
     request.preview = null;
-    if ((isOneDay && isFirst) || !(await holdsMoreThan(db, id, reach.span, share))) {
+    if (member.left < 0) continue;
+    const reach = await reachOf(db, request, member.hours);
+    const isTooMuch =
+      !(isOneDay && isFirst) && (await holdsMoreThan(db, id, reach.span, member.left));
+    if (isTooMuch) {
+      member.left = -1;
+    } else {
       const terms = { hours: member.hours, now: clock() };
       const { replayed, ...preview } = await previewWithin(db, request, reach, terms);
-      member.spent += replayed;
+      member.left -= replayed;
       request.preview = preview;
     }
     await giveWay();

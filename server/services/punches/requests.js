@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import {
   addDays,
@@ -146,14 +147,14 @@ export async function listRequests(context, caller, query, signal) {
   return withPreviews(context, membership.orgId, requests, { isOneDay, signal });
 }
 
-/** Whether a request that was replaced is still asked for, in whole or in part, by a later one. */
+/** Whether all that a replaced request asked for is still asked for by a later one. */
 async function livesOn(trx, request) {
-  const ids = changesOf(request).map(idOfChange);
-  const holdsPartOfIt = (later) =>
-    ['waiting', 'approved'].includes(later.state) &&
-    later.askedAt > request.askedAt &&
-    changesOf(later).some((change) => ids.includes(idOfChange(change)));
-  return (await listDayRequests(trx, request)).some(holdsPartOfIt);
+  const asked = changesOf(request);
+  const holdsIt = ({ state, askedAt, changes }) =>
+    ['waiting', 'approved'].includes(state) &&
+    askedAt > request.askedAt &&
+    asked.every((change) => changes.some((each) => isDeepStrictEqual(each, change)));
+  return asked.length > 0 && (await listDayRequests(trx, request)).some(holdsIt);
 }
 
 /**

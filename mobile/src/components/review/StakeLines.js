@@ -2,13 +2,13 @@ import { flagKindOf } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { describeStakes } from '../../words/stakes';
+import { wordsOfStakes } from '../../words/stakes';
 import { Pill, Row, Text } from '../ui';
 
 /** Each of a listed day's flags, beside what is at stake in it. */
 export default function StakeLines({ day: { date, flags, stakes }, calendar }) {
   function renderFlag(flag) {
-    const words = describeStakes(
+    const { amount, times } = wordsOfStakes(
       stakes.filter((stake) => stake.flag === flag),
       calendar,
       date,
@@ -16,11 +16,10 @@ export default function StakeLines({ day: { date, flags, stakes }, calendar }) {
     return (
       <Row key={flag} wrap gap={spacing.xs}>
         <Pill tone="red" icon="flag" text={flagKindOf(flag).title} />
-        {Boolean(words) && (
-          <Text variant="strong" style={styles.words}>
-            {words}
-          </Text>
-        )}
+        <Row wrap gap={spacing.sm} style={styles.words}>
+          {Boolean(amount) && <Text variant="strong">{amount}</Text>}
+          {Boolean(times) && <Text variant={amount ? 'detail' : 'strong'}>{times}</Text>}
+        </Row>
       </Row>
     );
   }
@@ -29,5 +28,5 @@ export default function StakeLines({ day: { date, flags, stakes }, calendar }) {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.sm, marginTop: spacing.xs },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, rowGap: 0 },
 });

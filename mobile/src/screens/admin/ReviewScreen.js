@@ -67,7 +67,9 @@ export default function ReviewScreen({ navigation }) {
 
   // A request may mend the very flag that would be accepted, so it is answered first.
   const isAcceptable = (day) =>
-    mayVouchFor(member, day.memberId) && !day.requests.length && acceptableCauses(day).length > 0;
+    mayVouchFor(member, day.memberId) &&
+    !day.flags.includes('fix_requested') &&
+    acceptableCauses(day).length > 0;
   const acceptable = days.filter(isAcceptable);
   const chosen = acceptable.map((day) => ticked?.[keyOf(day)]).filter(Boolean);
   const toggle = (day) => setTicked({ ...ticked, [keyOf(day)]: ticked[keyOf(day)] ? null : day });

@@ -10,10 +10,21 @@ const editsThatCount = (punches, now) =>
     .filter((punch) => ['future', 'inactive'].includes(punch.rejectReason) && timeOf(punch) <= now)
     .map(({ id }) => ({ op: 'edit', punchId: id }));
 
-function lacksClockIn(punch, punches) {
-  if (punch.rejectReason !== 'sequence' || SHIFT_OPENERS.includes(punch.type)) return false;
-  const before = punches.slice(0, punches.indexOf(punch)).findLast((each) => !each.rejectReason);
-  return !before;
+const countedBefore = (punch, punches) =>
+  punches.slice(0, punches.indexOf(punch)).findLast((each) => !each.rejectReason);
+
+/** The mend of a punch that came off the clock: the shift was not begun, or was ended too soon. */
+function mendOffTheClock(punch, punches) {
+  if (punch.rejectReason !== 'sequence' || SHIFT_OPENERS.includes(punch.type)) return null;
+  const before = countedBefore(punch, punches);
+  if (!before) {
+    const start = { type: 'clock_in', reason: 'The clock-in was not punched' };
+    return { title: 'Add the clock-in', start };
+  }
+  if (before.type !== 'clock_out') return null;
+  const changes = [{ op: 'void', punchId: before.id }];
+  const start = { changes, reason: 'The first clock-out was a mistake' };
+  return { title: 'Void the first clock-out', start };
 }
 
 /** The likeliest mend of one cause of a day's flags: a button's `title`, and the Correction screen's `start`. */
@@ -31,12 +42,6 @@ export function mendOf(cause, day, calendar) {
   if (changes.some(({ punchId }) => punchId === punch.id)) {
     return { title: changes.length > 1 ? 'Count them' : 'Count it', start: { changes, reason } };
   }
-  if (lacksClockIn(punch, day.punches)) {
-    return {
-      title: 'Add the clock-in',
-      start: { type: 'clock_in', reason: 'The clock-in was not punched' },
-    };
-  }
   const title = `Change the ${nameOfPunch(punch.type).toLowerCase()}`;
-  return { title, start: { punchId: punch.id, reason } };
+  return mendOffTheClock(punch, day.punches) ?? { title, start: { punchId: punch.id, reason } };
 }
