@@ -2,19 +2,11 @@ import { sites, vehicles } from '../services/teams/catalog.js';
 import { listMisplacedSites } from '../services/teams/misplacedSites.js';
 import { describeNewSites } from '../services/teams/newSites.js';
 import { measureAgain, mergeSite, readSiteFixes } from '../services/teams/sitePunches.js';
-import { forAdmins, idParams, nullable, object, text, typesOf, uuid } from './schemas.js';
-
-const schemasOf = (fields) =>
-  Object.fromEntries(
-    Object.entries(typesOf(fields)).map(([name, schema]) => [
-      name,
-      fields[name].optional ? nullable(schema) : schema,
-    ]),
-  );
+import { forAdmins, idParams, object, text, typesOf, uuid } from './schemas.js';
 
 export function catalogRoutes(app, context) {
   for (const [plural, service] of Object.entries({ sites, vehicles })) {
-    const editable = schemasOf(service.fields);
+    const editable = typesOf(service.fields);
 
     app.get(`/${plural}`, { schema: {} }, async ({ caller }) => ({
       [plural]: await service.list(context.db, caller.membership.orgId),
@@ -45,7 +37,7 @@ export function catalogRoutes(app, context) {
     sites: await listMisplacedSites(context, caller.membership.orgId),
   }));
 
-  const { address, lat, lng } = schemasOf(sites.fields);
+  const { address, lat, lng } = typesOf(sites.fields);
   app.post(
     '/sites/:id/merge',
     forAdmins({ params: idParams, body: object({ intoId: uuid }, { address, lat, lng }) }),

@@ -28,7 +28,7 @@ export const uuid = {
 
 export const nullable = (schema) => ({
   ...schema,
-  type: [...new Set([schema.type, 'null'].flat())],
+  type: [schema.type, 'null'],
 });
 
 /** The schemas of a table of fields from `rules`, such as `SETTINGS`. */
