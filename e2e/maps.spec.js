@@ -38,6 +38,8 @@ test("a site's position is found, dragged and typed", async ({ server, page }) =
   const town = { lat: await degrees('Latitude'), lng: await degrees('Longitude') };
 
   const pin = page.getByTestId('pin');
+  await expect(pin.or(page.getByText(/Drag the pin/))).toHaveCount(0);
+  await button(page, 'Move the pin').click();
   await pin.hover();
   const { x, y, width, height } = await pin.boundingBox();
   await page.mouse.down();
@@ -82,7 +84,7 @@ test('a dropped pin waits at the address, and is not saved until it is placed', 
   await expect.poll(() => sitesOf(team)).toMatchObject([YARD]);
 });
 
-test('a pin starts where the crew clocks in, and placing it offers to measure their punches', async ({
+test('a pin goes where the crew clocks in, and placing it offers to measure their punches', async ({
   server,
   page,
   setTime,
@@ -95,8 +97,7 @@ test('a pin starts where the crew clocks in, and placing it offers to measure th
   );
   await openSites(page, team);
   await button(page, /^Yard/).click();
-  await button(page, 'Drop a pin').click();
-  await button(page, 'Put it here').click();
+  await button(page, 'Use where the crew clocks in').click();
   await button(page, 'Save').click();
   await expect(page.getByText(/^2 punches at Yard/)).toBeVisible();
   await answer(page, 'Measure again');
@@ -108,6 +109,33 @@ test('a pin starts where the crew clocks in, and placing it offers to measure th
   await answer(page, 'Keep as they are');
   await openScreen(page, 'Punch map');
   await expect(button(page, /Clock-out.*200 m from the site's earlier pin/)).toBeVisible();
+});
+
+test('a changed address says that the pin has stayed, and the pin can go where the admin is', async ({
+  server,
+  page,
+  context,
+}) => {
+  const team = await server.addTeam({ locationEnabled: true });
+  await team.addSite('Yard', { ...YARD, address: 'Am Sandtorkai 1, Hamburg' });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 48.137, longitude: 11.575, accuracy: 10 });
+  await openSites(page, team);
+  await button(page, /^Yard/).click();
+  await field(page, 'Address').fill('Marienplatz 8, München');
+  const warning = page.getByText(/the pin is still at the old one/);
+  await expect(warning).toBeInViewport();
+  await scan(page, 'A changed address');
+  await button(page, 'Use where I am now').click();
+  await expect(warning).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect.poll(() => sitesOf(team)).toMatchObject([{ lat: 48.137, lng: 11.575 }]);
+
+  await button(page, /^Yard/).click();
+  await field(page, 'Address').fill('14 Elm Road');
+  await button(page, 'Remove the pin').click();
+  await button(page, 'Save').click();
+  await expect.poll(() => sitesOf(team)).toMatchObject([{ lat: null, lng: null }]);
 });
 
 test('with location off a site has no position fields, and keeps its position', async ({

@@ -96,6 +96,25 @@ test('a note that is too long or left unsaved is not lost', async ({ server, pag
   await expect(field(page, 'Note')).toHaveValue('x'.repeat(1001));
 });
 
+test('a note that is being typed at midnight is saved on its day', async ({
+  server,
+  page,
+  setTime,
+}) => {
+  const finish = (mia) => mia.punch(['clock_out', `${DATE}T11:00:00Z`]);
+  const { mia } = await openToday({ server, page, setTime }, finish);
+  await button(page, 'Add note').click();
+  await field(page, 'Note').fill('Gate left open');
+  await setTime('2026-03-11T00:00:30Z');
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('Yesterday')).toBeAttached();
+  await button(page, 'Save note').click();
+  await expect(shown(page, 'Gate left open')).toBeVisible();
+  await expect.poll(() => dayOf(mia)).toMatchObject({ note: 'Gate left open' });
+  await openScreen(page, 'Today');
+  await expect(shown(page, 'No note.')).toBeVisible();
+});
+
 test('a photo loads after the access token has expired', async ({ server, page, setTime }) => {
   let isExpired = false;
   await page.route('**/photos/*', (route) => {

@@ -90,6 +90,26 @@ test('a shift is checked, and counts once when its replies are lost', async ({
   await expect(button(page, 'Roofing, Mar 7 – Mar 11, Planned')).toBeVisible();
 });
 
+test('sideways the chart has rows, and an item that is deleted leaves the selection', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { admin, owner } = await setUp({ server, setTime });
+  await openSchedule(page, admin);
+  await page.setViewportSize({ width: 640, height: 320 });
+  await expect(row(page, 'Roofing')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Select').click();
+  for (const name of ['Framing', 'Roofing']) await page.getByRole('checkbox', { name }).click();
+  const [framing] = (await owner.get('/schedule-items')).items;
+  await owner.post(`/schedule-items/${framing.id}/remove`);
+  await expect(shown(page, '1 selected')).toBeVisible({ timeout: 15_000 });
+  await button(page, 'Shift by N days').click();
+  await field(page, 'Days').fill('1');
+  await button(page, 'Shift').click();
+  await expect(button(page, 'Roofing, Mar 10 – Mar 14, Planned')).toBeVisible();
+});
+
 test('an admin adds, edits, duplicates and deletes an item', async ({ page, server, setTime }) => {
   await openSchedule(page, (await setUp({ server, setTime })).admin);
   await button(page, 'Add item').click();
@@ -207,20 +227,23 @@ test('an open schedule shows what an admin changes, and a renamed item keeps its
 test.describe('with the app saved', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a member who first opens the schedule with no signal sees it', async ({
+  test('a member who first opens the schedule with no signal sees it, with their new tag', async ({
     page,
     context,
     server,
     setTime,
   }) => {
-    const { member } = await setUp({ server, setTime });
+    const { member, harbour } = await setUp({ server, setTime });
+    await member.punch(['clock_in', `${march(10)}T08:00Z`, { siteId: harbour.id }]);
     const fetched = page.waitForResponse('**/schedule-items');
     await signIn(page, member);
     await (await fetched).finished();
     await waitForOfflineCopy(page);
     await context.setOffline(true);
+    await button(page, /^Work type/).click();
+    await page.getByRole('dialog').getByText('Roofing').click();
     await openScreen(page, 'Schedule');
-    await expect(button(page, 'Roofing, Mar 9 – Mar 13, Planned')).toBeVisible();
+    await expect(row(page, 'Roofing')).toHaveAccessibleName(/Planned, Worked Mar 10: On time$/);
   });
 });
 

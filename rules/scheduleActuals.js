@@ -1,43 +1,77 @@
-import { daysBetween, FIRST_DATE, LAST_DATE, utcDateOf } from './dates.js';
+import { daysBetween } from './dates.js';
 import { DAY } from './limits.js';
+import { tagKeyOf } from './schedule.js';
+
+/** Work that lies further than this from an item's plan, and from the rest of its work, is not its. */
+const MAX_PAUSE_DAYS = 14;
 
 const dayNumberOf = (date) => Date.parse(date) / DAY;
-const dateOfDay = (day) => utcDateOf(day * DAY);
+const gapTo = (day, from, to) => Math.max(0, from - day, day - to);
+
+/** An item in day numbers: planned from `start` to `end`, and so far worked from `first` to `last`. */
+const runOf = ({ startDate, endDate, actual }) => ({
+  start: dayNumberOf(startDate),
+  end: dayNumberOf(endDate),
+  first: actual ? dayNumberOf(actual.firstDate) : Infinity,
+  last: actual ? dayNumberOf(actual.lastDate) : -Infinity,
+  actual: actual ?? null,
+});
+
+const reaches = ({ start, end, first, last }, day) =>
+  gapTo(day, Math.min(start, first), Math.max(end, last)) <= MAX_PAUSE_DAYS;
 
 // Midway between two plans, a day is the earlier one running late. Inside two, it is the later one's.
-function nearestPlan(plans, day) {
-  const gapTo = ({ start, end }) => Math.max(0, start - day, day - end);
+function nearestOf(runs, day) {
+  const gapOf = ({ start, end }) => gapTo(day, start, end);
   const rankOf = ({ start }) => (start > day ? Infinity : day - start);
-  return plans.reduce((best, plan) =>
-    (gapTo(plan) - gapTo(best) || rankOf(plan) - rankOf(best)) < 0 ? plan : best,
+  return runs.reduce((best, run) =>
+    (gapOf(run) - gapOf(best) || rankOf(run) - rankOf(best)) < 0 ? run : best,
   );
 }
 
+/** Gives `date` to the nearest of the `runs` that reach it. False if none does. */
+function credit(runs, date) {
+  const day = dayNumberOf(date);
+  const near = runs.filter((run) => reaches(run, day));
+  if (near.length === 0) return false;
+  if (near.some(({ first, last }) => first <= day && day <= last)) return true;
+  const run = nearestOf(near, day);
+  run.actual = {
+    firstDate: day < run.first ? date : run.actual.firstDate,
+    lastDate: day > run.last ? date : run.actual.lastDate,
+  };
+  [run.first, run.last] = [Math.min(run.first, day), Math.max(run.last, day)];
+  return true;
+}
+
 /**
- * Shares the calendar out among one site's items of one work type: a tagged day goes to the item
- * whose planned dates are nearest. Gives `[{itemId, from, to}]` in date order, with no gaps.
+ * `items`, each with the `actual` span of the run of work around its planned dates, or null. `work`
+ * is `[{siteId, workType, date}]`, and adds to any span that an item has already. A day goes to an
+ * item of its work type or, where none is near, to one that has it among its `otherNames`.
  */
-export function dateClaimsOf(items) {
-  const plans = items.map(({ id, startDate, endDate }) => ({
-    id,
-    start: dayNumberOf(startDate),
-    end: dayNumberOf(endDate),
-  }));
-  const starts = plans.map(({ start }) => start).sort((a, b) => a - b);
-  const turningDays = plans.flatMap(({ start, end }) => {
-    const nextStart = starts.find((day) => day > end) ?? end;
-    return [start, end + 1, Math.floor((end + nextStart) / 2) + 1];
+export function withWork(items, work) {
+  const runs = items.map(runOf);
+  const tags = new Map();
+  const tagAt = (siteId, name) => {
+    const key = siteId + tagKeyOf(name);
+    return tags.get(key) ?? tags.set(key, { named: [], renamed: [] }).get(key);
+  };
+  items.forEach(({ siteId, workType, otherNames = [] }, at) => {
+    tagAt(siteId, workType).named.push(runs[at]);
+    for (const name of otherNames) tagAt(siteId, name).renamed.push(runs[at]);
   });
 
-  const claims = [];
-  for (const day of [dayNumberOf(FIRST_DATE), ...turningDays].sort((a, b) => a - b)) {
-    const { id } = nearestPlan(plans, day);
-    const last = claims.at(-1);
-    if (last?.itemId === id) continue;
-    if (last) last.to = dateOfDay(day - 1);
-    claims.push({ itemId: id, from: dateOfDay(day), to: LAST_DATE });
-  }
-  return claims;
+  const spelled = new Map();
+  const isLeft = ({ siteId, workType, date }) => {
+    const key = siteId + workType;
+    const tag = spelled.get(key) ?? spelled.set(key, tagAt(siteId, workType)).get(key);
+    return !credit(tag.named, date) && !credit(tag.renamed, date);
+  };
+  const inOrder = [...work].sort((a, b) => (a.date > b.date) - (a.date < b.date));
+  // Forwards, each run grows at its end; backwards, at its start.
+  inOrder.filter(isLeft).reverse().forEach(isLeft);
+
+  return items.map(({ otherNames, ...item }, at) => ({ ...item, actual: runs[at].actual }));
 }
 
 /** Days that the tagged work has run past the planned end. */

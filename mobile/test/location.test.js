@@ -75,6 +75,31 @@ test('when no tiles come, the pins are drawn to scale instead', () => {
   expect(screen.getByText('Yard')).toBeOnTheScreen();
 });
 
+test('a site is placed where the admin stands, unless the fix is vague', async () => {
+  const server = await renderApp({ ...WITH_LOCATION, role: 'admin' });
+  server.routes['POST /sites'] = ({ body }) => ({ ...SITE, ...body });
+  await openScreen('Sites');
+  await press('Add site');
+  await type('Site name', 'Depot');
+  phone.isLocationOn = false;
+  await press('Use where I am now');
+  await screen.findByText(/^Your location was not found/);
+
+  phone.isLocationOn = true;
+  phone.fix = async () => ({ latitude: 36, longitude: 140, accuracy: 900 });
+  jest.useFakeTimers();
+  await press('Use where I am now');
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  jest.useRealTimers();
+  await screen.findByText(/^Your location is too vague/);
+
+  phone.fix = async () => ({ latitude: 35.5, longitude: 139.5, accuracy: 8 });
+  await press('Use where I am now');
+  await press('Save');
+  await screen.findByText('Depot added');
+  expect(server.posted('/sites')).toMatchObject([{ lat: 35.5, lng: 139.5 }]);
+});
+
 test("dragging Google's pin sets the site's position", async () => {
   Constants.expoConfig.extra.hasMapsKey = true;
   const server = await renderApp({ ...WITH_LOCATION, role: 'admin', sites: [SITE] });

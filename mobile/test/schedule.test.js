@@ -34,6 +34,17 @@ test('an admin shifts the selected items', async () => {
   ]);
 });
 
+test('a shift by no days is refused', async () => {
+  const server = await openSchedule({ role: 'admin' });
+  await press('Select');
+  await press(/^Roofing/, 'checkbox');
+  await press('Shift by N days');
+  await type('Days', '0');
+  await press('Shift');
+  await screen.findByText('0 days would move nothing.');
+  expect(server.posted('/schedule-items/shift')).toEqual([]);
+});
+
 test('a refused item keeps what was typed, and is sent again under the same id', async () => {
   const refuse = () => Promise.reject(refusal(403, 'forbidden', 'Not allowed'));
   const server = await openSchedule({ role: 'admin', routes: { 'POST /schedule-items': refuse } });

@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 
-import { dateClaimsOf, tagKeyOf } from '#rules';
+import { tagKeyOf, withWork } from '#rules';
 
 import { giveWay } from '../db/giveWay.js';
 
-// Every query here seeks in an index of tagged punches, so years of history cost no more than a week.
+// Every query here seeks in an index of tagged punches, so the number of people who worked a day costs nothing.
 
-const SEEKS_PER_STATEMENT = 500;
 const MS_BETWEEN_PAUSES = 10;
 const ACCEPTED_TAGS = sql`punches."workType" is not null and punches."rejectReason" is null`;
 
@@ -33,20 +32,19 @@ async function spellingsAt(db, siteId) {
   return rows.map(({ spelling }) => spelling);
 }
 
-/** The first and last tagged date of each of `seeks`: `{itemId, siteId, spelling, from, to}`. */
-async function seekDates(db, seeks) {
-  const values = seeks.map(
-    ({ itemId, siteId, spelling, from, to }) =>
-      sql`(${sql.join([itemId, siteId, spelling, from, to])})`,
-  );
-  const edge = (name) => sql`
-    select ${sql.raw(name)}(date) from punches
-    where "siteId" = site and "workType" = spelling and date between since and until and ${ACCEPTED_TAGS}`;
+/** The dates that have this tag at this site: a hop through the index for each. */
+async function workTagged(db, siteId, workType) {
+  const first = sql`
+    select min(date) from punches
+    where "siteId" = ${siteId} and "workType" = ${workType} and ${ACCEPTED_TAGS}`;
   const { rows } = await sql`
-    with seeks ("itemId", site, spelling, since, until) as (values ${sql.join(values)})
-    select "itemId", (${edge('min')}) as "firstDate", (${edge('max')}) as "lastDate" from seeks
-  `.execute(db);
-  return rows.filter(({ firstDate }) => firstDate);
+    with recursive dates (worked) as (
+      select (${first})
+      union all
+      select (${first} and date > worked) from dates where worked is not null
+    )
+    select worked from dates where worked is not null`.execute(db);
+  return rows.map(({ worked }) => ({ siteId, workType, date: worked }));
 }
 
 /** An arrival that names no site is at the destination of the trip that it ends, if that has one. */
@@ -64,50 +62,26 @@ async function tagsOfSitelessArrivals(db, orgId) {
   return rows;
 }
 
-/** `claimsOf(siteId, workType)`: the dates that belong to each item that answers to that tag. */
-function claimsAmong(items) {
-  const keyOf = (siteId, workType) => siteId + tagKeyOf(workType);
-  const groups = new Map();
-  for (const item of items) {
-    const names = [item.workType, ...JSON.parse(item.otherNames)];
-    for (const key of new Set(names.map((name) => keyOf(item.siteId, name)))) {
-      if (!groups.has(key)) groups.set(key, { items: [] });
-      groups.get(key).items.push(item);
-    }
+/** `rows`, which are all of their sites' items in `sortOrder`, each with its `actual` span or null. */
+export async function withActuals(db, orgId, rows) {
+  const bySite = new Map();
+  for (const row of rows) {
+    if (!bySite.has(row.siteId)) bySite.set(row.siteId, []);
+    bySite.get(row.siteId).push({ ...row, otherNames: JSON.parse(row.otherNames) });
   }
-  return (siteId, workType) => {
-    const group = groups.get(keyOf(siteId, workType));
-    return group ? (group.claims ??= dateClaimsOf(group.items)) : [];
-  };
-}
-
-/** `items`, which are all of their sites' items in `sortOrder`, each with its `actual` span or null. */
-export async function withActuals(db, orgId, items) {
-  const claimsOf = claimsAmong(items);
-  const seeks = [];
+  const arrivals = await tagsOfSitelessArrivals(db, orgId);
   const pause = pauseWhenSlow();
-  for (const siteId of new Set(items.map((item) => item.siteId))) {
+  const byId = new Map();
+  for (const [siteId, items] of bySite) {
+    const names = items.flatMap(({ workType, otherNames }) => [workType, ...otherNames]);
+    const keys = new Set(names.map(tagKeyOf));
+    const work = arrivals.filter((arrival) => arrival.siteId === siteId);
     for (const spelling of await spellingsAt(db, siteId)) {
-      seeks.push(...claimsOf(siteId, spelling).map((claim) => ({ ...claim, siteId, spelling })));
+      if (keys.has(tagKeyOf(spelling))) work.push(...(await workTagged(db, siteId, spelling)));
+      await pause();
     }
+    for (const item of withWork(items, work)) byId.set(item.id, item);
     await pause();
   }
-
-  const dates = new Map(items.map(({ id }) => [id, []]));
-  while (seeks.length > 0) {
-    for (const found of await seekDates(db, seeks.splice(0, SEEKS_PER_STATEMENT))) {
-      dates.get(found.itemId).push(found.firstDate, found.lastDate);
-    }
-    await pause();
-  }
-  for (const { siteId, workType, date } of await tagsOfSitelessArrivals(db, orgId)) {
-    const claim = claimsOf(siteId, workType).find(({ from, to }) => from <= date && date <= to);
-    if (claim) dates.get(claim.itemId).push(date);
-  }
-
-  return items.map(({ otherNames, ...item }) => {
-    const tagged = dates.get(item.id).sort();
-    const actual = tagged.length > 0 ? { firstDate: tagged[0], lastDate: tagged.at(-1) } : null;
-    return { ...item, actual };
-  });
+  return rows.map(({ id }) => byId.get(id));
 }

@@ -31,6 +31,17 @@ test('the note written last stands, whichever arrives last, and its phone is tol
   await refused(write('Later', 'noon'), 400, 'invalid_input');
 });
 
+test("a note that loses is kept in the day's history", async () => {
+  const { write, asAdmin } = await addWriter();
+  await ok(write('Newer', at('15:00')));
+  for (const note of ['Older', 'Newer', '']) await ok(write(note, at('09:00')));
+  const { entries } = await asAdmin(`/days/${TODAY}/history?`);
+  assert.deepEqual(
+    entries.map(({ op, facts }) => [op, facts]),
+    [['note_outdated', { note: 'Older' }]],
+  );
+});
+
 test('a phone whose clock runs ahead keeps no later note out', async () => {
   const { write } = await addWriter();
   await ok(write('From a fast clock', at('20:00', 12)));

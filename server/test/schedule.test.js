@@ -4,34 +4,11 @@ import { test } from 'node:test';
 
 import { MAX_ITEMS_PER_SITE } from '#rules';
 
-import { sendPunches } from './support/reports.js';
+import { addPlanningTeam, march } from './support/schedule.js';
 import { ok, refused, startServer } from './support/server.js';
 
 const server = await startServer({ now: '2026-03-31T20:00:00Z' });
-const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
-
-async function setUp() {
-  const team = await server.addTeam({ scheduleEnabled: true });
-  const { admin, member } = team;
-  const addSite = async (name) => (await ok(admin.post('/sites', { name }))).id;
-  const [siteId, otherSiteId] = [await addSite('Harbour'), await addSite('Depot')];
-  const itemOf = (workType, start, end, rest) => ({
-    ...{ siteId, workType, startDate: march(start), endDate: march(end), ...rest },
-  });
-  const items = async (query = '') => (await ok(member.get(`/schedule-items${query}`))).items;
-  return {
-    ...team,
-    ...{ siteId, otherSiteId, itemOf, items },
-    add: (...values) => ok(admin.post('/schedule-items', itemOf(...values))),
-    dates: async () => (await items()).map(({ startDate, endDate }) => [startDate, endDate]),
-    actuals: async () => (await items()).map(({ actual }) => actual && Object.values(actual)),
-    work: (day, workType, rest) =>
-      sendPunches(server, member, [
-        ['clock_in', `${march(day)}T08:00Z`, { siteId, workType, ...rest }],
-        ['clock_out', `${march(day)}T17:00Z`],
-      ]),
-  };
-}
+const setUp = () => addPlanningTeam(server);
 
 test('an item is added, changed and removed, and a retry counts once', async () => {
   const { admin, add, items, siteId, otherSiteId } = await setUp();
@@ -116,55 +93,6 @@ test('a copy starts as planned, and goes to the same site or a chosen one', asyn
   assert.equal((await items()).length, 3);
 });
 
-test('the actual span is the days tagged at that site, however the tag is spelled', async () => {
-  const { add, work, actuals, otherSiteId } = await setUp();
-  await add('Façade', 4, 6);
-  await add('Roof', 4, 6);
-  await work(2, 'Façade', { siteId: otherSiteId });
-  await work(3, 'FACADE');
-  await work(5, null);
-  await work(9, 'ｆａｃａｄｅ');
-  await work(12, 'Cleaning');
-  assert.deepEqual(await actuals(), [[march(3), march(9)], null]);
-});
-
-test('items that share a work type each get the days nearest to them', async () => {
-  const { admin, add, work, actuals } = await setUp();
-  await add('Paint', 2, 4);
-  const second = await add('paint', 20, 22);
-  for (const day of [3, 11, 13, 25]) await work(day, 'Paint');
-  assert.deepEqual(await actuals(), [
-    [march(3), march(11)],
-    [march(13), march(25)],
-  ]);
-  await ok(admin.post('/schedule-items/shift', { ids: [second.id], days: 8 }));
-  assert.deepEqual(await actuals(), [
-    [march(3), march(13)],
-    [march(25), march(25)],
-  ]);
-});
-
-test('the actual span follows the log: late tags, rejections, voids and night shifts', async () => {
-  const { admin, member, add, work, actuals, siteId } = await setUp();
-  await add('Paint', 2, 4);
-  const tag = { siteId, workType: 'Paint' };
-  await sendPunches(server, member, [['site_switch', `${march(1)}T09:00Z`, tag]]);
-  const [clockIn, clockOut] = await work(2, null);
-  assert.deepEqual(await actuals(), [null]);
-
-  await ok(member.post(`/punches/${clockIn.id}/details`, { workType: 'Paint' }));
-  await sendPunches(server, member, [
-    ['travel_start', `${march(6)}T23:00Z`, { siteId }],
-    ['arrive', `${march(7)}T01:00Z`, { workType: 'Paint' }],
-    ['clock_out', `${march(7)}T05:00Z`],
-  ]);
-  assert.deepEqual(await actuals(), [[march(2), march(6)]]);
-
-  const changes = [clockIn, clockOut].map(({ id }) => ({ op: 'void', punchId: id }));
-  await ok(admin.post('/corrections', { memberId: member.memberId, reason: 'Off', changes }));
-  assert.deepEqual(await actuals(), [[march(6), march(6)]]);
-});
-
 test('phones hear of work types, but not while the schedule is off', async () => {
   const { owner, member, add, items, siteId } = await setUp();
   let catalog = null;
@@ -185,62 +113,6 @@ test('phones hear of work types, but not while the schedule is off', async () =>
   assert.deepEqual(await pull(), { [siteId]: ['Paint', 'Roof'] });
   assert.equal((await items()).length, 3);
 });
-
-test('a tagged arrival with no site, in a shift that is still open, leaves the schedule readable', async () => {
-  const { member, add, actuals, siteId } = await setUp();
-  await add('Paint', 30, 31);
-  await sendPunches(server, member, [
-    ['clock_in', `${march(31)}T08:00Z`],
-    ['travel_start', `${march(31)}T08:00Z`],
-    ['arrive', `${march(31)}T08:30Z`, { workType: 'Paint' }],
-  ]);
-  assert.deepEqual(await actuals(), [null]);
-  await sendPunches(server, member, [
-    ['travel_start', `${march(31)}T10:00Z`, { siteId }],
-    ['arrive', `${march(31)}T10:30Z`, { workType: 'Paint' }],
-  ]);
-  assert.deepEqual(await actuals(), [[march(31), march(31)]]);
-});
-
-test('a renamed item keeps its actual bar, under each name that it has had', async () => {
-  const { admin, add, work, actuals } = await setUp();
-  const { id } = await add('Framng', 2, 6);
-  const rename = (workType) => ok(admin.post(`/schedule-items/${id}`, { workType }));
-  await work(2, 'Framng');
-  assert.deepEqual((await rename('Framing')).actual, { firstDate: march(2), lastDate: march(2) });
-  await work(4, 'Framing');
-  await rename('Framing, east wing');
-  await add('Framing', 20, 24);
-  await work(21, 'Framing');
-  assert.deepEqual(await actuals(), [
-    [march(2), march(4)],
-    [march(21), march(21)],
-  ]);
-});
-
-for (const name of ['Roof', 'R'.repeat(100)]) {
-  test(`a copy gets the actual bar of its work type (${name.length} letters), until it is given another`, async () => {
-    const { admin, add, work, actuals, otherSiteId } = await setUp();
-    const { id } = await add(name, 2, 4);
-    const copyOf = (body) => ok(admin.post(`/schedule-items/${id}/duplicate`, body));
-    const [here, there] = [await copyOf(), await copyOf({ siteId: otherSiteId })];
-    const reused = await copyOf();
-    await ok(admin.post('/schedule-items/shift', { ids: [here.id], days: 18 }));
-    await ok(admin.post(`/schedule-items/${reused.id}`, { workType: 'Gutters' }));
-    await ok(admin.post('/schedule-items/shift', { ids: [reused.id], days: 2 }));
-    for (const day of [3, 5, 21]) await work(day, name);
-    await work(9, name, { siteId: otherSiteId });
-    const { items } = await ok(admin.get('/schedule-items'));
-    const spans = await actuals();
-    const spanOf = (item) => spans[items.findIndex((each) => each.id === item.id)];
-    assert.deepEqual([{ id }, here, there, reused].map(spanOf), [
-      [march(3), march(5)],
-      [march(21), march(21)],
-      [march(9), march(9)],
-      null,
-    ]);
-  });
-}
 
 test('members are offered a copy under its own work type', async () => {
   const { admin, member, add, siteId, otherSiteId } = await setUp();

@@ -25,7 +25,11 @@ async function storeIfNewest(writer, date, { note, writtenAt }) {
     .select(['note', 'writtenAt'])
     .where((eb) => eb.and({ memberId, date }))
     .executeTakeFirst();
-  if (stored?.writtenAt > writtenAt) return;
+  const record = (op, facts) => recordEvent(writer, date, { op, byMemberId: memberId }, facts);
+  if (stored?.writtenAt > writtenAt) {
+    if (note && note !== stored.note) await record('note_outdated', { note });
+    return;
+  }
   await trx
     .insertInto('notes')
     .values({ memberId, date, note, writtenAt })
@@ -35,8 +39,7 @@ async function storeIfNewest(writer, date, { note, writtenAt }) {
     .execute();
   // A day's first note replaces nothing, and so is no change to tell of.
   if (!stored?.note || stored.note === note) return;
-  const cause = { op: 'note', byMemberId: memberId };
-  await recordEvent(writer, date, cause, { from: stored.note, to: note });
+  await record('note', { from: stored.note, to: note });
 }
 
 /** The note that was written last stands, in whatever order phones deliver them. */

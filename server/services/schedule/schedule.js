@@ -9,6 +9,7 @@ import {
   scheduleFields,
   shiftedDates,
   tagKeyOf,
+  tagOf,
 } from '#rules';
 
 import { asSent, readFields } from '../../input/fields.js';
@@ -109,12 +110,22 @@ export const createItem = (context, orgId, body) =>
     addRow(trx, touch, { orgId, id: body.id, ...readFields(body, READERS) }),
   );
 
-/** A renamed item that has been worked on still answers to its old tags. Any other starts afresh. */
+async function isCopyBesideOriginal(trx, { id, siteId, orgId, workType, otherNames }) {
+  if (tagOf(workType) === workType) return false;
+  const keys = [workType, ...JSON.parse(otherNames)].map(tagKeyOf);
+  const items = await trx
+    .selectFrom('scheduleItems')
+    .select(['id', 'workType'])
+    .where((eb) => eb.and({ orgId, siteId }))
+    .execute();
+  return items.some((item) => item.id !== id && keys.includes(tagKeyOf(item.workType)));
+}
+
+/** A renamed item still answers to its old names, but a copy leaves its name to the original. */
 async function otherNamesAfter(trx, stored, next) {
   if (next.siteId !== stored.siteId) return '[]';
   if (tagKeyOf(next.workType) === tagKeyOf(stored.workType)) return stored.otherNames;
-  const items = await listItems(trx, stored.orgId, [stored.siteId]);
-  if (!items.find(({ id }) => id === stored.id).actual) return '[]';
+  if (await isCopyBesideOriginal(trx, stored)) return '[]';
   const names = new Set([...JSON.parse(stored.otherNames), stored.workType]);
   if (names.size > MAX_OTHER_NAMES) names.delete([...names].at(-2));
   return JSON.stringify([...names]);

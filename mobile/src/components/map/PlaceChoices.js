@@ -15,7 +15,7 @@ export default function PlaceChoices({ places, onChoose }) {
       <Banner
         tone="amber"
         title="No town found"
-        text="Add the town to the address, drag the pin, or type the position."
+        text="Add the town to the address, or give the position another way."
       />
     );
   }

@@ -1,5 +1,6 @@
 import {
   fields,
+  foldForSearch,
   hasPosition,
   problemWith,
   readPosition,
@@ -10,6 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { loadStreetMaps } from '../../platform/streetMaps';
 import { Banner, Button, Row, SIGNED_KEYPAD, Text, TextField, useAction } from '../ui';
 import PlaceChoices from './PlaceChoices';
 import PlaceMap from './PlaceMap';
@@ -25,26 +27,35 @@ const START_WORDS = {
 const readAxis = (axis, typed) => (problemWith(fields[axis], typed) ? null : fields[axis](typed));
 
 /**
- * A site form's `lat` and `lng`: found from its `address`, dragged, pasted or typed. A dropped pin
- * waits at what `onFindStart(address)` gives, and is no position until someone places it.
+ * A site form's `lat` and `lng`, from what `placing` finds (see useSitePlacing), or pasted, typed or
+ * dragged. A dropped pin is no position until someone places it.
  */
-export default function PositionFields({ form, sites, onFindPlaces, onFindStart }) {
+export default function PositionFields({ form, sites, placing }) {
   const { control } = form;
-  const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
+  const [lat, lng, address] = useWatch({ control, name: ['lat', 'lng', 'address'] });
   const [places, setPlaces] = useState(null);
   const [town, setTown] = useState(null);
   const [start, setStart] = useState(null);
+  // Without streets there is little to drag a pin to, so the drawing waits until it is asked for.
+  const [showsMap, setShowsMap] = useState(() => Boolean(loadStreetMaps()));
+  const [pinnedAddress, setPinnedAddress] = useState(address);
   const position = { lat: readAxis('lat', lat), lng: readAxis('lng', lng) };
   const isPlaced = hasPosition(position);
   const pin = isPlaced ? position : start;
+  const isLeftBehind =
+    isPlaced && Boolean(pinnedAddress) && foldForSearch(address) !== foldForSearch(pinnedAddress);
   const typedAddress = () => fields.address(form.getValues('address'));
 
+  const keepPin = () => setPinnedAddress(form.getValues('address'));
+
+  /** With no `place`, the site has no position. */
   function moveTo(place) {
-    const rounded = (axis) => String(Number(place[axis].toFixed(6)));
+    const rounded = (axis) => (place ? String(Number(place[axis].toFixed(6))) : '');
     Object.keys(AXES).forEach((axis) => form.setValue(axis, rounded(axis), { shouldDirty: true }));
     form.clearErrors(Object.keys(AXES));
     setPlaces(null);
     setStart(null);
+    keepPin();
   }
 
   function chooseTown(place) {
@@ -64,20 +75,25 @@ export default function PositionFields({ form, sites, onFindPlaces, onFindStart 
     const isPasted = Math.abs(text.length - form.getValues(axis).length) > 1;
     if (isPasted && takePosition(text)) return;
     form.setValue(axis, text, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+    keepPin();
   }
 
   const search = useAction(async () => {
     Keyboard.dismiss();
-    const address = typedAddress() ?? refuseInput('Enter the address first.');
-    if (!takePosition(address)) setPlaces(await onFindPlaces(address));
+    const asked = typedAddress() ?? refuseInput('Enter the address first.');
+    if (!takePosition(asked)) setPlaces(await placing.findPlaces(asked));
   });
 
   const drop = useAction(async () => {
     Keyboard.dismiss();
-    const found = await onFindStart(typedAddress());
-    setStart(found ?? refuseInput('Enter an address with its town, or paste the position.'));
+    const found = isPlaced ? position : await placing.findStart(typedAddress());
+    if (!found) refuseInput('Enter an address with its town, or paste the position.');
+    setStart(isPlaced ? null : found);
     setPlaces(null);
+    setShowsMap(true);
   });
+
+  const locate = useAction(async () => moveTo(await placing.findHere()));
 
   const ruleFor = (axis) => (typed) => {
     const hasOther = readAxis(OTHER_AXIS[axis], form.getValues(OTHER_AXIS[axis])) !== null;
@@ -86,32 +102,22 @@ export default function PositionFields({ form, sites, onFindPlaces, onFindStart 
 
   return (
     <>
-      <Row gap={spacing.sm}>
-        <Button grow variant="secondary" title="Find address" {...search} />
-        {!isPlaced && <Button grow variant="secondary" title="Drop a pin" {...drop} />}
-      </Row>
-      {places && <PlaceChoices places={places} onChoose={chooseTown} />}
-      {town?.lat === position.lat && town.lng === position.lng && (
+      {isLeftBehind && (
         <Banner
           tone="amber"
-          text={`${START_WORDS.town(town)} Drag the pin to the site, or type its position.`}
+          text="The address has changed, but the pin is still at the old one."
+          action={{ title: 'Remove the pin', onPress: () => moveTo(null) }}
+          otherAction={{ title: 'Keep it', onPress: keepPin }}
         />
       )}
-      {!isPlaced && start && (
-        <Banner
-          tone="amber"
-          title="Not placed yet"
-          text={`${START_WORDS[start.from](start)} Drag the pin to the site.`}
-          action={start.from === 'crew' && { title: 'Put it here', onPress: () => moveTo(start) }}
-        />
-      )}
-      {pin && (
-        <PlaceMap
-          label="The site's pin. Drag it, or type the position below."
-          pins={[{ id: 'site', ...pin, color: isPlaced ? colors.red : colors.detail }]}
-          sites={sites}
-          focus={[pin]}
-          onMove={moveTo}
+      <Text variant="label">Position</Text>
+      <Button variant="secondary" icon="locate-outline" title="Use where I am now" {...locate} />
+      {placing.crewPosition && (
+        <Button
+          variant="secondary"
+          icon="people-outline"
+          title="Use where the crew clocks in"
+          onPress={() => moveTo(placing.crewPosition)}
         />
       )}
       <Row style={styles.axes}>
@@ -131,8 +137,43 @@ export default function PositionFields({ form, sites, onFindPlaces, onFindStart 
         ))}
       </Row>
       <Text variant="detail">
-        A punch's distance is measured from here. You can paste both numbers into either field.
+        A punch's distance is measured from here. You can copy both numbers from a maps app, and
+        paste them into either field.
       </Text>
+      <Row gap={spacing.sm}>
+        <Button grow variant="secondary" title="Find address" {...search} />
+        {!(pin && showsMap) && (
+          <Button grow variant="secondary" title={pin ? 'Move the pin' : 'Drop a pin'} {...drop} />
+        )}
+      </Row>
+      {places && <PlaceChoices places={places} onChoose={chooseTown} />}
+      {town?.lat === position.lat && town.lng === position.lng && (
+        <Banner
+          tone="amber"
+          title={START_WORDS.town(town)}
+          text={
+            showsMap
+              ? 'Drag the pin to the site.'
+              : 'Paste the exact position, or set it at the site.'
+          }
+        />
+      )}
+      {!isPlaced && start && (
+        <Banner
+          tone="amber"
+          title="Not placed yet"
+          text={`${START_WORDS[start.from](start)} Drag the pin to the site.`}
+        />
+      )}
+      {pin && showsMap && (
+        <PlaceMap
+          label="The site's pin. Drag it, or type the position above."
+          pins={[{ id: 'site', ...pin, color: isPlaced ? colors.red : colors.detail }]}
+          sites={sites}
+          focus={[pin]}
+          onMove={moveTo}
+        />
+      )}
     </>
   );
 }

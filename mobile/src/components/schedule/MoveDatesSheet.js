@@ -1,4 +1,4 @@
-import { scheduleFields } from '@team-attendance/rules';
+import { refuseInput, scheduleFields } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -6,10 +6,19 @@ import { newId } from '../../platform/ids';
 import { formatCount } from '../../words/format';
 import { FormSheet, SIGNED_KEYPAD, TextField } from '../ui';
 
+const daysToShift = (typed) =>
+  scheduleFields.shiftDays(typed) || refuseInput('0 days would move nothing.');
+
 export default function MoveDatesSheet({ ids, onShift, onClose }) {
   // One id for the sheet, so that a retry after a lost reply moves nothing twice.
   const [changeId] = useState(newId);
   const form = useForm({ defaultValues: { days: '' } });
+
+  function shift({ days }) {
+    if (ids.length === 0) refuseInput('What you selected is no longer on this chart.');
+    return onShift({ ids, changeId, days: daysToShift(days) });
+  }
+
   return (
     <FormSheet
       form={form}
@@ -17,7 +26,7 @@ export default function MoveDatesSheet({ ids, onShift, onClose }) {
       detail={`${formatCount(ids.length, 'item')} selected`}
       icon="swap-horizontal"
       saveTitle="Shift"
-      onSave={({ days }) => onShift({ ids, changeId, days: scheduleFields.shiftDays(days) })}
+      onSave={shift}
       onClose={onClose}
     >
       <TextField
@@ -25,7 +34,7 @@ export default function MoveDatesSheet({ ids, onShift, onClose }) {
         name="days"
         label="Days"
         hint="3 moves them three days later, and -3 three days earlier."
-        rule={scheduleFields.shiftDays}
+        rule={daysToShift}
         keyboardType={SIGNED_KEYPAD}
         autoFocus
       />

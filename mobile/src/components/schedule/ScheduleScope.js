@@ -14,27 +14,34 @@ const VIEWS = [
 /** Chooses what the chart shows: `scope` is `{allSites, siteId, month}`. `onChange` gets a part of it. */
 export default function ScheduleScope({ scope, site, sites, onChange, children }) {
   const { allSites, month } = scope;
-  const { gutter } = useRoom();
+  const { gutter, isSideways } = useRoom();
+  const half = isSideways && styles.half;
   return (
-    <View style={[styles.scope, { paddingHorizontal: gutter }]}>
-      <Chips
-        label="View"
-        hideLabel
-        grow
-        options={VIEWS}
-        value={allSites}
-        onChange={(value) => onChange({ allSites: value })}
-      />
-      {allSites ? (
-        <Stepper
-          unit="month"
-          title={formatDate(month.from, 'MMMM YYYY')}
-          onPrevious={() => onChange({ month: periodBefore(month, CALENDAR_MONTHS) })}
-          onNext={() => onChange({ month: periodAfter(month, CALENDAR_MONTHS) })}
-        />
-      ) : (
-        <SiteField site={site} choices={sites} onChange={(siteId) => onChange({ siteId })} />
-      )}
+    <View style={[styles.scope, isSideways && styles.low, { paddingHorizontal: gutter }]}>
+      <View style={[styles.choices, isSideways && styles.beside]}>
+        <View style={half}>
+          <Chips
+            label="View"
+            hideLabel
+            grow
+            options={VIEWS}
+            value={allSites}
+            onChange={(value) => onChange({ allSites: value })}
+          />
+        </View>
+        <View style={half}>
+          {allSites ? (
+            <Stepper
+              unit="month"
+              title={formatDate(month.from, 'MMMM YYYY')}
+              onPrevious={() => onChange({ month: periodBefore(month, CALENDAR_MONTHS) })}
+              onNext={() => onChange({ month: periodAfter(month, CALENDAR_MONTHS) })}
+            />
+          ) : (
+            <SiteField site={site} choices={sites} onChange={(siteId) => onChange({ siteId })} />
+          )}
+        </View>
+      </View>
       {children}
     </View>
   );
@@ -42,4 +49,8 @@ export default function ScheduleScope({ scope, site, sites, onChange, children }
 
 const styles = StyleSheet.create({
   scope: { gap: spacing.md, paddingVertical: spacing.md },
+  low: { paddingVertical: spacing.xs },
+  choices: { gap: spacing.md },
+  beside: { flexDirection: 'row', alignItems: 'flex-end' },
+  half: { flex: 1 },
 });

@@ -28,11 +28,13 @@ export function addLayer(id, close) {
   };
 }
 
+export const hasSheet = () => state.layers.length > 1;
+
 /** A browser's Back: turns the question down, or else closes the top sheet. False if there is neither. */
 export function dismissTop() {
   const { question, layers } = state;
   if (question) question.answer(false);
-  else if (layers.length > 1) closers.get(layers.at(-1))();
+  else if (hasSheet()) closers.get(layers.at(-1))();
   else return false;
   return true;
 }

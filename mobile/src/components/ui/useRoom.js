@@ -5,6 +5,7 @@ import { spacing } from '../../constants/theme';
 const NARROW = 360;
 const CRAMPED = 290;
 const SHORT = 720;
+const SIDEWAYS = 500;
 
 /**
  * How much room there is for words. `isNarrow` is a small phone or larger text, and `isCramped` text
@@ -17,6 +18,7 @@ export function useRoom() {
     isNarrow,
     isCramped: width / fontScale < CRAMPED,
     isShort: height / fontScale < SHORT,
+    isSideways: height < SIDEWAYS && width > height,
     gutter: isNarrow ? spacing.md : spacing.page,
     inset: isNarrow ? spacing.lg : spacing.page,
   };

@@ -14,7 +14,7 @@ import { describeMerge } from '../../words/sites';
 export default function SiteForm({ form, item, isNew, changesIn, onClose }) {
   const { org } = useSession();
   const others = useSitePicker().filter(({ id, isTyped }) => id !== item.id && !isTyped);
-  const { findPlaces, findStart } = useSitePlacing(isNew ? null : item.id, others);
+  const placing = useSitePlacing(isNew ? null : item.id, others);
   const { merge } = useSitePunches();
   const [picking, setPicking] = useState(false);
   const chosen = useRef(null);
@@ -51,14 +51,7 @@ export default function SiteForm({ form, item, isNew, changesIn, onClose }) {
         />
       )}
       <SiteFields form={form} others={others} onMerge={isNew ? undefined : mergeInto} />
-      {org.locationEnabled && (
-        <PositionFields
-          form={form}
-          sites={others}
-          onFindPlaces={findPlaces}
-          onFindStart={findStart}
-        />
-      )}
+      {org.locationEnabled && <PositionFields form={form} sites={others} placing={placing} />}
       {!isNew && others.length > 0 && (
         <Button
           variant="secondary"

@@ -1,6 +1,8 @@
 import { addDays, isOnTheClock } from '@team-attendance/rules';
+import { useEffect } from 'react';
 
 import { Banner, IconButton, QueryState, Screen, Stepper } from '../../components/ui';
+import { useHeldUnderSheet } from '../../components/ui/useHeldUnderSheet';
 import { useDay, useDayOwner } from '../../store/days/useDays';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { formatDate } from '../../words/format';
@@ -16,7 +18,12 @@ function eyebrowOf(date, today) {
 export default function DayScreen({ navigation, route }) {
   const status = useOwnStatus();
   const presentDate = isOnTheClock(status) ? status.date : status.today;
-  const { memberId, date = presentDate } = route.params ?? {};
+  const heldDate = useHeldUnderSheet(presentDate);
+  const { memberId, date = heldDate } = route.params ?? {};
+  // The screen stays on the day that something was being typed for, also once that is saved.
+  useEffect(() => {
+    if (heldDate !== presentDate) navigation.setParams({ date });
+  }, [navigation, date, heldDate, presentDate]);
   const owner = useDayOwner(memberId);
   const query = useDay(owner.id, date);
   const stepBy = (days) => () => navigation.setParams({ date: addDays(date, days) });

@@ -14,7 +14,7 @@ import ItemSheet from '../../components/schedule/ItemSheet';
 import ScheduleChart from '../../components/schedule/ScheduleChart';
 import ScheduleScope from '../../components/schedule/ScheduleScope';
 import MoveDatesSheet from '../../components/schedule/MoveDatesSheet';
-import { Button, EmptyState, QueryState, Screen, toast } from '../../components/ui';
+import { Button, EmptyState, QueryState, Screen, toast, useRoom } from '../../components/ui';
 import { newId } from '../../platform/ids';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { inNameOrder, useSitePicker } from '../../store/offline/useSitePicker';
@@ -22,8 +22,6 @@ import { useSchedule } from '../../store/online/useSchedule';
 import { useSession } from '../../store/session/SessionContext';
 import { toggled } from '../../utils/toggled';
 import { formatCount } from '../../words/format';
-
-const NO_ITEMS = [];
 
 const dayOnly = (date) => ({ startDate: date, endDate: date });
 
@@ -59,21 +57,27 @@ export default function ScheduleScreen({ navigation }) {
   const { today, siteId: ownSiteId } = useOwnStatus();
   const allSites = useSitePicker({ withArchived: true });
   const schedule = useSchedule();
+  const { isSideways } = useRoom();
   const [scope, setScope] = useState({
     allSites: false,
     siteId: null,
     month: periodOf(today, CALENDAR_MONTHS),
   });
-  const [selectedIds, setSelectedIds] = useState();
+  const [tickedIds, setSelectedIds] = useState();
   const [opened, setOpened] = useState(null);
   const [shifting, setShifting] = useState(false);
 
-  const items = schedule.query.data ?? NO_ITEMS;
+  const { items } = schedule;
   const sites = useMemo(() => readableSites(allSites, items), [allSites, items]);
   const site = siteToShow(sites, scope.siteId, ownSiteId);
   const { groups, window } = useMemo(
     () => chartOf(scope, { sites, site, items, today }),
     [scope, sites, site, items, today],
+  );
+
+  // Another admin may have deleted or moved one since it was ticked.
+  const selectedIds = tickedIds?.filter((id) =>
+    groups.some((group) => group.items.some((item) => item.id === id)),
   );
 
   if (!site) {
@@ -125,16 +129,21 @@ export default function ScheduleScreen({ navigation }) {
   const editing = (
     <>
       {groups.length > 0 && (
-        <Button grow variant="secondary" title="Select" onPress={() => setSelectedIds([])} />
+        <Button
+          grow={!isSideways}
+          variant="secondary"
+          title="Select"
+          onPress={() => setSelectedIds([])}
+        />
       )}
-      <Button grow icon="add" title="Add item" onPress={startAdding} />
+      <Button grow={!isSideways} icon="add" title="Add item" onPress={startAdding} />
     </>
   );
   const selecting = selectedIds && (
     <>
       <Button variant="secondary" title="Cancel" onPress={() => setSelectedIds(undefined)} />
       <Button
-        grow
+        grow={!isSideways}
         title="Shift by N days"
         disabled={selectedIds.length === 0}
         onPress={() => setShifting(true)}
@@ -145,11 +154,13 @@ export default function ScheduleScreen({ navigation }) {
   // As it is now, should another admin have changed it since it was opened.
   const item = (!opened?.isNew && items.find(({ id }) => id === opened?.item.id)) || opened?.item;
   const isLoaded = schedule.query.data !== undefined;
+  const buttons = canEdit && isLoaded && (selecting ?? editing);
   return (
     <Screen
       scroll={false}
       title={selectedIds && `${selectedIds.length} selected`}
-      footer={canEdit && isLoaded && (selecting ?? editing)}
+      actions={isSideways && buttons}
+      footer={!isSideways && buttons}
     >
       <ScheduleScope scope={scope} site={site} sites={sites} onChange={changeScope}>
         <QueryState query={schedule.query} />

@@ -1,7 +1,9 @@
-import { hasPosition, isAdmin } from '@team-attendance/rules';
+import { useQuery } from '@tanstack/react-query';
+import { hasPosition, isAdmin, refuseInput, VAGUE_FIX_OVER_M } from '@team-attendance/rules';
 
 import { getSiteFixes } from '../../api/catalogCalls';
 import { listPlaces, listTeamPunches } from '../../api/mapCalls';
+import { locate } from '../../platform/location';
 import { queryKeys } from '../online/queryKeys';
 import { useLiveQuery } from '../online/useLiveQuery';
 import { useSession } from '../session/SessionContext';
@@ -29,15 +31,42 @@ export function useMappedPunches(date) {
   return { ...own, data: own.data?.punches.filter(isMapped).map(withSite) };
 }
 
-/** For placing the site `siteId` (null for a new one) among the team's `others`. */
+// Long enough for a cold start of the satellite receiver.
+const FIX_WAIT_MS = 15_000;
+
+/** The best fix that comes in time. A vague one would flag a whole crew as far from the site. */
+async function findHere() {
+  const search = new AbortController();
+  const timer = setTimeout(() => search.abort(), FIX_WAIT_MS);
+  const fix = await locate({ signal: search.signal }).catch(() => null);
+  clearTimeout(timer);
+  if (!fix) refuseInput('Your location was not found. Switch it on and allow it, then try again.');
+  if (fix.accuracyM > VAGUE_FIX_OVER_M) {
+    refuseInput('Your location is too vague here. Go outside, or paste the position.');
+  }
+  return fix;
+}
+
+/**
+ * For placing the site `siteId` (null for a new one) among the team's `others`. `crewPosition` is
+ * where its crew mostly clocks in, once known.
+ */
 export function useSitePlacing(siteId, others) {
+  const { org } = useSession();
+  const { data } = useQuery({
+    queryKey: queryKeys.siteFixes(siteId),
+    queryFn: () => getSiteFixes(siteId),
+    enabled: Boolean(siteId) && org.locationEnabled,
+    meta: { saved: false },
+  });
+  const crewPosition = data?.position;
+
   /** Where a dropped pin waits: `{lat, lng, from, name}`, or undefined with nothing to go by. */
   async function findStart(address) {
-    const crew = siteId && (await getSiteFixes(siteId)).position;
-    if (crew) return { ...crew, from: 'crew' };
+    if (crewPosition) return { ...crewPosition, from: 'crew' };
     const [town] = address ? await listPlaces(address) : [];
     const near = town ?? others.find(hasPosition);
     return near && { lat: near.lat, lng: near.lng, name: near.name, from: town ? 'town' : 'site' };
   }
-  return { findPlaces: listPlaces, findStart };
+  return { crewPosition, findHere, findPlaces: listPlaces, findStart };
 }

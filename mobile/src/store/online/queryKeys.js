@@ -12,6 +12,7 @@ export const queryKeys = {
   dayHistory: (memberId, date, signs) => [...time, 'changes', memberId, date, signs],
   requests: (memberId, date) => [...time, 'requests', memberId, date],
   punchMap: (date) => [...time, 'map', date],
+  siteFixes: (siteId) => [...time, 'siteFixes', siteId],
   board: [...time, 'board'],
   review: [...time, 'review'],
   teamTime: (by, period) => [...time, 'team', by, period],

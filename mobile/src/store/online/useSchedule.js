@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { HOUR, siteDirectoryOf } from '@team-attendance/rules';
-import { useEffect } from 'react';
+import { FIRST_DATE, HOUR, LAST_DATE, siteDirectoryOf, withWork } from '@team-attendance/rules';
+import { useEffect, useMemo } from 'react';
 
 import {
   listScheduleItems,
@@ -10,6 +10,7 @@ import {
   postItemShift,
   postScheduleItem,
 } from '../../api/scheduleCalls';
+import { useOwnDays } from '../offline/useOwnTime';
 import { useSession } from '../session/SessionContext';
 import { queryKeys } from './queryKeys';
 import { useLiveList } from './useLiveList';
@@ -40,17 +41,29 @@ export function useSavedSchedule() {
   }, [queryClient, versions]);
 }
 
-/** Every site's schedule items as `query`, and an admin's ways to change them. */
+/** The server's items with the member's own tags, which may be unsent, or newer than the saved chart. */
+function useWithOwnWork(items) {
+  const { days } = useOwnDays(FIRST_DATE, LAST_DATE);
+  return useMemo(() => {
+    const work = days.flatMap(({ date, segments }) =>
+      segments.filter(({ workType }) => workType).map((segment) => ({ ...segment, date })),
+    );
+    return withWork(items ?? [], work);
+  }, [items, days]);
+}
+
+/** Every site's schedule `items`, their `query`, and an admin's ways to change them. */
 export function useSchedule() {
   const { refresh } = useSession();
   const queryClient = useQueryClient();
   const query = useLiveList({ queryKey, queryFn: listScheduleItems });
+  const items = useWithOwnWork(query.data);
 
   // The reply goes straight into the chart, so that it shows even if the signal then drops.
   async function show(saved, replacedIds = saved.map(({ id }) => id)) {
     await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, (items = []) => [
-      ...items.filter(({ id }) => !replacedIds.includes(id)),
+    queryClient.setQueryData(queryKey, (shown = []) => [
+      ...shown.filter(({ id }) => !replacedIds.includes(id)),
       ...saved,
     ]);
     queryClient.invalidateQueries({ queryKey });
@@ -60,6 +73,7 @@ export function useSchedule() {
 
   return {
     query,
+    items,
     create: async (item) => show([await postScheduleItem(item)]),
     change: async (id, changes) => show([await postItemChanges(id, changes)]),
     duplicate: async (id, copy) => show([await postItemCopy(id, copy)]),
