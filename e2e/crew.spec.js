@@ -1,87 +1,13 @@
 // A lead's phone is the clock of a whole van.
 import { scan } from './support/axe.js';
-import { expectFigures, sheet } from './support/days.js';
+import { expectFigures } from './support/days.js';
 import { saveSheet, sayEarlier } from './support/earlier.js';
-import {
-  button,
-  expect,
-  field,
-  openScreen,
-  shown,
-  signIn,
-  test,
-  waitForOfflineCopy,
-} from './support/fixtures.js';
-import { enlargeText, expectInView, holdAsPhone, SMALL_PHONE } from './support/phone.js';
+import { button, expect, field, openScreen, shown, signIn, test } from './support/fixtures.js';
+import { enlargeText, expectInView } from './support/phone.js';
 import { at, expectPending, expectStatus, punch, setUpCrew } from './support/punching.js';
+import { minutesOf, setUpVan } from './support/van.js';
 
 test.use({ serviceWorkers: 'allow' });
-
-/** The lead Lena on a small phone with no signal. Mia has a phone of her own; Ben and Cem have none. */
-async function setUpVan({ page, server, setTime }, before = () => {}) {
-  const settings = { siteNames: ['Depot', 'Harbour'], travelEnabled: true };
-  const { team, sites, mia } = await setUpCrew({ server, setTime }, settings);
-  const lena = await team.addMember('Lena');
-  await team.owner.post(`/members/${lena.memberId}`, { leadsCrew: true });
-  const ids = { Lena: lena.memberId, Mia: mia.memberId };
-  for (const displayName of ['Ben', 'Cem']) {
-    ids[displayName] = (await team.owner.post('/members', { displayName })).id;
-  }
-  await before({ mia });
-  await holdAsPhone(page, SMALL_PHONE);
-  await signIn(page, lena);
-  await waitForOfflineCopy(page);
-  await button(page, /^With you/).click();
-  await expect(page.getByRole('checkbox', { name: /Cem/ })).toBeVisible();
-  await saveSheet(page, 'Done');
-  await page.context().setOffline(true);
-
-  /** A button of Home, which must be in view. */
-  async function tap(name, time, day = 10) {
-    if (time) await setTime(at(time, `2027-03-${day}`));
-    await expectInView(button(page, name));
-    await button(page, name).click();
-  }
-
-  async function tick(...names) {
-    for (const name of names) {
-      const box = page.getByRole('checkbox', { name: new RegExp(name) });
-      const wasChecked = await box.isChecked();
-      await box.click();
-      await expect(box).toBeChecked({ checked: !wasChecked });
-    }
-  }
-
-  async function part(name, way) {
-    await button(sheet(page, 'Who is with you?'), new RegExp(name)).click();
-    await button(sheet(page, name), new RegExp(`^${way}`)).click();
-  }
-
-  /** Sends everything, and gives each person's days as the server has them. */
-  async function reconnect() {
-    await page.context().setOffline(false);
-    await button(page, /^\d+ pending|^All sent/).click();
-    await button(page, 'Sync now').click();
-    await expect(shown(page, 'Everything has been sent')).toBeVisible();
-    await saveSheet(page, 'Close');
-    return daysByName();
-  }
-
-  async function daysByName() {
-    const daysOf = async ([name, id]) => [
-      name,
-      (await team.owner.get(`/days?memberId=${id}&from=2027-03-10&to=2027-03-31`)).days,
-    ];
-    return Object.fromEntries(await Promise.all(Object.entries(ids).map(daysOf)));
-  }
-
-  return { team, sites, mia, tap, tick, part, reconnect, daysByName };
-}
-
-const minutesOf = (days) =>
-  Object.fromEntries(
-    Object.entries(days).map(([name, own]) => [name, own.map(({ workedMin }) => workedMin)]),
-  );
 
 test("a van's three days with no signal", async ({ page, newPhone, server, setTime }) => {
   test.slow();
@@ -246,6 +172,49 @@ test('a lead off the clock punches for others, who see it on their own phones', 
   await tap('Clock out (1)', '16:00');
   await expectInView(button(page, 'Clock in'));
   expect(minutesOf(await reconnect())).toEqual({ Lena: [], Mia: [360], Ben: [480], Cem: [] });
+});
+
+test('a lead mends a late start for all, goes home first, and closes the rest next day', async ({
+  page,
+  server,
+  setTime,
+}) => {
+  const { team, tap, tick, part, reconnect, daysByName } = await setUpVan({
+    page,
+    server,
+    setTime,
+  });
+  await tap('With you: Nobody');
+  await tick('Ben');
+  await saveSheet(page, 'Done');
+  await tap('Clock in (2)', '09:00');
+  await tap(/^With you/, '11:00');
+  await tick('Cem');
+  await button(page, 'Another time').click();
+  await field(page, 'Time').fill('11:30');
+  await expect(page.getByRole('alert')).toHaveText('That time is still to come.');
+  await field(page, 'Time').fill('10:00');
+  await button(page, 'Save').click();
+  await sayEarlier(page, 'I started earlier', '8:00');
+  await expect(shown(page, 'It goes for: Lena, Ben.')).toBeVisible();
+  await expect(shown(page, 'It does not fit the punches of: Cem.')).toBeVisible();
+  await saveSheet(page, 'Ask for this fix');
+
+  await tap(/^With you/, '14:00');
+  await part('Lena', 'Clock out now');
+  await expectStatus(page, 'Done');
+  await expectInView(button(page, 'Clock out (2)'));
+  await tap('Clock them out', '08:00', 11);
+  await button(page, 'They all finished earlier').click();
+  await field(page, 'Time').fill('16:00');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Still on the clock')).toHaveCount(0);
+
+  await reconnect();
+  for (const { id } of (await team.owner.get('/requests?state=waiting')).requests) {
+    await team.owner.post(`/requests/${id}/approve`);
+  }
+  expect(minutesOf(await daysByName())).toEqual({ Lena: [360], Mia: [], Ben: [480], Cem: [360] });
 });
 
 test("an admin's Home has the crew's row only once they ask for it", async ({

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrinks: { flexShrink: 1 },
   name: { flexShrink: 1, fontWeight: '700' },
-  when: { maxWidth: '75%' },
+  when: { flexShrink: 0, maxWidth: '75%' },
   dot: { width: 10, height: 10, borderRadius: radii.round },
   panel: {
     gap: spacing.md,

@@ -42,7 +42,7 @@ function Crew({ crew, actions, onClose }) {
   const { status, siteId } = useOwnStatus();
   const [ticked, setTicked] = useState([]);
   const [opened, setOpened] = useState(null);
-  const [asksTime, setAsksTime] = useState(false);
+  const [asking, setAsking] = useState(null);
   const { people, companions, lastCrew, stillOn, withMe, isUnderWay, startedAt } = crew;
   const me = { memberId: member.id, displayName: member.displayName, status, siteId, isMe: true };
   const chosenIds = isUnderWay ? ticked : [...idsOf(companions), ...(withMe ? [member.id] : [])];
@@ -55,10 +55,15 @@ function Crew({ crew, actions, onClose }) {
       .catch((error) => toast(explainFailure(error), 'red'));
   }
 
-  const join = (at) => actions.report(crew.join(ticked, { at }));
   function joinAtOnce(at) {
     onClose();
-    join(at).catch(actions.showFailure);
+    actions.report(crew.join(ticked, { at })).catch(actions.showFailure);
+  }
+
+  async function saveTime(at) {
+    const move = asking.isLeaving ? crew.leave : crew.join;
+    await actions.report(move(idsOf(asking.people), { at }));
+    onClose();
   }
 
   function described(person) {
@@ -82,7 +87,14 @@ function Crew({ crew, actions, onClose }) {
   const last = lastCrew.filter(isFree);
   const hasCompany = companions.length > 0;
   const groups = [
-    { title: 'Still on the clock', people: stillOn.map(toOpen) },
+    {
+      title: 'Still on the clock',
+      people: stillOn.map(toOpen),
+      action: stillOn.length > 1 && {
+        title: 'They all finished earlier',
+        onPress: () => setAsking({ people: stillOn, isLeaving: true }),
+      },
+    },
     {
       title: 'With you',
       people: [...along, ...(along.length > 0 && withMe ? [me] : [])].map(toOpen),
@@ -110,7 +122,9 @@ function Crew({ crew, actions, onClose }) {
         startTime={formatTime(startedAt, calendar)}
         onJoin={() => joinAtOnce()}
         onJoinFromStart={() => joinAtOnce(startedAt)}
-        onOtherTime={() => setAsksTime(true)}
+        onOtherTime={() =>
+          setAsking({ people: [...people, me].filter(({ memberId }) => ticked.includes(memberId)) })
+        }
       />
     )
   ) : (
@@ -136,12 +150,12 @@ function Crew({ crew, actions, onClose }) {
           onClose={() => setOpened(null)}
         />
       )}
-      {asksTime && (
+      {asking && (
         <CrewTimeSheet
-          people={[...people, me].filter(({ memberId }) => ticked.includes(memberId))}
+          {...asking}
           startedAt={startedAt}
-          onSave={(at) => join(at).then(onClose)}
-          onClose={() => setAsksTime(false)}
+          onSave={saveTime}
+          onClose={() => setAsking(null)}
         />
       )}
     </CrewList>

@@ -20,6 +20,7 @@ export default function CrewTimeSheet({ people, isLeaving, startedAt, onSave, on
     refuseFuture(toInstant(at), Date.now());
     const { leftOut } = tryAt(at);
     if (leftOut.length > 0) return describeLeftOut(leftOut);
+    if (isLeaving && people.length > 1) return undefined;
     return isLeaving
       ? `Shift of ${formatDuration(minutesBetween(within.from, at))}`
       : `Shift of ${formatDuration(minutesBetween(at, Date.now()))} so far`;

@@ -8,13 +8,14 @@ import { useSession } from '../session/SessionContext';
 const EARLIEST_START = 6 * HOUR;
 
 /**
- * The terms (see typedTime.js) of an earlier time at which these people came, or at which one person
- * left. `tryAt(instant)` gives the plan, or throws the `Refusal` that saving would meet.
+ * The terms (see typedTime.js) of an earlier time at which these people came or left.
+ * `tryAt(instant)` gives the plan, or throws the `Refusal` that saving would meet.
  */
 export function useCrewTime({ isLeaving, memberIds, startedAt }) {
   const { engine } = useSession();
   const [state, now] = [engine.getState(), Date.now()];
-  const shift = isLeaving && lastShiftOf(state, memberIds[0]);
+  const shift =
+    isLeaving && memberIds.map((id) => lastShiftOf(state, id)).sort((a, b) => a.start - b.start)[0];
   const within = { from: shift ? shift.start : startedAt - EARLIEST_START, to: now };
   const usual = shift
     ? { ...within, to: Math.min(now, shift.longAt) }
