@@ -7,6 +7,11 @@ const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Thai}]/u;
 // One point is worth a tenfold population.
 const POINTS = { wholePart: 3, extraWord: 2, ownName: 1.5, regionNamed: 4, teamsZone: 2 };
 
+// A smaller town abroad whose name is one word among others is there by chance.
+const WELL_KNOWN_POPULATION = 100_000;
+const NUMBERED_STREET =
+  /^\s*\d[\d ]*[a-z]? \D+? (road|rd|street|st|avenue|ave|lane|drive|way|close|boulevard|blvd)\b/;
+
 let countries;
 
 /** Folded, with "St. Louis" and "Saint-Louis" alike. Commas stay, to keep names apart. */
@@ -24,7 +29,10 @@ export function phrasesIn(address) {
   const phrases = new Map();
   const offer = (phrase, points) => phrases.set(phrase, Math.max(points, phrases.get(phrase) ?? 0));
   for (const part of simplify(address).split(/[,、،;/()]/)) {
-    const words = part.split(/[\s\d]+/).filter(Boolean);
+    const words = part
+      .replace(NUMBERED_STREET, '')
+      .split(/[\s\d]+/)
+      .filter(Boolean);
     for (const run of runsOf(words, MAX_WORDS_IN_NAME)) {
       const isWholePart = run.length === words.length;
       offer(run.join(' '), (run.length - 1) * POINTS.extraWord + isWholePart * POINTS.wholePart);
@@ -57,8 +65,12 @@ export function matchOf(line, phrases, teamsZone) {
     (each) => each && phrases.has(simplify(each)) && !matched.includes(simplify(each)),
   );
   const population = Number(people);
+  const phrasePoints = Math.max(...matched.map((each) => phrases.get(each)));
+  const isPlausible =
+    timeZone === teamsZone || isRegionNamed || population >= WELL_KNOWN_POPULATION;
+  if (!isPlausible && phrasePoints < POINTS.wholePart) return null;
   const points =
-    Math.max(...matched.map((each) => phrases.get(each))) +
+    phrasePoints +
     matched.includes(names[0]) * POINTS.ownName +
     isRegionNamed * POINTS.regionNamed +
     (timeZone === teamsZone) * POINTS.teamsZone +

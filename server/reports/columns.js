@@ -22,7 +22,9 @@ const WIDTHS = {
 export const column = (title, type, rest) => ({ title, type, width: WIDTHS[type], ...rest });
 
 export const dayColumns = (range, type) =>
-  datesIn(range).map((date) => column(date, type, { isDay: true, width: 8 }));
+  datesIn(range).map((date) =>
+    column(date, type, { isDay: true, width: type === 'bar' ? 2.7 : 8 }),
+  );
 
 /** Its cells hold `hundredthsOf` their minutes, so that a total is the sum of the printed rows. */
 export const decimalColumn = (title) => column(`${title} (hours)`, 'decimal');

@@ -11,16 +11,18 @@ import {
 import { listItems } from '../queries/schedule.js';
 import { column, dayColumns } from './columns.js';
 
+// Narrow, so that a month's chart prints large enough to read.
+const DATE = { width: 12 };
 const FACTS = [
-  column('site', 'text'),
-  column('work type', 'text'),
-  column('status', 'text', { width: 14 }),
-  column('start', 'date'),
-  column('end', 'date'),
-  column('actual start', 'date'),
-  column('actual end', 'date'),
-  column('progress', 'text', { width: 12 }),
-  column('days over', 'number'),
+  column('site', 'text', { width: 15 }),
+  column('work type', 'text', { width: 17 }),
+  column('status', 'text', { width: 13 }),
+  column('start', 'date', DATE),
+  column('end', 'date', DATE),
+  column('actual start', 'date', DATE),
+  column('actual end', 'date', DATE),
+  column('progress', 'text', { width: 10 }),
+  column('days over', 'number', { width: 5 }),
 ];
 
 function paint(fills, bars) {

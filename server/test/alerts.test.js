@@ -61,6 +61,20 @@ test("an alert is worded when it is read, on the team's clock of that moment", a
   assert.deepEqual(await textsFor(admin), ['Mia clocked in, 2026-03-10 08:00']);
 });
 
+test('an alert names the site that the punch has been given since', async () => {
+  const { admin, member, addSite, send } = await setUp();
+  await ok(admin.post('/alerts/devices', { token: 'phone' }));
+  const clockIn = punchAt('clock_in', '2026-03-10T08:00Z', await addSite('Wrong'));
+  await send(clockIn, punchAt('clock_out', '2026-03-10T11:00Z'));
+  await ok(member.post(`/punches/${clockIn.id}/details`, await addSite('Right')));
+  const { alerts } = await ok(admin.get('/alerts'));
+  assert.deepEqual(
+    alerts.map(({ text }) => text),
+    ['Mia clocked out at Right, 11:00', 'Mia clocked in at Right, 08:00'],
+  );
+  assert.deepEqual((await ok(admin.post('/alerts/collect', { token: 'phone' }))).newest, alerts);
+});
+
 test('a correction raises no alert as if the member had punched', async () => {
   const { owner, admin, member, send } = await setUp();
   await send(punchAt('clock_in', '2026-03-10T08:00Z'));

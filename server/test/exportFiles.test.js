@@ -220,6 +220,30 @@ test('the schedule keeps the chart’s bars and colours', async () => {
   );
 });
 
+test('a printed schedule has an item only in its own months, and a month fits a page', async () => {
+  const team = await server.addTeam({ scheduleEnabled: true });
+  const { admin } = team;
+  const { id: siteId } = await addSite(team, 'Quay');
+  for (const [workType, date] of Object.entries({ Roof: '2026-03-02', Paint: '2026-04-20' })) {
+    await ok(admin.post('/schedule-items', { siteId, workType, startDate: date, endDate: date }));
+  }
+  const page = await exportPage(admin, 'schedule', { periodEnd: '2026-04-30' });
+  const lanesIn = (table) => table.match(/Roof|Paint/g);
+  assert.deepEqual(page.split('<table').slice(1).map(lanesIn), [['Roof'], ['Paint']]);
+
+  // 149 characters fill a page at full size, and 11 points still read at two thirds of it.
+  const [{ columns }] = (await exportWorkbook(admin, 'schedule')).worksheets;
+  assert.ok(columns.reduce((sum, { width }) => sum + width, 0) <= 149 * 1.5);
+});
+
+test('totals and other short tables are not broken across pages', async () => {
+  const team = await server.addTeam();
+  await work(team.member, 2, { siteId: (await addSite(team, 'Quay')).id });
+  const page = await exportPage(team.admin, 'attendance');
+  assert.match(page, /\.whole \{ break-inside: avoid \}.*<\/h2><table class="whole">/s);
+  assert.match(await exportPage(team.admin, 'site_sheet'), /<table class="days whole">/);
+});
+
 test('an empty period gives headers only', async () => {
   const { admin } = await server.addTeam();
   for (const type of ['attendance', 'site_sheet', 'schedule']) {

@@ -34,6 +34,18 @@ test("of namesakes, the one in the team's time zone comes first", async () => {
   assert.deepEqual([country, timeZone], ['Canada', 'America/Toronto']);
 });
 
+test("a street's name is not taken for a town", async () => {
+  const { owner } = await server.addTeam({ timeZone: 'Europe/Berlin' });
+  for (const street of ['14 Elm Road', 'Elm Road', '5 Victoria Street', 'Am Markt 3']) {
+    assert.deepEqual((await ok(search(street, owner))).places, [], street);
+  }
+  const towns = ['14 Elm Road Buxtehude', '14 Elm Road, Elmira', '9 Oak St St. Louis'];
+  assert.deepEqual(
+    await Promise.all(towns.map(async (town) => (await firstFor(town, owner)).name)),
+    ['Buxtehude', 'Elmira', 'St. Louis'],
+  );
+});
+
 test('a town comes with its time zone', async () => {
   const zoneOf = async (town) => (await firstFor(town)).timeZone;
   assert.deepEqual(await Promise.all(['Delhi', 'Houston', 'Munich'].map(zoneOf)), [

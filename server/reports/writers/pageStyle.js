@@ -9,7 +9,7 @@ h2 { margin: 5mm 0 0; font-size: 11pt; break-after: avoid }
 p { margin: 1mm 0 0 }
 .key { display: inline-block; margin-right: 1.5mm; padding: .5mm 2.5mm; border-radius: 1mm }
 table { width: 100%; margin-top: 3mm; border-collapse: collapse }
-tr, .pair { break-inside: avoid }
+tr, .pair, .whole { break-inside: avoid }
 th, td { padding: .9mm 1.3mm; text-align: left; vertical-align: top; white-space: nowrap }
 th { background: ${HEADER_FILL}; color: ${WHITE}; white-space: normal }
 td { border-bottom: .5pt solid ${RULE_COLOR} }

@@ -21,6 +21,9 @@ import {
 
 const SIGNING = `<div class="signing">${SIGNING_LINES.map((line) => `<span>${line}</span>`).join('')}</div>`;
 
+// A longer table of a site would leave too much of a page empty if it could not break.
+const MAX_UNBROKEN_ROWS = 12;
+
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 const escaped = (value) => String(value).replace(/[&<>"]/g, (sign) => ENTITIES[sign]);
 const painted = (fill) => (fill ? ` style="background-color:${fill};color:${inkOn(fill)}"` : '');
@@ -69,18 +72,24 @@ function bandHtml(columns, site) {
   return `<tr>${name}${sumCount > 0 ? cell(sumCount, WHOLE_PERIOD) : ''}</tr>`;
 }
 
-function tableOpening(columns, site) {
+/** A table that `isWhole` goes to the next page rather than break. */
+function tableOpening(columns, { site, isWhole } = {}) {
   const titleOf = ({ title, isDay }) => (isDay ? dayTitleOf(title, '<br>') : escaped(title));
   const headers = columns.map((column) => `<th class="${classOf(column)}">${titleOf(column)}</th>`);
   const band = site ? bandHtml(columns, site) : '';
-  return `<table${site ? ' class="days"' : ''}><thead>${band}<tr>${headers.join('')}</tr></thead>\n`;
+  const classes = [site && 'days', isWhole && 'whole'].filter(Boolean).join(' ');
+  return `<table${classes && ` class="${classes}"`}><thead>${band}<tr>${headers.join('')}</tr></thead>\n`;
 }
 
-/** A run of dates with no bar in it would be a table of nothing. */
+const siteTableHtml = (site, columns, rows) =>
+  `${tableOpening(columns, { site, isWhole: rows.length <= MAX_UNBROKEN_ROWS })}${rowsHtml(columns, rows)}</table>`;
+
+/** Each run of dates has only the items with a bar in it. An item is a row and the thin one beneath. */
 function* chartTables({ table, site, rows }) {
   for (const columns of columnRuns(table)) {
-    if (!columns.some(({ at, isDay }) => isDay && rows.some(({ fills }) => fills[at]))) continue;
-    yield `${tableOpening(columns, site)}${rowsHtml(columns, rows)}</table>`;
+    const hasBar = ({ fills }) => columns.some(({ at, isDay }) => isDay && fills[at]);
+    const shown = rows.filter((row, at) => hasBar(row) || hasBar(rows[row.kind ? at - 1 : at + 1]));
+    if (shown.length > 0) yield siteTableHtml(site, columns, shown);
   }
 }
 
@@ -94,7 +103,7 @@ function* signedSheet(sites, heading) {
     yield `<h2${painted(site.color)}><bdi>${escaped(site.name)}</bdi></h2>`;
     if (site.address) yield `<p>${escaped(site.address)}</p>`;
     for (const { columns, rows } of signedTablesOf(part)) {
-      yield `${tableOpening(columns, site)}${rowsHtml(columns, rows)}</table>`;
+      yield siteTableHtml(site, columns, rows);
     }
   }
   if (hasOpenShift(sites)) yield `<p class="note">${OPEN_NOTE}</p>`;
@@ -129,7 +138,7 @@ async function* bodyOf(parts, heading) {
     if (openTable !== table.name) {
       if (openTable) yield '</table>';
       if (table.isSummary) yield `<h2>${table.name}</h2>`;
-      yield tableOpening(columns);
+      yield tableOpening(columns, { isWhole: table.isSummary });
       openTable = table.name;
     }
     yield rowsHtml(columns, rows);

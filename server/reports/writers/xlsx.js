@@ -9,6 +9,8 @@ import { wholeSites } from './siteTables.js';
 import { addRow, headerColumnOf, PAGE_SETUP } from './xlsxCells.js';
 import { createSignedSheets } from './xlsxSigned.js';
 
+const UPRIGHT_DATE_HEIGHT = 42;
+
 function addSheet(workbook, { name, columns, frozen = 0 }) {
   const days = columns.filter(({ isDay }) => isDay);
   const sheet = workbook.addWorksheet(name, {
@@ -17,11 +19,13 @@ function addSheet(workbook, { name, columns, frozen = 0 }) {
       ...PAGE_SETUP,
       fitToWidth: Math.max(1, Math.ceil(days.length / DAYS_PER_PAGE)),
       printTitlesRow: '1:1',
+      ...(days.length > DAYS_PER_PAGE && { printTitlesColumn: 'A:B' }),
     },
   });
   sheet.columns = columns.map(({ width }) => ({ width }));
   addRow(sheet, columns.map(headerColumnOf), {
     kind: 'header',
+    height: days.length > 0 ? UPRIGHT_DATE_HEIGHT : undefined,
     cells: columns.map(({ title }) => title),
     fills: columns.map(() => HEADER_FILL),
   });

@@ -10,6 +10,7 @@ export const PAGE_SETUP = {
   fitToPage: true,
   fitToWidth: 1,
   fitToHeight: 0,
+  margins: { left: 0.4, right: 0.4, top: 0.4, bottom: 0.6, header: 0.2, footer: 0.3 },
 };
 
 // Excel counts days from 1899-12-30, and has no zones: times are as on the team's clock.
@@ -38,7 +39,7 @@ const TYPES = {
   openMinutes: { valueOf: durationOf, numFmt: `[h]:mm"${OPEN_MARK}"`, side: 'right' },
   decimal: { valueOf: (hundredths) => hundredths / 100, numFmt: '0.00', side: 'right' },
   bar: {},
-  dayHeader: { valueOf: serialOf, numFmt: 'mmm d', side: 'center' },
+  dayHeader: { valueOf: serialOf, numFmt: 'mmm d', side: 'center', textRotation: 90 },
   figureHeader: { valueOf: String, side: 'right', wrapText: true },
 };
 
@@ -54,7 +55,7 @@ const styles = new Map();
 function styleOf(type, fill, kind) {
   const key = fill || kind ? `${type}${fill}${kind}` : type;
   if (!styles.has(key)) {
-    const { numFmt, side, wrapText } = TYPES[type];
+    const { numFmt, side, wrapText, textRotation } = TYPES[type];
     const bold = kind === 'header' || kind === 'total';
     styles.set(key, {
       numFmt,
@@ -63,6 +64,7 @@ function styleOf(type, fill, kind) {
         horizontal: side,
         vertical: 'middle',
         wrapText,
+        textRotation,
         indent: side === 'left' ? 1 : 0,
       },
       ...(fill && { fill: { type: 'pattern', pattern: 'solid', fgColor: argb(fill) } }),
@@ -107,5 +109,5 @@ export function addRow(sheet, columns, { cells, fills, kind, height }) {
 
 export function headerColumnOf({ type, isDay }) {
   if (isDay) return { type: 'dayHeader' };
-  return { type: TYPES[type].side === 'right' ? 'number' : 'label' };
+  return { type: TYPES[type].side === 'right' ? 'figureHeader' : 'label' };
 }

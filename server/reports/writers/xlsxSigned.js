@@ -27,8 +27,7 @@ const SUM_WIDTH = 8;
 const MIN_FIGURES = 14;
 const MAX_TAB_LENGTH = 31;
 
-const MARGINS = { left: 0.4, right: 0.4, top: 0.4, bottom: 0.6, header: 0.2, footer: 0.3 };
-// In points, inside those margins. The height errs low, so that no program adds a break of its own.
+// In points, inside the margins. The height errs low, so that no program adds a break of its own.
 const PAGE = { width: 784, height: 505 };
 const POINTS_PER_CHARACTER = 5.25;
 const GAP = 8;
@@ -198,7 +197,7 @@ export function createSignedSheets(workbook, { title, subtitle }) {
     const sheet = workbook.addWorksheet(tabNameFor(sites.length > 1 ? table.name : site.name), {
       properties: { tabColor: argb(site.color) },
       views: [{ showGridLines: false }],
-      pageSetup: { ...PAGE_SETUP, margins: MARGINS },
+      pageSetup: PAGE_SETUP,
       headerFooter: { oddFooter: `&L${title}&R&P / &N` },
     });
     sheet.columns = widths.map((width) => ({ width }));

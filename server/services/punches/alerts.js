@@ -1,12 +1,14 @@
 import { ADMIN_ROLES, replayLog, segmentOfPunch, tapTimeOf } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { preparedQuery } from '../../db/prepared.js';
 import { notFound } from '../../input/refusals.js';
-import { calendarOf, hoursOf } from '../../queries/calendars.js';
+import { calendarOf, readHours } from '../../queries/calendars.js';
 import { createLabels } from '../../queries/catalog.js';
-import { readPunches } from '../../queries/punches.js';
+import { findPunches, readPunches } from '../../queries/punches.js';
 import { readOrg } from '../../queries/teams.js';
 
+const ALERTS_PER_SLICE = 25;
 const VERBS = { clock_in: 'clocked in', clock_out: 'clocked out' };
 
 // An admin's punch, or one sent again after a restore, is not the member punching now.
@@ -54,20 +56,43 @@ function tapsIn(outcomes) {
   return [...taps.values()];
 }
 
-/** Gives `segmentOf({punch, memberRow})`. A clock-out names no site: its shift does. */
-function createSegmentFinder(db, org) {
-  const replays = new Map();
-  return async ({ punch, memberRow }) => {
-    const key = memberRow.id + punch.date;
+/** Gives `placeOf(punch)`, null for a punch in no shift. A clock-out names no site: its shift does. */
+function createPlaceFinder(db, orgId) {
+  const [labels, hours, replays] = [createLabels(db, orgId), new Map(), new Map()];
+  return async (punch) => {
+    const { memberId, date } = punch;
+    const key = memberId + date;
     if (!replays.has(key)) {
-      const stored = await readPunches(db, memberRow.id, { from: punch.date, to: punch.date });
-      replays.set(key, replayLog(stored, hoursOf(org, memberRow)));
+      const stored = await readPunches(db, memberId, { from: date, to: date });
+      if (!hours.has(memberId)) hours.set(memberId, await readHours(db, { id: memberId, orgId }));
+      replays.set(key, replayLog(stored, hours.get(memberId)));
     }
-    return segmentOfPunch(punch, replays.get(key));
+    const segment = segmentOfPunch(punch, replays.get(key));
+    if (!segment) return null;
+    const site = await labels.find('site', segment.siteId);
+    return { siteName: site?.name ?? null, onTheWay: segment.kind === 'travel' };
   };
 }
 
-function alertOf(tap, segment, site) {
+/** Stored alerts in words, each with the site that its punch has now, which may have been put right. */
+async function upToDate({ db, clock }, orgId, alerts) {
+  if (alerts.length === 0) return [];
+  const org = await readOrg(db, orgId);
+  const punches = await findPunches(
+    db,
+    alerts.map(({ punchId }) => punchId),
+  );
+  const placeOf = createPlaceFinder(db, orgId);
+  const current = [];
+  for (const [at, alert] of alerts.entries()) {
+    const punch = punches.get(alert.punchId);
+    current.push({ ...alert, ...(punch && !alert.text && (await placeOf(punch))) });
+    if (at % ALERTS_PER_SLICE === ALERTS_PER_SLICE - 1) await giveWay();
+  }
+  return worded(current, org, clock());
+}
+
+function alertOf(tap, place) {
   const members = tap.map(({ punch, memberRow }) => ({
     punchId: punch.id,
     memberId: memberRow.id,
@@ -79,8 +104,7 @@ function alertOf(tap, segment, site) {
     ...members[0],
     type,
     deviceTime,
-    siteName: site?.name ?? null,
-    onTheWay: segment?.kind === 'travel',
+    ...(place ?? { siteName: null, onTheWay: false }),
     ...(led && { byMemberId: led.byMemberId, byName: led.byName, members }),
   };
 }
@@ -100,15 +124,13 @@ async function announce(context, outcomes) {
   const { org } = outcomes[0];
   const listeners = await selectListeners(db, { orgId: org.id });
   if (listeners.length === 0) return;
-  const [labels, segmentOf] = [createLabels(db, org.id), createSegmentFinder(db, org)];
+  const placeOf = createPlaceFinder(db, org.id);
   for (const tap of taps) {
     const recipientIds = listeners
       .map(({ id }) => id)
       .filter((id) => id !== makerIdOf(tap[0].punch));
     if (recipientIds.length === 0) continue;
-    const segment = await segmentOf(tap[0]);
-    const alert = alertOf(tap, segment, await labels.find('site', segment?.siteId));
-    const [event] = worded([alert], org, clock());
+    const [event] = worded([alertOf(tap, await placeOf(tap[0].punch))], org, clock());
     // Not awaited: a slow gateway must not hold up the punch's reply.
     logFailure(context, () => push.notifyTeam({ ...event, recipientIds }));
   }
@@ -122,14 +144,11 @@ async function announce(context, outcomes) {
 export const alertAdmins = (context, outcomes) =>
   logFailure(context, () => announce(context, outcomes));
 
-export async function listAlerts({ db, clock, pushLog }, membership) {
-  return worded(await pushLog.list(membership.id), await readOrg(db, membership.orgId), clock());
-}
+export const listAlerts = async (context, { id, orgId }) =>
+  upToDate(context, orgId, await context.pushLog.list(id));
 
-export async function collectAlerts({ db, clock, pushLog }, token, membership) {
-  const backlog = await pushLog.collect(token, membership.id);
+export async function collectAlerts(context, token, { id, orgId }) {
+  const backlog = await context.pushLog.collect(token, id);
   if (!backlog) throw notFound('device');
-  if (backlog.count === 0) return backlog;
-  const org = await readOrg(db, membership.orgId);
-  return { ...backlog, newest: worded(backlog.newest, org, clock()) };
+  return { ...backlog, newest: await upToDate(context, orgId, backlog.newest) };
 }
