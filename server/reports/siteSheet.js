@@ -1,4 +1,11 @@
-import { colorOfSite, daysBetween, hundredthsOf, NO_SITE_NAME, personDaysOf } from '#rules';
+import {
+  colorOfSite,
+  daysBetween,
+  hundredthsOf,
+  NO_SITE_NAME,
+  personDaysOf,
+  Refusal,
+} from '#rules';
 
 import { readTeamDays } from '../queries/teamDays.js';
 import { column, dayColumns, decimalColumn, refuseIfTooLarge, totalRowOf } from './columns.js';
@@ -14,6 +21,8 @@ const SUMS = [
 const ROWS_PER_PART = 100;
 // The site and the member.
 const LABEL_COUNT = 2;
+// Each has a tab, and a workbook slows with the square of their number.
+const MAX_SITES_IN_EXCEL = 1000;
 
 /** A Map from each of `siteIds` to a Map from member to their visits, `[day, onSiteMin, travelMin, isOpen]`. */
 async function readVisits(db, scope, { siteIds, columnCount }) {
@@ -34,6 +43,16 @@ async function readVisits(db, scope, { siteIds, columnCount }) {
     }
   }
   return bySite;
+}
+
+function refuseIfTooManyTabs(format, bySite) {
+  if (format !== 'xlsx') return;
+  if ([...bySite.values()].filter(({ size }) => size > 0).length <= MAX_SITES_IN_EXCEL) return;
+  throw new Refusal(
+    'too_large',
+    `An Excel file holds the sheets of ${MAX_SITES_IN_EXCEL.toLocaleString('en')} sites. Choose fewer dates or sites, or CSV.`,
+    { maxSites: MAX_SITES_IN_EXCEL },
+  );
 }
 
 /** On-site minutes for each date, or null for none; then SUMS. */
@@ -105,6 +124,7 @@ export async function* siteSheetParts(db, scope) {
   const sites = scope.isEverySite ? [...scope.sites, null] : scope.sites;
   const siteIds = sites.map((stored) => stored?.id ?? null);
   const bySite = await readVisits(db, scope, { siteIds, columnCount: columns.length });
+  refuseIfTooManyTabs(scope.format, bySite);
   const totals = [];
   for (const stored of sites) {
     const byMember = bySite.get(stored?.id ?? null);

@@ -3,12 +3,14 @@ import { test } from 'node:test';
 
 import { colorOfSite } from '#rules';
 
-import { at } from './support/log.js';
+import { at, nameSites } from './support/log.js';
 import {
+  endOf,
   exportLines,
   exportPage,
   exportWorkbook,
   fillOf,
+  MARCH,
   minutesIn,
   rowsIn,
   sendPunches,
@@ -173,4 +175,21 @@ test('the check of a client’s sheet names only the days, phones and new sites 
   ]);
   const foreign = await addSite(await server.addTeam(), 'Quay');
   await refused(check(`&siteIds=${foreign.id}`), 404, 'not_found');
+});
+
+test('Excel refuses more sites than it can give tabs to, and CSV takes them', async () => {
+  const { admin, member } = await server.addTeam();
+  await nameSites(server, member, 1001);
+  const { sites } = await ok(admin.get('/sites'));
+  for (let day = 1; sites.length > 0; day++) {
+    const after = (minutes) =>
+      new Date(Date.parse(at('08:00', day)) + minutes * 60_000).toISOString();
+    const visits = sites
+      .splice(0, 50)
+      .map(({ id }, stop) => [stop ? 'site_switch' : 'clock_in', after(stop), { siteId: id }]);
+    await sendPunches(server, member, [...visits, ['clock_out', after(60)]]);
+  }
+  const asked = await ok(admin.post('/exports', { type: 'site_sheet', format: 'xlsx', ...MARCH }));
+  assert.equal((await endOf(admin, asked)).failure.error, 'too_large');
+  assert.equal((await exportLines(admin, 'site_sheet')).length, 1002);
 });
