@@ -3,29 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import QueryState from './QueryState';
 import Screen from './Screen';
-import { Shield, useJustSlid } from './Steady';
 
 /**
  * A Screen whose body is a virtualised list of `items`, under `header`. With a react-query `query`
  * it also shows loading, failure and the age of old data. `children` is the place for its sheets.
- * Rows take no tap just after they have slid; `shapeOf` names a row that can also change in place.
+ * For `shapeOf`, see SteadyList.
  */
 export default function ListScreen({
   query,
   items = [],
   renderItem,
   keyOf = (item) => item.id,
-  shapeOf = keyOf,
+  shapeOf,
   header,
   empty,
   ...props
 }) {
   const isLoaded = !query || query.data !== undefined;
-  const hasSlid = useJustSlid(items.map(shapeOf));
   const list = {
     data: items,
     keyExtractor: keyOf,
-    renderItem: ({ item, index }) => <Shield isOn={hasSlid}>{renderItem(item, index)}</Shield>,
+    shapeOf,
+    renderItem: ({ item, index }) => renderItem(item, index),
     ListHeaderComponent: (
       <View style={styles.header}>
         {header}

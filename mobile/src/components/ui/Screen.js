@@ -1,12 +1,5 @@
 import { useContext, useState } from 'react';
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -15,6 +8,7 @@ import { toast } from './feedback';
 import Row from './Row';
 import { ScreenContext } from './ScreenContext';
 import ScreenHeader from './ScreenHeader';
+import { SteadyList } from './Steady';
 import { useRoom } from './useRoom';
 
 /**
@@ -71,7 +65,7 @@ export default function Screen({
       <View style={[!bare && styles.white, { height: insets.top }]} />
       {!bare && <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} />}
       <View style={[styles.body, pinned && styles.overPinned]}>
-        {list && <FlatList {...scrolling} {...list} />}
+        {list && <SteadyList {...scrolling} {...list} />}
         {scroll && !list ? <ScrollView {...scrolling}>{children}</ScrollView> : children}
         {floating && <View style={styles.floating}>{floating}</View>}
       </View>

@@ -1,7 +1,6 @@
 import { createContext, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import {
   Animated,
-  FlatList,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -18,6 +17,7 @@ import FeedbackLayer from './FeedbackLayer';
 import Heading from './Heading';
 import IconButton from './IconButton';
 import Row from './Row';
+import { SteadyList } from './Steady';
 import { useCloseOnLeaving } from './useCloseOnLeaving';
 
 const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
@@ -100,7 +100,7 @@ export default function Sheet({
             </View>
             {list ? (
               <>
-                <FlatList
+                <SteadyList
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={[styles.body, styles.list]}
                   {...list}

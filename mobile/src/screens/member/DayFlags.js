@@ -57,7 +57,7 @@ export default function DayFlags({ day, owner, onMend }) {
         day.date,
       ),
       note: !open && 'The request above is about this.',
-      aim: JSON.stringify(mend?.start),
+      aim: mend && JSON.stringify({ ...mend.start, reason: null }),
       mend: mend && { title: mend.title, onPress },
     };
   }
