@@ -23,7 +23,8 @@ export default defineConfig({
     launchOptions: { executablePath },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    locale: 'en-US',
+    // A US phone that is set to the 24-hour clock.
+    locale: 'en-US-u-hc-h23',
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     // A test that reloads offline asks for it: test.use({ serviceWorkers: 'allow' }).

@@ -128,7 +128,7 @@ test('an evening cleaner is given no standard hours, from an earlier date', asyn
   await scan(page, 'Own hours');
   await choose(page, 'None');
   await button(page, /^Apply from/).click();
-  await button(page, /^Monday 8 March/).click();
+  await button(page, /^Monday, March 8,/).click();
   await button(page, 'Save hours').click();
   await expect(button(page, 'Hours: No standard hours')).toBeVisible();
   expect(await overtime()).toBe(0);

@@ -151,7 +151,7 @@ test('a leaver is paid early, and a running shift waits', async ({ page, server,
   await openPayroll(page, setTime, team.owner, at('09:00', '2027-03-02'));
   await button(page, /^Pay from/).click();
   await button(page, 'Next month').click();
-  await button(page, /Monday 1 March/).click();
+  await button(page, /Monday, March 1,/).click();
   await button(page, 'Members: Everyone').click();
   await page.getByRole('checkbox', { name: 'Leo' }).click();
   await button(page, 'Done').click();

@@ -26,12 +26,12 @@ test('a new team says that it pays by the fortnight, with overtime by the week',
   await button(page, /^How often do you pay/).click();
   await choose(page, 'Every two weeks');
   await button(page, /^First day of a pay period/).click();
-  await button(page, /^Tuesday 2 March/).click();
+  await button(page, /^Tuesday, March 2,/).click();
   await choose(page, 'Over so many hours a week');
   await field(page, 'Hours a week').fill('37,5');
   await field(page, /^Longest paid break/).fill('15');
   await button(page, /^Apply from/).click();
-  await button(page, /^Thursday 4 March/).click();
+  await button(page, /^Thursday, March 4,/).click();
   await scan(page, 'Team settings, by the week');
   await button(page, 'Save settings').click();
   await expect(shown(page, 'This pay period: Mar 2 – Mar 15, 2027')).toBeVisible();

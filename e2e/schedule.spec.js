@@ -114,10 +114,10 @@ test('an admin adds, edits, duplicates and deletes an item', async ({ page, serv
   await openSchedule(page, (await setUp({ server, setTime })).admin);
   await button(page, 'Add item').click();
   await field(page, 'Work type').fill(' Tiling ');
-  await pickDate(page, 'End', '9 March 2026');
+  await pickDate(page, 'End', 'March 9, 2026');
   await button(page, 'Save').click();
   await expect(shown(page, 'The end date must be on or after the start date.')).toBeVisible();
-  await pickDate(page, 'End', '12 March 2026');
+  await pickDate(page, 'End', 'March 12, 2026');
   await loseNextReply(page, '/schedule-items');
   await button(page, 'Save').click();
 

@@ -1,4 +1,5 @@
-import { registerRootComponent } from 'expo';
+// It installs the loader that fetches a language's catalog.
+import 'expo';
 
 import App from './App';
 import { runInBackground } from './src/platform/background';
@@ -7,6 +8,7 @@ import { reportError } from './src/platform/crashReports';
 // tapped notification's address.
 import './src/platform/homeScreen';
 import './src/platform/notifications';
+import { showApp } from './src/platform/showApp';
 import { startReminders } from './src/store/offline/startReminders';
 import { device, syncDevice } from './src/store/session/device';
 import { startWidget } from './src/widget/startWidget';
@@ -16,4 +18,4 @@ device.openEngine().catch(() => {});
 startWidget(device);
 startReminders(device);
 runInBackground(syncDevice).catch((error) => reportError(error, 'background'));
-registerRootComponent(App);
+showApp(App);

@@ -19,6 +19,7 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
+  transform: { '\\.po$': './test/catalogTransform.js' },
   fakeTimers: { now: TESTS_START_AT },
   // A test named like widget.ios.test.js runs on that platform only.
   testPathIgnorePatterns: PLATFORMS.filter((other) => other !== platform).map(

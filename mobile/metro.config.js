@@ -7,6 +7,9 @@ const zoneData = require('./zoneData');
 
 const config = getDefaultConfig(__dirname);
 
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+config.resolver.sourceExts.push('po');
+
 // A module runs when it is first used, so a launch does not pay for what only other screens need.
 // For browsers Babel does that, and for default imports too: see babel.config.js.
 config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({

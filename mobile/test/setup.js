@@ -34,7 +34,10 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(() => ({ remove() {} })),
   clearInitialURL() {},
 }));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin', uses24hourClock: true }]),
+  getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+}));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
@@ -53,6 +56,8 @@ jest.mock('expo-location', () => require('./phoneHardware').location);
 jest.mock('expo-notifications', () => require('./phoneHardware').notifications);
 jest.mock('react-native-maps', () => require('./phoneHardware').maps);
 beforeEach(() => void require('./phoneHardware').resetPhone());
+
+beforeAll(() => require('../src/platform/language').loadLanguage());
 
 // Set before the app makes its client, which copies axios's defaults.
 require('axios').default.defaults.adapter = require('./fakeServer').adapter;

@@ -159,7 +159,10 @@ export function installExpoModules(parts) {
     ExpoFetchModule: expoModule({ NativeRequest: SharedObject, NativeResponse: SharedObject }),
     ExpoFontLoader: expoModule({ getLoadedFonts: () => ['ionicons'] }),
     ExpoLinking: expoModule({ getLinkingURL: () => link ?? null }),
-    ExpoLocalization: expoModule({ getCalendars: () => [{ timeZone: 'UTC' }] }),
+    ExpoLocalization: expoModule({
+      getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
+      getLocales: () => [{ languageTag: 'en-US' }],
+    }),
     ExpoLocation: locationModule(parts),
     ExpoSecureStore: {
       getValueWithKeyAsync: (key) => runtime.answer(hardware.secrets.get(key) ?? null),

@@ -14,7 +14,7 @@ const USER_KEY = 'signed-in-user';
  * Holds whoever is signed in on this phone, and starts and stops their engine (see `createEngine`).
  * Its state is `{loaded, server, user, engine, signInExpired}`. The caller makes one change at a time.
  */
-export function createSeat({ storage, calls, ...engineParts }) {
+export function createSeat({ storage, calls, prepare = () => {}, ...engineParts }) {
   const state = createObservable(
     { loaded: false, server: null, user: null, engine: null, signInExpired: false },
     (error) => engineParts.onSyncFailure(error, 'listener'),
@@ -31,7 +31,7 @@ export function createSeat({ storage, calls, ...engineParts }) {
 
   /** Reads the phone's storage: at launch, and again when another tab has written to it. */
   async function load() {
-    const server = await calls.readServer();
+    const [server] = await Promise.all([calls.readServer(), prepare()]);
     const user = readJson(await storage.get(USER_KEY));
     const current = state.get();
     if (current.engine && current.user.id === user?.id) return current.engine.load();

@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../constants/theme';
+import { useLanguage } from '../platform/language';
 import DrawerContent from './DrawerContent';
 import Errands from './Errands';
 import ScreenFrame from './ScreenFrame';
@@ -23,10 +24,10 @@ const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
-const routesOf = (Navigator, screens) =>
+const routesOf = (Navigator, screens, frameKey) =>
   screens.map((screen) => (
     <Navigator.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
-      {(props) => <ScreenFrame screen={screen} {...props} />}
+      {(props) => <ScreenFrame key={frameKey} screen={screen} {...props} />}
     </Navigator.Screen>
   ));
 
@@ -37,6 +38,8 @@ export default function TeamNavigator({ member, org }) {
   const pages = screens.filter((screen) => !isTab(screen));
   const history = useBrowserHistory(member.id, screens);
   useUpkeep();
+  // The tabs keep words in memos, so they start afresh in another language.
+  const { wording } = useLanguage();
 
   const renderTabs = () => (
     <Tabs.Navigator
@@ -45,7 +48,7 @@ export default function TeamNavigator({ member, org }) {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar tabs={tabs} {...props} />}
     >
-      {routesOf(Tabs, tabs)}
+      {routesOf(Tabs, tabs, wording)}
     </Tabs.Navigator>
   );
 

@@ -4,7 +4,7 @@ import { formatDate } from './format';
 
 // A deleted account has no address.
 const markOf = ({ email, joinedAt }) =>
-  email ?? `joined ${formatDate(joinedAt.slice(0, 10), 'MMM D, YYYY')}`;
+  email ?? `joined ${formatDate(joinedAt.slice(0, 10), 'monthDayAndYear')}`;
 
 /** Each member's name by their id, as "Sam Lee (sam@example.com)" where two are called the same. */
 export function distinctNames(members) {

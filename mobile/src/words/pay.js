@@ -35,14 +35,14 @@ export const describeBelowZero = (name, { workedMin }) =>
   `${name} comes to ${formatPay(workedMin)}: more was paid before than is owed now.`;
 
 export const describeFirstRun = (from) =>
-  `Hours before ${formatDate(from, 'MMM D, YYYY')} count as already paid.`;
+  `Hours before ${formatDate(from, 'monthDayAndYear')} count as already paid.`;
 
 /** What an admin agrees to. `warnings` are sentences. */
 export function questionOfPayRun({ through }, totals, warnings) {
   const figures = { Total: formatPay(totals.workedMin), ...figuresOfPay(totals) };
   const lines = Object.entries(figures).map(([label, value]) => `${label}: ${value}`);
   return {
-    title: `Pay ${countPeople(totals.memberCount)} up to ${formatDate(through, 'MMM D')}?`,
+    title: `Pay ${countPeople(totals.memberCount)} up to ${formatDate(through, 'monthDay')}?`,
     text: [lines.join('\n'), ...warnings].join('\n\n'),
     confirmTitle: 'Pay and create the file',
   };

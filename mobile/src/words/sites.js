@@ -5,7 +5,7 @@ export const addressBeside = (name, address) => (name.endsWith(`(${address})`) ?
 
 /** Who named a new site, when, and its time so far. */
 export function describeNaming({ namedByName, namedOn, minutes }) {
-  const date = formatDate(namedOn, 'MMM D');
+  const date = formatDate(namedOn, 'monthDay');
   return minutes > 0
     ? `Named by ${namedByName} on ${date}\n${formatDuration(minutes)} so far`
     : `Named by ${namedByName} on ${date}\nNo time`;

@@ -9,7 +9,7 @@ export default function BoardHero({ members, today, now, updatedAt, isFailing })
   const isLive = !isFailing && now - updatedAt < MINUTE;
   const count = (wanted) => members.filter(({ status }) => status === wanted).length;
   const traveling = count('traveling');
-  const detail = [formatDate(today, 'dddd, MMMM D'), traveling > 0 && `${traveling} traveling`];
+  const detail = [formatDate(today, 'longDay'), traveling > 0 && `${traveling} traveling`];
   return (
     <FigureHero
       label="On the clock"

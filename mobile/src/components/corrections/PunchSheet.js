@@ -77,7 +77,7 @@ export default function PunchSheet({
       {received && (
         <Button
           variant="secondary"
-          title={`Use the day it was received, ${formatDate(received, 'MMM D')}`}
+          title={`Use the day it was received, ${formatDate(received, 'monthDay')}`}
           onPress={takeReceivedDate}
         />
       )}

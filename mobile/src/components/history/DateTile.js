@@ -9,10 +9,10 @@ export default function DateTile({ date }) {
   return (
     <View aria-hidden style={styles.tile}>
       <Text variant="figure" color={colors.primary}>
-        {formatDate(date, 'D')}
+        {formatDate(date, 'dayNumber')}
       </Text>
       <Text variant="caption" color={colors.detail}>
-        {formatDate(date, 'MMM')}
+        {formatDate(date, 'shortMonth')}
       </Text>
     </View>
   );

@@ -43,7 +43,7 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
     <ListRow
       label={spoken.filter(Boolean).join(', ')}
       leading={<DateTile date={date} />}
-      title={`${formatDate(date, 'ddd')} · ${worked}`}
+      title={`${formatDate(date, 'shortWeekday')} · ${worked}`}
       detail={span}
       onPress={onPress}
     >

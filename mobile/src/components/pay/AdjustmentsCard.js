@@ -28,7 +28,7 @@ export default function AdjustmentsCard({ preview, range, nameOf, onOpenDay }) {
       <ListRow
         flat
         key={memberId + date}
-        title={`${nameOf(memberId)} · ${formatDate(date, 'MMM D, YYYY')}`}
+        title={`${nameOf(memberId)} · ${formatDate(date, 'monthDayAndYear')}`}
         onPress={() => onOpenDay(memberId, date)}
       >
         <Text>{describeAdjustment(line)}</Text>

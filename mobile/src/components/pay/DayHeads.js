@@ -10,10 +10,10 @@ export default function DayHeads({ week }) {
   return datesIn(week).map((date) => (
     <View key={date} aria-hidden style={styles.head}>
       <Text variant="caption" color={colors.detail} maxFontSizeMultiplier={1.2}>
-        {formatDate(date, 'dd')}
+        {formatDate(date, 'weekdayLetter')}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={1.2}>
-        {formatDate(date, 'D')}
+        {formatDate(date, 'dayNumber')}
       </Text>
     </View>
   ));

@@ -3,7 +3,7 @@ import { countPeople, formatPay } from '../../words/pay';
 import { Card, ListRow, Pill, ShortList, Text } from '../ui';
 
 export const titleOfRun = ({ number, through }) =>
-  `Run ${number}, up to ${formatDate(through, 'MMM D, YYYY')}`;
+  `Run ${number}, up to ${formatDate(through, 'monthDayAndYear')}`;
 
 export const describeMaker = ({ createdBy, createdAt }, nameOf, calendar) =>
   `${nameOf(createdBy, 'An admin')} · ${formatDateTime(createdAt, calendar)}`;

@@ -9,7 +9,7 @@ export default function FirstRunCard({ preview: { from, through }, exportedThrou
       <DateField withYear label="Pay from" value={from} max={through} onChange={onChange} />
       {Boolean(exportedThrough) && (
         <Text variant="detail">
-          {`Your attendance files go up to ${formatDate(exportedThrough, 'MMM D, YYYY')}. If the last was only to look at, choose the day after the last one that you paid from.`}
+          {`Your attendance files go up to ${formatDate(exportedThrough, 'monthDayAndYear')}. If the last was only to look at, choose the day after the last one that you paid from.`}
         </Text>
       )}
     </Card>

@@ -12,7 +12,7 @@ export default function ChartDates({ viewport, days, today }) {
     <View style={[styles.header, { height: size.header }]}>
       <View style={[styles.corner, { width: size.names }]}>
         <Text variant="strong" numberOfLines={1}>
-          {formatDate(leftDate, 'MMM YYYY')}
+          {formatDate(leftDate, 'shortMonthAndYear')}
         </Text>
       </View>
       <View aria-hidden style={styles.slot}>
@@ -27,10 +27,10 @@ export default function ChartDates({ viewport, days, today }) {
                   color={isToday ? colors.onDark : colors.detail}
                   style={!opensMonth && styles.weekday}
                 >
-                  {formatDate(date, opensMonth ? 'MMM' : 'dd')}
+                  {formatDate(date, opensMonth ? 'shortMonth' : 'weekdayLetter')}
                 </Text>
                 <Text variant="caption" color={isToday ? colors.onDark : colors.text}>
-                  {formatDate(date, 'D')}
+                  {formatDate(date, 'dayNumber')}
                 </Text>
               </View>
             );

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing, tones } from '../../constants/theme';
-import { formatDate } from '../../words/format';
 import SiteDot from '../sites/SiteDot';
 import { Row, Text } from '../ui';
 import ChartDates from './ChartDates';
@@ -12,7 +11,7 @@ import ChartLegend from './ChartLegend';
 import ChartRowName from './ChartRowName';
 import { useChartViewport } from './useChartViewport';
 
-const isWeekend = (date) => formatDate(date, 'E') > '5';
+const isWeekend = (date) => [0, 6].includes(new Date(date).getUTCDay());
 
 const rowsOf = (groups, showsSites) =>
   groups.flatMap(({ site, items }) => [

@@ -33,7 +33,7 @@ export default function ScheduleScope({ scope, site, sites, onChange, children }
           {allSites ? (
             <Stepper
               unit="month"
-              title={formatDate(month.from, 'MMMM YYYY')}
+              title={formatDate(month.from, 'monthAndYear')}
               onPrevious={() => onChange({ month: periodBefore(month, CALENDAR_MONTHS) })}
               onNext={() => onChange({ month: periodAfter(month, CALENDAR_MONTHS) })}
             />

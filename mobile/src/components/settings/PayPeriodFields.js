@@ -62,10 +62,10 @@ export default function PayPeriodFields({ control, today, org }) {
       ) : (
         <ChoiceField
           label="Weeks begin on"
-          text={formatDate(anchor.value, 'dddd')}
+          text={formatDate(anchor.value, 'weekday')}
           options={anchorsAround(anchor.value).map((value) => ({
             value,
-            title: formatDate(value, 'dddd'),
+            title: formatDate(value, 'weekday'),
           }))}
           value={anchor.value}
           onChange={anchor.onChange}

@@ -28,7 +28,7 @@ export default function CalendarDay({ date, label, note, tone, isToday, selected
         color={selected ? colors.onDark : colors.text}
         maxFontSizeMultiplier={1.3}
       >
-        {formatDate(date, 'D')}
+        {formatDate(date, 'dayNumber')}
       </Text>
       {note && (
         <Text variant="caption" color={look.text} maxFontSizeMultiplier={1}>

@@ -10,7 +10,7 @@ const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
 
 /** Replaces the library's header, whose arrows are too small for a glove and have no names. */
 export default function CalendarHeader({ month, addMonth, hideArrows, firstDay }) {
-  const title = formatDate(month.toString('yyyy-MM-dd'), 'MMMM YYYY');
+  const title = formatDate(month.toString('yyyy-MM-dd'), 'monthAndYear');
   return (
     <View style={styles.header}>
       {hideArrows ? (

@@ -17,7 +17,7 @@ export default function DateField({ label, value, min, max, withYear, onChange, 
   }
 
   const dayOf = (date) => ({
-    label: formatDate(date, 'dddd D MMMM YYYY'),
+    label: formatDate(date, 'longDayAndYear'),
     selected: date === value,
     onPress: date < min || date > max ? undefined : () => choose(date),
   });
@@ -26,7 +26,7 @@ export default function DateField({ label, value, min, max, withYear, onChange, 
     <>
       <SelectField
         label={label}
-        text={value ? formatDate(value, withYear ? 'MMM D, YYYY' : undefined) : 'Choose a date'}
+        text={value ? formatDate(value, withYear ? 'monthDayAndYear' : undefined) : 'Choose a date'}
         onPress={() => setOpen(true)}
         {...props}
       />

@@ -2,6 +2,7 @@
 export { default as Banner } from './Banner';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
+export { default as Chips } from './Chips';
 export { default as CrashGuard } from './CrashGuard';
 export { default as Deferred } from './Deferred';
 export { default as FeedbackLayer } from './FeedbackLayer';

@@ -1,7 +1,6 @@
 export * from './basics';
 export { default as AddButton } from './AddButton';
 export { default as Avatar } from './Avatar';
-export { default as Chips } from './Chips';
 export { default as DateField } from './DateField';
 export { default as EmptyState } from './EmptyState';
 export { default as Field } from './Field';

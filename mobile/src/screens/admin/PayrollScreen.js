@@ -136,7 +136,7 @@ function Payroll({ runs, members, navigation }) {
       <EmptyState
         icon="checkmark-done"
         tone="green"
-        title={`Nothing is owed up to ${formatDate(terms.through, 'MMM D')}`}
+        title={`Nothing is owed up to ${formatDate(terms.through, 'monthDay')}`}
         text="Hours that arrive or change later go into the next run."
         action={payroll.stepOn && { title: 'Go to the next period', onPress: payroll.stepOn }}
       />

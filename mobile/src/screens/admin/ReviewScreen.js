@@ -38,7 +38,7 @@ function describeAccepting(days, nameOf, calendar) {
   const large = days.filter((day) => !isSmallStake(day.stakes));
   const lineOf = ({ memberId, displayName, date, flags, stakes: own }) =>
     [
-      `${nameOf(memberId, displayName)}, ${formatDate(date, 'MMM D')}`,
+      `${nameOf(memberId, displayName)}, ${formatDate(date, 'monthDay')}`,
       ...flags.map((flag) => flagKindOf(flag).title),
       describeStakes(own, calendar, date),
     ].join(' · ');
@@ -112,7 +112,7 @@ export default function ReviewScreen({ navigation }) {
             !isTicked && <Icon name="ellipse-outline" size={24} color={colors.hint} />
           }
           title={nameOf(memberId, displayName)}
-          detail={`${formatDate(date, 'ddd, MMM D, YYYY')}${worked}`}
+          detail={`${formatDate(date, 'dayAndYear')}${worked}`}
           selected={ticked ? isTicked : undefined}
           onPress={ticked ? tick : open}
         >

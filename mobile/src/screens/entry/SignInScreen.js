@@ -2,6 +2,7 @@ import { groupCode } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import EntryPage from '../../components/entry/EntryPage';
+import LanguageChips from '../../components/entry/LanguageChips';
 import RecoverCard from '../../components/entry/RecoverCard';
 import { Button, confirm } from '../../components/ui/basics';
 import { newId } from '../../platform/ids';
@@ -49,6 +50,7 @@ export default function SignInScreen({ onUse }) {
       detail="Every minute, on every site"
       onFocus={onUse}
     >
+      <LanguageChips onDark hideLabel />
       <OpenInApp />
       {card === 'server' && (
         <ServerCard key={link.otherServer} onClose={() => setChosen('credentials')} />

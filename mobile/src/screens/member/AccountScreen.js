@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import EmailSheet from '../../components/account/EmailSheet';
 import NameCard from '../../components/account/NameCard';
 import PasswordCard from '../../components/account/PasswordCard';
+import LanguageChips from '../../components/entry/LanguageChips';
 import PrivacyLink from '../../components/entry/PrivacyLink';
 import SignInCodeRecord from '../../components/members/SignInCodeRecord';
 import {
@@ -76,12 +77,11 @@ export default function AccountScreen({ navigation }) {
       {member.active && (
         <NameCard form={nameForm} onSave={(values) => changeMember(member.id, values)} />
       )}
-      {member.active && (
-        <Card>
-          <ReminderRow />
-          {isAdmin(member) && <LeadingRow />}
-        </Card>
-      )}
+      <Card>
+        <LanguageChips />
+        {member.active && <ReminderRow />}
+        {isAdmin(member) && <LeadingRow />}
+      </Card>
       {!member.active && account?.teamToReopen && (
         <Button
           icon="business-outline"

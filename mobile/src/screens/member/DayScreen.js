@@ -11,7 +11,7 @@ import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 function eyebrowOf(date, today) {
   if (date === today) return 'Today';
-  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date, 'YYYY');
+  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date, 'year');
 }
 
 /** The route's `date` and `memberId` default to the signed-in member's running shift, or else today. */

@@ -2,6 +2,7 @@ import { client } from '../../api/client';
 import { createDeviceCalls } from '../../api/deviceCalls';
 import { reportError, setReportedMember } from '../../platform/crashReports';
 import { newId } from '../../platform/ids';
+import { loadLanguage } from '../../platform/language';
 import { photoFiles } from '../../platform/photoFiles';
 import { serverStorage } from '../../platform/serverStorage';
 import { createDevice } from '../../account/createDevice';
@@ -22,6 +23,8 @@ export const device = createDevice({
   clock,
   newId,
   photoFiles,
+  // Widgets and reminders follow the device with no screen open, and need their words first.
+  prepare: loadLanguage,
   onSyncFailure: (error, lane) => reportError(error, `sync/${lane}`),
 });
 
