@@ -91,11 +91,14 @@ function segmentOf(stretch, shift, until) {
     overtimeMin: 0,
     clockInFix: null,
     clockOutFix: null,
+    ...(stretch.opener.byName && { byName: stretch.opener.byName }),
   };
 }
 
-function fixOf({ lat, lng, accuracyM = null, distanceM = null }) {
-  return typeof lat === 'number' ? { lat, lng, accuracyM, distanceM } : null;
+function fixOf({ lat, lng, accuracyM = null, distanceM = null, byName }) {
+  return typeof lat === 'number'
+    ? { lat, lng, accuracyM, distanceM, ...(byName && { byName }) }
+    : null;
 }
 
 function markOutsideStandard(segments, { start, end }, hours) {

@@ -53,9 +53,11 @@ const positionWithAccuracyOf = (fix) =>
 function fixCellsOf({ clockInFix, clockOutFix }, describe) {
   const fixes = [clockInFix, clockOutFix].filter(Boolean);
   if (fixes.length === 0) return [null, null];
+  const withWhose = (fix) =>
+    fix.byName ? `${describe(fix)} (${fix.byName}'s phone)` : describe(fix);
   const distances = fixes.map(({ distanceM }) => distanceM);
   const isPair = fixes.length === 2 && distances.some((metres) => metres !== null);
-  return [fixes.map(describe).join('; '), isPair ? distances.join('; ') : distances[0]];
+  return [fixes.map(withWhose).join('; '), isPair ? distances.join('; ') : distances[0]];
 }
 
 function totalsRowOf(name, days) {

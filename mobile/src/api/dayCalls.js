@@ -13,6 +13,8 @@ export const listDayChanges = async (memberId, date) =>
 
 export const postCorrection = (correction) => client.post('/corrections', correction);
 
+export const postKeptVersion = (choice) => client.post('/corrections/keep', choice);
+
 export const getReview = () => client.get('/review');
 
 export const postAcceptances = async (days) =>

@@ -42,7 +42,10 @@ const quoted = (text) => (text ? `“${text}”` : 'none');
 
 /** Each cause of a change to a day: its `title`, and `linesOf(facts, context)` where it has more to say. */
 const ENTRY_KINDS = {
-  correction: { title: 'Corrected' },
+  correction: {
+    title: 'Corrected',
+    linesOf: ({ kept }) => kept && ['One of two versions was kept.'],
+  },
   punches: { title: 'Punches arrived late' },
   undo: { title: 'Tap undone' },
   details: { title: 'Relabelled' },

@@ -16,6 +16,17 @@ export const describeDaySpan = (day, calendar, isRunning) =>
     { calendar, date: day.date, isRunning },
   );
 
+export const describeBreak = (pause, clock) =>
+  pause.isPaid ? `Paid break ${describeSpan(pause, clock)}` : `Break ${describeSpan(pause, clock)}`;
+
+/** Whose record a version of a day is (see `versionsOf`). `owner` is the day's member. */
+export function titleOfVersion({ maker, byName }, { isOwn, name }) {
+  if (maker === 'admin') return 'As an admin entered it';
+  return maker === 'member' && isOwn ? 'As you punched it' : `As ${byName ?? name} punched it`;
+}
+
+export const describeLeadsPosition = (byName) => `Position of ${byName}'s phone`;
+
 export function describeFix(name, { distanceM, accuracyM }) {
   const place =
     distanceM === null ? 'location recorded' : `${formatDistance(distanceM)} from the site`;
@@ -34,6 +45,7 @@ export function notesOnPunch(punch, calendar, date) {
     receiptFlags?.includes('late_arrival') &&
       `Reached the server on ${formatDateTime(serverTime, calendar)}.`,
     punch.relabelledLateAt && `Relabelled on ${formatDateTime(punch.relabelledLateAt, calendar)}.`,
+    punch.byName && `Tapped by ${punch.byName}.`,
     punch.source === 'widget' && 'Made on the widget.',
     punch.source === 'correction' && 'Added by an admin.',
     originalDeviceTime && `Originally ${time(originalDeviceTime)}.`,

@@ -7,7 +7,8 @@ import { PUNCH_WORDS, REJECTION_WORDS } from './punches';
 export const nameOfPunch = (type) => PUNCH_WORDS[type] ?? 'Punch';
 
 /** Why a punch does not count, in the same words on every screen. */
-export function describeRejection({ type, rejectReason }) {
+export function describeRejection({ type, rejectReason, undoneAt }) {
+  if (undoneAt) return REJECTION_WORDS.undone;
   const isSecondClockIn = type === 'clock_in' && rejectReason === 'sequence';
   return REJECTION_WORDS[isSecondClockIn ? 'shift_open' : rejectReason] ?? 'Not counted.';
 }

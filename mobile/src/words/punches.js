@@ -61,6 +61,10 @@ export const REJECTION_WORDS = {
   shift_open: 'Not counted: the shift before it had no clock-out.',
   future: "Not counted: the phone's clock was over a day ahead.",
   inactive: 'Not counted: it was made after deactivation.',
+  not_leading: 'Not counted: its maker no longer led a crew.',
+  duplicate: 'Someone else had just punched this, so it counts once.',
+  other_version: 'Not counted: someone else recorded this differently.',
+  undone: 'Undone.',
   voided: 'Voided by an admin.',
 };
 

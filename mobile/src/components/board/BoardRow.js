@@ -19,7 +19,11 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
     workedMin > 0 && `${formatDuration(workedMin)}${clockOutAt ? '' : ' so far'}`,
   ].filter(Boolean);
   const heard = lastSeenAt ? `Last heard ${formatAge(lastSeenAt, now)}` : 'Not heard from yet';
-  const facts = [!row.active && 'Not active', row.hasAccount !== false && heard].filter(Boolean);
+  const facts = [
+    !row.active && 'Not active',
+    row.byName && `Punched by ${row.byName}`,
+    row.hasAccount !== false && heard,
+  ].filter(Boolean);
   return (
     <Touchable onPress={() => onOpen(row)} style={styles.row}>
       {!isCompact && <Avatar name={displayName} />}

@@ -6,6 +6,8 @@ import { describeRejection, nameOfPunch } from '../../words/flags';
 import { formatDate, formatTime } from '../../words/format';
 import { Icon, Pill, Row, Text, Touchable } from '../ui';
 
+const HARMLESS = ['voided', 'duplicate'];
+
 /** A punch as seen from the day of `date`, with `notes` beneath it and `pill` (Pill's props) beside. */
 export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, onPress }) {
   const { type, deviceTime, siteId, rejectReason } = punch;
@@ -36,7 +38,10 @@ export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, o
             <Text variant="detail">{siteOf(siteId).name}</Text>
           )}
           {Boolean(rejectReason) && (
-            <Text variant="detail" color={rejectReason === 'voided' ? colors.detail : colors.red}>
+            <Text
+              variant="detail"
+              color={HARMLESS.includes(rejectReason) ? colors.detail : colors.red}
+            >
               {describeRejection(punch)}
             </Text>
           )}

@@ -30,6 +30,7 @@ export default function RequestItem({ request, punches = [], calendar, names, ch
         </Text>
         <Pill {...pillOfRequest(request)} />
       </Row>
+      {Boolean(request.byName) && <Text variant="detail">{`Asked by ${request.byName}`}</Text>}
       {lines.length > 0 && <Text variant="detail">{lines.join('\n')}</Text>}
       {preview?.days?.map((compared) => (
         <View key={compared.date}>

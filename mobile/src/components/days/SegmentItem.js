@@ -1,25 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { describeFix, describeSpan } from '../../words/days';
+import { describeBreak, describeFix, describeLeadsPosition, describeSpan } from '../../words/days';
 import { formatDuration } from '../../words/format';
 import { Icon, IconTile, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 const MARK = 36;
 
+function factOfFix(name, fix) {
+  const lines = [describeFix(name, fix), fix.byName && describeLeadsPosition(fix.byName)];
+  return ['locate-outline', lines.filter(Boolean).join('\n')];
+}
+
 function factsOf(segment, clock, vehicle) {
-  const { breaks, workType, clockInFix, clockOutFix } = segment;
+  const { breaks, byName, workType, clockInFix, clockOutFix } = segment;
   return [
-    ...breaks.map((pause) => [
-      'cafe-outline',
-      pause.isPaid
-        ? `Paid break ${describeSpan(pause, clock)}`
-        : `Break ${describeSpan(pause, clock)}`,
-    ]),
+    ...breaks.map((pause) => ['cafe-outline', describeBreak(pause, clock)]),
+    byName && ['people-outline', `Punched by ${byName}`],
     vehicle && ['car-outline', vehicle],
     workType && ['hammer-outline', workType],
-    clockInFix && ['locate-outline', describeFix('Clock-in', clockInFix)],
-    clockOutFix && ['locate-outline', describeFix('Clock-out', clockOutFix)],
+    clockInFix && factOfFix('Clock-in', clockInFix),
+    clockOutFix && factOfFix('Clock-out', clockOutFix),
   ].filter(Boolean);
 }
 

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { describeLeadsPosition } from '../../words/days';
 import { formatDistance } from '../../words/format';
 import { ListRow, Text } from '../ui';
 
-function detailOf({ siteName, distanceM, isPinMoved, accuracyM, pending }) {
+function detailOf({ siteName, distanceM, isPinMoved, accuracyM, byName, pending }) {
   const facts = [
     siteName,
+    byName && describeLeadsPosition(byName),
     Number.isFinite(distanceM) &&
       `${formatDistance(distanceM)} from ${isPinMoved ? "the site's earlier pin" : 'the site'}`,
     Number.isFinite(accuracyM) && `Accurate to ${formatDistance(Math.round(accuracyM))}`,

@@ -3,7 +3,16 @@ import { useController } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
 import { addressOf, isAccountDeleted, ROLE_WORDS } from '../../words/roles';
-import { Button, Chips, FormSheet, Text, TextField, useAction, useLiveForm } from '../ui';
+import {
+  Button,
+  Chips,
+  FormSheet,
+  SwitchRow,
+  Text,
+  TextField,
+  useAction,
+  useLiveForm,
+} from '../ui';
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].text }));
 
@@ -12,9 +21,11 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
   const form = useLiveForm({
     displayName: member.displayName,
     role: member.role,
+    leadsCrew: member.leadsCrew,
     payrollId: member.payrollId ?? '',
   });
   const { field: role } = useController({ control: form.control, name: 'role' });
+  const { field: leadsCrew } = useController({ control: form.control, name: 'leadsCrew' });
   const changesIn = (values) => changesBetween(form.formState.defaultValues, values);
   const toggling = useAction(() => onSetActive(!member.active, changesIn(form.getValues())));
 
@@ -56,6 +67,14 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
           />
           <Text variant="detail">{ROLE_WORDS[role.value].can}</Text>
         </>
+      )}
+      {editable.includes('leadsCrew') && member.hasAccount && (
+        <SwitchRow
+          title="Leads a crew"
+          detail="Punches for the people who are with them. A lead sees who is on the clock, but nobody's hours."
+          value={leadsCrew.value}
+          onChange={leadsCrew.onChange}
+        />
       )}
       {children}
       {editable.includes('active') && !isAccountDeleted(member) && (

@@ -17,6 +17,7 @@ import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../words/punches';
 import DayExtras from './DayExtras';
 import DayFlags from './DayFlags';
 import DayRequests from './DayRequests';
+import DayVersions from './DayVersions';
 import MissingClockOut from './MissingClockOut';
 import SegmentActions from './SegmentActions';
 
@@ -62,6 +63,9 @@ export default function DayBody({ day, owner, navigation }) {
     <>
       <DayRequests {...{ date, owner, punches, navigation }} />
       {canRelabel && <MissingClockOut date={date} />}
+      {day.flags.includes('two_versions') && (
+        <DayVersions {...{ day, owner }} onMend={canCorrect && correct} />
+      )}
       <DayFlags {...{ day, owner }} onMend={canCorrect && correct} />
       {punches.length === 0 ? (
         <Card>

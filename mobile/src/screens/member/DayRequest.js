@@ -103,7 +103,7 @@ export default function DayRequest({ request, punches, navigation }) {
           {preview && !isApprovable && <Button grow title="Make the change" onPress={makeChange} />}
         </Row>
       )}
-      {isWaiting(request) && memberId === member.id && (
+      {isWaiting(request) && memberId === member.id && !request.byMemberId && (
         <Row>
           <Button grow variant="quiet" title="Withdraw" {...withdraw} />
           {member.active && (

@@ -38,7 +38,7 @@ function RefusedWithdrawal({ entry }) {
 
 /** On Day detail: what was refused, what waits, and the latest answer. Earlier ones are in the history. */
 export default function DayRequests({ date, owner, ...shared }) {
-  const requests = useDayRequests(owner.id, date);
+  const requests = useDayRequests(owner.id, date, { withLeads: true });
   const refused = useRefusedRequests(owner.id, date, requests);
   const answered = requests.filter(({ state }) => state === 'approved' || state === 'declined');
   const shown = [...requests.filter(isWaiting), ...answered.slice(-1)];

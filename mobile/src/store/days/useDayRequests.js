@@ -10,19 +10,26 @@ import { useSession } from '../session/SessionContext';
 
 /**
  * A day's requests, oldest first. One that waits has a `preview`: the server's, or else the phone's
- * own, which `isUnconfirmed` and cannot be approved.
+ * own, which `isUnconfirmed` and cannot be approved. What a crew lead asked about one's own day is only
+ * on the server, and is listed `withLeads`.
  */
-export function useDayRequests(memberId, date, { enabled = true } = {}) {
+export function useDayRequests(memberId, date, { enabled = true, withLeads = false } = {}) {
   const { member } = useSession();
-  const { requests, replay, hours } = useEngineState(ownLogOf);
+  const { requests, marks, replay, hours } = useEngineState(ownLogOf);
   const savedFrom = useEngineState(({ log }) => log.fromDate);
   const isOwn = memberId === member.id;
   const isOnPhone = isOwn && (!savedFrom || date >= savedFrom);
   const onPhone = requests.filter((request) => isOwn && request.date === date);
+  const mayHaveLeads =
+    withLeads &&
+    marks.some((mark) => mark.date === date) &&
+    replay.punches.some((punch) => punch.date === date && punch.byMemberId);
   const { data = [] } = useLiveQuery({
     queryKey: queryKeys.requests(memberId, date),
     queryFn: () => listRequests({ memberId, date }),
-    enabled: enabled && (!isOnPhone || (onPhone.some(isWaiting) && mayVouchFor(member, memberId))),
+    enabled:
+      enabled &&
+      (!isOnPhone || mayHaveLeads || (onPhone.some(isWaiting) && mayVouchFor(member, memberId))),
   });
 
   function withPreview(request) {
@@ -35,7 +42,10 @@ export function useDayRequests(memberId, date, { enabled = true } = {}) {
     const preview = isOnPhone ? previewOfRequest(replay.punches, request, terms) : undefined;
     return { ...request, preview, isUnconfirmed: true };
   }
-  const isOnlyOnServer = ({ id }) => !isOnPhone && !onPhone.some((request) => request.id === id);
+  const isOnlyOnServer = ({ id, byMemberId }) =>
+    isOwn && byMemberId && isOnPhone
+      ? mayHaveLeads
+      : !isOnPhone && !onPhone.some((request) => request.id === id);
   return [...data.filter(isOnlyOnServer).reverse(), ...onPhone.map(withPreview)];
 }
 
