@@ -12,6 +12,9 @@ import { disputedBreaksIn } from './makers.js';
 import { minutesBetween, stretchesOf } from './segments.js';
 import { isOverdue, SHIFT_OPENERS } from './statusFlow.js';
 
+/** The reasons that `judgeReceipt` gives. An admin can count such a punch after all. */
+export const REFUSED_ON_ARRIVAL = ['future', 'inactive', 'not_leading'];
+
 /**
  * What the server decides about a punch once, when it first arrives. Times are epoch milliseconds.
  * `leadUntil` is when the right of the crew lead who sent it ended.

@@ -18,8 +18,11 @@ function placesIn(part, hours) {
   const places = new Map();
   let previous, counted;
   for (const punch of part.punches) {
-    const step = { punch, time: Date.parse(punch.deviceTime) };
-    places.set(punch.id, { ...step, previous, counted, shift: shifts.get(punch.id), part, hours });
+    const time = Date.parse(punch.deviceTime);
+    const step = { punch, time };
+    // Not a spread, as in replay.js: every punch of a running shift comes through here.
+    const shift = shifts.get(punch.id);
+    places.set(punch.id, { punch, time, previous, counted, next: undefined, shift, part, hours });
     if (!isRecord(punch)) continue;
     if (previous) places.get(previous.punch.id).next = step;
     previous = step;
@@ -35,7 +38,7 @@ export function withStakes(causes, part, hours) {
   return causes.map((cause) => {
     const { stake = wholeShift } = flagKindOf(cause.flag);
     const place = places.get(cause.punchId);
-    return { ...cause, stake: place ? stake(place) : unknown() };
+    return Object.assign({}, cause, { stake: place ? stake(place) : unknown() });
   });
 }
 

@@ -29,10 +29,11 @@ export function preparedQuery(build) {
   const compiledByDialect = {};
   return async (db, values) => {
     const compiled = (compiledByDialect[dialectOf(db)] ??= build(db, slots).compile());
+    const { sql: text, query, queryId } = compiled;
     const parameters = compiled.parameters.map((each) =>
       each instanceof Slot ? valueFor(each, values) : each,
     );
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    return (await db.executeQuery({ sql: text, query, queryId, parameters })).rows;
   };
 }
 

@@ -45,7 +45,7 @@ export function notesOnPunch(punch, calendar, date) {
     receiptFlags?.includes('late_arrival') &&
       `Reached the server on ${formatDateTime(serverTime, calendar)}.`,
     punch.relabelledLateAt && `Relabelled on ${formatDateTime(punch.relabelledLateAt, calendar)}.`,
-    punch.byName && `Tapped by ${punch.byName}.`,
+    punch.byName && `Punched by ${punch.byName}.`,
     punch.source === 'widget' && 'Made on the widget.',
     punch.source === 'correction' && 'Added by an admin.',
     originalDeviceTime && `Originally ${time(originalDeviceTime)}.`,

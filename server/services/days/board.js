@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { sql } from 'kysely';
+import { LruMap } from 'toad-cache';
 
 import {
   CHECKSUM_MODULUS,
@@ -28,11 +29,13 @@ const selectMembers = preparedQuery((db, { orgId }) =>
 
 const sumOf = (column) => sql`sum(${sql.ref(column)} % ${sql.lit(CHECKSUM_MODULUS)})`.as(column);
 
-// Any change to a member's punches or days raises their version.
-const selectTraces = preparedQuery((db, { orgId }) =>
+// Any change to a member's punches or days raises their version. A phone that was heard from lately
+// is not news when it is heard from again.
+const selectTraces = preparedQuery((db, { orgId, lately }) =>
   db
     .selectFrom('members')
-    .select(['version', 'lastSeenAt', 'deactivatedAt'].map(sumOf))
+    .select(['version', 'deactivatedAt'].map(sumOf))
+    .select((eb) => eb.fn.countAll().filterWhere('lastSeenAt', '>', lately).as('heard'))
     .select(sql`string_agg(${sql.ref('displayName')}, ',')`.as('names'))
     .where('orgId', '=', orgId),
 );
@@ -49,6 +52,17 @@ const selectEmails = (db, memberIds) =>
     .where('members.id', 'in', memberIds)
     .where('users.deletedAt', 'is', null)
     .execute();
+
+// Few members punch between two polls, and parsing every standing takes a fifth of the call.
+const parsed = new LruMap(5000);
+
+function standingIn({ id, standing: text }) {
+  const known = parsed.get(id);
+  if (known?.text === text) return known.standing;
+  const standing = JSON.parse(text);
+  parsed.set(id, { text, standing });
+  return standing;
+}
 
 async function addEmailsToNamesakes(db, rows) {
   const byName = new Map();
@@ -84,7 +98,7 @@ async function addFlags(db, rows, { orgId, now, today }) {
 async function readRows(db, { orgId, now, today }) {
   const rows = [];
   for (const member of await selectMembers(db, { orgId })) {
-    const standing = JSON.parse(member.standing);
+    const standing = standingIn(member);
     const current = statusAt(standing, now, today);
     const { status, date, siteId, clockInAt, overdueSince } = current;
     if (!member.active && !isOnTheClock(current)) continue;
@@ -115,7 +129,8 @@ async function readRows(db, { orgId, now, today }) {
 export async function readBoard({ db, clock }, orgId, query = {}) {
   const now = clock();
   const today = calendarOf(await readOrg(db, orgId)).dateOf(now);
-  const traces = [Math.floor(now / MINUTE), today, await selectTraces(db, { orgId })];
+  const minute = Math.floor(now / MINUTE);
+  const traces = [minute, today, await selectTraces(db, { orgId, lately: (minute - 2) * MINUTE })];
   const seen = hash('sha1', JSON.stringify(traces), 'base64url');
   if (seen === query.seen) return { seen };
 

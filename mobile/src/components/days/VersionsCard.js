@@ -6,11 +6,12 @@ import { formatDuration } from '../../words/format';
 import { Card, NameAndTotal, Row, Text } from '../ui';
 
 /** A day as each side recorded it: `versions` are `[{title, day, choice}]`, and `choice` is any button. */
-export default function VersionsCard({ versions, clock, detail }) {
+export default function VersionsCard({ versions, clock, siteOf, detail }) {
   const renderVersion = ({ title, day, choice }, place) => {
     const breaks = day.segments.flatMap((segment) => segment.breaks);
     const lines = [
       describeDaySpan(day, clock.calendar, clock.isRunning),
+      ...day.sites.map(({ siteId }) => siteOf(siteId).name),
       ...(breaks.length > 0 ? breaks.map((pause) => describeBreak(pause, clock)) : ['No break']),
     ];
     return (

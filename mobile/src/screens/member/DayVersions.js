@@ -6,6 +6,7 @@ import { Button, toast, useAction } from '../../components/ui';
 import { useHours } from '../../store/days/useHours';
 import { useVersionKeeping } from '../../store/days/useVersionKeeping';
 import { useMinute } from '../../store/offline/useMinute';
+import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
 import { titleOfVersion } from '../../words/days';
 import { formatDuration } from '../../words/format';
@@ -22,6 +23,7 @@ function KeepButton({ version, keepVersion }) {
 export default function DayVersions({ day, owner, onMend }) {
   const { member, calendar } = useSession();
   const hours = useHours(owner.id);
+  const { siteOf } = useNames();
   const now = useMinute();
   const keepVersion = useVersionKeeping(owner.id, day);
   const { date, punches } = day;
@@ -43,6 +45,7 @@ export default function DayVersions({ day, owner, onMend }) {
   return (
     <VersionsCard
       clock={{ calendar, date, isRunning: isOnTheClock(day) }}
+      siteOf={siteOf}
       detail={`For now the day holds ${formatDuration(day.workedMin)}.`}
       versions={versions.map((version) => ({
         title: titleOfVersion(version, owner),

@@ -7,6 +7,7 @@ import {
   MINUTE,
   minutesBetween,
   outstandingChanges,
+  REFUSED_ON_ARRIVAL,
   replayLog,
   SEGMENT_OPENERS,
   toInstant,
@@ -42,7 +43,7 @@ export function editOf(saved, entered) {
   const { deviceTime, siteName } = entered;
   const hasMoved = !isSameMinute(saved.deviceTime, deviceTime);
   const labels = SEGMENT_OPENERS.includes(saved.type) ? labelsThatDiffer(entered, saved) : [];
-  const rejoins = ['future', 'inactive'].includes(saved.rejectReason);
+  const rejoins = REFUSED_ON_ARRIVAL.includes(saved.rejectReason);
   if (!hasMoved && labels.length === 0 && !rejoins) return null;
   return {
     op: 'edit',

@@ -15,8 +15,8 @@ import { useSession } from '../session/SessionContext';
  */
 export function useDayRequests(memberId, date, { enabled = true, withLeads = false } = {}) {
   const { member } = useSession();
-  const { requests, marks, replay, hours } = useEngineState(ownLogOf);
-  const savedFrom = useEngineState(({ log }) => log.fromDate);
+  const { requests, replay, hours } = useEngineState(ownLogOf);
+  const { fromDate: savedFrom, marks } = useEngineState(({ log }) => log);
   const isOwn = memberId === member.id;
   const isOnPhone = isOwn && (!savedFrom || date >= savedFrom);
   const onPhone = requests.filter((request) => isOwn && request.date === date);
