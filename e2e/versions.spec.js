@@ -4,7 +4,7 @@ import { scan } from './support/axe.js';
 import { figure, openDayOf, sheet } from './support/days.js';
 import { button, expect, openScreen, shown, signIn, test } from './support/fixtures.js';
 import { holdAsPhone, SMALL_PHONE } from './support/phone.js';
-import { at, daysOf, setUpCrew } from './support/punching.js';
+import { at, DATE, daysOf, setUpCrew } from './support/punching.js';
 import { request, sendRequest } from './support/requests.js';
 
 /** Lee punches Mia from 08:00 to 15:00 with a break, and Mia herself from 08:02 to 17:00. */
@@ -19,40 +19,56 @@ async function setUpTwoVersions({ server, setTime }) {
     ['break_start', '12:00'],
     ['break_end', '12:30'],
     ['clock_out', '15:00'],
-  ].map(([type, time, rest]) => ({ id: randomUUID(), type, deviceTime: at(time), forMemberId: mia.memberId, ...rest }));
+  ].map(([type, time, rest]) => ({
+    id: randomUUID(),
+    type,
+    deviceTime: at(time),
+    forMemberId: mia.memberId,
+    ...rest,
+  }));
   await lee.post('/punches', { punches });
   await mia.punch(['clock_in', at('08:02')], ['clock_out', at('17:00')]);
   return { ...crew, lee, punches };
 }
 
-test('the board and the day name the lead, and an admin keeps a version with one tap', async ({ page, server, setTime }) => {
+test('the board and the day name the lead, and an admin keeps a version with one tap', async ({
+  page,
+  server,
+  setTime,
+}) => {
   const { team, mia } = await setUpTwoVersions({ server, setTime });
   await holdAsPhone(page);
   await signIn(page, team.owner);
   await openScreen(page, 'Team');
   await expect(button(page, /Mia.*Punched by Lee/)).toBeVisible();
-  await button(page, /Mia.*Punched by Lee/).scrollIntoViewIfNeeded(); await page.screenshot({path:'/tmp/core-1.png'}); //S
   await openDayOf(page, 'Mia');
   await expect(figure(page, 'As Lee punched it')).toContainText('6h 30m');
   await expect(figure(page, 'As Mia punched it')).toContainText('8h 28m');
   await expect(shown(page, /Position of Lee's phone/)).toBeVisible();
-  await page.screenshot({path:'/tmp/core-2.png'}); await shown(page, /Position of Lee's phone/).evaluate(e=>e.scrollIntoView({block:'center'})); await page.screenshot({path:'/tmp/core-3.png'}); await shown(page, /counts once/).evaluate(e=>e.scrollIntoView({block:'center'})); await page.screenshot({path:'/tmp/core-4.png'}); //S
   await scan(page, 'Two versions');
   await button(figure(page, 'As Mia punched it'), 'Keep this one').click();
   await expect(shown(page, /One of two versions was kept/)).toBeVisible();
   expect(await daysOf(mia)).toMatchObject([{ workedMin: 508, flags: [] }]);
 });
 
-test("a member sees their lead's request, and asks for their own version", async ({ page, server, setTime }) => {
+test("a member sees their lead's request, and asks for their own version", async ({
+  page,
+  server,
+  setTime,
+}) => {
   const { mia, lee, punches } = await setUpTwoVersions({ server, setTime });
   const changes = [{ op: 'edit', punchId: punches[2].id, deviceTime: at('12:45') }];
-  await lee.post('/requests', { forMemberId: mia.memberId, date: at('12:00').slice(0, 10), reason: 'Long lunch', changes });
+  await lee.post('/requests', {
+    forMemberId: mia.memberId,
+    date: DATE,
+    reason: 'Long lunch',
+    changes,
+  });
   await holdAsPhone(page, SMALL_PHONE);
   await signIn(page, mia);
   await openScreen(page, 'Today');
   await expect(request(page, 'Long lunch')).toContainText('Asked by Lee');
   await expect(button(page, 'Withdraw')).toBeHidden();
-  await page.screenshot({path:'/tmp/core-5.png'}); await figure(page, 'As you punched it').scrollIntoViewIfNeeded(); await page.screenshot({path:'/tmp/core-6.png'}); //S
   await button(figure(page, 'As you punched it'), 'Ask for this one').click();
   await sendRequest(page, 'I stayed on');
   await expect(request(page, 'I stayed on')).toContainText('8h 28m');
@@ -60,12 +76,10 @@ test("a member sees their lead's request, and asks for their own version", async
 
 test("an admin makes a member a lead in the member's sheet", async ({ page, server, setTime }) => {
   const { team, mia } = await setUpCrew({ server, setTime });
-  await holdAsPhone(page, SMALL_PHONE); //S
   await signIn(page, team.owner);
   await openScreen(page, 'Members');
   await button(page, /Mia/).click();
   await page.getByRole('switch', { name: 'Leads a crew' }).click();
-  await page.screenshot({path:'/tmp/core-7.png'}); //S
   await button(sheet(page, 'Mia'), 'Save').click();
   await expect.poll(async () => (await mia.get('/me')).member.leadsCrew).toBe(true);
 });

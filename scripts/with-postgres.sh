@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL set to a throwaway PostgreSQL (Debian's `postgresql` package).
-# It does not wait for the disk unless POSTGRES_FSYNC=on.
+# It does not wait for the disk.
 set -euo pipefail
 
 if [ $# -eq 0 ]; then
@@ -36,6 +36,6 @@ chmod a+r "$folder/password"
 
 tool initdb --username postgres --pwfile "$folder/password" --auth password --encoding UTF8 --locale C.UTF-8 --no-sync
 tool pg_ctl start --wait --log "$folder/log" \
-  -o "-h 127.0.0.1 -p $port -k $folder -c max_connections=300 -c fsync=${POSTGRES_FSYNC:-off}"
+  -o "-h 127.0.0.1 -p $port -k $folder -c max_connections=300 -c fsync=off"
 
 TEST_DATABASE_URL="postgres://postgres:$password@127.0.0.1:$port/postgres" "$@"
