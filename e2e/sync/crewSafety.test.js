@@ -77,6 +77,17 @@ test('taps made before the right ended count, and the phone then forgets the lis
   assert.deepEqual([verdicts, phone.engine.getState().crew.members], [[null, 'not_leading'], []]);
 });
 
+test('someone who has left the team is no longer with the lead', async () => {
+  const { tap, wait, choose, crew, noor, noorTaps, ...van } = await leadsPhone(server);
+  await choose([noor]);
+  await tap('clock_in');
+  await wait(HOUR);
+  await noorTaps('clock_out');
+  await ok(van.owner.post(`/members/${noor.memberId}`, { active: false }));
+  await van.reconnect();
+  assert.deepEqual([crew().count, (await tap('clock_out')).punches.length], [1, 1]);
+});
+
 test('the lead’s phone gives a restored server the punches of people with no phone', async () => {
   const { tap, wait, choose, phone, finish, omar, ...van } = await leadsPhone(server);
   await choose([omar]);

@@ -9,6 +9,7 @@ import {
 
 import { logOf, madeForOthersOf } from '../sync/crewLogs.js';
 import { leadsCrew } from '../sync/pull/crew.js';
+import { savedCrewOf } from '../sync/savedCopy.js';
 
 // Who is with a lead. Whoever the lead's punches have put on the clock is, until they clock out or
 // are let go, so that follows a tap or its Undo with no second write. `prefs.crew` has the rest, by
@@ -57,9 +58,17 @@ export function isChosenFor(state, memberId, { start, now }) {
   );
 }
 
+/** The others that a lead can punch for. Someone who has left the team is no longer among them. */
+export const listedIdsOf = (state) =>
+  savedCrewOf(state)
+    .members.map(({ memberId }) => memberId)
+    .filter((memberId) => memberId !== state.profile.member.id);
+
+const punchedFor = (state) => listedIdsOf(state).filter((id) => madeForOthersOf(state).has(id));
+
 /** Those for whom the lead made a punch of a shift that is still open. */
 export const leftOpenBy = (state, now) =>
-  [...madeForOthersOf(state).keys()].filter((memberId) => {
+  punchedFor(state).filter((memberId) => {
     const shift = lastShiftOf(state, memberId);
     return canContinue(shift, now) && ledStepsOf(shift).length > 0;
   });
@@ -87,8 +96,8 @@ function buildCrew(state, now) {
   const running = [ownId, ...led].filter((memberId) => memberId !== ownId || isOn(ownId));
   const isUnderWay = running.length > 0;
   const start = Math.min(now, ...running.map((memberId) => lastShiftOf(state, memberId).start));
-  const chosen = Object.keys(state.prefs.crew ?? {})
-    .filter((memberId) => memberId !== ownId && isChosenFor(state, memberId, { start, now }))
+  const chosen = listedIdsOf(state)
+    .filter((memberId) => isChosenFor(state, memberId, { start, now }))
     .filter((memberId) => !isUnderWay || isOn(memberId));
 
   const companionIds = [...new Set([...led, ...chosen])];
@@ -127,7 +136,7 @@ export const leadingLogOf = (state, now) => logOf(state, crewOf(state, now).guid
  * not it has ended since.
  */
 export const companionsAt = (state, time) =>
-  [...madeForOthersOf(state).keys()].flatMap((memberId) => {
+  punchedFor(state).flatMap((memberId) => {
     const shift = logOf(state, memberId).replay.shifts.findLast(({ start }) => start <= time);
     const holdsIt =
       shift?.state === 'done' ? time <= shift.steps.at(-1).time : canContinue(shift, time);

@@ -3,7 +3,15 @@ import { shownStandingOf, statusAt } from '@team-attendance/rules';
 import { latestTimeOf, logOf, madeForOthersOf } from '../sync/crewLogs.js';
 import { savedCrewOf } from '../sync/savedCopy.js';
 import { isStanding } from '../sync/standIns.js';
-import { choiceOf, crewOf, hadLeft, isOnShift, lastShiftOf, leftOpenBy } from './crew.js';
+import {
+  choiceOf,
+  crewOf,
+  hadLeft,
+  isOnShift,
+  lastShiftOf,
+  leftOpenBy,
+  listedIdsOf,
+} from './crew.js';
 
 /** A member as the lead sees them: `{memberId, displayName, status, siteId}`. */
 export function personOf(state, memberId, now) {
@@ -44,9 +52,7 @@ export function crewViewOf(state, now) {
     ...personOf(state, memberId, now),
     isWith: companionIds.includes(memberId),
   });
-  const listedIds = savedCrewOf(state)
-    .members.map(({ memberId }) => memberId)
-    .filter((memberId) => memberId !== state.profile.member.id);
+  const listedIds = listedIdsOf(state);
   const listed = (ids) => listedIds.filter((memberId) => ids.includes(memberId)).map(shown);
   const openIds = leftOpenBy(state, now).filter((memberId) => !companionIds.includes(memberId));
   let people;
