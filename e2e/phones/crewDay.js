@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { DATE, signIn } from './steps.js';
+import { signIn, THE_DAY } from './steps.js';
 
 /** A lead takes two people through a day with no signal. One leaves early, and the app is killed after each tap. */
 export async function crewDay({ phone, team, setClock }) {
@@ -30,7 +30,7 @@ export async function crewDay({ phone, team, setClock }) {
   phone.setSignal(true);
   await phone.see('All sent');
   async function hoursOf(memberId) {
-    const { days } = await team.owner.get(`/days?memberId=${memberId}&from=${DATE}&to=${DATE}`);
+    const { days } = await team.owner.get(`/days?memberId=${memberId}&${THE_DAY}`);
     // To the half hour, since the clock runs on while a journey does.
     return [days[0].status, Math.round(days[0].workedMin / 30) / 2];
   }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 
+import { crewDay } from './crewDay.js';
 import { MOBILE } from './project.js';
 import { labelOf } from './rig/screen.js';
 import { widgetOf } from './rig/widgets.js';
@@ -134,6 +135,7 @@ async function everyScreen({ phone, team }) {
 export const JOURNEYS = {
   'a first launch from an invite link, through sign-up to a clock-in': firstLaunch,
   'an offline day with kills and relaunches, then the reconnect': offlineDay,
+  'a crew’s day with no signal, through kills': crewDay,
   'a widget tap with the app closed ends the reminder, and a background turn sends it':
     widgetAndBackgroundTurn,
   'every screen opens': everyScreen,

@@ -5,7 +5,6 @@ import { HOUR, isReplayVerdict, toInstant } from '#rules';
 import { crewViewOf } from '../../mobile/src/taps/crewView.js';
 import { ok } from '../../server/test/support/server.js';
 import { ignore, personOn } from './events.js';
-import { LEADS_REASON } from './promises.js';
 import { createWorld } from './world.js';
 
 export async function addWithoutAccount({ owner }, displayName) {
@@ -76,7 +75,7 @@ export function createCrewEvents(world, { taps }, tap) {
 
   function takeOff(phone, { companions }) {
     const { memberId } = chance.pick(companions) ?? {};
-    if (memberId) phone.engine.takeOffCrew(memberId, LEADS_REASON).catch(ignore);
+    if (memberId) phone.engine.takeOffCrew(memberId, 'Chosen by mistake').catch(ignore);
   }
 
   const changeRight = () => scheduler.park(() => setLeading(world, people[0], chance.odds(0.6)));

@@ -2,8 +2,6 @@ import assert from 'node:assert/strict';
 
 import { madeForOthersOf } from '../../mobile/src/sync/crewLogs.js';
 
-export const LEADS_REASON = 'Chosen by mistake';
-
 // A restore may end sign-ins, leaves out what was voided, and takes a corrected time for the tap's own.
 const mayBeGone = (id, story) => Boolean(story.backups) && mayBeVoided(id, story);
 
@@ -101,8 +99,8 @@ export function checkTaps(stored, story) {
 
 export function checkRequests(person, stored, story) {
   const asked = story.requests.filter((request) => request.person === person);
-  const isOwn = ({ reason }) =>
-    reason !== LEADS_REASON && (!story.backups || !reason.includes('restored'));
+  const isOwn = ({ reason, byMemberId }) =>
+    !byMemberId && (!story.backups || !reason.includes('restored'));
   const own = stored.filter(isOwn);
   assert.ok(own.length <= asked.length, 'a request is stored twice');
   assert.ok(
@@ -112,7 +110,7 @@ export function checkRequests(person, stored, story) {
     'a request that this person never made was stored',
   );
   const waitingOn = stored
-    .filter(({ state, reason }) => state === 'waiting' && reason !== LEADS_REASON)
+    .filter(({ state, byMemberId }) => state === 'waiting' && !byMemberId)
     .map(({ date }) => date);
   assert.equal(new Set(waitingOn).size, waitingOn.length, 'two requests wait about one day');
   // A restore may take a request along with its answer, or bring it back from another phone.

@@ -22,6 +22,7 @@ const DAY_FIELDS = [
   'segments',
   'flags',
 ];
+const hasContent = (day) => day.segments.length + day.flags.length > 0;
 const comparable = (day) => Object.fromEntries(DAY_FIELDS.map((name) => [name, day[name]]));
 
 /** A new team of two people with two sites on `server`, and the means to give them phones. */
@@ -58,6 +59,23 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
       )
     )[name];
 
+  const requestsOnServer = async ({ memberId }) =>
+    (await ok(team.owner.get(`/requests?memberId=${memberId}`))).requests;
+
+  /** As their member is told of them: what a lead has asked for is between the lead and the admins. */
+  async function daysOnServer(person) {
+    const asked = (await requestsOnServer(person)).filter(({ state }) => state === 'waiting');
+    const isLeadsOnly = (date) => {
+      const ofDate = asked.filter((request) => request.date === date);
+      return ofDate.length > 0 && ofDate.every(({ byMemberId }) => byMemberId);
+    };
+    const asTold = (day) =>
+      isLeadsOnly(day.date)
+        ? { ...day, flags: day.flags.filter((flag) => flag !== 'fix_requested') }
+        : day;
+    return (await fetchOwn(person, 'days')).map(asTold).filter(hasContent).map(comparable);
+  }
+
   const people = [team.member, team.admin];
   return {
     chance,
@@ -76,15 +94,9 @@ export async function createWorld(server, { seed, shuffled = false, settings, ta
     },
     signIn: (phone, { email }) => phone.device.signIn({ email, password: PASSWORD }),
     punchesOnServer: (person) => fetchOwn(person, 'punches'),
-    requestsOnServer: async ({ memberId }) =>
-      (await ok(team.owner.get(`/requests?memberId=${memberId}`))).requests,
-    daysOnServer: async (person) =>
-      (await fetchOwn(person, 'days'))
-        .filter((day) => day.segments.length + day.flags.length > 0)
-        .map(comparable),
+    requestsOnServer,
+    daysOnServer,
     daysOnPhone: ({ ownLog }) =>
-      ownDaysOf(ownLog, ALL_DATES, scheduler.now())
-        .filter((day) => day.segments.length + day.flags.length > 0)
-        .map(comparable),
+      ownDaysOf(ownLog, ALL_DATES, scheduler.now()).filter(hasContent).map(comparable),
   };
 }

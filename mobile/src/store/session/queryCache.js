@@ -7,7 +7,7 @@ import { serverStorage as storage } from '../../platform/serverStorage';
 import { SAVED_PREFIX } from '../../sync/savedCopy';
 
 // Raised when a reply changes shape, so that no screen meets an older release's.
-const REPLIES_FORMAT = 2;
+const REPLIES_FORMAT = 3;
 const KEPT_FOR = 14 * DAY;
 // It is rewritten whole at each change, and punches must always find room.
 const MAX_SAVED_CHARACTERS = 500_000;
