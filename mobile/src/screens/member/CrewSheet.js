@@ -41,18 +41,23 @@ function Crew({ crew, actions, onClose }) {
   const { siteOf } = useNames();
   const { status, siteId } = useOwnStatus();
   const [ticked, setTicked] = useState([]);
+  // A quick second tick must build on the first, which may still be on its way to the disk.
+  const [saving, setSaving] = useState(null);
   const [opened, setOpened] = useState(null);
   const [asking, setAsking] = useState(null);
   const { people, companions, lastCrew, stillOn, withMe, isUnderWay, startedAt } = crew;
   const me = { memberId: member.id, displayName: member.displayName, status, siteId, isMe: true };
-  const chosenIds = isUnderWay ? ticked : [...idsOf(companions), ...(withMe ? [member.id] : [])];
+  const savedIds = [...idsOf(companions), ...(withMe ? [member.id] : [])];
+  const chosenIds = isUnderWay ? ticked : (saving ?? savedIds);
 
   function choose(ids) {
     if (isUnderWay) return setTicked(ids);
     const others = ids.filter((id) => id !== member.id);
+    setSaving(ids);
     return crew
       .choose(others, { withMe: ids.includes(member.id) })
-      .catch((error) => toast(explainFailure(error), 'red'));
+      .catch((error) => toast(explainFailure(error), 'red'))
+      .finally(() => setSaving((latest) => (latest === ids ? null : latest)));
   }
 
   function joinAtOnce(at) {
