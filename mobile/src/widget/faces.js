@@ -9,7 +9,7 @@ import {
 
 import { colors, tones } from '../constants/theme';
 import { crewOf, leadingLogOf } from '../taps/crew';
-import { STATUS_TONES, STATUS_WORDS, TAP_WORDS } from '../words/punches';
+import { STATUS_TONES, statusWords, tapWords } from '../words/punches';
 
 /** As in app.config.js. */
 export const WIDGET_NAME = 'PunchWidget';
@@ -34,13 +34,13 @@ export function faceOf(status, { profile, standing, hasCrew }) {
     .filter((action) => TAPS[action].onWidget && !standing?.mustClose && !hasCrew)
     .map((action, index) => ({
       action,
-      label: TAP_WORDS[action],
+      label: tapWords()[action],
       opens: Boolean(TAPS[action].opensShift),
       next: statusAfter(action),
       ends: remindersEndedBy(action),
       ...(index === 0 ? MAIN_BUTTON : OTHER_BUTTON),
     }));
-  return { title: STATUS_WORDS[status], color: tones[STATUS_TONES[status]].bright, buttons };
+  return { title: statusWords()[status], color: tones[STATUS_TONES[status]].bright, buttons };
 }
 
 /** What a widget needs to know at `now` (see `statusAt`), or null with nobody signed in to a team. */

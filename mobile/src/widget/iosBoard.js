@@ -2,7 +2,7 @@ import { SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
 
 import { colors, radii, sizes, spacing, typography } from '../constants/theme';
 import { SETTLE_MS } from '../taps/createTaps';
-import { STATUS_WORDS } from '../words/punches';
+import { statusWords } from '../words/punches';
 import { faceOf, situationOf, WIDGET_WORDS } from './faces';
 
 const LOOK = {
@@ -29,7 +29,10 @@ function ownPart({ status, profile, standing, calendar, hours, isWaiting, hasCre
     isWaiting,
     hasCrew,
     faces: Object.fromEntries(
-      Object.keys(STATUS_WORDS).map((each) => [each, faceOf(each, { profile, standing, hasCrew })]),
+      Object.keys(statusWords()).map((each) => [
+        each,
+        faceOf(each, { profile, standing, hasCrew }),
+      ]),
     ),
     offsets: calendar.offsetsFrom(now - SHIFT_LAPSES_AFTER, OFFSETS_AHEAD),
     // Unused by the widget, but a changed status changes the board, which makes iOS redraw at midnight.

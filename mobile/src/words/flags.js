@@ -1,16 +1,16 @@
 import { flagKindOf, minutesBetween, punchesOfCause } from '@team-attendance/rules';
 
 import { formatDuration, formatTime } from './format';
-import { PUNCH_WORDS, REJECTION_WORDS } from './punches';
+import { punchWords, rejectionWords } from './punches';
 
 // A newer server may send a type or a reason that this app does not know.
-export const nameOfPunch = (type) => PUNCH_WORDS[type] ?? 'Punch';
+export const nameOfPunch = (type) => punchWords()[type] ?? 'Punch';
 
 /** Why a punch does not count, in the same words on every screen. */
 export function describeRejection({ type, rejectReason, undoneAt }) {
-  if (undoneAt) return REJECTION_WORDS.undone;
+  if (undoneAt) return rejectionWords().undone;
   const isSecondClockIn = type === 'clock_in' && rejectReason === 'sequence';
-  return REJECTION_WORDS[isSecondClockIn ? 'shift_open' : rejectReason] ?? 'Not counted.';
+  return rejectionWords()[isSecondClockIn ? 'shift_open' : rejectReason] ?? 'Not counted.';
 }
 
 /** "Clock-out at 17:00", as seen from the day of `date`. */

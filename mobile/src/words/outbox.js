@@ -1,5 +1,5 @@
 import { formatCount } from './format';
-import { PUNCH_WORDS } from './punches';
+import { punchWords } from './punches';
 
 /** One person's punches of a tap. */
 const firstPersonsOf = (punches) =>
@@ -25,7 +25,7 @@ export function describeEntry({ title, punches, details, createdAt, siteName }) 
   const labels = punches?.[0] ?? details ?? {};
   const site = { siteId: labels.siteId, namedAs: labels.siteName ?? siteName };
   if (!punches) return { title, time: createdAt, ...site };
-  const [first, ...rest] = firstPersonsOf(punches).map(({ type }) => PUNCH_WORDS[type]);
+  const [first, ...rest] = firstPersonsOf(punches).map(({ type }) => punchWords()[type]);
   const names = [first, ...rest.map((name) => name.toLowerCase())];
   const people =
     punches.some(({ forMemberId }) => forMemberId) &&

@@ -3,7 +3,7 @@ import { outcomeOfRequest } from '@team-attendance/rules';
 import { differencesBetween } from './changes';
 import { describePunch } from './flags';
 import { formatDate, formatDateTime, formatDuration, shorten } from './format';
-import { PENDING_PILL } from './punches';
+import { pendingPill } from './punches';
 
 const STATE_PILLS = {
   waiting: { tone: 'amber', text: 'Waiting' },
@@ -16,7 +16,7 @@ const STATE_PILLS = {
 
 export const pillOfRequest = (request) =>
   request.pending && request.state === 'waiting'
-    ? PENDING_PILL
+    ? pendingPill()
     : (STATE_PILLS[outcomeOfRequest(request)] ?? STATE_PILLS.waiting);
 
 function describeAsked(change, punch, context) {

@@ -10,7 +10,7 @@ import { device, syncDevice } from '../../src/store/session/device';
 import { situationOf } from '../../src/widget/faces';
 import { startWidget } from '../../src/widget/startWidget';
 import { formatTime } from '../../src/words/format';
-import { STATUS_WORDS, TAP_WORDS } from '../../src/words/punches';
+import { statusWords, tapWords } from '../../src/words/punches';
 import { refusal } from '../fakeServer';
 import { testAsWidget } from './bothWidgets';
 import { buildIosRuntime, HOME_SCREEN, runIosWidget } from './iosRuntime';
@@ -289,12 +289,12 @@ test("over days with the app closed, and a change of clocks, it agrees with the 
     timelines.PunchWidgetTaps = [{ timestamp: 0, props: { taps: closed.taps } }];
     await syncDevice();
     const { status, clockInAt, calendar, standing } = situationOf(engine(), Date.now());
-    const allowed = allowedTaps(standing, Date.now()).map((action) => TAP_WORDS[action]);
-    expect(texts[0]).toBe(STATUS_WORDS[status]);
+    const allowed = allowedTaps(standing, Date.now()).map((action) => tapWords()[action]);
+    expect(texts[0]).toBe(statusWords()[status]);
     if (clockInAt) expect(texts[1]).toBe(`In at ${formatTime(clockInAt, calendar)}`);
     expect(allowed).toEqual(expect.arrayContaining(Object.keys(targets)));
     seen.add(status);
     Object.assign(closed, extension.press(closed, Object.values(targets)[step % 3 === 0 ? 1 : 0]));
   }
-  expect([...seen].sort()).toEqual(Object.keys(STATUS_WORDS).sort());
+  expect([...seen].sort()).toEqual(Object.keys(statusWords()).sort());
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, surfaces } from '../../constants/theme';
 import { formatAge, formatDateTime, formatDuration, formatTime } from '../../words/format';
-import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
+import { STATUS_TONES, statusWords } from '../../words/punches';
 import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';
@@ -32,7 +32,7 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
           <Text variant="strong" style={styles.shrinks}>
             {displayName}
           </Text>
-          <Pill dot tone={STATUS_TONES[status]} text={STATUS_WORDS[status]} />
+          <Pill dot tone={STATUS_TONES[status]} text={statusWords()[status]} />
         </Row>
         {Boolean(row.email) && <Text variant="detail">{row.email}</Text>}
         {site && !hidesSite && (

@@ -2,14 +2,14 @@ import { DAY, fields, SEGMENT_OPENERS, toInstant } from '@team-attendance/rules'
 import { useController, useForm } from 'react-hook-form';
 
 import { formatDate } from '../../words/format';
-import { PUNCH_WORDS } from '../../words/punches';
+import { punchWords } from '../../words/punches';
 import { clockTimeOf, readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
 import { Button, Chips, FormSheet } from '../ui';
 import { SiteChoiceField, VehicleAndWorkFields } from './LabelFields';
 import { termsOfPunch } from './punchTerms';
 
-const TYPES = Object.entries(PUNCH_WORDS).map(([value, title]) => ({ value, title }));
+const punchTypes = () => Object.entries(punchWords()).map(([value, title]) => ({ value, title }));
 
 /** A clock that was months or years out would otherwise mean paging through a calendar. */
 function dateReceivedIfFar({ deviceTime, serverTime }, calendar) {
@@ -65,7 +65,7 @@ export default function PunchSheet({
   return (
     <FormSheet {...{ form, title, onClose }} detail={punch.detail} saveTitle="Done" onSave={finish}>
       {punch.choosesType && (
-        <Chips label="Punch" options={TYPES} value={type.value} onChange={type.onChange} />
+        <Chips label="Punch" options={punchTypes()} value={type.value} onChange={type.onChange} />
       )}
       <ClockTimeField
         {...termsOfPunch(type.value, punch, day)}

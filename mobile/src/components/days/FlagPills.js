@@ -2,7 +2,7 @@ import { flagKindOf } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { PENDING_PILL } from '../../words/punches';
+import { pendingPill } from '../../words/punches';
 import { Pill, Row } from '../ui';
 
 /** A day's `flags`, and whether it is still `pending` on the phone. */
@@ -15,7 +15,7 @@ export default function FlagPills({ flags, pending }) {
       {[...kinds].map(([{ title }, flag]) => (
         <Pill key={flag} tone="red" icon="flag" text={title} />
       ))}
-      {pending && <Pill {...PENDING_PILL} />}
+      {pending && <Pill {...pendingPill()} />}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { notesOnPunch } from '../../words/days';
-import { PENDING_PILL } from '../../words/punches';
+import { pendingPill } from '../../words/punches';
 import { Button, Card } from '../ui';
 import PunchRow from './PunchRow';
 
@@ -15,7 +15,7 @@ export default function PunchesCard({ day: { punches, date }, calendar, siteOf, 
             key={punch.id}
             {...{ punch, date, calendar, siteOf }}
             notes={notesOnPunch(punch, calendar, date)}
-            pill={punch.pending && PENDING_PILL}
+            pill={punch.pending && pendingPill()}
           />
         ))}
       </View>

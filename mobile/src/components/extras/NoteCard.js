@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { colors } from '../../constants/theme';
-import { PENDING_PILL } from '../../words/punches';
+import { pendingPill } from '../../words/punches';
 import { Button, Card, Pill, Text } from '../ui';
 import NoteSheet from './NoteSheet';
 
@@ -12,7 +12,7 @@ export default function NoteCard({ note, isPending, onSave }) {
     <Card
       title="Work note"
       icon="document-text-outline"
-      trailing={isPending && <Pill {...PENDING_PILL} />}
+      trailing={isPending && <Pill {...pendingPill()} />}
     >
       {note ? <Text selectable>{note}</Text> : <Text color={colors.detail}>No note.</Text>}
       {onSave && (

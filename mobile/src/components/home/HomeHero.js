@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones } from '../../constants/theme';
-import { STATUS_TONES, STATUS_WORDS } from '../../words/punches';
+import { STATUS_TONES, statusWords } from '../../words/punches';
 import { Hero, MenuButton, Row, Text, useRoom } from '../ui';
 
 function Status({ status }) {
@@ -15,7 +15,7 @@ function Status({ status }) {
         color={colors.onDark}
         style={styles.shrinks}
       >
-        {STATUS_WORDS[status]}
+        {statusWords()[status]}
       </Text>
     </Row>
   );

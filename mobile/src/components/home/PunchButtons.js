@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { withCount } from '../../words/crew';
-import { TAP_ICONS, TAP_WORDS } from '../../words/punches';
+import { TAP_ICONS, tapWords } from '../../words/punches';
 import { Button, Row, useRoom } from '../ui';
 
 // In order of rank: the first that applies is the main button. One with a `sheet` asks first.
@@ -22,7 +22,7 @@ export default function PunchButtons({ taps, count, disabled, onTap, onOpen }) {
   const { isCramped } = useRoom();
   const [main, ...others] = BUTTONS.filter(({ action }) => taps.includes(action));
   if (!main) return null;
-  const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = TAP_WORDS[action] }) => ({
+  const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = tapWords()[action] }) => ({
     title: withCount(title, count),
     icon,
     onPress: () => (sheet ? onOpen(sheet) : onTap(action)),

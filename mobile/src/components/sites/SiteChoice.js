@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { formatDistance } from '../../words/format';
-import { TAP_WORDS } from '../../words/punches';
+import { tapWords } from '../../words/punches';
 import { addressBeside } from '../../words/sites';
 import { Icon, ListRow, Row, Text, Touchable } from '../ui';
 
@@ -37,14 +37,14 @@ export default function SiteChoice({ site, noneLabel, isCurrent, isCheckbox, onP
       />
       {onTravel && site && !isCurrent && (
         <Touchable
-          label={TAP_WORDS.travel_start}
+          label={tapWords().travel_start}
           accessibilityHint={name}
           onPress={() => onTravel(site)}
           style={styles.travel}
         >
           <Icon name="navigate" size={18} />
           <Text variant="caption" color={colors.primary} centered maxFontSizeMultiplier={1.3}>
-            {TAP_WORDS.travel_start}
+            {tapWords().travel_start}
           </Text>
         </Touchable>
       )}

@@ -12,7 +12,7 @@ import { useSession } from '../../store/session/SessionContext';
 import { toggled } from '../../utils/toggled';
 import { withCount } from '../../words/crew';
 import { formatTime } from '../../words/format';
-import { STATUS_WORDS } from '../../words/punches';
+import { statusWords } from '../../words/punches';
 import CrewPersonSheet from './CrewPersonSheet';
 import CrewTimeSheet from './CrewTimeSheet';
 
@@ -73,7 +73,7 @@ function Crew({ crew, actions, onClose }) {
 
   function described(person) {
     const where = isOnTheClock(person) && person.siteId && siteOf(person.siteId).name;
-    const doing = person.status !== 'not_started' && STATUS_WORDS[person.status];
+    const doing = person.status !== 'not_started' && statusWords()[person.status];
     const detail = [person.isMe && 'You', doing, where].filter(Boolean).join(' · ');
     return { ...person, detail: detail || (among(stillOn)(person) && 'No clock-out') };
   }

@@ -13,7 +13,7 @@ import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { describeDaySpan } from '../../words/days';
-import { PENDING_PILL, STATUS_TONES, STATUS_WORDS } from '../../words/punches';
+import { pendingPill, STATUS_TONES, statusWords } from '../../words/punches';
 import DayExtras from './DayExtras';
 import DayFlags from './DayFlags';
 import DayRequests from './DayRequests';
@@ -29,9 +29,9 @@ function isPresentDay(date, { today, date: statusDate, standing, now }) {
 }
 
 function pillOf(day) {
-  if (day.pending) return PENDING_PILL;
+  if (day.pending) return pendingPill();
   if (day.status === 'not_started') return null;
-  return { dot: true, tone: STATUS_TONES[day.status], text: STATUS_WORDS[day.status] };
+  return { dot: true, tone: STATUS_TONES[day.status], text: statusWords()[day.status] };
 }
 
 /** The cards of Day detail. `owner` is what useDayOwner gives. */

@@ -26,7 +26,7 @@ import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useMembers } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { formatCount, formatDates, formatYears } from '../../words/format';
-import { PENDING_PILL } from '../../words/punches';
+import { pendingPill } from '../../words/punches';
 import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 const VIEWS = [
@@ -99,7 +99,7 @@ export default function HistoryScreen({ navigation, route }) {
         <WorkedHero
           totals={totals}
           detail={formatCount(worked.length, 'day')}
-          trailing={isPending && <Pill onDark {...PENDING_PILL} />}
+          trailing={isPending && <Pill onDark {...pendingPill()} />}
         />
         {owner.isOwn && pay && <PayCard pay={pay} onOpen={openDay} />}
         <SiteTimeCard minutes={totals.sites} siteOf={siteOf} />

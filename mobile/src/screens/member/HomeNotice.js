@@ -13,7 +13,7 @@ import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { formatCount } from '../../words/format';
 import { countOf, reasonForWait } from '../../words/outbox';
-import { LOCATION_EXPLANATION } from '../../words/punches';
+import { locationExplanation } from '../../words/punches';
 import { REMINDER_WORDS } from '../../words/reminders';
 import { bannerOfLongShift, bannerOfResumed, bannerOfTrouble, BANNERS } from './homeBanners';
 
@@ -56,7 +56,7 @@ function useNotices({ trouble, actions, navigation }) {
     location.notice === 'explanation' && {
       key: 'location',
       icon: 'location-outline',
-      lead: LOCATION_EXPLANATION,
+      lead: locationExplanation(),
       action: { title: 'Allow', onPress: trying(location.allow) },
     },
     firstOf(questionsOf(shift, { sites, siteOf })),

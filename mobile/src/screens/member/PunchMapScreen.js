@@ -10,7 +10,7 @@ import { useNames } from '../../store/offline/useNames';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useSession } from '../../store/session/SessionContext';
 import { formatDate, formatTime } from '../../words/format';
-import { PUNCH_WORDS } from '../../words/punches';
+import { punchWords } from '../../words/punches';
 
 export default function PunchMapScreen() {
   const { member, calendar, sites } = useSession();
@@ -22,7 +22,7 @@ export default function PunchMapScreen() {
   const { find } = siteDirectoryOf(sites);
 
   const pins = (query.data ?? []).map((punch, index) => {
-    const event = `${PUNCH_WORDS[punch.type]} ${formatTime(punch.deviceTime, calendar, date)}`;
+    const event = `${punchWords()[punch.type]} ${formatTime(punch.deviceTime, calendar, date)}`;
     const { atSiteId, distanceM } = punch;
     return {
       ...punch,

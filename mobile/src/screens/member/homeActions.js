@@ -6,7 +6,7 @@ import { keyOfOtherSite } from '../../store/offline/homeQuestions';
 import { dismiss } from '../../store/offline/useDismissed';
 import { locationNoticeOf } from '../../store/offline/useLocationNotice';
 import { presentShift } from '../../store/offline/useShift';
-import { HELD_BY_ADMIN, LOCATION_EXPLANATION } from '../../words/punches';
+import { heldByAdmin, locationExplanation } from '../../words/punches';
 
 const LABEL_OF_SHEET = { site: 'siteId', vehicle: 'vehicleId', workType: 'workType' };
 
@@ -31,7 +31,7 @@ export function createHomeActions(engine, { openSheet, setTrouble }) {
   function explainAndLocate(watch) {
     const isUnexplained = locationNoticeOf(engine.getState()) === 'explanation';
     // A more urgent notice may have kept Home's own explanation out of view.
-    if (isUnexplained) toast(LOCATION_EXPLANATION);
+    if (isUnexplained) toast(locationExplanation());
     return locate(watch);
   }
 
@@ -63,7 +63,7 @@ export function createHomeActions(engine, { openSheet, setTrouble }) {
     const label = LABEL_OF_SHEET[name];
     const canBeginAnew = name === 'workType' && segment?.kind === 'work';
     const isHeld = Boolean(segment && label) && !isFree(label, shift());
-    if (isHeld && !canBeginAnew) return setTrouble({ failure: HELD_BY_ADMIN });
+    if (isHeld && !canBeginAnew) return setTrouble({ failure: heldByAdmin() });
     return openSheet({ name, isHeld });
   }
 
