@@ -24,3 +24,10 @@ test('a typed site that could not be added keeps its name and time', () => {
     expect.stringMatching(/08:00.*14 Elm Road/),
   ]);
 });
+
+test('a note that lost to a newer one can be read in the history', () => {
+  expect(describeEntry({ op: 'note_outdated', facts: { note: 'Gate broken' } }, {})).toEqual({
+    title: 'An older note arrived, and was not used',
+    lines: ['“Gate broken”'],
+  });
+});

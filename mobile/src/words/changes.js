@@ -66,6 +66,10 @@ const ENTRY_KINDS = {
     title: 'Note changed',
     linesOf: ({ from, to }) => [`Was ${quoted(from)}`, `Now ${quoted(to)}`],
   },
+  note_outdated: {
+    title: 'An older note arrived, and was not used',
+    linesOf: ({ note }) => [quoted(note)],
+  },
   photo_removed: { title: 'Photo removed' },
   request_asked: { title: 'Fix asked for' },
   request_changed: { title: 'Request changed' },
