@@ -14,10 +14,11 @@ function valueFor({ name }, values) {
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 // A process may have both databases open. How each writes a parameter tells them apart.
+const PARAMETER = sql`${0}`;
 const dialects = new WeakMap();
 
 function dialectOf(db) {
-  if (!dialects.has(db)) dialects.set(db, sql`${0}`.compile(db).sql);
+  if (!dialects.has(db)) dialects.set(db, PARAMETER.compile(db).sql);
   return dialects.get(db);
 }
 

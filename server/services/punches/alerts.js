@@ -25,6 +25,14 @@ const selectListeners = preparedQuery((db, { orgId }) =>
     .where('role', 'in', ADMIN_ROLES),
 );
 
+// The calls that shared a commit share its `org`, and so one read.
+const listenersByOrg = new WeakMap();
+
+function listenersOf(db, org) {
+  if (!listenersByOrg.has(org)) listenersByOrg.set(org, selectListeners(db, { orgId: org.id }));
+  return listenersByOrg.get(org);
+}
+
 function whoDid({ memberName, byName, members }, verb) {
   if (!byName) return `${memberName} ${verb}`;
   return `${byName} ${verb} ${members.length > 1 ? `${members.length} people` : memberName}`;
@@ -122,7 +130,7 @@ async function announce(context, outcomes) {
   const taps = tapsIn(outcomes);
   if (taps.length === 0) return;
   const { org } = outcomes[0];
-  const listeners = await selectListeners(db, { orgId: org.id });
+  const listeners = await listenersOf(db, org);
   if (listeners.length === 0) return;
   const placeOf = createPlaceFinder(db, org.id);
   for (const tap of taps) {

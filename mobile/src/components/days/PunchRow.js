@@ -23,7 +23,7 @@ export default function PunchRow({ punch, date, calendar, siteOf, notes, pill, o
           </Text>
           {ownDate !== date && (
             <Text variant="caption" color={colors.detail}>
-              {formatDate(ownDate, 'MMM D')}
+              {formatDate(ownDate, 'monthDay')}
             </Text>
           )}
         </View>

@@ -1,4 +1,9 @@
-import { flagKindOf, punchesOfCause, SHIFT_OPENERS } from '@team-attendance/rules';
+import {
+  flagKindOf,
+  punchesOfCause,
+  REFUSED_ON_ARRIVAL,
+  SHIFT_OPENERS,
+} from '@team-attendance/rules';
 
 import { describePunch, nameOfPunch } from '../../words/flags';
 
@@ -7,7 +12,7 @@ const timeOf = ({ deviceTime }) => Date.parse(deviceTime);
 /** The edits that count the punches which were refused only for their time, now that it has come. */
 const editsThatCount = (punches, now) =>
   punches
-    .filter((punch) => ['future', 'inactive'].includes(punch.rejectReason) && timeOf(punch) <= now)
+    .filter((punch) => REFUSED_ON_ARRIVAL.includes(punch.rejectReason) && timeOf(punch) <= now)
     .map(({ id }) => ({ op: 'edit', punchId: id }));
 
 const countedBefore = (punch, punches) =>
