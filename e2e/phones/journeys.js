@@ -102,7 +102,7 @@ function readScreenTable() {
   const table = fs.readFileSync(`${MOBILE}/src/navigation/screens.js`, 'utf8');
   const rows = table.split('\n').filter((line) => line.includes('Body:'));
   return rows.map((row) => {
-    const valueOf = (key) => new RegExp(`\\b${key}: '([^']+)'`).exec(row)?.[1];
+    const valueOf = (key) => new RegExp(`\\b${key}: [^,]*?['\`]([^'\`]+)`).exec(row)?.[1];
     const [name, title] = [valueOf('name'), valueOf('tabTitle') ?? valueOf('title')];
     const way = row.includes(' tab: ') ? [title] : ['Menu', title];
     return { name, taps: WAYS_TO_OTHER_SCREENS[name] ?? way };

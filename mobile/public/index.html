@@ -45,10 +45,15 @@
     <script src="/offline.js" defer></script>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
+    <noscript
+      >This app needs JavaScript. <span lang="es">Esta app necesita JavaScript.</span></noscript
+    >
     <div id="root">
       <!-- The app takes its place, unless a weak signal has lost one of its scripts. -->
-      <p id="unloaded">The app has not loaded yet. <a href="">Reload</a></p>
+      <p id="unloaded">
+        The app has not loaded yet. <a href="">Reload</a
+        ><span lang="es">La app aún no se ha cargado. <a href="">Recargar</a></span>
+      </p>
     </div>
   </body>
 </html>

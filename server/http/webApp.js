@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import helmet from '@fastify/helmet';
 import serveFiles from '@fastify/static';
 
-const PRIVACY_PAGE = readFileSync(new URL('privacy.html', import.meta.url));
+import { sendPrivacyPage } from './privacyPage.js';
+
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 // No upgrade-insecure-requests: a crew's first server is often plain http on the office network.
@@ -54,7 +53,5 @@ export async function webApp(app, { root }) {
     app.get(link, (request, reply) => reply.sendFile('link.html'));
   }
   app.get('/app/*', (request, reply) => reply.sendFile('index.html'));
-  app.get('/privacy', (request, reply) =>
-    reply.type('text/html; charset=utf-8').send(PRIVACY_PAGE),
-  );
+  app.get('/privacy', sendPrivacyPage);
 }

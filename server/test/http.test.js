@@ -121,3 +121,14 @@ test('no route answers 5xx to a body or query that it does not expect', async ()
     for (const { status } of await Promise.all(replies)) assert.ok(status < 500, route);
   }
 });
+
+test('the privacy page is in the app’s language, or else the browser’s', async () => {
+  const { signedOut: visitor } = await startServer();
+  async function languageOf(url, accepted) {
+    const { body } = await visitor.get(url, { headers: { 'accept-language': accepted } });
+    return /<html lang="(\w+)"/.exec(body)[1];
+  }
+  assert.equal(await languageOf('/privacy', 'fr-FR, es-MX;q=0.8, en;q=0.5'), 'es');
+  assert.equal(await languageOf('/privacy?lang=en', 'es'), 'en');
+  assert.equal(await languageOf('/privacy?lang=../x', 'fr'), 'en');
+});

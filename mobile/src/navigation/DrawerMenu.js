@@ -1,13 +1,24 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Button, Hero, IconTile, ListRow, Pill, RELOAD, Row, Text } from '../components/ui';
+import {
+  Avatar,
+  Button,
+  Hero,
+  IconTile,
+  ListRow,
+  Pill,
+  reloadAction,
+  Row,
+  Text,
+} from '../components/ui';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import { isInstalledPage } from '../platform/homeScreen';
 import { useSignOut } from '../screens/entry/useSignOut';
 import { useSession } from '../store/session/SessionContext';
 import { describeRole } from '../words/roles';
-import { DRAWER_GROUPS } from './screens';
+import { drawerGroups } from './screens';
 
 export default function DrawerMenu({ screens, isOpen, navigation }) {
   const { member, org } = useSession();
@@ -19,7 +30,7 @@ export default function DrawerMenu({ screens, isOpen, navigation }) {
     navigation.navigate(name);
   }
 
-  const groups = Object.entries(DRAWER_GROUPS)
+  const groups = Object.entries(drawerGroups())
     .map(([key, title]) => ({
       key,
       title,
@@ -28,7 +39,7 @@ export default function DrawerMenu({ screens, isOpen, navigation }) {
     .filter(({ rows }) => rows.length > 0);
 
   return (
-    <View role="navigation" aria-label="Menu" aria-hidden={!isOpen} style={styles.menu}>
+    <View role="navigation" aria-label={t`Menu`} aria-hidden={!isOpen} style={styles.menu}>
       <Hero style={[styles.hero, { paddingTop: insets.top + spacing.page }]}>
         <Row>
           <Pill onDark icon="business" text={org.name} />
@@ -55,7 +66,7 @@ export default function DrawerMenu({ screens, isOpen, navigation }) {
             {rows.map((row) => (
               <ListRow
                 key={row.name}
-                title={row.title}
+                title={row.title()}
                 leading={<IconTile icon={`${row.icon}-outline`} size={34} />}
                 onPress={() => open(row.name)}
                 style={styles.row}
@@ -63,10 +74,10 @@ export default function DrawerMenu({ screens, isOpen, navigation }) {
             ))}
           </View>
         ))}
-        {isInstalledPage && <Button variant="quiet" {...RELOAD} />}
+        {isInstalledPage && <Button variant="quiet" {...reloadAction()} />}
       </ScrollView>
       <View style={[styles.foot, { paddingBottom: insets.bottom + spacing.md }]}>
-        <Button variant="caution" icon="log-out-outline" title="Sign out" onPress={signOut} />
+        <Button variant="caution" icon="log-out-outline" title={t`Sign out`} onPress={signOut} />
       </View>
     </View>
   );

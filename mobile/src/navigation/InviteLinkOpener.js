@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { isAdmin } from '@team-attendance/rules';
 import { useEffect, useEffectEvent } from 'react';
@@ -8,10 +9,10 @@ import { useOpenedLink } from '../store/session/OpenedLinkContext';
 import { useSession } from '../store/session/SessionContext';
 
 function wordsOnOwnTeam(member, { name }, { memberName }) {
-  if (memberName) return [`This invite is for ${memberName}, who has to sign up with it`];
-  if (isAdmin(member)) return [`This link works: it lets anyone join ${name}`];
-  if (member.active) return [`You are already in ${name}`];
-  return [`Only an admin can bring you back into ${name}`, 'red'];
+  if (memberName) return [t`This invite is for ${memberName}, who has to sign up with it`];
+  if (isAdmin(member)) return [t`This link works: it lets anyone join ${name}`];
+  if (member.active) return [t`You are already in ${name}`];
+  return [t`Only an admin can bring you back into ${name}`, 'red'];
 }
 
 /** Answers an invite link opened by someone who has a team already. Most of them just want Home. */
@@ -25,7 +26,7 @@ export default function InviteLinkOpener() {
   const answer = useEffectEvent(() => {
     if (data && !data.isSameTeam) return navigation.navigate('JoinTeam');
     if (data) toast(...wordsOnOwnTeam(member, org, data));
-    else toast(`That invite could not be used. ${explainFailure(error)}`, 'red');
+    else toast([t`That invite could not be used.`, explainFailure(error)].join(' '), 'red');
     return forget();
   });
   useEffect(() => {

@@ -12,9 +12,10 @@ export default function ScreenFrame({ screen, navigation, route }) {
   const { org } = useSession();
   const isFocused = useIsFocused();
   const firstWeekday = firstWeekdayOf(org ?? {});
+  const title = screen.title();
   const info = useMemo(
-    () => ({ title: screen.title, teamName: org?.name, isTab: isTab(screen), firstWeekday }),
-    [screen, org?.name, firstWeekday],
+    () => ({ title, teamName: org?.name, isTab: isTab(screen), firstWeekday }),
+    [screen, title, org?.name, firstWeekday],
   );
 
   const body = <screen.Body navigation={navigation} route={route} />;

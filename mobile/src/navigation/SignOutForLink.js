@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 
 import { explainFailure, toast } from '../components/ui';
@@ -13,11 +14,11 @@ export default function SignOutForLink() {
   const signOut = useSignOut();
 
   const ask = useEffectEvent(async () => {
-    const use = otherServer
-      ? `is for another server, ${hostOf(otherServer)}`
-      : 'sets a new password';
-    const reason = `It ${use}, and you are signed in as ${user.email}.`;
-    if (!(await signOut({ title: 'Sign out to use this link?', reason }))) forget();
+    const [host, { email }] = [otherServer && hostOf(otherServer), user];
+    const reason = host
+      ? t`It is for another server, ${host}, and you are signed in as ${email}.`
+      : t`It sets a new password, and you are signed in as ${email}.`;
+    if (!(await signOut({ title: t`Sign out to use this link?`, reason }))) forget();
   });
   useEffect(() => {
     if (otherServer || signInCode) ask().catch((error) => toast(explainFailure(error), 'red'));

@@ -27,7 +27,7 @@ export default function TabBar({ tabs, state, navigation }) {
           <Touchable
             key={name}
             role="tab"
-            label={tabTitle}
+            label={tabTitle()}
             aria-selected={selected}
             onPress={() => open(name)}
             style={[styles.tab, name === 'Home' && styles.raised]}
@@ -40,7 +40,7 @@ export default function TabBar({ tabs, state, navigation }) {
               <Icon name={glyph} size={24} color={ink} />
             )}
             <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {tabTitle}
+              {tabTitle()}
             </Text>
             <View style={[styles.dot, selected && styles.lit]} />
           </Touchable>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 // Modules run on first use, but this one must read a tapped notification's address before it is rewritten.
 import '../platform/notifications';
 
@@ -26,7 +28,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 
 const routesOf = (Navigator, screens, frameKey) =>
   screens.map((screen) => (
-    <Navigator.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+    <Navigator.Screen key={screen.name} name={screen.name} options={{ title: screen.title() }}>
       {(props) => <ScreenFrame key={frameKey} screen={screen} {...props} />}
     </Navigator.Screen>
   ));
@@ -60,7 +62,7 @@ export default function TeamNavigator({ member, org }) {
         drawerType: 'front',
         drawerStyle: styles.drawer,
         overlayColor: colors.scrim,
-        overlayAccessibilityLabel: 'Close menu',
+        overlayAccessibilityLabel: t`Close menu`,
         swipeEdgeWidth: 0,
       }}
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { cleanCode, CODE_LENGTH, refuseInput, SIGN_IN_CODE_LENGTH } from '@team-attendance/rules';
 
 // A link is `{kind, code, address}`. Its kind is 'join' for an invite, or 'recover' for a sign-in code.
@@ -65,7 +66,7 @@ export function serverAddressIn(typed) {
     linkIn(typed)?.address ??
     addressOf(word) ??
     refuseInput(
-      'Paste the whole invite with its link, or enter an address such as crew.example.com.',
+      t`Paste the whole invite with its link, or enter an address such as crew.example.com.`,
     )
   );
 }

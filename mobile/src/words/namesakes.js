@@ -1,10 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { foldForSearch } from '@team-attendance/rules';
 
 import { formatDate } from './format';
 
 // A deleted account has no address.
-const markOf = ({ email, joinedAt }) =>
-  email ?? `joined ${formatDate(joinedAt.slice(0, 10), 'monthDayAndYear')}`;
+function markOf({ email, joinedAt }) {
+  if (email) return email;
+  const date = formatDate(joinedAt.slice(0, 10), 'monthDayAndYear');
+  return t`joined ${date}`;
+}
 
 /** Each member's name by their id, as "Sam Lee (sam@example.com)" where two are called the same. */
 export function distinctNames(members) {

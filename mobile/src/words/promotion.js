@@ -1,6 +1,6 @@
-import { describeSignInCode } from './invites';
+import { t } from '@lingui/core/macro';
 
-const OWNER_CAN = 'An owner can change every setting and role, and can demote or deactivate you.';
+import { describeSignInCode } from './invites';
 
 /** `confirm`'s question before a member rises to `role`, or null where there is nothing to ask. */
 export function promotionQuestion({ name, member, role, calendar }) {
@@ -9,14 +9,14 @@ export function promotionQuestion({ name, member, role, calendar }) {
   const used = member.signInCodes?.find(({ usedAt }) => usedAt);
   if (!isOwner && !used) return null;
   const paragraphs = [
-    isOwner && OWNER_CAN,
+    isOwner && t`An owner can change every setting and role, and can demote or deactivate you.`,
     used && describeSignInCode(used, calendar),
-    used && `Whoever used it gets the new role. Ask ${name} if that was them.`,
+    used && t`Whoever used it gets the new role. Ask ${name} if that was them.`,
   ];
   return {
-    title: isOwner ? `Make ${name} an owner?` : `Make ${name} an admin?`,
+    title: isOwner ? t`Make ${name} an owner?` : t`Make ${name} an admin?`,
     text: paragraphs.filter(Boolean).join('\n\n'),
-    confirmTitle: isOwner ? 'Make owner' : 'Make admin',
+    confirmTitle: isOwner ? t`Make owner` : t`Make admin`,
     danger: true,
   };
 }

@@ -1,28 +1,30 @@
-export const ROLE_WORDS = {
+import { t } from '@lingui/core/macro';
+
+export const roleWords = () => ({
   owner: {
-    text: 'Owner',
+    text: t`Owner`,
     tone: 'amber',
-    can: 'Does all that admins do, and sets roles and settings.',
+    can: t`Does all that admins do, and sets roles and settings.`,
   },
   admin: {
-    text: 'Admin',
+    text: t`Admin`,
     tone: 'navy',
-    can: 'Sees and corrects all hours; manages sites and invites.',
+    can: t`Sees and corrects all hours; manages sites and invites.`,
   },
   member: {
-    text: 'Member',
+    text: t`Member`,
     tone: 'grey',
-    can: 'Clocks in and out, and sees only their own hours.',
+    can: t`Clocks in and out, and sees only their own hours.`,
   },
-};
+});
 
 /** Pill props. */
 export function describeRole({ active, role }) {
-  const { text, tone } = active ? ROLE_WORDS[role] : { text: 'Not active', tone: 'red' };
+  const { text, tone } = active ? roleWords()[role] : { text: t`Not active`, tone: 'red' };
   return { text, tone };
 }
 
 export const isAccountDeleted = ({ userId, email }) => Boolean(userId) && !email;
 
 export const addressOf = (member) =>
-  member.email ?? (isAccountDeleted(member) ? 'Account deleted' : 'No account');
+  member.email ?? (isAccountDeleted(member) ? t`Account deleted` : t`No account`);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useForm } from 'react-hook-form';
 
 import EmailField from '../entry/EmailField';
@@ -6,13 +7,19 @@ import { FormSheet, toast } from '../ui';
 
 export default function EmailSheet({ email, onSave, onClose }) {
   const form = useForm({ defaultValues: { email, password: '' } });
+
+  async function save(values) {
+    const address = await onSave(values);
+    toast(t`You now sign in as ${address}`);
+  }
+
   return (
     <FormSheet
       form={form}
-      title="E-mail address"
-      detail="You sign in with it. No mail is sent to it."
+      title={t`E-mail address`}
+      detail={t`You sign in with it. No mail is sent to it.`}
       icon="mail-outline"
-      onSave={async (values) => toast(`You now sign in as ${await onSave(values)}`)}
+      onSave={save}
       onClose={onClose}
     >
       <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />

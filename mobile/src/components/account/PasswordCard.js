@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 
 import { newId } from '../../platform/ids';
@@ -12,15 +13,15 @@ export default function PasswordCard({ form, onSave, children }) {
     await onSave({ ...values, id: changeId.current });
     changeId.current = null;
     form.reset();
-    toast('Password changed. Other devices are signed out.');
+    toast(t`Password changed. Other devices are signed out.`);
   });
   return (
-    <Card title="Password" icon="lock-closed">
+    <Card title={t`Password`} icon="lock-closed">
       {children}
       <PasswordField
         control={form.control}
         name="currentPassword"
-        label="Current password"
+        label={t`Current password`}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
@@ -28,12 +29,12 @@ export default function PasswordCard({ form, onSave, children }) {
         isNew
         control={form.control}
         name="newPassword"
-        label="New password"
-        hint="At least 8 characters. Changing it signs out your other devices."
+        label={t`New password`}
+        hint={t`At least 8 characters. Changing it signs out your other devices.`}
         onSubmitEditing={submit}
       />
       <Banner tone="red" text={error} />
-      <Button title="Change password" busy={busy} onPress={submit} />
+      <Button title={t`Change password`} busy={busy} onPress={submit} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { CODE_LENGTH } from '@team-attendance/rules';
 import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,10 +9,8 @@ import { colors, radii, sizes, spacing, typography } from '../../constants/theme
 import { codeIn } from '../../words/invites';
 import { Field } from '../ui';
 
-const LABEL = 'Invite code';
-
 const validate = (code) =>
-  code.length === CODE_LENGTH || `Enter all ${CODE_LENGTH} letters and digits of the code.`;
+  code.length === CODE_LENGTH || t`Enter all ${CODE_LENGTH} letters and digits of the code.`;
 
 /** A whole code that is pasted replaces the one there, and so does any typing after a refused one. */
 function codeAfter(previous, typed, isRefused) {
@@ -22,6 +21,7 @@ function codeAfter(previous, typed, isRefused) {
 
 /** `onType(text)` gets what was typed or pasted, as it came. */
 export default function CodeField({ control, isRefused, onType, onFilled }) {
+  const label = t`Invite code`;
   const boxes = useRef(null);
   const { field, fieldState } = useController({ control, name: 'code', rules: { validate } });
   useEffect(() => boxes.current.setValue(field.value), [field.value]);
@@ -33,8 +33,8 @@ export default function CodeField({ control, isRefused, onType, onFilled }) {
 
   return (
     <Field
-      label={LABEL}
-      hint="Type it, or paste the whole invite."
+      label={label}
+      hint={t`Type it, or paste the whole invite.`}
       error={fieldState.error?.message}
     >
       <OtpInput
@@ -46,7 +46,7 @@ export default function CodeField({ control, isRefused, onType, onFilled }) {
         textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.2 }}
         // The library cuts at 8 characters and drops anything with a space, before it can be cleaned.
         textInputProps={{
-          'aria-label': LABEL,
+          'aria-label': label,
           maxLength: undefined,
           value: field.value,
           onChangeText: change,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 
 import { Banner, Button, Card, TextField, useSubmit } from '../ui';
@@ -6,11 +7,11 @@ import NameField from './NameField';
 export default function CreateCard({ form, onCreate }) {
   const { submit, busy, error } = useSubmit(form, onCreate);
   return (
-    <Card title="Start a new team" detail="You will be its owner, and invite the others.">
+    <Card title={t`Start a new team`} detail={t`You will be its owner, and invite the others.`}>
       <TextField
         control={form.control}
         name="name"
-        label="Team name"
+        label={t`Team name`}
         icon="business-outline"
         rule={fields.teamName}
         autoCapitalize="words"
@@ -19,11 +20,11 @@ export default function CreateCard({ form, onCreate }) {
       />
       <NameField
         control={form.control}
-        hint="As it should appear on timesheets."
+        hint={t`As it should appear on timesheets.`}
         onSubmitEditing={submit}
       />
       <Banner tone="red" text={error} />
-      <Button title="Create team" busy={busy} onPress={submit} />
+      <Button title={t`Create team`} busy={busy} onPress={submit} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 
 import { TextField } from '../ui/basics';
@@ -6,7 +7,7 @@ export default function EmailField(props) {
   return (
     <TextField
       name="email"
-      label="E-mail"
+      label={t`E-mail`}
       icon="mail-outline"
       rule={fields.email}
       inputMode="email"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { groupCode } from '@team-attendance/rules';
 
 import { Banner, explainFailure } from '../ui/basics';
@@ -8,17 +9,18 @@ export default function InviteNotice({ code, preview: { data, error } }) {
   if (data) {
     const { teamName, memberName } = data;
     const text = memberName
-      ? `You are invited to join ${teamName} as ${memberName}. This invite is for nobody else.`
-      : `You are invited to join ${teamName}.`;
+      ? t`You are invited to join ${teamName} as ${memberName}. This invite is for nobody else.`
+      : t`You are invited to join ${teamName}.`;
     return <Banner icon="ticket" text={text} />;
   }
-  if (!error) return <Banner icon="ticket" text={`Checking invite ${groupCode(code)}…`} />;
+  const shownCode = groupCode(code);
+  if (!error) return <Banner icon="ticket" text={t`Checking invite ${shownCode}…`} />;
   const isOver = error.code === 'expired' || error.code === 'not_found';
   return (
     <Banner
       tone="amber"
-      title={isOver ? explainFailure(error) : `Invite ${groupCode(code)} could not be checked`}
-      text={isOver ? 'Ask your foreman for a new invite.' : explainFailure(error)}
+      title={isOver ? explainFailure(error) : t`Invite ${shownCode} could not be checked`}
+      text={isOver ? t`Ask your foreman for a new invite.` : explainFailure(error)}
     />
   );
 }

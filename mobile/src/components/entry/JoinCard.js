@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 
 import { Banner, Button, Card, useSubmit } from '../ui';
@@ -19,7 +20,7 @@ export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
   }
 
   return (
-    <Card title="Join your crew" detail="Ask your foreman for the invite code.">
+    <Card title={t`Join your crew`} detail={t`Ask your foreman for the invite code.`}>
       {(isFromLink || Boolean(memberName)) && <InviteNotice code={code} preview={preview} />}
       <CodeField
         control={form.control}
@@ -30,14 +31,14 @@ export default function JoinCard({ form, onJoin, onPaste, linkCode, preview }) {
       {!memberName && (
         <NameField
           control={form.control}
-          hint="As it should appear on timesheets."
+          hint={t`As it should appear on timesheets.`}
           onChange={() => form.clearErrors('displayName')}
           onSubmitEditing={submit}
         />
       )}
       <Banner tone="red" text={error} />
       <Button
-        title={memberName ? `Join as ${memberName}` : 'Join team'}
+        title={memberName ? t`Join as ${memberName}` : t`Join team`}
         busy={busy}
         onPress={submit}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 
 import { TextField } from '../ui';
@@ -6,7 +7,7 @@ export default function NameField(props) {
   return (
     <TextField
       name="displayName"
-      label="Your name"
+      label={t`Your name`}
       icon="person-outline"
       rule={fields.displayName}
       autoComplete="name"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { cleanCode, refuseInput, SIGN_IN_CODE_LENGTH } from '@team-attendance/rules';
 import { useForm } from 'react-hook-form';
 
@@ -7,7 +8,7 @@ import PasswordField from './PasswordField';
 function signInCodeIn(typed) {
   const code = cleanCode(typed, SIGN_IN_CODE_LENGTH);
   if (code.length === SIGN_IN_CODE_LENGTH) return code;
-  return refuseInput(`A sign-in code has ${SIGN_IN_CODE_LENGTH} letters and digits.`);
+  return refuseInput(t`A sign-in code has ${SIGN_IN_CODE_LENGTH} letters and digits.`);
 }
 
 export default function RecoverCard({ code, onPaste, onRecover, onBack }) {
@@ -17,13 +18,13 @@ export default function RecoverCard({ code, onPaste, onRecover, onBack }) {
   );
   return (
     <Card
-      title="Get back in"
-      detail="Ask an admin of your team for a sign-in code. They find it under Members."
+      title={t`Get back in`}
+      detail={t`Ask an admin of your team for a sign-in code. They find it under Members.`}
     >
       <TextField
         control={form.control}
         name="code"
-        label="Sign-in code"
+        label={t`Sign-in code`}
         icon="key-outline"
         rule={signInCodeIn}
         autoCapitalize="characters"
@@ -33,14 +34,19 @@ export default function RecoverCard({ code, onPaste, onRecover, onBack }) {
         onChange={({ nativeEvent }) => onPaste(nativeEvent.text)}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField isNew control={form.control} label="New password" onSubmitEditing={submit} />
+      <PasswordField
+        isNew
+        control={form.control}
+        label={t`New password`}
+        onSubmitEditing={submit}
+      />
       <Banner tone="red" text={error} />
-      <Button title="Set password" busy={busy} onPress={submit} />
-      <Text variant="detail" centered>
-        An owner gets a new password from whoever runs the server. If you never joined a team,
-        nothing is lost: sign up again with another address.
-      </Text>
-      <Button variant="secondary" title="Back to sign in" disabled={busy} onPress={onBack} />
+      <Button title={t`Set password`} busy={busy} onPress={submit} />
+      <Text
+        variant="detail"
+        centered
+      >{t`An owner gets a new password from whoever runs the server. If you never joined a team, nothing is lost: sign up again with another address.`}</Text>
+      <Button variant="secondary" title={t`Back to sign in`} disabled={busy} onPress={onBack} />
     </Card>
   );
 }

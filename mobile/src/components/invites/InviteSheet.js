@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { groupCode } from '@team-attendance/rules';
 
 import { formatDateTime } from '../../words/format';
@@ -6,22 +7,23 @@ import { Banner, Button, confirm, Heading, ListRow, Sheet, useAction } from '../
 import InviteTicket from './InviteTicket';
 import ShareButtons from './ShareButtons';
 
-const WHY_OVER = {
-  revoked: 'This code was revoked. Create a new one to invite more people.',
-  expired: 'This code has expired. Create a new one to invite more people.',
-  used: 'This code was for one person, and has been used.',
-};
+const whyOver = () => ({
+  revoked: t`This code was revoked. Create a new one to invite more people.`,
+  expired: t`This code has expired. Create a new one to invite more people.`,
+  used: t`This code was for one person, and has been used.`,
+});
 
 export default function InviteSheet({ invite, link, teamName, calendar, onRevoke, onClose }) {
   const isActive = invite.state === 'active';
-  const heading = invite.memberName ? `Invite ${invite.memberName}` : 'Invite your crew';
+  const [{ memberName }, code] = [invite, groupCode(invite.code)];
+  const heading = memberName ? t`Invite ${memberName}` : t`Invite your crew`;
   const message = inviteMessage({ invite, teamName, link, calendar });
 
   const revoking = useAction(async () => {
     const agreed = await confirm({
-      title: `Revoke ${groupCode(invite.code)}?`,
-      text: 'It stops working at once. Everyone who has joined stays in the team.',
-      confirmTitle: 'Revoke',
+      title: t`Revoke ${code}?`,
+      text: t`It stops working at once. Everyone who has joined stays in the team.`,
+      confirmTitle: t`Revoke`,
       danger: true,
     });
     if (agreed) await onRevoke();
@@ -29,24 +31,29 @@ export default function InviteSheet({ invite, link, teamName, calendar, onRevoke
 
   return (
     <Sheet
-      title={isActive ? heading : groupCode(invite.code)}
+      title={isActive ? heading : code}
       detail={
         isActive &&
         invite.memberName &&
-        'Whoever uses it gets their hours, so give it to nobody else.'
+        t`Whoever uses it gets their hours, so give it to nobody else.`
       }
       icon="ticket-outline"
       onClose={onClose}
-      footer={isActive && <ShareButtons noun="Invite" message={message} />}
+      footer={
+        isActive && (
+          <ShareButtons copied={t`Invite copied. Paste it into a message.`} message={message} />
+        )
+      }
     >
       {isActive ? (
         <InviteTicket
           code={invite.code}
           link={link}
+          qrLabel={t`QR code of the invite link`}
           validUntil={formatDateTime(invite.expiresAt, calendar)}
         />
       ) : (
-        <Banner tone="grey" text={WHY_OVER[invite.state]} />
+        <Banner tone="grey" text={whyOver()[invite.state]} />
       )}
       <Heading title={describeUsage(invite)} />
       {invite.joined.map(({ memberId, displayName, joinedAt }) => (
@@ -58,7 +65,7 @@ export default function InviteSheet({ invite, link, teamName, calendar, onRevoke
           detail={formatDateTime(joinedAt, calendar)}
         />
       ))}
-      {isActive && <Button variant="caution" title="Revoke code" {...revoking} />}
+      {isActive && <Button variant="caution" title={t`Revoke code`} {...revoking} />}
     </Sheet>
   );
 }

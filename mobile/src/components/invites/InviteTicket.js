@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { groupCode } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import QrCode from './QrCode';
 const QR_SIZE = 168;
 
 /** What a foreman holds up for the crew to type or scan. */
-export default function InviteTicket({ code, link, noun = 'invite', validUntil }) {
+export default function InviteTicket({ code, link, qrLabel, validUntil }) {
   return (
     <Hero style={styles.ticket}>
       <Text
@@ -21,11 +22,11 @@ export default function InviteTicket({ code, link, noun = 'invite', validUntil }
       >
         {groupCode(code)}
       </Text>
-      <View accessible role="img" aria-label={`QR code of the ${noun} link`} style={styles.qr}>
+      <View accessible role="img" aria-label={qrLabel} style={styles.qr}>
         <QrCode text={link} size={QR_SIZE} />
       </View>
       <Text color={colors.onDarkDetail} centered>
-        Valid until {validUntil}
+        {t`Valid until ${validUntil}`}
       </Text>
     </Hero>
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { problemWith } from '@team-attendance/rules';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -12,24 +13,25 @@ export default function AddPeopleSheet({ onAdd, onClose }) {
   async function add(values) {
     const names = namesIn(values.names);
     await onAdd(names);
-    toast(names.length === 1 ? `${names[0]} added` : `${names.length} people added`);
+    const [name] = names;
+    toast(plural(count, { one: `${name} added`, other: '# people added' }));
   }
 
   return (
     <FormSheet
       form={form}
-      title="Add a person"
-      detail="They need no phone or e-mail address."
+      title={t`Add a person`}
+      detail={t`They need no phone or e-mail address.`}
       icon="person-add-outline"
-      saveTitle={count === 1 ? 'Add' : `Add ${count} people`}
+      saveTitle={plural(count, { one: 'Add', other: 'Add # people' })}
       onSave={add}
       onClose={onClose}
     >
       <TextField
         control={form.control}
         name="names"
-        label="Name"
-        hint="For several people, type or paste one name to a line."
+        label={t`Name`}
+        hint={t`For several people, type or paste one name to a line.`}
         rule={namesIn}
         multiline
         autoFocus

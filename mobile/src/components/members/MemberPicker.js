@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { EmptyState, QueryState, SearchField, Sheet } from '../ui';
-import { findMembers, NOBODY_MATCHES } from './findMembers';
+import { findMembers, nobodyMatches } from './findMembers';
 import MemberRow from './MemberRow';
 
 /**
@@ -27,12 +28,12 @@ export default function MemberPicker({ query, chosenIds, onPick, ...sheet }) {
     <Sheet
       tall
       icon="people-outline"
-      header={<SearchField label="Search members" value={search} onChange={setSearch} />}
+      header={<SearchField label={t`Search members`} value={search} onChange={setSearch} />}
       list={{
         data: findMembers(query.data ?? [], search),
         renderItem,
         ListHeaderComponent: <QueryState query={query} />,
-        ListEmptyComponent: query.data && <EmptyState {...NOBODY_MATCHES} />,
+        ListEmptyComponent: query.data && <EmptyState {...nobodyMatches()} />,
       }}
       {...sheet}
     />

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { fields, payrollIdField, ROLES } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
-import { addressOf, isAccountDeleted, ROLE_WORDS } from '../../words/roles';
+import { addressOf, isAccountDeleted, roleWords } from '../../words/roles';
 import {
   Button,
   Chips,
@@ -14,7 +15,7 @@ import {
   useLiveForm,
 } from '../ui';
 
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, title: ROLE_WORDS[value].text }));
+const roleOptions = () => ROLES.map((value) => ({ value, title: roleWords()[value].text }));
 
 /** `editable` lists the fields that the viewer may change. Only changed ones are saved. */
 export default function MemberSheet({ member, editable, onSave, onSetActive, onClose, children }) {
@@ -41,7 +42,7 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
         <TextField
           control={form.control}
           name="displayName"
-          label="Name"
+          label={t`Name`}
           rule={fields.displayName}
           autoCapitalize="words"
         />
@@ -50,7 +51,7 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
         <TextField
           control={form.control}
           name="payrollId"
-          label="Payroll ID (optional)"
+          label={t`Payroll ID (optional)`}
           rule={payrollIdField}
           autoCapitalize="none"
           autoCorrect={false}
@@ -59,19 +60,19 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
       {editable.includes('role') && member.hasAccount && (
         <>
           <Chips
-            label="Role"
+            label={t`Role`}
             grow
-            options={ROLE_OPTIONS}
+            options={roleOptions()}
             value={role.value}
             onChange={role.onChange}
           />
-          <Text variant="detail">{ROLE_WORDS[role.value].can}</Text>
+          <Text variant="detail">{roleWords()[role.value].can}</Text>
         </>
       )}
       {editable.includes('leadsCrew') && member.hasAccount && (
         <SwitchRow
-          title="Leads a crew"
-          detail="Punches for the people who are with them. A lead sees who is on the clock, but nobody's hours."
+          title={t`Leads a crew`}
+          detail={t`Punches for the people who are with them. A lead sees who is on the clock, but nobody's hours.`}
           value={leadsCrew.value}
           onChange={leadsCrew.onChange}
         />
@@ -81,7 +82,7 @@ export default function MemberSheet({ member, editable, onSave, onSetActive, onC
         <Button
           variant={member.active ? 'caution' : 'secondary'}
           icon={member.active ? 'person-remove-outline' : 'person-add-outline'}
-          title={member.active ? 'Deactivate' : 'Reactivate'}
+          title={member.active ? t`Deactivate` : t`Reactivate`}
           {...toggling}
         />
       )}

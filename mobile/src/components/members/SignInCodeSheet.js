@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { formatDateTime } from '../../words/format';
 import { signInCodeMessage } from '../../words/invites';
 import InviteTicket from '../invites/InviteTicket';
@@ -8,19 +10,26 @@ import { Banner, Sheet } from '../ui';
 export default function SignInCodeSheet({ given, name, calendar, onClose }) {
   return (
     <Sheet
-      title="Sign-in code"
-      detail={`For ${name}`}
+      title={t`Sign-in code`}
+      detail={t`For ${name}`}
       icon="key-outline"
       onClose={onClose}
-      footer={<ShareButtons noun="Code" message={signInCodeMessage(given, calendar)} />}
+      footer={
+        <ShareButtons
+          copied={t`Code copied. Paste it into a message.`}
+          message={signInCodeMessage(given, calendar)}
+        />
+      }
     >
       <InviteTicket
         code={given.code}
         link={given.link}
-        noun="sign-in"
+        qrLabel={t`QR code of the sign-in link`}
         validUntil={formatDateTime(given.expiresAt, calendar)}
       />
-      <Banner text="They scan it, or type it under “Forgot password?”, and choose a new password. It works once and is not shown again. Give it to nobody else." />
+      <Banner
+        text={t`They scan it, or type it under “Forgot password?”, and choose a new password. It works once and is not shown again. Give it to nobody else.`}
+      />
     </Sheet>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { searchItems } from '../../utils/searchItems';
 
 const activeFirst = (a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName);
@@ -7,8 +9,8 @@ export const findMembers = (members, search) =>
   searchItems([...members].sort(activeFirst), search, (one) => [one.displayName, one.email]);
 
 /** EmptyState's props. */
-export const NOBODY_MATCHES = {
+export const nobodyMatches = () => ({
   icon: 'search',
-  title: 'Nobody matches',
-  text: 'Try part of a name or e-mail.',
-};
+  title: t`Nobody matches`,
+  text: t`Try part of a name or e-mail.`,
+});

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { fetchNewRelease, updatesByReload } from '../../platform/newRelease';
 import { formatCount } from '../../words/format';
 import { countOf, WORDS_FOR_OLDER } from '../../words/outbox';
-import { Banner, RELOAD } from '../ui';
+import { Banner, reloadAction } from '../ui';
 
 /** Speaks up when phone and server are out of step: after a restore, or in their rules. */
 export default function OutboxBanners({ outbox: { offered, older }, onOpen }) {
@@ -21,7 +21,9 @@ export default function OutboxBanners({ outbox: { offered, older }, onOpen }) {
           action={{ title: 'Review', onPress: onOpen }}
         />
       )}
-      {older && <Banner tone="amber" {...WORDS_FOR_OLDER[older]} action={canUpdate && RELOAD} />}
+      {older && (
+        <Banner tone="amber" {...WORDS_FOR_OLDER[older]} action={canUpdate && reloadAction()} />
+      )}
     </>
   );
 }

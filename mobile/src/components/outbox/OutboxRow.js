@@ -4,7 +4,7 @@ import { colors, spacing } from '../../constants/theme';
 import { updatesByReload } from '../../platform/newRelease';
 import { formatDateTime } from '../../words/format';
 import { describeEntry } from '../../words/outbox';
-import { Button, confirm, ListRow, RELOAD, Text, useAction } from '../ui';
+import { Button, confirm, ListRow, reloadAction, Text, useAction } from '../ui';
 
 /** An unsent entry. One that was set aside gives its reason, and can be discarded. */
 export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
@@ -31,7 +31,7 @@ export default function OutboxRow({ entry, sites, calendar, onDiscard }) {
         </Text>
       )}
       {entry.problem?.code === 'newer_app' && updatesByReload && (
-        <Button variant="secondary" {...RELOAD} style={styles.action} />
+        <Button variant="secondary" {...reloadAction()} style={styles.action} />
       )}
       {entry.problem && (
         <Button variant="caution" title="Discard" onPress={discard.onPress} style={styles.action} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
@@ -52,7 +53,7 @@ export default function Banner(props) {
         <IconButton
           variant="plain"
           icon="close"
-          label="Dismiss"
+          label={t`Dismiss`}
           color={ink}
           onPress={onDismiss}
           style={styles.dismiss}

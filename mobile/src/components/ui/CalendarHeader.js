@@ -1,3 +1,4 @@
+import { addDays } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
@@ -6,10 +7,15 @@ import Row from './Row';
 import Stepper from './Stepper';
 import Text from './Text';
 
-const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+const A_SUNDAY = '2023-01-01';
+
+const weekdaysFrom = (firstDay) =>
+  Array.from({ length: 7 }, (_, at) =>
+    formatDate(addDays(A_SUNDAY, firstDay + at), 'shortWeekday'),
+  );
 
 /** Replaces the library's header, whose arrows are too small for a glove and have no names. */
-export default function CalendarHeader({ month, addMonth, hideArrows, firstDay }) {
+export default function CalendarHeader({ month, addMonth, hideArrows, firstDay = 0 }) {
   const title = formatDate(month.toString('yyyy-MM-dd'), 'monthAndYear');
   return (
     <View style={styles.header}>
@@ -26,7 +32,7 @@ export default function CalendarHeader({ month, addMonth, hideArrows, firstDay }
         />
       )}
       <Row aria-hidden gap={0}>
-        {[...WEEKDAYS.slice(firstDay), ...WEEKDAYS.slice(0, firstDay)].map((name) => (
+        {weekdaysFrom(firstDay).map((name) => (
           <Text
             key={name}
             variant="caption"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { colors } from '../../constants/theme';
 import { reportError } from '../../platform/crashReports';
 import Button from './Button';
 import EmptyState from './EmptyState';
-import { RELOAD } from './reloadAction';
+import { reloadAction } from './reloadAction';
 
 // React remembers a failed import, so only a reload can fetch the screen again.
 const isUnfetched = (error) => error?.name === 'AsyncRequireError';
@@ -16,12 +17,14 @@ export default function CrashGuard({ onLeave, children }) {
     <View role="alert" style={styles.page}>
       <EmptyState
         icon="construct-outline"
-        title="Something went wrong"
-        text="Your punches are safe on this device."
-        action={isUnfetched(error) ? RELOAD : { title: 'Try again', onPress: resetErrorBoundary }}
+        title={t`Something went wrong`}
+        text={t`Your punches are safe on this device.`}
+        action={
+          isUnfetched(error) ? reloadAction() : { title: t`Try again`, onPress: resetErrorBoundary }
+        }
       />
-      {!isUnfetched(error) && <Button variant="quiet" {...RELOAD} />}
-      {onLeave && <Button variant="quiet" title="Back" onPress={onLeave} />}
+      {!isUnfetched(error) && <Button variant="quiet" {...reloadAction()} />}
+      {onLeave && <Button variant="quiet" title={t`Back`} onPress={onLeave} />}
     </View>
   );
   return (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { lazy, useState } from 'react';
 
 import { formatDate } from '../../words/format';
@@ -26,7 +27,9 @@ export default function DateField({ label, value, min, max, withYear, onChange, 
     <>
       <SelectField
         label={label}
-        text={value ? formatDate(value, withYear ? 'monthDayAndYear' : undefined) : 'Choose a date'}
+        text={
+          value ? formatDate(value, withYear ? 'monthDayAndYear' : undefined) : t`Choose a date`
+        }
         onPress={() => setOpen(true)}
         {...props}
       />

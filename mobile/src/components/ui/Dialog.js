@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ export default function Dialog({
   title,
   text,
   confirmTitle,
-  cancelTitle = 'Cancel',
+  cancelTitle = t`Cancel`,
   danger,
   answer,
 }) {

@@ -1,10 +1,19 @@
+import { t } from '@lingui/core/macro';
+
 import Banner from './Banner';
 import Button from './Button';
 import Sheet from './Sheet';
 import { useSubmit } from './useSubmit';
 
 /** A sheet for a react-hook-form `form`. It closes once `onSave(values)` has succeeded, unless that gives false. */
-export default function FormSheet({ form, saveTitle = 'Save', danger, onSave, onClose, ...props }) {
+export default function FormSheet({
+  form,
+  saveTitle = t`Save`,
+  danger,
+  onSave,
+  onClose,
+  ...props
+}) {
   const { submit, busy, error } = useSubmit(form, async (values) => {
     if ((await onSave(values)) !== false) onClose();
   });

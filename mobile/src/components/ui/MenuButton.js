@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 
 import IconButton from './IconButton';
@@ -7,7 +8,7 @@ export default function MenuButton({ variant }) {
   return (
     <IconButton
       icon="menu"
-      label="Menu"
+      label={t`Menu`}
       variant={variant}
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
     />

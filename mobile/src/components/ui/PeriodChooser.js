@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { addDays, MAX_RANGE_DAYS, periodBefore, periodOf, weekOf } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +10,11 @@ import DateField from './DateField';
 import Row from './Row';
 import Text from './Text';
 
-const OPTIONS = [
-  { value: 'current', title: 'This period' },
-  { value: 'previous', title: 'Previous' },
-  { value: 'lastWeek', title: 'Last week' },
-  { value: 'custom', title: 'Any dates' },
+const allOptions = () => [
+  { value: 'current', title: t`This period` },
+  { value: 'previous', title: t`Previous` },
+  { value: 'lastWeek', title: t`Last week` },
+  { value: 'custom', title: t`Any dates` },
 ];
 
 const isSame = (a, b) => a.from === b.from && a.to === b.to;
@@ -32,7 +33,7 @@ export default function PeriodChooser({ value, today, closings, onChange }) {
   const matching = Object.keys(presets).find((name) => isSame(presets[name], value));
   const isRepeat = ({ value: name }) =>
     name === 'lastWeek' && isSame(presets.lastWeek, presets.previous);
-  const options = OPTIONS.filter((option) => !isRepeat(option));
+  const options = allOptions().filter((option) => !isRepeat(option));
   const choice = wantsCustom || !matching ? 'custom' : matching;
 
   function choose(name) {
@@ -46,11 +47,11 @@ export default function PeriodChooser({ value, today, closings, onChange }) {
 
   return (
     <View style={styles.chooser}>
-      <Chips label="Period" inPairs options={options} value={choice} onChange={choose} />
+      <Chips label={t`Period`} inPairs options={options} value={choice} onChange={choose} />
       {choice === 'custom' ? (
         <Row>
-          <DateField grow withYear label="From" value={value.from} onChange={startOn} />
-          <DateField grow withYear label="To" value={value.to} onChange={endOn} />
+          <DateField grow withYear label={t`From`} value={value.from} onChange={startOn} />
+          <DateField grow withYear label={t`To`} value={value.to} onChange={endOn} />
         </Row>
       ) : (
         <Text variant="strong">{formatPeriod(value)}</Text>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Refusal } from '@team-attendance/rules';
 
 import { explainFailure } from '../../platform/failures';
@@ -6,14 +7,14 @@ import Banner from './Banner';
 import EmptyState from './EmptyState';
 import Spinner from './Spinner';
 
-const NO_SIGNAL = new Refusal('offline', 'This needs a connection.');
+const noSignal = () => new Refusal('offline', t`This needs a connection.`);
 
 /** Calls `children(data)` once a react-query `query` has data, and shows every other state itself. */
 export default function QueryState({ query, children }) {
-  const failure = query.fetchStatus === 'paused' ? NO_SIGNAL : query.error;
+  const failure = query.fetchStatus === 'paused' ? noSignal() : query.error;
   const isOffline = failure?.code === 'offline';
   const message = failure && explainFailure(failure, 'query');
-  const retry = { title: 'Try again', onPress: query.refetch };
+  const retry = { title: t`Try again`, onPress: query.refetch };
 
   if (query.data === undefined) {
     if (!failure) return <Spinner />;
@@ -21,20 +22,21 @@ export default function QueryState({ query, children }) {
       <EmptyState
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         tone={isOffline ? 'amber' : 'red'}
-        title={isOffline ? 'No signal' : 'Could not load this'}
+        title={isOffline ? t`No signal` : t`Could not load this`}
         text={message}
         action={retry}
       />
     );
   }
+  const age = formatAge(query.dataUpdatedAt, Date.now());
   return (
     <>
       {failure && (
         <Banner
           tone="amber"
           icon={isOffline ? 'cloud-offline' : undefined}
-          title={isOffline ? 'No signal' : message}
-          text={`Last updated ${formatAge(query.dataUpdatedAt, Date.now())}`}
+          title={isOffline ? t`No signal` : message}
+          text={t`Last updated ${age}`}
           action={retry}
         />
       )}

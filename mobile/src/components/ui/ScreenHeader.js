@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,7 @@ export default function ScreenHeader({ title, eyebrow, actions }) {
       {screen.isTab ? (
         <MenuButton />
       ) : (
-        <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
+        <IconButton icon="arrow-back" label={t`Back`} onPress={navigation.goBack} />
       )}
       <View style={styles.words}>
         <Text variant="label" color={colors.primary} numberOfLines={1} maxFontSizeMultiplier={1.2}>

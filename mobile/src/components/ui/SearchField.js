@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
@@ -17,7 +18,7 @@ export default function SearchField({ label, value, onChange, ...props }) {
       enterKeyHint="search"
       trailing={
         value !== '' && (
-          <IconButton variant="plain" icon="close" label="Clear" onPress={() => onChange('')} />
+          <IconButton variant="plain" icon="close" label={t`Clear`} onPress={() => onChange('')} />
         )
       }
       style={styles.search}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import {
   Animated,
@@ -94,7 +95,7 @@ export default function Sheet({
                 title={title}
                 detail={detail}
                 icon={icon}
-                trailing={<IconButton icon="close" label="Close" onPress={close} />}
+                trailing={<IconButton icon="close" label={t`Close`} onPress={close} />}
               />
               {header}
             </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import Button from './Button';
@@ -8,13 +9,14 @@ const MORE_ROWS = 50;
 /** The first few `items` of a list in a card, and a button for more. `renderItem` gives each its key. */
 export default function ShortList({ items, renderItem }) {
   const [shownCount, setShownCount] = useState(FIRST_ROWS);
+  const hiddenCount = items.length - shownCount;
   return (
     <>
       {items.slice(0, shownCount).map((item) => renderItem(item))}
-      {items.length > shownCount && (
+      {hiddenCount > 0 && (
         <Button
           variant="secondary"
-          title={`Show more (${items.length - shownCount})`}
+          title={t`Show more (${hiddenCount})`}
           onPress={() => setShownCount(shownCount + MORE_ROWS)}
         />
       )}

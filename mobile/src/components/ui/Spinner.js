@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
@@ -5,7 +6,7 @@ import { colors, spacing } from '../../constants/theme';
 export default function Spinner() {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      aria-label={t`Loading`}
       size="large"
       color={colors.primary}
       style={styles.spinner}

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import EmptyState from './EmptyState';
-import { RELOAD } from './reloadAction';
+import { reloadAction } from './reloadAction';
 
 const PATIENCE_MS = 10_000;
 
@@ -18,9 +19,9 @@ export default function Starting({ children }) {
     <View style={styles.page}>
       <EmptyState
         icon="hourglass-outline"
-        title="Still loading"
-        text="You can wait, or reload. No punch is lost either way."
-        action={RELOAD}
+        title={t`Still loading`}
+        text={t`You can wait, or reload. No punch is lost either way.`}
+        action={reloadAction()}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { problemWith } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -24,7 +25,7 @@ export default function TextField({ control, name, rule, label, hint, secret, gr
         variant="plain"
         color={colors.detail}
         icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-        label={revealed ? 'Hide typing' : 'Show typing'}
+        label={revealed ? t`Hide typing` : t`Show typing`}
         onPress={() => setRevealed(!revealed)}
       />
     ),

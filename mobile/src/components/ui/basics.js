@@ -13,7 +13,7 @@ export { default as Text } from './Text';
 export { default as TextField } from './TextField';
 export { explainFailure } from '../../platform/failures';
 export { clearFeedback, confirm, confirmDiscard, toast } from './feedback';
-export { RELOAD } from './reloadAction';
+export { reloadAction } from './reloadAction';
 export { useAction } from './useAction';
 export { useRoom } from './useRoom';
 export { useSubmit } from './useSubmit';

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 const TOAST_MS = 4000;
@@ -56,10 +57,10 @@ export function confirm(question) {
 
 export const confirmDiscard = () =>
   confirm({
-    title: 'Discard your changes?',
-    text: 'Anything not yet saved will be lost.',
-    confirmTitle: 'Discard',
-    cancelTitle: 'Keep editing',
+    title: t`Discard your changes?`,
+    text: t`Anything not yet saved will be lost.`,
+    confirmTitle: t`Discard`,
+    cancelTitle: t`Keep editing`,
     danger: true,
   });
 

@@ -1,4 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { reloadAppAsync } from 'expo';
 
 /** A button's props for a dead end. A page on a home screen has no reload button of its own. */
-export const RELOAD = { title: 'Reload', icon: 'refresh', onPress: () => reloadAppAsync() };
+export const reloadAction = () => ({
+  title: t`Reload`,
+  icon: 'refresh',
+  onPress: () => reloadAppAsync(),
+});

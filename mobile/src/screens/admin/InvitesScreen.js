@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { groupCode } from '@team-attendance/rules';
 import { useState } from 'react';
@@ -13,7 +14,7 @@ import {
 } from '../../components/ui';
 import { useMinute } from '../../store/offline/useMinute';
 import { useInviteCreation, useInvites } from '../../store/online/useInvites';
-import { describeInvite, describeUsage } from '../../words/invites';
+import { describeInvite, describeListed } from '../../words/invites';
 import OpenedInvite from './OpenedInvite';
 
 export default function InvitesScreen() {
@@ -28,9 +29,7 @@ export default function InvitesScreen() {
       icon="ticket-outline"
       tone={invite.state === 'active' ? 'navy' : 'grey'}
       title={groupCode(invite.code)}
-      detail={[invite.memberName && `For ${invite.memberName}`, describeUsage(invite)]
-        .filter(Boolean)
-        .join('\n')}
+      detail={describeListed(invite)}
       trailing={<Pill {...describeInvite(invite, now)} />}
       onPress={() => setOpenId(invite.id)}
     />
@@ -42,18 +41,20 @@ export default function InvitesScreen() {
       items={query.data}
       header={
         query.data?.length > 0 && (
-          <Banner text="Anyone with a live code can join as a member. Open one to share it or see who has." />
+          <Banner
+            text={t`Anyone with a live code can join as a member. Open one to share it or see who has.`}
+          />
         )
       }
       renderItem={renderInvite}
       empty={
         <EmptyState
           icon="person-add-outline"
-          title="Bring your crew in"
-          text="Create a code, then share it or let people scan it. One code works for everyone, for 7 days."
+          title={t`Bring your crew in`}
+          text={t`Create a code, then share it or let people scan it. One code works for everyone, for 7 days.`}
         />
       }
-      floating={<AddButton title="Create code" {...creating} />}
+      floating={<AddButton title={t`Create code`} {...creating} />}
     >
       {openId && <OpenedInvite id={openId} onClose={() => setOpenId(null)} />}
     </ListScreen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { mayGiveSignInCode } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -25,12 +26,17 @@ export default function MemberAccess({ member, name }) {
         <Button
           variant="secondary"
           icon="key-outline"
-          title="Give a sign-in code"
+          title={t`Give a sign-in code`}
           {...givingCode}
         />
       )}
       {member.active && !member.userId && (
-        <Button variant="secondary" icon="ticket-outline" title="Invite to the app" {...inviting} />
+        <Button
+          variant="secondary"
+          icon="ticket-outline"
+          title={t`Invite to the app`}
+          {...inviting}
+        />
       )}
       {given && (
         <SignInCodeSheet

@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { editableMemberFields, isAdmin, isOwner } from '@team-attendance/rules';
 import { useState } from 'react';
 
 import AddPeopleSheet from '../../components/members/AddPeopleSheet';
-import { findMembers, NOBODY_MATCHES } from '../../components/members/findMembers';
+import { findMembers, nobodyMatches } from '../../components/members/findMembers';
 import MemberRow from '../../components/members/MemberRow';
 import MemberSheet from '../../components/members/MemberSheet';
 import {
@@ -27,6 +28,8 @@ import { promotionQuestion } from '../../words/promotion';
 import MemberAccess from './MemberAccess';
 import OwnHoursField from './OwnHoursField';
 
+const markAsOwn = ({ displayName }) => t`${displayName} (you)`;
+
 export default function MembersScreen() {
   const { member: me, calendar } = useSession();
   const query = useLiveMembers();
@@ -40,6 +43,7 @@ export default function MembersScreen() {
   const members = query.data ?? [];
   const active = members.filter((member) => member.active);
   const opened = members.find(({ id }) => id === openId);
+  const name = nameOf(openId);
   const editable = opened ? editableMemberFields(me, opened) : [];
 
   /** Resolves with false if the owner thinks better of it. */
@@ -49,7 +53,7 @@ export default function MembersScreen() {
       const { data } = await query.refetch({ throwOnError: true });
       const member = data.find(({ id }) => id === openId);
       const question = promotionQuestion({
-        name: nameOf(openId),
+        name,
         member,
         role: changes.role,
         calendar,
@@ -62,12 +66,15 @@ export default function MembersScreen() {
   async function offerToRevokeCodes() {
     const live = await listTeamCodes();
     if (live.length === 0) return;
-    const codes = live.length === 1 ? 'the live invite code' : `${live.length} live invite codes`;
+    const count = live.length;
     const agreed = await confirm({
-      title: `Revoke ${codes}?`,
-      text: `${opened.displayName} could still use a live code to join with a new account.`,
-      confirmTitle: 'Revoke',
-      cancelTitle: 'Keep',
+      title: plural(count, {
+        one: 'Revoke the live invite code?',
+        other: 'Revoke # live invite codes?',
+      }),
+      text: t`${name} could still use a live code to join with a new account.`,
+      confirmTitle: t`Revoke`,
+      cancelTitle: t`Keep`,
       danger: true,
     });
     if (agreed) await Promise.all(live.map(({ id }) => revoke(id)));
@@ -75,9 +82,9 @@ export default function MembersScreen() {
 
   async function setActive(isActive, otherChanges) {
     const question = {
-      title: `Deactivate ${nameOf(openId)}?`,
-      text: 'Their hours are kept. They can finish an open shift, but not start another.',
-      confirmTitle: 'Deactivate',
+      title: t`Deactivate ${name}?`,
+      text: t`Their hours are kept. They can finish an open shift, but not start another.`,
+      confirmTitle: t`Deactivate`,
       danger: true,
     };
     // The last owner is refused by the server, and is spared the question.
@@ -85,14 +92,14 @@ export default function MembersScreen() {
     if (!isActive && !isLastOwner && !(await confirm(question))) return;
     if (!(await save({ ...otherChanges, active: isActive }))) return;
     setOpenId(null);
-    toast(`${opened.displayName} is ${isActive ? 'active again' : 'deactivated'}`);
+    toast(isActive ? t`${name} is active again` : t`${name} is deactivated`);
     if (!isActive && openId !== me.id && opened.userId) await offerToRevokeCodes();
   }
 
   const renderMember = (member) => (
     <MemberRow
       member={member}
-      title={member.id === me.id ? `${member.displayName} (you)` : member.displayName}
+      title={member.id === me.id ? markAsOwn(member) : member.displayName}
       onPress={editableMemberFields(me, member).length > 0 ? () => setOpenId(member.id) : undefined}
     />
   );
@@ -103,13 +110,13 @@ export default function MembersScreen() {
         <Figures
           onDark
           figures={{
-            Active: active.length,
-            Admins: active.filter(isAdmin).length,
-            'Not active': members.length - active.length,
+            [t`Active`]: active.length,
+            [t`Admins`]: active.filter(isAdmin).length,
+            [t`Not active`]: members.length - active.length,
           }}
         />
       </Hero>
-      <SearchField label="Search members" value={search} onChange={setSearch} />
+      <SearchField label={t`Search members`} value={search} onChange={setSearch} />
     </>
   );
 
@@ -119,8 +126,8 @@ export default function MembersScreen() {
       header={header}
       items={findMembers(members, search)}
       renderItem={renderMember}
-      empty={<EmptyState {...NOBODY_MATCHES} />}
-      floating={<AddButton title="Add a person" onPress={() => setAdding(true)} />}
+      empty={<EmptyState {...nobodyMatches()} />}
+      floating={<AddButton title={t`Add a person`} onPress={() => setAdding(true)} />}
     >
       {isAdding && <AddPeopleSheet onAdd={addPeople} onClose={() => setAdding(false)} />}
       {opened && (
@@ -131,8 +138,8 @@ export default function MembersScreen() {
           onSetActive={setActive}
           onClose={() => setOpenId(null)}
         >
-          {editable.includes('hours') && <OwnHoursField member={opened} name={nameOf(openId)} />}
-          <MemberAccess member={opened} name={nameOf(openId)} />
+          {editable.includes('hours') && <OwnHoursField member={opened} name={name} />}
+          <MemberAccess member={opened} name={name} />
         </MemberSheet>
       )}
     </ListScreen>

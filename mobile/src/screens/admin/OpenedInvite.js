@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import InviteSheet from '../../components/invites/InviteSheet';
 import { toast } from '../../components/ui';
 import { useInviteRevoking, useInvites } from '../../store/online/useInvites';
@@ -14,7 +16,7 @@ export default function OpenedInvite({ id, onClose }) {
   async function onRevoke() {
     await revoke(id);
     onClose();
-    toast('Code revoked');
+    toast(t`Code revoked`);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,33 +13,34 @@ import { useInvitePreview } from '../../store/online/useInvitePreview';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
 
-const SIGN_IN = {
-  action: 'Sign in',
-  title: 'Welcome back',
-  detail: 'Sign in once, and clock in with or without signal.',
-  invitation: 'Already have an account?',
-};
-const SIGN_UP = {
-  action: 'Sign up',
-  title: 'Create your account',
-  detail: 'Your team comes next.',
-  invitation: 'New here?',
-};
+const wordsFor = (isNew) =>
+  isNew
+    ? {
+        action: t`Sign up`,
+        title: t`Create your account`,
+        detail: t`Your team comes next.`,
+        invitation: t`New here?`,
+      }
+    : {
+        action: t`Sign in`,
+        title: t`Welcome back`,
+        detail: t`Sign in once, and clock in with or without signal.`,
+        invitation: t`Already have an account?`,
+      };
 
 export default function CredentialsCard({ onForgot }) {
   const { server, signIn, signUp, signInExpired } = useSession();
   const { code } = useOpenedLink();
   const preview = useInvitePreview(code);
-  const [chosenMode, setChosenMode] = useState(null);
-  const mode = chosenMode ?? (code && !signInExpired ? SIGN_UP : SIGN_IN);
-  const isNew = mode === SIGN_UP;
-  const otherMode = isNew ? SIGN_IN : SIGN_UP;
+  const [saysIsNew, setIsNew] = useState(null);
+  const isNew = saysIsNew ?? (Boolean(code) && !signInExpired);
+  const [mode, otherMode] = [wordsFor(isNew), wordsFor(!isNew)];
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const { submit, busy, error } = useSubmit(form, isNew ? signUp : signIn);
 
   function switchMode() {
     form.clearErrors();
-    setChosenMode(otherMode);
+    setIsNew(!isNew);
   }
 
   return (
@@ -46,14 +48,14 @@ export default function CredentialsCard({ onForgot }) {
       {signInExpired && (
         <Banner
           tone="amber"
-          title="Your sign-in has expired"
-          text="Sign in again. Anything not yet sent is safe on this device."
+          title={t`Your sign-in has expired`}
+          text={t`Sign in again. Anything not yet sent is safe on this device.`}
         />
       )}
       {hasStorageApart && !signInExpired && !isNew && (
         <Banner
-          title="Coming from your browser?"
-          text="Sign in once more here. If punches are still pending in the browser, open the app there with a signal to send them."
+          title={t`Coming from your browser?`}
+          text={t`Sign in once more here. If punches are still pending in the browser, open the app there with a signal to send them.`}
         />
       )}
       <InviteNotice code={code} preview={preview} />
@@ -73,7 +75,7 @@ export default function CredentialsCard({ onForgot }) {
       {isNew ? (
         <PrivacyLink address={server.address} />
       ) : (
-        <Button variant="quiet" title="Forgot password?" disabled={busy} onPress={onForgot} />
+        <Button variant="quiet" title={t`Forgot password?`} disabled={busy} onPress={onForgot} />
       )}
       <Text variant="detail" centered>
         {otherMode.invitation}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import EntryPage from '../../components/entry/EntryPage';
@@ -10,17 +11,17 @@ import { useSignOut } from './useSignOut';
 import WaysIn from './WaysIn';
 
 export default function JoinOrCreateScreen() {
-  const { user } = useSession();
+  const { email } = useSession().user;
   const signOut = useSignOut();
   const joining = useJoinForm();
   const [isDeleting, setDeleting] = useState(false);
   return (
-    <EntryPage icon="people" title="Find your team" detail={`Signed in as ${user.email}`}>
+    <EntryPage icon="people" title={t`Find your team`} detail={t`Signed in as ${email}`}>
       <WaysIn onDark joining={joining} />
       <OpenInApp />
       <Row>
-        <Button grow variant="onDark" title="Sign out" onPress={signOut} />
-        <Button grow variant="onDark" title="Delete account" onPress={() => setDeleting(true)} />
+        <Button grow variant="onDark" title={t`Sign out`} onPress={signOut} />
+        <Button grow variant="onDark" title={t`Delete account`} onPress={() => setDeleting(true)} />
       </Row>
       {isDeleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
     </EntryPage>

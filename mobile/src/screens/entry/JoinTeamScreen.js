@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 
 import JoinCard from '../../components/entry/JoinCard';
@@ -13,6 +14,7 @@ import WaysIn from './WaysIn';
 /** Moves to another team. An account is in one at a time, so an active member leaves theirs on the way. */
 export default function JoinTeamScreen({ navigation }) {
   const { member, org, leaveTeam, discardTeam } = useSession();
+  const teamName = org.name;
   const checkWayOut = useWayOut();
   const unfinished = useFinishFirst();
   const link = useOpenedLink();
@@ -23,9 +25,9 @@ export default function JoinTeamScreen({ navigation }) {
 
   async function discardAndJoin(values) {
     const agreed = await confirm({
-      title: `Discard ${org.name}?`,
-      text: 'It has no punches and nobody else. Its sites and settings will be deleted.',
-      confirmTitle: 'Discard and join',
+      title: t`Discard ${teamName}?`,
+      text: t`It has no punches and nobody else. Its sites and settings will be deleted.`,
+      confirmTitle: t`Discard and join`,
       danger: true,
     });
     if (!agreed) return;
@@ -38,7 +40,7 @@ export default function JoinTeamScreen({ navigation }) {
   }
 
   async function leaveAndJoin(values, isLastOwner) {
-    if (!(await confirm({ ...leavingQuestion(org, isLastOwner), confirmTitle: 'Leave and join' })))
+    if (!(await confirm({ ...leavingQuestion(org, isLastOwner), confirmTitle: t`Leave and join` })))
       return;
     await leaveTeam();
     await join(values);
@@ -58,13 +60,16 @@ export default function JoinTeamScreen({ navigation }) {
   }
 
   if (unfinished) {
-    const team = preview.data?.teamName ?? 'another team';
+    const otherTeam = preview.data?.teamName;
+    const next = otherTeam
+      ? t`Then you can join ${otherTeam}.`
+      : t`Then you can join another team.`;
     return (
       <Screen>
         <EmptyState
           icon="time-outline"
           title={unfinished.title}
-          text={`${unfinished.text} Then you can join ${team}.`}
+          text={`${unfinished.text} ${next}`}
         />
       </Screen>
     );
@@ -75,8 +80,8 @@ export default function JoinTeamScreen({ navigation }) {
       <Banner
         text={
           member.active
-            ? `You are in ${org.name}. An account is in one team at a time, so joining another leaves it.`
-            : `${org.name} keeps your hours. Once you are in another team, this app shows only that one’s.`
+            ? t`You are in ${teamName}. An account is in one team at a time, so joining another leaves it.`
+            : t`${teamName} keeps your hours. Once you are in another team, this app shows only that one’s.`
         }
       />
       {member.active ? (

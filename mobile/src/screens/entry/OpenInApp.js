@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, useAction } from '../../components/ui/basics';
 import { mayHaveTheApp, openTheApp } from '../../platform/otherApps';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
@@ -12,6 +14,11 @@ export default function OpenInApp() {
   const opening = useAction(() => openTheApp(appLinkOf({ ...link, address })));
   if (!link.code || !mayHaveTheApp()) return null;
   return (
-    <Button variant="onDark" icon="phone-portrait-outline" title="Open in the app" {...opening} />
+    <Button
+      variant="onDark"
+      icon="phone-portrait-outline"
+      title={t`Open in the app`}
+      {...opening}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { groupCode } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -26,6 +27,7 @@ export default function SignInScreen({ onUse }) {
   const [chosen, setChosen] = useState('credentials');
   // A code works once. With this id, a try whose reply was lost can be made again.
   const [recoveryId] = useState(newId);
+  const host = server.address && hostOf(server.address);
   const card = cardFor(link, server, chosen);
 
   function leaveRecovery() {
@@ -36,8 +38,8 @@ export default function SignInScreen({ onUse }) {
   async function getBackIn(values) {
     const email = await recover({ ...values, id: recoveryId }, leaveRecovery);
     confirm({
-      title: 'You are back in',
-      text: `Your e-mail address is ${email}. Next time, sign in with it and your new password.`,
+      title: t`You are back in`,
+      text: t`Your e-mail address is ${email}. Next time, sign in with it and your new password.`,
       confirmTitle: 'OK',
       cancelTitle: null,
     });
@@ -47,7 +49,7 @@ export default function SignInScreen({ onUse }) {
     <EntryPage
       icon="time"
       title="Team Attendance"
-      detail="Every minute, on every site"
+      detail={t`Every minute, on every site`}
       onFocus={onUse}
     >
       <LanguageChips onDark hideLabel />
@@ -69,7 +71,7 @@ export default function SignInScreen({ onUse }) {
         <Button
           variant="onDark"
           icon="globe-outline"
-          title={`Server: ${hostOf(server.address)}`}
+          title={t`Server: ${host}`}
           onPress={() => setChosen('server')}
         />
       )}

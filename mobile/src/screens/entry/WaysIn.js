@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,9 +10,9 @@ import { useTakesNewTeams } from '../../store/online/useTakesNewTeams';
 import { useOpenedLink } from '../../store/session/OpenedLinkContext';
 import { useSession } from '../../store/session/SessionContext';
 
-const WAYS = [
-  { value: 'join', title: 'Join a team', icon: 'enter-outline' },
-  { value: 'create', title: 'Create a team', icon: 'add-circle-outline' },
+const ways = () => [
+  { value: 'join', title: t`Join a team`, icon: 'enter-outline' },
+  { value: 'create', title: t`Create a team`, icon: 'add-circle-outline' },
 ];
 
 /** Joining or creating, for someone in no team. `joining` is from `useJoinForm`. */
@@ -31,18 +32,19 @@ export default function WaysIn({ joining, onDark }) {
   async function create(values) {
     link.forget();
     const { org } = await createTeam({ ...values, timeZone: deviceTimeZone() });
-    toast(`${org.name} is ready`);
+    const teamName = org.name;
+    toast(t`${teamName} is ready`);
   }
 
   return (
     <>
       {takesNewTeams && (
         <Chips
-          label="Join or create"
+          label={t`Join or create`}
           hideLabel
           onDark={onDark}
           grow
-          options={WAYS}
+          options={ways()}
           value={way}
           onChange={chooseWay}
         />

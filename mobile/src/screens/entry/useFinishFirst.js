@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isOnTheClock } from '@team-attendance/rules';
 
 import { useOutbox } from '../../store/offline/useOutbox';
@@ -12,14 +13,15 @@ export function useFinishFirst() {
   const { org, member } = useSession();
   const { status, overdueSince } = useOwnStatus();
   const { waiting } = useOutbox();
-  const title = 'Finish here first';
+  const teamName = org.name;
+  const title = t`Finish here first`;
   // Only an admin can close the overdue shift of someone who has left.
   if (isOnTheClock({ status }) || (overdueSince && member.active)) {
-    return { title, text: `Clock out of ${org.name}, and let everything be sent.` };
+    return { title, text: t`Clock out of ${teamName}, and let everything be sent.` };
   }
   if (waiting.length === 0) return null;
   return {
     title,
-    text: 'Not everything has been sent. Find a signal, and wait until Home says “All sent”.',
+    text: t`Not everything has been sent. Find a signal, and wait until Home says “All sent”.`,
   };
 }

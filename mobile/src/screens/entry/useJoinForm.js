@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { CODE_LENGTH, Refusal } from '@team-attendance/rules';
 import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -9,18 +10,16 @@ import { useSession } from '../../store/session/SessionContext';
 
 const confirmIsNew = (displayName) =>
   confirm({
-    title: 'Have you been in this team before?',
-    text: `It already has a member called ${displayName.trim()}. If that is you, a second account would split your hours in two.`,
-    confirmTitle: 'No, I am new here',
-    cancelTitle: 'Yes, that is me',
+    title: t`Have you been in this team before?`,
+    text: t`It already has a member called ${displayName}. If that is you, a second account would split your hours in two.`,
+    confirmTitle: t`No, I am new here`,
+    cancelTitle: t`Yes, that is me`,
   });
 
-const WAY_IN = {
-  withAccount:
-    'Sign out, and sign in to your earlier account. If you forgot its address or password, ask an admin for a sign-in code and choose “Forgot password?”.',
-  withNone:
-    'Ask an admin for your own invite, which brings your hours with it. They find it under Members, by your name.',
-};
+const wayIn = (hasAccount = true) =>
+  hasAccount
+    ? t`Sign out, and sign in to your earlier account. If you forgot its address or password, ask an admin for a sign-in code and choose “Forgot password?”.`
+    : t`Ask an admin for your own invite, which brings your hours with it. They find it under Members, by your name.`;
 
 /** JoinCard's props: the joining form, filled in from an invite link, and what submits it. */
 export function useJoinForm(displayName = '') {
@@ -44,12 +43,9 @@ export function useJoinForm(displayName = '') {
       return await joinTeam({ ...values, checkName: !isNewHere.current });
     } catch (error) {
       if (error.code !== 'name_taken') throw error;
-      isNewHere.current = await confirmIsNew(values.displayName);
+      isNewHere.current = await confirmIsNew(values.displayName.trim());
       if (isNewHere.current) return joinAsNewcomer(values);
-      throw new Refusal(
-        'been_here',
-        WAY_IN[error.values?.hasAccount === false ? 'withNone' : 'withAccount'],
-      );
+      throw new Refusal('been_here', wayIn(error.values?.hasAccount));
     }
   }
 
@@ -58,7 +54,8 @@ export function useJoinForm(displayName = '') {
     link.keep(null);
     const { org } = await joinAsNewcomer(values);
     link.forget();
-    toast(`You joined ${org.name}`);
+    const teamName = org.name;
+    toast(t`You joined ${teamName}`);
   }
 
   return { form, onJoin, onPaste: link.noticePasted, linkCode: link.code, preview };

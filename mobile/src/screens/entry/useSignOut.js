@@ -1,15 +1,20 @@
+import { t } from '@lingui/core/macro';
+
 import { clearFeedback, confirm } from '../../components/ui';
 import { useSession } from '../../store/session/SessionContext';
 import { countsOfUnsent } from '../../words/outbox';
 
-const NEEDS_SIGNAL = 'You will need a connection to sign in again.';
-
 function questionAbout({ email }, entries) {
-  if (entries.length === 0) return { text: NEEDS_SIGNAL, confirmTitle: 'Sign out' };
+  const needsSignal = t`You will need a connection to sign in again.`;
+  if (entries.length === 0) return { text: needsSignal, confirmTitle: t`Sign out` };
+  const unsent = countsOfUnsent(entries).join(', ');
   return {
-    text: `Not yet sent: ${countsOfUnsent(entries).join(', ')}. Nothing is lost, but your team will only get it when ${email} signs in here again. ${NEEDS_SIGNAL}`,
-    confirmTitle: 'Sign out anyway',
-    cancelTitle: 'Stay signed in',
+    text: [
+      t`Not yet sent: ${unsent}. Nothing is lost, but your team will only get it when ${email} signs in here again.`,
+      needsSignal,
+    ].join(' '),
+    confirmTitle: t`Sign out anyway`,
+    cancelTitle: t`Stay signed in`,
     danger: true,
   };
 }
@@ -17,7 +22,7 @@ function questionAbout({ email }, entries) {
 /** Returns `signOut({title, reason}?)`, which asks first, and resolves with whether it signed out. */
 export function useSignOut() {
   const { user, engine, signOut } = useSession();
-  return async ({ title = 'Sign out?', reason } = {}) => {
+  return async ({ title = t`Sign out?`, reason } = {}) => {
     const question = questionAbout(user, engine.getState().entries);
     const text = reason ? `${reason} ${question.text}` : question.text;
     if (!(await confirm({ ...question, title, text }))) return false;

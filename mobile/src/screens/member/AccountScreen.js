@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isAdmin } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -36,6 +37,7 @@ export default function AccountScreen({ navigation }) {
   const { setPassword, setEmail, leaveTeam, reopenTeam } = useSession();
   const changeMember = useMemberChange();
   const account = useAccount().data;
+  const [teamName, closedTeam] = [org.name, account?.teamToReopen?.teamName];
   const checkWayOut = useWayOut();
   const unfinished = useFinishFirst();
   const [sheet, setSheet] = useState(null);
@@ -53,12 +55,12 @@ export default function AccountScreen({ navigation }) {
     const present = await checkWay('leave');
     if (!present || !(await confirm(leavingQuestion(org, present.isLastOwner)))) return;
     await leaveTeam();
-    toast(`You left ${org.name}`);
+    toast(t`You left ${teamName}`);
   });
   const deleting = useAction(async () => (await checkWay('delete')) && setSheet('delete'));
   const reopening = useAction(async () => {
     await reopenTeam();
-    toast(`${account.teamToReopen.teamName} is open again`);
+    toast(t`${closedTeam} is open again`);
   });
 
   return (
@@ -70,7 +72,7 @@ export default function AccountScreen({ navigation }) {
       />
       <ListRow
         icon="mail-outline"
-        title="E-mail address"
+        title={t`E-mail address`}
         detail={user.email}
         onPress={() => setSheet('email')}
       />
@@ -82,25 +84,21 @@ export default function AccountScreen({ navigation }) {
         {member.active && <ReminderRow />}
         {isAdmin(member) && <LeadingRow />}
       </Card>
-      {!member.active && account?.teamToReopen && (
-        <Button
-          icon="business-outline"
-          title={`Reopen ${account.teamToReopen.teamName}`}
-          {...reopening}
-        />
+      {!member.active && Boolean(closedTeam) && (
+        <Button icon="business-outline" title={t`Reopen ${closedTeam}`} {...reopening} />
       )}
       <PasswordCard form={passwordForm} onSave={setPassword}>
         <SignInCodeRecord codes={account?.signInCodes} calendar={calendar} />
       </PasswordCard>
       <ListRow
         icon="enter-outline"
-        title="Join another team"
+        title={t`Join another team`}
         onPress={() => navigation.navigate('JoinTeam')}
       />
       {member.active && (
-        <Button variant="caution" icon="exit-outline" title="Leave team" {...leaving} />
+        <Button variant="caution" icon="exit-outline" title={t`Leave team`} {...leaving} />
       )}
-      <Button variant="caution" icon="trash-outline" title="Delete account" {...deleting} />
+      <Button variant="caution" icon="trash-outline" title={t`Delete account`} {...deleting} />
       <PrivacyLink address={server.address} />
       {sheet === 'email' && (
         <EmailSheet email={user.email} onSave={setEmail} onClose={() => setSheet(null)} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import { foldForSearch, isAdmin, Refusal } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
@@ -50,9 +51,10 @@ export function usePeopleAdding() {
       return keys.includes(key) && ids.get(key) !== id;
     });
     if (taken) {
+      const name = taken.displayName;
       throw new Refusal(
         'name_taken',
-        `${taken.displayName} is already in the team. If this is someone else, add an initial.`,
+        t`${name} is already in the team. If this is someone else, add an initial.`,
       );
     }
     for (const [at, key] of keys.entries()) {

@@ -61,7 +61,8 @@
       <ul>
         <li>
           You, and your team's admins and owners, who can also export your hours. Other members and
-          other teams do not see your hours.
+          other teams do not see your hours. A crew's lead sees your name, your present status and
+          site, and the punches that they made for you.
         </li>
         <li>
           An admin can give you a code that sets a new password. Your Account screen shows who gave
