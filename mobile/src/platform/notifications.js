@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
 
 const CHANNEL = 'team-punches';
@@ -15,7 +16,7 @@ Notifications.setNotificationHandler({
 // Android 13 asks for permission only once the app has a channel. iOS has none, and ignores this.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Team clock-ins and clock-outs',
+    name: t`Team clock-ins and clock-outs`,
     importance: Notifications.AndroidImportance.HIGH,
   });
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
 
 // Its handler also shows a reminder while the app is open.
@@ -10,7 +11,7 @@ export const REMINDS_WHILE_CLOSED = true;
 // Android 13 asks for permission only once the app has a channel. iOS has none, and ignores this.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Reminders to punch',
+    name: t`Reminders to punch`,
     importance: Notifications.AndroidImportance.HIGH,
   });
 

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { formatTime } from './format';
 
 export const namesOf = (people) => people.map(({ displayName }) => displayName).join(', ');
@@ -7,14 +9,14 @@ export const withCount = (title, count) => (count ? `${title} (${count})` : titl
 
 // For each `reason` of a plan's `leftOut`, and for a fix that cannot be asked for them.
 const LEFT_OUT = {
-  not_started: (names) => `Not on the clock: ${names}.`,
-  working: (names) => `Already working: ${names}.`,
-  on_break: (names) => `On a break: ${names}.`,
-  traveling: (names) => `Traveling: ${names}.`,
-  done: (names) => `Already clocked out: ${names}.`,
-  later_punch: (names) => `With a later punch: ${names}.`,
-  misfit: (names) => `It does not fit the punches of: ${names}.`,
-  too_long: (names) => `On the clock for over 48 hours: ${names}.`,
+  not_started: (names) => t`Not on the clock: ${names}.`,
+  working: (names) => t`Already working: ${names}.`,
+  on_break: (names) => t`On a break: ${names}.`,
+  traveling: (names) => t`Traveling: ${names}.`,
+  done: (names) => t`Already clocked out: ${names}.`,
+  later_punch: (names) => t`With a later punch: ${names}.`,
+  misfit: (names) => t`It does not fit the punches of: ${names}.`,
+  too_long: (names) => t`On the clock for over 48 hours: ${names}.`,
 };
 
 /** Who a tap did not go for, a sentence for each reason. */
@@ -24,13 +26,13 @@ export const describeLeftOut = (leftOut) =>
     .join(' ');
 
 const BY_LEAD = {
-  clock_in: (name, time) => `${name} clocked you in at ${time}`,
-  travel_start: (name, time) => `${name} started your trip at ${time}`,
-  arrive: (name, time) => `${name} marked your arrival at ${time}`,
-  break_start: (name, time) => `${name} started your break at ${time}`,
-  break_end: (name, time) => `${name} ended your break at ${time}`,
-  site_switch: (name, time) => `${name} switched your site at ${time}`,
-  clock_out: (name, time) => `${name} clocked you out at ${time}`,
+  clock_in: (name, time) => t`${name} clocked you in at ${time}`,
+  travel_start: (name, time) => t`${name} started your trip at ${time}`,
+  arrive: (name, time) => t`${name} marked your arrival at ${time}`,
+  break_start: (name, time) => t`${name} started your break at ${time}`,
+  break_end: (name, time) => t`${name} ended your break at ${time}`,
+  site_switch: (name, time) => t`${name} switched your site at ${time}`,
+  clock_out: (name, time) => t`${name} clocked you out at ${time}`,
 };
 
 /** What a lead did with one of the member's punches. */

@@ -5,6 +5,9 @@ import { formatDate } from './format';
 /** "Today", or the date of a day that a night shift has carried past midnight. */
 export const nameOfDay = (date, today) => (date === today ? t`Today` : formatDate(date));
 
+export const describeClockIn = (time) =>
+  t({ message: `In at ${time}`, comment: 'When the member clocked in' });
+
 export const statusWords = () => ({
   not_started: t`Not started`,
   working: t`Working`,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,11 +8,11 @@ import { Button, EmptyState, Icon, ListRow, SearchField, Sheet, Text } from '../
 
 const SEARCHED_FROM = 9;
 
-const NOBODY = {
-  title: 'Nobody else yet',
-  text: 'An admin adds people under Members, with or without a phone.',
-};
-const NO_MATCH = { title: 'Nobody matches', text: 'Try a part of their name.' };
+const nobodyYet = () => ({
+  title: t`Nobody else yet`,
+  text: t`An admin adds people under Members, with or without a phone.`,
+});
+const noMatch = () => ({ title: t`Nobody matches`, text: t`Try a part of their name.` });
 
 function Person({ displayName, detail, isChecked, onPress }) {
   const isChoice = isChecked !== undefined;
@@ -58,13 +59,15 @@ export default function CrewList({ groups, footer, onClose, children }) {
       // Or a tick, which can bring a row or a footer, would slide the next person from under the thumb.
       tall
       icon="people-outline"
-      title="Who is with you?"
-      header={isLong && <SearchField label="Search people" value={query} onChange={setQuery} />}
+      title={t`Who is with you?`}
+      header={isLong && <SearchField label={t`Search people`} value={query} onChange={setQuery} />}
       list={{
         data,
         renderItem,
         keyExtractor: ({ memberId, title, action }) => memberId ?? title ?? action.title,
-        ListEmptyComponent: <EmptyState icon="people-outline" {...(query ? NO_MATCH : NOBODY)} />,
+        ListEmptyComponent: (
+          <EmptyState icon="people-outline" {...(query ? noMatch() : nobodyYet())} />
+        ),
       }}
       footer={footer}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -5,9 +6,9 @@ import { namesOf, withCount } from '../../words/crew';
 import { Button, Icon, Row, Text, Touchable, useRoom } from '../ui';
 
 function wordsOf({ companions, lastCrew, withMe }, isOffering) {
-  if (isOffering) return ['Last crew', namesOf(lastCrew)];
-  if (companions.length === 0) return ['With you', 'Nobody'];
-  return [withMe ? 'With you' : 'Crew, without you', namesOf(companions)];
+  if (isOffering) return [t`Last crew`, namesOf(lastCrew)];
+  if (companions.length === 0) return [t`With you`, t`Nobody`];
+  return [withMe ? t`With you` : t`Crew, without you`, namesOf(companions)];
 }
 
 /** Who the buttons go for (see useCrew). Before a shift it offers the last crew, with every name in full. */
@@ -35,7 +36,7 @@ export default function CrewRow({ crew, onOpen, onTakeLast }) {
         </View>
         {!isOffering && !isCramped && (
           <Text variant="strong" color={colors.primary}>
-            {companions.length > 0 ? 'Change' : 'Choose'}
+            {companions.length > 0 ? t`Change` : t`Choose`}
           </Text>
         )}
         {!isOffering && <Icon name="chevron-forward" size={16} />}
@@ -43,7 +44,7 @@ export default function CrewRow({ crew, onOpen, onTakeLast }) {
       {isOffering && (
         <Button
           variant="secondary"
-          title={withCount('Take along', lastCrew.length)}
+          title={withCount(t`Take along`, lastCrew.length)}
           onPress={onTakeLast}
           style={styles.take}
         />

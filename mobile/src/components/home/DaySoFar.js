@@ -1,31 +1,37 @@
+import { t } from '@lingui/core/macro';
+
 import { spacing } from '../../constants/theme';
-import { formatDuration } from '../../words/format';
-import { nameOfDay } from '../../words/punches';
+import { formatDate, formatDuration } from '../../words/format';
 import SiteTimeCard from '../sites/SiteTimeCard';
 import { Button, Pill, Row } from '../ui';
 
-const EXTRAS = { travelMin: 'Travel', earlyMin: 'Early', overtimeMin: 'Overtime' };
+const EXTRAS = {
+  travelMin: (length) => t`Travel ${length}`,
+  earlyMin: (length) => t({ message: `Early ${length}`, comment: 'Worked before standard hours' }),
+  overtimeMin: (length) => t`Overtime ${length}`,
+};
 
 /** Where the `day`'s minutes went. Draws nothing until there is one. */
 export default function DaySoFar({ day, today, siteOf, onOpen }) {
+  const date = formatDate(day.date);
   const extras = Object.entries(EXTRAS).filter(([key]) => day[key] > 0);
   return (
     <SiteTimeCard
-      title={`${nameOfDay(day.date, today)} by site`}
+      title={day.date === today ? t`Today by site` : t`${date} by site`}
       minutes={day.sites}
       siteOf={siteOf}
     >
       {extras.length > 0 && (
         <Row wrap gap={spacing.sm}>
-          {extras.map(([key, name]) => (
-            <Pill key={key} text={`${name} ${formatDuration(day[key])}`} />
+          {extras.map(([key, describe]) => (
+            <Pill key={key} text={describe(formatDuration(day[key]))} />
           ))}
         </Row>
       )}
       <Button
         variant="secondary"
         icon="document-text-outline"
-        title="Timeline, note and photos"
+        title={t`Timeline, note and photos`}
         onPress={() => onOpen(day.date)}
       />
     </SiteTimeCard>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -5,7 +6,7 @@ import { Icon, Text, Touchable } from '../ui';
 
 /** An optional label of a segment, which opens its picker. */
 export default function LabelButton({ icon, label, value, grow, onPress }) {
-  const shown = value ?? 'None';
+  const shown = value ?? t`None`;
   return (
     <Touchable
       label={`${label}: ${shown}`}

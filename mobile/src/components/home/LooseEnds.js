@@ -1,6 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { timeAskedIn } from '../../words/earlier';
 import { describeCause } from '../../words/flags';
-import { formatCount, formatDate, formatTime } from '../../words/format';
+import { formatDate, formatTime } from '../../words/format';
 import { Card, ListRow, Text } from '../ui';
 
 const ROWS_SHOWN = 3;
@@ -8,11 +10,11 @@ const ROWS_SHOWN = 3;
 function rowOf({ date, end, request, cause, day }, calendar) {
   if (end) {
     const since = formatTime(end.from, calendar, date);
-    const detail = `Nothing after ${since} is paid until you enter it.`;
-    return { icon: 'time', tone: 'amber', title: 'Enter the clock-out', detail };
+    const detail = t`Nothing after ${since} is paid until you enter it.`;
+    return { icon: 'time', tone: 'amber', title: t`Enter the clock-out`, detail };
   }
   if (request) {
-    const title = request.pending ? 'Fix waits to be sent' : 'Fix waits for an admin';
+    const title = request.pending ? t`Fix waits to be sent` : t`Fix waits for an admin`;
     const detail = [request.reason, timeAskedIn(request, calendar)].filter(Boolean).join(' · ');
     return { icon: 'hourglass', tone: 'navy', title, detail };
   }
@@ -22,9 +24,9 @@ function rowOf({ date, end, request, cause, day }, calendar) {
 /** What the member can still put right (see `looseEndsOf`). `onOpen` gets the one that is tapped. */
 export default function LooseEnds({ items, calendar, onOpen }) {
   if (items.length === 0) return null;
-  const hidden = items.slice(ROWS_SHOWN);
+  const hidden = items.length - ROWS_SHOWN;
   return (
-    <Card title="Worth a look">
+    <Card title={t`Worth a look`}>
       {items.slice(0, ROWS_SHOWN).map((item) => {
         const { title, ...row } = rowOf(item, calendar);
         return (
@@ -37,8 +39,10 @@ export default function LooseEnds({ items, calendar, onOpen }) {
           />
         );
       })}
-      {hidden.length > 0 && (
-        <Text variant="detail">{`${formatCount(hidden.length, 'more', 'more')} in History`}</Text>
+      {hidden > 0 && (
+        <Text variant="detail">
+          {plural(hidden, { one: '# more in History', other: '# more in History' })}
+        </Text>
       )}
     </Card>
   );

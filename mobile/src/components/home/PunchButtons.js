@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -6,11 +7,11 @@ import { TAP_ICONS, tapWords } from '../../words/punches';
 import { Button, Row, useRoom } from '../ui';
 
 // In order of rank: the first that applies is the main button. One with a `sheet` asks first.
-const BUTTONS = [
+const allButtons = () => [
   { action: 'clock_in' },
   { action: 'break_end' },
   { action: 'arrive' },
-  { action: 'arrive', icon: 'location-outline', sheet: 'arrive', title: 'Somewhere else' },
+  { action: 'arrive', icon: 'location-outline', sheet: 'arrive', title: t`Somewhere else` },
   { action: 'clock_out', main: 'danger', other: 'caution' },
   { action: 'clock_in_with_travel' },
   { action: 'break_start' },
@@ -20,7 +21,7 @@ const BUTTONS = [
 /** The buttons of the allowed `taps`, which go for a crew of `count` if that is set. `onOpen` gets the name of the sheet that a button needs. */
 export default function PunchButtons({ taps, count, disabled, onTap, onOpen }) {
   const { isCramped } = useRoom();
-  const [main, ...others] = BUTTONS.filter(({ action }) => taps.includes(action));
+  const [main, ...others] = allButtons().filter(({ action }) => taps.includes(action));
   if (!main) return null;
   const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = tapWords()[action] }) => ({
     title: withCount(title, count),

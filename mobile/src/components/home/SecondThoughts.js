@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +9,8 @@ export default memo(function SecondThoughts({ canUndo, onUndo, onOpen }) {
   const link = { variant: 'quiet', style: styles.link };
   return (
     <Row spread gap={0}>
-      <Button {...link} title="Forgot to tap?" onPress={() => onOpen('earlier')} />
-      {canUndo && <Button {...link} icon="arrow-undo-outline" title="Undo" onPress={onUndo} />}
+      <Button {...link} title={t`Forgot to tap?`} onPress={() => onOpen('earlier')} />
+      {canUndo && <Button {...link} icon="arrow-undo-outline" title={t`Undo`} onPress={onUndo} />}
     </Row>
   );
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 
 import { formatDuration } from '../../words/format';
@@ -7,8 +8,12 @@ import { Figures } from '../ui';
 export default memo(function ShiftFigures({ dayName, workedMin, breakMin, stayMin, isTravel }) {
   const figures = {
     [dayName]: formatDuration(workedMin),
-    [isTravel ? 'This trip' : 'Here']: stayMin === undefined ? '–' : formatDuration(stayMin),
-    Break: formatDuration(breakMin),
+    [isTravel
+      ? t`This trip`
+      : t({ message: 'Here', comment: 'Heading over the minutes at this site' })]:
+      stayMin === undefined ? '–' : formatDuration(stayMin),
+    [t({ message: 'Break', comment: 'Heading over the minutes of breaks' })]:
+      formatDuration(breakMin),
   };
   return <Figures onDark figures={figures} />;
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,22 +6,22 @@ import { spacing } from '../../constants/theme';
 import { useRoom } from '../ui';
 import LabelButton from './LabelButton';
 
-const LABELS = {
-  vehicle: { icon: 'car-outline', label: 'Vehicle' },
-  workType: { icon: 'hammer-outline', label: 'Work type' },
-};
+const labelKinds = () => ({
+  vehicle: { icon: 'car-outline', label: t`Vehicle` },
+  workType: { icon: 'hammer-outline', label: t`Work type` },
+});
 
 /** A segment's `vehicle` and `workType`, each hidden while undefined. `onChange` gets the name of one. */
 export default memo(function ShiftLabels({ onChange, ...values }) {
   const { isCramped } = useRoom();
-  const shown = Object.keys(LABELS).filter((name) => values[name] !== undefined);
+  const shown = Object.keys(labelKinds()).filter((name) => values[name] !== undefined);
   if (shown.length === 0) return null;
   return (
     <View style={[styles.labels, !isCramped && styles.beside]}>
       {shown.map((name) => (
         <LabelButton
           key={name}
-          {...LABELS[name]}
+          {...labelKinds()[name]}
           grow={!isCramped}
           value={values[name]}
           onPress={() => onChange(name)}

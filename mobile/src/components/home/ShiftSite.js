@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,16 +17,17 @@ const KEPT_END = 12;
 export default memo(function ShiftSite({ kind, onOpen, ...site }) {
   const onChange = () => onOpen('site');
   const { isNarrow, isCramped } = useRoom();
+  const siteName = site.name;
   const isTravel = kind === 'travel';
-  const isLong = site.name.length > SHORT_NAME;
+  const isLong = siteName.length > SHORT_NAME;
   const hasTile = !isCramped && !(isNarrow && isLong);
   const words = (
     <>
       {hasTile && <IconTile icon={isTravel ? 'navigate' : 'location'} color={site.color} />}
       <View style={[styles.words, hasTile && styles.afterTile]}>
-        <Text variant="label">{isTravel ? 'Heading to' : 'Site'}</Text>
+        <Text variant="label">{isTravel ? t`Heading to` : t`Site`}</Text>
         <Text variant={isLong ? 'strong' : 'heading'} maxFontSizeMultiplier={1.6}>
-          {shorten(site.name, isNarrow ? NARROW_LINES : WIDE_LINES, KEPT_END)}
+          {shorten(siteName, isNarrow ? NARROW_LINES : WIDE_LINES, KEPT_END)}
         </Text>
       </View>
     </>
@@ -35,16 +37,21 @@ export default memo(function ShiftSite({ kind, onOpen, ...site }) {
     return (
       <View style={styles.site}>
         {words}
-        <Button variant="quiet" title="Wrong site?" onPress={onChange} style={styles.wrongSite} />
+        <Button
+          variant="quiet"
+          title={t`Wrong site?`}
+          onPress={onChange}
+          style={styles.wrongSite}
+        />
       </View>
     );
   }
   return (
-    <Touchable label={`Site: ${site.name}`} onPress={onChange} style={styles.site}>
+    <Touchable label={t`Site: ${siteName}`} onPress={onChange} style={styles.site}>
       {words}
       {!isCramped && (
         <Text variant="strong" color={colors.primary}>
-          {site.id ? 'Change' : 'Choose'}
+          {site.id ? t`Change` : t`Choose`}
         </Text>
       )}
       <Icon name="chevron-forward" size={16} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -24,15 +25,15 @@ export default function WorkTypeSheet({
   const options = offered.map((name) => ({ value: name, title: name }));
   const reaches = [
     { value: true, title: from },
-    { value: false, title: `Since ${since}` },
+    { value: false, title: t`Since ${since}` },
   ];
   return (
     <FormSheet
       form={form}
       icon="hammer-outline"
-      title="What is the work?"
+      title={t`What is the work?`}
       detail={
-        since && (onlyFromNow ? `The time so far stays ${current}.` : `It replaces ${current}.`)
+        since && (onlyFromNow ? t`The time so far stays ${current}.` : t`It replaces ${current}.`)
       }
       onSave={({ workType }) => onSave(fields.workType(workType), onlyFromNow)}
       onClose={onClose}
@@ -40,7 +41,7 @@ export default function WorkTypeSheet({
       {Boolean(since) && !isHeld && (
         <Chips
           grow
-          label="It counts"
+          label={t`It counts`}
           options={reaches}
           value={onlyFromNow}
           onChange={setOnlyFromNow}
@@ -48,8 +49,8 @@ export default function WorkTypeSheet({
       )}
       {(options.length > 0 || current !== null) && (
         <Chips
-          label="Choose one"
-          options={[...options, { value: null, title: 'None' }]}
+          label={t`Choose one`}
+          options={[...options, { value: null, title: t`None` }]}
           value={current}
           onChange={(workType) => onPick(workType, onlyFromNow)}
         />
@@ -58,8 +59,8 @@ export default function WorkTypeSheet({
         control={form.control}
         name="workType"
         rule={fields.workType}
-        label="Work type"
-        hint="Optional. It stays until you switch site."
+        label={t`Work type`}
+        hint={t`Optional. It stays until you switch site.`}
       />
     </FormSheet>
   );

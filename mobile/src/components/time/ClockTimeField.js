@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields, problemWith } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -10,9 +11,9 @@ import Input from '../ui/Input';
 import { instantsOf } from './clockTime';
 import { dateThatFits, judgeClockTime, otherHalfOf } from './typedTime';
 
-const OCCURRENCES = [
-  { value: 0, title: 'Before the clocks went back' },
-  { value: 1, title: 'After the clocks went back' },
+const occurrences = () => [
+  { value: 0, title: t`Before the clocks went back` },
+  { value: 1, title: t`After the clocks went back` },
 ];
 
 /**
@@ -27,7 +28,7 @@ const OCCURRENCES = [
 export default function ClockTimeField({
   control,
   name,
-  label = 'Time',
+  label = t`Time`,
   hidesDate,
   calendar,
   within,
@@ -64,7 +65,9 @@ export default function ClockTimeField({
 
   function problemOf(value) {
     const likelier = !value.isMeant && likelierThan(value);
-    return likelier ? `Did you mean ${likelier.time}?` : judgeClockTime(value, terms).problem;
+    if (!likelier) return judgeClockTime(value, terms).problem;
+    const otherTime = likelier.time;
+    return t`Did you mean ${otherTime}?`;
   }
 
   function optionFor(value) {
@@ -85,7 +88,7 @@ export default function ClockTimeField({
     <View style={styles.fields}>
       {!hidesDate && (
         <DateField
-          label="Date"
+          label={t`Date`}
           value={date}
           min={min}
           max={max}
@@ -99,7 +102,7 @@ export default function ClockTimeField({
           ref={field.ref}
           label={label}
           icon="time-outline"
-          placeholder="HH:MM"
+          placeholder={t`HH:MM`}
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}
@@ -112,7 +115,7 @@ export default function ClockTimeField({
       </Field>
       {likelier && (
         <Chips
-          label="Which do you mean?"
+          label={t`Which do you mean?`}
           options={[likelier, field.value].map(optionFor)}
           value={field.value.isMeant && time}
           onChange={(chosen) =>
@@ -122,8 +125,8 @@ export default function ClockTimeField({
       )}
       {isRepeated && (
         <Chips
-          label="This time came twice"
-          options={OCCURRENCES}
+          label={t`This time came twice`}
+          options={occurrences()}
           value={occurrence}
           onChange={(chosen) => field.onChange({ ...field.value, occurrence: chosen })}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { addDays, fields, refuseInput } from '@team-attendance/rules';
 
 // A clock time is `{date, time, occurrence}`: `time` as typed, and `occurrence` 0 or 1 to say
@@ -19,10 +20,11 @@ export function instantsOf(typed, calendar) {
 /** A clock time in epoch milliseconds. Throws a `Refusal` unless it names exactly one instant. */
 export function readClockTime(clockTime, calendar) {
   const instants = instantsOf(clockTime, calendar);
-  if (instants.length === 0) refuseInput('The clocks went forward that day and skipped this time.');
+  if (instants.length === 0)
+    refuseInput(t`The clocks went forward that day and skipped this time.`);
   if (instants.length === 1) return instants[0];
   return (
     instants[clockTime.occurrence] ??
-    refuseInput('The clocks went back, so this time came twice. Choose which.')
+    refuseInput(t`The clocks went back, so this time came twice. Choose which.`)
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   cleanNumber,
   datesIn,
@@ -52,7 +53,7 @@ function readWithin(clockTime, { calendar, within, meaning }) {
   const words = meaning?.(instant);
   if (within && !holds(within, instant)) {
     const [from, to] = [within.from, within.to].map((edge) => formatDateTime(edge, calendar));
-    refuseInput(`Enter a time between ${from} and ${to}.`);
+    refuseInput(t`Enter a time between ${from} and ${to}.`);
   }
   return { instant, words };
 }
@@ -70,5 +71,5 @@ export function judgeClockTime(clockTime, terms) {
 export function readBreakMinutes(typed, least = 0) {
   const minutes = Number(cleanNumber(typed));
   const isValid = Number.isInteger(minutes) && minutes >= least;
-  return isValid ? minutes : refuseInput('Enter the break in minutes, such as 30.');
+  return isValid ? minutes : refuseInput(t`Enter the break in minutes, such as 30.`);
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { clockOutOption } from '../../store/offline/earlierOptions';
@@ -9,6 +10,7 @@ import EarlierSheet from './EarlierSheet';
 export default function ClockOutSheet({ end, onClose }) {
   const { calendar } = useSession();
   const [option] = useState(() => clockOutOption(end, Date.now()));
-  const detail = `The shift began ${formatDateTime(end.start, calendar)}.`;
+  const when = formatDateTime(end.start, calendar);
+  const detail = t`The shift began ${when}.`;
   return <EarlierSheet first={option} detail={detail} onClose={onClose} />;
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Banner } from '../../components/ui';
 import { useCrew } from '../../store/offline/useCrew';
 import { useSession } from '../../store/session/SessionContext';
@@ -19,7 +21,7 @@ export default function CrewOfMend({ outcome: { request, memberIds, leftOut } })
   const names = namesOf(crew.withMe ? [member, ...others] : others);
   return (
     <>
-      {others.length > 0 && <Banner icon="people" text={`It goes for: ${names}.`} />}
+      {others.length > 0 && <Banner icon="people" text={t`It goes for: ${names}.`} />}
       <Banner tone="amber" text={describeLeftOut(missed)} />
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields, isOnTheClock } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -5,20 +6,20 @@ import { useForm } from 'react-hook-form';
 import { FormSheet, ListRow, Sheet, TextField, toast } from '../../components/ui';
 import CrewTimeSheet from './CrewTimeSheet';
 
-function MistakeSheet({ person, onSave, onClose }) {
-  const form = useForm({ defaultValues: { reason: 'Was not with us' } });
+function MistakeSheet({ person: { displayName }, onSave, onClose }) {
+  const form = useForm({ defaultValues: { reason: t`Was not with us` } });
   return (
     <FormSheet
       danger
       form={form}
       icon="person-remove-outline"
-      title={`Take ${person.displayName} off?`}
-      detail="This takes back your punches for their shift. Once Undo has gone, an admin has to agree."
-      saveTitle="Take off"
+      title={t`Take ${displayName} off?`}
+      detail={t`This takes back your punches for their shift. Once Undo has gone, an admin has to agree.`}
+      saveTitle={t`Take off`}
       onSave={({ reason }) => onSave(reason)}
       onClose={onClose}
     >
-      <TextField control={form.control} name="reason" rule={fields.reason} label="Reason" />
+      <TextField control={form.control} name="reason" rule={fields.reason} label={t`Reason`} />
     </FormSheet>
   );
 }
@@ -40,7 +41,7 @@ export default function CrewPersonSheet({ person, crew, actions, onDone, onClose
 
   async function takeOff(reason) {
     const outcome = await crew.takeOff(memberId, reason);
-    toast(outcome === 'asked' ? 'Your request is saved' : `${displayName} is taken off`);
+    toast(outcome === 'asked' ? t`Your request is saved` : t`${displayName} is taken off`);
     onDone();
   }
 
@@ -48,16 +49,16 @@ export default function CrewPersonSheet({ person, crew, actions, onDone, onClose
     isOn && {
       icon: 'log-out-outline',
       tone: 'red',
-      title: 'Clock out now',
-      detail: isMe && 'The buttons still go for the others',
+      title: t`Clock out now`,
+      detail: isMe && t`The buttons still go for the others`,
       onPress: atOnce(crew.leave),
     },
-    { icon: 'time-outline', title: 'Finished earlier', onPress: () => setStep('earlier') },
+    { icon: 'time-outline', title: t`Finished earlier`, onPress: () => setStep('earlier') },
     !isMe &&
       (isWith || !isOn) && {
         icon: 'walk-outline',
-        title: 'Carries on without me',
-        detail: 'Stays on the clock, alone or with another lead',
+        title: t`Carries on without me`,
+        detail: t`Stays on the clock, alone or with another lead`,
         onPress: atOnce(crew.release),
       },
     !isMe &&
@@ -65,13 +66,13 @@ export default function CrewPersonSheet({ person, crew, actions, onDone, onClose
       isOn &&
       crew.isUnderWay && {
         icon: 'person-add-outline',
-        title: 'With me again',
+        title: t`With me again`,
         onPress: atOnce(crew.join),
       },
     !isMe && {
       icon: 'person-remove-outline',
       tone: 'grey',
-      title: 'Chosen by mistake',
+      title: t`Chosen by mistake`,
       onPress: () => setStep('mistake'),
     },
   ];

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isOnTheClock } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,10 +24,14 @@ function WaysToJoin({ count, startTime, onJoin, onJoinFromStart, onOtherTime }) 
   const other = { grow: true, variant: 'secondary' };
   return (
     <View style={styles.ways}>
-      <Button title={withCount('Add now', count)} onPress={onJoin} />
+      <Button title={withCount(t`Add now`, count)} onPress={onJoin} />
       <Row gap={spacing.sm}>
-        <Button {...other} title={`From ${startTime}`} onPress={onJoinFromStart} />
-        <Button {...other} title="Another time" onPress={onOtherTime} />
+        <Button
+          {...other}
+          title={t({ message: `From ${startTime}`, comment: 'Button: add people from this time' })}
+          onPress={onJoinFromStart}
+        />
+        <Button {...other} title={t`Another time`} onPress={onOtherTime} />
       </Row>
     </View>
   );
@@ -74,8 +79,8 @@ function Crew({ crew, actions, onClose }) {
   function described(person) {
     const where = isOnTheClock(person) && person.siteId && siteOf(person.siteId).name;
     const doing = person.status !== 'not_started' && statusWords()[person.status];
-    const detail = [person.isMe && 'You', doing, where].filter(Boolean).join(' · ');
-    return { ...person, detail: detail || (among(stillOn)(person) && 'No clock-out') };
+    const detail = [person.isMe && t`You`, doing, where].filter(Boolean).join(' · ');
+    return { ...person, detail: detail || (among(stillOn)(person) && t`No clock-out`) };
   }
   const toOpen = (person) => ({
     ...described(person),
@@ -93,27 +98,27 @@ function Crew({ crew, actions, onClose }) {
   const hasCompany = companions.length > 0;
   const groups = [
     {
-      title: 'Still on the clock',
+      title: t`Still on the clock`,
       people: stillOn.map(toOpen),
       action: stillOn.length > 1 && {
-        title: 'They all finished earlier',
+        title: t`They all finished earlier`,
         onPress: () => setAsking({ people: stillOn, isLeaving: true }),
       },
     },
     {
-      title: 'With you',
+      title: t`With you`,
       people: [...along, ...(along.length > 0 && withMe ? [me] : [])].map(toOpen),
     },
     {
-      title: 'Last crew',
+      title: t`Last crew`,
       people: last.map(toTick),
       action: last.length > 1 && {
-        title: 'Tick them all',
+        title: t`Tick them all`,
         onPress: () => choose([...new Set([...chosenIds, ...idsOf(last)])]),
       },
     },
     {
-      title: (hasCompany && isUnderWay) || last.length + stillOn.length > 0 ? 'Others' : null,
+      title: (hasCompany && isUnderWay) || last.length + stillOn.length > 0 ? t`Others` : null,
       people: [...(isUnderWay && !withMe ? [me] : []), ...people]
         .filter((person) => isFree(person) && !among(last)(person))
         .map(toTick),
@@ -136,12 +141,12 @@ function Crew({ crew, actions, onClose }) {
     <View style={styles.ways}>
       {hasCompany && (
         <SwitchRow
-          title="Clock me in too"
+          title={t`Clock me in too`}
           value={withMe}
           onChange={() => choose(toggled(chosenIds, member.id))}
         />
       )}
-      <Button title="Done" onPress={onClose} />
+      <Button title={t`Done`} onPress={onClose} />
     </View>
   );
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { minutesBetween, refuseFuture, toInstant } from '@team-attendance/rules';
 import { useForm } from 'react-hook-form';
 
@@ -7,7 +8,7 @@ import { FormSheet } from '../../components/ui';
 import { useCrewTime } from '../../store/offline/useCrewTime';
 import { useSession } from '../../store/session/SessionContext';
 import { describeLeftOut, namesOf } from '../../words/crew';
-import { formatDuration } from '../../words/format';
+import { describeLength } from '../../words/earlier';
 
 /** Asks when these `people` came, or if `isLeaving` when they finished. `onSave` gets the instant. */
 export default function CrewTimeSheet({ people, isLeaving, startedAt, onSave, onClose }) {
@@ -22,15 +23,15 @@ export default function CrewTimeSheet({ people, isLeaving, startedAt, onSave, on
     if (leftOut.length > 0) return describeLeftOut(leftOut);
     if (isLeaving && people.length > 1) return undefined;
     return isLeaving
-      ? `Shift of ${formatDuration(minutesBetween(within.from, at))}`
-      : `Shift of ${formatDuration(minutesBetween(at, Date.now()))} so far`;
+      ? describeLength('shift', minutesBetween(within.from, at))
+      : describeLength('openShift', minutesBetween(at, Date.now()));
   }
 
   return (
     <FormSheet
       form={form}
       icon="time-outline"
-      title={isLeaving ? 'When was the finish?' : 'When was the start?'}
+      title={isLeaving ? t`When was the finish?` : t`When was the start?`}
       detail={namesOf(people)}
       onSave={({ when }) => onSave(readClockTime(when, calendar))}
       onClose={onClose}

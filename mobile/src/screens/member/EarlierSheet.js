@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields, problemWith, refuseFuture, toInstant } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,7 +14,7 @@ import { useNames } from '../../store/offline/useNames';
 import { useShift } from '../../store/offline/useShift';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
-import { describeEntered, describeOutcome, EARLIER_WORDS } from '../../words/earlier';
+import { describeEntered, describeOutcome, earlierWords } from '../../words/earlier';
 import { TAP_ICONS } from '../../words/punches';
 import CrewOfMend from './CrewOfMend';
 
@@ -29,7 +30,7 @@ const readLength = (typed) => readBreakMinutes(typed, 1);
 function SwitchedTo({ onChoose, onClose }) {
   const sites = useSitePicker();
   return (
-    <SitePicker allowNone allowNew title="Where did you go?" {...{ sites, onChoose, onClose }} />
+    <SitePicker allowNone allowNew title={t`Where did you go?`} {...{ sites, onChoose, onClose }} />
   );
 }
 
@@ -63,8 +64,8 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
       flat
       icon="create-outline"
       tone="grey"
-      title="Something else"
-      detail="A missed day, or any other fix"
+      title={t`Something else`}
+      detail={t`A missed day, or any other fix`}
       onPress={onOther}
     />
   );
@@ -74,7 +75,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
       <FormSheet
         form={form}
         icon="time-outline"
-        title="What was earlier?"
+        title={t`What was earlier?`}
         footer={null}
         onClose={onClose}
       >
@@ -83,7 +84,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
             key={each.name}
             flat
             icon={TAP_ICONS[each.tap.action]}
-            title={EARLIER_WORDS[each.name].says}
+            title={earlierWords()[each.name].says}
             onPress={() => choose(each)}
           />
         ))}
@@ -95,7 +96,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
 
   const { name, within, usual, asksLength } = option;
   const isWhole = hasLength || !asksLength;
-  const { says, asked } = EARLIER_WORDS[name];
+  const { says, asked } = earlierWords()[name];
   const terms = {
     calendar,
     within,
@@ -112,9 +113,10 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
     ...siteOf(id),
     ...(id === site?.siteId && site.siteName && { name: site.siteName }),
   });
+  const siteName = site && namedSiteOf(site.siteId).name;
 
   async function onSave({ when }) {
-    if (await save(readClockTime(when, calendar), says)) toast('Your request is saved');
+    if (await save(readClockTime(when, calendar), says)) toast(t`Your request is saved`);
   }
 
   return (
@@ -122,8 +124,10 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
       form={form}
       icon="time-outline"
       title={asked}
-      detail={site ? `To ${namedSiteOf(site.siteId).name}` : detail}
-      saveTitle={outcome?.request ? 'Ask for this fix' : 'Save'}
+      detail={
+        site ? t({ message: `To ${siteName}`, comment: 'The site that was switched to' }) : detail
+      }
+      saveTitle={outcome?.request ? t`Ask for this fix` : t`Save`}
       onSave={onSave}
       onClose={onClose}
     >
@@ -139,7 +143,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
           control={form.control}
           name="length"
           rule={readLength}
-          label="Break, in minutes"
+          label={t`Break, in minutes`}
           keyboardType="number-pad"
         />
       )}

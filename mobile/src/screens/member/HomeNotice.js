@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { DockPart } from '../../components/home/Dock';
 import { useJustChanged } from '../../components/ui/useJustChanged';
 import { Banner, useRoom } from '../../components/ui';
@@ -11,10 +13,9 @@ import { useOutbox } from '../../store/offline/useOutbox';
 import { useReminders } from '../../store/offline/useReminders';
 import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
-import { formatCount } from '../../words/format';
 import { countOf, reasonForWait } from '../../words/outbox';
 import { locationExplanation } from '../../words/punches';
-import { REMINDER_WORDS } from '../../words/reminders';
+import { reminderWords } from '../../words/reminders';
 import { bannerOfLongShift, bannerOfResumed, bannerOfTrouble, BANNERS } from './homeBanners';
 
 /** All that Home could say, as a Banner's props with a `key`, the most urgent first. */
@@ -31,6 +32,7 @@ function useNotices({ trouble, actions, navigation }) {
   const installing = useInstallOffer();
   const { question, resumed, isOwn, today } = shift;
   const { waiting, setAside, waitReason } = outbox;
+  const unsent = countOf(setAside);
   const trying = (act) => () => act().catch(actions.showFailure);
   const openOutbox = () => actions.open('outbox');
   const openDay = (date) => navigation.navigate('Day', { date });
@@ -48,16 +50,19 @@ function useNotices({ trouble, actions, navigation }) {
     question && { key: `long/${question.isOverdue}`, ...bannerOfLongShift(question, home) },
     firstOf(leftBehindOf(crew, own)),
     setAside.length > 0 && {
-      key: 'set aside',
+      key: 'setAside',
       tone: 'red',
-      title: `${formatCount(countOf(setAside), 'entry', 'entries')} could not be sent`,
-      action: { title: 'See why', onPress: openOutbox },
+      title: plural(unsent, {
+        one: '# entry could not be sent',
+        other: '# entries could not be sent',
+      }),
+      action: { title: t`See why`, onPress: openOutbox },
     },
     location.notice === 'explanation' && {
       key: 'location',
       icon: 'location-outline',
       lead: locationExplanation(),
-      action: { title: 'Allow', onPress: trying(location.allow) },
+      action: { title: t`Allow`, onPress: trying(location.allow) },
     },
     firstOf(questionsOf(shift, { sites, siteOf })),
     resumed && { key: 'resumed', ...bannerOfResumed(shift, home) },
@@ -68,36 +73,36 @@ function useNotices({ trouble, actions, navigation }) {
         key: 'waiting',
         tone: 'amber',
         icon: 'cloud-offline',
-        title: 'Saved on this phone',
+        title: t`Saved on this phone`,
         text: reasonForWait(outbox),
-        action: { title: 'View', onPress: openOutbox },
+        action: { title: t`View`, onPress: openOutbox },
       },
     firstOf(answersOf(own)),
     location.notice === 'missed' && {
-      key: 'no location',
+      key: 'noLocation',
       tone: 'amber',
       icon: 'location-outline',
-      title: 'Punch saved without a location',
-      text: 'Location is off for this app, or no fix came in 10 seconds. Your time still counts.',
+      title: t`Punch saved without a location`,
+      text: t`Location is off for this app, or no fix came in 10 seconds. Your time still counts.`,
       onDismiss: trying(location.dismiss),
     },
     !reminders.isAnswered &&
       hasMended(own.replay, own.requests) && {
         key: 'reminders',
         icon: 'alarm-outline',
-        title: REMINDER_WORDS.offer,
+        title: reminderWords().offer,
         text: reminders.detail,
-        action: { title: 'Remind me', onPress: trying(() => reminders.setOn(true)) },
+        action: { title: t`Remind me`, onPress: trying(() => reminders.setOn(true)) },
         onDismiss: trying(() => reminders.setOn(false)),
       },
     installing.way && {
       key: 'install',
       icon: 'phone-portrait-outline',
-      lead: 'Put this app on your home screen.',
+      lead: t`Put this app on your home screen.`,
       action:
         installing.way === 'prompt'
-          ? { title: 'Install', onPress: trying(installing.install) }
-          : { title: 'Show me how', onPress: () => actions.open('install') },
+          ? { title: t`Install`, onPress: trying(installing.install) }
+          : { title: t`Show me how`, onPress: () => actions.open('install') },
       onDismiss: trying(installing.dismiss),
     },
   ];

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
 import { useJustChanged } from '../../components/ui/useJustChanged';
@@ -19,9 +20,9 @@ const SyncBanners = (props) => <OutboxBanners outbox={useOutbox()} {...props} />
 
 function Deactivated() {
   const text = useShift().segment
-    ? 'You can finish this shift, and it will count.'
-    : 'Your hours are kept. Ask an admin to reactivate you, or join another team from the menu.';
-  return <Banner tone="amber" title="You are no longer active in this team" text={text} />;
+    ? t`You can finish this shift, and it will count.`
+    : t`Your hours are kept. Ask an admin to reactivate you, or join another team from the menu.`;
+  return <Banner tone="amber" title={t`You are no longer active in this team`} text={text} />;
 }
 
 export default function HomeScreen({ navigation }) {

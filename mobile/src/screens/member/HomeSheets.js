@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { idOfShift, openEndOf, stayOf, stretchesOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -40,14 +41,16 @@ function Sites({ shift, isLeaving, shielded, closing, onChoose, onTravelTo, onCl
 function describeStay({ segments }, calendar) {
   const minutes = segments.reduce((sum, { workedMin }) => sum + workedMin, 0);
   const hasTripToo = segments[0].kind !== segments.at(-1).kind;
-  const since = `The ${formatDuration(minutes)} since ${formatTime(segments[0].start, calendar)}`;
-  return `${since} will count for it${hasTripToo ? ', the trip there too' : ''}.`;
+  const [length, time] = [formatDuration(minutes), formatTime(segments[0].start, calendar)];
+  return hasTripToo
+    ? t`The ${length} since ${time} will count for it, the trip there too.`
+    : t`The ${length} since ${time} will count for it.`;
 }
 
 function Site({ actions, ...props }) {
   const { calendar } = useSession();
   const { stay } = props.shift;
-  const words = stay && { title: 'Which site was it?', detail: describeStay(stay, calendar) };
+  const words = stay && { title: t`Which site was it?`, detail: describeStay(stay, calendar) };
   return <Sites allowNone {...words} {...props} onChoose={actions.setSite} />;
 }
 
@@ -58,7 +61,7 @@ function Switch({ actions: { tap }, ...props }) {
     <Sites
       allowNone
       isLeaving
-      title="Where are you now?"
+      title={t`Where are you now?`}
       {...props}
       onChoose={(site) => site.siteId !== siteOf(labels.siteId).id && tap('site_switch', site)}
       onTravelTo={taps.includes('travel_start') && ((site) => tap('travel_start', site))}
@@ -67,7 +70,7 @@ function Switch({ actions: { tap }, ...props }) {
 }
 
 const Arrive = ({ actions: { tap }, ...props }) => (
-  <Sites title="Where have you arrived?" {...props} onChoose={(site) => tap('arrive', site)} />
+  <Sites title={t`Where have you arrived?`} {...props} onChoose={(site) => tap('arrive', site)} />
 );
 
 function Vehicle({ shift, actions, closing, onClose }) {
@@ -91,7 +94,7 @@ function WorkType({ shift: { status, segment, labels }, sheet, actions, closing,
       offered={workTypes[labels.siteId] ?? []}
       since={hasWorked && formatTime(segment.start, calendar)}
       isHeld={sheet.isHeld}
-      from={status === 'on_break' ? 'After this break' : 'From now'}
+      from={status === 'on_break' ? t`After this break` : t`From now`}
       onPick={closing(actions.pickWorkType)}
       onSave={actions.saveWorkType}
       onClose={onClose}
@@ -124,13 +127,14 @@ function FarSite({ shift, sheet: { punchId }, actions, ...props }) {
   const { engine, calendar } = useSession();
   const began = shift.replay.shifts.findLast((each) => idOfShift(each) === punchId);
   if (!began) return null;
+  const when = formatDateTime(began.start, calendar);
   const punchIds = stayOf(began, stretchesOf(began)[0].opener.id).punches.map(({ id }) => id);
   return (
     <Sites
       {...props}
       shift={{ labels: began.steps[0].punch }}
-      title="Which site was it?"
-      detail={`You clocked in ${formatDateTime(began.start, calendar)}.`}
+      title={t`Which site was it?`}
+      detail={t`You clocked in ${when}.`}
       onChoose={(site) => engine.relabelVisit(punchIds, site).catch(actions.showFailure)}
     />
   );
@@ -139,7 +143,8 @@ function FarSite({ shift, sheet: { punchId }, actions, ...props }) {
 function WrongClock({ shift, sheet: { steps }, onClose }) {
   const { calendar } = useSession();
   const punch = describePunch(steps[0].punch, calendar, shift.today);
-  const detail = `${punch}.${steps.length > 1 ? ' The taps after it get their true times too.' : ''}`;
+  const detail =
+    steps.length > 1 ? t`${punch}. The taps after it get their true times too.` : `${punch}.`;
   return <EarlierSheet first={wrongClockOption(steps, shift.now)} {...{ detail, onClose }} />;
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import HomeHero from '../../components/home/HomeHero';
@@ -13,7 +14,7 @@ import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import { describeLedPunch } from '../../words/crew';
 import { formatDate, formatTime } from '../../words/format';
-import { nameOfDay } from '../../words/punches';
+import { describeClockIn, nameOfDay } from '../../words/punches';
 
 /** The minutes of the trip, or of the work since it ended. */
 const minutesOfStay = ({ segments }) =>
@@ -23,8 +24,9 @@ const minutesOfStay = ({ segments }) =>
 
 function describeWhen({ status, standing, today }, calendar) {
   if (status === 'not_started') return formatDate(today);
-  if (status === 'done') return `Out at ${formatTime(standing.lastPunchAt, calendar, today)}`;
-  return `In at ${formatTime(standing.start, calendar, today)}`;
+  if (status !== 'done') return describeClockIn(formatTime(standing.start, calendar, today));
+  const time = formatTime(standing.lastPunchAt, calendar, today);
+  return t({ message: `Out at ${time}`, comment: 'When the member clocked out' });
 }
 
 const lastLedPunchOf = ({ replay }) =>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { SwitchRow, useAction } from '../../components/ui';
 import { useMemberChange } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
@@ -9,8 +11,8 @@ export default function LeadingRow() {
   const { onPress, busy } = useAction(() => change(member.id, { leadsCrew: !member.leadsCrew }));
   return (
     <SwitchRow
-      title="Punch for a crew"
-      detail="Home asks who is with you, and its buttons go for them too."
+      title={t`Punch for a crew`}
+      detail={t`Home asks who is with you, and its buttons go for them too.`}
       value={member.leadsCrew}
       disabled={busy}
       onChange={onPress}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button } from '../../components/ui';
@@ -11,7 +12,11 @@ export default function MissingClockOut({ date }) {
   return (
     <>
       {end && (
-        <Button icon="time-outline" title="Enter the clock-out" onPress={() => setClosing(end)} />
+        <Button
+          icon="time-outline"
+          title={t`Enter the clock-out`}
+          onPress={() => setClosing(end)}
+        />
       )}
       {closing && <ClockOutSheet end={closing} onClose={() => setClosing(null)} />}
     </>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import CrewRow from '../../components/home/CrewRow';
 import Dock, { DockPart } from '../../components/home/Dock';
 import PunchButtons from '../../components/home/PunchButtons';
@@ -37,7 +39,12 @@ export default function PunchDock({ notice, actions, shielded }) {
   return (
     <Dock above={above} shielded={shielded || settling}>
       {mustClose && (
-        <Button large icon="time-outline" title="Enter the clock-out" onPress={actions.askForEnd} />
+        <Button
+          large
+          icon="time-outline"
+          title={t`Enter the clock-out`}
+          onPress={actions.askForEnd}
+        />
       )}
       <PunchButtons
         taps={taps}

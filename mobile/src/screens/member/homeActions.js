@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { mayRelabel, TAPS } from '@team-attendance/rules';
 
 import { explainFailure, toast } from '../../components/ui';
@@ -54,7 +55,7 @@ export function createHomeActions(engine, { openSheet, setTrouble }) {
   }
 
   async function undo() {
-    if (await engine.undo()) toast('Your last tap is undone');
+    if (await engine.undo()) toast(t`Your last tap is undone`);
   }
 
   /** Says so before a choice is made, if that could not be saved. A new work type can always begin. */

@@ -1,6 +1,6 @@
 import { DAY, HOUR, idOfShift, MINUTE, openEndOf, OVERDUE_GRACE } from '@team-attendance/rules';
 
-// An option is one thing that can have been earlier: its `name` (see EARLIER_WORDS), the `tap` that
+// An option is one thing that can have been earlier: its `name` (see earlierWords), the `tap` that
 // takes the time, and the spans in which that must lie (`within`) and is expected (`usual`).
 // A break that was never tapped also `asksLength`.
 

@@ -5,7 +5,7 @@ import { reportError } from '../../platform/crashReports';
 import { cancelReminder, setReminder } from '../../platform/reminders';
 import { leadingLogOf } from '../../taps/crew';
 import { watchDevice } from '../../account/watchDevice';
-import { REMINDER_TEXTS } from '../../words/reminders';
+import { reminderTexts } from '../../words/reminders';
 
 function wantedBy(engine) {
   const state = engine?.getState();
@@ -31,7 +31,7 @@ export function startReminders(device) {
       // One that fell due while the app was closed is on show, or about to be.
       const isDue = at !== null && at <= Date.now() && held[id] === undefined;
       if (!isDue) await cancelReminder(id);
-      if (at > Date.now()) await setReminder(id, at, REMINDER_TEXTS[id]);
+      if (at > Date.now()) await setReminder(id, at, reminderTexts()[id]);
       held[id] = at;
     }
   }

@@ -1,7 +1,7 @@
 import { Refusal } from '@team-attendance/rules';
 
 import { allowReminders, REMINDS_WHILE_CLOSED } from '../../platform/reminders';
-import { REMINDER_WORDS } from '../../words/reminders';
+import { reminderWords } from '../../words/reminders';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 
@@ -13,13 +13,13 @@ export function useReminders() {
   async function setOn(isWanted) {
     const isOn = isWanted && (await allowReminders());
     await engine.remember({ reminders: isOn });
-    if (isWanted && !isOn) throw new Refusal('not_allowed', REMINDER_WORDS.refused);
+    if (isWanted && !isOn) throw new Refusal('not_allowed', reminderWords().refused);
   }
 
   return {
     isOn: Boolean(choice),
     isAnswered: choice !== undefined,
-    detail: [REMINDER_WORDS.detail, !REMINDS_WHILE_CLOSED && REMINDER_WORDS.whileOpen]
+    detail: [reminderWords().detail, !REMINDS_WHILE_CLOSED && reminderWords().whileOpen]
       .filter(Boolean)
       .join(' '),
     setOn,
