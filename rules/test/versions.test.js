@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { applyCorrection, replayLog, toInstant, versionsOf } from '../index.js';
-import { at, daysFrom, hoursIn, punchesOf } from './fixtures.js';
+import {
+  applyCorrection,
+  createHours,
+  DAY,
+  daysOf,
+  replayLog,
+  toInstant,
+  versionsOf,
+} from '../index.js';
+import { at, calendarOf, daysFrom, hoursIn, punchesOf } from './fixtures.js';
 
 const TYPES = { in: 'clock_in', out: 'clock_out', break: 'break_start', back: 'break_end' };
 const MAKERS = { lead: { byMemberId: 'lead' }, member: {}, admin: { source: 'correction' } };
@@ -88,4 +96,15 @@ test("a corrected time holds against the punch's duplicate", () => {
     const { replay } = applyCorrection(punches, changes, terms);
     assert.deepEqual(outcomeOf(replay.punches), [[workedMin, []]]);
   }
+});
+
+test('an upgrade leaves a day over 31 days old with the flags that it had', () => {
+  const punches = logOf({ admin: LUNCH, member: 'in 07:58, break 12:30, back 13:00, out 16:05' });
+  const flagsAfter = (days) => {
+    const hours = createHours(calendarOf(), [], {
+      upgrades: [{ at: at('12:00') + days * DAY, from: 2 }],
+    });
+    return daysOf(replayLog(punches, hours), hours, Infinity)[0].flags;
+  };
+  assert.deepEqual([flagsAfter(31), flagsAfter(32)], [['two_versions'], ['rejected_punch']]);
 });

@@ -205,6 +205,23 @@ test('admins get one alert for the van, which names one new site and shrinks wit
   assert.deepEqual(await texts(), ['Lee clocked in Noor at Quay, 19:59']);
 });
 
+test("a position is the lead's on the day, the map and in an export", async () => {
+  const { admin, lead, send, sendAs, forMia, days } = await setUp({ locationEnabled: true });
+  await sendAs(lead, forMia('clock_in', '08:00', { lat: 52, lng: 13 }));
+  await send(punch('clock_out', at('16:00'), { lat: 53, lng: 13 }));
+  const [{ clockInFix, clockOutFix }] = (await days())[0].segments;
+  assert.deepEqual([clockInFix.byName, clockOutFix.byName], ['Lee', undefined]);
+  const { punches } = await ok(admin.get(`/team/punches?date=${TODAY}`));
+  assert.deepEqual(
+    punches.map(({ byName }) => byName),
+    ['Lee', null],
+  );
+  const period = { periodStart: TODAY, periodEnd: TODAY };
+  const job = await ok(admin.post('/exports', { type: 'attendance', format: 'csv', ...period }));
+  const csv = String(await ok(admin.get(job.filePath)));
+  assert.ok(csv.includes(`"52.00000, 13.00000 (Lee's phone); 53.00000, 13.00000"`), csv);
+});
+
 test('a tap for too many is refused for all of them', async () => {
   const { lead, addPerson, sendAs } = await setUp();
   const ids = await atOnce(MAX_CREW + 1, (index) => addPerson(`Person ${index}`));
