@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { outcomeOfRequest } from '@team-attendance/rules';
 
 import { differencesBetween } from './changes';
@@ -5,30 +6,33 @@ import { describePunch } from './flags';
 import { formatDate, formatDateTime, formatDuration, shorten } from './format';
 import { pendingPill } from './punches';
 
-const STATE_PILLS = {
-  waiting: { tone: 'amber', text: 'Waiting' },
-  approved: { tone: 'green', text: 'Approved' },
-  declined: { tone: 'red', text: 'Declined' },
-  replied: { tone: 'navy', text: 'Answered' },
-  refused: { tone: 'red', text: 'Not sent' },
-  withdrawn: { tone: 'grey', text: 'Withdrawn' },
-};
+const statePills = () => ({
+  waiting: { tone: 'amber', text: t({ message: 'Waiting', context: 'state of a request' }) },
+  approved: { tone: 'green', text: t({ message: 'Approved', context: 'state of a request' }) },
+  declined: { tone: 'red', text: t({ message: 'Declined', context: 'state of a request' }) },
+  replied: { tone: 'navy', text: t({ message: 'Answered', context: 'state of a request' }) },
+  refused: { tone: 'red', text: t({ message: 'Not sent', context: 'state of a request' }) },
+  withdrawn: { tone: 'grey', text: t({ message: 'Withdrawn', context: 'state of a request' }) },
+});
 
 export const pillOfRequest = (request) =>
   request.pending && request.state === 'waiting'
     ? pendingPill()
-    : (STATE_PILLS[outcomeOfRequest(request)] ?? STATE_PILLS.waiting);
+    : (statePills()[outcomeOfRequest(request)] ?? statePills().waiting);
 
 function describeAsked(change, punch, context) {
   const { calendar, date, siteOf } = context;
   if (change.op === 'add') {
     const site = change.siteName ?? (change.siteId && siteOf(change.siteId).name);
-    return [`Add: ${describePunch(change, calendar, date)}`, site].filter(Boolean).join(', ');
+    const subject = describePunch(change, calendar, date);
+    return [t`Add: ${subject}`, site].filter(Boolean).join(', ');
   }
-  const subject = punch ? describePunch(punch, calendar, date) : 'A punch of another day';
-  if (change.op === 'void') return `Void: ${subject}`;
+  const subject = punch ? describePunch(punch, calendar, date) : t`A punch of another day`;
+  if (change.op === 'void') return t`Void: ${subject}`;
   const differences = punch ? differencesBetween(punch, { ...punch, ...change }, context) : [];
-  return [`${punch?.rejectReason ? 'Count' : 'Change'}: ${subject}`, ...differences].join('. ');
+  return [punch?.rejectReason ? t`Count: ${subject}` : t`Change: ${subject}`, ...differences].join(
+    '. ',
+  );
 }
 
 /** What a request asks for, a line for each change. `punches` hold those that it names. */
@@ -44,28 +48,28 @@ export const linesOfRequest = ({ changes = [] }, punches, context) =>
 /** What an answer did to the hours. The second release did not keep that of an approval. */
 export function describeEffect(request) {
   const { gainedMin } = request;
-  if (outcomeOfRequest(request) !== 'approved') return 'This answer leaves the hours unchanged.';
+  if (outcomeOfRequest(request) !== 'approved') return t`This answer leaves the hours unchanged.`;
   if (typeof gainedMin !== 'number') return null;
-  if (gainedMin === 0) return 'The hours worked are unchanged.';
+  if (gainedMin === 0) return t`The hours worked are unchanged.`;
   const amount = formatDuration(Math.abs(gainedMin));
-  return gainedMin > 0 ? `It added ${amount}.` : `It took off ${amount}.`;
+  return gainedMin > 0 ? t`It added ${amount}.` : t`It took off ${amount}.`;
 }
 
 const ANSWERS = {
   approved: {
     tone: 'green',
-    title: (date) => `Your fix for ${date} was approved`,
-    by: (name, when) => `Approved by ${name} on ${when}`,
+    title: (date) => t`Your fix for ${date} was approved`,
+    by: (name, when) => t`Approved by ${name} on ${when}`,
   },
   declined: {
     tone: 'amber',
-    title: (date) => `Your fix for ${date} was declined`,
-    by: (name, when) => `Declined by ${name} on ${when}`,
+    title: (date) => t`Your fix for ${date} was declined`,
+    by: (name, when) => t`Declined by ${name} on ${when}`,
   },
   replied: {
     tone: 'amber',
-    title: (date) => `Your message about ${date} was answered`,
-    by: (name, when) => `Answered by ${name} on ${when}`,
+    title: (date) => t`Your message about ${date} was answered`,
+    by: (name, when) => t`Answered by ${name} on ${when}`,
   },
 };
 

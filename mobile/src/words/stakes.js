@@ -1,11 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { formatDifference, minutesOfEffect } from '@team-attendance/rules';
 
 import { formatDuration, formatTime } from './format';
 
 const AMOUNTS = {
-  unpaid: (minutes) => `${formatDuration(minutes)} unpaid`,
+  unpaid: (minutes) => {
+    const duration = formatDuration(minutes);
+    return t`${duration} unpaid`;
+  },
   added: formatDifference,
-  doubted: (minutes) => `${formatDuration(minutes)} in doubt`,
+  doubted: (minutes) => {
+    const duration = formatDuration(minutes);
+    return t`${duration} in doubt`;
+  },
 };
 
 const amountsIn = (stakes) =>
@@ -33,11 +40,13 @@ export const describeStakes = (...terms) =>
 /** What accepting gives up, or null if that is nothing or cannot be told. */
 export function describeUnpaid(stakes) {
   const minutes = minutesOfEffect(stakes, 'unpaid');
-  return minutes > 0 ? `${formatDuration(minutes)} stays unpaid.` : null;
+  const duration = formatDuration(minutes);
+  return minutes > 0 ? t`${duration} stays unpaid.` : null;
 }
 
 /** What times that were entered by hand do to the pay, or null if nothing. */
 export function describeAdded(stakes) {
   const minutes = minutesOfEffect(stakes, 'added');
-  return minutes === 0 ? null : `Entered times come to ${formatDifference(minutes)}.`;
+  const difference = formatDifference(minutes);
+  return minutes === 0 ? null : t`Entered times come to ${difference}.`;
 }

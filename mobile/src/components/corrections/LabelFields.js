@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -23,7 +24,7 @@ export function SiteChoiceField({ control, catalog, likely = [], noneName }) {
   return (
     <>
       <SelectField
-        label="Site"
+        label={t`Site`}
         icon="location-outline"
         text={siteName ?? ((!siteId && noneName) || catalog.siteOf(siteId).name)}
         onPress={() => setIsOpen(true)}
@@ -31,7 +32,7 @@ export function SiteChoiceField({ control, catalog, likely = [], noneName }) {
       {likely.length > 0 && (
         <Chips
           hideLabel
-          label="Likely sites"
+          label={t`Likely sites`}
           options={likely.map(({ id, name }) => ({ value: id, title: name }))}
           value={siteId}
           onChange={(id) => choose({ siteId: id })}
@@ -65,13 +66,13 @@ export function VehicleAndWorkFields({ control, catalog }) {
     <>
       {catalog.vehicles.length > 0 && (
         <SelectField
-          label="Vehicle"
+          label={t`Vehicle`}
           icon="car-outline"
-          text={catalog.vehicleName(vehicle.value) ?? 'None'}
+          text={catalog.vehicleName(vehicle.value) ?? t`None`}
           onPress={() => setIsOpen(true)}
         />
       )}
-      <TextField control={control} name="workType" rule={fields.workType} label="Work type" />
+      <TextField control={control} name="workType" rule={fields.workType} label={t`Work type`} />
       {isOpen && (
         <VehiclePicker
           vehicles={catalog.vehicles}

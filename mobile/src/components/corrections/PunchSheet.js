@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { DAY, fields, SEGMENT_OPENERS, toInstant } from '@team-attendance/rules';
 import { useController, useForm } from 'react-hook-form';
 
@@ -48,6 +49,7 @@ export default function PunchSheet({
   const hasLabels = SEGMENT_OPENERS.includes(type.value);
 
   const received = !punch.editedBy && dateReceivedIfFar(punch, calendar);
+  const receivedDay = received && formatDate(received, 'monthDay');
   const takeReceivedDate = () =>
     form.setValue(
       'when',
@@ -63,9 +65,19 @@ export default function PunchSheet({
     });
 
   return (
-    <FormSheet {...{ form, title, onClose }} detail={punch.detail} saveTitle="Done" onSave={finish}>
+    <FormSheet
+      {...{ form, title, onClose }}
+      detail={punch.detail}
+      saveTitle={t`Done`}
+      onSave={finish}
+    >
       {punch.choosesType && (
-        <Chips label="Punch" options={punchTypes()} value={type.value} onChange={type.onChange} />
+        <Chips
+          label={t`Punch`}
+          options={punchTypes()}
+          value={type.value}
+          onChange={type.onChange}
+        />
       )}
       <ClockTimeField
         {...termsOfPunch(type.value, punch, day)}
@@ -77,7 +89,7 @@ export default function PunchSheet({
       {received && (
         <Button
           variant="secondary"
-          title={`Use the day it was received, ${formatDate(received, 'monthDay')}`}
+          title={t`Use the day it was received, ${receivedDay}`}
           onPress={takeReceivedDate}
         />
       )}
@@ -85,15 +97,17 @@ export default function PunchSheet({
         <>
           <SiteChoiceField
             {...{ control, catalog }}
-            noneName={type.value === 'arrive' && 'Where the trip was heading'}
+            noneName={type.value === 'arrive' && t`Where the trip was heading`}
           />
           <VehicleAndWorkFields {...{ control, catalog }} />
         </>
       )}
       {onUndo && (
-        <Button variant="secondary" icon="arrow-undo" title="Undo my change" onPress={onUndo} />
+        <Button variant="secondary" icon="arrow-undo" title={t`Undo my change`} onPress={onUndo} />
       )}
-      {onVoid && <Button variant="caution" icon="ban" title="Void this punch" onPress={onVoid} />}
+      {onVoid && (
+        <Button variant="caution" icon="ban" title={t`Void this punch`} onPress={onVoid} />
+      )}
     </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   DAY,
   fields,
@@ -10,15 +11,13 @@ import {
 } from '@team-attendance/rules';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { formatDate } from '../../words/format';
+import { formatDate, formatDuration } from '../../words/format';
 import { readClockTime } from '../time/clockTime';
 import ClockTimeField from '../time/ClockTimeField';
 import { dateThatFits, readBreakMinutes } from '../time/typedTime';
 import { FormSheet, TextField } from '../ui';
 import { SiteChoiceField } from './LabelFields';
-import { describeLength, usualStartOn } from './punchTerms';
-
-const FIRST_REASON = 'This shift was not punched';
+import { usualStartOn } from './punchTerms';
 
 /** What `read` gives, or undefined while it would refuse what has been typed so far. */
 const ifValid = (read) => (problemWith(read) ? undefined : read());
@@ -34,8 +33,10 @@ function termsOfEnd(start, hours) {
     meaning(end) {
       refuseFuture(toInstant(end), Date.now());
       const date = calendar.dateOf(end);
-      const until = date === calendar.dateOf(start) ? '' : `, until ${formatDate(date)}`;
-      return describeLength('Shift', start, end) + until;
+      const duration = formatDuration(minutesBetween(start, end));
+      if (date === calendar.dateOf(start)) return t`Shift of ${duration}`;
+      const lastDay = formatDate(date);
+      return t`Shift of ${duration}, until ${lastDay}`;
     },
   };
 }
@@ -44,7 +45,7 @@ function readShift(values, hours) {
   const start = readClockTime(values.start, hours.calendar);
   const end = readClockTime(values.end, hours.calendar);
   const breakMin = readBreakMinutes(values.breakMin);
-  if (breakMin >= minutesBetween(start, end)) refuseInput('The break is as long as the shift.');
+  if (breakMin >= minutesBetween(start, end)) refuseInput(t`The break is as long as the shift.`);
   return { start, end, breakMin, site: values.site };
 }
 
@@ -56,7 +57,7 @@ export default function ShiftSheet({
   date,
   hours,
   detail,
-  reason: firstReason = FIRST_REASON,
+  reason: firstReason = t`This shift was not punched`,
   catalog,
   saveTitle,
   renderPreview,
@@ -89,8 +90,8 @@ export default function ShiftSheet({
   return (
     <FormSheet
       {...{ form, detail, onClose }}
-      title="Add a shift"
-      saveTitle={saveTitle ?? 'Done'}
+      title={t`Add a shift`}
+      saveTitle={saveTitle ?? t`Done`}
       onSave={(entered) => onDone(readShift(entered, hours), entered.reason)}
     >
       <ClockTimeField
@@ -98,7 +99,7 @@ export default function ShiftSheet({
         hidesDate
         autoFocus
         name="start"
-        label="Start"
+        label={t({ message: 'Start', context: 'noun: when a shift starts or ends' })}
         usual={usualStartOn(date, hours)}
         onChange={followStart}
       />
@@ -107,21 +108,21 @@ export default function ShiftSheet({
         hidesDate
         control={control}
         name="end"
-        label="End"
+        label={t({ message: 'End', context: 'noun: when a shift starts or ends' })}
       />
       <TextField
         control={control}
         name="breakMin"
         rule={readBreakMinutes}
-        label="Break, in minutes"
+        label={t`Break, in minutes`}
         placeholder="0"
         keyboardType="number-pad"
-        hint={shift?.breakMin > 0 && 'It is put in the middle of the shift.'}
+        hint={shift?.breakMin > 0 && t`It is put in the middle of the shift.`}
       />
       <SiteChoiceField {...{ control, catalog }} likely={catalog.likelySites} />
       {Boolean(saveTitle) && (
         <>
-          <TextField control={control} name="reason" label="Reason" rule={fields.reason} />
+          <TextField control={control} name="reason" label={t`Reason`} rule={fields.reason} />
           {shift && renderPreview(shift)}
         </>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
@@ -7,14 +8,14 @@ import { distinctSites } from '../sites/distinctSites';
 import SiteDot from '../sites/SiteDot';
 import { Card, Icon, Row, Text } from '../ui';
 
-const TOTALS = {
-  Worked: 'workedMin',
-  Break: 'breakMin',
-  'Paid break': 'paidBreakMin',
-  Travel: 'travelMin',
-  Early: 'earlyMin',
-  Overtime: 'overtimeMin',
-};
+const totalNames = () => ({
+  workedMin: t`Worked`,
+  breakMin: t`Break`,
+  paidBreakMin: t`Paid break`,
+  travelMin: t`Travel`,
+  earlyMin: t`Early`,
+  overtimeMin: t`Overtime`,
+});
 
 const SHOWN_IF_MOVED = ['paidBreakMin', 'travelMin'];
 
@@ -26,8 +27,8 @@ function minutesAt({ sites }, siteId) {
 function linesOf(before, after, siteOf) {
   const siteIds = new Set([...before.sites, ...after.sites].map(({ siteId }) => siteId));
   return [
-    ...Object.entries(TOTALS)
-      .map(([name, id]) => ({ id, name, was: before[id], is: after[id] }))
+    ...Object.entries(totalNames())
+      .map(([id, name]) => ({ id, name, was: before[id], is: after[id] }))
       .filter(({ id, was, is }) => !SHOWN_IF_MOVED.includes(id) || was !== is),
     ...[...siteIds].map((id) => ({
       ...siteOf(id),
@@ -39,7 +40,7 @@ function linesOf(before, after, siteOf) {
 
 function renderLine({ id, name, color, was, is }) {
   const [old, fresh] = [was, is].map(formatDuration);
-  const label = was === is ? `${name}: ${fresh}` : `${name}: from ${old} to ${fresh}`;
+  const label = was === is ? `${name}: ${fresh}` : t`${name}: from ${old} to ${fresh}`;
   return (
     <Row key={id} accessible role="group" aria-label={label} wrap gap={spacing.xs}>
       <Row gap={spacing.sm} style={styles.name}>
@@ -73,7 +74,7 @@ export function TotalsLines({ before, after, siteOf, keeps }) {
 
 export default function TotalsPreview({ before, after, siteOf, isRequest }) {
   return (
-    <Card title={isRequest ? 'Once approved' : 'After saving'} detail={formatDate(after.date)}>
+    <Card title={isRequest ? t`Once approved` : t`After saving`} detail={formatDate(after.date)}>
       <TotalsLines {...{ before, after, siteOf }} />
       <FlagPills flags={after.flags} />
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   addDays,
   HOUR,
@@ -18,9 +19,9 @@ import { formatDuration, formatTime } from '../../words/format';
 const USUAL_HEAD_START = 4 * HOUR;
 
 const SPANS = [
-  { noun: 'Shift', opener: 'clock_in', closer: 'clock_out' },
-  { noun: 'Break', opener: 'break_start', closer: 'break_end' },
-  { noun: 'Trip', opener: 'travel_start', closer: 'arrive' },
+  { opener: 'clock_in', closer: 'clock_out', word: (duration) => t`Shift of ${duration}` },
+  { opener: 'break_start', closer: 'break_end', word: (duration) => t`Break of ${duration}` },
+  { opener: 'travel_start', closer: 'arrive', word: (duration) => t`Trip of ${duration}` },
 ];
 
 const timeOf = ({ deviceTime }) => Date.parse(deviceTime);
@@ -31,21 +32,21 @@ const splitAt = (others, time) => ({
   later: others.filter((punch) => timeOf(punch) > time),
 });
 
-export const describeLength = (noun, start, end) =>
-  `${noun} of ${formatDuration(minutesBetween(start, end))}`;
+const durationOf = (start, end) => formatDuration(minutesBetween(start, end));
 
 function meaningOf(type, time, { others, calendar, date }) {
   const { earlier, later } = splitAt(others, time);
-  for (const { noun, opener, closer } of SPANS) {
+  for (const { word, opener, closer } of SPANS) {
     const isEnd = (punch) => punch.type === opener || punch.type === closer;
     const [start, end] = [earlier.findLast(isEnd), later.find(isEnd)];
-    if (type === closer && start?.type === opener) return describeLength(noun, timeOf(start), time);
-    if (type === opener && end?.type === closer) return describeLength(noun, time, timeOf(end));
+    if (type === closer && start?.type === opener) return word(durationOf(timeOf(start), time));
+    if (type === opener && end?.type === closer) return word(durationOf(time, timeOf(end)));
   }
   const before = earlier.at(-1);
   if (!before) return undefined;
-  const gap = formatDuration(minutesBetween(timeOf(before), time));
-  return `${gap} after the punch before it (${describePunch(before, calendar, date)})`;
+  const gap = durationOf(timeOf(before), time);
+  const punch = describePunch(before, calendar, date);
+  return t`${gap} after the punch before it (${punch})`;
 }
 
 /** When a shift of this date usually starts. */
@@ -105,7 +106,7 @@ function refuseSplitInBreak(time, { others, hours, date }) {
   const last = splitAt(others, time).earlier.at(-1);
   if (last?.type !== 'break_start' || timeOf(last) === time) return;
   const since = formatTime(last.deviceTime, hours.calendar, date);
-  refuseInput(`That is inside the break from ${since}. Split before or after it.`);
+  refuseInput(t`That is inside the break from ${since}. Split before or after it.`);
 }
 
 /** ClockTimeField's terms for a punch of `type`. `day` is `{others, date, hours}`. */

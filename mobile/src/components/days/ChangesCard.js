@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
@@ -25,8 +26,8 @@ export default function ChangesCard({ entries, date, calendar, names, nameOf }) 
     );
   };
   return (
-    <Card title="History of changes">
-      <View role="list" aria-label="History of changes" style={styles.list}>
+    <Card title={t`History of changes`}>
+      <View role="list" aria-label={t`History of changes`} style={styles.list}>
         {entries.map(renderEntry).reverse()}
       </View>
     </Card>

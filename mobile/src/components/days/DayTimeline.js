@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isOnTheClock } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,8 +32,8 @@ export default function DayTimeline({ day, calendar, names, detail, onOpen }) {
     );
   };
   return (
-    <Card title="Timeline" detail={detail}>
-      <View role="list" aria-label="Timeline" style={styles.shifts}>
+    <Card title={t`Timeline`} detail={detail}>
+      <View role="list" aria-label={t`Timeline`} style={styles.shifts}>
         {shiftIds.map(renderShift)}
       </View>
     </Card>

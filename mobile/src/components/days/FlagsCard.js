@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
@@ -9,7 +10,7 @@ import { Button, Card, ListRow, Text } from '../ui';
  */
 export default function FlagsCard({ flags, accept, footnote }) {
   return (
-    <Card role="group" aria-label="Flags" style={styles.card}>
+    <Card role="group" aria-label={t`Flags`} style={styles.card}>
       {flags.map(({ flag, title, detail, stake, mend, note }) => (
         <View key={flag} style={styles.flag}>
           <ListRow flat icon="flag" tone="red" style={styles.words} {...{ title, detail }}>
@@ -20,7 +21,7 @@ export default function FlagsCard({ flags, accept, footnote }) {
         </View>
       ))}
       {accept ? (
-        <Button variant="secondary" title="Accept" {...accept} />
+        <Button variant="secondary" title={t`Accept`} {...accept} />
       ) : (
         <Text variant="detail">{footnote}</Text>
       )}

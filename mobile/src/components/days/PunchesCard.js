@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { notesOnPunch } from '../../words/days';
@@ -8,8 +9,8 @@ import PunchRow from './PunchRow';
 /** Every punch of a day, counted or not. `correct` is Button's props. */
 export default function PunchesCard({ day: { punches, date }, calendar, siteOf, correct }) {
   return (
-    <Card title="Punches">
-      <View role="list" aria-label="Punches">
+    <Card title={t`Punches`}>
+      <View role="list" aria-label={t`Punches`}>
         {punches.map((punch) => (
           <PunchRow
             key={punch.id}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -8,14 +9,14 @@ import { Banner, Pill, Row, Text } from '../ui';
 
 /** What keeps a request from being approved as it is, as a Banner's props. */
 function problemOf({ state, preview, problem }) {
-  if (state === 'refused') return { tone: 'red', title: 'The server refused this', text: problem };
+  if (state === 'refused') return { tone: 'red', title: t`The server refused this`, text: problem };
   if (state !== 'waiting' || !preview?.conflict) return null;
-  return { tone: 'amber', title: 'It no longer fits this day', text: preview.conflict };
+  return { tone: 'amber', title: t`It no longer fits this day`, text: preview.conflict };
 }
 
 /** A request for a fix, with the hours before and after while it has a `preview`. `children` are its buttons. */
 export default function RequestItem({ request, punches = [], calendar, names, children }) {
-  const { date, state, reason, changes } = request;
+  const { date, state, reason, changes, byName } = request;
   const preview = state === 'waiting' ? request.preview : undefined;
   const named = [...(preview?.punches ?? []), ...punches];
   // Once approved, the changes are in the day's history.
@@ -23,14 +24,14 @@ export default function RequestItem({ request, punches = [], calendar, names, ch
   const lines = isSpeltOut ? linesOfRequest(request, named, { calendar, date, ...names }) : [];
   const answer = describeAnswer(request, calendar);
   return (
-    <View role="group" aria-label={`Request: ${reason}`} style={styles.request}>
+    <View role="group" aria-label={t`Request: ${reason}`} style={styles.request}>
       <Row spread wrap gap={spacing.xs}>
         <Text variant="strong" style={styles.reason}>
           “{reason}”
         </Text>
         <Pill {...pillOfRequest(request)} />
       </Row>
-      {Boolean(request.byName) && <Text variant="detail">{`Asked by ${request.byName}`}</Text>}
+      {Boolean(byName) && <Text variant="detail">{t`Asked by ${byName}`}</Text>}
       {lines.length > 0 && <Text variant="detail">{lines.join('\n')}</Text>}
       {preview?.days?.map((compared) => (
         <View key={compared.date}>
@@ -39,11 +40,11 @@ export default function RequestItem({ request, punches = [], calendar, names, ch
         </View>
       ))}
       {state === 'waiting' && changes.length === 0 && (
-        <Text variant="detail">
-          Words only. The hours stay unchanged unless an admin enters times.
-        </Text>
+        <Text variant="detail">{t`Words only. The hours stay unchanged unless an admin enters times.`}</Text>
       )}
-      {preview === null && <Text variant="detail">Too many punches to show its hours here.</Text>}
+      {preview === null && (
+        <Text variant="detail">{t`Too many punches to show its hours here.`}</Text>
+      )}
       <Banner {...problemOf(request)} />
       {answer && <Text>{answer}</Text>}
       {children}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -7,8 +8,8 @@ import { Icon, IconTile, NameAndTotal, Row, Text, Touchable } from '../ui';
 
 const MARK = 36;
 
-function factOfFix(name, fix) {
-  const lines = [describeFix(name, fix), fix.byName && describeLeadsPosition(fix.byName)];
+function factOfFix(type, fix) {
+  const lines = [describeFix(type, fix), fix.byName && describeLeadsPosition(fix.byName)];
   return ['locate-outline', lines.filter(Boolean).join('\n')];
 }
 
@@ -16,18 +17,21 @@ function factsOf(segment, clock, vehicle) {
   const { breaks, byName, workType, clockInFix, clockOutFix } = segment;
   return [
     ...breaks.map((pause) => ['cafe-outline', describeBreak(pause, clock)]),
-    byName && ['people-outline', `Punched by ${byName}`],
+    byName && ['people-outline', t`Punched by ${byName}`],
     vehicle && ['car-outline', vehicle],
     workType && ['hammer-outline', workType],
-    clockInFix && factOfFix('Clock-in', clockInFix),
-    clockOutFix && factOfFix('Clock-out', clockOutFix),
+    clockInFix && factOfFix('clock_in', clockInFix),
+    clockOutFix && factOfFix('clock_out', clockOutFix),
   ].filter(Boolean);
 }
 
 /** One stretch of the timeline. `clock` is `{calendar, date, isRunning}`; `joinsNext` draws the rail on. */
 export default function SegmentItem({ segment, site, vehicle, clock, joinsNext, onPress }) {
   const isTravel = segment.kind === 'travel';
-  const travelTitle = site.id ? `Travel to ${site.name}` : 'Travel';
+  const siteName = site.name;
+  const travelTitle = site.id
+    ? t({ message: `Travel to ${siteName}`, comment: 'A noun: a trip on the timeline.' })
+    : t`Travel`;
   const Box = onPress ? Touchable : View;
   return (
     <View role="listitem">

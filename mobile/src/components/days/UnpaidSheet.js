@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, ListRow, Sheet } from '../ui';
 
 /** Asks before time is given up for good. `flags` are as for FlagsCard; `accept` is Button's props. */
@@ -5,9 +7,9 @@ export default function UnpaidSheet({ detail, flags, accept, onClose }) {
   return (
     <Sheet
       icon="warning-outline"
-      title="Mend it first?"
+      title={t`Mend it first?`}
       detail={detail}
-      footer={<Button grow variant="caution" title="Accept as it is" {...accept} />}
+      footer={<Button grow variant="caution" title={t`Accept as it is`} {...accept} />}
       onClose={onClose}
     >
       {flags.flatMap(({ flag, title, detail: words, mend }) => [

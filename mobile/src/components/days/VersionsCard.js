@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, surfaces } from '../../constants/theme';
@@ -12,7 +13,7 @@ export default function VersionsCard({ versions, clock, siteOf, detail }) {
     const lines = [
       describeDaySpan(day, clock.calendar, clock.isRunning),
       ...day.sites.map(({ siteId }) => siteOf(siteId).name),
-      ...(breaks.length > 0 ? breaks.map((pause) => describeBreak(pause, clock)) : ['No break']),
+      ...(breaks.length > 0 ? breaks.map((pause) => describeBreak(pause, clock)) : [t`No break`]),
     ];
     return (
       <View key={place} role="group" aria-label={title} style={styles.version}>
@@ -25,7 +26,7 @@ export default function VersionsCard({ versions, clock, siteOf, detail }) {
     );
   };
   return (
-    <Card title="Which is right?" detail={detail} style={styles.card}>
+    <Card title={t`Which is right?`} detail={detail} style={styles.card}>
       {versions.map(renderVersion)}
     </Card>
   );

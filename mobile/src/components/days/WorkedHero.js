@@ -1,21 +1,23 @@
+import { t } from '@lingui/core/macro';
+
 import { formatDuration } from '../../words/format';
 import FigureHero from './FigureHero';
 
 /** The `totals` of a day or a period. */
 export default function WorkedHero({ totals, detail, trailing }) {
-  const travel = totals.travelMin > 0 && `includes ${formatDuration(totals.travelMin)} travel`;
-  const paidBreak =
-    totals.paidBreakMin > 0 && `includes ${formatDuration(totals.paidBreakMin)} paid break`;
+  const [travelTime, paidBreakTime] = [totals.travelMin, totals.paidBreakMin].map(formatDuration);
+  const travel = totals.travelMin > 0 && t`includes ${travelTime} travel`;
+  const paidBreak = totals.paidBreakMin > 0 && t`includes ${paidBreakTime} paid break`;
   return (
     <FigureHero
-      label="Worked"
+      label={t`Worked`}
       value={formatDuration(totals.workedMin)}
       detail={[detail, travel, paidBreak].filter(Boolean).join(' · ')}
       trailing={trailing}
       figures={{
-        Break: formatDuration(totals.breakMin),
-        Early: formatDuration(totals.earlyMin),
-        Overtime: formatDuration(totals.overtimeMin),
+        [t`Break`]: formatDuration(totals.breakMin),
+        [t`Early`]: formatDuration(totals.earlyMin),
+        [t`Overtime`]: formatDuration(totals.overtimeMin),
       }}
     />
   );

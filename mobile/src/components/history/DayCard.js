@@ -1,9 +1,11 @@
-import { flagKindOf, isOnTheClock } from '@team-attendance/rules';
+import { plural, t } from '@lingui/core/macro';
+import { isOnTheClock } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { describeDaySpan } from '../../words/days';
-import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { titleOfFlag } from '../../words/flagKinds';
+import { formatDate, formatDuration } from '../../words/format';
 import FlagPills from '../days/FlagPills';
 import { distinctSites } from '../sites/distinctSites';
 import SiteDot from '../sites/SiteDot';
@@ -11,24 +13,25 @@ import { Icon, ListRow, Row, Text } from '../ui';
 import DateTile from './DateTile';
 
 const EXTRAS = {
-  Break: 'breakMin',
-  'Paid break': 'paidBreakMin',
-  Early: 'earlyMin',
-  Overtime: 'overtimeMin',
+  breakMin: (duration) => t`Break ${duration}`,
+  paidBreakMin: (duration) => t`Paid break ${duration}`,
+  earlyMin: (duration) => t`Early ${duration}`,
+  overtimeMin: (duration) => t`Overtime ${duration}`,
 };
 
 export default function DayCard({ day, calendar, siteOf, onPress }) {
   const { date, flags, pending } = day;
   const worked = formatDuration(day.workedMin);
-  const span = describeDaySpan(day, calendar, isOnTheClock(day)) ?? 'No shift';
+  const span = describeDaySpan(day, calendar, isOnTheClock(day)) ?? t`No shift`;
   const daySiteOf = distinctSites(siteOf, day.sites);
   const sites = day.sites.map(({ siteId }) => daySiteOf(siteId));
   const extras = Object.entries(EXTRAS)
-    .filter(([, key]) => day[key] > 0)
-    .map(([name, key]) => `${name} ${formatDuration(day[key])}`);
+    .filter(([key]) => day[key] > 0)
+    .map(([key, word]) => word(formatDuration(day[key])));
+  const photoCount = day.photos.length;
   const attached = [
-    day.note && 'Note',
-    day.photos.length > 0 && formatCount(day.photos.length, 'photo'),
+    day.note && t`Note`,
+    photoCount > 0 && plural(photoCount, { one: '# photo', other: '# photos' }),
   ].filter(Boolean);
   const spoken = [
     `${formatDate(date)}: ${worked}`,
@@ -36,8 +39,8 @@ export default function DayCard({ day, calendar, siteOf, onPress }) {
     ...extras,
     ...sites.map(({ name }) => name),
     ...attached,
-    ...flags.map((flag) => flagKindOf(flag).title),
-    pending && 'Pending',
+    ...flags.map(titleOfFlag),
+    pending && t`Pending`,
   ];
   return (
     <ListRow

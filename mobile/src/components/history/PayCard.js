@@ -1,15 +1,18 @@
+import { t } from '@lingui/core/macro';
+
 import { formatDate } from '../../words/format';
 import { describeAdjustment } from '../../words/pay';
 import { Card, ListRow, ShortList } from '../ui';
 
 /** How far a member's hours have gone to payroll, and what has changed on those days since. */
 export default function PayCard({ pay: { paidThrough, adjustments }, onOpen }) {
+  const lastDate = formatDate(paidThrough);
   return (
     <Card
       icon="wallet"
-      title={`Paid up to ${formatDate(paidThrough)}`}
+      title={t`Paid up to ${lastDate}`}
       detail={
-        adjustments.length > 0 && 'These days have changed since. Your next pay makes up for it.'
+        adjustments.length > 0 && t`These days have changed since. Your next pay makes up for it.`
       }
     >
       <ShortList

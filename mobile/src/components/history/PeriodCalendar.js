@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { lazy } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,13 +20,17 @@ export default function PeriodCalendar({ period, days, today, onOpen }) {
     if (date < period.from || date > period.to) return null;
     const day = days.find((each) => each.date === date);
     const isFlagged = day?.flags.length > 0;
-    const worked = day ? formatDuration(day.workedMin) : 'no punches';
+    const worked = day ? formatDuration(day.workedMin) : t`no punches`;
     const hasExtras = Boolean(day?.note) || day?.photos.length > 0;
-    const remarks = [worked, isFlagged && 'flagged', hasExtras && 'with a note or photo'];
+    const remarks = [
+      worked,
+      isFlagged && t({ message: 'flagged', comment: 'Said of a day.' }),
+      hasExtras && t`with a note or photo`,
+    ];
     return {
       label: `${formatDate(date)}: ${remarks.filter(Boolean).join(', ')}`,
       ...(day && {
-        note: day.clockInAt || !hasExtras ? hoursOf(day.workedMin) : 'Note',
+        note: day.clockInAt || !hasExtras ? hoursOf(day.workedMin) : t`Note`,
         tone: isFlagged ? 'red' : 'green',
       }),
       isToday: date === today,

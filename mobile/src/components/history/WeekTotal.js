@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { daysBetween, totalsOf } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +10,10 @@ import { NameAndTotal, Row, Text } from '../ui';
 export default function WeekTotal({ week, days }) {
   const { workedMin, overtimeMin } = totalsOf(days.flatMap(({ segments }) => segments));
   const isWhole = daysBetween(week.from, week.to) === 6;
+  const duration = formatDuration(overtimeMin);
   const remarks = [
-    !isWhole && 'Part of a week',
-    overtimeMin > 0 && `Overtime ${formatDuration(overtimeMin)}`,
+    !isWhole && t`Part of a week`,
+    overtimeMin > 0 && t`Overtime ${duration}`,
   ].filter(Boolean);
   const [name, total] = [formatDates(week), formatDuration(workedMin)];
   return (

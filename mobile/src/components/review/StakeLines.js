@@ -1,7 +1,7 @@
-import { flagKindOf } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { titleOfFlag } from '../../words/flagKinds';
 import { wordsOfStakes } from '../../words/stakes';
 import { Pill, Row, Text } from '../ui';
 
@@ -15,7 +15,7 @@ export default function StakeLines({ day: { date, flags, stakes }, calendar }) {
     );
     return (
       <Row key={flag} wrap gap={spacing.xs}>
-        <Pill tone="red" icon="flag" text={flagKindOf(flag).title} />
+        <Pill tone="red" icon="flag" text={titleOfFlag(flag)} />
         <Row wrap gap={spacing.sm} style={styles.words}>
           {Boolean(amount) && <Text variant="strong">{amount}</Text>}
           {Boolean(times) && <Text variant={amount ? 'detail' : 'strong'}>{times}</Text>}

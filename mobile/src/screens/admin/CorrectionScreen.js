@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { addDays, fields, isAdmin, MAX_REQUEST_CHANGES, Refusal } from '@team-attendance/rules';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -23,35 +24,39 @@ import { useDayOwner } from '../../store/days/useDays';
 import { useOwnDays } from '../../store/offline/useOwnTime';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunchChange } from '../../words/changes';
-import { formatCount, formatDate } from '../../words/format';
+import { formatDate } from '../../words/format';
 import { DraftPunchSheet, DraftShiftSheet } from './DraftSheets';
 
-const AS_CORRECTION = {
-  title: 'Correct punches',
-  reasonLabel: 'Reason',
-  reasonHint: 'The member sees this, with the original times.',
-  saveTitle: (count) => `Save ${formatCount(count, 'change')}`,
-  saveShiftTitle: 'Save the shift',
-  done: 'Correction saved',
-};
+const asCorrection = () => ({
+  title: t`Correct punches`,
+  reasonLabel: t`Reason`,
+  reasonHint: t`The member sees this, with the original times.`,
+  saveTitle: (count) => plural(count, { one: 'Save # change', other: 'Save # changes' }),
+  saveShiftTitle: t`Save the shift`,
+  done: t`Correction saved`,
+});
 
-const AS_REQUEST = {
-  title: 'Ask for a fix',
-  reasonLabel: 'Reason',
-  reasonHint: 'Nothing moves until an admin approves.',
-  saveTitle: () => 'Send request',
-  saveShiftTitle: 'Send request',
-  done: 'Request saved',
-};
+const asRequest = () => ({
+  title: t`Ask for a fix`,
+  reasonLabel: t`Reason`,
+  reasonHint: t`Nothing moves until an admin approves.`,
+  saveTitle: () => t`Send request`,
+  saveShiftTitle: t`Send request`,
+  done: t`Request saved`,
+});
 
-const AS_MESSAGE = {
-  ...AS_REQUEST,
-  reasonLabel: 'Message',
-  reasonHint: 'A message alone adds no hours. An admin enters the times, or replies.',
-  saveTitle: () => 'Send message',
-};
+const asMessage = () => ({
+  ...asRequest(),
+  reasonLabel: t`Message`,
+  reasonHint: t`A message alone adds no hours. An admin enters the times, or replies.`,
+  saveTitle: () => t`Send message`,
+});
 
-const TOO_MANY = `A request holds up to ${MAX_REQUEST_CHANGES} changes.`;
+const tooMany = (limit) =>
+  plural(limit, {
+    one: 'A request holds up to # change.',
+    other: 'A request holds up to # changes.',
+  });
 
 /**
  * Changes to one day, saved together: an admin's correction, or a member's request. The route's `start`
@@ -80,8 +85,8 @@ function DayDraft({ navigation, route }) {
     ...{ firstChanges: start?.changes, isSheetOpen: Boolean(opened) },
   });
   const { query, held, changes, preview, byOthers } = draft;
-  const asRequest = changes.length > 0 ? AS_REQUEST : AS_MESSAGE;
-  const words = isRequest ? asRequest : AS_CORRECTION;
+  const asAsked = changes.length > 0 ? asRequest : asMessage;
+  const words = isRequest ? asAsked() : asCorrection();
   const catalog = useCorrectionCatalog(changes, query.data);
   const [ownDay] = useOwnDays(date, date).days;
   const shiftToSave = useRef([]);
@@ -94,7 +99,7 @@ function DayDraft({ navigation, route }) {
 
   const isDone = isSaved || (draft.hasArrived && !busy && !opened);
   const isBegun = draft.isChanged || form.formState.isDirty;
-  const { done } = isRequest ? AS_REQUEST : AS_CORRECTION;
+  const { done } = isRequest ? asRequest() : asCorrection();
   useLeaveGuard(isBegun && !isDone);
   // Leaves a render later, once the guard has been lifted.
   useEffect(() => {
@@ -131,12 +136,15 @@ function DayDraft({ navigation, route }) {
     );
   }
 
+  const memberName = owner.name;
   const renderDraft = () => (
     <>
       {isRequest && Boolean(held.reason) && (
-        <Banner text="Your request about this day is waiting. What you change here goes into it." />
+        <Banner
+          text={t`Your request about this day is waiting. What you change here goes into it.`}
+        />
       )}
-      {answers && <Banner title={`${owner.name} wrote`} text={`“${answers.reason}”`} />}
+      {answers && <Banner title={t`${memberName} wrote`} text={`“${answers.reason}”`} />}
       <DraftPunches
         {...{ date, calendar }}
         names={catalog}
@@ -168,7 +176,7 @@ function DayDraft({ navigation, route }) {
       {isRequest && !canSave && (
         <Button
           variant="quiet"
-          title="Write a message instead"
+          title={t`Write a message instead`}
           onPress={() => setIsWriting(true)}
         />
       )}
@@ -178,7 +186,8 @@ function DayDraft({ navigation, route }) {
 
   const canSave = Boolean(preview) && (draft.isChanged || (isRequest && isWriting));
   const problem =
-    preview?.conflict ?? (isRequest && changes.length > MAX_REQUEST_CHANGES && TOO_MANY);
+    preview?.conflict ??
+    (isRequest && changes.length > MAX_REQUEST_CHANGES && tooMany(MAX_REQUEST_CHANGES));
   const isStale = byOthers.length > 0 && changes.length > 0;
   const footer = canSave && !savesInSheet && (
     <Button
@@ -194,11 +203,11 @@ function DayDraft({ navigation, route }) {
   const notice = isStale ? (
     <Banner
       tone="red"
-      title="Changed since you opened this"
+      title={t`Changed since you opened this`}
       text={byOthers
         .map((each) => describePunchChange(each, { calendar, date, ...catalog }))
         .join('\n')}
-      action={{ title: 'Keep mine', onPress: draft.keepMine }}
+      action={{ title: t`Keep mine`, onPress: draft.keepMine }}
     />
   ) : (
     <Banner tone="red" text={isDone ? null : problem || error} />
@@ -221,8 +230,8 @@ function DayDraft({ navigation, route }) {
       {owner.isOwn && !isRequest && Boolean(isCutOff) && (
         <Banner
           tone="amber"
-          text="A correction needs a signal, and leaves out what this phone has yet to send."
-          action={{ title: 'Ask for a fix', onPress: () => navigation.setParams({ asks: true }) }}
+          text={t`A correction needs a signal, and leaves out what this phone has yet to send.`}
+          action={{ title: t`Ask for a fix`, onPress: () => navigation.setParams({ asks: true }) }}
         />
       )}
       <QueryState query={query}>{renderDraft}</QueryState>

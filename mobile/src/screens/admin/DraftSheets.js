@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
+
 import PunchSheet from '../../components/corrections/PunchSheet';
 import ShiftSheet from '../../components/corrections/ShiftSheet';
 import TotalsPreview from '../../components/corrections/TotalsPreview';
 import { Banner } from '../../components/ui';
 import { newId } from '../../platform/ids';
 import { changesForShift, editOf } from '../../store/days/correctionDraft';
-import { nameOfPunch } from '../../words/flags';
+import { nameOfPunch, titleToAdd } from '../../words/flags';
 
 // The sheets of the Correction screen. `draft` is what useCorrection gives.
 
@@ -28,8 +30,7 @@ export function DraftPunchSheet({ opened, draft, date, catalog, onClose }) {
     return edit ? put(edit) : undo(row.saved.id);
   }
 
-  const newTitle = () =>
-    opened.choosesType ? 'Add a punch' : `Add ${nameOfPunch(opened.type).toLowerCase()}`;
+  const newTitle = () => (opened.choosesType ? t`Add a punch` : titleToAdd(opened.type));
   const canVoid = row?.saved && row.change?.op !== 'void';
   return (
     <PunchSheet

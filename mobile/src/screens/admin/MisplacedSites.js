@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Banner, confirm, toast, useAction } from '../../components/ui';
 import { useNames } from '../../store/offline/useNames';
 import { useMisplacedSites } from '../../store/online/useCatalog';
@@ -5,24 +7,28 @@ import { formatDistance } from '../../words/format';
 
 function Offer({ place, onMove }) {
   const { name } = useNames().siteOf(place.siteId);
+  const { count } = place;
   const distance = formatDistance(place.distanceM);
   const move = useAction(async () => {
     const agreed = await confirm({
-      title: `Move the pin of ${name}?`,
-      text: `It moves ${distance}, to where the crew clocks in. Their clock-ins there are then no longer flagged.`,
-      confirmTitle: 'Move the pin',
+      title: t`Move the pin of ${name}?`,
+      text: t`It moves ${distance}, to where the crew clocks in. Their clock-ins there are then no longer flagged.`,
+      confirmTitle: t`Move the pin`,
     });
     if (!agreed) return;
     await onMove(place);
-    toast('Pin moved');
+    toast(t`Pin moved`);
   });
   return (
     <Banner
       tone="amber"
       icon="location-outline"
-      title={`Is the pin of ${name} wrong?`}
-      text={`${place.count} clock-ins were made at one place, ${distance} from it.`}
-      action={{ title: 'Move the pin', onPress: move.onPress }}
+      title={t`Is the pin of ${name} wrong?`}
+      text={plural(count, {
+        one: `# clock-in was made at one place, ${distance} from it.`,
+        other: `# clock-ins were made at one place, ${distance} from it.`,
+      })}
+      action={{ title: t`Move the pin`, onPress: move.onPress }}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { flagKindOf, isSmallStake, mayVouchFor, SMALL_STAKE_MIN } from '@team-attendance/rules';
+import { plural, t } from '@lingui/core/macro';
+import { isSmallStake, mayVouchFor, SMALL_STAKE_MIN } from '@team-attendance/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,8 @@ import { keyOfDay as keyOf, reviewRowsOf } from '../../store/days/reviewRows';
 import { acceptableCauses, useAnswers, useReview } from '../../store/days/useReview';
 import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
-import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { titleOfFlag } from '../../words/flagKinds';
+import { formatDate, formatDuration } from '../../words/format';
 import { describeAdded, describeStakes, describeUnpaid } from '../../words/stakes';
 import DayRequest from '../member/DayRequest';
 import MisplacedSites from './MisplacedSites';
@@ -36,21 +38,39 @@ const shapeOf = ({ key, day }) => [key, ...(day?.requests ?? []).map(({ id }) =>
 function describeAccepting(days, nameOf, calendar) {
   const stakes = days.flatMap((day) => day.stakes);
   const large = days.filter((day) => !isSmallStake(day.stakes));
+  const more = large.length - MAX_NAMED;
   const lineOf = ({ memberId, displayName, date, flags, stakes: own }) =>
     [
       `${nameOf(memberId, displayName)}, ${formatDate(date, 'monthDay')}`,
-      ...flags.map((flag) => flagKindOf(flag).title),
+      ...flags.map(titleOfFlag),
       describeStakes(own, calendar, date),
     ].join(' · ');
   return [
-    ['The hours stay as they are.', describeAdded(stakes), describeUnpaid(stakes)]
+    [t`The hours stay as they are.`, describeAdded(stakes), describeUnpaid(stakes)]
       .filter(Boolean)
       .join(' '),
     ...large.slice(0, MAX_NAMED).map(lineOf),
-    large.length > MAX_NAMED && `And ${large.length - MAX_NAMED} more that are not small.`,
+    more > 0 &&
+      plural(more, {
+        one: 'And # more that is not small.',
+        other: 'And # more that are not small.',
+      }),
   ]
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** What stands under the heading, when `listed` of `count` days are shown. */
+function describeList({ listed, count, isTicking }) {
+  const limit = formatDuration(SMALL_STAKE_MIN);
+  if (isTicking) return t`Tap the days to accept. Small is ${limit} or less.`;
+  return [
+    t`Requests come first, then the largest.`,
+    count > listed &&
+      plural(listed, { one: 'The newest one is listed.', other: 'The newest # are listed.' }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export default function ReviewScreen({ navigation }) {
@@ -63,7 +83,6 @@ export default function ReviewScreen({ navigation }) {
   const [ticked, setTicked] = useState(null);
   const [showsSmall, setShowsSmall] = useState(false);
   const { days = [], count } = query.data ?? {};
-  const cutShort = count > days.length ? ` The newest ${days.length} are listed.` : '';
 
   // A request may mend the very flag that would be accepted, so it is answered first.
   const isAcceptable = (day) =>
@@ -80,17 +99,27 @@ export default function ReviewScreen({ navigation }) {
   const rows = reviewRowsOf(days, { isAcceptable, isOpen });
 
   async function accept(list) {
+    const dayCount = list.length;
     const agreed = await confirm({
-      title: `Accept ${formatCount(list.length, 'day')}?`,
+      title: plural(dayCount, { one: 'Accept # day?', other: 'Accept # days?' }),
       text: describeAccepting(list, nameOf, calendar),
-      confirmTitle: 'Accept',
+      confirmTitle: t`Accept`,
       danger: list.some(({ stakes }) => !isSmallStake(stakes)),
     });
     if (!agreed) return;
     const changed = await answers.accept(list);
     setTicked(null);
-    if (changed > 0) toast(`${formatCount(changed, 'day')} changed meanwhile. Look again.`, 'red');
-    else toast(`${formatCount(list.length, 'day')} accepted`);
+    if (changed > 0) {
+      toast(
+        plural(changed, {
+          one: '# day changed meanwhile. Look again.',
+          other: '# days changed meanwhile. Look again.',
+        }),
+        'red',
+      );
+    } else {
+      toast(plural(dayCount, { one: '# day accepted', other: '# days accepted' }));
+    }
   }
   const acceptChosen = useAction(() => accept(chosen));
   const acceptGathered = useAction(() => accept(rows.find((row) => row.days).days));
@@ -136,20 +165,21 @@ export default function ReviewScreen({ navigation }) {
   const switchMode = (ticked || acceptable.length > 1) && (
     <Button
       variant="secondary"
-      title={ticked ? 'Cancel' : 'Select'}
+      title={ticked ? t`Cancel` : t`Select`}
       onPress={() => setTicked(ticked ? null : {})}
     />
   );
 
+  const dayCount = chosen.length;
   const footer = ticked && (
     <>
       {small.length > 0 && (
-        <Button variant="secondary" title="Select all small" onPress={tickSmall} />
+        <Button variant="secondary" title={t`Select all small`} onPress={tickSmall} />
       )}
       <Button
         grow
-        title={`Accept ${formatCount(chosen.length, 'day')}`}
-        disabled={chosen.length === 0}
+        title={plural(dayCount, { one: 'Accept # day', other: 'Accept # days' })}
+        disabled={dayCount === 0}
         {...acceptChosen}
       />
     </>
@@ -163,12 +193,8 @@ export default function ReviewScreen({ navigation }) {
           <>
             <MisplacedSites days={days} />
             <Heading
-              title={formatCount(count, 'day')}
-              detail={
-                ticked
-                  ? `Tap the days to accept. Small is ${formatDuration(SMALL_STAKE_MIN)} or less.`
-                  : `Requests come first, then the largest.${cutShort}`
-              }
+              title={plural(count, { one: '# day', other: '# days' })}
+              detail={describeList({ listed: days.length, count, isTicking: Boolean(ticked) })}
               trailing={switchMode}
             />
           </>
@@ -183,8 +209,8 @@ export default function ReviewScreen({ navigation }) {
         <EmptyState
           icon="checkmark-done"
           tone="green"
-          title="Nothing to review"
-          text="Requests for a fix, and days whose hours may be wrong, show up here."
+          title={t`Nothing to review`}
+          text={t`Requests for a fix, and days whose hours may be wrong, show up here.`}
         />
       }
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { canContinue, isAdmin, isOnTheClock } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -56,8 +57,11 @@ export default function DayBody({ day, owner, navigation }) {
     navigation.navigate('Correction', { memberId: owner.id, date, start });
   }
 
-  const addShift = { title: 'Add a shift', onPress: () => correct({ shift: true }) };
-  const fix = { title: isRequest ? 'Ask for a fix' : 'Correct punches', onPress: () => correct() };
+  const addShift = { title: t`Add a shift`, onPress: () => correct({ shift: true }) };
+  const fix = {
+    title: isRequest ? t`Ask for a fix` : t`Correct punches`,
+    onPress: () => correct(),
+  };
 
   return (
     <>
@@ -71,8 +75,8 @@ export default function DayBody({ day, owner, navigation }) {
         <Card>
           <EmptyState
             icon="time-outline"
-            title="No punches on this day"
-            text={canRelabel && isPresent && 'Clock in on Home, and your day builds up here.'}
+            title={t`No punches on this day`}
+            text={canRelabel && isPresent && t`Clock in on Home, and your day builds up here.`}
             action={canCorrect && addShift}
           />
           {canCorrect && <Button variant="quiet" {...fix} />}
@@ -87,7 +91,7 @@ export default function DayBody({ day, owner, navigation }) {
       {segments.length > 0 && (
         <DayTimeline
           {...{ day, calendar, names }}
-          detail={canCorrect && 'Tap a segment to change it.'}
+          detail={canCorrect && t`Tap a segment to change it.`}
           onOpen={canCorrect ? ({ punchId }) => setOpenId(punchId) : undefined}
         />
       )}
@@ -102,9 +106,9 @@ export default function DayBody({ day, owner, navigation }) {
       {changes.error && !changes.data && punches.some(({ editedBy }) => editedBy) && (
         <Banner
           tone="amber"
-          title="History of changes"
+          title={t`History of changes`}
           text={explainFailure(changes.error)}
-          action={{ title: 'Try again', onPress: changes.refetch }}
+          action={{ title: t`Try again`, onPress: changes.refetch }}
         />
       )}
       {opened && canCorrect && (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   flagKindOf,
   isAdmin,
@@ -36,7 +37,8 @@ export default function DayFlags({ day, owner, onMend }) {
   const requests = useDayRequests(owner.id, day.date);
   const answers = useAnswers();
   const [isWarning, setIsWarning] = useState(false);
-  const kept = `The day stays at ${formatDuration(day.workedMin)} worked.`;
+  const worked = formatDuration(day.workedMin);
+  const kept = t`The day stays at ${worked} worked.`;
   const stakes = hours && day.causes.length > 0 ? stakesIn(day, hours) : [];
   const lost = stakes.filter(({ effect }) => effect === 'unpaid');
 
@@ -56,7 +58,7 @@ export default function DayFlags({ day, owner, onMend }) {
         calendar,
         day.date,
       ),
-      note: !open && 'The request above is about this.',
+      note: !open && t`The request above is about this.`,
       aim: mend && JSON.stringify({ ...mend.start, reason: null }),
       mend: mend && { title: mend.title, onPress },
     };
@@ -67,14 +69,14 @@ export default function DayFlags({ day, owner, onMend }) {
   async function acceptShown() {
     const changed = await answers.accept([{ ...day, memberId: owner.id }]);
     setIsWarning(false);
-    if (changed > 0) toast('This day has changed. Look at it again.', 'red');
-    else toast('Day accepted');
+    if (changed > 0) toast(t`This day has changed. Look at it again.`, 'red');
+    else toast(t`Day accepted`);
   }
   const acceptUnpaid = useAction(acceptShown);
   const accept = useAction(async () => {
     if (!isSmallStake(lost)) return setIsWarning(true);
     const text = [kept, describeUnpaid(lost)].filter(Boolean).join(' ');
-    if (await confirm({ title: 'Accept this day as it is?', text, confirmTitle: 'Accept' })) {
+    if (await confirm({ title: t`Accept this day as it is?`, text, confirmTitle: t`Accept` })) {
       await acceptShown();
     }
   });
@@ -94,8 +96,8 @@ export default function DayFlags({ day, owner, onMend }) {
         accept={mayVouchFor(member, owner.id) && { ...accept, disabled: !hours }}
         footnote={
           isAdmin(member)
-            ? 'This is your own day, so an owner or another admin has to accept it.'
-            : 'Your admins see this too.'
+            ? t`This is your own day, so an owner or another admin has to accept it.`
+            : t`Your admins see this too.`
         }
       />
       {isWarning && (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   changesOf,
   fields,
@@ -14,23 +15,23 @@ import { useAnswers } from '../../store/days/useReview';
 import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
 
-const AS_DECLINE = {
-  button: 'Decline',
-  title: 'Decline this request?',
-  label: 'Reason',
-  saveTitle: 'Decline',
-  done: 'Request declined',
-};
+const asDecline = () => ({
+  button: t`Decline`,
+  title: t`Decline this request?`,
+  label: t`Reason`,
+  saveTitle: t`Decline`,
+  done: t`Request declined`,
+});
 
-const AS_REPLY = {
-  button: 'Reply',
-  title: 'Reply to this message',
-  label: 'Reply',
-  saveTitle: 'Send reply',
-  done: 'Reply sent. The hours are unchanged.',
-};
+const asReply = () => ({
+  button: t`Reply`,
+  title: t`Reply to this message`,
+  label: t({ message: 'Reply', context: 'noun: label of a field' }),
+  saveTitle: t`Send reply`,
+  done: t`Reply sent. The hours are unchanged.`,
+});
 
-const wordsFor = ({ changes }) => (changes.length > 0 ? AS_DECLINE : AS_REPLY);
+const wordsFor = ({ changes }) => (changes.length > 0 ? asDecline() : asReply());
 
 /** Answers `request` with words, which leave the hours as they are. */
 function DeclineSheet({ request, onClose }) {
@@ -51,7 +52,7 @@ function DeclineSheet({ request, onClose }) {
         name="reason"
         label={label}
         rule={fields.reason}
-        hint="The member sees this, and that the hours are unchanged."
+        hint={t`The member sees this, and that the hours are unchanged.`}
       />
     </FormSheet>
   );
@@ -79,14 +80,14 @@ export default function DayRequest({ request, punches, navigation }) {
 
   const approve = useAction(async () => {
     await answers.approve(request);
-    toast('Request approved');
+    toast(t`Request approved`);
   });
 
   const makeChange = () => openDraft({ start: startOfAnswer(request), answers: { id, reason } });
 
   const withdraw = useAction(async () => {
-    const question = { title: 'Withdraw this request?', text: 'The day stays as it is.' };
-    if (await confirm({ ...question, confirmTitle: 'Withdraw' })) await engine.withdrawRequest(id);
+    const question = { title: t`Withdraw this request?`, text: t`The day stays as it is.` };
+    if (await confirm({ ...question, confirmTitle: t`Withdraw` })) await engine.withdrawRequest(id);
   });
 
   return (
@@ -99,18 +100,22 @@ export default function DayRequest({ request, punches, navigation }) {
             title={wordsFor(request).button}
             onPress={() => setDeclining(request)}
           />
-          {preview && isApprovable && <Button grow icon="checkmark" title="Approve" {...approve} />}
-          {preview && !isApprovable && <Button grow title="Make the change" onPress={makeChange} />}
+          {preview && isApprovable && (
+            <Button grow icon="checkmark" title={t`Approve`} {...approve} />
+          )}
+          {preview && !isApprovable && (
+            <Button grow title={t`Make the change`} onPress={makeChange} />
+          )}
         </Row>
       )}
       {isWaiting(request) && memberId === member.id && !request.byMemberId && (
         <Row>
-          <Button grow variant="quiet" title="Withdraw" {...withdraw} />
+          <Button grow variant="quiet" title={t`Withdraw`} {...withdraw} />
           {member.active && (
             <Button
               grow
               variant="quiet"
-              title="Change it"
+              title={t`Change it`}
               onPress={() => openDraft({ asks: true })}
             />
           )}

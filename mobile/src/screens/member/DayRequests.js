@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { changesOf, isWaiting } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
@@ -21,8 +22,8 @@ function RefusedRequest({ request, punches, navigation }) {
   return (
     <RequestItem {...{ request, punches, calendar, names }}>
       <Row>
-        <Button grow variant="secondary" title="Remove" {...remove} />
-        <Button grow title="Ask again" onPress={change} />
+        <Button grow variant="secondary" title={t`Remove`} {...remove} />
+        <Button grow title={t`Ask again`} onPress={change} />
       </Row>
     </RequestItem>
   );
@@ -32,7 +33,7 @@ function RefusedWithdrawal({ entry }) {
   const { engine } = useSession();
   const { onPress } = useAction(() => engine.discard(entry.id));
   return (
-    <Banner tone="red" title="Not withdrawn" text={entry.problem.message} onDismiss={onPress} />
+    <Banner tone="red" title={t`Not withdrawn`} text={entry.problem.message} onDismiss={onPress} />
   );
 }
 
@@ -45,7 +46,7 @@ export default function DayRequests({ date, owner, ...shared }) {
   const rows = [...refused.withdrawals, ...refused.requests, ...shown].map(({ id }) => id);
   if (rows.length === 0) return null;
   return (
-    <Card title="Requests">
+    <Card title={t`Requests`}>
       <Steady rows={rows} style={styles.rows}>
         {refused.withdrawals.map((entry) => (
           <RefusedWithdrawal key={entry.id} entry={entry} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { addDays, isOnTheClock } from '@team-attendance/rules';
 import { useEffect } from 'react';
 
@@ -10,8 +11,8 @@ import DayBody from './DayBody';
 import { useTodayOnTabPress } from './useTodayOnTabPress';
 
 function eyebrowOf(date, today) {
-  if (date === today) return 'Today';
-  return date === addDays(today, -1) ? 'Yesterday' : formatDate(date, 'year');
+  if (date === today) return t`Today`;
+  return date === addDays(today, -1) ? t`Yesterday` : formatDate(date, 'year');
 }
 
 /** The route's `date` and `memberId` default to the signed-in member's running shift, or else today. */
@@ -26,6 +27,7 @@ export default function DayScreen({ navigation, route }) {
   }, [navigation, date, heldDate, presentDate]);
   const owner = useDayOwner(memberId);
   const query = useDay(owner.id, date);
+  const shiftDate = status.date && formatDate(status.date);
   const stepBy = (days) => () => navigation.setParams({ date: addDays(date, days) });
 
   useTodayOnTabPress(navigation);
@@ -33,14 +35,14 @@ export default function DayScreen({ navigation, route }) {
   const historyButton = !owner.isOwn && (
     <IconButton
       icon="calendar-outline"
-      label="Their history"
+      label={t`Their history`}
       onPress={() => navigation.push('MemberHistory', { memberId, date })}
     />
   );
 
   return (
     <Screen
-      title={owner.isOwn ? 'My day' : owner.name}
+      title={owner.isOwn ? t`My day` : owner.name}
       actions={historyButton}
       onRefresh={query.refetch}
     >
@@ -54,8 +56,8 @@ export default function DayScreen({ navigation, route }) {
       {owner.isOwn && date === status.today && status.date !== date && (
         <Banner
           icon="moon"
-          text={`Your night shift counts on ${formatDate(status.date)}, when it began.`}
-          action={{ title: 'Show', onPress: () => navigation.setParams({ date: status.date }) }}
+          text={t`Your night shift counts on ${shiftDate}, when it began.`}
+          action={{ title: t`Show`, onPress: () => navigation.setParams({ date: status.date }) }}
         />
       )}
       <QueryState query={query}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isAdmin, isOnTheClock, MAX_REQUEST_CHANGES, versionsOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
@@ -14,9 +15,10 @@ import { formatDuration } from '../../words/format';
 function KeepButton({ version, keepVersion }) {
   const keep = useAction(async () => {
     await keepVersion(version.maker);
-    toast(`The day now holds ${formatDuration(version.day.workedMin)}`);
+    const worked = formatDuration(version.day.workedMin);
+    toast(t`The day now holds ${worked}`);
   });
-  return <Button title="Keep this one" {...keep} />;
+  return <Button title={t`Keep this one`} {...keep} />;
 }
 
 /** A day flagged `two_versions`. An admin keeps one with a tap, and its member asks for one through `onMend`. */
@@ -37,16 +39,17 @@ export default function DayVersions({ day, owner, onMend }) {
     const { changes } = version;
     if (!onMend || changes.length > MAX_REQUEST_CHANGES) return null;
     return (
-      <Button variant="secondary" title="Ask for this one" onPress={() => onMend({ changes })} />
+      <Button variant="secondary" title={t`Ask for this one`} onPress={() => onMend({ changes })} />
     );
   }
 
   if (versions.length === 0) return null;
+  const worked = formatDuration(day.workedMin);
   return (
     <VersionsCard
       clock={{ calendar, date, isRunning: isOnTheClock(day) }}
       siteOf={siteOf}
-      detail={`For now the day holds ${formatDuration(day.workedMin)}.`}
+      detail={t`For now the day holds ${worked}.`}
       versions={versions.map((version) => ({
         title: titleOfVersion(version, owner),
         day: version.day,

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { addDays, isAdmin, periodOf, totalsOf, weeksIn } from '@team-attendance/rules';
 import { Fragment, useState } from 'react';
 
@@ -25,13 +26,13 @@ import { useOwnPay } from '../../store/offline/useOwnPay';
 import { useOwnStatus } from '../../store/offline/useOwnTime';
 import { useMembers } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
-import { formatCount, formatDates, formatYears } from '../../words/format';
+import { formatDates, formatYears } from '../../words/format';
 import { pendingPill } from '../../words/punches';
 import { useTodayOnTabPress } from './useTodayOnTabPress';
 
-const VIEWS = [
-  { value: 'list', title: 'List', icon: 'list' },
-  { value: 'month', title: 'Month', icon: 'calendar-outline' },
+const views = () => [
+  { value: 'list', title: t`List`, icon: 'list' },
+  { value: 'month', title: t`Month`, icon: 'calendar-outline' },
 ];
 
 /** The pay period around the route's `date`, for its `memberId`: by default today's, and one's own. */
@@ -70,8 +71,8 @@ export default function HistoryScreen({ navigation, route }) {
     days.length === 0 ? (
       <EmptyState
         icon="calendar-outline"
-        title="No days in this period"
-        text="Each day with a punch, note or photo shows up here. The arrows above step to other periods."
+        title={t`No days in this period`}
+        text={t`Each day with a punch, note or photo shows up here. The arrows above step to other periods.`}
       />
     ) : (
       workedWeeks(days)
@@ -92,25 +93,32 @@ export default function HistoryScreen({ navigation, route }) {
 
   function renderPeriod(days) {
     const totals = totalsOf(days.flatMap(({ segments }) => segments));
-    const worked = days.filter(({ segments }) => segments.length > 0);
+    const dayCount = days.filter(({ segments }) => segments.length > 0).length;
     const isPending = days.some(({ pending }) => pending);
     return (
       <>
         <WorkedHero
           totals={totals}
-          detail={formatCount(worked.length, 'day')}
+          detail={plural(dayCount, { one: '# day', other: '# days' })}
           trailing={isPending && <Pill onDark {...pendingPill()} />}
         />
         {owner.isOwn && pay && <PayCard pay={pay} onOpen={openDay} />}
         <SiteTimeCard minutes={totals.sites} siteOf={siteOf} />
-        <Chips label="View" hideLabel grow options={VIEWS} value={view} onChange={setView} />
+        <Chips
+          label={t({ message: 'View', context: 'noun: list or month' })}
+          hideLabel
+          grow
+          options={views()}
+          value={view}
+          onChange={setView}
+        />
         {view === 'list' ? (
           renderList(days)
         ) : (
           <Deferred>
             <PeriodCalendar {...{ period, days, today }} onOpen={openDay} />
             {weeks.length > 1 && days.length > 0 && (
-              <Card title="By week">
+              <Card title={t`By week`}>
                 {workedWeeks(days).map((each) => (
                   <WeekTotal key={each.week.from} {...each} />
                 ))}
@@ -125,19 +133,19 @@ export default function HistoryScreen({ navigation, route }) {
   const memberButton = isAdmin(member) && (
     <IconButton
       icon="people-outline"
-      label="Another member's history"
+      label={t`Another member's history`}
       onPress={() => setIsPicking(true)}
     />
   );
 
   return (
     <Screen
-      title={owner.isOwn ? 'My history' : owner.name}
+      title={owner.isOwn ? t`My history` : owner.name}
       actions={memberButton}
       onRefresh={query.refetch}
     >
       <Stepper
-        eyebrow={`Pay period · ${formatYears(period)}`}
+        eyebrow={[t`Pay period`, formatYears(period)].join(' · ')}
         title={formatDates(period)}
         onPrevious={stepTo(addDays(period.from, -1))}
         onNext={period.to < today ? stepTo(addDays(period.to, 1)) : undefined}
@@ -145,7 +153,7 @@ export default function HistoryScreen({ navigation, route }) {
       <QueryState query={query}>{renderPeriod}</QueryState>
       {isPicking && (
         <MemberPicker
-          title="Whose history?"
+          title={t`Whose history?`}
           query={members}
           onPick={openMember}
           onClose={() => setIsPicking(false)}

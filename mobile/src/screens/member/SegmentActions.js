@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { mayRelabel } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -24,33 +25,36 @@ function partnerOf(segment, { segments }, punchOf) {
 
 function describeMove(partner) {
   if (!partner) return undefined;
-  const what = partner.kind === 'travel' ? 'trip before it' : 'stay after it';
-  return `This also moves the ${formatDuration(partner.workedMin)} ${what}.`;
+  const duration = formatDuration(partner.workedMin);
+  return partner.kind === 'travel'
+    ? t`This also moves the ${duration} trip before it.`
+    : t`This also moves the ${duration} stay after it.`;
 }
 
 function correctionRows(segment, partner, clock, onCorrect) {
   const { siteId, vehicleId, workType, start, end } = segment;
+  const span = describeSpan(segment, clock);
   const split = () => ({
     ...{ type: 'site_switch', siteId, vehicleId, workType },
     date: clock.calendar.dateOf(Date.parse(start)),
     within: { from: Date.parse(start), to: end ? Date.parse(end) : Date.now() },
-    detail: `Splits ${describeSpan(segment, clock)}. The later part goes to the site you choose.`,
+    detail: t`Splits ${span}. The later part goes to the site you choose.`,
   });
   return [
     {
       icon: 'location-outline',
-      title: siteId ? 'Change the site' : 'Assign to a site',
+      title: siteId ? t`Change the site` : t`Assign to a site`,
       detail: describeMove(partner),
       onPress: () => onCorrect({ punchId: segment.sitePunchId }),
     },
     {
       icon: 'time-outline',
-      title: 'Move its start',
+      title: t`Move its start`,
       onPress: () => onCorrect({ punchId: segment.punchId }),
     },
     segment.kind === 'work' && {
       icon: 'cut-outline',
-      title: 'Split between two sites',
+      title: t`Split between two sites`,
       onPress: () => onCorrect(split()),
     },
   ].filter(Boolean);
@@ -92,28 +96,28 @@ export default function SegmentActions({
     }
   }
 
-  const vehicle = vehicleName(segment.vehicleId) ?? 'None';
+  const vehicle = vehicleName(segment.vehicleId) ?? t`None`;
   const labelRows = [
-    { label: 'siteId', icon: 'location-outline', title: 'Site', detail: site.name },
-    { label: 'vehicleId', icon: 'car-outline', title: 'Vehicle', detail: vehicle },
+    { label: 'siteId', icon: 'location-outline', title: t`Site`, detail: site.name },
+    { label: 'vehicleId', icon: 'car-outline', title: t`Vehicle`, detail: vehicle },
     {
       label: 'workType',
       icon: 'hammer-outline',
-      title: 'Work type',
-      detail: segment.workType ?? 'None',
+      title: t`Work type`,
+      detail: segment.workType ?? t`None`,
     },
   ]
     .filter(({ label }) => isPresent || (label === 'siteId' && !segment.siteId))
     .map(({ label, ...row }) =>
       punchIdsFor(label).every((punchId) => mayRelabel(punchOf(punchId), label))
         ? { ...row, onPress: () => setPicking(label) }
-        : { ...row, detail: `${row.detail} · Set by an admin` },
+        : { ...row, detail: [row.detail, t`Set by an admin`].join(' · ') },
     );
 
   const groups = [
-    canRelabel && labelRows.length > 0 && { label: 'Relabel, keeping the times', rows: labelRows },
+    canRelabel && labelRows.length > 0 && { label: t`Relabel, keeping the times`, rows: labelRows },
     onCorrect && {
-      label: isRequest ? 'Ask for a fix' : 'Correct, with a reason',
+      label: isRequest ? t`Ask for a fix` : t`Correct, with a reason`,
       rows: correctionRows(segment, partner, clock, onCorrect),
     },
   ].filter(Boolean);

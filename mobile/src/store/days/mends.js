@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   flagKindOf,
   punchesOfCause,
@@ -5,7 +6,8 @@ import {
   SHIFT_OPENERS,
 } from '@team-attendance/rules';
 
-import { describePunch, nameOfPunch } from '../../words/flags';
+import { wordsOfFlag } from '../../words/flagKinds';
+import { describePunch, titleToChange } from '../../words/flags';
 
 const timeOf = ({ deviceTime }) => Date.parse(deviceTime);
 
@@ -23,30 +25,32 @@ function mendOffTheClock(punch, punches) {
   if (punch.rejectReason !== 'sequence' || SHIFT_OPENERS.includes(punch.type)) return null;
   const before = countedBefore(punch, punches);
   if (!before) {
-    const start = { type: 'clock_in', reason: 'The clock-in was not punched' };
-    return { title: 'Add the clock-in', start };
+    const start = { type: 'clock_in', reason: t`The clock-in was not punched` };
+    return { title: t`Add the clock-in`, start };
   }
   if (before.type !== 'clock_out') return null;
   const changes = [{ op: 'void', punchId: before.id }];
-  const start = { changes, reason: 'The first clock-out was a mistake' };
-  return { title: 'Void the first clock-out', start };
+  const start = { changes, reason: t`The first clock-out was a mistake` };
+  return { title: t`Void the first clock-out`, start };
 }
 
 /** The likeliest mend of one cause of a day's flags: a button's `title`, and the Correction screen's `start`. */
 export function mendOf(cause, day, calendar) {
   const { punch, first, last } = punchesOfCause(cause, day);
   if (!punch || punch.rejectReason === 'voided') return null;
-  const { lacks, mend, about, reason } = flagKindOf(cause.flag);
+  const { lacks, about } = flagKindOf(cause.flag);
+  const { mend, reason } = wordsOfFlag(cause.flag);
 
   if (first && lacks && punch.type !== lacks) {
     const after = about === 'shift' ? last : first;
-    const detail = `The punch before it: ${describePunch(after, calendar, day.date)}.`;
+    const previous = describePunch(after, calendar, day.date);
+    const detail = t`The punch before it: ${previous}.`;
     return { title: mend, start: { type: lacks, reason, afterId: after.id, detail } };
   }
   const changes = editsThatCount(day.punches, Date.now());
   if (changes.some(({ punchId }) => punchId === punch.id)) {
-    return { title: changes.length > 1 ? 'Count them' : 'Count it', start: { changes, reason } };
+    return { title: changes.length > 1 ? t`Count them` : t`Count it`, start: { changes, reason } };
   }
-  const title = `Change the ${nameOfPunch(punch.type).toLowerCase()}`;
+  const title = titleToChange(punch.type);
   return mendOffTheClock(punch, day.punches) ?? { title, start: { punchId: punch.id, reason } };
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import { hasPosition, isAdmin, refuseInput, VAGUE_FIX_OVER_M } from '@team-attendance/rules';
 
@@ -40,9 +41,9 @@ async function findHere() {
   const timer = setTimeout(() => search.abort(), FIX_WAIT_MS);
   const fix = await locate({ signal: search.signal }).catch(() => null);
   clearTimeout(timer);
-  if (!fix) refuseInput('Your location was not found. Switch it on and allow it, then try again.');
+  if (!fix) refuseInput(t`Your location was not found. Switch it on and allow it, then try again.`);
   if (fix.accuracyM > VAGUE_FIX_OVER_M) {
-    refuseInput('Your location is too vague here. Go outside, or paste the position.');
+    refuseInput(t`Your location is too vague here. Go outside, or paste the position.`);
   }
   return fix;
 }
