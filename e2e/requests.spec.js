@@ -48,7 +48,7 @@ test('a late clock-in and an unended break, both still pending, are mended with 
 
   await openScreen(page, 'Today');
   await expect(figure(page, 'Flags')).toContainText(
-    'Break start at 12:00 to clock-out at 16:30, 4h 30m. A break lasted over 2 hours. None of it is paid.',
+    'Break start at 12:00 – Clock-out at 16:30, 4h 30m. A break lasted over 2 hours. None of it is paid.',
   );
   await button(page, "Add the break's end").click();
   await field(page, 'Time').fill('12:30');
