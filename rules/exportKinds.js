@@ -1,8 +1,8 @@
 /** `byMember` reports can be limited to some members. `needs` names a team switch. */
 export const EXPORT_TYPES = {
-  attendance: { title: 'Attendance', byMember: true },
-  site_sheet: { title: 'Site attendance sheet', byMember: true },
-  schedule: { title: 'Schedule', needs: 'scheduleEnabled' },
+  attendance: { byMember: true },
+  site_sheet: { byMember: true },
+  schedule: { needs: 'scheduleEnabled' },
 };
 
 /** The type of export that gives the file of a pay run. It is no report of dates. */
@@ -32,8 +32,6 @@ export const EXPORT_FORMATS = {
     contentType: 'text/html; charset=utf-8',
   },
 };
-
-export const NO_RECORDS = 'No records';
 
 /** A job's file name, without its extension. */
 export const exportNameOf = ({ type, periodStart, periodEnd }) =>

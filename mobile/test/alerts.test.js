@@ -7,12 +7,20 @@ import { startFakeServer } from './fakeServer';
 import { phone, tapNotification } from './phoneHardware';
 import { openScreen, press, refusal, renderApp } from './renderApp';
 
-const TEXT = 'Mia clocked in at Site A, 07:30';
+const ALERT = {
+  type: 'clock_in',
+  memberName: 'Mia',
+  siteName: 'Site A',
+  onTheWay: false,
+  deviceTime: '2026-03-05T07:30:00.000Z',
+  text: "The server's own words",
+};
+const TEXT = 'Mia clocked in at Site A, 07:30 Mar 5';
 const NOTIFICATION = { title: 'Team Attendance', body: TEXT, data: { opens: 'Team' } };
 
 /** An admin for whom one alert waits. */
-function alertedAdmin(notifyTeamPunches = true, texts = [TEXT]) {
-  const waiting = texts.map((text) => ({ text }));
+function alertedAdmin(notifyTeamPunches = true, alerts = [ALERT]) {
+  const waiting = [...alerts];
   const tokens = new Set();
   const routes = {
     'GET /team/status': () => new Promise(() => {}),
@@ -59,8 +67,21 @@ test('background work raises an alert once, when there is a signal', async () =>
 const openBoard = () => screen.findByRole('tab', { name: 'Team', selected: true });
 
 test('several alerts at once each name who and where, and a tap opens the board', async () => {
-  const texts = ['Sam clocked in at Depot, 07:31', TEXT];
-  await renderApp(alertedAdmin(true, texts));
+  const byLena = (...names) => ({
+    byName: 'Lena',
+    members: names.map((memberName) => ({ memberName })),
+  });
+  const alerts = [
+    { ...ALERT, ...byLena('Mia', 'Sam'), onTheWay: true },
+    { ...ALERT, ...byLena('Mia'), type: 'clock_out', siteName: null },
+    { ...ALERT, memberName: null, text: 'As the first release stored it' },
+  ];
+  const texts = [
+    'Lena clocked in 2 people on the way to Site A, 07:30 Mar 5',
+    'Lena clocked out Mia, 07:30 Mar 5',
+    'As the first release stored it',
+  ];
+  await renderApp(alertedAdmin(true, alerts));
   await waitFor(() => expect(phone.notifications).toMatchObject([{ body: texts.join('\n') }]));
   await openScreen('Notifications');
   await act(async () => tapNotification(phone.notifications[0]));

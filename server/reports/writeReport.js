@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 import { Worker } from 'node:worker_threads';
 
-import { CHART_LEGEND, EXPORT_TYPES } from '#rules';
+import { CHART_LEGEND } from '#rules';
 
 import { giveWay } from '../db/giveWay.js';
 import { calendarOf } from '../queries/calendars.js';
@@ -14,9 +14,9 @@ import { readScope } from './scope.js';
 import { siteSheetParts } from './siteSheet.js';
 
 const REPORTS = {
-  attendance: { partsOf: attendanceParts },
-  site_sheet: { partsOf: siteSheetParts },
-  schedule: { partsOf: scheduleParts, legend: CHART_LEGEND },
+  attendance: { title: 'Attendance', partsOf: attendanceParts },
+  site_sheet: { title: 'Site attendance sheet', partsOf: siteSheetParts },
+  schedule: { title: 'Schedule', partsOf: scheduleParts, legend: CHART_LEGEND },
   pay_run: { partsOf: payRunParts, scopeOf: readPayRunScope, heading: payRunHeading },
 };
 
@@ -31,7 +31,7 @@ const BATCH_LENGTH = 200_000;
 const placeOf = ({ name, address }) => [name, address].filter(Boolean).join(', ');
 
 const headingOf = ({ type, org, from, to, now, sites, isEverySite }) => ({
-  title: `${EXPORT_TYPES[type].title}, ${from} to ${to}`,
+  title: `${REPORTS[type].title}, ${from} to ${to}`,
   places: isEverySite ? [] : sites.map(placeOf),
   subtitle: `${org.name} · as of ${calendarOf(org).dateTimeOf(now)} (${org.timeZone})`,
   legend: REPORTS[type].legend,

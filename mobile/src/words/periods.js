@@ -1,6 +1,8 @@
-export const PAY_PERIOD_TITLES = {
-  weekly: 'Every week',
-  fortnightly: 'Every two weeks',
-  twice_monthly: 'Twice a month',
-  monthly: 'Every month',
-};
+import { t } from '@lingui/core/macro';
+
+export const payPeriodWords = () => ({
+  weekly: t`Every week`,
+  fortnightly: t`Every two weeks`,
+  twice_monthly: t`Twice a month`,
+  monthly: t`Every month`,
+});

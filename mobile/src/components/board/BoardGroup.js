@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatCount } from '../../words/format';
+import { countPeople } from '../../words/pay';
 import SiteDot from '../sites/SiteDot';
 import { Row, Text } from '../ui';
 
@@ -11,9 +12,9 @@ export default function BoardGroup({ site, count }) {
     <Row gap={spacing.sm} style={styles.group}>
       {site && <SiteDot color={site.color} />}
       <Text variant="heading" role="heading" aria-level={2} style={styles.name}>
-        {site?.name ?? 'Off the clock'}
+        {site?.name ?? t`Off the clock`}
       </Text>
-      <Text variant="detail">{formatCount(count, 'person', 'people')}</Text>
+      <Text variant="detail">{countPeople(count)}</Text>
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,22 +9,34 @@ import FlagPills from '../days/FlagPills';
 import SiteDot from '../sites/SiteDot';
 import { Avatar, Pill, Row, Text, Touchable } from '../ui';
 
+function timesOf({ clockInAt, clockOutAt, workedMin }, calendar, now) {
+  const [start, end] = [clockInAt, clockOutAt].map(
+    (instant) => instant && formatTime(instant, calendar, calendar.dateOf(now)),
+  );
+  const duration = formatDuration(workedMin);
+  return [
+    start && t({ message: `In ${start}`, comment: 'The time of a clock-in' }),
+    end && t({ message: `Out ${end}`, comment: 'The time of a clock-out' }),
+    workedMin > 0 && (end ? duration : t`${duration} so far`),
+  ].filter(Boolean);
+}
+
+function factsOf({ active, byName, hasAccount, lastSeenAt }, now) {
+  const age = lastSeenAt && formatAge(lastSeenAt, now);
+  return [
+    !active && t`Not active`,
+    byName && t`Punched by ${byName}`,
+    hasAccount !== false && (age ? t`Last heard ${age}` : t`Not heard from yet`),
+  ].filter(Boolean);
+}
+
 function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
-  const { displayName, status, site, clockInAt, clockOutAt, workedMin, lastSeenAt, overdueSince } =
-    row;
+  const { displayName, status, site, overdueSince } = row;
   const flags = row.flags.filter((flag) => !overdueSince || flag !== 'missing_clock_out');
-  const timeOf = (instant) => formatTime(instant, calendar, calendar.dateOf(now));
-  const times = [
-    clockInAt && `In ${timeOf(clockInAt)}`,
-    clockOutAt && `Out ${timeOf(clockOutAt)}`,
-    workedMin > 0 && `${formatDuration(workedMin)}${clockOutAt ? '' : ' so far'}`,
-  ].filter(Boolean);
-  const heard = lastSeenAt ? `Last heard ${formatAge(lastSeenAt, now)}` : 'Not heard from yet';
-  const facts = [
-    !row.active && 'Not active',
-    row.byName && `Punched by ${row.byName}`,
-    row.hasAccount !== false && heard,
-  ].filter(Boolean);
+  const times = timesOf(row, calendar, now);
+  const facts = factsOf(row, now);
+  const shiftStart = overdueSince && formatDateTime(overdueSince, calendar);
+  const siteName = site?.name;
   return (
     <Touchable onPress={() => onOpen(row)} style={styles.row}>
       {!isCompact && <Avatar name={displayName} />}
@@ -39,7 +52,7 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
           <Row gap={6}>
             <SiteDot color={site.color} />
             <Text keepEnd style={styles.shrinks}>
-              {status === 'traveling' && site.id ? `To ${site.name}` : site.name}
+              {status === 'traveling' && site.id ? t`To ${siteName}` : siteName}
             </Text>
           </Row>
         )}
@@ -55,7 +68,7 @@ function BoardRow({ row, hidesSite, isCompact, calendar, now, onOpen }) {
         </Row>
         {overdueSince && (
           <Text variant="detail" color={colors.red}>
-            Overdue: no clock-out for the shift of {formatDateTime(overdueSince, calendar)}
+            {t`Overdue: no clock-out for the shift of ${shiftStart}`}
           </Text>
         )}
         <FlagPills flags={flags} />

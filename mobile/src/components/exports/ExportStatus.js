@@ -1,13 +1,12 @@
-import { NO_RECORDS } from '@team-attendance/rules';
+import { plural, t } from '@lingui/core/macro';
 
-import { formatCount } from '../../words/format';
 import { Banner, explainFailure } from '../ui';
 
 function titleOfFailure(job, error) {
-  if (job?.state === 'done') return 'The file was made, but you do not have it yet';
+  if (job?.state === 'done') return t`The file was made, but you do not have it yet`;
   return job?.state === 'running' || error.mayBeSaved
-    ? 'The file may have been made'
-    : 'No file was made';
+    ? t`The file may have been made`
+    : t`No file was made`;
 }
 
 /**
@@ -17,30 +16,33 @@ function titleOfFailure(job, error) {
 export default function ExportStatus({ exporting, warning, concernCount }) {
   const { job, status, error, data: fileName } = exporting;
   if (status === 'idle') {
-    const text = `${formatCount(concernCount, 'thing')} to check first, under the form.`;
+    const text = plural(concernCount, {
+      one: '# thing to check first, under the form.',
+      other: '# things to check first, under the form.',
+    });
     return concernCount > 0 && <Banner tone="amber" text={text} />;
   }
   if (error) {
     const text = explainFailure(error, 'export');
     return <Banner tone="red" title={titleOfFailure(job, error)} text={text} />;
   }
-  const rows = job && formatCount(job.rowCount, 'row');
+  const rowCount = job?.rowCount;
   if (job?.state !== 'done') {
-    return (
-      <Banner icon="hourglass-outline" title="Creating the file…" text={rows && `${rows} so far`} />
-    );
+    const text = job && plural(rowCount, { one: '# row so far', other: '# rows so far' });
+    return <Banner icon="hourglass-outline" title={t`Creating the file…`} text={text} />;
   }
   if (status === 'pending') {
-    return <Banner icon="download-outline" title="Opening the file…" text={rows} />;
+    const text = plural(rowCount, { one: '# row', other: '# rows' });
+    return <Banner icon="download-outline" title={t`Opening the file…`} text={text} />;
   }
-  if (job.rowCount === 0) {
-    const text = warning || 'There is nothing in these dates.';
-    return <Banner tone="amber" title={NO_RECORDS} text={text} />;
+  if (rowCount === 0) {
+    const text = warning || t`There is nothing in these dates.`;
+    return <Banner tone="amber" title={t`No records`} text={text} />;
   }
   return (
     <Banner
       tone={warning ? 'amber' : 'green'}
-      title={`Exported ${rows}`}
+      title={plural(rowCount, { one: 'Exported # row', other: 'Exported # rows' })}
       text={warning || fileName}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { EXPORT_FORMATS } from '@team-attendance/rules';
 
 import { Chips } from '../ui';
@@ -5,5 +6,5 @@ import { Chips } from '../ui';
 const OPTIONS = Object.entries(EXPORT_FORMATS).map(([value, { title }]) => ({ value, title }));
 
 export default function FormatChips({ value, onChange }) {
-  return <Chips label="Format" grow options={OPTIONS} value={value} onChange={onChange} />;
+  return <Chips label={t`Format`} grow options={OPTIONS} value={value} onChange={onChange} />;
 }

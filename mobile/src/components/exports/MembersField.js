@@ -1,15 +1,18 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { toggled } from '../../utils/toggled';
-import { formatCount } from '../../words/format';
 import { distinctNames } from '../../words/namesakes';
 import MemberPicker from '../members/MemberPicker';
 import { Button, SelectField } from '../ui';
 
 function summaryOf(ids, members) {
-  if (ids.length === 0) return 'Everyone';
-  const only = ids.length === 1 && members.find(({ id }) => id === ids[0]);
-  return only ? distinctNames(members).get(only.id) : formatCount(ids.length, 'member');
+  const count = ids.length;
+  if (count === 0) return t`Everyone`;
+  const only = count === 1 && members.find(({ id }) => id === ids[0]);
+  return only
+    ? distinctNames(members).get(only.id)
+    : plural(count, { one: '# member', other: '# members' });
 }
 
 /** Chooses `value`, the ids of some of the members in `query`. With none it means everyone. */
@@ -26,22 +29,22 @@ export default function MembersField({ query, value, onChange }) {
   return (
     <>
       <SelectField
-        label="Members"
+        label={t`Members`}
         icon="people-outline"
         text={summary}
         onPress={() => setOpen(true)}
       />
       {open && (
         <MemberPicker
-          title="Members"
+          title={t`Members`}
           detail={summary}
           query={query}
           chosenIds={value}
           onPick={(id) => onChange(toggled(value, id))}
           footer={
             <>
-              <Button grow variant="secondary" title="Everyone" onPress={chooseEveryone} />
-              <Button grow title="Done" onPress={close} />
+              <Button grow variant="secondary" title={t`Everyone`} onPress={chooseEveryone} />
+              <Button grow title={t`Done`} onPress={close} />
             </>
           }
           onClose={close}

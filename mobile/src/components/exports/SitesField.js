@@ -1,15 +1,14 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { toggled } from '../../utils/toggled';
-import { formatCount } from '../../words/format';
 import SitePicker from '../sites/SitePicker';
 import { Button, SelectField } from '../ui';
 
-const ALL_SITES = 'All sites';
-
 function summaryOf(ids, siteOf) {
-  if (ids.length === 0) return ALL_SITES;
-  return ids.length === 1 ? siteOf(ids[0]).name : formatCount(ids.length, 'site');
+  const count = ids.length;
+  if (count === 0) return t`All sites`;
+  return count === 1 ? siteOf(ids[0]).name : plural(count, { one: '# site', other: '# sites' });
 }
 
 /** Chooses `value`, the ids of some of the `sites` (see useSitePicker). With none it means all. */
@@ -26,22 +25,22 @@ export default function SitesField({ sites, siteOf, value, onChange }) {
   return (
     <>
       <SelectField
-        label="Sites"
+        label={t`Sites`}
         icon="location-outline"
         text={summary}
         onPress={() => setOpen(true)}
       />
       {open && (
         <SitePicker
-          title="Sites"
+          title={t`Sites`}
           detail={summary}
           sites={sites}
           chosenIds={value}
           onChoose={({ siteId }) => onChange(toggled(value, siteId))}
           footer={
             <>
-              <Button grow variant="secondary" title={ALL_SITES} onPress={chooseAll} />
-              <Button grow title="Done" onPress={close} />
+              <Button grow variant="secondary" title={t`All sites`} onPress={chooseAll} />
+              <Button grow title={t`Done`} onPress={close} />
             </>
           }
           onClose={close}

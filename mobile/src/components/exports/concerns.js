@@ -1,6 +1,7 @@
-import { flagKindOf } from '@team-attendance/rules';
+import { plural, t } from '@lingui/core/macro';
 
-import { formatCount, formatDateTime, formatDuration } from '../../words/format';
+import { titleOfFlag } from '../../words/flagKinds';
+import { formatDateTime, formatDuration } from '../../words/format';
 
 /** Days outside someone's hours have one cause, which is mended once. */
 function oneRowEach(days) {
@@ -41,50 +42,69 @@ export function checkOf(check, memberIds) {
 /** What the check looks for, in the order in which it lists them. */
 const CONCERNS = {
   requests: {
-    nouns: ['waiting request'],
+    counted: (count) => plural(count, { one: '# waiting request', other: '# waiting requests' }),
     icon: 'chatbubble-outline',
-    describe: () => flagKindOf('fix_requested').title,
+    describe: () => titleOfFlag('fix_requested'),
   },
-  open: { nouns: ['open shift'], icon: 'time-outline', describe: () => 'Open shift' },
+  open: {
+    counted: (count) => plural(count, { one: '# open shift', other: '# open shifts' }),
+    icon: 'time-outline',
+    describe: () => t({ message: 'Open shift', comment: 'A shift that is still running' }),
+  },
   silent: {
-    nouns: ['phone not heard from', 'phones not heard from'],
+    counted: (count) =>
+      plural(count, { one: '# phone not heard from', other: '# phones not heard from' }),
     icon: 'cloud-offline-outline',
-    describe: ({ lastSeenAt }, calendar) =>
-      lastSeenAt
-        ? `Not heard from since ${formatDateTime(lastSeenAt, calendar)}`
-        : 'Never heard from',
+    describe({ lastSeenAt }, calendar) {
+      const when = lastSeenAt && formatDateTime(lastSeenAt, calendar);
+      return when ? t`Not heard from since ${when}` : t`Never heard from`;
+    },
   },
   flagged: {
-    nouns: ['flagged day'],
+    counted: (count) => plural(count, { one: '# flagged day', other: '# flagged days' }),
     icon: 'flag-outline',
-    describe: ({ flags }) => flags.map((flag) => flagKindOf(flag).title).join(', '),
+    describe: ({ flags }) => flags.map((flag) => titleOfFlag(flag)).join(', '),
   },
   uncounted: {
-    nouns: ['shift with no clock-out', 'shifts with no clock-out'],
+    counted: (count) =>
+      plural(count, { one: '# shift with no clock-out', other: '# shifts with no clock-out' }),
     icon: 'flag-outline',
-    describe: () => 'Unpaid after its last punch',
+    describe: () => t`Unpaid after its last punch`,
   },
   long: {
-    nouns: ['unusually long day'],
+    counted: (count) =>
+      plural(count, { one: '# unusually long day', other: '# unusually long days' }),
     icon: 'hourglass-outline',
-    describe: ({ minutes, usualMin }) =>
-      `A shift of ${formatDuration(minutes)}, where theirs are up to ${formatDuration(usualMin)}`,
+    describe({ minutes, usualMin }) {
+      const [duration, usual] = [formatDuration(minutes), formatDuration(usualMin)];
+      return t`A shift of ${duration}, where theirs are up to ${usual}`;
+    },
   },
   outsideHours: {
-    nouns: ['person outside their hours', 'people outside their hours'],
+    counted: (count) =>
+      plural(count, { one: '# person outside their hours', other: '# people outside their hours' }),
     icon: 'moon-outline',
-    describe: ({ dayCount, minutes }) =>
-      `${formatDuration(minutes)} early or overtime on ${formatCount(dayCount, 'day')}. Are their hours set right?`,
+    describe({ dayCount, minutes }) {
+      const duration = formatDuration(minutes);
+      return plural(dayCount, {
+        one: `${duration} early or overtime on # day. Are their hours set right?`,
+        other: `${duration} early or overtime on # days. Are their hours set right?`,
+      });
+    },
   },
   noSite: {
-    nouns: ['day with "No site" time', 'days with "No site" time'],
+    counted: (count) =>
+      plural(count, { one: '# day with "No site" time', other: '# days with "No site" time' }),
     icon: 'location-outline',
-    describe: ({ minutes }) => `${formatDuration(minutes)} with no site`,
+    describe({ minutes }) {
+      const duration = formatDuration(minutes);
+      return t`${duration} with no site`;
+    },
   },
   newSites: {
-    nouns: ['new site'],
+    counted: (count) => plural(count, { one: '# new site', other: '# new sites' }),
     icon: 'location-outline',
-    describe: () => 'New site: keep, rename or merge it',
+    describe: () => t`New site: keep, rename or merge it`,
   },
 };
 
@@ -92,7 +112,7 @@ const CONCERNS = {
 export const summaryOf = (check) =>
   Object.entries(CONCERNS)
     .filter(([kind]) => check[kind].length > 0)
-    .map(([kind, { nouns }]) => formatCount(check[kind].length, ...nouns))
+    .map(([kind, { counted }]) => counted(check[kind].length))
     .join(', ');
 
 /** One `{key, kind, memberId, date, name, icon, reasons}` for each day, silent member, and new site. */

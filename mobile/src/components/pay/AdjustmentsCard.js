@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { describeEntry } from '../../words/changes';
 import { formatDate } from '../../words/format';
 import { describeAdjustment } from '../../words/pay';
@@ -5,9 +7,9 @@ import { Card, ListRow, ShortList, Text } from '../ui';
 import { isBesideSheet } from './timesheetRows';
 
 function describeCause(line, cause, nameOf) {
-  if (!line.isAdjustment) return 'Not paid yet';
+  if (!line.isAdjustment) return t`Not paid yet`;
   // Weekly overtime moves when another day of its week does.
-  if (!cause) return 'Changed since it was paid';
+  if (!cause) return t`Changed since it was paid`;
   const by = cause.op === 'correction' && nameOf(cause.byMemberId);
   return [describeEntry(cause).title, by, cause.reason && `“${cause.reason}”`]
     .filter(Boolean)
@@ -39,8 +41,8 @@ export default function AdjustmentsCard({ preview, range, nameOf, onOpenDay }) {
 
   return (
     <Card
-      title="Adjustments"
-      detail="Earlier days that this run puts right."
+      title={t`Adjustments`}
+      detail={t`Earlier days that this run puts right.`}
       icon="swap-vertical-outline"
     >
       <ShortList items={lines} renderItem={renderLine} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, tones } from '../../constants/theme';
@@ -5,19 +6,27 @@ import { formatDate, formatDuration } from '../../words/format';
 import { formatBriefly } from '../../words/pay';
 import { Icon, Text, Touchable } from '../ui';
 
-/** How each kind of day looks, and what it is called. */
-export const CELL_KINDS = {
+const LOOKS = {
   worked: { ink: colors.text, fill: colors.clear },
-  marked: { title: 'Check', icon: 'flag', ink: colors.amber, fill: tones.amber.tint },
-  running: { title: 'Still running', icon: 'play', ink: colors.green, fill: tones.green.tint },
-  unknown: { title: 'Unknown', sign: '?', ink: colors.primary, fill: tones.navy.tint },
-  empty: { title: 'No hours', sign: '–', ink: colors.detail, fill: tones.grey.tint },
-  paid: { title: 'Paid', icon: 'checkmark', ink: colors.hint, fill: colors.clear },
+  marked: { icon: 'flag', ink: colors.amber, fill: tones.amber.tint },
+  running: { icon: 'play', ink: colors.green, fill: tones.green.tint },
+  unknown: { sign: '?', ink: colors.primary, fill: tones.navy.tint },
+  empty: { sign: '–', ink: colors.detail, fill: tones.grey.tint },
+  paid: { icon: 'checkmark', ink: colors.hint, fill: colors.clear },
 };
+
+/** What each kind of day is called, but for a worked one, which shows its hours. */
+export const cellWords = () => ({
+  marked: t({ message: 'Check', context: 'a day that needs checking' }),
+  running: t`Still running`,
+  unknown: t`Unknown`,
+  empty: t`No hours`,
+  paid: t`Paid`,
+});
 
 /** The face of a kind of day, with `text` in place of its sign. */
 export function CellFace({ kind, text, isDense, style }) {
-  const { icon, sign, ink, fill } = CELL_KINDS[kind];
+  const { icon, sign, ink, fill } = LOOKS[kind];
   const words = text ?? sign;
   return (
     <View
@@ -42,8 +51,8 @@ export function CellFace({ kind, text, isDense, style }) {
 export default function DayCell({ cell, name, isDense, onPress }) {
   const { date, kind, line, isMarked } = cell;
   if (kind === 'ahead') return <View style={styles.cell} />;
-  const state = line ? formatDuration(line.workedMin) : CELL_KINDS[kind].title;
-  const label = [name, formatDate(date), state, isMarked && CELL_KINDS.marked.title];
+  const state = line ? formatDuration(line.workedMin) : cellWords()[kind];
+  const label = [name, formatDate(date), state, isMarked && cellWords().marked];
   return (
     <Touchable label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.cell}>
       <CellFace

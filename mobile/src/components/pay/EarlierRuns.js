@@ -1,12 +1,16 @@
+import { t } from '@lingui/core/macro';
+
 import { formatDate, formatDateTime } from '../../words/format';
 import { countPeople, formatPay } from '../../words/pay';
 import { Card, ListRow, Pill, ShortList, Text } from '../ui';
 
-export const titleOfRun = ({ number, through }) =>
-  `Run ${number}, up to ${formatDate(through, 'monthDayAndYear')}`;
+export function titleOfRun({ number, through }) {
+  const date = formatDate(through, 'monthDayAndYear');
+  return t({ message: `Run ${number}, up to ${date}`, comment: 'A run is one payment of wages' });
+}
 
 export const describeMaker = ({ createdBy, createdAt }, nameOf, calendar) =>
-  `${nameOf(createdBy, 'An admin')} · ${formatDateTime(createdAt, calendar)}`;
+  `${nameOf(createdBy, t`An admin`)} · ${formatDateTime(createdAt, calendar)}`;
 
 export default function EarlierRuns({ runs, nameOf, calendar, onOpen }) {
   if (runs.length === 0) return null;
@@ -16,14 +20,16 @@ export default function EarlierRuns({ runs, nameOf, calendar, onOpen }) {
       key={run.id}
       title={titleOfRun(run)}
       detail={`${countPeople(run.totals.memberCount)} · ${formatPay(run.totals.workedMin)}`}
-      trailing={run.undoneAt && <Pill tone="grey" text="Undone" />}
+      trailing={
+        run.undoneAt && <Pill tone="grey" text={t({ message: 'Undone', context: 'a pay run' })} />
+      }
       onPress={() => onOpen(run.id)}
     >
       <Text variant="detail">{describeMaker(run, nameOf, calendar)}</Text>
     </ListRow>
   );
   return (
-    <Card title="Earlier runs" detail="Open one for its files." icon="time-outline">
+    <Card title={t`Earlier runs`} detail={t`Open one for its files.`} icon="time-outline">
       <ShortList items={runs} renderItem={renderRun} />
     </Card>
   );

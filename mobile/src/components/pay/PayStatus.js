@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
+
 import { Banner, explainFailure } from '../ui';
 
 function titleOfFailure({ mayBeSaved, code }) {
-  if (mayBeSaved) return 'The run may have been made';
-  return code === 'conflict' ? 'The hours have changed' : 'Nothing was paid';
+  if (mayBeSaved) return t`The run may have been made`;
+  return code === 'conflict' ? t`The hours have changed` : t`Nothing was paid`;
 }
 
 function describeFailure(error) {
-  if (error.mayBeSaved) return 'Look under Earlier runs once you have a signal.';
-  if (error.code === 'conflict') return 'Nothing was paid. Look at the new totals, and pay again.';
-  return explainFailure(error, 'pay run');
+  if (error.mayBeSaved) return t`Look under Earlier runs once you have a signal.`;
+  if (error.code === 'conflict') return t`Nothing was paid. Look at the new totals, and pay again.`;
+  return explainFailure(error, 'pay-run');
 }
 
 /** How `paying` went, and then the making of its `file`. */
@@ -18,21 +20,22 @@ export default function PayStatus({ paying, file, onRetryFile, onDismiss }) {
     return <Banner tone="red" title={titleOfFailure(error)} text={describeFailure(error)} />;
   }
   if (!run) return null;
+  const { number } = run;
   if (file.error) {
     return (
       <Banner
         tone="red"
-        title={`Run ${run.number} was made, but you do not have its file yet`}
+        title={t`Run ${number} was made, but you do not have its file yet`}
         text={explainFailure(file.error, 'export')}
-        action={{ title: 'Try again', onPress: onRetryFile }}
+        action={{ title: t`Try again`, onPress: onRetryFile }}
       />
     );
   }
   return (
     <Banner
       tone="green"
-      title={`Run ${run.number} was made`}
-      text={file.data ?? 'Creating its file…'}
+      title={t`Run ${number} was made`}
+      text={file.data ?? t`Creating its file…`}
       onDismiss={file.data ? onDismiss : undefined}
     />
   );

@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatCount } from '../../words/format';
 import { figuresOfPay, formatPay } from '../../words/pay';
 import FigureHero from '../days/FigureHero';
 import { Figures, Pill } from '../ui';
@@ -13,7 +13,7 @@ export default function PayTotals({ totals, concernCount, isBrief }) {
       onDark={!isBrief}
       tone="amber"
       icon="warning"
-      text={formatCount(concernCount, 'thing to check', 'things to check')}
+      text={plural(concernCount, { one: '# thing to check', other: '# things to check' })}
     />
   );
   const total = formatPay(totals.workedMin);
@@ -21,12 +21,17 @@ export default function PayTotals({ totals, concernCount, isBrief }) {
     return (
       <View style={styles.brief}>
         {concerns}
-        <Figures figures={{ 'To pay': total, ...figuresOfPay(totals) }} style={styles.figures} />
+        <Figures figures={{ [t`To pay`]: total, ...figuresOfPay(totals) }} style={styles.figures} />
       </View>
     );
   }
   return (
-    <FigureHero label="To pay" value={total} trailing={concerns} figures={figuresOfPay(totals)} />
+    <FigureHero
+      label={t`To pay`}
+      value={total}
+      trailing={concerns}
+      figures={figuresOfPay(totals)}
+    />
   );
 }
 

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { daysBetween } from '@team-attendance/rules';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { formatBriefly, formatPay } from '../../words/pay';
+import { describeOvertime, formatBriefly, formatPay } from '../../words/pay';
 import { Text } from '../ui';
 import DayCell from './DayCell';
 import DayHeads from './DayHeads';
@@ -21,7 +22,7 @@ const dayWidthFor = (weeks, width) =>
 export const fitsSideBySide = (weeks, width) => dayWidthFor(weeks, width) >= WIDTHS.day;
 
 function Sum({ title, minutes, overtimeMin = 0, style }) {
-  const overtime = overtimeMin !== 0 && `Overtime ${formatPay(overtimeMin)}`;
+  const overtime = overtimeMin !== 0 && describeOvertime(formatPay(overtimeMin));
   const label = [`${title}: ${formatPay(minutes)}`, overtime].filter(Boolean).join(', ');
   return (
     <View accessible role="group" aria-label={label} style={[styles.sum, style]}>
@@ -74,7 +75,9 @@ export default function PeriodRows({ rows, weeks, width, nameOf, onOpenDay }) {
         ));
     function totalOf(week) {
       const { workedMin, overtimeMin } = row.totalsIn(week);
-      return <Sum title="Week" minutes={workedMin} overtimeMin={overtimeMin} style={styles.week} />;
+      return (
+        <Sum title={t`Week`} minutes={workedMin} overtimeMin={overtimeMin} style={styles.week} />
+      );
     }
     return (
       <View key={memberId} style={[styles.row, styles.ruled]}>
@@ -84,8 +87,8 @@ export default function PeriodRows({ rows, weeks, width, nameOf, onOpenDay }) {
           </Text>
         </View>
         {eachWeek(cellsOf, totalOf)}
-        {hasAdjustments && <Sum title="Adjustments" minutes={totals.adjustedMin} />}
-        <Sum title="To pay" minutes={totals.workedMin} overtimeMin={totals.overtimeMin} />
+        {hasAdjustments && <Sum title={t`Adjustments`} minutes={totals.adjustedMin} />}
+        <Sum title={t`To pay`} minutes={totals.workedMin} overtimeMin={totals.overtimeMin} />
       </View>
     );
   }
@@ -99,11 +102,22 @@ export default function PeriodRows({ rows, weeks, width, nameOf, onOpenDay }) {
             <DayHeads week={week} />
           ),
           () => (
-            <Head title="Week" style={styles.week} />
+            <Head
+              title={t({ message: 'Week', context: 'column head, 5 letters at most' })}
+              style={styles.week}
+            />
           ),
         )}
-        {hasAdjustments && <Head title="Adjust." />}
-        <Head title="To pay" />
+        {hasAdjustments && (
+          <Head
+            title={t({
+              message: 'Adjust.',
+              context: 'column head, 7 letters at most',
+              comment: 'Adjustments',
+            })}
+          />
+        )}
+        <Head title={t({ message: 'To pay', context: 'column head, 7 letters at most' })} />
       </View>
       {rows.map(renderRow)}
     </View>

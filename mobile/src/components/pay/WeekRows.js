@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { datesIn } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
-import { formatBriefly, formatPay } from '../../words/pay';
+import { describeOvertime, formatBriefly, formatPay } from '../../words/pay';
 import { Row, Text } from '../ui';
 import DayCell from './DayCell';
 import DayHeads from './DayHeads';
@@ -13,10 +14,11 @@ const PEOPLE_PER_HEAD = 5;
 function describe(row, week, isOnlyWeek) {
   const { workedMin, overtimeMin } = row.totalsIn(week);
   const { adjustedMin } = row.totals;
+  const [worked, overtime, adjusted] = [workedMin, overtimeMin, adjustedMin].map(formatBriefly);
   return [
-    !isOnlyWeek && `Week ${formatBriefly(workedMin)}`,
-    overtimeMin > 0 && `Overtime ${formatBriefly(overtimeMin)}`,
-    adjustedMin !== 0 && `Adjustments ${formatBriefly(adjustedMin)}`,
+    !isOnlyWeek && t({ message: `Week ${worked}`, comment: 'The hours worked in the week' }),
+    overtimeMin > 0 && describeOvertime(overtime),
+    adjustedMin !== 0 && t`Adjustments ${adjusted}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields, leastLongestShiftOf, MINUTE } from '@team-attendance/rules';
 import { useWatch } from 'react-hook-form';
 
@@ -10,15 +11,16 @@ export default function LongestShiftField({ control, hasStandardHours }) {
   const typed = useWatch({ control });
   const standard = hasStandardHours && hoursTypedIn(typed);
   const leastMin = standard ? leastLongestShiftOf(standard) / MINUTE : 0;
+  const duration = formatDuration(leastMin);
   return (
     <TextField
       control={control}
       name="longestShiftHours"
-      label="Longest normal shift, in hours"
+      label={t`Longest normal shift, in hours`}
       hint={
         leastMin > typed.longestShiftHours * 60
-          ? `With these standard hours, only a shift of over ${formatDuration(leastMin)} is flagged.`
-          : 'A longer one is flagged for review.'
+          ? t`With these standard hours, only a shift of over ${duration} is flagged.`
+          : t`A longer one is flagged for review.`
       }
       rule={fields.longestShiftHours}
       keyboardType="number-pad"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
@@ -7,10 +8,10 @@ import StandardHoursFields from './StandardHoursFields';
 
 const USUAL_WEEK_HOURS = 40;
 
-const KINDS = [
-  { value: 'daily', title: 'After the standard end' },
-  { value: 'weekly', title: 'Over so many hours a week' },
-  { value: 'none', title: 'None' },
+const kinds = () => [
+  { value: 'daily', title: t`After the standard end` },
+  { value: 'weekly', title: t`Over so many hours a week` },
+  { value: 'none', title: t({ message: 'None', context: 'overtime' }) },
 ];
 
 function kindOf({ weeklyOvertimeHours, stdStart }) {
@@ -42,35 +43,36 @@ export default function OvertimeFields({ form }) {
   const { field: keeps } = useController({ control, name: 'keepsStandardHours' });
   return (
     <>
-      <Chips label="Overtime" grow options={KINDS} value={kind.value} onChange={kind.onChange} />
+      <Chips
+        label={t`Overtime`}
+        grow
+        options={kinds()}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
       {kind.value === 'daily' && (
-        <Text variant="detail">
-          Time before the standard hours is early, and time after them is overtime. Members can have
-          their own.
-        </Text>
+        <Text variant="detail">{t`Time before the standard hours is early, and time after them is overtime. Members can have their own.`}</Text>
       )}
       {kind.value === 'weekly' && (
         <>
           <TextField
             control={control}
             name="weeklyOvertimeHours"
-            label="Hours a week"
-            hint="Time worked past this in a week is overtime."
+            label={t`Hours a week`}
+            hint={t`Time worked past this in a week is overtime.`}
             rule={fields.weeklyOvertimeHours}
             keyboardType="decimal-pad"
           />
           <SwitchRow
-            title="Standard hours"
-            detail="Only for reminders to clock out."
+            title={t`Standard hours`}
+            detail={t`Only for reminders to clock out.`}
             value={keeps.value}
             onChange={keeps.onChange}
           />
         </>
       )}
       {kind.value === 'none' && (
-        <Text variant="detail">
-          No time counts as early or overtime, unless a member has hours of their own.
-        </Text>
+        <Text variant="detail">{t`No time counts as early or overtime, unless a member has hours of their own.`}</Text>
       )}
       {hasStandardHours({ overtime: kind.value, keepsStandardHours: keeps.value }) && (
         <StandardHoursFields form={form} />

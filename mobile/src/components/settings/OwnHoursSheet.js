@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields, longestShiftOf, MINUTE } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
@@ -13,10 +14,10 @@ import {
 } from './standardHours';
 import StandardHoursFields from './StandardHoursFields';
 
-const KINDS = [
-  { value: 'team', title: "Team's" },
-  { value: 'own', title: 'Their own' },
-  { value: 'none', title: 'None' },
+const kinds = () => [
+  { value: 'team', title: t({ message: "Team's", comment: 'Standard hours' }) },
+  { value: 'own', title: t({ message: 'Their own', comment: 'Standard hours' }) },
+  { value: 'none', title: t({ message: 'None', context: 'standard hours' }) },
 ];
 
 function valuesOf({ hours }, org) {
@@ -24,6 +25,14 @@ function valuesOf({ hours }, org) {
   const kind = hours ? (hours.stdStart ? 'own' : 'none') : 'team';
   const longestShiftHours = String(hours?.longestShiftHours ?? org.longestShiftHours);
   return { kind, ...times, longestShiftHours };
+}
+
+function describeTeamHours(org) {
+  const hours = formatHours(org);
+  const longest = formatDuration(longestShiftOf(org) / MINUTE);
+  return org.stdStart
+    ? t`${hours}, and shifts of up to ${longest}.`
+    : t`No standard hours, and shifts of up to ${longest}.`;
 }
 
 /** Gives a member the team's hours, their own or none. `onSave` gets `{hours, hoursFrom}`. */
@@ -45,31 +54,27 @@ export default function OwnHoursSheet({ member, name, org, today, from = null, o
   return (
     <FormSheet
       form={form}
-      title="Hours"
+      title={t`Hours`}
       detail={name}
       icon="time-outline"
-      saveTitle="Save hours"
+      saveTitle={t`Save hours`}
       onSave={save}
       onClose={onClose}
     >
       <Chips
-        label="Standard hours"
+        label={t`Standard hours`}
         grow
-        options={KINDS}
+        options={kinds()}
         value={kind.value}
         onChange={kind.onChange}
       />
-      {kind.value === 'team' && (
-        <Text variant="detail">
-          {formatHours(org)}, and shifts of up to {formatDuration(longestShiftOf(org) / MINUTE)}.
-        </Text>
-      )}
+      {kind.value === 'team' && <Text variant="detail">{describeTeamHours(org)}</Text>}
       {kind.value === 'own' && <StandardHoursFields form={form} />}
       {kind.value === 'none' && !org.weeklyOvertimeHours && (
-        <Text variant="detail">No time counts as early or overtime.</Text>
+        <Text variant="detail">{t`No time counts as early or overtime.`}</Text>
       )}
       {Boolean(org.weeklyOvertimeHours) && (
-        <Text variant="detail">Overtime goes by the week, whatever their standard hours.</Text>
+        <Text variant="detail">{t`Overtime goes by the week, whatever their standard hours.`}</Text>
       )}
       {kind.value !== 'team' && (
         <LongestShiftField control={control} hasStandardHours={kind.value === 'own'} />

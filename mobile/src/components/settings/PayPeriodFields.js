@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   addDays,
   firstWeekdayOf,
@@ -8,16 +9,21 @@ import {
 import { useController, useWatch } from 'react-hook-form';
 
 import { formatDate, formatOrdinal, formatPeriod } from '../../words/format';
-import { PAY_PERIOD_TITLES } from '../../words/periods';
+import { payPeriodWords } from '../../words/periods';
 import { Chips, DateField, Text } from '../ui';
 import ChoiceField from './ChoiceField';
 
-const OPTIONS = PAY_PERIODS.map((value) => ({ value, title: PAY_PERIOD_TITLES[value] }));
-const END_OF_MONTH = { value: 0, title: 'End of month' };
 const CLOSING_DAYS = Array.from({ length: 28 }, (_, index) => ({
   value: index + 1,
   title: `${index + 1}`,
 }));
+
+function nameOfClosingDay(day) {
+  const ordinal = formatOrdinal(day);
+  return day
+    ? t({ message: `The ${ordinal}`, comment: 'A day of the month: The 25th' })
+    : t`End of month`;
+}
 
 /** A date for each weekday from Monday on, of which one is the `anchor` itself. */
 function anchorsAround(anchor) {
@@ -31,37 +37,37 @@ export default function PayPeriodFields({ control, today, org }) {
   const { field: anchor } = useController({ control, name: 'periodAnchor' });
   const rule = useWatch({ control });
   const isSaved = isSamePeriodRule(rule, org);
-  const period = periodOf(today, isSaved ? org : rule);
+  const dates = formatPeriod(periodOf(today, isSaved ? org : rule));
 
   return (
     <>
       <Chips
-        label="How often you pay"
+        label={t`How often you pay`}
         inPairs
-        options={OPTIONS}
+        options={PAY_PERIODS.map((value) => ({ value, title: payPeriodWords()[value] }))}
         value={payPeriod.value}
         onChange={payPeriod.onChange}
       />
       {payPeriod.value === 'monthly' && (
         <ChoiceField
-          label="Closing day"
-          detail="The last day of each pay period"
-          text={closingDay.value ? `The ${formatOrdinal(closingDay.value)}` : END_OF_MONTH.title}
-          options={[END_OF_MONTH, ...CLOSING_DAYS]}
+          label={t`Closing day`}
+          detail={t`The last day of each pay period`}
+          text={nameOfClosingDay(closingDay.value)}
+          options={[{ value: 0, title: nameOfClosingDay(0) }, ...CLOSING_DAYS]}
           value={closingDay.value}
           onChange={closingDay.onChange}
         />
       )}
       {payPeriod.value === 'fortnightly' ? (
         <DateField
-          label="First day of a pay period"
+          label={t`First day of a pay period`}
           icon="calendar-outline"
           value={periodOf(today, rule).from}
           onChange={anchor.onChange}
         />
       ) : (
         <ChoiceField
-          label="Weeks begin on"
+          label={t`Weeks begin on`}
           text={formatDate(anchor.value, 'weekday')}
           options={anchorsAround(anchor.value).map((value) => ({
             value,
@@ -73,8 +79,8 @@ export default function PayPeriodFields({ control, today, org }) {
       )}
       <Text variant="detail" aria-live="polite">
         {isSaved
-          ? `This pay period: ${formatPeriod(period)}`
-          : `Periods will run like ${formatPeriod(period)}. Those that have been paid keep their dates.`}
+          ? t`This pay period: ${dates}`
+          : t`Periods will run like ${dates}. Those that have been paid keep their dates.`}
       </Text>
     </>
   );

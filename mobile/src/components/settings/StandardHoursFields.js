@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { fields, likelierStandardHours } from '@team-attendance/rules';
 import { useWatch } from 'react-hook-form';
 
 import { Chips, Row, Text, TextField } from '../ui';
-import { describeHours, formatHours, hoursTypedIn, standardHoursValues } from './standardHours';
+import { describeHours, hoursTypedIn, keyOfHours, standardHoursValues } from './standardHours';
 
-const TIMES = [
-  { name: 'stdStart', label: 'Start time' },
-  { name: 'stdEnd', label: 'End time' },
+const times = () => [
+  { name: 'stdStart', label: t`Start time` },
+  { name: 'stdEnd', label: t`End time` },
 ];
 
 export default function StandardHoursFields({ form: { control, setValue } }) {
@@ -18,7 +19,7 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
   const likelier = hours && likelierStandardHours(hours);
 
   function choose(value) {
-    const chosen = value === formatHours(hours) ? hours : likelier;
+    const chosen = value === keyOfHours(hours) ? hours : likelier;
     for (const [name, typed] of Object.entries(standardHoursValues(chosen))) {
       setValue(name, typed, { shouldDirty: true });
     }
@@ -27,7 +28,7 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
   return (
     <>
       <Row>
-        {TIMES.map((field) => (
+        {times().map((field) => (
           <TextField
             key={field.name}
             grow
@@ -40,9 +41,9 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
       </Row>
       {likelier && (
         <Chips
-          label="Which do you mean?"
+          label={t`Which do you mean?`}
           options={[likelier, hours].map((each) => ({
-            value: formatHours(each),
+            value: keyOfHours(each),
             title: describeHours(each),
           }))}
           value={meantHours}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { canonicalTimeZone, timeZoneNames } from '@team-attendance/rules';
 import { useController } from 'react-hook-form';
 
@@ -12,7 +13,7 @@ function zonesFor(search, { chosen, deviceZone, towns = [] }) {
   const zones = new Map(
     searchItems(names, search, (zone) => [zone, spaced(zone)]).map((zone) => [
       zone,
-      zone === deviceZone && 'This device',
+      zone === deviceZone && t`This device`,
     ]),
   );
   for (const { name, country, timeZone } of towns) {
@@ -45,7 +46,11 @@ export default function TimeZoneField({ control, deviceZone, search, onSearch, t
     ListEmptyComponent: (
       <QueryState query={towns}>
         {() => (
-          <EmptyState icon="search" title="No zone matches" text="Try the nearest large city." />
+          <EmptyState
+            icon="search"
+            title={t`No zone matches`}
+            text={t`Try the nearest large city.`}
+          />
         )}
       </QueryState>
     ),
@@ -54,17 +59,17 @@ export default function TimeZoneField({ control, deviceZone, search, onSearch, t
   return (
     <>
       <SelectField
-        label="Time zone"
+        label={t`Time zone`}
         icon="globe-outline"
         text={spaced(field.value)}
-        hint="A new zone applies to the shifts that begin after it is saved."
+        hint={t`A new zone applies to the shifts that begin after it is saved.`}
         onPress={() => onSearch('')}
       />
       {search !== null && (
         <Sheet
           tall
-          title="Time zone"
-          header={<SearchField label="Search cities" value={search} onChange={onSearch} />}
+          title={t`Time zone`}
+          header={<SearchField label={t`Search cities`} value={search} onChange={onSearch} />}
           list={listOf()}
           onClose={() => onSearch(null)}
         />

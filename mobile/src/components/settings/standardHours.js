@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   checkStandardHours,
   DEFAULT_SETTINGS,
@@ -8,7 +9,7 @@ import {
   standardMinutesOf,
 } from '@team-attendance/rules';
 
-import { formatDuration } from '../../words/format';
+import { formatClock, formatDuration } from '../../words/format';
 
 function readTimes(typed) {
   const hours = {
@@ -21,18 +22,27 @@ function readTimes(typed) {
 
 export const NO_STANDARD_HOURS = { stdStart: null, stdEnd: null };
 
+export const keyOfHours = ({ stdStart, stdEnd }) => `${stdStart}-${stdEnd}`;
+
 export const formatHours = ({ stdStart, stdEnd }) =>
-  stdStart ? `${stdStart} – ${stdEnd}` : 'No standard hours';
+  stdStart ? `${formatClock(stdStart)} – ${formatClock(stdEnd)}` : t`No standard hours`;
 
 export function describeHours(hours) {
-  const nextDay = hours.stdEnd < hours.stdStart ? ' next day' : '';
-  return `${formatHours(hours)}${nextDay}: a day of ${formatDuration(standardMinutesOf(hours))}`;
+  const times = formatHours(hours);
+  const duration = formatDuration(standardMinutesOf(hours));
+  return hours.stdEnd < hours.stdStart
+    ? t`${times} next day: a day of ${duration}`
+    : t`${times}: a day of ${duration}`;
 }
 
 /** The form's values for `StandardHoursFields`. `meantHours` are those that need no question. */
 export function standardHoursValues(hours) {
   const { stdStart, stdEnd } = hours.stdStart ? hours : DEFAULT_SETTINGS;
-  return { stdStart, stdEnd, meantHours: formatHours({ stdStart, stdEnd }) };
+  return {
+    stdStart: formatClock(stdStart),
+    stdEnd: formatClock(stdEnd),
+    meantHours: keyOfHours({ stdStart, stdEnd }),
+  };
 }
 
 /** Typed standard hours, or null while they cannot be read. */
@@ -41,6 +51,8 @@ export const hoursTypedIn = (typed) => (problemWith(readTimes, typed) ? null : r
 /** Typed standard hours. Where the other half of the clock is likelier, refused until one is chosen. */
 export function readMeantHours(typed) {
   const hours = readTimes(typed);
-  const likelier = formatHours(hours) !== typed.meantHours && likelierStandardHours(hours);
-  return likelier ? refuseInput(`Did you mean ${formatHours(likelier)}? Choose which.`) : hours;
+  const likelier = keyOfHours(hours) !== typed.meantHours && likelierStandardHours(hours);
+  if (!likelier) return hours;
+  const times = formatHours(likelier);
+  return refuseInput(t`Did you mean ${times}? Choose which.`);
 }

@@ -1,11 +1,17 @@
-import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { plural, t } from '@lingui/core/macro';
 
-const EXTRAS = { breakMin: 'break', earlyMin: 'early', overtimeMin: 'overtime' };
+import { formatDate, formatDuration } from '../../words/format';
+
+const EXTRAS = {
+  breakMin: (duration) => t`${duration} break`,
+  earlyMin: (duration) => t`${duration} early`,
+  overtimeMin: (duration) => t`${duration} overtime`,
+};
 
 const extrasOf = (totals) =>
   Object.entries(EXTRAS)
     .filter(([name]) => totals[name] > 0)
-    .map(([name, word]) => `${formatDuration(totals[name])} ${word}`);
+    .map(([name, describe]) => describe(formatDuration(totals[name])));
 
 const scaleOf = (rows) => Math.max(1, ...rows.map(({ workedMin }) => workedMin));
 
@@ -25,11 +31,12 @@ function dayItems(days, memberId) {
 export function memberTimeItems(members, nameOf, open, days) {
   const scale = scaleOf(members);
   return members
-    .map((member) => ({ ...member, title: nameOf(member.memberId, 'A new member') }))
+    .map((member) => ({ ...member, title: nameOf(member.memberId, t`A new member`) }))
     .sort((a, b) => a.title.localeCompare(b.title))
     .flatMap(({ memberId, title, ...totals }) => {
       const expanded = memberId === open.memberId;
-      const parts = [formatCount(totals.days, 'day'), ...extrasOf(totals)];
+      const count = totals.days;
+      const parts = [plural(count, { one: '# day', other: '# days' }), ...extrasOf(totals)];
       return [
         { id: memberId, depth: 0, title, memberId, bars: barsOf(totals), parts, scale, expanded },
         ...(expanded ? dayItems(days, memberId) : []),

@@ -1,4 +1,6 @@
-import { formatCount, formatDate, formatDuration } from '../../words/format';
+import { plural, t } from '@lingui/core/macro';
+
+import { formatDate, formatDuration } from '../../words/format';
 
 const totalOf = ({ onSiteMin, travelMin }) => onSiteMin + travelMin;
 const longestFirst = (rows) => [...rows].sort((a, b) => totalOf(b) - totalOf(a));
@@ -7,14 +9,16 @@ const scaleOf = (rows) => Math.max(1, ...rows.map(totalOf));
 export const sumOf = (rows, key) => rows.reduce((sum, row) => sum + row[key], 0);
 
 /** Travel is the bar's pale end. */
-const lookOf = ({ onSiteMin, travelMin, personDays }) => ({
-  bars: [onSiteMin, travelMin],
-  parts: [
-    `${formatDuration(onSiteMin)} on site`,
-    travelMin > 0 && `${formatDuration(travelMin)} travel`,
-    personDays !== undefined && formatCount(personDays, 'person-day'),
-  ].filter(Boolean),
-});
+function lookOf({ onSiteMin, travelMin, personDays }) {
+  const bars = [onSiteMin, travelMin];
+  const [onSite, travel] = bars.map((minutes) => formatDuration(minutes));
+  const parts = [
+    t`${onSite} on site`,
+    travelMin > 0 && t`${travel} travel`,
+    personDays !== undefined && plural(personDays, { one: '# person-day', other: '# person-days' }),
+  ];
+  return { bars, parts: parts.filter(Boolean) };
+}
 
 function dayItems(days, place) {
   if (!days) return [{ id: 'days', isAwaited: true }];

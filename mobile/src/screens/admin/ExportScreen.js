@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { EXPORT_TYPES, periodOf } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 
@@ -28,10 +29,16 @@ import { useSession } from '../../store/session/SessionContext';
 const FOR_THE_OFFICE = { type: 'attendance', siteIds: [] };
 const FOR_A_CLIENT = { type: 'site_sheet' };
 
+const reportWords = () => ({
+  attendance: t`Attendance`,
+  site_sheet: t`Site attendance sheet`,
+  schedule: t`Schedule`,
+});
+
 const typesFor = (org) =>
   Object.entries(EXPORT_TYPES)
     .filter(([, { needs }]) => !needs || org[needs])
-    .map(([value, { title }]) => ({ value, title }));
+    .map(([value]) => ({ value, title: reportWords()[value] }));
 
 /** `route.params` may be `{siteId, period}`, for one client's sheet. */
 export default function ExportScreen({ navigation, route }) {
@@ -91,9 +98,9 @@ function ExportForm({ initial, navigation }) {
 
   function warning() {
     if (!isForClient) return null;
-    if (!check || query.isError) return 'It could not be checked.';
+    if (!check || query.isError) return t`It could not be checked.`;
     const summary = summaryOf(check);
-    return summary && `Still to check: ${summary}.`;
+    return summary && t`Still to check: ${summary}.`;
   }
 
   return (
@@ -109,7 +116,7 @@ function ExportForm({ initial, navigation }) {
         <Button
           grow
           icon="share-outline"
-          title="Create file"
+          title={t`Create file`}
           busy={exporting.isPending}
           onPress={start}
         />
@@ -118,7 +125,13 @@ function ExportForm({ initial, navigation }) {
     >
       <Card>
         <PeriodChooser value={period} today={today} closings={org} onChange={choose('period')} />
-        <Chips label="Report" grow options={typesFor(org)} value={type} onChange={choose('type')} />
+        <Chips
+          label={t({ message: 'Report', comment: 'The kind of file' })}
+          grow
+          options={typesFor(org)}
+          value={type}
+          onChange={choose('type')}
+        />
         <FormatChips value={format} onChange={setFormat} />
         {sites.length > 0 && (
           <SitesField sites={sites} siteOf={siteOf} value={siteIds} onChange={choose('siteIds')} />
@@ -129,8 +142,8 @@ function ExportForm({ initial, navigation }) {
       </Card>
       {byMember && !isForClient && (
         <Banner
-          text="This is a report, and marks nothing as paid. Pay wages from Payroll."
-          action={{ title: 'Payroll', onPress: () => navigation.navigate('Payroll') }}
+          text={t`This is a report, and marks nothing as paid. Pay wages from Payroll.`}
+          action={{ title: t`Payroll`, onPress: () => navigation.navigate('Payroll') }}
         />
       )}
       {isForClient && (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   Banner,
   Card,
@@ -9,8 +10,10 @@ import {
   Text,
   useAction,
 } from '../../components/ui';
+import { useMinute } from '../../store/offline/useMinute';
 import { useAlerts } from '../../store/online/useAlerts';
 import { useSession } from '../../store/session/SessionContext';
+import { describeAlert } from '../../words/alerts';
 import { formatDateTime } from '../../words/format';
 
 const LOOKS = {
@@ -20,6 +23,7 @@ const LOOKS = {
 
 export default function NotificationsScreen() {
   const { calendar } = useSession();
+  const now = useMinute();
   const { alerts, isOn, toggle, isBlocked, allow } = useAlerts();
   const switching = useAction(toggle);
 
@@ -27,8 +31,8 @@ export default function NotificationsScreen() {
     <>
       <Card>
         <SwitchRow
-          title="Team clock-in and clock-out alerts"
-          detail="They come within seconds while the app is open. With it closed they come late, or when you next open it."
+          title={t`Team clock-in and clock-out alerts`}
+          detail={t`They come within seconds while the app is open. With it closed they come late, or when you next open it.`}
           value={isOn}
           disabled={switching.busy}
           onChange={switching.onPress}
@@ -38,11 +42,11 @@ export default function NotificationsScreen() {
         <Banner
           tone="amber"
           icon="notifications-off-outline"
-          text="Alerts show only inside the app. Allow its notifications here or in your phone's settings."
-          action={{ title: 'Allow', onPress: allow }}
+          text={t`Alerts show only inside the app. Allow its notifications here or in your phone's settings.`}
+          action={{ title: t`Allow`, onPress: allow }}
         />
       )}
-      <Heading title="Recent alerts" />
+      <Heading title={t`Recent alerts`} />
     </>
   );
 
@@ -52,17 +56,17 @@ export default function NotificationsScreen() {
       header={header}
       items={alerts.data}
       keyOf={(alert) => alert.punchId}
-      renderItem={({ type, text, deviceTime }) => (
-        <ListRow {...LOOKS[type]} title={formatDateTime(deviceTime, calendar)}>
-          <Text>{text}</Text>
+      renderItem={(alert) => (
+        <ListRow {...LOOKS[alert.type]} title={formatDateTime(alert.deviceTime, calendar)}>
+          <Text>{describeAlert(alert, calendar, now)}</Text>
         </ListRow>
       )}
       empty={
         <EmptyState
           icon="notifications-outline"
-          title="No alerts yet"
+          title={t`No alerts yet`}
           text={
-            isOn ? 'The next clock-in or clock-out shows here.' : 'Switch alerts on to get them.'
+            isOn ? t`The next clock-in or clock-out shows here.` : t`Switch alerts on to get them.`
           }
         />
       }

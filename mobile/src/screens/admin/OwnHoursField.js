@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { formatHours } from '../../components/settings/standardHours';
@@ -7,7 +8,8 @@ import OwnHoursEditor from './OwnHoursEditor';
 
 function describe(hours, org) {
   if (hours) return formatHours(hours);
-  return org.stdStart ? `Team's, ${formatHours(org)}` : "Team's, no standard hours";
+  const times = formatHours(org);
+  return org.stdStart ? t`Team's, ${times}` : t`Team's, no standard hours`;
 }
 
 /** A member's hours, on their sheet in Members. */
@@ -18,7 +20,7 @@ export default function OwnHoursField({ member, name }) {
   return (
     <>
       <SelectField
-        label="Hours"
+        label={t`Hours`}
         icon="time-outline"
         text={describe(member.hours, org)}
         onPress={() => setIsOpen(true)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { EXPORT_FORMATS, mayUndoPayRun } from '@team-attendance/rules';
 
 import ExportStatus from '../../components/exports/ExportStatus';
@@ -24,6 +25,7 @@ import { figuresOfPay, formatPay } from '../../words/pay';
 
 /** An earlier `run`: whom it paid, its files, and Undo if it `isLatest` of those that stand. */
 export default function PayRunSheet({ run, isLatest, onUndone, onClose }) {
+  const { number } = run;
   const { member, calendar } = useSession();
   const nameOf = useMemberNames();
   const query = usePayRun(run.id);
@@ -32,25 +34,25 @@ export default function PayRunSheet({ run, isLatest, onUndone, onClose }) {
 
   const undo = useAction(async () => {
     const agreed = await confirm({
-      title: `Undo run ${run.number}?`,
-      text: 'Its hours will be owed again, and the next run will pay them. Undo it only if nobody was paid from its file.',
-      confirmTitle: 'Undo the run',
+      title: t`Undo run ${number}?`,
+      text: t`Its hours will be owed again, and the next run will pay them. Undo it only if nobody was paid from its file.`,
+      confirmTitle: t`Undo the run`,
       danger: true,
     });
     if (!agreed) return;
     await undoRun(run.id);
     onUndone();
-    toast(`Run ${run.number} is undone`);
+    toast(t`Run ${number} is undone`);
   });
 
-  const fileButtons = Object.entries(EXPORT_FORMATS).map(([format, { title }]) => (
+  const fileButtons = Object.entries(EXPORT_FORMATS).map(([format, { title: formatName }]) => (
     <Button
       key={format}
       grow
       variant="secondary"
       icon="download-outline"
-      title={title}
-      label={`${title} file`}
+      title={formatName}
+      label={t`${formatName} file`}
       disabled={file.isPending}
       onPress={() => file.open(run, format)}
     />
@@ -73,22 +75,26 @@ export default function PayRunSheet({ run, isLatest, onUndone, onClose }) {
       {run.undoneAt && (
         <Banner
           tone="amber"
-          title="Undone. Do not pay from its files."
-          text={`${nameOf(run.undoneBy, 'An admin')} · ${formatDateTime(run.undoneAt, calendar)}`}
+          title={t`Undone. Do not pay from its files.`}
+          text={`${nameOf(run.undoneBy, t`An admin`)} · ${formatDateTime(run.undoneAt, calendar)}`}
         />
       )}
       <Row>
-        <NameAndTotal name="Total" total={formatPay(run.totals.workedMin)} totalVariant="figure" />
+        <NameAndTotal
+          name={t`Total`}
+          total={formatPay(run.totals.workedMin)}
+          totalVariant="figure"
+        />
       </Row>
       <Figures figures={figuresOfPay(run.totals)} />
       <QueryState query={query}>
         {({ members }) => <ShortList items={members} renderItem={renderPerson} />}
       </QueryState>
       {isLatest && mayUndoPayRun(member, run) && (
-        <Button variant="caution" icon="arrow-undo-outline" title="Undo this run" {...undo} />
+        <Button variant="caution" icon="arrow-undo-outline" title={t`Undo this run`} {...undo} />
       )}
       {isLatest && !mayUndoPayRun(member, run) && (
-        <Text variant="detail">Only its maker or an owner can undo this run.</Text>
+        <Text variant="detail">{t`Only its maker or an owner can undo this run.`}</Text>
       )}
     </Sheet>
   );

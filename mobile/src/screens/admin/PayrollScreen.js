@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { editableMemberFields, PAY_RUN, totalsOfPayRun, weeksIn } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -35,11 +36,10 @@ import { usePaying, usePayRunFile, usePayRuns } from '../../store/online/usePayR
 import { useSession } from '../../store/session/SessionContext';
 import { formatDate, formatDates } from '../../words/format';
 import {
-  countPeople,
   describeBelowZero,
   describeFirstRun,
-  formatPay,
   questionOfPayRun,
+  titleOfPaying,
 } from '../../words/pay';
 import OwnHoursEditor from './OwnHoursEditor';
 import PayRunSheet from './PayRunSheet';
@@ -101,18 +101,18 @@ function Payroll({ runs, members, navigation }) {
     if (kind !== 'outsideHours') return openDay(memberId, date);
     const member = members.data.find(({ id }) => id === memberId);
     if (editableMemberFields(me, member).includes('hours')) return setOpened({ member });
-    return toast('Only an owner can set the hours of an admin or an owner.', 'red');
+    return toast(t`Only an owner can set the hours of an admin or an owner.`, 'red');
   }
 
   async function pay() {
     const { preview, totals, check } = sheet;
-    const toCheck = summaryOf(check);
+    const summary = summaryOf(check);
     const warnings = [
       preview.isFirst && describeFirstRun(preview.from),
-      !hasEnded && 'This period has not ended. The rest of it goes into the next run.',
+      !hasEnded && t`This period has not ended. The rest of it goes into the next run.`,
       ...belowZero,
-      toCheck && `Still to check: ${toCheck}.`,
-      preview.running.length > 0 && 'A day with an open shift waits for the next run.',
+      summary && t`Still to check: ${summary}.`,
+      preview.running.length > 0 && t`A day with an open shift waits for the next run.`,
     ];
     if (!(await confirm(questionOfPayRun(preview, totals, warnings.filter(Boolean))))) return;
     const request = { ...terms, from: preview.from, seen: preview.seen };
@@ -132,13 +132,14 @@ function Payroll({ runs, members, navigation }) {
         />
       );
     }
+    const date = formatDate(terms.through, 'monthDay');
     return (
       <EmptyState
         icon="checkmark-done"
         tone="green"
-        title={`Nothing is owed up to ${formatDate(terms.through, 'monthDay')}`}
-        text="Hours that arrive or change later go into the next run."
-        action={payroll.stepOn && { title: 'Go to the next period', onPress: payroll.stepOn }}
+        title={t`Nothing is owed up to ${date}`}
+        text={t`Hours that arrive or change later go into the next run.`}
+        action={payroll.stepOn && { title: t`Go to the next period`, onPress: payroll.stepOn }}
       />
     );
   }
@@ -148,7 +149,9 @@ function Payroll({ runs, members, navigation }) {
   );
   const notes = sheet && (
     <>
-      {belowZero.length > 0 && <Banner tone="red" title="Below zero" text={belowZero.join('\n')} />}
+      {belowZero.length > 0 && (
+        <Banner tone="red" title={t`Below zero`} text={belowZero.join('\n')} />
+      )}
       {sheet.preview.isFirst && (
         <FirstRunCard
           preview={sheet.preview}
@@ -176,11 +179,7 @@ function Payroll({ runs, members, navigation }) {
         <Button
           grow
           icon="wallet-outline"
-          title={
-            isOwed
-              ? `Pay ${countPeople(sheet.totals.memberCount)} · ${formatPay(sheet.totals.workedMin)}`
-              : 'Pay'
-          }
+          title={isOwed ? titleOfPaying(sheet.totals) : t({ message: 'Pay', context: 'verb' })}
           disabled={!isOwed}
           busy={paying.isPending || (paying.isSuccess && previewQuery.isFetching)}
           onPress={pay}
@@ -192,7 +191,7 @@ function Payroll({ runs, members, navigation }) {
       <Row gap={spacing.xl}>
         <View style={styles.period}>
           <Stepper
-            eyebrow={hasEnded ? 'Ended' : 'Up to today'}
+            eyebrow={hasEnded ? t({ message: 'Ended', comment: 'A pay period' }) : t`Up to today`}
             title={formatDates(range ?? period)}
             onPrevious={payroll.stepBack}
             onNext={payroll.stepOn}
@@ -210,8 +209,8 @@ function Payroll({ runs, members, navigation }) {
           <AdjustmentsCard {...{ range, nameOf }} preview={sheet.preview} onOpenDay={openDay} />
         )}
         <Card
-          title="Who and how"
-          detail="Choose members to pay a leaver early."
+          title={t`Who and how`}
+          detail={t`Choose members to pay a leaver early.`}
           icon="options-outline"
         >
           <MembersField

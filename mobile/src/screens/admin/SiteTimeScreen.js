@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { periodOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -21,37 +22,35 @@ import { useMemberNames } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
 import { formatDuration } from '../../words/format';
 
-const ASSIGN_HINT = 'Open a day to assign this time to a site.';
-
 const durationOf = (rows, key) => formatDuration(sumOf(rows, key));
 
 /** `value` names the list in the server's reply. */
-const VIEWS = [
+const views = () => [
   {
     value: 'sites',
-    title: 'By site',
+    title: t`By site`,
     icon: 'location-outline',
     itemsOf: siteTimeItems,
     headlineOf: ({ sites, personDays }) => ({
       value: formatDuration(sumOf(sites, 'onSiteMin') + sumOf(sites, 'travelMin')),
       figures: {
-        'On site': durationOf(sites, 'onSiteMin'),
-        Travel: durationOf(sites, 'travelMin'),
-        'Person-days': personDays,
+        [t`On site`]: durationOf(sites, 'onSiteMin'),
+        [t`Travel`]: durationOf(sites, 'travelMin'),
+        [t`Person-days`]: personDays,
       },
     }),
   },
   {
     value: 'members',
-    title: 'By person',
+    title: t`By person`,
     icon: 'people-outline',
     itemsOf: memberTimeItems,
     headlineOf: ({ members }) => ({
       value: durationOf(members, 'workedMin'),
       figures: {
-        Early: durationOf(members, 'earlyMin'),
-        Overtime: durationOf(members, 'overtimeMin'),
-        People: members.length,
+        [t`Early`]: durationOf(members, 'earlyMin'),
+        [t`Overtime`]: durationOf(members, 'overtimeMin'),
+        [t`People`]: members.length,
       },
     }),
   },
@@ -63,14 +62,15 @@ export default function SiteTimeScreen({ navigation }) {
   const nameOf = useMemberNames();
   const { today } = useOwnStatus();
   const [period, setPeriod] = useState(() => periodOf(today, org));
-  const [view, setView] = useState(VIEWS[0]);
+  const [by, setBy] = useState('sites');
+  const view = views().find(({ value }) => value === by);
   const [open, setOpen] = useState({});
-  const query = useTeamTime(view.value, period);
+  const query = useTeamTime(by, period);
   const days = useDays({ memberId: open.memberId, ...period, enabled: Boolean(open.memberId) });
-  const rows = query.data?.[view.value] ?? [];
+  const rows = query.data?.[by] ?? [];
 
   function chooseView(value) {
-    setView(VIEWS.find((one) => one.value === value));
+    setBy(value);
     setOpen({});
   }
 
@@ -89,21 +89,21 @@ export default function SiteTimeScreen({ navigation }) {
         <Button
           variant="secondary"
           icon="download-outline"
-          title="Export this site"
+          title={t`Export this site`}
           onPress={start}
         />
       );
     }
     const { name, color } = siteId === undefined ? {} : siteOf(siteId);
-    const hint = depth === 0 && siteId === null && ASSIGN_HINT;
+    const hint = depth === 0 && siteId === null && t`Open a day to assign this time to a site.`;
     return <TimeBarRow title={name} {...item} {...{ color, hint }} onPress={() => press(item)} />;
   }
 
   const header = (
     <>
       <PeriodChooser value={period} today={today} closings={org} onChange={setPeriod} />
-      {rows.length > 0 && <FigureHero label="Worked" {...view.headlineOf(query.data)} />}
-      <Chips label="View" hideLabel grow options={VIEWS} value={view.value} onChange={chooseView} />
+      {rows.length > 0 && <FigureHero label={t`Worked`} {...view.headlineOf(query.data)} />}
+      <Chips label={t`View`} hideLabel grow options={views()} value={by} onChange={chooseView} />
     </>
   );
 
@@ -116,8 +116,8 @@ export default function SiteTimeScreen({ navigation }) {
       empty={
         <EmptyState
           icon="bar-chart-outline"
-          title="No time in these dates"
-          text="Choose another period."
+          title={t`No time in these dates`}
+          text={t`Choose another period.`}
         />
       }
     />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,11 +13,10 @@ import { useMinute } from '../../store/offline/useMinute';
 import { useNames } from '../../store/offline/useNames';
 import { useTeamStatus } from '../../store/online/useBoard';
 import { useSession } from '../../store/session/SessionContext';
-import { formatCount } from '../../words/format';
 
-const GROUPINGS = [
-  { value: false, title: 'By name', icon: 'people-outline' },
-  { value: true, title: 'By site', icon: 'location-outline' },
+const groupings = () => [
+  { value: false, title: t`By name`, icon: 'people-outline' },
+  { value: true, title: t`By site`, icon: 'location-outline' },
 ];
 const COLUMN_WIDTH = sizes.content / 2;
 const MAX_COLUMNS = 4;
@@ -67,26 +67,28 @@ export default function TeamBoardScreen({ navigation }) {
         <ListRow
           icon="flag"
           tone="red"
-          title="Needs review"
-          trailing={<Pill tone="red" text={formatCount(reviewCount, 'day')} />}
+          title={t`Needs review`}
+          trailing={
+            <Pill tone="red" text={plural(reviewCount, { one: '# day', other: '# days' })} />
+          }
           onPress={() => navigation.navigate('Review')}
         />
       )}
       {members.length === 1 ? (
         <ListRow
           icon="person-add"
-          title="Invite your crew"
-          detail="They show up here as soon as they join."
+          title={t`Invite your crew`}
+          detail={t`They show up here as soon as they join.`}
           onPress={() => navigation.navigate('Invites')}
         />
       ) : (
         <>
-          <SearchField label="Search people or sites" value={search} onChange={setSearch} />
+          <SearchField label={t`Search people or sites`} value={search} onChange={setSearch} />
           <Chips
-            label="Group"
+            label={t`Group`}
             hideLabel
             grow
-            options={GROUPINGS}
+            options={groupings()}
             value={isBySite}
             onChange={setIsBySite}
           />
@@ -123,7 +125,9 @@ export default function TeamBoardScreen({ navigation }) {
           <BoardGroup site={site} count={count} />
         )
       }
-      empty={<EmptyState icon="search" title="Nobody matches" text="Try part of a name or site." />}
+      empty={
+        <EmptyState icon="search" title={t`Nobody matches`} text={t`Try part of a name or site.`} />
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fields, readSettings, SETTINGS, termsOf } from '@team-attendance/rules';
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
@@ -30,18 +31,19 @@ import { useTowns } from '../../store/online/useTowns';
 import { useSession } from '../../store/session/SessionContext';
 import { changesBetween } from '../../utils/changesBetween';
 
-const SWITCHES = [
-  { name: 'travelEnabled', title: 'Travel punches', detail: 'Record the drive to each site.' },
+const switches = () => [
+  { name: 'travelEnabled', title: t`Travel punches`, detail: t`Record the drive to each site.` },
   {
     name: 'locationEnabled',
-    title: 'Location',
-    detail: 'Only at clock-in and clock-out. Nobody is tracked in between.',
+    title: t`Location`,
+    detail: t`Only at clock-in and clock-out. Nobody is tracked in between.`,
   },
-  { name: 'scheduleEnabled', title: 'Schedule', detail: 'A chart of planned work for each site.' },
+  {
+    name: 'scheduleEnabled',
+    title: t`Schedule`,
+    detail: t`A chart of planned work for each site.`,
+  },
 ];
-
-const FROM_ITS_WEEK =
-  "Overtime is counted again from the start of this date's week. Earlier weeks keep their figures.";
 
 // A team that an earlier release saved on this phone lacks the newer settings.
 const settingsOf = (org) =>
@@ -89,18 +91,18 @@ export default function TeamSettingsScreen() {
     const changes = changesBetween(saved, settings);
     const answer = await change(withHoursFrom(changes, typed.hoursFrom, settings));
     form.reset(valuesOf(settingsOf(answer)), { keepDirtyValues: false });
-    toast('Settings saved');
+    toast(t`Settings saved`);
   });
 
   return (
     <Screen
       notice={<Banner tone="red" text={error} />}
-      footer={<Button grow title="Save settings" busy={busy} onPress={submit} />}
+      footer={<Button grow title={t`Save settings`} busy={busy} onPress={submit} />}
     >
-      <Card title="Pay period" icon="calendar">
+      <Card title={t`Pay period`} icon="calendar">
         <PayPeriodFields control={control} today={today} org={org} />
       </Card>
-      <Card title="Hours" icon="time">
+      <Card title={t`Hours`} icon="time">
         <OvertimeFields form={form} />
         <LongestShiftField
           control={control}
@@ -109,19 +111,23 @@ export default function TeamSettingsScreen() {
         <TextField
           control={control}
           name="paidBreakMinutes"
-          label="Longest paid break, in minutes"
-          hint="A break no longer than this counts as worked time. With 0, none does."
+          label={t`Longest paid break, in minutes`}
+          hint={t`A break no longer than this counts as worked time. With 0, none does.`}
           rule={fields.paidBreakMinutes}
           keyboardType="number-pad"
         />
         <HoursFromField
           control={control}
           today={today}
-          hint={overtime === 'weekly' || org.weeklyOvertimeHours ? FROM_ITS_WEEK : undefined}
+          hint={
+            overtime === 'weekly' || org.weeklyOvertimeHours
+              ? t`Overtime is counted again from the start of this date's week. Earlier weeks keep their figures.`
+              : undefined
+          }
         />
       </Card>
-      <Card title="Team" icon="business">
-        <TextField control={control} name="name" label="Team name" rule={fields.teamName} />
+      <Card title={t`Team`} icon="business">
+        <TextField control={control} name="name" label={t`Team name`} rule={fields.teamName} />
         <TimeZoneField
           control={control}
           deviceZone={deviceTimeZone()}
@@ -130,8 +136,12 @@ export default function TeamSettingsScreen() {
           towns={towns}
         />
       </Card>
-      <Card title="Features" detail="Switching one off hides it and keeps its data." icon="toggle">
-        {SWITCHES.map(({ name, ...words }) => (
+      <Card
+        title={t`Features`}
+        detail={t`Switching one off hides it and keeps its data.`}
+        icon="toggle"
+      >
+        {switches().map(({ name, ...words }) => (
           <Controller
             key={name}
             control={control}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { DAY, DEFAULT_SETTINGS, isOwner } from '@team-attendance/rules';
 
@@ -6,8 +7,8 @@ import { useEngineState } from '../../store/offline/useEngineState';
 import { useCanChangeTeam } from '../../store/online/useCanChangeTeam';
 import { useMembers } from '../../store/online/useMembers';
 import { useSession } from '../../store/session/SessionContext';
+import { formatClock } from '../../words/format';
 
-const DONE = { icon: 'checkmark-circle', tone: 'green', detail: 'Done' };
 const ASKS_FOR_HOURS = 7 * DAY;
 
 const hasOwnHours = (org) =>
@@ -31,36 +32,42 @@ export default function TeamSetup() {
   const wantsHours = !hasHours && Date.now() - Date.parse(org.createdAt) < ASKS_FOR_HOURS;
   if (!isOwner(member) || !members.data || (hasSite && hasCrew && !wantsHours)) return null;
 
+  const done = {
+    icon: 'checkmark-circle',
+    tone: 'green',
+    detail: t({ message: 'Done', context: 'a finished step' }),
+  };
+  const endTime = formatClock(DEFAULT_SETTINGS.stdEnd);
   return (
-    <Card title="Set up your team" icon="flag">
+    <Card title={t`Set up your team`} icon="flag">
       <ListRow
         flat
-        title="How often do you pay?"
-        detail={`Now every month, with overtime after ${org.stdEnd}`}
+        title={t`How often do you pay?`}
+        detail={t`Now every month, with overtime after ${endTime}`}
         icon="time"
-        {...(hasHours && DONE)}
+        {...(hasHours && done)}
         onPress={() => navigation.navigate('TeamSettings')}
       />
       <ListRow
         flat
-        title="Add a site"
-        detail="Hours are totalled for each one"
+        title={t`Add a site`}
+        detail={t`Hours are totalled for each one`}
         icon="location"
-        {...(hasSite && DONE)}
+        {...(hasSite && done)}
         onPress={() => navigation.navigate('Sites', { adding: !hasSite })}
       />
       <ListRow
         flat
-        title="Invite your crew"
-        detail="One code works for everyone"
+        title={t`Invite your crew`}
+        detail={t`One code works for everyone`}
         icon="person-add"
-        {...(hasCrew && DONE)}
+        {...(hasCrew && done)}
         onPress={() => navigation.navigate('Invites')}
       />
       {canChangeTeam && !hasSite && (
         <Button
           variant="quiet"
-          title="I meant to join a team"
+          title={t`I meant to join a team`}
           onPress={() => navigation.navigate('JoinTeam')}
         />
       )}

@@ -38,7 +38,7 @@ export function usePayRunFile() {
   const open = ({ id, number, undoneAt }, format) =>
     exporting.mutate({
       request: { type: PAY_RUN, payRunId: id, format },
-      label: undoneAt ? `run ${number} undone` : `run ${number}`,
+      label: undoneAt ? `run-${number}-undone` : `run-${number}`,
     });
   return { ...exporting, open };
 }

@@ -34,5 +34,5 @@ export async function syncDevice() {
   const engine = await device.openEngine();
   if (!engine) return;
   await engine.sync();
-  await deliverAlerts(engine.getState().profile.member);
+  await deliverAlerts(engine.getState().profile);
 }

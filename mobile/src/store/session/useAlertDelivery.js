@@ -10,12 +10,12 @@ const POLL_MS = 10_000;
 
 /** Raises an admin's alerts while the app is open. `showInApp(text)` gets those that may go unseen. */
 export function useAlertDelivery(showInApp) {
-  const { member } = useSession();
+  const { member, org } = useSession();
   const queryClient = useQueryClient();
   useEffect(() => {
     if (!wantsAlerts(member)) return undefined;
     async function poll() {
-      const raised = await deliverAlerts(member);
+      const raised = await deliverAlerts({ member, org });
       if (!raised) return;
       queryClient.invalidateQueries({ queryKey: queryKeys.alerts });
       if (!raised.wasSeen) showInApp(raised.text);
@@ -23,7 +23,7 @@ export function useAlertDelivery(showInApp) {
     poll();
     const timer = setInterval(poll, POLL_MS);
     return () => clearInterval(timer);
-  }, [member, queryClient, showInApp]);
+  }, [member, org, queryClient, showInApp]);
 }
 
 /** Calls `open(tab)` when a notification is tapped. Give null until a tab can be opened. */
