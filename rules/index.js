@@ -18,6 +18,7 @@ export * from './flagKinds.js';
 export * from './flags.js';
 export * from './hours.js';
 export * from './limits.js';
+export * from './mendReasons.js';
 export * from './makers.js';
 export * from './palette.js';
 export * from './pay.js';

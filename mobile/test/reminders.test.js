@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { startReminders } from '../src/store/offline/startReminders';
 import { device } from '../src/store/session/device';
 import { phone } from './phoneHardware';
+import { plantSpanish, setPhone } from './phoneSettings';
 import { openScreen, press, renderApp } from './renderApp';
 
 startReminders(device);
@@ -41,6 +42,18 @@ test("each reminder is set by a widget's punch, and cancelled by the one that it
   await expectReminders('Still at work?');
   await tap('clock_out');
   await expectReminders();
+});
+
+test('a reminder that is set takes up a new language, and keeps its time', async () => {
+  await plantSpanish({ 'Still at work?': ['¿Sigues ahí?'] });
+  await renderApp();
+  await switchReminder();
+  await widgetTaps()('clock_in');
+  await expectReminders('Still at work?');
+  const { at } = phone.scheduled['still-at-work'];
+  await act(() => setPhone('es-MX', { uses24hourClock: false }));
+  await expectReminders('¿Sigues ahí?');
+  expect(phone.scheduled['still-at-work'].at).toBe(at);
 });
 
 test('a lead who is off the clock is reminded of their crew’s shift', async () => {

@@ -50,6 +50,16 @@ export async function chooseLanguage(language) {
 /** `listener()` hears of a new language or clock. Returns a function that stops it. */
 export const watchLanguage = (listener) => i18n.on('change', listener);
 
+/** `listener`, whose latest call is made again at each new language or clock. Until it has had one, nothing is. */
+export function repeatedOnLanguage(listener) {
+  let repeat = null;
+  watchLanguage(() => repeat?.());
+  return (...values) => {
+    repeat = () => listener(...values);
+    repeat();
+  };
+}
+
 /** `{language, wording}`. The component is drawn again whenever `wording` changes, which is null at first. */
 export function useLanguage() {
   const wording = useSyncExternalStore(watchLanguage, () => shown);

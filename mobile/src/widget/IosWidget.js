@@ -23,7 +23,8 @@ export default function IosWidget(props, environment) {
   if (!props.board) {
     return <Text modifiers={[containerBackground('clear', 'widget')]}>Team Attendance</Text>;
   }
-  const { look, words, limits, own, scope } = JSON.parse(props.board);
+  // The board of 0.2.0, which stays until the new app has written its own, has no clock.
+  const { look, words, clock = {}, limits, own, scope } = JSON.parse(props.board);
   const collected = JSON.parse(props.collected || '[]');
   const taps = JSON.parse(props.taps).filter(
     (tap) => !collected.includes([tap.memberId, tap.action, tap.madeAt].join('/')),
@@ -63,13 +64,13 @@ export default function IosWidget(props, environment) {
 
   // What `statusAt` decides in the app. A test holds the two together.
   const onTeamClock = (ms) =>
-    new Date(ms + own.offsets.filter((offset) => offset.from <= ms).pop().aheadMs).toISOString();
+    new Date(ms + own.offsets.filter((offset) => offset.from <= ms).pop().aheadMs);
+  const dateOf = (ms) => onTeamClock(ms).toISOString().slice(0, 10);
   const isOpen = Boolean(standing) && standing.state !== 'done';
   const isOverdue = isOpen && now >= standing.overdueAt;
   const isCurrent = isOpen
     ? !isOverdue
-    : Boolean(standing) &&
-      onTeamClock(standing.lastPunchAt).slice(0, 10) >= onTeamClock(now).slice(0, 10);
+    : Boolean(standing) && dateOf(standing.lastPunchAt) >= dateOf(now);
   const face = own.faces[isCurrent ? standing.state : 'not_started'];
 
   function press(button) {
@@ -118,8 +119,7 @@ export default function IosWidget(props, environment) {
   if (own.hasCrew) note = words.withCrew;
   if (lastTap) note = words.uncollected;
   if (isOverdue && !standing.excused) note = words.overdue;
-  const clockIn = isCurrent
-    ? [words.clockedIn, onTeamClock(standing.start).slice(11, 16)].join(' ')
-    : '';
+  const timeOf = (ms) => onTeamClock(ms).toLocaleString(clock.locale, clock.options);
+  const clockIn = isCurrent ? words.clockedIn.replace('{time}', timeOf(standing.start)) : '';
   return card(face, clockIn, note, buttons);
 }

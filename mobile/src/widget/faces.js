@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   offeredTaps,
   remindersEndedBy,
@@ -14,16 +15,15 @@ import { STATUS_TONES, statusWords, tapWords } from '../words/punches';
 /** As in app.config.js. */
 export const WIDGET_NAME = 'PunchWidget';
 
-export const WIDGET_WORDS = {
-  signedOut: 'Open the app to sign in',
-  clockedIn: 'In at',
-  overdue: 'Open the app to close your last shift',
-  withCrew: 'Open the app to punch for your crew',
-  waiting: 'Waiting to send',
-  uncollected: 'Saved. Open the app to send it now',
-  stale: 'Your status had changed. Check it and tap again',
-  notSaved: 'Not saved. Open the app to punch',
-};
+export const widgetWords = () => ({
+  signedOut: t`Open the app to sign in`,
+  overdue: t`Open the app to close your last shift`,
+  withCrew: t`Open the app to punch for your crew`,
+  waiting: t`Waiting to send`,
+  uncollected: t`Saved. Open the app to send it now`,
+  stale: t`Your status had changed. Check it and tap again`,
+  notSaved: t`Not saved. Open the app to punch`,
+});
 
 const MAIN_BUTTON = { fill: colors.card, color: colors.navy };
 const OTHER_BUTTON = { fill: colors.primary, color: colors.onDark };

@@ -2,8 +2,9 @@ import { SHIFT_LAPSES_AFTER } from '@team-attendance/rules';
 
 import { colors, radii, sizes, spacing, typography } from '../constants/theme';
 import { SETTLE_MS } from '../taps/createTaps';
-import { statusWords } from '../words/punches';
-import { faceOf, situationOf, WIDGET_WORDS } from './faces';
+import { settingsOf } from '../words/dateFormats';
+import { describeClockIn, statusWords } from '../words/punches';
+import { faceOf, situationOf, widgetWords } from './faces';
 
 const LOOK = {
   ground: colors.navy,
@@ -45,7 +46,9 @@ export function boardOf(engine, now) {
   const situation = situationOf(engine, now);
   return {
     look: LOOK,
-    words: WIDGET_WORDS,
+    // The widget has no catalog, and fills in the time of a clock-in that it took itself.
+    words: { ...widgetWords(), clockedIn: describeClockIn('{time}') },
+    clock: settingsOf('time'),
     limits: { settle: SETTLE_MS },
     own: situation && ownPart(situation, now),
   };

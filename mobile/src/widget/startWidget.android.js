@@ -3,28 +3,31 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-and
 
 import { colors } from '../constants/theme';
 import { reportError } from '../platform/crashReports';
+import { loadLanguage, repeatedOnLanguage } from '../platform/language';
 import { watchDevice } from '../account/watchDevice';
 import { formatTime } from '../words/format';
+import { describeClockIn } from '../words/punches';
 import AndroidWidget from './AndroidWidget';
-import { faceOf, situationOf, WIDGET_NAME, WIDGET_WORDS } from './faces';
+import { faceOf, situationOf, WIDGET_NAME, widgetWords } from './faces';
 
-const NOBODY = {
+const viewOfNobody = () => ({
   title: 'Team Attendance',
   color: colors.onDark,
   clockIn: '',
-  note: WIDGET_WORDS.signedOut,
+  note: widgetWords().signedOut,
   buttons: [],
-};
+});
 
 function viewOf(situation) {
-  if (!situation) return NOBODY;
+  if (!situation) return viewOfNobody();
   const { status, clockInAt, overdueSince, isWaiting, hasCrew, profile, standing, calendar } =
     situation;
   return {
     ...faceOf(status, situation),
-    clockIn: clockInAt ? `${WIDGET_WORDS.clockedIn} ${formatTime(clockInAt, calendar)}` : '',
-    note: [hasCrew && WIDGET_WORDS.withCrew, isWaiting && WIDGET_WORDS.waiting].find(Boolean) ?? '',
-    notice: overdueSince ? WIDGET_WORDS.overdue : null,
+    clockIn: clockInAt ? describeClockIn(formatTime(clockInAt, calendar)) : '',
+    note:
+      [hasCrew && widgetWords().withCrew, isWaiting && widgetWords().waiting].find(Boolean) ?? '',
+    notice: overdueSince ? widgetWords().overdue : null,
     shown: `${profile.member.id}/${standing?.lastPunchAt ?? 0}`,
   };
 }
@@ -37,11 +40,11 @@ async function punch(engine, action, { shown, madeAt }) {
   const situation = situationOf(engine, madeAt);
   const view = viewOf(situation);
   if (view.shown !== shown || !view.buttons.some((button) => button.action === action)) {
-    return situation && situation.status !== statusAfter(action) ? WIDGET_WORDS.stale : null;
+    return situation && situation.status !== statusAfter(action) ? widgetWords().stale : null;
   }
   return engine.tap({ action, source: 'widget', madeAt }).then(
     () => null,
-    (error) => (error.code === 'not_allowed_now' ? WIDGET_WORDS.stale : Promise.reject(error)),
+    (error) => (error.code === 'not_allowed_now' ? widgetWords().stale : Promise.reject(error)),
   );
 }
 
@@ -56,6 +59,8 @@ export function startWidget(device) {
   registerWidgetTaskHandler(
     async ({ widgetAction, clickAction, clickActionData, widgetInfo, renderWidget }) => {
       if (widgetAction === 'WIDGET_DELETED') return;
+      // The phone's language or clock may have changed since this process began.
+      await loadLanguage();
       let notice = null;
       try {
         const engine = await device.openEngine();
@@ -63,7 +68,7 @@ export function startWidget(device) {
           notice = await punch(engine, clickAction, clickActionData);
       } catch (error) {
         report(error);
-        notice = WIDGET_WORDS.notSaved;
+        notice = widgetWords().notSaved;
       }
       // A redraw that is under way would wipe the notice.
       await redrawing;
@@ -73,10 +78,15 @@ export function startWidget(device) {
     },
   );
 
-  watchDevice(device, () => {
-    const view = JSON.stringify(currentView());
-    if (view === drawn) return;
-    drawn = view;
-    redrawing = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: draw }).catch(report);
-  });
+  watchDevice(
+    device,
+    repeatedOnLanguage(() => {
+      const view = JSON.stringify(currentView());
+      if (view === drawn) return;
+      drawn = view;
+      redrawing = requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: draw }).catch(
+        report,
+      );
+    }),
+  );
 }

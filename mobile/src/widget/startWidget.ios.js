@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createWidget } from 'expo-widgets';
 
 import { reportError } from '../platform/crashReports';
+import { repeatedOnLanguage } from '../platform/language';
 import { watchDevice } from '../account/watchDevice';
 import { WIDGET_NAME } from './faces';
 import { boardOf } from './iosBoard';
@@ -56,8 +57,11 @@ export function startWidget(device) {
 
   const refresh = () => turns.runExclusive(exchange).catch(report);
 
-  watchDevice(device, (engine) => {
-    engine?.collectFirst(refresh);
-    refresh();
-  });
+  watchDevice(
+    device,
+    repeatedOnLanguage((engine) => {
+      engine?.collectFirst(refresh);
+      refresh();
+    }),
+  );
 }

@@ -31,14 +31,18 @@ export function setFormats({ locale, uses24Hours }) {
 
 export const isClock24Hours = () => present.uses24Hours;
 
-/** `wallClock` is what the team's clock reads, given as if it were UTC, in milliseconds. */
-export function formatAs(name, wallClock) {
-  const { locale, uses24Hours, formatters } = present;
-  const options = FORMATS[name === 'time' && uses24Hours ? 'time24' : name];
-  formatters[name] ??= new Intl.DateTimeFormat(locale, {
-    ...options,
-    timeZone: 'UTC',
-    calendar: 'gregory',
-  });
-  return formatters[name].format(wallClock);
+/** The `{locale, options}` of a format, for an `Intl.DateTimeFormat` that is given a wall clock. */
+export function settingsOf(name) {
+  const { locale, uses24Hours } = present;
+  const parts = FORMATS[name === 'time' && uses24Hours ? 'time24' : name];
+  return { locale, options: { ...parts, timeZone: 'UTC', calendar: 'gregory' } };
 }
+
+function formatterOf(name) {
+  const { locale, options } = settingsOf(name);
+  return new Intl.DateTimeFormat(locale, options);
+}
+
+/** `wallClock` is what the team's clock reads, given as if it were UTC, in milliseconds. */
+export const formatAs = (name, wallClock) =>
+  (present.formatters[name] ??= formatterOf(name)).format(wallClock);

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { isOwner, minutesBetween } from '@team-attendance/rules';
+import { isOwner, MEND_REASONS, minutesBetween } from '@team-attendance/rules';
 
 import { formatDuration, formatTime } from './format';
 
-/** For each mend: what the member `says`, which is also a request's reason, and what is then `asked`. */
+/** For each mend: what the member `says`, and what is then `asked`. */
 export const earlierWords = () => ({
   clock_in: { says: t`I started earlier`, asked: t`When did you start?` },
   break_taken: { says: t`I took a break`, asked: t`When did your break start?` },
@@ -14,6 +14,13 @@ export const earlierWords = () => ({
   clock_out: { says: t`I finished earlier`, asked: t`When did you finish?` },
   wrong_clock: { says: t`My phone's clock was wrong`, asked: t`When was it really?` },
 });
+
+const MENDS = new Map(Object.entries(MEND_REASONS).map(([name, stored]) => [stored, name]));
+
+const wordPart = (part) => (MENDS.has(part) ? earlierWords()[MENDS.get(part)].says : part);
+
+/** The stored reason of a request or a correction, for showing. What someone typed stays as it is. */
+export const wordReason = (reason) => reason?.split(' · ').map(wordPart).join(' · ');
 
 /** The time that a request asks for first, or null if it names none. */
 export function timeAskedIn({ date, changes = [] }, calendar) {

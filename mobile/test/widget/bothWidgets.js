@@ -1,4 +1,5 @@
 import { device, syncDevice } from '../../src/store/session/device';
+import { plantSpanish, setPhone } from '../phoneSettings';
 import { engine, idle, moveClock, punchesOn, setClock, signIn } from './phone';
 
 /**
@@ -23,6 +24,17 @@ export function testAsWidget(widget) {
     await syncDevice();
     return punchesOn(server);
   }
+
+  test('it takes up the phone’s language and clock, also for its own taps', async () => {
+    await plantSpanish({ 'Clock in': ['Entrar'], 'In at {time}': [['time'], ': entrada'] });
+    const server = await signIn();
+    server.offline = true;
+    await setPhone('es-ES', { uses24hourClock: false });
+    await tapAt('17:30', 'Entrar');
+    expect((await texts())[1]).toMatch(/^5:30\sp\.\sm\.: entrada$/);
+    await setPhone('en-GB', { uses24hourClock: true });
+    expect((await texts()).slice(0, 2)).toEqual(['Working', 'In at 17:30']);
+  });
 
   test('a whole day is punched from the widget, with each tap keeping its time', async () => {
     const server = await signIn();

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { timeAskedIn } from '../../words/earlier';
+import { timeAskedIn, wordReason } from '../../words/earlier';
 import { describeCause } from '../../words/flags';
 import { formatDate, formatTime } from '../../words/format';
 import { Card, ListRow, Text } from '../ui';
@@ -15,7 +15,9 @@ function rowOf({ date, end, request, cause, day }, calendar) {
   }
   if (request) {
     const title = request.pending ? t`Fix waits to be sent` : t`Fix waits for an admin`;
-    const detail = [request.reason, timeAskedIn(request, calendar)].filter(Boolean).join(' · ');
+    const detail = [wordReason(request.reason), timeAskedIn(request, calendar)]
+      .filter(Boolean)
+      .join(' · ');
     return { icon: 'hourglass', tone: 'navy', title, detail };
   }
   return { icon: 'flag', tone: 'amber', ...describeCause(cause, day, calendar) };

@@ -5,11 +5,12 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { formatDate } from '../../words/format';
+import { isClock24Hours } from '../../words/dateFormats';
+import { formatClock, formatDate } from '../../words/format';
 import { Chips, DateField, Field } from '../ui';
 import Input from '../ui/Input';
 import { instantsOf } from './clockTime';
-import { dateThatFits, judgeClockTime, otherHalfOf } from './typedTime';
+import { dateThatFits, doubtAbout, judgeClockTime, otherHalfOf } from './typedTime';
 
 const occurrences = () => [
   { value: 0, title: t`Before the clocks went back` },
@@ -22,8 +23,8 @@ const occurrences = () => [
  *
  * `within`, `usual` and `meaning` are the terms of typedTime.js. The date follows the typed time until
  * one is chosen, so a form that `hidesDate` must say in `meaning` when it is another.
- * `meaning(instant)` words what the time will mean, or throws a `Refusal`, which shows at once. Where only
- * the other half of the clock is usual, the form cannot be saved until the person has said which.
+ * `meaning(instant)` words what the time will mean, or throws a `Refusal`, which shows at once. Where the
+ * half of the clock is in doubt (see `doubtAbout`), the form cannot be saved until the person has said which.
  */
 export default function ClockTimeField({
   control,
@@ -55,34 +56,39 @@ export default function ClockTimeField({
     return { date: fitting, time: typed, isTyped: true, isDateChosen };
   }
 
-  /** The value on the other half of the clock, if that is the likelier one. */
-  function likelierThan(value) {
-    const other = value.isTyped && otherHalfOf(value.time);
-    if (!other || judgeClockTime(value, terms).isUsual) return null;
-    const likelier = retyped(value, other);
-    return judgeClockTime(likelier, terms).isUsual ? likelier : null;
+  /** `{other, mustChoose}`, if the value on the `other` half of the clock is on offer. */
+  function choiceFor(value) {
+    const otherTime = value.isTyped && otherHalfOf(value.time);
+    if (!otherTime) return null;
+    const other = retyped(value, formatClock(otherTime));
+    const doubt = doubtAbout(judgeClockTime(value, terms), judgeClockTime(other, terms));
+    return doubt && { other, mustChoose: doubt === 'ask' && !value.isMeant };
   }
 
   function problemOf(value) {
-    const likelier = !value.isMeant && likelierThan(value);
-    if (!likelier) return judgeClockTime(value, terms).problem;
-    const otherTime = likelier.time;
+    const { other, mustChoose } = choiceFor(value) ?? {};
+    if (!mustChoose) return judgeClockTime(value, terms).problem;
+    const otherTime = other.time;
     return t`Did you mean ${otherTime}?`;
   }
 
   function optionFor(value) {
     const day = value.date !== date && formatDate(value.date);
-    const words = [day, fields.timeOfDay(value.time), judgeClockTime(value, terms).words];
+    const words = [
+      day,
+      formatClock(fields.timeOfDay(value.time)),
+      judgeClockTime(value, terms).words,
+    ];
     return { value: value.time, title: words.filter(Boolean).join(' · ') };
   }
 
-  const likelier = likelierThan(field.value);
+  const { other, mustChoose } = choiceFor(field.value) ?? {};
   const isTime = !problemWith(fields.timeOfDay, time);
   const isRepeated = isTime && instantsOf(field.value, calendar).length > 1;
   const { words, problem } = judgeClockTime(field.value, terms);
   // Half a time is not yet wrong, and neither is a form that has not been touched.
   const refusal = isTime && (field.value.isTyped || field.value.isDateChosen) && problem;
-  const error = fieldState.invalid ? problemOf(field.value) : !likelier && refusal;
+  const error = fieldState.invalid ? problemOf(field.value) : !other && refusal;
 
   return (
     <View style={styles.fields}>
@@ -97,12 +103,12 @@ export default function ClockTimeField({
           }
         />
       )}
-      <Field label={label} hint={(likelier ? refusal : words) || hint} error={error}>
+      <Field label={label} hint={(other ? refusal : words) || hint} error={error}>
         <Input
           ref={field.ref}
           label={label}
           icon="time-outline"
-          placeholder={t`HH:MM`}
+          placeholder={isClock24Hours() ? t`HH:MM` : t`H:MM am or pm`}
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}
@@ -113,13 +119,13 @@ export default function ClockTimeField({
           {...props}
         />
       </Field>
-      {likelier && (
+      {other && (
         <Chips
           label={t`Which do you mean?`}
-          options={[likelier, field.value].map(optionFor)}
-          value={field.value.isMeant && time}
+          options={[other, field.value].map(optionFor)}
+          value={!mustChoose && time}
           onChange={(chosen) =>
-            field.onChange({ ...(chosen === time ? field.value : likelier), isMeant: true })
+            field.onChange({ ...(chosen === time ? field.value : other), isMeant: true })
           }
         />
       )}

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { addDays, fields, refuseInput } from '@team-attendance/rules';
 
+import { formatClock } from '../../words/format';
+
 // A clock time is `{date, time, occurrence}`: `time` as typed, and `occurrence` 0 or 1 to say
 // which is meant where daylight saving repeats it.
 
@@ -9,7 +11,7 @@ export function clockTimeOf(instant, calendar) {
   const [date, time] = calendar.dateTimeOf(instant).split(' ');
   const instants = calendar.instantsAt(date, time);
   const occurrence = instants.length > 1 ? Number(instant >= instants[1]) : undefined;
-  return { date, time, occurrence };
+  return { date, time: formatClock(time), occurrence };
 }
 
 export function instantsOf(typed, calendar) {

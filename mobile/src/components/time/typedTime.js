@@ -8,6 +8,7 @@ import {
   refuseInput,
 } from '@team-attendance/rules';
 
+import { isClock24Hours } from '../../words/dateFormats';
 import { formatDateTime } from '../../words/format';
 import { instantsOf, readClockTime } from './clockTime';
 
@@ -66,6 +67,17 @@ export function judgeClockTime(clockTime, terms) {
   const { within, usual = within } = terms;
   const lies = (span) => Boolean(span) && holds(span, reading.instant);
   return { words: reading.words, isUsual: lies(usual) && !lies(usual.except) };
+}
+
+/**
+ * What to do about a time with no am or pm, given `judgeClockTime` of it as `read` and of its `other`
+ * half: 'ask' which is meant, 'offer' the other beside it, or null. On a 12-hour phone "5:30" is
+ * either, so it is taken unasked only where it alone is usual or possible.
+ */
+export function doubtAbout(read, other) {
+  if (isClock24Hours()) return other.isUsual && !read.isUsual ? 'ask' : null;
+  if (other.problem) return null;
+  return read.isUsual && !other.isUsual ? 'offer' : 'ask';
 }
 
 export function readBreakMinutes(typed, least = 0) {

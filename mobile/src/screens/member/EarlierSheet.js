@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { fields, problemWith, refuseFuture, toInstant } from '@team-attendance/rules';
+import { fields, MEND_REASONS, problemWith, refuseFuture, toInstant } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -96,7 +96,6 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
 
   const { name, within, usual, asksLength } = option;
   const isWhole = hasLength || !asksLength;
-  const { says, asked } = earlierWords()[name];
   const terms = {
     calendar,
     within,
@@ -116,14 +115,15 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
   const siteName = site && namedSiteOf(site.siteId).name;
 
   async function onSave({ when }) {
-    if (await save(readClockTime(when, calendar), says)) toast(t`Your request is saved`);
+    const hasAsked = await save(readClockTime(when, calendar), MEND_REASONS[name]);
+    if (hasAsked) toast(t`Your request is saved`);
   }
 
   return (
     <FormSheet
       form={form}
       icon="time-outline"
-      title={asked}
+      title={earlierWords()[name].asked}
       detail={
         site ? t({ message: `To ${siteName}`, comment: 'The site that was switched to' }) : detail
       }

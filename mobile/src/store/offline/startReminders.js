@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { REMINDER_IDS, remindersFor } from '@team-attendance/rules';
 
 import { reportError } from '../../platform/crashReports';
+import { repeatedOnLanguage } from '../../platform/language';
 import { cancelReminder, setReminder } from '../../platform/reminders';
 import { leadingLogOf } from '../../taps/crew';
 import { watchDevice } from '../../account/watchDevice';
@@ -20,23 +21,29 @@ function wantedBy(engine) {
  */
 export function startReminders(device) {
   const turns = new Mutex();
-  // Each id's instant, or null for none. What an earlier launch left behind is unknown.
+  // Each id's instant `at`, or null for none, and its `words`. What an earlier launch left behind is unknown.
   const held = {};
 
   async function follow() {
     const wanted = wantedBy(device.getState().engine);
     for (const id of REMINDER_IDS) {
       const at = wanted[id] ?? null;
-      if (at === held[id]) continue;
+      const text = reminderTexts()[id];
+      const words = JSON.stringify(text);
+      const isAhead = at > Date.now();
+      if (at === held[id]?.at && !(isAhead && words !== held[id].words)) continue;
       // One that fell due while the app was closed is on show, or about to be.
-      const isDue = at !== null && at <= Date.now() && held[id] === undefined;
+      const isDue = at !== null && !isAhead && held[id] === undefined;
       if (!isDue) await cancelReminder(id);
-      if (at > Date.now()) await setReminder(id, at, reminderTexts()[id]);
-      held[id] = at;
+      if (at > Date.now()) await setReminder(id, at, text);
+      held[id] = { at, words };
     }
   }
 
-  watchDevice(device, () =>
-    turns.runExclusive(follow).catch((error) => reportError(error, 'reminders')),
+  watchDevice(
+    device,
+    repeatedOnLanguage(() =>
+      turns.runExclusive(follow).catch((error) => reportError(error, 'reminders')),
+    ),
   );
 }
