@@ -1,33 +1,26 @@
 const { blockedPermissions } = require('./native/blockedPermissions');
 const firebase = require('./native/firebase');
 const privacyManifests = require('./native/privacyManifest');
+const { locales, PERMISSION_TEXTS, WIDGET_TEXTS } = require('./native/systemWords');
 
 const APP_ID = process.env.APP_ID ?? 'app.teamattendance';
 // Expo reads this file without Babel, so it cannot import src/constants.
 const NAVY = '#0B2253';
 const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
-const PHOTO_PERMISSIONS = {
-  cameraPermission: "The camera takes the photos that you attach to a day's work.",
-  photosPermission: "The photos that you choose are attached to a day's work.",
-  microphonePermission: false,
-};
-
+// The others are in `infoPlist`, where these plugins leave them be.
+const PHOTO_PERMISSIONS = { microphonePermission: false };
 const LOCATION_PERMISSIONS = {
-  locationWhenInUsePermission:
-    'Your team records your location when you clock in and out, and at no other time.',
   locationAlwaysAndWhenInUsePermission: false,
   locationAlwaysPermission: false,
-  // Never shown. App Store Connect refuses an app that links CoreMotion, as expo-location does, without it.
-  motionUsagePermission:
-    'Team Attendance does not read your motion activity, and never asks for it.',
 };
 
-const WIDGET = { name: 'PunchWidget', description: "Today's status, and punches in one tap." };
+const WIDGET = { name: 'PunchWidget' };
 
 const androidWidget = {
   ...WIDGET,
-  label: 'Punch',
+  label: '@string/widget_name',
+  description: '@string/widget_description',
   previewImage: './assets/widget-preview.png',
   minWidth: '250dp',
   minHeight: '110dp',
@@ -38,7 +31,12 @@ const androidWidget = {
   updatePeriodMillis: 30 * 60 * 1000,
 };
 
-const iosWidget = { ...WIDGET, displayName: 'Punch', ios: { supportedFamilies: ['systemMedium'] } };
+const iosWidget = {
+  ...WIDGET,
+  displayName: WIDGET_TEXTS.widget_name,
+  description: WIDGET_TEXTS.widget_description,
+  ios: { supportedFamilies: ['systemMedium'] },
+};
 
 const SPLASH = { backgroundColor: NAVY, image: './assets/icon-foreground.png', imageWidth: 288 };
 
@@ -53,6 +51,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
@@ -61,11 +60,7 @@ module.exports = {
     config: { usesNonExemptEncryption: false },
     googleServicesFile: firebase.files.ios,
     privacyManifests,
-    infoPlist: {
-      // A release would otherwise have none, and iOS would not let it reach a server in the office.
-      NSLocalNetworkUsageDescription:
-        "Your punches go to your team's server, which may be on this network.",
-    },
+    infoPlist: { ...PERMISSION_TEXTS },
   },
   android: {
     package: APP_ID,
@@ -85,14 +80,14 @@ module.exports = {
     ['expo-build-properties', BUILD_PROPERTIES],
     ['expo-image-picker', PHOTO_PERMISSIONS],
     // The chart and the code boxes are laid out from left to right, like the app's English.
-    ['expo-localization', { supportsRTL: false }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: Object.keys(locales) }],
     ['expo-location', LOCATION_PERMISSIONS],
     ['expo-notifications', { color: NAVY, icon: './assets/icon-notification.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],
     ['expo-splash-screen', SPLASH],
     // Plugins change the Xcode project last to first, and this one needs the widget's target.
-    './native/withWidgetPrivacyManifest',
+    './native/withWidgetResources',
     [
       'expo-widgets',
       {
@@ -102,6 +97,7 @@ module.exports = {
       },
     ],
     ['react-native-android-widget', { widgets: [androidWidget] }],
+    './native/withWidgetStrings',
     ['./native/withWidgetTapTime', WIDGET],
     './native/withRoomForPunches',
     './native/withServerAddressCheck',

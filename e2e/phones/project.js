@@ -51,10 +51,13 @@ export async function exportApp(platform, ...options) {
 const BUILD_INPUTS = [
   'app.config.js',
   'assets',
+  'lingui.config.js',
   'modules',
   'native',
   'package.json',
   'react-native.config.js',
+  'src/words/catalogs',
+  'src/words/languages.js',
 ];
 
 /** A copy of what prebuild reads, plus `files` by name, so that the checkout stays untouched. */

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
+import vm from 'node:vm';
 
 import { startServer } from '../support/server.js';
 import { DEVICE_JOURNEYS } from './deviceJourneys.js';
 import { JOURNEYS } from './journeys.js';
 import { buildOf, exportRelease } from './rig/build.js';
 import { createPhone } from './rig/phone.js';
+import { createRuntime } from './rig/runtime.js';
+import { spanishDay } from './spanishDay.js';
 import { chooseServer, DATE } from './steps.js';
 
 /** A new phone and a server with one team, at 08:00. */
@@ -35,6 +38,13 @@ const PLANTED_FAULTS = [
   },
 ];
 
+const ALL_JOURNEYS = { ...JOURNEYS, ...DEVICE_JOURNEYS, 'a working day in Spanish': spanishDay };
+
+test('a phone has no plural rules of its own, as on Hermes', () => {
+  const { context } = createRuntime({ now: Date.now, complain: assert.fail });
+  assert.equal(vm.runInContext('typeof Intl.PluralRules', context), 'undefined');
+});
+
 for (const platform of ['android', 'ios']) {
   describe(`the ${platform} release bundle`, () => {
     let bundle;
@@ -44,7 +54,7 @@ for (const platform of ['android', 'ios']) {
       build = buildOf(platform, bundle);
     });
 
-    for (const [name, journey] of Object.entries({ ...JOURNEYS, ...DEVICE_JOURNEYS })) {
+    for (const [name, journey] of Object.entries(ALL_JOURNEYS)) {
       test(name, async (t) => {
         const world = await setUp(t, build);
         await journey(world);

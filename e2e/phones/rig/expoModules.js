@@ -160,8 +160,8 @@ export function installExpoModules(parts) {
     ExpoFontLoader: expoModule({ getLoadedFonts: () => ['ionicons'] }),
     ExpoLinking: expoModule({ getLinkingURL: () => link ?? null }),
     ExpoLocalization: expoModule({
-      getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
-      getLocales: () => [{ languageTag: 'en-US' }],
+      getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: hardware.uses24HourClock }],
+      getLocales: () => [{ languageTag: hardware.locale }],
     }),
     ExpoLocation: locationModule(parts),
     ExpoSecureStore: {

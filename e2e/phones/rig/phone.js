@@ -9,6 +9,8 @@ import { installTurboModules } from './turboModules.js';
 
 /** All that outlasts the app's process. Tests read it and change it. */
 const newHardware = () => ({
+  locale: 'en-US',
+  uses24HourClock: true,
   hasSignal: true,
   /** A promise that every request waits for. */
   slowLine: null,

@@ -11,6 +11,12 @@ const SET_CLOCK = `(now) => {
   });
 }`;
 
+// Hermes has no other part of Intl, and so no PluralRules.
+const TRIM_INTL = `{
+  const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
+  Intl = { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales };
+}`;
+
 /**
  * One process of the app: a bare JavaScript context with the globals that React Native's C++ adds.
  * `complain(text)` gets each exception, warning and logged error.
@@ -60,6 +66,7 @@ export function createRuntime({ now, complain }) {
   const soon = (work) => void setImmediate(() => (heldBack ? heldBack.push(work) : run(work)));
 
   vm.runInContext(SET_CLOCK, context)(now);
+  vm.runInContext(TRIM_INTL, context);
   Object.assign(context, {
     HermesInternal: { hasPromise: () => true },
     atob,
