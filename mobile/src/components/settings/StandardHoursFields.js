@@ -1,9 +1,15 @@
 import { t } from '@lingui/core/macro';
-import { fields, likelierStandardHours } from '@team-attendance/rules';
+import { fields } from '@team-attendance/rules';
 import { useWatch } from 'react-hook-form';
 
 import { Chips, Row, Text, TextField } from '../ui';
-import { describeHours, hoursTypedIn, keyOfHours, standardHoursValues } from './standardHours';
+import {
+  describeHours,
+  hoursTypedIn,
+  keyOfHours,
+  othersMeantBy,
+  standardHoursValues,
+} from './standardHours';
 
 const times = () => [
   { name: 'stdStart', label: t`Start time` },
@@ -16,10 +22,11 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
     name: ['stdStart', 'stdEnd', 'meantHours'],
   });
   const hours = hoursTypedIn({ stdStart, stdEnd });
-  const likelier = hours && likelierStandardHours(hours);
+  const others = hours ? othersMeantBy({ stdStart, stdEnd }) : [];
+  const choices = [...others, hours];
 
   function choose(value) {
-    const chosen = value === keyOfHours(hours) ? hours : likelier;
+    const chosen = choices.find((each) => keyOfHours(each) === value);
     for (const [name, typed] of Object.entries(standardHoursValues(chosen))) {
       setValue(name, typed, { shouldDirty: true });
     }
@@ -39,10 +46,10 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
           />
         ))}
       </Row>
-      {likelier && (
+      {others.length > 0 && (
         <Chips
           label={t`Which do you mean?`}
-          options={[likelier, hours].map((each) => ({
+          options={choices.map((each) => ({
             value: keyOfHours(each),
             title: describeHours(each),
           }))}
@@ -50,7 +57,7 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
           onChange={choose}
         />
       )}
-      {hours && !likelier && (
+      {hours && others.length === 0 && (
         <Text variant="detail" aria-live="polite">
           {describeHours(hours)}
         </Text>

@@ -9,7 +9,9 @@ import {
   standardMinutesOf,
 } from '@team-attendance/rules';
 
+import { isClock24Hours } from '../../words/dateFormats';
 import { formatClock, formatDuration } from '../../words/format';
+import { otherHalfOf } from '../time/typedTime';
 
 function readTimes(typed) {
   const hours = {
@@ -48,11 +50,25 @@ export function standardHoursValues(hours) {
 /** Typed standard hours, or null while they cannot be read. */
 export const hoursTypedIn = (typed) => (problemWith(readTimes, typed) ? null : readTimes(typed));
 
-/** Typed standard hours. Where the other half of the clock is likelier, refused until one is chosen. */
+/** On a 12-hour phone, a time with no am or pm is either. */
+const readingsOf = (typed) =>
+  [fields.standardTime(typed), !isClock24Hours() && otherHalfOf(typed)].filter(Boolean);
+
+/** The other hours that readable `typed` ones may well mean. With none, there is nothing to ask. */
+export function othersMeantBy(typed) {
+  const hours = readTimes(typed);
+  const others = readingsOf(typed.stdStart)
+    .flatMap((stdStart) => readingsOf(typed.stdEnd).map((stdEnd) => ({ stdStart, stdEnd })))
+    .filter((each) => keyOfHours(each) !== keyOfHours(hours))
+    .filter((each) => standardMinutesOf(each) > 0 && !likelierStandardHours(each));
+  return others.length > 0 ? others : [likelierStandardHours(hours)].filter(Boolean);
+}
+
+/** Typed standard hours. Where the half of the clock is in doubt, refused until one is chosen. */
 export function readMeantHours(typed) {
   const hours = readTimes(typed);
-  const likelier = keyOfHours(hours) !== typed.meantHours && likelierStandardHours(hours);
-  if (!likelier) return hours;
-  const times = formatHours(likelier);
+  const [other] = keyOfHours(hours) === typed.meantHours ? [] : othersMeantBy(typed);
+  if (!other) return hours;
+  const times = formatHours(other);
   return refuseInput(t`Did you mean ${times}? Choose which.`);
 }
