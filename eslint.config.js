@@ -45,6 +45,7 @@ const SERVER_LAYERS = [
   'gateways',
   'input',
   'db',
+  'words',
 ];
 const keepBelow = (layer, at) =>
   forbid(`server/${layer}`, ['test', ...SERVER_LAYERS.slice(0, at)], ['/punchLog/(?!index\\.js$)']);

@@ -52,7 +52,8 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
+  const { inEnglish } = await import('../server/words/index.js');
   // Errors with a code come from the settings or the system. Any other is a bug, and needs its stack.
-  console.error(`error: ${error.code ? error.message || error.code : error.stack}`);
+  console.error(`error: ${error.code ? inEnglish(error) || error.code : error.stack}`);
   process.exit(1);
 }

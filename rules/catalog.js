@@ -11,7 +11,7 @@ export const NAMED_SITES_DAYS = 30;
 const archived = { type: 'boolean', read: (isArchived) => isArchived };
 
 function provisional(isProvisional) {
-  if (isProvisional) refuseInput('Only a site that a punch has named is provisional.');
+  if (isProvisional) refuseInput('site:not_provisional');
   return false;
 }
 
@@ -35,7 +35,7 @@ export const readersOf = (table) =>
   Object.fromEntries(Object.entries(table).map(([name, { read }]) => [name, read]));
 
 export function checkPosition({ lat, lng }) {
-  if ((lat === null) !== (lng === null)) refuseInput('Give both latitude and longitude.');
+  if ((lat === null) !== (lng === null)) refuseInput('position:half');
 }
 
 /** Keeps the sum over every row exact in a JavaScript number. */

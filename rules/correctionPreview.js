@@ -37,7 +37,7 @@ function comparedDays(date, daysBefore, daysAfter) {
     .filter(({ before, after }) => before.date === date || totalsIn(before) !== totalsIn(after));
 }
 
-/** What `applyCorrection` would do to `date`: its result and `days`, or the `conflict` in words. */
+/** What `applyCorrection` would do to `date`: its result and `days`, or the `conflict`, a `Refusal`. */
 export function compareCorrection(punches, changes, { date, ...terms }) {
   const { hours, now } = terms;
   try {
@@ -48,6 +48,6 @@ export function compareCorrection(punches, changes, { date, ...terms }) {
     return { ...correction, days: comparedDays(date, before, after) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { conflict: error.message };
+    return { conflict: error };
   }
 }

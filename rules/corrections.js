@@ -9,15 +9,15 @@ export const MAX_REQUEST_CHANGES = 20;
 
 export function refuseFuture(deviceTime, now) {
   if (Date.parse(deviceTime) > now) {
-    throw new Refusal('future_time', 'That time is still to come.');
+    throw new Refusal('future_time', 'tap:future');
   }
 }
 
 function findEditable(byId, punchId) {
   const punch = byId.get(punchId);
-  if (!punch) throw new Refusal('not_found', 'That punch was not found.');
+  if (!punch) throw new Refusal('not_found', 'call:not_found', { thing: 'punch' });
   if (punch.rejectReason === 'voided') {
-    throw new Refusal('conflict', 'That punch has already been voided.');
+    throw new Refusal('conflict', 'correction:already_voided');
   }
   return punch;
 }
@@ -79,7 +79,7 @@ function edit(change, { byId, judged, now }) {
 
 function add(change, { byId, now, newId }) {
   const { id, type, deviceTime } = change;
-  if (byId.has(id)) throw new Refusal('conflict', 'That punch has already been added.');
+  if (byId.has(id)) throw new Refusal('conflict', 'correction:already_added');
   refuseFuture(deviceTime, now);
   return [
     {
@@ -106,15 +106,17 @@ function refuseNewRejections(replay, mustStand, calendar) {
     ({ id, rejectReason }) => isReplayVerdict(rejectReason) && mustStand.has(id),
   );
   if (!broken) return;
-  const name = broken.type.replace('_', ' ');
   const earlier = replay.punches.slice(0, replay.punches.indexOf(broken));
   const before = earlier.findLast(({ rejectReason }) => !rejectReason);
-  const when = calendar.dateTimeOf(Date.parse(broken.deviceTime));
+  const values = {
+    type: broken.type,
+    dateTime: calendar.dateTimeOf(Date.parse(broken.deviceTime)),
+  };
   if (before?.type !== 'break_start') {
-    throw new Refusal('conflict', `The ${name} at ${when} would be out of sequence.`);
+    throw new Refusal('conflict', 'correction:out_of_sequence', values);
   }
-  const since = calendar.dateTimeOf(Date.parse(before.deviceTime)).split(' ')[1];
-  throw new Refusal('conflict', `The ${name} at ${when} would be inside the break from ${since}.`);
+  const time = calendar.dateTimeOf(Date.parse(before.deviceTime)).split(' ')[1];
+  throw new Refusal('conflict', 'correction:inside_break', { ...values, time });
 }
 
 const isOtherFlag = (flag) => flag !== 'own_edit';

@@ -1,8 +1,11 @@
+import { Refusal } from './refusal.js';
 import { ADMIN_ROLES } from './roles.js';
 
 /** How many people, besides the lead, one tap can go for. */
 export const MAX_CREW = 50;
-export const CREW_IS_FULL = `One tap can go for ${MAX_CREW} other people at most.`;
+
+export const crewIsFull = () =>
+  new Refusal('crew_too_large', 'tap:crew_too_large', { max: MAX_CREW });
 
 /** How many days back a lead sees the punches that they made. */
 export const CREW_DAYS = 14;

@@ -4,7 +4,9 @@ import { replayLog } from './replay.js';
 
 /** Far beyond any real day. It bounds what one more punch has to replay. */
 export const MAX_PUNCHES_PER_DATE = 1000;
-export const DATE_IS_FULL = `A day can hold ${MAX_PUNCHES_PER_DATE} punches at most.`;
+
+export const dateIsFull = (code) =>
+  new Refusal(code, 'punch:date_full', { max: MAX_PUNCHES_PER_DATE });
 
 /** The ids of those `added` punches, the latest first, for which their date has no room beside `stored`. */
 export function surplusOf(added, stored, hours) {
@@ -24,7 +26,7 @@ export function refuseOverfull(before, after) {
   const countOn = (punches, date) => punches.filter((punch) => punch.date === date).length;
   for (const { date, punches } of splitByDate({ punches: after, shifts: [] }).values()) {
     if (punches.length > MAX_PUNCHES_PER_DATE && punches.length > countOn(before, date)) {
-      throw new Refusal('conflict', DATE_IS_FULL);
+      throw dateIsFull('conflict');
     }
   }
 }

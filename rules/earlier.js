@@ -9,12 +9,12 @@ import { TAPS } from './taps.js';
 // What it takes to put a forgotten tap at its true time in a member's replay (see `replayLog`).
 
 const MISFITS = {
-  clock_in: 'You were already clocked in at that time.',
-  break_start: 'You were not working at a site at that time.',
-  break_end: 'You were not on a break at that time.',
-  arrive: 'You were not traveling at that time.',
-  site_switch: 'You were not working at a site at that time.',
-  clock_out: 'You were not clocked in at that time.',
+  clock_in: 'earlier:was_clocked_in',
+  break_start: 'earlier:not_working',
+  break_end: 'earlier:not_on_break',
+  arrive: 'earlier:not_traveling',
+  site_switch: 'earlier:not_working',
+  clock_out: 'earlier:not_clocked_in',
 };
 
 export const idOfShift = ({ steps }) => steps[0].punch.id;
@@ -48,9 +48,9 @@ export function openEndOf({ punches, shifts }, shiftId) {
 /** The standing from which to plan a clock-out entered for `at` on any shift that lacks one. */
 export function standingToClose(replay, shiftId, at) {
   const end = openEndOf(replay, shiftId);
-  if (!end) throw new Refusal('not_allowed_now', 'That shift has been closed meanwhile.');
+  if (!end) throw new Refusal('not_allowed_now', 'earlier:shift_closed');
   if (at > end.to && at - end.start < SHIFT_LAPSES_AFTER) {
-    throw new Refusal('after_next_shift', 'That is after your next shift began.');
+    throw new Refusal('after_next_shift', 'earlier:after_next_shift');
   }
   const shift = replay.shifts.findLast((each) => idOfShift(each) === shiftId);
   // What was tapped after a waiting clock-in belongs to the shift that it will open.
@@ -76,7 +76,7 @@ function restOfStay(shift, time) {
 
 function changesForBreak(start, end, nextStep) {
   if (end > nextStep.time) {
-    throw new Refusal('out_of_sequence', 'That break would run past your next punch.');
+    throw new Refusal('out_of_sequence', 'earlier:break_past_punch');
   }
   return [
     { op: 'add', type: 'break_start', deviceTime: toInstant(start) },
@@ -107,7 +107,7 @@ export function changesForEarlier({ shifts }, tap, labelsAfter) {
   if (tap.lastedMin) return changesForBreak(time, time + tap.lastedMin * MINUTE, later[0]);
   const late = lateTapAmong(later, tap);
   if (['clock_out', 'break_start'].includes(action) && !late && later.length > 0) {
-    throw new Refusal('before_last_punch', 'That is before other punches of this shift.');
+    throw new Refusal('before_last_punch', 'earlier:before_others');
   }
   const deviceTime = toInstant(time);
   if (!late) {

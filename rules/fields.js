@@ -13,43 +13,43 @@ const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 const MAX_EMAIL_LENGTH = 254;
 
-export function refuseInput(message) {
-  throw new Refusal('invalid_input', message);
+export function refuseInput(reason, values) {
+  throw new Refusal('invalid_input', reason, values);
 }
 
-/** The message for what is wrong with `value`, or undefined: the form of a react-hook-form validator. */
+/** The `Refusal` with which `field` meets `value`, or undefined. */
 export function problemWith(field, value) {
   try {
     field(value);
     return undefined;
   } catch (error) {
-    if (error instanceof Refusal) return error.message;
+    if (error instanceof Refusal) return error;
     throw error;
   }
 }
 
-/** A one-line text field. An optional one reads as null when it is left empty. */
+/** A one-line text `field`, by its name in server/words. An optional one reads as null when left empty. */
 export const lineField =
-  (noun, { max = MAX_NAME_LENGTH, optional = false } = {}) =>
+  (field, { max = MAX_NAME_LENGTH, optional = false } = {}) =>
   (typed) => {
     const text = cleanLine(typed ?? '');
-    if (!text) return optional ? null : refuseInput(`Enter ${noun}.`);
-    if (lengthOf(text) > max) refuseInput(`Keep ${noun} to ${max} characters.`);
+    if (!text) return optional ? null : refuseInput('text:missing', { field });
+    if (lengthOf(text) > max) refuseInput('text:too_long', { field, max });
     return text;
   };
 
-const degreesField = (noun, limit) => (typed) => {
+const degreesField = (reason, max) => (typed) => {
   const text = cleanNumber(typed).replace('°', '');
   if (!text) return null;
   const degrees = Number(text);
-  if (!(Math.abs(degrees) <= limit)) refuseInput(`${noun} is a number from −${limit} to ${limit}.`);
+  if (!(Math.abs(degrees) <= max)) refuseInput(reason, { max });
   return degrees;
 };
 
 const EMAIL_WORD = /^[^\s\p{Cc}@(),:;<>[\]\\"]+$/u;
 const DOMAIN_LABEL = /^(?!-)[a-z0-9\u00a1-\uffff-]*[a-z0-9\u00a1-\uffff]$/;
 
-const refuseEmail = () => refuseInput('Enter an e-mail address such as name@example.com.');
+const refuseEmail = () => refuseInput('email:invalid');
 
 /** For signing in. It is looser than `email`, since a mistyped address may have an account. */
 function accountEmail(typed) {
@@ -73,10 +73,10 @@ function password(typed) {
   // Keyboards differ in how they compose accents.
   const text = typed.normalize('NFC');
   if (lengthOf(text) < MIN_PASSWORD_LENGTH) {
-    refuseInput(`Use a password of at least ${MIN_PASSWORD_LENGTH} characters.`);
+    refuseInput('password:too_short', { min: MIN_PASSWORD_LENGTH });
   }
   if (new TextEncoder().encode(text).length > MAX_PASSWORD_BYTES) {
-    refuseInput(`That password is too long. Use ${MAX_PASSWORD_BYTES} plain letters at most.`);
+    refuseInput('password:too_long', { max: MAX_PASSWORD_BYTES });
   }
   return text;
 }
@@ -87,7 +87,7 @@ const AFTERNOON = ['p', '午後', '下午', '오후'];
 
 /** Reads 8, 800, 8.00, 16:30:00, 5:30 pm and 17時30分 as `HH:mm`. `24:00` is the end of its date. */
 function timeOfDay(typed) {
-  const refuse = () => refuseInput('Enter a time such as 08:00 or 17:30.');
+  const refuse = () => refuseInput('time:invalid');
   const text = cleanNumber(typed).toLowerCase();
   const [, before, hours, twoDigits, short, after] = TIME_PATTERN.exec(text) ?? refuse();
   // "8:5" is no time, though it looks like hours and then seconds.
@@ -103,39 +103,34 @@ function timeOfDay(typed) {
 function longestShiftHours(typed) {
   const hours = Number(cleanNumber(typed) || NaN);
   const isValid = Number.isInteger(hours) && hours >= 4 && hours <= 30;
-  return isValid ? hours : refuseInput('The longest normal shift is 4 to 30 whole hours.');
+  return isValid ? hours : refuseInput('hours:bad_longest_shift');
 }
 
 function closingDay(typed) {
   const day = Number(cleanNumber(typed) || NaN);
   const isValid = Number.isInteger(day) && day >= 0 && day <= 28;
-  return isValid ? day : refuseInput('The closing day is 1 to 28, or 0 for the end of the month.');
+  return isValid ? day : refuseInput('period:bad_closing_day');
 }
 
 function weeklyOvertimeHours(typed) {
   const hours = Number(cleanNumber(typed) || NaN);
-  return hours >= 1 && hours <= 80
-    ? hours
-    : refuseInput('Overtime begins after 1 to 80 hours a week.');
+  return hours >= 1 && hours <= 80 ? hours : refuseInput('hours:bad_weekly');
 }
 
 function paidBreakMinutes(typed) {
   const minutes = Number(cleanNumber(typed));
   const isValid = Number.isInteger(minutes) && minutes >= 0 && minutes <= 30;
-  return isValid ? minutes : refuseInput('A paid break is 0 to 30 whole minutes.');
+  return isValid ? minutes : refuseInput('hours:bad_paid_break');
 }
 
-const payPeriod = (typed) =>
-  PAY_PERIODS.includes(typed)
-    ? typed
-    : refuseInput('The pay period is weekly, fortnightly, twice_monthly or monthly.');
+const payPeriod = (typed) => (PAY_PERIODS.includes(typed) ? typed : refuseInput('period:invalid'));
 
 function note(typed) {
   const text = (typed ?? '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\P{Cc}\n\t]/gu, '')
     .trim();
-  if (lengthOf(text) > MAX_NOTE_LENGTH) refuseInput('Keep the note to 1,000 characters.');
+  if (lengthOf(text) > MAX_NOTE_LENGTH) refuseInput('note:too_long', { max: MAX_NOTE_LENGTH });
   return text || null;
 }
 
@@ -143,16 +138,16 @@ export const fields = {
   email,
   accountEmail,
   password,
-  displayName: lineField('a name'),
-  teamName: lineField('a team name'),
-  siteName: lineField('a site name'),
-  address: lineField('the address', { max: 300, optional: true }),
-  lat: degreesField('Latitude', 90),
-  lng: degreesField('Longitude', 180),
-  vehicleName: lineField('a vehicle name'),
-  plate: lineField('the plate', { max: 30, optional: true }),
-  workType: lineField('the work type', { optional: true }),
-  reason: lineField('a reason', { max: 500 }),
+  displayName: lineField('name'),
+  teamName: lineField('teamName'),
+  siteName: lineField('siteName'),
+  address: lineField('address', { max: 300, optional: true }),
+  lat: degreesField('latitude:invalid', 90),
+  lng: degreesField('longitude:invalid', 180),
+  vehicleName: lineField('vehicleName'),
+  plate: lineField('plate', { max: 30, optional: true }),
+  workType: lineField('workType', { optional: true }),
+  reason: lineField('reason', { max: 500 }),
   note,
   timeOfDay,
   // Standard hours belong to no one date, and an end before the start already means the next day.
@@ -162,7 +157,6 @@ export const fields = {
   paidBreakMinutes,
   payPeriod,
   closingDay,
-  date: (typed) => (isDate(typed) ? typed : refuseInput('Enter a date as YYYY-MM-DD.')),
-  timeZone: (typed) =>
-    canonicalTimeZone(typed.trim()) ?? refuseInput('Choose a time zone such as Europe/Berlin.'),
+  date: (typed) => (isDate(typed) ? typed : refuseInput('date:invalid')),
+  timeZone: (typed) => canonicalTimeZone(typed.trim()) ?? refuseInput('zone:invalid'),
 };

@@ -20,6 +20,5 @@ export const MAX_RANGE_DAYS = 366;
 export const MAX_PHOTOS_PER_DAY = 5;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const MAX_PHOTO_EDGE = 1600;
-export const PHOTO_LIMIT_MESSAGE = `Up to ${MAX_PHOTOS_PER_DAY} photos`;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_NAME_LENGTH = 100;

@@ -29,6 +29,6 @@ export const totalsOfPayRun = (members) => ({
 });
 
 /** How the payroll program knows a member. Unlike their name, they cannot change it. */
-export const payrollIdField = lineField('the payroll ID', { max: 40, optional: true });
+export const payrollIdField = lineField('payrollId', { max: 40, optional: true });
 
 export const mayUndoPayRun = (admin, { createdBy }) => isOwner(admin) || admin.id === createdBy;

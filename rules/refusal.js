@@ -1,9 +1,12 @@
-/** Something that cannot be done: a stable `code`, a `message` to show, and any `values` that it names. */
+/**
+ * Something that cannot be done. Programs act on its `code`. People are told its `reason`, the id of a
+ * sentence in server/words or the app's phoneReasons.js, with the `values` that it names.
+ * Where the id is not known, `message` is shown. So a screen may give its own sentence as the reason.
+ */
 export class Refusal extends Error {
-  constructor(code, message, values) {
+  constructor(code, reason, values, message = reason) {
     super(message);
     this.name = 'Refusal';
-    this.code = code;
-    this.values = values;
+    Object.assign(this, { code, reason, values });
   }
 }

@@ -10,7 +10,7 @@ import { totalsOf } from './totals.js';
 
 export function refuseTooManyChanges(changes) {
   if (changes.length <= MAX_REQUEST_CHANGES) return;
-  refuseInput(`A request holds up to ${MAX_REQUEST_CHANGES} changes.`);
+  refuseInput('request:too_many_changes', { max: MAX_REQUEST_CHANGES });
 }
 
 export const isWaiting = ({ state }) => state === 'waiting';

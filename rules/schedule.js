@@ -28,39 +28,41 @@ const COPY_SUFFIX = ' (copy)';
 function shiftDays(typed) {
   const text = cleanNumber(typed);
   const isValid = /^[+-]?\d+$/.test(text) && Math.abs(Number(text)) <= MAX_SHIFT_DAYS;
-  if (!isValid) refuseInput(`Enter whole days from −${MAX_SHIFT_DAYS} to ${MAX_SHIFT_DAYS}.`);
+  if (!isValid) refuseInput('schedule:bad_shift', { max: MAX_SHIFT_DAYS });
   return Number(text);
 }
 
 function color(typed) {
   if (typed === null || /^#[0-9a-f]{6}$/i.test(typed)) return typed;
-  return refuseInput('A colour is written like #0F766E.');
+  return refuseInput('schedule:bad_color');
 }
 
 function status(typed) {
   if (Object.hasOwn(SCHEDULE_STATUSES, typed)) return typed;
-  return refuseInput(`A status is one of ${Object.keys(SCHEDULE_STATUSES).join(', ')}.`);
+  return refuseInput('schedule:bad_status', {
+    statuses: Object.keys(SCHEDULE_STATUSES).join(', '),
+  });
 }
 
 export const scheduleFields = {
-  workType: lineField('a work type'),
+  workType: lineField('plannedWork'),
   startDate: fields.date,
   endDate: fields.date,
   status,
   color,
   sortOrder: (order) =>
-    Math.abs(order) <= MAX_SORT_ORDER ? order : refuseInput('That sort order is too large.'),
+    Math.abs(order) <= MAX_SORT_ORDER ? order : refuseInput('schedule:bad_order'),
   shiftDays,
 };
 
 export function checkPlannedDates({ startDate, endDate }) {
-  if (endDate < startDate) refuseInput('The end date must be on or after the start date.');
+  if (endDate < startDate) refuseInput('schedule:backwards');
 }
 
 export function shiftedDates(item, days) {
   const [startDate, endDate] = [addDays(item.startDate, days), addDays(item.endDate, days)];
   if (!isDate(startDate) || !isDate(endDate)) {
-    refuseInput(`That would move ${item.workType} off the calendar.`);
+    refuseInput('schedule:off_calendar', { workType: item.workType });
   }
   return { startDate, endDate };
 }

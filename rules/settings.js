@@ -51,9 +51,8 @@ export const readSettings = (typed) =>
   );
 
 export function checkStandardHours({ stdStart, stdEnd }) {
-  if (!stdStart !== !stdEnd) refuseInput('Give both a start and an end, or neither.');
-  if (stdStart && stdStart === stdEnd)
-    refuseInput('Standard hours cannot start and end at the same time.');
+  if (!stdStart !== !stdEnd) refuseInput('hours:half');
+  if (stdStart && stdStart === stdEnd) refuseInput('hours:empty');
 }
 
 /** A member's own hours. Null means the team's; null for both times means no standard hours. */

@@ -32,13 +32,10 @@ export const statusAfter = (action) => STATE_AFTER[TAPS[action].types.at(-1)];
 export function refusalOfTap(action, { member, org }) {
   const { types, startsTravel } = TAPS[action];
   if (!member.active && types.some((type) => SHIFT_OPENERS.includes(type))) {
-    return new Refusal(
-      'deactivated',
-      'You are no longer active in this team, so you cannot start a shift.',
-    );
+    return new Refusal('deactivated', 'tap:deactivated');
   }
   if (startsTravel && !org.travelEnabled) {
-    return new Refusal('not_allowed_now', 'Your team does not record travel.');
+    return new Refusal('not_allowed_now', 'tap:no_travel');
   }
   return null;
 }
@@ -59,22 +56,22 @@ export function offeredTaps(status, profile) {
 function enteredTime(standing, { action, at }, now) {
   const { opensShift } = TAPS[action];
   if (!opensShift && (!standing || standing.state === 'done')) {
-    throw new Refusal('not_allowed_now', 'There is no open shift.');
+    throw new Refusal('not_allowed_now', 'tap:no_open_shift');
   }
-  if (at > now) throw new Refusal('future_time', 'That time is still to come.');
+  if (at > now) throw new Refusal('future_time', 'tap:future');
   // Times are typed to the minute, so the minute of the last punch still counts as after it.
   if (standing && at + MINUTE <= standing.lastPunchAt) {
-    throw new Refusal('before_last_punch', 'That is before your last punch of this shift.');
+    throw new Refusal('before_last_punch', 'tap:before_last_punch');
   }
   if ((opensShift ? now - at : at - standing.start) >= SHIFT_LAPSES_AFTER) {
-    throw new Refusal('shift_too_long', 'A shift can last 48 hours at most.');
+    throw new Refusal('shift_too_long', 'tap:shift_too_long');
   }
   return at;
 }
 
 function endOfBreak(start, { lastedMin }, now) {
   const end = start + lastedMin * MINUTE;
-  if (end > now) throw new Refusal('future_time', 'That break would not have ended yet.');
+  if (end > now) throw new Refusal('future_time', 'tap:break_not_over');
   return end;
 }
 
@@ -89,7 +86,7 @@ export function planTap(standing, tap, { now, newId }) {
   const time = timeAfter(standing, at === undefined ? now : enteredTime(standing, tap, now));
   const isKept = tap.afterLongShift && TAPS[action].opensShift && isLong(standing, time);
   if (!isKept && !effectOf(types[0], standing, time)) {
-    throw new Refusal('not_allowed_now', 'Your status has changed. Check it and tap again.');
+    throw new Refusal('not_allowed_now', 'tap:status_changed');
   }
   const siteName = siteId && tap.siteName;
   const labels = { siteId, ...(siteName && { siteName }), vehicleId, workType };

@@ -28,9 +28,7 @@ function withoutRepeats(history, valueOf) {
     (entry, at) => at === 0 || !isSame(valueOf(entry), valueOf(history[at - 1])),
   );
   if (kept.length > MAX_CHANGES_OF_HOURS) {
-    refuseInput(
-      `Hours have changed ${MAX_CHANGES_OF_HOURS} times. Apply these from an earlier date.`,
-    );
+    refuseInput('hours:too_many_changes', { max: MAX_CHANGES_OF_HOURS });
   }
   return kept;
 }
@@ -63,7 +61,7 @@ function zoneStart(history, timeZone, now, lastShiftStart) {
 }
 
 function firstDateOfHours(hoursFrom, today) {
-  if (hoursFrom > today) refuseInput('Hours apply from today or from an earlier date.');
+  if (hoursFrom > today) refuseInput('hours:from_future');
   return hoursFrom ?? today;
 }
 

@@ -35,7 +35,7 @@ export function judgeUndo(punch, { undoneAt, now }) {
   const tappedAt = undoneAt ? tapTimeOf(punch) : Math.min(tapTimeOf(punch), arrivedAt);
   const time = undoneAt ? Date.parse(undoneAt) : now;
   if (punch.editedBy || time - tappedAt > UNDO_WINDOW) {
-    throw new Refusal('conflict', 'It is too late to undo that tap. Ask for a fix.');
+    throw new Refusal('conflict', 'tap:too_late_to_undo');
   }
   const isLate = now - Math.min(time, arrivedAt + UNDO_WINDOW) > LATE_AFTER;
   return { undoneAt: toInstant(time), isLate };

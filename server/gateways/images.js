@@ -11,16 +11,18 @@ export const mediaTypeOf = (bytes) =>
   Object.keys(SIGNATURES).find((type) => bytes.toString('hex', 0, 8).startsWith(SIGNATURES[type]));
 
 function refuseAsNoImage() {
-  throw new Refusal('not_an_image', 'That file is not a JPEG or PNG photo.');
+  throw new Refusal('not_an_image', 'photo:bad_format');
 }
 
 function refuseIfHuge({ format, isProgressive, width, height }) {
   const max = format === 'jpeg' && !isProgressive ? MEGAPIXELS.plainJpeg : MEGAPIXELS.other;
   if (width * height <= max * 1e6 && Math.max(width, height) <= MAX_EDGE) return;
-  throw new Refusal(
-    'too_large',
-    `That photo is ${width} × ${height} pixels. Send it at ${max} megapixels or less, and ${MAX_EDGE} pixels a side.`,
-  );
+  throw new Refusal('too_large', 'photo:too_large', {
+    width,
+    height,
+    megapixels: max,
+    edge: MAX_EDGE,
+  });
 }
 
 // One picture is decoded at a time, which bounds the memory however many arrive.

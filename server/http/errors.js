@@ -1,6 +1,7 @@
 import { Refusal } from '#rules';
 
 import { isOrphan } from '../db/violations.js';
+import { asReply } from '../words/index.js';
 
 /** A refusal whose code is not listed is a 400. */
 const STATUS_OF_CODE = {
@@ -31,31 +32,20 @@ const STATUS_OF_CODE = {
 };
 
 function describe(error) {
-  if (error instanceof Refusal) {
-    const { code, message, values, retryAfter } = error;
-    return { status: STATUS_OF_CODE[code] ?? 400, error: code, message, values, retryAfter };
-  }
-  if (isOrphan(error)) {
-    return { status: 404, error: 'not_found', message: 'That has just been deleted.' };
-  }
+  if (error instanceof Refusal) return [STATUS_OF_CODE[error.code] ?? 400, error];
+  if (isOrphan(error)) return [404, { code: 'not_found', reason: 'call:just_deleted' }];
   const status = error.statusCode;
-  if (status === 413) return { status, error: 'too_large', message: 'That is too large to send.' };
+  if (status === 413) return [status, { code: 'too_large', reason: 'call:too_large' }];
   if (status >= 400 && status < 500) {
-    return {
-      status,
-      error: 'invalid_input',
-      message: `The request is not valid: ${error.message}`,
-    };
+    const values = { detail: error.message };
+    return [status, { code: 'invalid_input', reason: 'call:invalid', values }];
   }
-  return {
-    status: 500,
-    error: 'server_error',
-    message: 'The server could not do that just now. Try again in a moment.',
-  };
+  return [500, { code: 'server_error', reason: 'server:failed' }];
 }
 
 export function sendError(error, request, reply) {
-  const { status, ...body } = describe(error);
+  const [status, refusal] = describe(error);
+  const body = { ...asReply(refusal), retryAfter: refusal.retryAfter };
   if (status === 500) {
     // The route's pattern and the stack only: URLs hold invite codes, and a driver's details hold rows.
     const route = `${request.method} ${request.routeOptions.url}`;
@@ -68,5 +58,5 @@ export function sendError(error, request, reply) {
 }
 
 export function sendNotFound(request, reply) {
-  sendError(new Refusal('not_found', 'There is nothing at this address.'), request, reply);
+  sendError(new Refusal('not_found', 'call:no_route'), request, reply);
 }

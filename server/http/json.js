@@ -2,14 +2,14 @@ import { Refusal } from '#rules';
 
 const MAX_DEPTH = 16;
 
-export const NUL_PROBLEM = 'Text cannot hold a NUL character.';
+export const NUL_PROBLEM = 'call:nul';
 
 function problemIn(value, allowsNul, depth = 0) {
   if (typeof value === 'string') {
     return !allowsNul && value.includes('\0') ? NUL_PROBLEM : undefined;
   }
   if (typeof value !== 'object' || value === null) return undefined;
-  if (depth === MAX_DEPTH) return 'The request is nested too deeply.';
+  if (depth === MAX_DEPTH) return 'call:too_deep';
   for (const child of Object.values(value)) {
     const problem = problemIn(child, allowsNul, depth + 1);
     if (problem) return problem;

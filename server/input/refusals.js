@@ -1,19 +1,19 @@
 import { Refusal } from '#rules';
 
 /** Another team's things get the same answer as things that do not exist. */
-export const notFound = (noun) => new Refusal('not_found', `That ${noun} was not found.`);
+export const notFound = (thing) => new Refusal('not_found', 'call:not_found', { thing });
 
-export const notAllowed = () => new Refusal('forbidden', 'Not allowed');
+export const notAllowed = () => new Refusal('forbidden', 'call:not_allowed');
 
-export const idTaken = () => new Refusal('id_taken', 'That id is already in use.');
+export const idTaken = () => new Refusal('id_taken', 'call:id_taken');
 
-export const notSignedIn = () => new Refusal('unauthorized', 'Sign in to continue.');
+export const notSignedIn = () => new Refusal('unauthorized', 'call:not_signed_in');
 
-export const codeNotFound = () => new Refusal('not_found', 'Code not found');
+export const codeNotFound = () => new Refusal('not_found', 'code:not_found');
 
-export const codeExpired = () => new Refusal('expired', 'Code expired');
+export const codeExpired = () => new Refusal('expired', 'code:expired');
 
 export const serverBusy = () =>
-  Object.assign(new Refusal('busy', 'The server is busy. Try again in a moment.'), {
+  Object.assign(new Refusal('busy', 'server:busy'), {
     retryAfter: 5,
   });

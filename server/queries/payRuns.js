@@ -67,7 +67,7 @@ export const findRunRow = (db, orgId, id) =>
 
 export async function readRunRow(db, orgId, id) {
   const row = await findRunRow(db, orgId, id);
-  if (!row) throw notFound('pay run');
+  if (!row) throw notFound('payRun');
   return row;
 }
 

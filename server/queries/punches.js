@@ -74,11 +74,7 @@ const selectPastLimit = preparedQuery((db, range) =>
 
 export async function refuseIfTooManyToRead(db, memberId, { from, to = LAST_DATE }) {
   if ((await selectPastLimit(db, { memberId, from, to })).length === 0) return;
-  const limit = MAX_PUNCHES_PER_READ.toLocaleString('en');
-  throw new Refusal(
-    'too_large',
-    `Those dates hold over ${limit} punches, too many to read at once.`,
-  );
+  throw new Refusal('too_large', 'punch:too_many_to_read', { max: MAX_PUNCHES_PER_READ });
 }
 
 /** A member's punches of these dates, in no order. */

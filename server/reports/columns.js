@@ -40,8 +40,5 @@ export function totalRowOf(rows, labelCount = 1) {
 export function refuseIfTooLarge(format, cellCount) {
   const { title, maxCells } = EXPORT_FORMATS[format];
   if (cellCount <= maxCells) return;
-  throw new Refusal(
-    'too_large',
-    `That is more than the ${maxCells.toLocaleString('en')} cells that one ${title} file holds. Choose fewer dates, members or sites.`,
-  );
+  throw new Refusal('too_large', 'export:too_many_cells', { max: maxCells, format: title });
 }

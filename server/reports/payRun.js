@@ -36,7 +36,7 @@ const LINES = {
 
 /** A run's file comes from what the run stored. Namesakes differ by when they joined, which never changes. */
 export async function readPayRunScope(db, orgId, { payRunId }) {
-  if (!payRunId) refuseInput('Name the pay run with payRunId.');
+  if (!payRunId) refuseInput('export:no_pay_run');
   const row = await readRunRow(db, orgId, payRunId);
   const run = await withMembers(db, row);
   const joined = new Map((await listMembers(db, orgId)).map(({ id, joinedAt }) => [id, joinedAt]));

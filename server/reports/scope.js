@@ -23,11 +23,11 @@ export function withDistinctNames(things, nameOf, detailOf) {
 }
 
 /** No ids, or an empty list, means all. */
-function chosen(things, ids, noun) {
+function chosen(things, ids, thing) {
   if (!ids?.length) return things;
   const wanted = new Set(ids);
   const found = things.filter(({ id }) => wanted.has(id));
-  if (found.length < wanted.size) throw notFound(noun);
+  if (found.length < wanted.size) throw notFound(thing);
   return found;
 }
 

@@ -48,11 +48,7 @@ async function readVisits(db, scope, { siteIds, columnCount }) {
 function refuseIfTooManyTabs(format, bySite) {
   if (format !== 'xlsx') return;
   if ([...bySite.values()].filter(({ size }) => size > 0).length <= MAX_SITES_IN_EXCEL) return;
-  throw new Refusal(
-    'too_large',
-    `An Excel file holds the sheets of ${MAX_SITES_IN_EXCEL.toLocaleString('en')} sites. Choose fewer dates or sites, or CSV.`,
-    { maxSites: MAX_SITES_IN_EXCEL },
-  );
+  throw new Refusal('too_large', 'export:too_many_sheets', { maxSites: MAX_SITES_IN_EXCEL });
 }
 
 /** On-site minutes for each date, or null for none; then SUMS. */

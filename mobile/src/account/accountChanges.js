@@ -10,10 +10,7 @@ async function sendFirst(engine, isInTheWay) {
   await engine.sync();
   const { profile, entries } = engine.getState();
   if (profile.member && entries.some(isInTheWay)) {
-    throw new Refusal(
-      'unsent',
-      'Not everything has been sent yet. Find a signal, and wait until Home says “All sent”.',
-    );
+    throw new Refusal('unsent', 'outbox:unsent');
   }
 }
 
@@ -32,15 +29,12 @@ async function changeTeam(engine, call, isDone) {
   });
   const error = await engine.pull();
   if (error) {
-    throw new Refusal(
-      error.code,
-      'That was saved, but the connection then dropped. The app catches up once it is back.',
-    );
+    throw new Refusal(error.code, 'network:dropped_after_write');
   }
   return reply;
 }
 
-const notDone = () => new Refusal('not_done', 'That did not reach the server. Try again.');
+const notDone = () => new Refusal('not_done', 'network:not_done');
 
 // Each takes the signed-in user's `{engine, calls}`.
 

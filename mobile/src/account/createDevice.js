@@ -61,8 +61,7 @@ export function createDevice(parts) {
   /** `store()` makes another server the chosen one. The outboxes of each stay where they are. */
   const changeServer = (store) =>
     turns.runExclusive(async () => {
-      if (state.get().user)
-        throw new Refusal('signed_in', 'Sign out before you change the server.');
+      if (state.get().user) throw new Refusal('signed_in', 'account:sign_out_first');
       await store();
       state.set({ server: await calls.readServer(), signInExpired: false });
     });

@@ -7,32 +7,24 @@ import { Refusal } from '@team-attendance/rules';
 export class ApiError extends Refusal {
   constructor(
     code,
-    message,
-    { values, status = null, retryAfter = null, mayBeSaved = false } = {},
+    reason,
+    { values, message, status = null, retryAfter = null, mayBeSaved = false } = {},
   ) {
-    super(code, message, values);
+    super(code, reason, values, message);
     this.name = 'ApiError';
     Object.assign(this, { status, retryAfter, mayBeSaved });
   }
 }
 
-export const foreignReply = () =>
-  new ApiError(
-    'foreign_reply',
-    'Something other than your server answered. This Wi-Fi may need a login.',
-  );
+export const foreignReply = () => new ApiError('foreign_reply', 'network:foreign_reply');
 
-export const signedOut = () => new ApiError('signed_out', 'Sign in again to go on.');
+export const signedOut = () => new ApiError('signed_out', 'account:signed_out');
 
-export const plainHttp = () =>
-  new ApiError(
-    'plain_http',
-    'The server’s address starts with http, and this app only reaches https. Use the address in a browser, or ask whoever runs the server to turn on https.',
-  );
+export const plainHttp = () => new ApiError('plain_http', 'network:plain_http');
 
 const UNANSWERED = {
-  offline: 'No answer came, so this may have been saved. Try again with a signal to find out.',
-  server_error: 'The server has a problem, and this may have been saved. Try again to find out.',
+  offline: 'network:no_answer_to_write',
+  server_error: 'server:problem_with_write',
 };
 
 /** The failure of a write that left the phone: unless it was refused, nobody knows what became of it. */
@@ -49,22 +41,23 @@ const PASSING_TROUBLE = ['busy', 'disk_full'];
 
 export function apiErrorFrom({ code, response }) {
   if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
-    return new ApiError('offline', 'The connection is too slow: no answer came in time.');
+    return new ApiError('offline', 'network:slow');
   }
-  if (!response) return new ApiError('offline', 'No connection. This needs a signal.');
+  if (!response) return new ApiError('offline', 'network:offline');
   const { status, data } = response;
   if (status >= 500 && !PASSING_TROUBLE.includes(data?.error)) {
-    return new ApiError('server_error', 'The server has a problem. Try again in a moment.');
+    return new ApiError('server_error', 'server:has_problem');
   }
   // A call for a file gets its refusal unparsed too, and a 401 must still renew the sign-in.
   if (response.config?.responseType && /json/.test(response.headers['content-type'])) {
-    const message = status === 403 ? 'Not allowed' : 'The server does not have this file.';
-    return new ApiError('file_refused', message, { status });
+    const reason = status === 403 ? 'call:not_allowed' : 'server:lacks_file';
+    return new ApiError('file_refused', reason, { status });
   }
   if (!isOurRefusal(data)) {
-    return status === 403 ? new ApiError('foreign_reply', 'Not allowed') : foreignReply();
+    return status === 403 ? new ApiError('foreign_reply', 'call:not_allowed') : foreignReply();
   }
-  return new ApiError(data.error, data.message, {
+  return new ApiError(data.error, data.reason, {
+    message: data.message,
     status,
     values: data.values,
     retryAfter: data.retryAfter,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { PRODUCT, Refusal } from '@team-attendance/rules';
 import { Platform } from 'react-native';
 
@@ -5,27 +6,27 @@ import { hostOf } from '../words/links';
 import { client } from './client';
 
 const notOurs = (host) =>
-  `${host} answered, but not as a Team Attendance server. Check the address, and whether this Wi-Fi needs a login.`;
+  t`${host} answered, but not as a Team Attendance server. Check the address, and whether this Wi-Fi needs a login.`;
 
 // A phone reports these as it does a lost signal.
-const OTHER_SILENCES = {
+const otherSilences = () => ({
   android: [
-    'If it opens in a browser, its certificate may be a private one, which Android apps do not trust.',
+    t`If it opens in a browser, its certificate may be a private one, which Android apps do not trust.`,
   ],
   ios: [
-    'For a server on this Wi-Fi, allow Local Network for this app in Settings.',
-    'A private certificate has to be trusted there too.',
+    t`For a server on this Wi-Fi, allow Local Network for this app in Settings.`,
+    t`A private certificate has to be trusted there too.`,
   ],
-};
+});
 
 const CAUSES = {
   offline: (host) =>
     [
-      `No answer from ${host}. Check the address and your signal.`,
-      ...(OTHER_SILENCES[Platform.OS] ?? []),
+      t`No answer from ${host}. Check the address and your signal.`,
+      ...(otherSilences()[Platform.OS] ?? []),
     ].join(' '),
-  server_error: (host) => `${host} has a problem. Try again in a moment.`,
-  not_found: (host) => `${host} is no Team Attendance server, or one that needs an update first.`,
+  server_error: (host) => t`${host} has a problem. Try again in a moment.`,
+  not_found: (host) => t`${host} is no Team Attendance server, or one that needs an update first.`,
 };
 
 /** `{product, newTeams}` of `server`, or of the chosen one. */

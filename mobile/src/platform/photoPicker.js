@@ -6,7 +6,7 @@ const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
 const PNG = { format: SaveFormat.PNG, base64: true };
 const OPAQUE_TYPE = /jpe?g|hei[cf]/i;
 
-const notAPhoto = () => new Refusal('not_an_image', 'That file is not a photo that can be read.');
+const notAPhoto = () => new Refusal('not_an_image', 'photo:unreadable');
 
 /** The photos of a picker's result, each as `shrinkPhoto` takes it. */
 const photosOf = (result) => result?.assets ?? [];
@@ -14,7 +14,7 @@ const photosOf = (result) => result?.assets ?? [];
 /** Resolves with the photo in a list, which is empty if the member backs out. */
 export async function takePhoto() {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new Refusal('no_camera', "Allow the camera in your phone's settings to take a photo.");
+    throw new Refusal('no_camera', 'photo:no_camera');
   }
   return photosOf(await ImagePicker.launchCameraAsync());
 }

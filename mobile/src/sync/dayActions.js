@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { fields, MAX_PHOTOS_PER_DAY, PHOTO_LIMIT_MESSAGE, Refusal } from '@team-attendance/rules';
+import { fields, MAX_PHOTOS_PER_DAY, Refusal } from '@team-attendance/rules';
 
 import { ownLogOf } from './ownLog.js';
 
@@ -17,7 +17,7 @@ export function createDayActions({ state, outbox, clock, newId, photoFiles, queu
   async function addPhoto(date, image) {
     const day = ownLogOf(state.get()).dayExtras.find((extras) => extras.date === date);
     if (day?.photos.length >= MAX_PHOTOS_PER_DAY)
-      throw new Refusal('photo_limit', PHOTO_LIMIT_MESSAGE);
+      throw new Refusal('photo_limit', 'photo:too_many', { max: MAX_PHOTOS_PER_DAY });
     const id = newId();
     await photoFiles.save(id, image).catch(onUnsaved);
     await queue({ id, kind: 'photo', date });

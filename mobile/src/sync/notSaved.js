@@ -7,8 +7,8 @@ const OUT_OF_SPACE =
 /** Turns a failed write into the refusal that its member reads. Any cause but a full phone is reported. */
 export function refuseUnsaved(error, onSyncFailure) {
   if (OUT_OF_SPACE.test(`${error?.name} ${error?.message}`)) {
-    throw new Refusal('no_space', 'Not saved. The phone is full: free some space and try again.');
+    throw new Refusal('no_space', 'outbox:no_space');
   }
   onSyncFailure(error, 'storage');
-  throw new Refusal('not_saved', 'Not saved. The phone could not store this. Try again.');
+  throw new Refusal('not_saved', 'outbox:not_saved');
 }

@@ -5,11 +5,11 @@ import { readJson } from './storedJson.js';
 const FORMAT = 1;
 const PREFIX = 'outbox/';
 
-const DAMAGED = { code: 'unreadable', message: 'This entry is damaged and cannot be read.' };
-const FROM_NEWER_APP = { code: 'newer_app', message: 'Update the app to send this entry.' };
+const DAMAGED = { code: 'unreadable', reason: 'outbox:damaged' };
+const FROM_NEWER_APP = { code: 'newer_app', reason: 'outbox:from_newer_app' };
 
 /** The `problem` of an entry that waits for its member's word; see pull/formerMembership.js. */
-export const OFFERED = { code: 'offered', message: 'The server lost this when it was restored.' };
+export const OFFERED = { code: 'offered', reason: 'outbox:lost_in_restore' };
 
 /** What cannot be used is listed as `unreadable`, and stays in storage as it is. */
 function readEntry(id, text) {
@@ -25,6 +25,14 @@ function readEntry(id, text) {
   if (!isKnownKind(entry.kind)) return unreadable(FROM_NEWER_APP);
   return ENTRY_KINDS[entry.kind].isWhole(entry) ? { ...entry, id } : unreadable(DAMAGED);
 }
+
+/** Only a server's own `message` is kept, for a reason that this app may not know. */
+const problemOf = ({ code, reason, values, message }) => ({
+  code,
+  reason,
+  values,
+  ...(message !== reason && { message }),
+});
 
 const inOrder = (entries) => entries.sort((a, b) => a.order - b.order);
 
@@ -87,7 +95,7 @@ export function createOutbox({ userId, storage, state, clock, inTurn }) {
   const waiting = (lane) =>
     state.get().entries.filter(({ kind, problem }) => !problem && ENTRY_KINDS[kind].lane === lane);
 
-  const setAside = (id, { code, message }) => amend(id, { problem: { code, message } });
+  const setAside = (id, refusal, changes) => amend(id, { ...changes, problem: problemOf(refusal) });
 
   /** Has those that are set aside, and that `isWanted`, wait to be sent again. */
   async function release(isWanted) {

@@ -21,8 +21,7 @@ function batchesOf(entries) {
   return batches;
 }
 
-const olderServer = () =>
-  new Refusal('older_server', 'The server needs an update before it can take a tap for a crew.');
+const olderServer = () => new Refusal('older_server', 'server:too_old_for_crews');
 
 const punchesToSend = ({ punches, clockWentBack }) =>
   clockWentBack ? punches.map((punch) => ({ ...punch, clockWentBack })) : punches;
@@ -53,10 +52,7 @@ export async function sendPunches({ state, outbox, saved, calls, clock, clockWat
     // The server has not lost it after all, but holds it under the earlier membership.
     if (invalid.code === 'id_taken' && entry.punches[0].restored) return outbox.drop([entry.id]);
     const punches = entry.punches.filter((_, at) => !verdicts[at]?.punch);
-    return outbox.amend(entry.id, {
-      punches,
-      problem: { code: 'invalid', message: invalid.message },
-    });
+    return outbox.setAside(entry.id, { ...invalid, code: 'invalid' }, { punches });
   }
 
   async function settle(batch, results) {

@@ -1,11 +1,12 @@
+import { Refusal } from '@team-attendance/rules';
+
 /** Our server says that this very request can never succeed. Anything else is worth another try. */
 export const isFinalRefusal = (error) => [400, 404, 409, 413, 415].includes(error.status);
 
 /** Narrower, for punches: they name nothing that can be missing, so a 404 is about the address. */
 export const isFaultOfBody = (error) => [400, 413].includes(error.status);
 
-export const noVerdict = () =>
-  Object.assign(new Error('The server did not confirm this yet.'), { code: 'no_verdict' });
+export const noVerdict = () => new Refusal('no_verdict', 'server:no_verdict');
 
 /** A reply confirms an entry only by naming it: a gateway's empty success does not. */
 export function expectNamed(named, wanted) {

@@ -98,8 +98,7 @@ export function createCrewActions({ state, clock, newId, queue, remember }, { sa
     const [current, now] = [state.get(), clock.now()];
     const shift = lastShiftOf(current, memberId);
     const punchIds = ledStepsOf(shift).map(({ punch }) => punch.id);
-    if (punchIds.length === 0)
-      throw new Refusal('not_allowed_now', 'You have made no punch for them.');
+    if (punchIds.length === 0) throw new Refusal('not_allowed_now', 'crew:no_punch_made');
     const latest = undoableTapOf(current, now)?.punches ?? [];
     const isUndoable = punchIds.every((id) => latest.some((punch) => punch.id === id));
     const changes = punchIds.map((punchId) => ({ op: 'void', punchId }));

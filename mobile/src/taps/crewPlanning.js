@@ -1,6 +1,6 @@
 import {
   CLOCK_TOLERANCE,
-  CREW_IS_FULL,
+  crewIsFull,
   HOUR,
   idOfShift,
   MAX_CREW,
@@ -30,7 +30,7 @@ const REASONS = { before_last_punch: 'later_punch', shift_too_long: 'too_long' }
 
 export function refuseLargeCrew(state, memberIds) {
   const others = new Set(memberIds.filter((id) => id !== state.profile.member.id));
-  if (others.size > MAX_CREW) throw new Refusal('crew_too_large', CREW_IS_FULL, { max: MAX_CREW });
+  if (others.size > MAX_CREW) throw crewIsFull();
 }
 
 const isHearsay = (state, memberId) =>
@@ -49,7 +49,7 @@ function planForEach(state, memberIds, now, punchesFor) {
       const isAhead =
         isHearsay(state, memberId) &&
         logOf(state, memberId).standing.lastPunchAt > now + CLOCK_TOLERANCE;
-      if (isAhead) throw new Refusal('before_last_punch', 'They have a later punch.');
+      if (isAhead) throw new Refusal('before_last_punch', 'crew:later_punch');
       const whose = memberId !== state.profile.member.id && { forMemberId: memberId };
       plan.punches.push(...punchesFor(memberId).map((punch) => ({ ...punch, ...whose })));
       plan.memberIds.push(memberId);
@@ -155,8 +155,8 @@ function planInTurn(first, taps, { now, newId, hours }) {
  */
 export function planJoining(state, { memberIds, at }, { now, newId }) {
   const { guideId, companionIds, isUnderWay } = crewOf(state, now);
-  if (!isUnderWay) throw new Refusal('not_allowed_now', 'There is no open shift.');
-  if (at > now) throw new Refusal('future_time', 'That time is still to come.');
+  if (!isUnderWay) throw new Refusal('not_allowed_now', 'tap:no_open_shift');
+  if (at > now) throw new Refusal('future_time', 'tap:future');
   refuseLargeCrew(state, [...companionIds, ...memberIds]);
   const shift = lastShiftOf(state, guideId);
   const present = Math.max(now, shift.steps.at(-1).time);

@@ -60,7 +60,7 @@ function withCrew(state, request, now) {
   const { withMe } = crewOf(state, now);
   const crewRequests = requestsAlongside(state, { replay, changes: request.changes }, now);
   if (!withMe && crewRequests.length === 0) {
-    throw new Refusal('not_allowed_now', 'You did not make that punch, so ask an admin.');
+    throw new Refusal('not_allowed_now', 'punch:not_yours');
   }
   return { ...request, crewRequests, withMe };
 }
@@ -81,7 +81,7 @@ export function previewRequest(state, changes, now) {
       return applyCorrection(punches, all, { hours, now }).replay;
     } catch (error) {
       if (!joins || error.code !== 'conflict') throw error;
-      throw new Refusal('conflict', 'That does not fit with what you have asked for on this day.');
+      throw new Refusal('conflict', 'request:does_not_fit');
     }
   }
   const subject = { since: Date.parse(named[0].deviceTime), punchId: idOfChange(named[0]), now };

@@ -23,7 +23,7 @@ export function createRelabelling({ state, clock, queue, remember }) {
     const punch = replay.punches.find(isIt);
     const labels = labelsChangedBy(details, punch);
     if (!labels.every((label) => mayRelabel(punch, label))) {
-      throw new Refusal('corrected', 'An admin has set this, so only an admin can change it.');
+      throw new Refusal('corrected', 'punch:set_by_admin');
     }
     if (labels.length === 0) return;
     // The crew's first: they are found by the label that this punch still has, should it take a second try.

@@ -6,6 +6,7 @@ import { isDuplicate } from '../../db/violations.js';
 import { hashPassword, passwordMatches } from '../../gateways/passwords.js';
 import { findCurrentMember } from '../../queries/members.js';
 import { readOrg } from '../../queries/teams.js';
+import { asReply } from '../../words/index.js';
 import {
   passwordLimits,
   refuseIfOverLimit,
@@ -30,7 +31,7 @@ export const createAccount = ({ db, clock }, { email, passwordHash }) =>
       .returning('id')
       .executeTakeFirst();
     if (!user) {
-      throw new Refusal('email_taken', 'That e-mail address already has an account. Sign in.');
+      throw new Refusal('email_taken', 'account:exists');
     }
     return issueTokens(trx, now, { userId: user.id });
   });
@@ -50,7 +51,7 @@ export async function signIn(context, body, address) {
     { user, password: body.password, address },
     (trx, now) => issueTokens(trx, now, { userId: user.id }),
   );
-  if (!tokens) throw new Refusal('wrong_credentials', 'The e-mail address or password is wrong.');
+  if (!tokens) throw new Refusal('wrong_credentials', 'account:wrong_credentials');
   return tokens;
 }
 
@@ -81,7 +82,7 @@ export async function setOwnEmail(context, userId, body, address) {
     trx.updateTable('users').set({ email }).where('id', '=', userId).execute(),
   ).catch((error) => {
     if (!isDuplicate(error)) throw error;
-    throw new Refusal('email_taken', 'Another account has that e-mail address.');
+    throw new Refusal('email_taken', 'account:email_taken');
   });
   return describeAccount(context, userId);
 }
@@ -94,8 +95,7 @@ export async function replacePassword(db, email, password) {
   await db.transaction().execute((trx) => storePassword(trx, { userId: user.id }, passwordHash));
 }
 
-const asReply = (refusal) =>
-  refusal ? { error: refusal.code, message: refusal.message, values: refusal.values } : null;
+const asObstacle = (refusal) => (refusal ? asReply(refusal) : null);
 
 export async function describeAccount(context, userId) {
   const { db } = context;
@@ -110,8 +110,8 @@ export async function describeAccount(context, userId) {
     signInCodes: await listSignInCodes(context, userId),
     isLastOwner: isOwner(member) && !(await hasFellowOwner(db, member)),
     obstacles: {
-      leave: asReply(member?.active && (await obstacleToLeaving(db, member))),
-      delete: asReply(deletion.obstacle),
+      leave: asObstacle(member?.active && (await obstacleToLeaving(db, member))),
+      delete: asObstacle(deletion.obstacle),
     },
     erasedWithAccount: deletion.erased.map(({ teamName, people }) => ({ teamName, people })),
     teamToReopen: (await findTeamToReopen(db, userId)) ?? null,

@@ -13,11 +13,11 @@ export async function obstacleAfterRecovery(db, userId, now) {
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (usedAt === null || now >= usedAt + HOLD_DAYS * DAY) return null;
-  return new Refusal(
-    'recently_recovered',
-    `This account was entered with a sign-in code, so this has to wait ${HOLD_DAYS} days from then.`,
-    { usedAt: toInstant(usedAt), until: toInstant(usedAt + HOLD_DAYS * DAY) },
-  );
+  return new Refusal('recently_recovered', 'account:recently_recovered', {
+    days: HOLD_DAYS,
+    usedAt: toInstant(usedAt),
+    until: toInstant(usedAt + HOLD_DAYS * DAY),
+  });
 }
 
 export async function refuseIfJustRecovered(db, userId, now) {

@@ -66,7 +66,7 @@ export const renewTokens = ({ db, clock }, refreshToken) =>
   db.transaction().execute(async (trx) => {
     const now = clock();
     const used = await lockRefreshToken(trx, refreshToken);
-    if (!used || used.expiresAt <= now) throw new Refusal('invalid_token', 'Sign in again.');
+    if (!used || used.expiresAt <= now) throw new Refusal('invalid_token', 'account:sign_in_ended');
     const { userId, signInId, parentHash } = used;
     await trx
       .deleteFrom('refreshTokens')

@@ -58,6 +58,6 @@ export async function withOwnPassword(context, proof, work) {
   const done = await withPassword(context, proof, async (trx, now) => ({
     result: await work(trx, now),
   }));
-  if (!done) throw new Refusal('wrong_password', 'The current password is wrong.');
+  if (!done) throw new Refusal('wrong_password', 'account:wrong_password');
   return done.result;
 }

@@ -96,5 +96,5 @@ export async function keepNamesPastLimit(writer, sent, stored) {
 export async function namedSiteId(writer, labels, namedBy) {
   const id = await siteIdFor(writer, labels, namedBy);
   if (id) return id;
-  throw new Refusal('conflict', 'No more new sites can be named for now. Ask an admin to add it.');
+  throw new Refusal('conflict', 'site:too_many_named');
 }

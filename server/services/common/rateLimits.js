@@ -50,8 +50,7 @@ export async function refuseIfOverLimit(db, limits, now) {
   }
   if (freeAt === now) return;
   const minutes = Math.ceil((freeAt - now) / MINUTE);
-  const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
-  throw Object.assign(new Refusal('too_many_tries', `Too many tries. Try again in ${wait}.`), {
+  throw Object.assign(new Refusal('too_many_tries', 'call:too_many_tries', { minutes }), {
     retryAfter: Math.ceil((freeAt - now) / 1000),
   });
 }

@@ -37,10 +37,7 @@ export async function ownMembership(db, caller, memberId) {
 export async function changeableMembership({ db, clock }, caller, memberId) {
   const membership = await ownMembership(db, caller, memberId);
   if (!membership.active && clock() >= membership.deactivatedAt + DAYS_TO_FINISH * DAY) {
-    throw new Refusal(
-      'membership_closed',
-      `You left this team over ${DAYS_TO_FINISH} days ago, so only an admin can change your days.`,
-    );
+    throw new Refusal('membership_closed', 'member:left_long_ago', { days: DAYS_TO_FINISH });
   }
   await finishRecounts({ db, clock }, { memberId: membership.id });
   return membership;

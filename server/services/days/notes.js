@@ -15,7 +15,10 @@ const isFirstArrival = (trx, memberId, id) =>
 // Never later than now, or a phone whose clock runs ahead would keep out every later note.
 function readWrittenAt(typed, now) {
   if (typed === undefined) return now;
-  return Math.min(now, Date.parse(readInstant(typed) ?? refuseInput('writtenAt is not a time.')));
+  return Math.min(
+    now,
+    Date.parse(readInstant(typed) ?? refuseInput('time:bad_field', { field: 'writtenAt' })),
+  );
 }
 
 async function storeIfNewest(writer, date, { note, writtenAt }) {

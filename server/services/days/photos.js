@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addDays,
-  fields,
-  MAX_PHOTOS_PER_DAY,
-  PHOTO_LIMIT_MESSAGE,
-  readInstant,
-  Refusal,
-  refuseInput,
-} from '#rules';
+import { addDays, fields, MAX_PHOTOS_PER_DAY, readInstant, Refusal, refuseInput } from '#rules';
 
 import { cleanPhoto, mediaTypeOf } from '../../gateways/images.js';
 import { idTaken, notFound } from '../../input/refusals.js';
@@ -48,14 +40,14 @@ const record = ({ db, clock }, photo) =>
     const stored = await insertOnce(trx, photo);
     const day = (await readDayExtras(trx, memberId, { from: date, to: date })).get(date);
     if (day?.photos.length > MAX_PHOTOS_PER_DAY) {
-      throw new Refusal('photo_limit', PHOTO_LIMIT_MESSAGE);
+      throw new Refusal('photo_limit', 'photo:too_many', { max: MAX_PHOTOS_PER_DAY });
     }
     return stored;
   });
 
 async function refuseIfNotDue({ db, clock }, { orgId, date }) {
   const today = calendarOf(await readOrg(db, orgId)).dateOf(clock());
-  if (date > addDays(today, 1)) refuseInput('A photo cannot be added to a day after tomorrow.');
+  if (date > addDays(today, 1)) refuseInput('photo:future');
 }
 
 async function store(context, userId, details, upload) {
@@ -81,7 +73,7 @@ async function store(context, userId, details, upload) {
 
 function readTakenAt(typed, now) {
   if (typed === undefined) return now;
-  return Date.parse(readInstant(typed) ?? refuseInput('takenAt is not a time.'));
+  return Date.parse(readInstant(typed) ?? refuseInput('time:bad_field', { field: 'takenAt' }));
 }
 
 /** Resolves once the file and its row are on disk. A repeated id changes nothing. */

@@ -5,7 +5,7 @@ import { toPunch } from '../../queries/punches.js';
 import { readOrg } from '../../queries/teams.js';
 
 export async function placesForAddress({ db }, orgId, typed) {
-  const address = fields.address(typed) ?? refuseInput('Enter the address.');
+  const address = fields.address(typed) ?? refuseInput('address:missing');
   return findPlaces(address, (await readOrg(db, orgId)).timeZone);
 }
 

@@ -66,7 +66,7 @@ export function createExports(serverContext) {
     const { from, to, run: payRun } = await readScopeOf(db, job.orgId, request);
     if (!(await jobs.add({ ...job, periodStart: from, periodEnd: to, payRunId: payRun?.id }))) {
       if (await jobs.find(job.orgId, job.id)) return () => {};
-      throw new Refusal('id_taken', 'That id is already in use.');
+      throw new Refusal('id_taken', 'call:id_taken');
     }
     const progress = { rowCount: 0 };
     const stopBeating = keepAlive(job.id, progress);
@@ -90,7 +90,8 @@ export function createExports(serverContext) {
 
   async function openFile(orgId, id) {
     const job = await jobs.read(orgId, id);
-    if (job.state !== 'done') throw new Refusal('conflict', `That export is ${job.state}.`);
+    if (job.state !== 'done')
+      throw new Refusal('conflict', 'export:not_done', { state: job.state });
     const file = await files.open(id);
     if (!file) throw notFound('file');
     const { extension, contentType } = EXPORT_FORMATS[job.format];

@@ -1,6 +1,9 @@
 import { DAY, toInstant } from '#rules';
 
 import { notFound } from '../../input/refusals.js';
+import { inEnglish } from '../../words/index.js';
+
+const worded = (failure) => ({ ...failure, message: inEnglish(failure) });
 
 const KEPT_FOR = 7 * DAY;
 // A job says that it is alive as it runs. One that has fallen silent lost its process.
@@ -17,7 +20,7 @@ function toJob(row, now) {
     ...{ id, orgId, type, format, periodStart, periodEnd, createdBy, rowCount, state },
     createdAt: toInstant(row.createdAt),
     payRunId: row.payRunId,
-    failure: JSON.parse(row.failure),
+    failure: row.failure && worded(JSON.parse(row.failure)),
     filePath: state === 'done' ? `/exports/${id}/file` : null,
   };
 }

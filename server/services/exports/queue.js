@@ -16,10 +16,7 @@ export function createTeamQueue() {
     if (!teams.has(orgId)) teams.set(orgId, { turn: new Mutex(), count: 0 });
     const team = teams.get(orgId);
     if (team.count >= MAX_JOBS_PER_TEAM) {
-      throw new Refusal(
-        'too_many_tries',
-        `Your team already has ${MAX_JOBS_PER_TEAM} exports under way. Try again when they are done.`,
-      );
+      throw new Refusal('too_many_tries', 'export:too_many_jobs', { max: MAX_JOBS_PER_TEAM });
     }
     team.count += 1;
     try {

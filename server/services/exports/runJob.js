@@ -18,6 +18,8 @@ export async function writeJobFile(context, job, { request, progress, signal }) 
   await writeReport(db, scope, { path, onRows, signal });
 }
 
-/** What a failed job tells its caller, as stored: a refusal's `{error, message}`, or else null. */
+/** What a failed job tells its caller, as stored: a refusal's `{error, reason, values}`, or else null. */
 export const failureOf = (error) =>
-  error instanceof Refusal ? JSON.stringify({ error: error.code, message: error.message }) : null;
+  error instanceof Refusal
+    ? JSON.stringify({ error: error.code, reason: error.reason, values: error.values })
+    : null;

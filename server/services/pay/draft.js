@@ -17,7 +17,7 @@ const MEMBERS_PER_SLICE = 5;
 export async function readRequest({ db, clock }, orgId, typed) {
   const org = await readOrg(db, orgId);
   const through = fields.date(typed.through);
-  if (through > calendarOf(org).dateOf(clock())) refuseInput('A pay run ends today or earlier.');
+  if (through > calendarOf(org).dateOf(clock())) refuseInput('pay:future');
   const from = typed.from === undefined ? null : fields.date(typed.from);
   return { through, from, memberIds: new Set(typed.memberIds ?? []) };
 }
@@ -25,7 +25,7 @@ export async function readRequest({ db, clock }, orgId, typed) {
 /** The date from which the team is paid by runs. The minutes of an undone first run are owed again. */
 function startOf(org, { newest, standing }, { from, through }) {
   if (standing) return standing.fromDate;
-  if (from > through) refuseInput('The first date cannot be after the last.');
+  if (from > through) refuseInput('pay:backwards');
   const { from: periodStart } = periodOf(through, org);
   return from ?? (newest?.fromDate < periodStart ? newest.fromDate : periodStart);
 }

@@ -65,9 +65,9 @@ const storeRun = (db, run, draft) =>
 
 function refusalOf(draft, members, seen = draft.seen) {
   if (seen !== draft.seen) {
-    return new Refusal('conflict', 'The hours have changed since you looked. Nothing was paid.');
+    return new Refusal('conflict', 'pay:stale');
   }
-  return members.length === 0 && new Refusal('nothing_owed', 'Nothing is owed up to that date.');
+  return members.length === 0 && new Refusal('nothing_owed', 'pay:nothing_owed');
 }
 
 /** Resolves with the run, or with null if another got in first. */
@@ -125,7 +125,7 @@ export async function undoRun(context, by, id) {
     if (!mayUndoPayRun(by, run)) throw notAllowed();
     if (run.undoneAt !== null) return;
     if ((await findLatestRuns(trx, by.orgId)).standing.id !== id) {
-      throw new Refusal('conflict', 'A later pay run stands. Undo that one first.');
+      throw new Refusal('conflict', 'pay:not_latest');
     }
     const undone = { undoneAt: clock(), undoneBy: by.id };
     await trx.updateTable('payRuns').set(undone).where('id', '=', id).execute();

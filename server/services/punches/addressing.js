@@ -1,4 +1,4 @@
-import { CREW_IS_FULL, endOfCrewRight, MAX_CREW, Refusal, tapTimeOf } from '#rules';
+import { crewIsFull, endOfCrewRight, MAX_CREW, tapTimeOf } from '#rules';
 
 import { notAllowed, notFound } from '../../input/refusals.js';
 
@@ -53,7 +53,7 @@ export async function addressItems(db, sender, items) {
     if (leadUntil === null) return notAllowed();
     if (!rows.has(item.forMemberId)) return notFound('member');
     const isTooMany = people.get(tapKeyOf(item)).size > MAX_CREW;
-    return isTooMany ? new Refusal('crew_too_large', CREW_IS_FULL) : undefined;
+    return isTooMany ? crewIsFull() : undefined;
   }
   for (const item of forOthers) {
     const refusal = refusalOf(item);

@@ -26,15 +26,14 @@ const NEEDS = { edit: ['punchId'], void: ['punchId'], add: ['type', 'deviceTime'
 const MAX_SPANNED_PUNCHES = 5000;
 
 const READERS = {
-  deviceTime: (typed) =>
-    readInstant(typed) ?? refuseInput('Give a time such as 2026-03-10T08:00:00+01:00.'),
+  deviceTime: (typed) => readInstant(typed) ?? refuseInput('time:not_an_instant'),
   siteName: (typed) => typed && fields.siteName(typed),
   workType: fields.workType,
 };
 
 export function readChange(change) {
   const missing = NEEDS[change.op].find((name) => change[name] === undefined);
-  if (missing) refuseInput(`To ${change.op} a punch, give its ${missing}.`);
+  if (missing) refuseInput('correction:incomplete', { op: change.op, field: missing });
   return { ...change, ...readFields(change, READERS) };
 }
 
@@ -89,15 +88,15 @@ export async function holdsMoreThan(db, memberId, { from, to }, count) {
   return Boolean(onePast);
 }
 
-/** Why changes that reach over these dates are too many to apply at once, or null if they are not. */
+/** The `Refusal` of changes that reach over too many punches to apply at once, or null. */
 export const problemWithSpan = async (db, memberId, span) =>
   (await holdsMoreThan(db, memberId, span, MAX_SPANNED_PUNCHES))
-    ? 'These changes lie too far apart. Make them one day at a time. To move a punch, void it and add a new one.'
+    ? new Refusal('conflict', 'correction:too_wide')
     : null;
 
 function refuseStale(punches, dates, seenVersion) {
   if (!punches.some(({ date, version }) => dates.has(date) && version > seenVersion)) return;
-  throw new Refusal('conflict', 'This day has changed since you looked. Check it and try again.');
+  throw new Refusal('conflict', 'correction:stale');
 }
 
 /**
@@ -109,7 +108,7 @@ export async function applyChanges(writer, given, { by, reason, seenVersion, ...
   const { changes, times } = await resolveChanges(writer, given);
   const span = datesAround(times, calendar);
   const problem = await problemWithSpan(writer.trx, memberId, span);
-  if (problem) throw new Refusal('conflict', problem);
+  if (problem) throw problem;
   const isOwnEdit = !mayVouchFor(by, memberId);
   // Whoever answers a request may have seen nothing else of its day.
   const vouches = !isOwnEdit && !facts.requestId;

@@ -1,8 +1,9 @@
-import { DATE_IS_FULL, DAY, judgeReceipt, readInstant, surplusOf } from '#rules';
+import { dateIsFull, DAY, judgeReceipt, readInstant, surplusOf } from '#rules';
 
 import { idTaken } from '../../input/refusals.js';
 import { datesAround, rewriteLog, saveMemberRow } from '../../punchLog/index.js';
 import { findPunches } from '../../queries/punches.js';
+import { asReply } from '../../words/index.js';
 import { keepNamesPastLimit, siteIdFor } from '../common/namedSites.js';
 import { ownMembership } from '../common/whoseData.js';
 import { addressItems } from './addressing.js';
@@ -87,8 +88,6 @@ async function storeRun(writer, items, sending) {
   return { org, memberRow, known, accepted };
 }
 
-const DATE_FULL = { code: 'date_full', message: DATE_IS_FULL };
-
 function resultFor(sent, { memberId, refusal }, punch, senderId) {
   // As it was sent, in whichever case: the phone finds its entry by it.
   const id = typeof sent?.id === 'string' ? sent.id : null;
@@ -96,8 +95,8 @@ function resultFor(sent, { memberId, refusal }, punch, senderId) {
     const { syncState, rejectReason } = punch;
     return { id, syncState, rejectReason, punch: asSeenBy(senderId, punch) };
   }
-  const { code, message } = refusal ?? (punch ? idTaken() : DATE_FULL);
-  return { id, syncState: 'rejected', rejectReason: 'invalid', punch: null, code, message };
+  const { error: code, ...why } = asReply(refusal ?? (punch ? idTaken() : dateIsFull('date_full')));
+  return { id, syncState: 'rejected', rejectReason: 'invalid', punch: null, code, ...why };
 }
 
 /** Gives `receive(caller, batch)`, which resolves with a result per punch once all are on disk. */

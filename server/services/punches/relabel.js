@@ -19,7 +19,6 @@ import { asSeenBy } from './crew.js';
 import { findMadePunch } from './madePunch.js';
 
 const READERS = { siteId: asSent, vehicleId: asSent, workType: fields.workType };
-const NOUNS = { siteId: 'site', vehicleId: 'vehicle', workType: 'work type' };
 
 async function detailsToStore(writer, details, siteName, namedBy) {
   if (!siteName) return writer.labels.refuseUnknown(details);
@@ -33,7 +32,7 @@ async function detailsToStore(writer, details, siteName, namedBy) {
 function refuseHeld(punch, labels) {
   const held = labels.find((label) => !mayRelabel(punch, label));
   if (!held) return;
-  throw new Refusal('corrected', `An admin has set this ${NOUNS[held]}. Ask them to change it.`);
+  throw new Refusal('corrected', 'punch:label_held', { label: held });
 }
 
 const flaggedAsLate = (punch, now) => ({
@@ -57,7 +56,7 @@ export async function relabelPunch(context, caller, punchId, body) {
     const before = (await findPunches(trx, [punchId])).get(punchId);
     if (body.changeId && (await isRecorded(writer, body.changeId))) return before;
     if (!SEGMENT_OPENERS.includes(before.type)) {
-      refuseInput('Only a punch that begins a segment has a site, vehicle and work type.');
+      refuseInput('punch:has_no_labels');
     }
     const details = await detailsToStore(writer, sent, siteName, actor.id);
     const labels = labelsChangedBy(details, before);

@@ -3,6 +3,7 @@ import { newestVersionOf, previewOfRequest, rangesToPreview } from '#rules';
 import { giveWay } from '../../db/giveWay.js';
 import { readHours } from '../../queries/calendars.js';
 import { findPunches, readPunches } from '../../queries/punches.js';
+import { asReply } from '../../words/index.js';
 import { holdsMoreThan, problemWithSpan } from './corrections.js';
 
 // A preview replays about a week. This is a year's punches, so only a flooded log runs out of it.
@@ -16,9 +17,16 @@ async function reachOf(db, { memberId, date, changes }, hours) {
   return { named, ranges, span: { from: ranges[0].from, to: ranges.at(-1).to } };
 }
 
+/** A `conflict` is its sentence, as released, and the whole `refusal` goes beside it. */
+function published({ conflict, ...preview }) {
+  if (!conflict) return { ...preview, conflict };
+  const refusal = asReply(conflict);
+  return { ...preview, conflict: refusal.message, refusal };
+}
+
 async function previewWithin(db, request, { named, ranges, span }, terms) {
   const conflict = await problemWithSpan(db, request.memberId, span);
-  if (conflict) return { version: 0, punches: named, conflict, days: [], replayed: 0 };
+  if (conflict) return published({ version: 0, punches: named, conflict, days: [], replayed: 0 });
 
   const punches = [];
   for (const range of ranges) punches.push(...(await readPunches(db, request.memberId, range)));
@@ -26,7 +34,7 @@ async function previewWithin(db, request, { named, ranges, span }, terms) {
   return {
     version: newestVersionOf(punches),
     punches: named,
-    ...preview,
+    ...published(preview),
     replayed: punches.length,
   };
 }

@@ -54,15 +54,15 @@ async function recordState(writer, { id, date }, cause) {
 
 async function refuseNew({ trx, memberId, calendar, now }, { date, changes }, ofDay) {
   if (date > addDays(calendar.dateOf(now), 1) && changes.every(({ op }) => op === 'add')) {
-    throw new Refusal('future_time', 'That day is still to come.');
+    throw new Refusal('future_time', 'request:future');
   }
   for (const { deviceTime } of changes) refuseFuture(deviceTime, now + CLOCK_TOLERANCE);
   const waiting = await countRequests(trx, { memberId, state: 'waiting' });
   if (waiting >= MAX_WAITING && !ofDay.some(isWaiting)) {
-    throw new Refusal('request_limit', `${MAX_WAITING} of your requests are waiting already.`);
+    throw new Refusal('request_limit', 'request:too_many_waiting', { max: MAX_WAITING });
   }
   if (ofDay.length >= MAX_PER_DATE) {
-    throw new Refusal('request_limit', `A day takes ${MAX_PER_DATE} requests at most.`);
+    throw new Refusal('request_limit', 'request:too_many_on_date', { max: MAX_PER_DATE });
   }
 }
 
@@ -167,11 +167,11 @@ const answer = ({ db, clock }, { id, memberId }, terms, apply) =>
     const writer = await openWriterFor(trx, { id: memberId, orgId: by.orgId }, changes, clock());
     const request = await findRequest(trx, id);
     if (request.replacedBy && (state !== 'withdrawn' || (await livesOn(trx, request)))) {
-      throw new Refusal('conflict', 'That request has been changed since. Look at it again.');
+      throw new Refusal('conflict', 'request:replaced');
     }
     if (request.state === state) return request;
     if (!isWaiting(request)) {
-      throw new Refusal('conflict', `That request has already been ${request.state}.`);
+      throw new Refusal('conflict', 'request:answered', { state: request.state });
     }
     const gainedMin = (await apply?.(writer, request)) ?? null;
     await trx
@@ -209,7 +209,9 @@ export async function approveRequest(context, { membership: by }, id, body) {
       askedBy: request.byMemberId ?? request.memberId,
     };
     await applyChanges(writer, changes, terms).catch((error) => {
-      throw error instanceof Refusal && !own ? new Refusal('conflict', error.message) : error;
+      throw error instanceof Refusal && !own
+        ? new Refusal('conflict', error.reason, error.values)
+        : error;
     });
     return gainedMin;
   }

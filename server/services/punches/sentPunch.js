@@ -26,15 +26,14 @@ function readFix(sent) {
  */
 export function readSentPunch(sent) {
   const id = readId(sent?.id);
-  const bad = (problem) => ({ id, refusal: { code: 'invalid_input', message: problem } });
-  if (!id) return bad('This punch has no valid id.');
+  const bad = (reason) => ({ id, refusal: { code: 'invalid_input', reason } });
+  if (!id) return bad('punch:bad_id');
   const { type, source = 'app' } = sent;
-  if (!PUNCH_TYPES.includes(type)) return bad('This punch is of an unknown type.');
+  if (!PUNCH_TYPES.includes(type)) return bad('punch:bad_type');
   const deviceTime = readInstant(sent.deviceTime);
-  if (!deviceTime) return bad('This punch has no valid time.');
+  if (!deviceTime) return bad('punch:bad_time');
   const forMemberId = readId(sent.forMemberId);
-  if (!forMemberId && (sent.forMemberId ?? null) !== null)
-    return bad('This punch names nobody valid.');
+  if (!forMemberId && (sent.forMemberId ?? null) !== null) return bad('punch:bad_person');
   const punch = {
     id,
     type,

@@ -6,8 +6,7 @@ import { alertAdmins } from './alerts.js';
 import { asSeenBy } from './crew.js';
 import { findMadePunch } from './madePunch.js';
 
-const readUndoneAt = (typed) =>
-  typed && (readInstant(typed) ?? refuseInput('Give a time such as 2026-03-10T08:00:00+01:00.'));
+const readUndoneAt = (typed) => typed && (readInstant(typed) ?? refuseInput('time:not_an_instant'));
 
 /** Takes back the tap that made a punch, and resolves with the punch. A repeat changes nothing. */
 export async function undoPunch(context, caller, punchId, body) {

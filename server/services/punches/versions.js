@@ -16,7 +16,7 @@ export async function keepVersion({ db, clock }, caller, body) {
     const writer = await openWriter(trx, membership.id, clock());
     const punches = await readPunches(trx, membership.id, { from: date, to: date });
     const version = versionsOf(punches, date, writer).find(({ maker }) => maker === body.maker);
-    if (!version) throw new Refusal('conflict', 'This day no longer has that version.');
+    if (!version) throw new Refusal('conflict', 'correction:version_gone');
     const { maker, byName, changes } = version;
     const terms = { by, reason: null, seenVersion: body.seenVersion, kept: { maker, byName } };
     return readDaysOn(trx, membership, await applyChanges(writer, changes, terms), writer.now);

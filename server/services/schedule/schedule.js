@@ -56,7 +56,7 @@ const findRow = (trx, id) =>
 
 async function readRow(trx, orgId, id) {
   const row = await findRow(trx, id);
-  if (row?.orgId !== orgId) throw notFound('schedule item');
+  if (row?.orgId !== orgId) throw notFound('scheduleItem');
   return row;
 }
 
@@ -79,10 +79,11 @@ const measure = (trx, where) =>
     .executeTakeFirst();
 
 async function refuseUnlessRoom(trx, where, adding = 1) {
-  const [max, whose] = where.siteId ? [MAX_ITEMS_PER_SITE, 'site'] : [MAX_SCHEDULE_ITEMS, 'team'];
+  const [max, reason] = where.siteId
+    ? [MAX_ITEMS_PER_SITE, 'schedule:site_full']
+    : [MAX_SCHEDULE_ITEMS, 'schedule:team_full'];
   if (adding > 0 && (await measure(trx, where)).count + adding > max) {
-    const limit = `${max.toLocaleString('en')} schedule items`;
-    throw new Refusal('conflict', `A ${whose} can have ${limit}. Delete some that are over.`);
+    throw new Refusal('conflict', reason, { max });
   }
 }
 
@@ -101,7 +102,7 @@ async function addRow(trx, touch, { orgId, id = randomUUID(), ...sent }) {
 
 async function changeOne(context, orgId, change) {
   const [item] = await changeSchedule(context, orgId, async (...tools) => [await change(...tools)]);
-  if (!item) throw notFound('schedule item');
+  if (!item) throw notFound('scheduleItem');
   return item;
 }
 

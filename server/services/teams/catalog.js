@@ -26,7 +26,7 @@ const inTurn = createTurns();
 const published = ({ version, mergedIntoId, ...item }) => item;
 
 /** A team's list of named things that punches point at, so they are archived and never deleted. */
-function createList({ table, noun, fields, max, derive, check, follow, toItem, list }) {
+function createList({ table, thing, fields, max, whenFull, derive, check, follow, toItem, list }) {
   const readers = readersOf(fields);
   const findRow = (db, id) =>
     db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
@@ -36,8 +36,7 @@ function createList({ table, noun, fields, max, derive, check, follow, toItem, l
   async function insertRow(trx, orgId, id, values) {
     const ordinal = await nextOrdinal(trx, table, orgId);
     if (ordinal >= max) {
-      const limit = `${max.toLocaleString('en')} ${table}`;
-      throw new Refusal('conflict', `A team can have ${limit}, archived ones included.`);
+      throw new Refusal('conflict', whenFull, { max });
     }
     await trx
       .insertInto(table)
@@ -49,10 +48,10 @@ function createList({ table, noun, fields, max, derive, check, follow, toItem, l
     db.transaction().execute(async (trx) => {
       const version = await raiseCatalogVersion(trx, orgId, clock());
       const stored = await findRow(trx, id);
-      if (stored?.orgId !== orgId && !mayCreate) throw notFound(noun);
+      if (stored?.orgId !== orgId && !mayCreate) throw notFound(thing);
       if (stored && stored.orgId !== orgId) throw idTaken();
       if (stored?.mergedIntoId) {
-        throw new Refusal('conflict', 'That site has been merged into another.');
+        throw new Refusal('conflict', 'site:merged');
       }
 
       const typed = readFields(body, readers);
@@ -94,7 +93,8 @@ async function followPin(trx, before, { id: siteId, lat, lng }) {
 
 export const sites = createList({
   table: 'sites',
-  noun: 'site',
+  thing: 'site',
+  whenFull: 'site:too_many',
   fields: SITE_FIELDS,
   max: MAX_SITES,
   // Archiving a new site is an admin's answer too, so no punch brings it back.
@@ -110,7 +110,8 @@ export const sites = createList({
 
 export const vehicles = createList({
   table: 'vehicles',
-  noun: 'vehicle',
+  thing: 'vehicle',
+  whenFull: 'vehicle:too_many',
   fields: VEHICLE_FIELDS,
   max: MAX_VEHICLES,
   toItem: toVehicle,

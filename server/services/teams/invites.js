@@ -54,8 +54,8 @@ export const findInviteRow = (db, column, value) =>
 
 async function refuseIfNotInvitable(trx, orgId, memberId) {
   const { userId, active, displayName } = await readMember(trx, orgId, memberId);
-  if (userId) throw new Refusal('conflict', `${displayName} has already joined.`);
-  if (!active) throw new Refusal('conflict', `Reactivate ${displayName} first.`);
+  if (userId) throw new Refusal('conflict', 'invite:already_joined', { displayName });
+  if (!active) throw new Refusal('conflict', 'invite:reactivate_first', { displayName });
 }
 
 /** With a `memberId`, the code is for that person alone. */

@@ -17,7 +17,7 @@ async function refuseIfNamesake(trx, orgId, displayName) {
     (member) => (member.hasAccount || !member.userId) && foldForSearch(member.displayName) === name,
   );
   if (namesakes.length === 0) return;
-  throw new Refusal('name_taken', `This team already has a member called ${displayName}.`, {
+  throw new Refusal('name_taken', 'member:name_taken', {
     displayName,
     hasAccount: namesakes.every(({ hasAccount }) => hasAccount),
   });
@@ -46,17 +46,11 @@ async function admit(trx, now, { id: inviteId, orgId }, userId, body) {
   const isRetry = earlier?.active && earlier.inviteId === inviteId;
   if (invite.state !== 'active' && !isRetry) throw codeExpired();
   if (earlier && invite.memberId && !isRetry) {
-    throw new Refusal(
-      'conflict',
-      'This code is for a person who has no account, and yours already has a place in this team.',
-    );
+    throw new Refusal('conflict', 'code:has_place');
   }
   if (earlier?.active) return readMember(trx, orgId, earlier.id);
   if (earlier) {
-    throw new Refusal(
-      'deactivated',
-      'You are no longer active in this team. Ask an admin to reactivate you.',
-    );
+    throw new Refusal('deactivated', 'member:deactivated');
   }
   const displayName = invite.memberId ? null : fields.displayName(body.displayName);
   if (displayName && body.checkName) await refuseIfNamesake(trx, orgId, displayName);

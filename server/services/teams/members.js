@@ -66,15 +66,15 @@ async function refuseIfPayrollIdIsTaken(trx, { id, orgId, payrollId, active }) {
     .where('id', '!=', id)
     .executeTakeFirst();
   if (other) {
-    throw new Refusal('conflict', `Another member has the payroll ID ${payrollId}.`, { payrollId });
+    throw new Refusal('conflict', 'member:payroll_id_taken', { payrollId });
   }
 }
 
 async function refuseIfCannotReturn(trx, { userId, displayName, hasAccount }) {
   if (userId === null) return;
-  if (!hasAccount) throw new Refusal('conflict', `${displayName} has deleted their account.`);
+  if (!hasAccount) throw new Refusal('conflict', 'member:account_deleted', { displayName });
   if ((await findCurrentMember(trx, userId)).active) {
-    throw new Refusal('already_in_team', `${displayName} has since joined another team.`);
+    throw new Refusal('already_in_team', 'member:in_other_team', { displayName });
   }
 }
 
@@ -118,10 +118,14 @@ const storeChanges = ({ db, clock }, membership, memberId, body) =>
     const changes = readFields(body, READERS);
     const changed = { ...target, ...changes };
     if (changed.role !== target.role && !target.hasAccount) {
-      throw new Refusal('conflict', `${target.displayName} needs an account for another role.`);
+      throw new Refusal('conflict', 'member:role_needs_account', {
+        displayName: target.displayName,
+      });
     }
     if (changes.leadsCrew && !target.hasAccount) {
-      throw new Refusal('conflict', `${target.displayName} needs an account to lead a crew.`);
+      throw new Refusal('conflict', 'member:lead_needs_account', {
+        displayName: target.displayName,
+      });
     }
     if (isOwner(target) && !isOwner(changed) && !(await hasFellowOwner(trx, target))) {
       throw await lastOwnerRefusal(trx, target);

@@ -27,9 +27,7 @@ export const hasFellowOwner = (db, member) => isAny(activeOwners(colleaguesOf(db
 
 export async function lastOwnerRefusal(db, { orgId }) {
   const { name } = await readOrg(db, orgId);
-  return new Refusal('last_owner', `${name} needs an owner. Make someone else an owner first.`, {
-    teamName: name,
-  });
+  return new Refusal('last_owner', 'team:needs_owner', { teamName: name });
 }
 
 /** The refusal that keeps a present or former owner from going, or null. */
@@ -66,8 +64,7 @@ export function findTeamToReopen(db, userId) {
     .executeTakeFirst();
 }
 
-export const alreadyInTeam = () =>
-  new Refusal('already_in_team', 'You are already in a team. An account is in one team at a time.');
+export const alreadyInTeam = () => new Refusal('already_in_team', 'account:already_in_team');
 
 /** Lets the owner who left last back in, since nobody else could. */
 export const reopenTeam = ({ db, clock }, userId) =>

@@ -12,10 +12,9 @@ async function refuseIfTooMany(trx, orgId) {
     .where('userId', 'is', null)
     .executeTakeFirst();
   if (count > MAX_PEOPLE_WITHOUT_ACCOUNT) {
-    throw new Refusal(
-      'conflict',
-      `A team holds up to ${MAX_PEOPLE_WITHOUT_ACCOUNT} people who have no account.`,
-    );
+    throw new Refusal('conflict', 'team:too_many_without_account', {
+      max: MAX_PEOPLE_WITHOUT_ACCOUNT,
+    });
   }
 }
 

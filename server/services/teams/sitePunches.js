@@ -61,9 +61,9 @@ export async function mergeSite(context, { id: byMemberId, orgId }, siteId, body
     const [from, into] = [await readSite(trx, orgId, siteId), await readSite(trx, orgId, askedId)];
     if (from.id !== siteId) {
       if (from.id === into.id) return into.id;
-      throw new Refusal('conflict', `That site has already been merged into ${from.name}.`);
+      throw new Refusal('conflict', 'site:already_merged', { siteName: from.name });
     }
-    if (from.id === into.id) refuseInput('Choose another site to merge it into.');
+    if (from.id === into.id) refuseInput('site:merge_into_itself');
 
     const version = await raiseCatalogVersion(trx, orgId, clock());
     await markAsMerged(trx, { orgId, siteId, intoId: into.id, typed, version });

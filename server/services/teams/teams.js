@@ -34,10 +34,7 @@ export function createTeam({ db, clock, newTeams = true }, userId, body) {
       return { org, member: current };
     }
     if (!newTeams) {
-      throw new Refusal(
-        'new_teams_off',
-        'This server takes no new teams. Join one with its invite code.',
-      );
+      throw new Refusal('new_teams_off', 'team:new_ones_off');
     }
 
     const [orgId, now] = [randomUUID(), clock()];
@@ -90,7 +87,7 @@ export async function discardTeam(context, membership) {
     await lockRow(trx, 'orgs', membership.orgId);
     await lockRow(trx, 'members', membership.id);
     if (!(await canDiscardTeam(trx, membership))) {
-      throw new Refusal('team_in_use', 'A team with other members or punches cannot be discarded.');
+      throw new Refusal('team_in_use', 'team:in_use');
     }
     return eraseTeam(trx, membership.orgId);
   });

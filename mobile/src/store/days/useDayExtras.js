@@ -1,5 +1,5 @@
 import { useQueries, useQueryClient } from '@tanstack/react-query';
-import { MAX_PHOTOS_PER_DAY, MINUTE, PHOTO_LIMIT_MESSAGE, Refusal } from '@team-attendance/rules';
+import { MAX_PHOTOS_PER_DAY, MINUTE, Refusal } from '@team-attendance/rules';
 import { useEffect } from 'react';
 
 import { getPhotoBlob } from '../../api/photoCalls';
@@ -54,7 +54,7 @@ export function useDayExtras(day, isOwn) {
   const addFrom = (pick) => async () => {
     let room = MAX_PHOTOS_PER_DAY - photos.length;
     let failure;
-    const full = new Refusal('photo_limit', PHOTO_LIMIT_MESSAGE);
+    const full = new Refusal('photo_limit', 'photo:too_many', { max: MAX_PHOTOS_PER_DAY });
     if (room <= 0) throw full;
     expectPhotosFor(engine, day.date);
     for (const uri of await pick(room)) {

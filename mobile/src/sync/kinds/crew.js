@@ -66,9 +66,7 @@ export const crewRequests = {
     async function send(request) {
       const answer = await calls.askForCrewFix({ ...request, memberId, reason }).catch((error) => {
         // The right has ended. Left waiting, this would hold up the lead's own changes for ever.
-        throw error.status === 403
-          ? { code: error.code, message: error.message, status: 409 }
-          : error;
+        throw error.status === 403 ? { ...error, message: error.message, status: 409 } : error;
       });
       expectNamed(answer.id, request.id);
     }

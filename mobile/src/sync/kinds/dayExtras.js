@@ -2,11 +2,7 @@ import { isDate, toInstant } from '@team-attendance/rules';
 
 import { expectNamed } from '../verdicts.js';
 
-const MISSING_FILE = {
-  code: 'unreadable',
-  status: 400,
-  message: 'This photo can no longer be read.',
-};
+const MISSING_FILE = { code: 'unreadable', reason: 'photo:gone', status: 400 };
 
 const withoutPhoto = (photos, id) => photos.filter((photo) => photo.id !== id);
 
