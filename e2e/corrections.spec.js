@@ -75,7 +75,7 @@ test("several changes make one correction, which the member's phone picks up", a
 
   await addPunch(page, 'Break end', '12:45');
   await expect(page.getByRole('alert')).toContainText(
-    'break end at 2026-03-10 12:45 would be out of sequence',
+    'break end at Tue, Mar 10, 12:45 would be out of sequence',
   );
   await expect(button(page, 'Save 2 changes')).toBeDisabled();
   await addPunch(page, 'Break start', '12:00');

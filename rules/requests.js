@@ -76,12 +76,12 @@ export const withNewRequest = (requests, request) => [
   request,
 ];
 
-/** What approving a request would do: `{conflict, days: [{date, before, after}]}`, in totals. */
+/** What approving a request would do: `{refusal, days: [{date, before, after}]}`, in totals. */
 export function previewOfRequest(punches, request, { hours, now }) {
   const terms = { date: request.date, hours, now };
-  const { days = [], conflict = null } = compareCorrection(punches, changesOf(request), terms);
+  const { days = [], conflict } = compareCorrection(punches, changesOf(request), terms);
   return {
-    conflict,
+    refusal: conflict,
     days: days.map(({ before, after }) => ({
       date: before.date,
       before: totalsOf(before.segments),

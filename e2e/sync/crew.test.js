@@ -242,7 +242,7 @@ test('a forgotten clock-out is entered next morning for those who were there, an
 test('a crew has a limit, with a clear refusal', async () => {
   const { choose, join, tap, omar } = await leadsPhone(server);
   const many = Array.from({ length: MAX_CREW }, () => ({ memberId: crypto.randomUUID() }));
-  const refusal = { code: 'crew_too_large', message: /50 other people at most/ };
+  const refusal = { code: 'crew_too_large', values: { max: 50 } };
   await assert.rejects(choose([...many, omar]), refusal);
   await choose([omar]);
   await tap('clock_in');

@@ -65,8 +65,8 @@ test("own hours apply from their date, and null goes back to the team's", () => 
   const history = change(change([], NONE, '2026-02-11'), null);
   assert.deepEqual(overtimeIn(daysWith(history, threeEvenings)), [60, 0, 60]);
   assert.deepEqual(change(history, null, '2026-01-01'), []);
-  assert.throws(() => change([], NONE, '2026-02-13'), /today or from an earlier date/);
-  assert.throws(() => readOwnHours({ stdStart: '8', stdEnd: null }), /both a start and an end/);
+  assert.throws(() => change([], NONE, '2026-02-13'), { reason: 'hours:from_future' });
+  assert.throws(() => readOwnHours({ stdStart: '8', stdEnd: null }), { reason: 'hours:half' });
 });
 
 test("the team's hours can apply from an earlier date", () => {

@@ -61,7 +61,7 @@ test('a new e-mail address must be one that could exist', () => {
     'x@example,org.uk',
     '<x@example.com>',
   ]) {
-    assert.match(problemWith(fields.email, typed), /such as/, typed);
+    assert.equal(problemWith(fields.email, typed)?.reason, 'email:invalid', typed);
     assert.equal(fields.accountEmail(typed), typed);
   }
   for (const typed of [
@@ -108,20 +108,20 @@ test('fields take what people really type', () => {
 });
 
 test('fields name what is wrong', () => {
-  for (const [field, typed, message] of [
-    ['email', 'mia@example', /e-mail address/],
-    ['password', 'short', /at least 8/],
-    ['password', 'é'.repeat(37), /too long/],
-    ['siteName', ' \u3000', /Enter a site name/],
-    ['timeOfDay', '24:01', /such as 08:00/],
-    ['timeOfDay', '8:5', /such as 08:00/],
-    ['timeOfDay', '13 pm', /such as 08:00/],
-    ['closingDay', 29, /1 to 28/],
-    ['lng', '181', /Longitude/],
-    ['note', 'x'.repeat(1001), /1,000/],
-    ['timeZone', 'Mars/Olympus', /time zone/],
+  for (const [field, typed, reason] of [
+    ['email', 'mia@example', 'email:invalid'],
+    ['password', 'short', 'password:too_short'],
+    ['password', 'é'.repeat(37), 'password:too_long'],
+    ['siteName', ' \u3000', 'text:missing'],
+    ['timeOfDay', '24:01', 'time:invalid'],
+    ['timeOfDay', '8:5', 'time:invalid'],
+    ['timeOfDay', '13 pm', 'time:invalid'],
+    ['closingDay', 29, 'period:bad_closing_day'],
+    ['lng', '181', 'longitude:invalid'],
+    ['note', 'x'.repeat(1001), 'note:too_long'],
+    ['timeZone', 'Mars/Olympus', 'zone:invalid'],
   ]) {
-    assert.match(problemWith(fields[field], typed), message);
+    assert.equal(problemWith(fields[field], typed).reason, reason);
   }
 });
 

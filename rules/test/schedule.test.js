@@ -36,7 +36,7 @@ test('a shift is whole days from -365 to 365, however it is typed', () => {
   const typed = ['3', ' +3 ', '−３', '– 7', -365, 365, 0];
   assert.deepEqual(typed.map(scheduleFields.shiftDays), [3, 3, -3, -7, -365, 365, 0]);
   for (const bad of ['', '366', -366, '1.5', 'three', '1e2', '--1']) {
-    assert.throws(() => scheduleFields.shiftDays(bad), /from −365 to 365/, String(bad));
+    assert.throws(() => scheduleFields.shiftDays(bad), { values: { max: 365 } }, String(bad));
   }
 });
 
@@ -46,7 +46,10 @@ test('shifting crosses a leap day and stays on the calendar', () => {
     endDate: '2028-03-01',
   });
   const early = { workType: 'Survey', startDate: '1970-01-02', endDate: '1970-01-09' };
-  assert.throws(() => shiftedDates(early, -2), /Survey off the calendar/);
+  assert.throws(() => shiftedDates(early, -2), {
+    reason: 'schedule:off_calendar',
+    values: { workType: 'Survey' },
+  });
 });
 
 test('the copy of the longest name is still a valid name', () => {

@@ -83,10 +83,10 @@ test('a break that was never tapped counts at once, is asked for, or is refused'
 
   assert.equal(changesForEarlier(replayOf(rows), tap), null);
   assert.deepEqual(timesIn(planAt('14:00').punches), both);
-  assert.throws(() => planAt('12:20'), /not have ended yet/);
+  assert.throws(() => planAt('12:20'), { reason: 'tap:break_not_over' });
   assert.deepEqual(timesIn(changesIfOutAt('16:00')), both);
-  assert.throws(() => changesIfOutAt('12:20'), /past your next punch/);
-  assert.throws(() => changesIfOutAt('11:00'), /not working/);
+  assert.throws(() => changesIfOutAt('12:20'), { reason: 'earlier:break_past_punch' });
+  assert.throws(() => changesIfOutAt('11:00'), { reason: 'earlier:not_working' });
 });
 
 test('an earlier tap counts at once, moves a late one, is added, or is refused', () => {
@@ -110,9 +110,9 @@ test('an earlier tap counts at once, moves a late one, is added, or is refused',
     changes('site_switch', '11:00', 'school'),
     dated('11:00', { op: 'add', type: 'site_switch', siteId: 'school' }),
   );
-  assert.throws(() => changes('site_switch', '12:15', 'yard'), /not working at a site/);
-  assert.throws(() => changes('break_end', '11:00'), /not on a break/);
-  assert.throws(() => changes('clock_out', '13:00'), /before other punches/);
+  assert.throws(() => changes('site_switch', '12:15', 'yard'), { reason: 'earlier:not_working' });
+  assert.throws(() => changes('break_end', '11:00'), { reason: 'earlier:not_on_break' });
+  assert.throws(() => changes('clock_out', '13:00'), { reason: 'earlier:before_others' });
 });
 
 test('an earlier start moves the trip of a clock-in with travel too', () => {

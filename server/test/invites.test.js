@@ -56,7 +56,11 @@ test('anything unknown is "Code not found"', async () => {
   const person = await addPerson();
   for (const typed of ['ZZZZZZZZ', '', '%', code.slice(0, 7), `${code}2`]) {
     const body = await refused(join(person, typed), 404, 'not_found');
-    assert.deepEqual(body, { error: 'not_found', message: 'Code not found' });
+    assert.deepEqual(body, {
+      error: 'not_found',
+      message: 'Code not found',
+      reason: 'code:not_found',
+    });
   }
 });
 

@@ -24,8 +24,7 @@ export default [
   },
   /*i18n*/ {
     id: 'export:not_done',
-    message:
-      '{state, select, queued {That export is queued.} running {That export is running.} other {That export is failed.}}',
+    message: '{state, select, running {That export is running.} other {That export is failed.}}',
   },
   /*i18n*/ { id: 'export:no_pay_run', message: 'Name the pay run with payRunId.' },
   /*i18n*/ { id: 'pay:future', message: 'A pay run ends today or earlier.' },

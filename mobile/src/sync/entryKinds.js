@@ -6,7 +6,7 @@ import * as requests from './kinds/requests.js';
 import { undo } from './kinds/undo.js';
 
 /**
- * Every kind of outbox entry. `title` and `icon` list it, and its `lane` sends it. Its logic gives:
+ * Every kind of outbox entry. Its `lane` sends it, and its title is in words/outbox.js. Its logic gives:
  *
  * - `isWhole(entry)`: whether what was read from storage can be used.
  * - `layOver(own, entry)`, optional: shows it, until it is sent, in `{punches, dayExtras, requests}`.
@@ -18,40 +18,15 @@ import { undo } from './kinds/undo.js';
 export const ENTRY_KINDS = {
   punches: { lane: 'punches', icon: 'time', ...punches.tap },
   crew_punches: { lane: 'punches', icon: 'people', ...crew.crewTap },
-  crew_details: {
-    lane: 'changes',
-    title: 'Site, vehicle or work type change for the crew',
-    icon: 'pricetag',
-    ...crew.crewRelabelling,
-  },
-  crew_requests: {
-    lane: 'changes',
-    title: 'Request for a fix for the crew',
-    icon: 'build',
-    ...crew.crewRequests,
-  },
-  undo: { lane: 'changes', title: 'Undo', icon: 'arrow-undo', ...undo },
-  details: {
-    lane: 'changes',
-    title: 'Site, vehicle or work type change',
-    icon: 'pricetag',
-    ...details.relabelling,
-  },
-  request: { lane: 'changes', title: 'Request for a fix', icon: 'build', ...requests.request },
-  request_withdrawal: {
-    lane: 'changes',
-    title: 'Withdrawal of a request',
-    icon: 'arrow-undo',
-    ...requests.withdrawal,
-  },
-  note: { lane: 'changes', title: 'Note', icon: 'document-text', ...dayExtras.note },
-  photo: { lane: 'photos', title: 'Photo', icon: 'image', ...dayExtras.photo },
-  photo_removal: {
-    lane: 'photos',
-    title: 'Photo removal',
-    icon: 'trash',
-    ...dayExtras.photoRemoval,
-  },
+  crew_details: { lane: 'changes', icon: 'pricetag', ...crew.crewRelabelling },
+  crew_requests: { lane: 'changes', icon: 'build', ...crew.crewRequests },
+  undo: { lane: 'changes', icon: 'arrow-undo', ...undo },
+  details: { lane: 'changes', icon: 'pricetag', ...details.relabelling },
+  request: { lane: 'changes', icon: 'build', ...requests.request },
+  request_withdrawal: { lane: 'changes', icon: 'arrow-undo', ...requests.withdrawal },
+  note: { lane: 'changes', icon: 'document-text', ...dayExtras.note },
+  photo: { lane: 'photos', icon: 'image', ...dayExtras.photo },
+  photo_removal: { lane: 'photos', icon: 'trash', ...dayExtras.photoRemoval },
 };
 
 export const isKnownKind = (kind) => Object.hasOwn(ENTRY_KINDS, kind);

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { formatDate } from './format';
+import { wordRefusal } from './refusals';
 
 /** `confirm`'s question. `isLastOwner`: no admin would be left to bring them back. */
 export const leavingQuestion = ({ name: teamName }, isLastOwner) => ({
@@ -13,7 +14,8 @@ export const leavingQuestion = ({ name: teamName }, isLastOwner) => ({
 });
 
 /** `{title, text}` for what the server says stands in the way of leaving or deleting. */
-export function describeObstacle({ error, message, values }) {
+export function describeObstacle(obstacle) {
+  const { error, values } = obstacle;
   if (error === 'last_owner') {
     const { teamName } = values;
     return {
@@ -28,5 +30,5 @@ export function describeObstacle({ error, message, values }) {
       text: t`Someone else could have used the code, so this account can be deleted only after ${date}.`,
     };
   }
-  return { title: t`Not yet`, text: message };
+  return { title: t`Not yet`, text: wordRefusal(obstacle) };
 }

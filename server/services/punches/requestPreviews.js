@@ -17,16 +17,15 @@ async function reachOf(db, { memberId, date, changes }, hours) {
   return { named, ranges, span: { from: ranges[0].from, to: ranges.at(-1).to } };
 }
 
-/** A `conflict` is its sentence, as released, and the whole `refusal` goes beside it. */
-function published({ conflict, ...preview }) {
-  if (!conflict) return { ...preview, conflict };
-  const refusal = asReply(conflict);
-  return { ...preview, conflict: refusal.message, refusal };
+/** A refusal's sentence also goes by itself, as `conflict`. */
+function published({ refusal, ...preview }) {
+  const reply = refusal && asReply(refusal);
+  return { ...preview, conflict: reply?.message ?? null, refusal: reply };
 }
 
 async function previewWithin(db, request, { named, ranges, span }, terms) {
-  const conflict = await problemWithSpan(db, request.memberId, span);
-  if (conflict) return published({ version: 0, punches: named, conflict, days: [], replayed: 0 });
+  const refusal = await problemWithSpan(db, request.memberId, span);
+  if (refusal) return published({ version: 0, punches: named, refusal, days: [], replayed: 0 });
 
   const punches = [];
   for (const range of ranges) punches.push(...(await readPunches(db, request.memberId, range)));

@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 
 import { fetchNewRelease, updatesByReload } from '../../platform/newRelease';
-import { formatCount } from '../../words/format';
-import { countOf, WORDS_FOR_OLDER } from '../../words/outbox';
+import { countOf, wordsForOlder } from '../../words/outbox';
 import { Banner, reloadAction } from '../ui';
 
 /** Speaks up when phone and server are out of step: after a restore, or in their rules. */
@@ -11,18 +11,25 @@ export default function OutboxBanners({ outbox: { offered, older }, onOpen }) {
   useEffect(() => {
     if (canUpdate) fetchNewRelease();
   }, [canUpdate]);
+  const count = countOf(offered);
   return (
     <>
       {offered.length > 0 && (
         <Banner
           tone="amber"
-          title={`This phone has ${formatCount(countOf(offered), 'entry', 'entries')} that the server lost`}
-          text="They are from before you joined again, and count once you send them."
-          action={{ title: 'Review', onPress: onOpen }}
+          title={plural(count, {
+            one: 'This phone has # entry that the server lost',
+            other: 'This phone has # entries that the server lost',
+          })}
+          text={t`They are from before you joined again, and count once you send them.`}
+          action={{
+            title: t({ message: 'Review', context: 'Button that opens a list' }),
+            onPress: onOpen,
+          }}
         />
       )}
       {older && (
-        <Banner tone="amber" {...WORDS_FOR_OLDER[older]} action={canUpdate && reloadAction()} />
+        <Banner tone="amber" {...wordsForOlder(older)} action={canUpdate && reloadAction()} />
       )}
     </>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { reasonForWait } from '../../words/outbox';
 import { Banner, Button, EmptyState, Sheet, useAction } from '../ui';
 import OutboxRow from './OutboxRow';
@@ -17,18 +19,20 @@ export default function OutboxSheet({ outbox, sites, calendar, onClose }) {
       <EmptyState
         icon="cloud-done-outline"
         tone="green"
-        title="Everything has been sent"
-        text="With no signal, punches wait here and go by themselves."
+        title={t`Everything has been sent`}
+        text={t`With no signal, punches wait here and go by themselves.`}
       />
     ),
   };
   return (
     <Sheet
       icon="cloud-upload-outline"
-      title="Waiting to send"
+      title={t`Waiting to send`}
       header={waiting.length > 0 && <Banner tone="amber" text={reasonForWait(outbox)} />}
       list={list}
-      footer={<Button grow icon="sync" title={hasOffer ? 'Send as mine' : 'Sync now'} {...sync} />}
+      footer={
+        <Button grow icon="sync" title={hasOffer ? t`Send as mine` : t`Sync now`} {...sync} />
+      }
       onClose={onClose}
     />
   );

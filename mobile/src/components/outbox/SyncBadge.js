@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
@@ -8,7 +9,7 @@ function lookOf({ entries, waiting }) {
   const [text] = countsOfUnsent(entries);
   if (waiting.length > 0) return { text, tone: 'amber', icon: 'cloud-upload' };
   if (text) return { text, tone: 'red', icon: 'alert-circle' };
-  return { text: 'All sent', tone: 'green', icon: 'cloud-done', onDark: true };
+  return { text: t`All sent`, tone: 'green', icon: 'cloud-done', onDark: true };
 }
 
 /** Always there, so that nothing moves under a thumb when the outbox fills or empties. */

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { problemWith } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { colors } from '../../constants/theme';
+import { wordProblemWith } from '../../words/refusals';
 import Field from './Field';
 import IconButton from './IconButton';
 import Input from './Input';
@@ -14,7 +14,7 @@ export default function TextField({ control, name, rule, label, hint, secret, gr
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate: (typed) => rule && problemWith(rule, typed ?? '') },
+    rules: { validate: (typed) => rule && wordProblemWith(rule, typed ?? '') },
   });
   const secretProps = secret && {
     secureTextEntry: !revealed,

@@ -13,6 +13,8 @@ import {
   toInstant,
 } from '@team-attendance/rules';
 
+import { wordRefusal } from '../../words/refusals';
+
 /** The day's punches and the added ones, each as `{saved, change, punch}`, in their new order. */
 function draftRows(saved, changes, corrected) {
   const added = changes.filter(({ op, id }) => op === 'add' && !saved.some((p) => p.id === id));
@@ -30,12 +32,16 @@ function draftRows(saved, changes, corrected) {
     .sort((a, b) => a.punch.deviceTime.localeCompare(b.punch.deviceTime));
 }
 
-/** What saving `changes` would do: `{rows, days}`, or `{rows, conflict}` with the server's words. */
+/** What saving `changes` would do: `{rows, days}`, or `{rows, conflict}` with the sentence that says why not. */
 export function previewCorrection(punches, changes, terms) {
   const saved = replayLog(punches, terms.hours).punches.filter(({ date }) => date === terms.date);
   const left = outstandingChanges(changes, punches);
   const { replay, days, conflict } = compareCorrection(punches, left, terms);
-  return { rows: draftRows(saved, changes, replay?.punches), days, conflict };
+  return {
+    rows: draftRows(saved, changes, replay?.punches),
+    days,
+    conflict: conflict && wordRefusal(conflict),
+  };
 }
 
 /** The edit that gives a saved punch the time and labels entered for it, or null if it has them. */

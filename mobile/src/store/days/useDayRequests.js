@@ -2,6 +2,7 @@ import { isWaiting, mayVouchFor, previewOfRequest } from '@team-attendance/rules
 
 import { listRequests } from '../../api/dayCalls';
 import { ownLogOf } from '../../sync/ownLog';
+import { wordRefusal } from '../../words/refusals';
 import { useEngineState } from '../offline/useEngineState';
 import { useOutbox } from '../offline/useOutbox';
 import { queryKeys } from '../online/queryKeys';
@@ -55,7 +56,7 @@ export function useRefusedRequests(memberId, date, dayRequests) {
   return {
     requests: own
       .filter((entry) => entry.kind === 'request' && entry.date === date)
-      .map((entry) => ({ ...entry, state: 'refused', problem: entry.problem.message })),
+      .map((entry) => ({ ...entry, state: 'refused', problem: wordRefusal(entry.problem) })),
     withdrawals: own.filter(({ requestId }) => dayRequests.some(({ id }) => id === requestId)),
   };
 }

@@ -1,4 +1,5 @@
 // Android may close the app to make room for the camera. The photo then waits for the next launch.
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 
@@ -15,10 +16,11 @@ export function expectPhotosFor(engine, date) {
 async function addLostPhotos(engine, tell) {
   const date = engine.getState().prefs.photosExpectedFor;
   if (!date) return;
+  const day = formatDate(date);
   const { collectLostPhotos, shrinkPhoto } = await import('../../platform/photoPicker');
   for (const photo of await collectLostPhotos()) {
     await engine.addPhoto(date, await shrinkPhoto(photo));
-    tell(`Photo added to ${formatDate(date)}`);
+    tell(t`Photo added to ${day}`);
   }
 }
 

@@ -6,11 +6,9 @@ import { OFFERED } from '../../sync/outbox';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 
-const UNREADABLE = { title: 'Unreadable entry', icon: 'help' };
-
 function listed(entry) {
-  const { title, icon } = ENTRY_KINDS[entry.kind] ?? UNREADABLE;
-  return { ...entry, title, icon, isOffered: entry.problem?.code === OFFERED.code };
+  const icon = ENTRY_KINDS[entry.kind]?.icon ?? 'help';
+  return { ...entry, icon, isOffered: entry.problem?.code === OFFERED.code };
 }
 
 function olderOf({ profile: { rulesVersion = RULES_VERSION } }) {

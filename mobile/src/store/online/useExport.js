@@ -36,7 +36,7 @@ async function download(job, name) {
 
 const refusalOf = ({ failure }) =>
   failure
-    ? new Refusal(failure.error, failure.message)
+    ? new Refusal(failure.error, failure.reason, failure.values, failure.message)
     : new Refusal('export_failed', 'The server could not finish it. Try again.');
 
 /**
