@@ -23,6 +23,13 @@ export const changesOf = ({ id = 'unsent', changes = [] }) =>
       : change,
   );
 
+/**
+ * The reason of a request that a phone makes by itself. It travels inside people's own text, and
+ * released apps and servers hold it, so it is a fixed mark that a screen puts into its language.
+ */
+export const LOST_CORRECTION =
+  'This correction was lost when the server was restored from a backup.';
+
 const REASON_SEPARATOR = ' · ';
 
 /** Each reason once. The oldest give way to the limit; the day's history keeps them. */

@@ -17,6 +17,7 @@ export default [
     id: 'site:already_merged',
     message: 'That site has already been merged into {siteName}.',
   },
+  /*i18n*/ { id: 'history:merged', message: 'Merged "{siteName}" into "{intoName}"' },
   /*i18n*/ { id: 'site:merge_into_itself', message: 'Choose another site to merge it into.' },
   /*i18n*/ {
     id: 'vehicle:too_many',

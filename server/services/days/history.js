@@ -1,6 +1,7 @@
 import { fields, toInstant } from '#rules';
 
 import { preparedQuery } from '../../db/prepared.js';
+import { inEnglish } from '../../words/index.js';
 import { membershipToRead } from './days.js';
 
 const OF_A_CORRECTION = ['edit', 'add', 'void'];
@@ -62,6 +63,13 @@ function eventBehind({ version, op, at, byMemberId, byName, reason }) {
   return { version, op: cause, at, byMemberId, byName, reason, ...nothing };
 }
 
+/** Nobody types a reason for a merge: its facts name the sites. Earlier releases stored the sentence. */
+function withMergeWorded(entry) {
+  if (entry.op !== 'merge' || !entry.facts.intoName) return entry;
+  const reason = inEnglish({ reason: 'history:merged', values: entry.facts });
+  return { ...entry, reason, changes: entry.changes.map((change) => ({ ...change, reason })) };
+}
+
 /** The newest whole entries' rows, oldest first, and whether any were left out. */
 async function readPage(db, terms) {
   const lists = [await selectChanges(db, terms), await selectEvents(db, terms)];
@@ -88,7 +96,7 @@ export async function readHistory(context, caller, typedDate, query) {
     entries.get(change.version).changes.push(parsed(change));
   }
   return {
-    entries: [...entries].sort(([a], [b]) => a - b).map(([, entry]) => entry),
+    entries: [...entries].sort(([a], [b]) => a - b).map(([, entry]) => withMergeWorded(entry)),
     hasOlder,
   };
 }

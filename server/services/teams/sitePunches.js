@@ -68,8 +68,8 @@ export async function mergeSite(context, { id: byMemberId, orgId }, siteId, body
     const version = await raiseCatalogVersion(trx, orgId, clock());
     await markAsMerged(trx, { orgId, siteId, intoId: into.id, typed, version });
     await moveItems(trx, orgId, { fromId: siteId, intoId: into.id });
-    const reason = `Merged "${from.name}" into "${into.name}"`;
-    const cause = { op: 'merge', byMemberId, reason, siteId, intoId: into.id };
+    const names = { siteName: from.name, intoName: into.name };
+    const cause = { op: 'merge', byMemberId, siteId, intoId: into.id, ...names };
     await requestRecount(trx, { orgId }, cause);
     return into.id;
   });

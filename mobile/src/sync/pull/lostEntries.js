@@ -1,8 +1,6 @@
-import { labelsChangedBy } from '@team-attendance/rules';
+import { labelsChangedBy, LOST_CORRECTION } from '@team-attendance/rules';
 
 import { inWindow } from './fetchChanges.js';
-
-const LOST_CORRECTION = 'This correction was lost when the server was restored from a backup.';
 
 const isVoided = ({ rejectReason }) => rejectReason === 'voided';
 
