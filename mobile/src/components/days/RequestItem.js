@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../words/format';
+import { wordRefusal } from '../../words/refusals';
 import { describeAnswer, linesOfRequest, pillOfRequest } from '../../words/requests';
 import { TotalsLines } from '../corrections/TotalsPreview';
 import { Banner, Pill, Row, Text } from '../ui';
@@ -10,8 +11,10 @@ import { Banner, Pill, Row, Text } from '../ui';
 /** What keeps a request from being approved as it is, as a Banner's props. */
 function problemOf({ state, preview, problem }) {
   if (state === 'refused') return { tone: 'red', title: t`The server refused this`, text: problem };
-  if (state !== 'waiting' || !preview?.conflict) return null;
-  return { tone: 'amber', title: t`It no longer fits this day`, text: preview.conflict };
+  // An older server gives only the sentence.
+  const refusal = preview?.refusal ?? (preview?.conflict && { message: preview.conflict });
+  if (state !== 'waiting' || !refusal) return null;
+  return { tone: 'amber', title: t`It no longer fits this day`, text: wordRefusal(refusal) };
 }
 
 /** A request for a fix, with the hours before and after while it has a `preview`. `children` are its buttons. */

@@ -9,6 +9,7 @@ import { spacing } from '../../constants/theme';
 import { useDayRequests, useRefusedRequests } from '../../store/days/useDayRequests';
 import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
+import { wordRefusal } from '../../words/refusals';
 import DayRequest from './DayRequest';
 
 function RefusedRequest({ request, punches, navigation }) {
@@ -33,7 +34,12 @@ function RefusedWithdrawal({ entry }) {
   const { engine } = useSession();
   const { onPress } = useAction(() => engine.discard(entry.id));
   return (
-    <Banner tone="red" title={t`Not withdrawn`} text={entry.problem.message} onDismiss={onPress} />
+    <Banner
+      tone="red"
+      title={t`Not withdrawn`}
+      text={wordRefusal(entry.problem)}
+      onDismiss={onPress}
+    />
   );
 }
 
