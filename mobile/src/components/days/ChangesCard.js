@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, tones } from '../../constants/theme';
 import { describeEntry } from '../../words/changes';
 import { formatDateTime } from '../../words/format';
+import { wordEntryReason } from '../../words/refusals';
 import { TotalsLines } from '../corrections/TotalsPreview';
 import { Card, Text } from '../ui';
 
 /** A day's history, the newest of its `entries` first. `nameOf` is what useMemberNames gives. */
 export default function ChangesCard({ entries, date, calendar, names, nameOf }) {
   const renderEntry = (entry) => {
-    const { id, reason, before, after, byMemberId, byName, at } = entry;
+    const { id, before, after, byMemberId, byName, at } = entry;
+    const reason = wordEntryReason(entry);
     const { title, lines } = describeEntry(entry, { calendar, date, ...names });
     const hasMoved = before && after && JSON.stringify(before) !== JSON.stringify(after);
     return (

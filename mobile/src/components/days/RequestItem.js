@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { formatDate } from '../../words/format';
-import { wordRefusal } from '../../words/refusals';
+import { wordGivenReason, wordRefusal } from '../../words/refusals';
 import { describeAnswer, linesOfRequest, pillOfRequest } from '../../words/requests';
 import { TotalsLines } from '../corrections/TotalsPreview';
 import { Banner, Pill, Row, Text } from '../ui';
@@ -19,7 +19,8 @@ function problemOf({ state, preview, problem }) {
 
 /** A request for a fix, with the hours before and after while it has a `preview`. `children` are its buttons. */
 export default function RequestItem({ request, punches = [], calendar, names, children }) {
-  const { date, state, reason, changes, byName } = request;
+  const { date, state, changes, byName } = request;
+  const reason = wordGivenReason(request.reason);
   const preview = state === 'waiting' ? request.preview : undefined;
   const named = [...(preview?.punches ?? []), ...punches];
   // Once approved, the changes are in the day's history.

@@ -14,6 +14,7 @@ import { Button, confirm, FormSheet, Row, TextField, toast, useAction } from '..
 import { useAnswers } from '../../store/days/useReview';
 import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
+import { wordGivenReason } from '../../words/refusals';
 
 const asDecline = () => ({
   button: t`Decline`,
@@ -83,7 +84,8 @@ export default function DayRequest({ request, punches, navigation }) {
     toast(t`Request approved`);
   });
 
-  const makeChange = () => openDraft({ start: startOfAnswer(request), answers: { id, reason } });
+  const makeChange = () =>
+    openDraft({ start: startOfAnswer(request), answers: { id, reason: wordGivenReason(reason) } });
 
   const withdraw = useAction(async () => {
     const question = { title: t`Withdraw this request?`, text: t`The day stays as it is.` };

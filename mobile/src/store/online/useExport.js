@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMutation } from '@tanstack/react-query';
 import { EXPORT_FORMATS, exportNameOf, Refusal } from '@team-attendance/rules';
 import { useEffect, useRef, useState } from 'react';
@@ -37,7 +38,7 @@ async function download(job, name) {
 const refusalOf = ({ failure }) =>
   failure
     ? new Refusal(failure.error, failure.reason, failure.values, failure.message)
-    : new Refusal('export_failed', 'The server could not finish it. Try again.');
+    : new Refusal('export_failed', t`The server could not finish it. Try again.`);
 
 /**
  * A mutation of `{request, label}` that has the server write a report, calls
