@@ -1,7 +1,6 @@
 import {
   checkPlannedDates,
   MARK_COLORS,
-  problemWith,
   SCHEDULE_STATUSES,
   scheduleFields,
 } from '@team-attendance/rules';
@@ -9,6 +8,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
+import { wordProblemWith } from '../../words/refusals';
 import { actualWords } from '../../words/schedule';
 import SiteField from '../sites/SiteField';
 import {
@@ -64,7 +64,7 @@ export default function ItemSheet({
   const end = useController({
     control,
     name: 'endDate',
-    rules: { validate: (_, dates) => problemWith(checkPlannedDates, dates) },
+    rules: { validate: (_, dates) => wordProblemWith(checkPlannedDates, dates) },
   });
 
   function startOn(date) {

@@ -9,6 +9,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { newId } from '../../platform/ids';
+import { wordProblemWith } from '../../words/refusals';
 import { EmptyState, SearchField, Sheet } from '../ui';
 import SiteChoice from './SiteChoice';
 
@@ -69,7 +70,7 @@ export default function SitePicker({
     if (!isSearching) return allowNew ? NAME_ONE : NO_SITES;
     return {
       ...NO_MATCH,
-      text: (allowNew && problemWith(fields.siteName, query)) || NO_MATCH.text,
+      text: (allowNew && wordProblemWith(fields.siteName, query)) || NO_MATCH.text,
     };
   }
 

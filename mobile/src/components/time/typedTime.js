@@ -10,6 +10,7 @@ import {
 
 import { isClock24Hours } from '../../words/dateFormats';
 import { formatDateTime } from '../../words/format';
+import { wordProblemWith } from '../../words/refusals';
 import { instantsOf, readClockTime } from './clockTime';
 
 // What a typed time most likely means. Its `terms` are `{calendar, within?, usual?, meaning?}`: it
@@ -62,7 +63,7 @@ function readWithin(clockTime, { calendar, within, meaning }) {
 /** A clock time as `{words, isUsual}`, or `{problem}` if the terms refuse it. */
 export function judgeClockTime(clockTime, terms) {
   let reading;
-  const problem = problemWith(() => (reading = readWithin(clockTime, terms)));
+  const problem = wordProblemWith(() => (reading = readWithin(clockTime, terms)));
   if (problem) return { problem };
   const { within, usual = within } = terms;
   const lies = (span) => Boolean(span) && holds(span, reading.instant);
