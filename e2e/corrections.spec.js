@@ -100,10 +100,10 @@ test("several changes make one correction, which the member's phone picks up", a
   const history = itemsOf(phone, 'History of changes');
   await expect(history).toContainText([/From the paper sheet.*Olive/]);
   for (const line of [
-    'Site switch at 11:00 voided',
-    'Break start at 12:00 added',
-    'Break end at 12:45 added',
-    'Clock-out corrected. Time: 17:00 → 18:00',
+    'Voided: Site switch at 11:00',
+    'Added: Break start at 12:00',
+    'Added: Break end at 12:45',
+    'Corrected: Clock-out. Time: 17:00 → 18:00',
   ]) {
     await expect(history).toContainText(line);
   }
