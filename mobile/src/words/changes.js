@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
 
+import { wordReason } from './earlier';
 import { titleOfFlag } from './flagKinds';
 import { describePunch, nameOfPunch } from './flags';
 import { formatTime } from './format';
+import { wordRefusal } from './refusals';
 
 // A `context` is `{calendar, date, siteOf, vehicleName}`.
 
@@ -106,3 +108,9 @@ export function describeEntry({ op, facts = {}, changes = [] }, context) {
     ],
   };
 }
+
+/** Nobody types a reason for a merge: its facts name the sites. */
+export const wordEntryReason = ({ op, facts, reason }) =>
+  op === 'merge' && facts?.intoName
+    ? wordRefusal({ reason: 'history:merged', values: facts })
+    : wordReason(reason);

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { CLOCK_TOLERANCE, VAGUE_FIX_OVER_M } from '@team-attendance/rules';
 
+import { wordReason } from './earlier';
 import { wordsOfFlag } from './flagKinds';
 import { formatDateTime, formatDistance, formatTime } from './format';
-import { wordGivenReason } from './refusals';
 
 /** "08:00 – 12:30". One with no `end` runs until "now", or else to a clock-out that never came. */
 export function describeSpan({ start, end }, { calendar, date, isRunning }) {
@@ -59,7 +59,7 @@ export const describeFix = (type, { distanceM, accuracyM }) =>
 /** What is unusual about a punch, a sentence each. */
 export function notesOnPunch(punch, calendar, date) {
   const { tappedAt, deviceTime, originalDeviceTime, receiptFlags, serverTime } = punch;
-  const editReason = wordGivenReason(punch.editReason);
+  const editReason = wordReason(punch.editReason);
   const time = (instant) => formatTime(instant, calendar, date);
   const tapGap = Math.abs(Date.parse(tappedAt) - Date.parse(originalDeviceTime ?? deviceTime));
   const tapTime = tapGap > CLOCK_TOLERANCE && time(tappedAt);

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { isOwner, MEND_REASONS, minutesBetween } from '@team-attendance/rules';
+import { isOwner, LOST_CORRECTION, MEND_REASONS, minutesBetween } from '@team-attendance/rules';
 
 import { formatDuration, formatTime } from './format';
 
@@ -17,7 +17,12 @@ export const earlierWords = () => ({
 
 const MENDS = new Map(Object.entries(MEND_REASONS).map(([name, stored]) => [stored, name]));
 
-const wordPart = (part) => (MENDS.has(part) ? earlierWords()[MENDS.get(part)].says : part);
+function wordPart(part) {
+  if (part === LOST_CORRECTION) {
+    return t`This correction was lost when the server was restored from a backup.`;
+  }
+  return MENDS.has(part) ? earlierWords()[MENDS.get(part)].says : part;
+}
 
 /** The stored reason of a request or a correction, for showing. What someone typed stays as it is. */
 export const wordReason = (reason) => reason?.split(' · ').map(wordPart).join(' · ');

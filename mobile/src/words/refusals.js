@@ -1,6 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { LOST_CORRECTION, problemWith } from '@team-attendance/rules';
+import { problemWith } from '@team-attendance/rules';
 
 import { formatClock, formatDate } from './format';
 
@@ -29,18 +29,5 @@ export function wordProblemWith(field, value) {
   const problem = problemWith(field, value);
   return problem && wordRefusal(problem);
 }
-
-/** The reason given for a request or a correction, which is its writer's own text but for one mark. */
-export const wordGivenReason = (text) =>
-  text?.replace(
-    LOST_CORRECTION,
-    t`This correction was lost when the server was restored from a backup.`,
-  );
-
-/** That of an entry in a day's history. */
-export const wordEntryReason = ({ op, facts, reason }) =>
-  op === 'merge' && facts?.intoName
-    ? wordRefusal({ reason: 'history:merged', values: facts })
-    : wordGivenReason(reason);
 
 export const wordFault = () => t`Something went wrong in the app. Try again.`;

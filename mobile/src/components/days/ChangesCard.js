@@ -2,9 +2,8 @@ import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { describeEntry } from '../../words/changes';
+import { describeEntry, wordEntryReason } from '../../words/changes';
 import { formatDateTime } from '../../words/format';
-import { wordEntryReason } from '../../words/refusals';
 import { TotalsLines } from '../corrections/TotalsPreview';
 import { Card, Text } from '../ui';
 

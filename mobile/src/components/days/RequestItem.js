@@ -2,8 +2,9 @@ import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { wordReason } from '../../words/earlier';
 import { formatDate } from '../../words/format';
-import { wordGivenReason, wordRefusal } from '../../words/refusals';
+import { wordRefusal } from '../../words/refusals';
 import { describeAnswer, linesOfRequest, pillOfRequest } from '../../words/requests';
 import { TotalsLines } from '../corrections/TotalsPreview';
 import { Banner, Pill, Row, Text } from '../ui';
@@ -20,7 +21,7 @@ function problemOf({ state, preview, problem }) {
 /** A request for a fix, with the hours before and after while it has a `preview`. `children` are its buttons. */
 export default function RequestItem({ request, punches = [], calendar, names, children }) {
   const { date, state, changes, byName } = request;
-  const reason = wordGivenReason(request.reason);
+  const reason = wordReason(request.reason);
   const preview = state === 'waiting' ? request.preview : undefined;
   const named = [...(preview?.punches ?? []), ...punches];
   // Once approved, the changes are in the day's history.

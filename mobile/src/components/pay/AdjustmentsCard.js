@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { describeEntry } from '../../words/changes';
+import { wordReason } from '../../words/earlier';
 import { formatDate } from '../../words/format';
 import { describeAdjustment } from '../../words/pay';
 import { Card, ListRow, ShortList, Text } from '../ui';
@@ -11,7 +12,7 @@ function describeCause(line, cause, nameOf) {
   // Weekly overtime moves when another day of its week does.
   if (!cause) return t`Changed since it was paid`;
   const by = cause.op === 'correction' && nameOf(cause.byMemberId);
-  return [describeEntry(cause).title, by, cause.reason && `“${cause.reason}”`]
+  return [describeEntry(cause).title, by, cause.reason && `“${wordReason(cause.reason)}”`]
     .filter(Boolean)
     .join(' · ');
 }

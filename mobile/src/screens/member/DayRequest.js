@@ -14,7 +14,7 @@ import { Button, confirm, FormSheet, Row, TextField, toast, useAction } from '..
 import { useAnswers } from '../../store/days/useReview';
 import { useNames } from '../../store/offline/useNames';
 import { useSession } from '../../store/session/SessionContext';
-import { wordGivenReason } from '../../words/refusals';
+import { wordReason } from '../../words/earlier';
 
 const asDecline = () => ({
   button: t`Decline`,
@@ -85,7 +85,7 @@ export default function DayRequest({ request, punches, navigation }) {
   });
 
   const makeChange = () =>
-    openDraft({ start: startOfAnswer(request), answers: { id, reason: wordGivenReason(reason) } });
+    openDraft({ start: startOfAnswer(request), answers: { id, reason: wordReason(reason) } });
 
   const withdraw = useAction(async () => {
     const question = { title: t`Withdraw this request?`, text: t`The day stays as it is.` };
