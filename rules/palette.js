@@ -15,8 +15,6 @@ const SITE_COLORS = [
 ];
 const NO_SITE_COLOR = '#64748B';
 
-export const NO_SITE_NAME = 'No site';
-
 /** A site's `colorIndex` is its place in the team's order of creation, so it never changes. */
 export const colorOfSite = (site) =>
   site ? SITE_COLORS[(site.colorIndex ?? 0) % SITE_COLORS.length] : NO_SITE_COLOR;

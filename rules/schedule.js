@@ -5,17 +5,17 @@ import { cleanNumber, foldForSearch } from './text.js';
 
 /** No status is green or red, which belong to the actual bars. White text passes 4.5:1 on each. */
 export const SCHEDULE_STATUSES = {
-  planned: { title: 'Planned', color: '#64748B' },
-  in_progress: { title: 'In progress', color: '#2563EB' },
-  done: { title: 'Done', color: '#0B2253' },
-  delayed: { title: 'Delayed', color: '#B45309' },
+  planned: { color: '#64748B' },
+  in_progress: { color: '#2563EB' },
+  done: { color: '#0B2253' },
+  delayed: { color: '#B45309' },
 };
 
 /** The marks that the app offers for an item's `color`. The API takes any. */
 export const MARK_COLORS = {
-  Teal: '#0F766E',
-  Purple: '#7E22CE',
-  Pink: '#DB2777',
+  teal: '#0F766E',
+  purple: '#7E22CE',
+  pink: '#DB2777',
 };
 
 export const MAX_ITEMS_PER_SITE = 500;

@@ -79,13 +79,13 @@ export const overrunDaysOf = ({ actual, endDate }) =>
   actual ? Math.max(0, daysBetween(endDate, actual.lastDate)) : 0;
 
 /**
- * 'Overrun', 'Ahead' or 'On time'; null before any tagged day. Work is ahead when it was done
+ * 'overrun', 'ahead' or 'on_time'; null before any tagged day. Work is ahead when it was done
  * before its planned end or, while it goes on, when it began before its planned start.
  */
 export function progressOf(item) {
   const { actual, status, startDate, endDate } = item;
   if (!actual) return null;
-  if (overrunDaysOf(item) > 0) return 'Overrun';
+  if (overrunDaysOf(item) > 0) return 'overrun';
   const isAhead = status === 'done' ? actual.lastDate < endDate : actual.firstDate < startDate;
-  return isAhead ? 'Ahead' : 'On time';
+  return isAhead ? 'ahead' : 'on_time';
 }

@@ -3,10 +3,10 @@ import { groupByWorkType, SCHEDULE_STATUSES } from './schedule.js';
 
 // The app's chart and the exported one are both drawn from these.
 
-const ON_PLAN = { title: 'Actual', color: '#15803D', isThin: true };
-const PAST_PLAN = { title: 'Overrun', color: '#DC2626', isThin: true };
+const ON_PLAN = { color: '#15803D', isThin: true };
+const PAST_PLAN = { color: '#DC2626', isThin: true };
 
-export const CHART_LEGEND = [...Object.values(SCHEDULE_STATUSES), ON_PLAN, PAST_PLAN];
+export const CHART_LEGEND = { ...SCHEDULE_STATUSES, actual: ON_PLAN, overrun: PAST_PLAN };
 
 const MARGIN_DAYS = 7;
 const LEAD_DAYS = 2;

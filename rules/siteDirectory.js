@@ -1,9 +1,7 @@
-import { colorOfSite, NO_SITE_NAME } from './palette.js';
+import { colorOfSite } from './palette.js';
 import { foldForSearch } from './text.js';
 
 // Another admin may have added it since this phone last fetched the lists.
-export const NOT_YET_KNOWN = 'Not synced yet';
-
 function groupByName(sites) {
   const byName = new Map();
   for (const site of sites) {
@@ -50,12 +48,12 @@ function createDirectory(sites) {
   }
 
   /**
-   * `{id, name, color, colorIndex}` to show, for "No site" too. Sites of one name are told apart.
+   * `{id, name, color, colorIndex}` to show; no site or an unknown one has no name. Sites of one name are told apart.
    * A site that has been merged reads as its survivor, with its own name as `formerName`.
    */
   function siteOf(id = null) {
     const site = find(id);
-    if (!site) return { id, name: id ? NOT_YET_KNOWN : NO_SITE_NAME, color: colorOfSite(null) };
+    if (!site) return { id, name: null, color: colorOfSite(null) };
     labels ??= namesakeLabelsOf(sites.filter((each) => !each.mergedIntoId));
     const name = labels.get(site.id) ?? site.name;
     const former = site.id !== id && !byId.get(id).isTyped && { formerName: byId.get(id).name };

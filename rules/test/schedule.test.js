@@ -99,11 +99,11 @@ test('the chart opens near today, or else where there is work to see', () => {
 test('work is ahead, on time or overrunning', () => {
   const cases = [
     [{}, null, 0],
-    [worked(5, 6), 'On time', 0],
-    [worked(4, 6), 'Ahead', 0],
-    [{ ...worked(5, 8), status: 'done' }, 'Ahead', 0],
-    [{ ...worked(4, 9), status: 'done' }, 'On time', 0],
-    [worked(4, 11), 'Overrun', 2],
+    [worked(5, 6), 'on_time', 0],
+    [worked(4, 6), 'ahead', 0],
+    [{ ...worked(5, 8), status: 'done' }, 'ahead', 0],
+    [{ ...worked(4, 9), status: 'done' }, 'on_time', 0],
+    [worked(4, 11), 'overrun', 2],
   ];
   for (const [facts, progress, days] of cases) {
     const item = plan(5, 9, facts);

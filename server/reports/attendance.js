@@ -1,14 +1,8 @@
-import {
-  hundredthsOf,
-  NO_SITE_NAME,
-  shareEarlyAndOvertime,
-  totalsOf,
-  VAGUE_FIX_OVER_M,
-} from '#rules';
+import { hundredthsOf, shareEarlyAndOvertime, totalsOf, VAGUE_FIX_OVER_M } from '#rules';
 
 import { calendarOf } from '../queries/calendars.js';
 import { readTeamDays } from '../queries/teamDays.js';
-import { column, decimalColumn, totalRowOf } from './columns.js';
+import { column, decimalColumn, totalRowOf, NO_SITE_NAME } from './columns.js';
 import { readVehicleNames } from './scope.js';
 
 const DURATIONS = ['break', 'worked', 'early', 'overtime'];

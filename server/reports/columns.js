@@ -42,3 +42,5 @@ export function refuseIfTooLarge(format, cellCount) {
   if (cellCount <= maxCells) return;
   throw new Refusal('too_large', 'export:too_many_cells', { max: maxCells, format: title });
 }
+
+export const NO_SITE_NAME = 'No site';

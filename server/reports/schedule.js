@@ -4,12 +4,22 @@ import {
   colorOfSite,
   overrunDaysOf,
   progressOf,
-  SCHEDULE_STATUSES,
+  CHART_LEGEND,
   showsIn,
 } from '#rules';
 
 import { listItems } from '../queries/schedule.js';
 import { column, dayColumns } from './columns.js';
+
+const WORDS = {
+  ...{ planned: 'Planned', in_progress: 'In progress', done: 'Done', delayed: 'Delayed' },
+  ...{ actual: 'Actual', overrun: 'Overrun', ahead: 'Ahead', on_time: 'On time' },
+};
+
+export const SCHEDULE_LEGEND = Object.entries(CHART_LEGEND).map(([name, { color }]) => ({
+  title: WORDS[name],
+  color,
+}));
 
 // Narrow, so that a month's chart prints large enough to read.
 const DATE = { width: 12 };
@@ -38,12 +48,12 @@ function rowsOf(site, item, window) {
   const cells = [
     site.name,
     item.workType,
-    SCHEDULE_STATUSES[item.status].title,
+    WORDS[item.status],
     item.startDate,
     item.endDate,
     item.actual?.firstDate ?? null,
     item.actual?.lastDate ?? null,
-    progressOf(item),
+    WORDS[progressOf(item)] ?? null,
     overrunDaysOf(item) || null,
   ];
   return [

@@ -1,14 +1,14 @@
-import {
-  colorOfSite,
-  daysBetween,
-  hundredthsOf,
-  NO_SITE_NAME,
-  personDaysOf,
-  Refusal,
-} from '#rules';
+import { colorOfSite, daysBetween, hundredthsOf, personDaysOf, Refusal } from '#rules';
 
 import { readTeamDays } from '../queries/teamDays.js';
-import { column, dayColumns, decimalColumn, refuseIfTooLarge, totalRowOf } from './columns.js';
+import {
+  column,
+  dayColumns,
+  decimalColumn,
+  refuseIfTooLarge,
+  totalRowOf,
+  NO_SITE_NAME,
+} from './columns.js';
 import { HEADER_FILL, tintOf } from './writers/look.js';
 
 const SUMS = [

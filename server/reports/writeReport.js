@@ -2,21 +2,19 @@ import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 import { Worker } from 'node:worker_threads';
 
-import { CHART_LEGEND } from '#rules';
-
 import { giveWay } from '../db/giveWay.js';
 import { calendarOf } from '../queries/calendars.js';
 import { attendanceParts } from './attendance.js';
 import { refuseIfTooLarge } from './columns.js';
 import { payRunHeading, payRunParts, readPayRunScope } from './payRun.js';
-import { scheduleParts } from './schedule.js';
+import { SCHEDULE_LEGEND, scheduleParts } from './schedule.js';
 import { readScope } from './scope.js';
 import { siteSheetParts } from './siteSheet.js';
 
 const REPORTS = {
   attendance: { title: 'Attendance', partsOf: attendanceParts },
   site_sheet: { title: 'Site attendance sheet', partsOf: siteSheetParts },
-  schedule: { title: 'Schedule', partsOf: scheduleParts, legend: CHART_LEGEND },
+  schedule: { title: 'Schedule', partsOf: scheduleParts, legend: SCHEDULE_LEGEND },
   pay_run: { partsOf: payRunParts, scopeOf: readPayRunScope, heading: payRunHeading },
 };
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useForm } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
@@ -32,10 +33,10 @@ export default function CatalogSheet({ kind, item, detail, isNew, onCreate, onCh
   return (
     <FormSheet
       form={form}
-      title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
+      title={isNew ? kind.words.create : kind.words.edit}
       detail={detail}
       icon={kind.icon}
-      saveTitle={keeping ? 'Keep this site' : 'Save'}
+      saveTitle={keeping ? t`Keep this site` : t`Save`}
       onSave={(typed) =>
         isNew ? onCreate(read(typed)) : onChange({ ...changesIn(typed), ...keeping })
       }
@@ -47,11 +48,11 @@ export default function CatalogSheet({ kind, item, detail, isNew, onCreate, onCh
           <Button
             variant={item.archived ? 'secondary' : 'caution'}
             icon={item.archived ? 'arrow-undo-outline' : 'archive-outline'}
-            title={item.archived ? 'Restore' : 'Archive'}
+            title={item.archived ? t`Restore` : t`Archive`}
             {...archiving}
           />
           <Text variant="detail" centered>
-            An archived {kind.noun} cannot be picked, and keeps its hours.
+            {kind.words.archiving}
           </Text>
         </>
       )}

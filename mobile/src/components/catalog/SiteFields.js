@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { foldForSearch, SITE_FIELDS } from '@team-attendance/rules';
 import { useWatch } from 'react-hook-form';
 
@@ -5,9 +6,9 @@ import { Banner, TextField } from '../ui';
 
 function adviceOn({ address }, canMerge) {
   const advice = canMerge
-    ? 'If it is the same place, merge them. If not, change the name or give an address.'
-    : 'Change the name, or give an address that tells them apart.';
-  return address ? `It is at ${address}. ${advice}` : advice;
+    ? t`If it is the same place, merge them. If not, change the name or give an address.`
+    : t`Change the name, or give an address that tells them apart.`;
+  return address ? t`It is at ${address}. ${advice}` : advice;
 }
 
 /** `others` are the team's other active sites (see useSitePicker). `onMerge(id)` merges this one into a namesake. */
@@ -19,7 +20,7 @@ export default function SiteFields({ form, others, onMerge }) {
       <TextField
         control={form.control}
         name="name"
-        label="Site name"
+        label={t`Site name`}
         rule={SITE_FIELDS.name.read}
         autoCapitalize="words"
         enterKeyHint="next"
@@ -28,16 +29,16 @@ export default function SiteFields({ form, others, onMerge }) {
       {namesake && (
         <Banner
           tone="amber"
-          title="Another site has this name"
+          title={t`Another site has this name`}
           text={adviceOn(namesake, Boolean(onMerge))}
-          action={onMerge && { title: 'Merge', onPress: () => onMerge(namesake.id) }}
+          action={onMerge && { title: t`Merge`, onPress: () => onMerge(namesake.id) }}
         />
       )}
       <TextField
         control={form.control}
         name="address"
-        label="Address"
-        placeholder="Optional"
+        label={t`Address`}
+        placeholder={t`Optional`}
         rule={SITE_FIELDS.address.read}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { VEHICLE_FIELDS } from '@team-attendance/rules';
 
 import { TextField } from '../ui';
@@ -8,7 +9,7 @@ export default function VehicleFields({ form }) {
       <TextField
         control={form.control}
         name="name"
-        label="Vehicle name"
+        label={t`Vehicle name`}
         rule={VEHICLE_FIELDS.name.read}
         autoCapitalize="words"
         enterKeyHint="next"
@@ -17,10 +18,10 @@ export default function VehicleFields({ form }) {
       <TextField
         control={form.control}
         name="plate"
-        label="Plate"
+        label={t`Plate`}
         autoCapitalize="characters"
         autoCorrect={false}
-        placeholder="Optional"
+        placeholder={t`Optional`}
         rule={VEHICLE_FIELDS.plate.read}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { colors } from '../../constants/theme';
@@ -10,16 +11,16 @@ export default function NoteCard({ note, isPending, onSave }) {
   const [editing, setEditing] = useState(false);
   return (
     <Card
-      title="Work note"
+      title={t`Work note`}
       icon="document-text-outline"
       trailing={isPending && <Pill {...pendingPill()} />}
     >
-      {note ? <Text selectable>{note}</Text> : <Text color={colors.detail}>No note.</Text>}
+      {note ? <Text selectable>{note}</Text> : <Text color={colors.detail}>{t`No note.`}</Text>}
       {onSave && (
         <Button
           variant="secondary"
           icon="create-outline"
-          title={note ? 'Edit note' : 'Add note'}
+          title={note ? t`Edit note` : t`Add note`}
           onPress={() => setEditing(true)}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { MAX_PHOTOS_PER_DAY } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -5,6 +6,9 @@ import { colors, spacing } from '../../constants/theme';
 import { Button, Card, Pill, Row, Text, useAction } from '../ui';
 import PhotoSheet from './PhotoSheet';
 import PhotoTile from './PhotoTile';
+
+const nameOf = (number) => t`Photo ${number}`;
+const shareOf = (count, most) => t`${count} of ${most}`;
 
 /** `photos` each have a `picture` query. Unless `canEdit`, they can only be viewed. */
 export default function PhotoCard({ photos, canEdit, onCamera, onGallery, onRemove }) {
@@ -15,19 +19,19 @@ export default function PhotoCard({ photos, canEdit, onCamera, onGallery, onRemo
 
   return (
     <Card
-      title="Photos"
+      title={t`Photos`}
       icon="images-outline"
-      trailing={<Pill tone="grey" text={`${photos.length} of ${MAX_PHOTOS_PER_DAY}`} />}
+      trailing={<Pill tone="grey" text={shareOf(photos.length, MAX_PHOTOS_PER_DAY)} />}
     >
       {photos.length === 0 ? (
-        <Text color={colors.detail}>No photos.</Text>
+        <Text color={colors.detail}>{t`No photos.`}</Text>
       ) : (
         <Row wrap gap={spacing.sm}>
           {photos.map((photo, index) => (
             <PhotoTile
               key={photo.id}
               photo={photo}
-              name={`Photo ${index + 1}`}
+              name={nameOf(index + 1)}
               onPress={() => setOpenId(photo.id)}
             />
           ))}
@@ -39,16 +43,16 @@ export default function PhotoCard({ photos, canEdit, onCamera, onGallery, onRemo
             grow
             variant="secondary"
             icon="camera-outline"
-            title="Camera"
-            label="Add photo from camera"
+            title={t`Camera`}
+            label={t`Add photo from camera`}
             {...camera}
           />
           <Button
             grow
             variant="secondary"
             icon="image-outline"
-            title="Gallery"
-            label="Add photo from gallery"
+            title={t`Gallery`}
+            label={t`Add photo from gallery`}
             {...gallery}
           />
         </Row>
@@ -56,7 +60,7 @@ export default function PhotoCard({ photos, canEdit, onCamera, onGallery, onRemo
       {openIndex >= 0 && (
         <PhotoSheet
           photo={photos[openIndex]}
-          name={`Photo ${openIndex + 1}`}
+          name={nameOf(openIndex + 1)}
           onRemove={canEdit ? () => onRemove(openId) : undefined}
           onClose={() => setOpenId(null)}
         />

@@ -1,30 +1,37 @@
+import { t } from '@lingui/core/macro';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, radii } from '../../constants/theme';
 import { Button, confirm, QueryState, Sheet, useAction } from '../ui';
 
 const SHARE_OF_SCREEN = 0.55;
-const REMOVAL = {
-  title: 'Remove this photo?',
-  text: 'This cannot be undone.',
-  confirmTitle: 'Remove',
+const removalQuestion = () => ({
+  title: t`Remove this photo?`,
+  text: t`This cannot be undone.`,
+  confirmTitle: t`Remove`,
   danger: true,
-};
+});
 
 export default function PhotoSheet({ photo, name, onRemove, onClose }) {
   const height = useWindowDimensions().height * SHARE_OF_SCREEN;
   const removal = useAction(async () => {
-    if (await confirm(REMOVAL)) await onRemove();
+    if (await confirm(removalQuestion())) await onRemove();
   });
   return (
     <Sheet
       title={name}
-      detail={photo.uploadState === 'pending' && 'Saved on this phone, and waiting to be sent'}
+      detail={photo.uploadState === 'pending' && t`Saved on this phone, and waiting to be sent`}
       icon="image-outline"
       onClose={onClose}
       footer={
         onRemove && (
-          <Button grow variant="caution" icon="trash-outline" title="Remove photo" {...removal} />
+          <Button
+            grow
+            variant="caution"
+            icon="trash-outline"
+            title={t`Remove photo`}
+            {...removal}
+          />
         )
       }
     >

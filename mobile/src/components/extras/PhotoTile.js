@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
@@ -6,11 +7,11 @@ import { Icon, Pill, Touchable } from '../ui';
 export default function PhotoTile({ photo: { picture, uploadState }, name, onPress }) {
   const isPending = uploadState === 'pending';
   return (
-    <Touchable label={isPending ? `${name}, pending` : name} onPress={onPress} style={styles.tile}>
+    <Touchable label={isPending ? t`${name}, pending` : name} onPress={onPress} style={styles.tile}>
       {picture.data && <Image source={{ uri: picture.data }} style={StyleSheet.absoluteFill} />}
       {picture.isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
       {picture.isLoadingError && <Icon name="cloud-offline-outline" color={colors.detail} />}
-      {isPending && <Pill tone="amber" text="Pending" style={styles.mark} />}
+      {isPending && <Pill tone="amber" text={t`Pending`} style={styles.mark} />}
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
@@ -6,13 +7,16 @@ import { formatDistance } from '../../words/format';
 import { ListRow, Text } from '../ui';
 
 function detailOf({ siteName, distanceM, isPinMoved, accuracyM, byName, pending }) {
+  const [distance, accuracy] = [distanceM, accuracyM].map(
+    (metres) => Number.isFinite(metres) && formatDistance(Math.round(metres)),
+  );
   const facts = [
     siteName,
     byName && describeLeadsPosition(byName),
-    Number.isFinite(distanceM) &&
-      `${formatDistance(distanceM)} from ${isPinMoved ? "the site's earlier pin" : 'the site'}`,
-    Number.isFinite(accuracyM) && `Accurate to ${formatDistance(Math.round(accuracyM))}`,
-    pending && 'Pending',
+    distance &&
+      (isPinMoved ? t`${distance} from the site's earlier pin` : t`${distance} from the site`),
+    accuracy && t`Accurate to ${accuracy}`,
+    pending && t`Pending`,
   ];
   return facts.filter(Boolean).join(' · ');
 }

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -5,7 +6,7 @@ import { Banner, ListRow, Text } from '../ui';
 
 // The population tells apart namesakes in one country.
 const detailOf = ({ region, country, population }) =>
-  [region, country, population > 0 && `${population.toLocaleString('en')} people`]
+  [region, country, population > 0 && plural(population, { one: '# person', other: '# people' })]
     .filter(Boolean)
     .join(' · ');
 
@@ -14,14 +15,14 @@ export default function PlaceChoices({ places, onChoose }) {
     return (
       <Banner
         tone="amber"
-        title="No town found"
-        text="Add the town to the address, or give the position another way."
+        title={t`No town found`}
+        text={t`Add the town to the address, or give the position another way.`}
       />
     );
   }
   return (
     <View style={styles.choices}>
-      <Text variant="label">Town centres</Text>
+      <Text variant="label">{t`Town centres`}</Text>
       {places.map((place) => (
         <ListRow
           key={place.id}
@@ -32,7 +33,7 @@ export default function PlaceChoices({ places, onChoose }) {
           onPress={() => onChoose(place)}
         />
       ))}
-      <Text variant="detail">Places from GeoNames (geonames.org), CC BY 4.0</Text>
+      <Text variant="detail">{t`Places from GeoNames (geonames.org), CC BY 4.0`}</Text>
     </View>
   );
 }

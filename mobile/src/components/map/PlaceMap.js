@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { colorOfSite, hasPosition } from '@team-attendance/rules';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,8 +38,13 @@ export default function PlaceMap({ label, pins, sites, focus, onMove, onOpen }) 
       </View>
       {!maps && (
         <Text variant="detail">
-          {tilesFailed && 'The street map did not load. '}Drawn to scale, north up.
-          {circles.length > 0 && ` Circles reach ${SITE_RADIUS_M} m from a site.`}
+          {[
+            tilesFailed && t`The street map did not load.`,
+            t`Drawn to scale, north up.`,
+            circles.length > 0 && t`Circles reach ${SITE_RADIUS_M} m from a site.`,
+          ]
+            .filter(Boolean)
+            .join(' ')}
         </Text>
       )}
     </View>

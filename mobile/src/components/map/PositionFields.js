@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   fields,
   foldForSearch,
@@ -16,12 +17,11 @@ import { Banner, Button, Row, SIGNED_KEYPAD, Text, TextField, useAction } from '
 import PlaceChoices from './PlaceChoices';
 import PlaceMap from './PlaceMap';
 
-const AXES = { lat: 'Latitude', lng: 'Longitude' };
 const OTHER_AXIS = { lat: 'lng', lng: 'lat' };
 const START_WORDS = {
-  crew: () => 'This is where the crew has clocked in.',
-  town: ({ name }) => `This is the centre of ${name}.`,
-  site: ({ name }) => `With no address to go by, the map starts at ${name}.`,
+  crew: () => t`This is where the crew has clocked in.`,
+  town: ({ name }) => t`This is the centre of ${name}.`,
+  site: ({ name }) => t`With no address to go by, the map starts at ${name}.`,
 };
 
 const readAxis = (axis, typed) => (problemWith(fields[axis], typed) ? null : fields[axis](typed));
@@ -51,8 +51,10 @@ export default function PositionFields({ form, sites, placing }) {
   /** With no `place`, the site has no position. */
   function moveTo(place) {
     const rounded = (axis) => (place ? String(Number(place[axis].toFixed(6))) : '');
-    Object.keys(AXES).forEach((axis) => form.setValue(axis, rounded(axis), { shouldDirty: true }));
-    form.clearErrors(Object.keys(AXES));
+    Object.keys(OTHER_AXIS).forEach((axis) =>
+      form.setValue(axis, rounded(axis), { shouldDirty: true }),
+    );
+    form.clearErrors(Object.keys(OTHER_AXIS));
     setPlaces(null);
     setStart(null);
     keepPin();
@@ -80,14 +82,14 @@ export default function PositionFields({ form, sites, placing }) {
 
   const search = useAction(async () => {
     Keyboard.dismiss();
-    const asked = typedAddress() ?? refuseInput('Enter the address first.');
+    const asked = typedAddress() ?? refuseInput(t`Enter the address first.`);
     if (!takePosition(asked)) setPlaces(await placing.findPlaces(asked));
   });
 
   const drop = useAction(async () => {
     Keyboard.dismiss();
     const found = isPlaced ? position : await placing.findStart(typedAddress());
-    if (!found) refuseInput('Enter an address with its town, or paste the position.');
+    if (!found) refuseInput(t`Enter an address with its town, or paste the position.`);
     setStart(isPlaced ? null : found);
     setPlaces(null);
     setShowsMap(true);
@@ -97,7 +99,7 @@ export default function PositionFields({ form, sites, placing }) {
 
   const ruleFor = (axis) => (typed) => {
     const hasOther = readAxis(OTHER_AXIS[axis], form.getValues(OTHER_AXIS[axis])) !== null;
-    if (fields[axis](typed) === null && hasOther) refuseInput('Give both, or neither.');
+    if (fields[axis](typed) === null && hasOther) refuseInput(t`Give both, or neither.`);
   };
 
   return (
@@ -105,30 +107,30 @@ export default function PositionFields({ form, sites, placing }) {
       {isLeftBehind && (
         <Banner
           tone="amber"
-          text="The address has changed, but the pin is still at the old one."
-          action={{ title: 'Remove the pin', onPress: () => moveTo(null) }}
-          otherAction={{ title: 'Keep it', onPress: keepPin }}
+          text={t`The address has changed, but the pin is still at the old one.`}
+          action={{ title: t`Remove the pin`, onPress: () => moveTo(null) }}
+          otherAction={{ title: t`Keep it`, onPress: keepPin }}
         />
       )}
-      <Text variant="label">Position</Text>
-      <Button variant="secondary" icon="locate-outline" title="Use where I am now" {...locate} />
+      <Text variant="label">{t`Position`}</Text>
+      <Button variant="secondary" icon="locate-outline" title={t`Use where I am now`} {...locate} />
       {placing.crewPosition && (
         <Button
           variant="secondary"
           icon="people-outline"
-          title="Use where the crew clocks in"
+          title={t`Use where the crew clocks in`}
           onPress={() => moveTo(placing.crewPosition)}
         />
       )}
       <Row style={styles.axes}>
-        {Object.entries(AXES).map(([axis, label]) => (
+        {Object.entries({ lat: t`Latitude`, lng: t`Longitude` }).map(([axis, label]) => (
           <TextField
             key={axis}
             grow
             control={control}
             name={axis}
             label={label}
-            placeholder="Optional"
+            placeholder={t`Optional`}
             rule={ruleFor(axis)}
             keyboardType={SIGNED_KEYPAD}
             onChangeText={(text) => type(axis, text)}
@@ -136,14 +138,16 @@ export default function PositionFields({ form, sites, placing }) {
           />
         ))}
       </Row>
-      <Text variant="detail">
-        A punch's distance is measured from here. You can copy both numbers from a maps app, and
-        paste them into either field.
-      </Text>
+      <Text variant="detail">{t`A punch's distance is measured from here. You can copy both numbers from a maps app, and paste them into either field.`}</Text>
       <Row gap={spacing.sm}>
-        <Button grow variant="secondary" title="Find address" {...search} />
+        <Button grow variant="secondary" title={t`Find address`} {...search} />
         {!(pin && showsMap) && (
-          <Button grow variant="secondary" title={pin ? 'Move the pin' : 'Drop a pin'} {...drop} />
+          <Button
+            grow
+            variant="secondary"
+            title={pin ? t`Move the pin` : t`Drop a pin`}
+            {...drop}
+          />
         )}
       </Row>
       {places && <PlaceChoices places={places} onChoose={chooseTown} />}
@@ -153,21 +157,21 @@ export default function PositionFields({ form, sites, placing }) {
           title={START_WORDS.town(town)}
           text={
             showsMap
-              ? 'Drag the pin to the site.'
-              : 'Paste the exact position, or set it at the site.'
+              ? t`Drag the pin to the site.`
+              : t`Paste the exact position, or set it at the site.`
           }
         />
       )}
       {!isPlaced && start && (
         <Banner
           tone="amber"
-          title="Not placed yet"
-          text={`${START_WORDS[start.from](start)} Drag the pin to the site.`}
+          title={t`Not placed yet`}
+          text={[START_WORDS[start.from](start), t`Drag the pin to the site.`].join(' ')}
         />
       )}
       {pin && showsMap && (
         <PlaceMap
-          label="The site's pin. Drag it, or type the position above."
+          label={t`The site's pin. Drag it, or type the position above.`}
           pins={[{ id: 'site', ...pin, color: isPlaced ? colors.red : colors.detail }]}
           sites={sites}
           focus={[pin]}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -8,6 +9,8 @@ import { Row, Text } from '../ui';
 import DrawnPin from './DrawnPin';
 import { projectionOf, roundLengthWithin } from './mapFrame';
 import { clustersOf, labelsOf } from './mapLayout';
+
+const countPunches = (count) => plural(count, { one: '# punch', other: '# punches' });
 
 const LONGEST_RULER = 90;
 const RULER_ROOM = 28;
@@ -20,7 +23,7 @@ const PIN = { width: 28, height: 38 };
 function gridOf(width, height, step) {
   const lines = (length, draw) =>
     Array.from({ length: Math.ceil(length / step) }, (_, index) => draw(spacing.md + index * step));
-  const down = lines(width, (x) => `M${x} 0V${height}`);
+  const down = lines(width, (x) => t`M${x} 0V${height}`);
   return [...down, ...lines(height, (y) => `M0 ${height - y}H${width}`)].join('');
 }
 
@@ -58,14 +61,14 @@ export default function ScaleDrawing({ label, region, pins, circles, onMove, onO
     const several = {
       color: colors.text,
       mark: `×${held.length}`,
-      title: `${held.length} punches`,
+      title: countPunches(held.length),
     };
     const { color, mark, title } = held.length > 1 ? several : held[0];
     return (
       <DrawnPin
         key={held[0].id}
         {...{ x, y, color, mark }}
-        title={`Pin: ${title}`}
+        title={t`Pin: ${title}`}
         onPress={onOpen && (() => onOpen(held))}
         onDrop={onMove && ((point) => onMove(toPosition(point)))}
       />

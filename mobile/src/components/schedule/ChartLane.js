@@ -1,7 +1,8 @@
-import { barsOf, SCHEDULE_STATUSES } from '@team-attendance/rules';
+import { barsOf } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { chartWords } from '../../words/schedule';
 import { Text, Touchable } from '../ui';
 
 const MIN_DAYS_FOR_WORDS = 4;
@@ -20,7 +21,7 @@ export default function ChartLane({ item, window, day, selected, onPress, style 
         <View key="planned" style={[styles.planned, placed(bar), selected && styles.selected]}>
           {bar.days >= MIN_DAYS_FOR_WORDS && (
             <Text variant="caption" color={colors.onDark} numberOfLines={1}>
-              {SCHEDULE_STATUSES[item.status].title}
+              {chartWords()[item.status]}
             </Text>
           )}
         </View>

@@ -2,16 +2,17 @@ import { CHART_LEGEND } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { chartWords } from '../../words/schedule';
 import { Row, Text } from '../ui';
 
 export default function ChartLegend() {
   return (
     <Row wrap gap={spacing.xs} style={styles.legend}>
-      {CHART_LEGEND.map(({ title, color, isThin }) => (
-        <Row key={title} gap={spacing.xs} style={styles.key}>
+      {Object.entries(CHART_LEGEND).map(([name, { color, isThin }]) => (
+        <Row key={name} gap={spacing.xs} style={styles.key}>
           <View style={[styles.swatch, isThin && styles.thin, { backgroundColor: color }]} />
           <Text variant="caption" color={colors.detail}>
-            {title}
+            {chartWords()[name]}
           </Text>
         </Row>
       ))}

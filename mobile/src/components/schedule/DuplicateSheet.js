@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { copyNameOf } from '@team-attendance/rules';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,16 +16,16 @@ export default function DuplicateSheet({ item, sites, onDuplicate, onClose }) {
   return (
     <FormSheet
       form={form}
-      title="Duplicate item"
+      title={t`Duplicate item`}
       detail={copyNameOf(item.workType)}
       icon="copy-outline"
-      saveTitle="Make copy"
+      saveTitle={t`Make copy`}
       onSave={() => onDuplicate({ id, siteId })}
       onClose={onClose}
     >
       {site && (
         <SiteField
-          label="Copy to"
+          label={t`Copy to`}
           site={site}
           choices={sites}
           onChange={(picked) => form.setValue('siteId', picked)}

@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { SCHEDULE_STATUSES } from '@team-attendance/rules';
 
 import { formatPeriod } from '../../words/format';
-import { actualWords } from '../../words/schedule';
+import { chartWords, actualWords } from '../../words/schedule';
 import { ListRow, Sheet } from '../ui';
 
 /** An item in words, for a member, who cannot change it. */
 export default function ItemFacts({ item, onClose }) {
-  const { title, color } = SCHEDULE_STATUSES[item.status];
+  const [title, { color }] = [chartWords()[item.status], SCHEDULE_STATUSES[item.status]];
   const planned = formatPeriod({ from: item.startDate, to: item.endDate });
   return (
     <Sheet title={item.workType} onClose={onClose}>
@@ -14,8 +15,8 @@ export default function ItemFacts({ item, onClose }) {
       <ListRow
         flat
         icon="time-outline"
-        title="Actual"
-        detail={actualWords(item) ?? 'Nobody has tagged their time with this work type yet.'}
+        title={t`Actual`}
+        detail={actualWords(item) ?? t`Nobody has tagged their time with this work type yet.`}
       />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   checkPlannedDates,
   MARK_COLORS,
@@ -9,7 +10,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { changesBetween } from '../../utils/changesBetween';
 import { wordProblemWith } from '../../words/refusals';
-import { actualWords } from '../../words/schedule';
+import { actualWords, chartWords } from '../../words/schedule';
 import SiteField from '../sites/SiteField';
 import {
   Banner,
@@ -27,10 +28,14 @@ import DuplicateSheet from './DuplicateSheet';
 // iOS dismisses only the top one of two Modals that close together; the other then blocks all taps.
 const INNER_SHEET_GONE_MS = 100;
 
-const STATUSES = Object.entries(SCHEDULE_STATUSES).map(([value, { title }]) => ({ value, title }));
-const MARKS = [
-  { value: null, title: 'None' },
-  ...Object.entries(MARK_COLORS).map(([title, value]) => ({ value, title })),
+const statusOptions = () =>
+  Object.keys(SCHEDULE_STATUSES).map((value) => ({ value, title: chartWords()[value] }));
+
+const markOptions = () => [
+  { value: null, title: t({ message: 'None', context: 'colour' }) },
+  { value: MARK_COLORS.teal, title: t`Teal` },
+  { value: MARK_COLORS.purple, title: t`Purple` },
+  { value: MARK_COLORS.pink, title: t`Pink` },
 ];
 
 const editableOf = ({ siteId, workType, startDate, endDate, status, color }) => ({
@@ -84,10 +89,11 @@ export default function ItemSheet({
   }
 
   const removing = useAction(async () => {
+    const { workType } = item;
     const agreed = await confirm({
-      title: `Delete ${item.workType}?`,
-      text: 'It leaves the chart. Recorded hours stay as they are.',
-      confirmTitle: 'Delete',
+      title: t`Delete ${workType}?`,
+      text: t`It leaves the chart. Recorded hours stay as they are.`,
+      confirmTitle: t`Delete`,
       danger: true,
     });
     if (!agreed) return;
@@ -99,7 +105,7 @@ export default function ItemSheet({
   return (
     <FormSheet
       form={form}
-      title={isNew ? 'New item' : 'Edit item'}
+      title={isNew ? t`New item` : t`Edit item`}
       icon="calendar-outline"
       onSave={save}
       onClose={onClose}
@@ -108,16 +114,16 @@ export default function ItemSheet({
       <TextField
         control={control}
         name="workType"
-        label="Work type"
-        hint="Members tag their time with it, which draws the actual bar."
+        label={t`Work type`}
+        hint={t`Members tag their time with it, which draws the actual bar.`}
         rule={scheduleFields.workType}
       />
       {isNew && site && <SiteField site={site} choices={sites} onChange={set('siteId')} />}
       <Row>
-        <DateField grow label="Start" value={values.startDate} onChange={startOn} />
+        <DateField grow label={t`Start`} value={values.startDate} onChange={startOn} />
         <DateField
           grow
-          label="End"
+          label={t`End`}
           value={values.endDate}
           error={end.fieldState.error?.message}
           onChange={end.field.onChange}
@@ -125,22 +131,28 @@ export default function ItemSheet({
       </Row>
       <Chips
         grow
-        label="Status"
-        options={STATUSES}
+        label={t`Status`}
+        options={statusOptions()}
         value={values.status}
         onChange={set('status')}
       />
-      <Chips grow label="Row mark" options={MARKS} value={values.color} onChange={set('color')} />
+      <Chips
+        grow
+        label={t`Row mark`}
+        options={markOptions()}
+        value={values.color}
+        onChange={set('color')}
+      />
       {!isNew && (
         <Row>
           <Button
             grow
             variant="secondary"
             icon="copy-outline"
-            title="Duplicate"
+            title={t`Duplicate`}
             onPress={() => setCopying(true)}
           />
-          <Button grow variant="caution" icon="trash-outline" title="Delete" {...removing} />
+          <Button grow variant="caution" icon="trash-outline" title={t`Delete`} {...removing} />
         </Row>
       )}
       {copying && (

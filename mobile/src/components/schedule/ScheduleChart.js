@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { addDays, colorOfSite, openingDateOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
@@ -69,7 +70,7 @@ export default function ScheduleChart({ groups, showsSites, window, today, selec
           <Animated.ScrollView
             horizontal
             role="group"
-            aria-label="Schedule bars"
+            aria-label={t`Schedule bars`}
             tabIndex={0}
             showsHorizontalScrollIndicator={false}
             style={{ marginLeft: size.names }}

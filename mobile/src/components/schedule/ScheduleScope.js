@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { CALENDAR_MONTHS, periodAfter, periodBefore } from '@team-attendance/rules';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,9 +7,9 @@ import { formatDate } from '../../words/format';
 import SiteField from '../sites/SiteField';
 import { Chips, Stepper, useRoom } from '../ui';
 
-const VIEWS = [
-  { value: false, title: 'One site' },
-  { value: true, title: 'All sites' },
+const viewOptions = () => [
+  { value: false, title: t`One site` },
+  { value: true, title: t`All sites` },
 ];
 
 /** Chooses what the chart shows: `scope` is `{allSites, siteId, month}`. `onChange` gets a part of it. */
@@ -21,10 +22,10 @@ export default function ScheduleScope({ scope, site, sites, onChange, children }
       <View style={[styles.choices, isSideways && styles.beside]}>
         <View style={half}>
           <Chips
-            label="View"
+            label={t`View`}
             hideLabel
             grow
-            options={VIEWS}
+            options={viewOptions()}
             value={allSites}
             onChange={(value) => onChange({ allSites: value })}
           />

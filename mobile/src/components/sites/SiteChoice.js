@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { colorOfSite } from '@team-attendance/rules';
 import { StyleSheet } from 'react-native';
 
@@ -13,16 +14,17 @@ function iconOf(site) {
 }
 
 function detailOf({ name, address, archived, distanceM, isNew }) {
-  if (isNew) return 'Not in this list. Your time counts under this name.';
+  if (isNew) return t`Not in this list. Your time counts under this name.`;
   const distance = typeof distanceM === 'number' && formatDistance(distanceM);
-  return [archived && 'Archived', distance, addressBeside(name, address)]
+  return [archived && t`Archived`, distance, addressBeside(name, address)]
     .filter(Boolean)
     .join(' · ');
 }
 
 /** A row of the site picker. A null `site` is "No site", and one that `isNew` has only been typed. */
 export default function SiteChoice({ site, noneLabel, isCurrent, isCheckbox, onPick, onTravel }) {
-  const name = site?.isNew ? `Use "${site.name}"` : (site?.name ?? noneLabel);
+  const typed = site?.name;
+  const name = site?.isNew ? t`Use "${typed}"` : (site?.name ?? noneLabel);
   return (
     <Row role="group" aria-label={name} gap={spacing.sm}>
       <ListRow

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import SitePicker from './SitePicker';
@@ -5,7 +6,7 @@ import { SelectField } from '../ui';
 
 /** Shows the chosen `site`, and opens the picker over `choices` (see useSitePicker). */
 export default function SiteField({
-  label = 'Site',
+  label = t`Site`,
   site,
   choices,
   allowNone,

@@ -1,10 +1,5 @@
-import {
-  fields,
-  foldForSearch,
-  NO_SITE_NAME,
-  problemWith,
-  searchFor,
-} from '@team-attendance/rules';
+import { t } from '@lingui/core/macro';
+import { fields, foldForSearch, problemWith, searchFor } from '@team-attendance/rules';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,17 +11,13 @@ import SiteChoice from './SiteChoice';
 // One screenful: drawing more than that is what makes a long list slow to open.
 const FIRST_ROWS = 9;
 
-const NO_MATCH = { title: 'No site matches', text: 'Try a part of its name or address.' };
-const NO_SITES = { title: 'No sites yet', text: 'An admin adds them. Punches work without one.' };
-const NAME_ONE = { title: 'No sites yet', text: 'Type the name or address of this one above.' };
-
 /** The site that `query` would name, unless one of the `found` has that name. */
 function newSiteFor(query, found) {
   if (problemWith(fields.siteName, query)) return [];
   const name = fields.siteName(query);
   const key = foldForSearch(name);
   const hasName = ({ nameKey, formerKeys }) => nameKey === key || formerKeys?.includes(key);
-  const isTaken = key === foldForSearch(NO_SITE_NAME) || found.some(hasName);
+  const isTaken = key === foldForSearch(t`No site`) || found.some(hasName);
   return isTaken ? [] : [{ id: 'new', name, isNew: true }];
 }
 
@@ -42,13 +33,13 @@ function choiceOf(site) {
  * offer "Travel there". The caller closes it. While `shielded`, its rows take no touch.
  */
 export default function SitePicker({
-  title = 'Choose a site',
+  title = t`Choose a site`,
   detail,
   sites,
   currentId,
   chosenIds,
   allowNone,
-  noneLabel = NO_SITE_NAME,
+  noneLabel = t`No site`,
   allowNew,
   shielded,
   onChoose,
@@ -67,11 +58,14 @@ export default function SitePicker({
   }, [sites, query, isSearching, allowNone, noneLabel, allowNew]);
 
   function whyEmpty() {
-    if (!isSearching) return allowNew ? NAME_ONE : NO_SITES;
-    return {
-      ...NO_MATCH,
-      text: (allowNew && wordProblemWith(fields.siteName, query)) || NO_MATCH.text,
-    };
+    if (isSearching) {
+      const problem = allowNew && wordProblemWith(fields.siteName, query);
+      return { title: t`No site matches`, text: problem || t`Try a part of its name or address.` };
+    }
+    const text = allowNew
+      ? t`Type the name or address of this one above.`
+      : t`An admin adds them. Punches work without one.`;
+    return { title: t`No sites yet`, text };
   }
 
   const list = {
@@ -102,8 +96,8 @@ export default function SitePicker({
       detail={detail}
       header={
         <SearchField
-          label="Search sites"
-          placeholder={allowNew ? 'Search, or type a new site' : 'Search sites'}
+          label={t`Search sites`}
+          placeholder={allowNew ? t`Search, or type a new site` : t`Search sites`}
           value={query}
           onChange={setQuery}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
@@ -8,7 +9,8 @@ import SiteDot from './SiteDot';
 
 function shareOf({ siteId, onSiteMin, travelMin }, siteOf) {
   const { name, color } = siteOf(siteId);
-  const parts = `${formatDuration(onSiteMin)} on site, ${formatDuration(travelMin)} travel`;
+  const [onSite, travel] = [formatDuration(onSiteMin), formatDuration(travelMin)];
+  const parts = t`${onSite} on site, ${travel} travel`;
   return {
     key: siteId ?? 'none',
     name,
@@ -22,7 +24,7 @@ function shareOf({ siteId, onSiteMin, travelMin }, siteOf) {
 }
 
 /** `minutes`, a day's or a period's `[{siteId, onSiteMin, travelMin}]`, as a bar and its legend. */
-export default function SiteTimeCard({ title = 'Time per site', minutes, siteOf, children }) {
+export default function SiteTimeCard({ title = t`Time per site`, minutes, siteOf, children }) {
   if (minutes.length === 0) return null;
   const distinctSiteOf = distinctSites(siteOf, minutes);
   const shares = minutes.map((each) => shareOf(each, distinctSiteOf));

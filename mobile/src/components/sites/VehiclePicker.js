@@ -1,12 +1,12 @@
-import { ListRow, Sheet } from '../ui';
+import { t } from '@lingui/core/macro';
 
-const NONE = { id: null, name: 'None' };
+import { ListRow, Sheet } from '../ui';
 
 /** Chooses among the team's active `vehicles`, or null for none. The caller closes it. */
 export default function VehiclePicker({ vehicles, currentId, onPick, onClose }) {
   const active = vehicles.filter((vehicle) => !vehicle.archived);
   const list = {
-    data: [NONE, ...active],
+    data: [{ id: null, name: t({ message: 'None', context: 'vehicle' }) }, ...active],
     keyExtractor: ({ id }) => id ?? 'none',
     renderItem: ({ item: { id, name, plate } }) => (
       <ListRow
@@ -22,8 +22,8 @@ export default function VehiclePicker({ vehicles, currentId, onPick, onClose }) 
   return (
     <Sheet
       icon="car-outline"
-      title="Choose a vehicle"
-      detail={active.length === 0 && 'No vehicles yet. An admin adds them.'}
+      title={t`Choose a vehicle`}
+      detail={active.length === 0 && t`No vehicles yet. An admin adds them.`}
       list={list}
       onClose={onClose}
     />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
 import CatalogSheet from '../../components/catalog/CatalogSheet';
@@ -14,7 +15,6 @@ import {
 } from '../../components/ui';
 import { newId } from '../../platform/ids';
 import { searchItems } from '../../utils/searchItems';
-import { formatCount } from '../../words/format';
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 const isUnchecked = (item) => Boolean(item.provisional) && !item.archived;
@@ -24,12 +24,13 @@ const inListOrder = (a, b) => isUnchecked(b) - isUnchecked(a) || collator.compar
 const blankDraft = () => ({ item: { id: newId() }, isNew: true });
 
 /**
- * Sites and Vehicles. `kind` is `{plural, noun, icon, purpose, fields, Fields, colorOf?}`:
+ * Sites and Vehicles. `kind` is `{words, icon, fields, Fields, colorOf?}`:
  * `fields` is the shared table of what can be set, and `Fields` draws them.
  * `catalog` is what useCatalog gives, and `describe(item)` a row's `{title, detail}`.
  * `onChanged(item, changes)` hears of a saved edit.
  */
 export default function CatalogScreen({ kind, catalog, describe, startAdding, onChanged }) {
+  const { words } = kind;
   const { query, create, change } = catalog;
   const [search, setSearch] = useState('');
   const [wantsArchived, setWantsArchived] = useState(false);
@@ -37,6 +38,7 @@ export default function CatalogScreen({ kind, catalog, describe, startAdding, on
   const all = useMemo(() => [...(query.data ?? [])].sort(inListOrder), [query.data]);
   const uncheckedCount = all.filter(isUnchecked).length;
   const archivedCount = all.filter((item) => item.archived).length;
+  const activeCount = all.length - archivedCount;
   const showsArchived = wantsArchived && archivedCount > 0;
   const shelf = all.filter((item) => item.archived === showsArchived);
 
@@ -44,14 +46,15 @@ export default function CatalogScreen({ kind, catalog, describe, startAdding, on
     await create(draft.item.id, values);
     setSearch('');
     setWantsArchived(false);
-    toast(`${values.name} added`);
+    const { name } = values;
+    toast(t`${name} added`);
   }
 
   async function edit(changes) {
     await change(draft.item.id, changes);
     onChanged?.({ ...draft.item, ...changes }, changes);
-    if (changes.archived === undefined) toast('Saved');
-    else toast(changes.archived ? 'Archived' : 'Restored');
+    if (changes.archived === undefined) toast(t`Saved`);
+    else toast(changes.archived ? t`Archived` : t`Restored`);
   }
 
   const header = all.length > 0 && (
@@ -59,18 +62,21 @@ export default function CatalogScreen({ kind, catalog, describe, startAdding, on
       {uncheckedCount > 0 && (
         <Banner
           tone="amber"
-          title={`${formatCount(uncheckedCount, 'new site')} to check`}
-          text="Named by the crew at a punch. Keep, rename or merge each one."
+          title={plural(uncheckedCount, {
+            one: '# new site to check',
+            other: '# new sites to check',
+          })}
+          text={t`Named by the crew at a punch. Keep, rename or merge each one.`}
         />
       )}
-      <SearchField label={`Search ${kind.plural}`} value={search} onChange={setSearch} />
+      <SearchField label={words.search} value={search} onChange={setSearch} />
       {archivedCount > 0 && (
         <Chips
-          label="Show"
+          label={t`Show`}
           hideLabel
           options={[
-            { value: false, title: `Active (${all.length - archivedCount})` },
-            { value: true, title: `Archived (${archivedCount})` },
+            { value: false, title: t`Active (${activeCount})` },
+            { value: true, title: t`Archived (${archivedCount})` },
           ]}
           value={showsArchived}
           onChange={setWantsArchived}
@@ -85,7 +91,7 @@ export default function CatalogScreen({ kind, catalog, describe, startAdding, on
       tone={item.archived ? 'grey' : 'navy'}
       color={item.archived ? undefined : kind.colorOf?.(item)}
       {...describe(item)}
-      trailing={isUnchecked(item) && <Pill tone="amber" text="New" />}
+      trailing={isUnchecked(item) && <Pill tone="amber" text={t`New`} />}
       onPress={() => setDraft({ item, isNew: false })}
     />
   );
@@ -98,12 +104,12 @@ export default function CatalogScreen({ kind, catalog, describe, startAdding, on
       renderItem={renderItem}
       empty={
         search ? (
-          <EmptyState icon="search" title={`No ${kind.noun} matches`} text="Try fewer letters." />
+          <EmptyState icon="search" title={words.noMatch} text={t`Try fewer letters.`} />
         ) : (
-          <EmptyState icon={kind.icon} title={`No ${kind.plural} yet`} text={kind.purpose} />
+          <EmptyState icon={kind.icon} title={words.none} text={words.purpose} />
         )
       }
-      floating={<AddButton title={`Add ${kind.noun}`} onPress={() => setDraft(blankDraft())} />}
+      floating={<AddButton title={words.add} onPress={() => setDraft(blankDraft())} />}
     >
       {draft && (
         <CatalogSheet

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 
 import SiteFields from '../../components/catalog/SiteFields';
@@ -18,20 +19,22 @@ export default function SiteForm({ form, item, isNew, changesIn, onClose }) {
   const { merge } = useSitePunches();
   const [picking, setPicking] = useState(false);
   const chosen = useRef(null);
+  const merged = item.name;
 
   async function askAndMerge(typed) {
     const into = chosen.current;
+    const kept = into.name;
     // The name is the survivor's. An address or a pin that has just been typed goes along.
     const { name, ...place } = changesIn(typed);
     const agreed = await confirm({
-      title: `Merge into ${into.name}?`,
+      title: t`Merge into ${kept}?`,
       text: describeMerge({ ...item, ...place }, into),
-      confirmTitle: 'Merge',
+      confirmTitle: t`Merge`,
       danger: true,
     });
     if (!agreed) return;
     await merge(item.id, { intoId: into.id, ...place });
-    toast(`Merged into ${into.name}`);
+    toast(t`Merged into ${kept}`);
     onClose();
   }
   const merging = useAction(() => form.handleSubmit(askAndMerge)());
@@ -47,7 +50,7 @@ export default function SiteForm({ form, item, isNew, changesIn, onClose }) {
       {item.provisional && (
         <Banner
           tone="amber"
-          text="A member named this site at a punch. Keep it, under a better name if you like, or merge it into the site that they meant."
+          text={t`A member named this site at a punch. Keep it, under a better name if you like, or merge it into the site that they meant.`}
         />
       )}
       <SiteFields form={form} others={others} onMerge={isNew ? undefined : mergeInto} />
@@ -56,15 +59,15 @@ export default function SiteForm({ form, item, isNew, changesIn, onClose }) {
         <Button
           variant="secondary"
           icon="git-merge-outline"
-          title="Merge into another site"
+          title={t`Merge into another site`}
           busy={merging.busy}
           onPress={() => setPicking(true)}
         />
       )}
       {picking && (
         <SitePicker
-          title="Merge into"
-          detail={`Where the time of ${item.name} belongs.`}
+          title={t`Merge into`}
+          detail={t`Where the time of ${merged} belongs.`}
           sites={others}
           onChoose={({ siteId }) => mergeInto(siteId)}
           onClose={() => setPicking(false)}

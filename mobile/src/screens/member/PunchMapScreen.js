@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { addDays, distanceBetween, isAdmin, siteDirectoryOf } from '@team-attendance/rules';
 import { useState } from 'react';
 
@@ -34,6 +35,7 @@ export default function PunchMapScreen() {
     };
   });
   const chosen = pins.filter(({ id }) => chosenIds.includes(id));
+  const count = chosen.length;
   const open = (some) => setChosenIds(some.map(({ id }) => id));
   const renderRow = (pin) => <MappedPunchRow pin={pin} onPress={() => open([pin])} />;
 
@@ -41,12 +43,17 @@ export default function PunchMapScreen() {
     <>
       <Stepper
         unit="day"
-        eyebrow={isAdmin(member) ? 'Whole team' : 'Your punches'}
+        eyebrow={isAdmin(member) ? t`Whole team` : t`Your punches`}
         title={formatDate(date)}
         onPrevious={() => setDate(addDays(date, -1))}
         onNext={date < status.today ? () => setDate(addDays(date, 1)) : undefined}
       />
-      <PunchPins label="Map of the punches listed below" pins={pins} sites={sites} onOpen={open} />
+      <PunchPins
+        label={t`Map of the punches listed below`}
+        pins={pins}
+        sites={sites}
+        onOpen={open}
+      />
     </>
   );
 
@@ -59,20 +66,24 @@ export default function PunchMapScreen() {
       empty={
         <EmptyState
           icon="location-outline"
-          title="No locations on this day"
-          text="A clock-in or clock-out shows here when the phone could get a fix."
+          title={t`No locations on this day`}
+          text={t`A clock-in or clock-out shows here when the phone could get a fix.`}
         />
       }
     >
       {chosen.length > 0 && (
         <Sheet
-          title={chosen.length > 1 ? `${chosen.length} punches here` : chosen[0].title}
+          title={
+            count > 1
+              ? plural(count, { one: '# punch here', other: '# punches here' })
+              : chosen[0].title
+          }
           icon="location-outline"
           list={{
             data: chosen,
             renderItem: ({ item }) => renderRow(item),
             ListHeaderComponent: (
-              <PunchPins label="Closer map, with the sites" pins={chosen} sites={sites} />
+              <PunchPins label={t`Closer map, with the sites`} pins={chosen} sites={sites} />
             ),
           }}
           onClose={() => open([])}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import {
   CALENDAR_MONTHS,
   chartGroupsOf,
@@ -21,7 +22,6 @@ import { inNameOrder, useSitePicker } from '../../store/offline/useSitePicker';
 import { useSchedule } from '../../store/online/useSchedule';
 import { useSession } from '../../store/session/SessionContext';
 import { toggled } from '../../utils/toggled';
-import { formatCount } from '../../words/format';
 
 const dayOnly = (date) => ({ startDate: date, endDate: date });
 
@@ -81,13 +81,13 @@ export default function ScheduleScreen({ navigation }) {
   );
 
   if (!site) {
-    const addSite = { title: 'Add a site', onPress: () => navigation.navigate('Sites') };
+    const addSite = { title: t`Add a site`, onPress: () => navigation.navigate('Sites') };
     return (
       <Screen>
         <EmptyState
           icon="calendar-outline"
-          title="No sites yet"
-          text="Each site has its own schedule."
+          title={t`No sites yet`}
+          text={t`Each site has its own schedule.`}
           action={canEdit ? addSite : undefined}
         />
       </Screen>
@@ -123,7 +123,8 @@ export default function ScheduleScreen({ navigation }) {
   async function shift(request) {
     await schedule.shift(request);
     setSelectedIds(undefined);
-    toast(`${formatCount(request.ids.length, 'item')} shifted`);
+    const count = request.ids.length;
+    toast(plural(count, { one: '# item shifted', other: '# items shifted' }));
   }
 
   const editing = (
@@ -132,19 +133,19 @@ export default function ScheduleScreen({ navigation }) {
         <Button
           grow={!isSideways}
           variant="secondary"
-          title="Select"
+          title={t`Select`}
           onPress={() => setSelectedIds([])}
         />
       )}
-      <Button grow={!isSideways} icon="add" title="Add item" onPress={startAdding} />
+      <Button grow={!isSideways} icon="add" title={t`Add item`} onPress={startAdding} />
     </>
   );
   const selecting = selectedIds && (
     <>
-      <Button variant="secondary" title="Cancel" onPress={() => setSelectedIds(undefined)} />
+      <Button variant="secondary" title={t`Cancel`} onPress={() => setSelectedIds(undefined)} />
       <Button
         grow={!isSideways}
-        title="Shift by N days"
+        title={t`Shift by N days`}
         disabled={selectedIds.length === 0}
         onPress={() => setShifting(true)}
       />
@@ -153,12 +154,13 @@ export default function ScheduleScreen({ navigation }) {
 
   // As it is now, should another admin have changed it since it was opened.
   const item = (!opened?.isNew && items.find(({ id }) => id === opened?.item.id)) || opened?.item;
+  const selectedCount = selectedIds?.length;
   const isLoaded = schedule.query.data !== undefined;
   const buttons = canEdit && isLoaded && (selecting ?? editing);
   return (
     <Screen
       scroll={false}
-      title={selectedIds && `${selectedIds.length} selected`}
+      title={selectedIds && plural(selectedCount, { one: '# selected', other: '# selected' })}
       actions={isSideways && buttons}
       footer={!isSideways && buttons}
     >
@@ -180,8 +182,8 @@ export default function ScheduleScreen({ navigation }) {
         <ScrollView>
           <EmptyState
             icon="calendar-outline"
-            title={scope.allSites ? 'Nothing planned this month' : 'Nothing planned here'}
-            text={canEdit ? 'Add an item for each type of work.' : 'An admin adds the work.'}
+            title={scope.allSites ? t`Nothing planned this month` : t`Nothing planned here`}
+            text={canEdit ? t`Add an item for each type of work.` : t`An admin adds the work.`}
           />
         </ScrollView>
       )}
@@ -191,10 +193,10 @@ export default function ScheduleScreen({ navigation }) {
           item={item}
           isNew={opened.isNew}
           sites={sites.filter(({ id, archived }) => !archived || id === item.siteId)}
-          onCreate={saving('Item added', (id, values) => schedule.create({ id, ...values }))}
-          onChange={saving('Saved', schedule.change)}
-          onDuplicate={saving('Copy made', schedule.duplicate)}
-          onRemove={saving('Item deleted', schedule.remove)}
+          onCreate={saving(t`Item added`, (id, values) => schedule.create({ id, ...values }))}
+          onChange={saving(t`Saved`, schedule.change)}
+          onDuplicate={saving(t`Copy made`, schedule.duplicate)}
+          onRemove={saving(t`Item deleted`, schedule.remove)}
           onClose={() => setOpened(null)}
         />
       )}

@@ -1,7 +1,8 @@
-import { NOT_YET_KNOWN, siteDirectoryOf } from '@team-attendance/rules';
+import { siteDirectoryOf } from '@team-attendance/rules';
 import { useMemo } from 'react';
 
 import { knownSitesOf } from '../../taps/labels';
+import { nameOfUnknown } from '../../words/sites';
 import { useSession } from '../session/SessionContext';
 import { useEngineState } from './useEngineState';
 
@@ -11,9 +12,12 @@ export function useNames() {
   const sites = useEngineState(knownSitesOf);
   return useMemo(
     () => ({
-      siteOf: siteDirectoryOf(sites).siteOf,
+      siteOf(id) {
+        const site = siteDirectoryOf(sites).siteOf(id);
+        return site.name ? site : { ...site, name: nameOfUnknown(id) };
+      },
       vehicleName: (id) =>
-        id ? (vehicles.find((vehicle) => vehicle.id === id)?.name ?? NOT_YET_KNOWN) : null,
+        id ? (vehicles.find((vehicle) => vehicle.id === id)?.name ?? nameOfUnknown(id)) : null,
     }),
     [sites, vehicles],
   );
