@@ -23,7 +23,7 @@ export function reviewRowsOf(days, { isAcceptable, isOpen }) {
   const rows = days.filter((day) => !gathered.has(day)).map(rowOf);
   if (gathered.size > 0) {
     const size = small.reduce((sum, day) => sum + sizeOfDay(day), 0);
-    rows.push({ key: 'small entries', days: small, size });
+    rows.push({ key: 'small_entries', days: small, size });
   }
   return rows
     .sort((a, b) => isAsked(b) - isAsked(a) || b.size - a.size)
