@@ -82,12 +82,12 @@ function password(typed) {
 }
 
 const TIME_PATTERN =
-  /^(午前|午後|上午|下午|오전|오후)?(\d{1,2}?)(?:[:.h時时點点시]?([0-5]\d)|[時时點点시](\d|半)|[:.h時时點点시])?(?:[:.分분](?:[0-5]?\d[秒초]?)?)?(?:([ap])\.?m?\.?|uhr)?$/;
+  /^(午前|午後|上午|下午|오전|오후)?(\d{1,2}?)(?:[:.h時时點点시]?([0-5]\d)|[時时點点시](\d|半)|[:.h時时點点시])?(?:[:.分분](?:[0-5]?\d[秒초]?)?)?(?:([ap])\.?m?\.?|uhr|hr?s?\.?)?$/;
 const AFTERNOON = ['p', '午後', '下午', '오후'];
 
-/** Reads 8, 800, 8.00, 16:30:00, 5:30 pm and 17時30分 as `HH:mm`. `24:00` is the end of its date. */
+/** Reads 8, 800, 8.00, 16:30:00, 5:30 p. m., 19h30 and 17時30分 as `HH:mm`. `24:00` is the end of its date. */
 function timeOfDay(typed) {
-  const refuse = () => refuseInput('time:invalid');
+  const refuse = () => refuseInput('time:invalid', { time: '08:00', laterTime: '17:30' });
   const text = cleanNumber(typed).toLowerCase();
   const [, before, hours, twoDigits, short, after] = TIME_PATTERN.exec(text) ?? refuse();
   // "8:5" is no time, though it looks like hours and then seconds.

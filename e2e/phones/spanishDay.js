@@ -61,6 +61,7 @@ export async function spanishDay({ phone, team, server, setClock }) {
   await phone.tap(say('Save'));
   await phone.see(done);
   await phone.see(say('Out at {time}', { time: clock('17:30') }));
+  await phone.see(say('{pending, plural, one {# pending} other {# pending}}', { pending: 4 }));
 
   phone.setSignal(true);
   assert.deepEqual(summaryOf(await sentPunches(4, mia, phone)), [

@@ -36,7 +36,7 @@ export default [
     id: 'password:too_long',
     message: 'That password is too long. Use {max} plain letters at most.',
   },
-  /*i18n*/ { id: 'time:invalid', message: 'Enter a time such as 08:00 or 17:30.' },
+  /*i18n*/ { id: 'time:invalid', message: 'Enter a time such as {time} or {laterTime}.' },
   /*i18n*/ { id: 'time:not_an_instant', message: 'Give a time such as 2026-03-10T08:00:00+01:00.' },
   /*i18n*/ { id: 'time:bad_field', message: '{field} is not a time.' },
   /*i18n*/ { id: 'date:invalid', message: 'Enter a date as YYYY-MM-DD.' },

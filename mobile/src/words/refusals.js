@@ -10,7 +10,7 @@ function formatWallClock(dateTime) {
 }
 
 /** Values of these names are on the team's clock, and are shown as the phone writes them. */
-const FORMATS = { time: formatClock, dateTime: formatWallClock };
+const FORMATS = { time: formatClock, laterTime: formatClock, dateTime: formatWallClock };
 
 const formatted = (values) =>
   Object.fromEntries(

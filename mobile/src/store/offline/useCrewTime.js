@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { HOUR, Refusal } from '@team-attendance/rules';
 
 import { lastShiftOf } from '../../taps/crew';
@@ -27,7 +28,7 @@ export function useCrewTime({ isLeaving, memberIds, startedAt }) {
       return plan(state, { memberIds, at }, { now: Date.now(), newId: () => 'preview' });
     } catch (error) {
       if (error.code !== 'before_last_punch') throw error;
-      throw new Refusal(error.code, 'That is before their last punch.');
+      throw new Refusal(error.code, t`That is before their last punch.`);
     }
   }
 
