@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import lingui from 'eslint-plugin-lingui';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -83,6 +84,30 @@ const keepPhoneBelow = (layer, at) =>
     ENGINE.includes(layer) ? ['^(react|expo|@react)'] : [],
   );
 
+// Strings that nobody reads, or that are the same in every language.
+const NOT_WORDS = {
+  ignore: [
+    // Codes, keys and paths: one word that starts with no capital, or is all capitals.
+    '^(?![A-Z])\\S+$',
+    '^[A-Z0-9_-]+$',
+    // Names in code, drawings' paths, colours and headers.
+    '^[A-Z][a-z]+([A-Z][a-z]+)+$',
+    '^M[\\d ]',
+    '^rgba\\(',
+    '^(Bearer|Error:) ?$',
+    '^Team Attendance$',
+  ],
+  ignoreNames: ['testID', 'fontFamily', 'boxShadow', 'cssText', 'key', 'opens', 'initialRouteName'],
+  ignoreFunctions: [
+    ...['Error', 'require', 'createWidget', 'StyleSheet.create'],
+    ...['*.navigate', 'navigation.*', '*.querySelector', '*.matchMedia'],
+  ],
+};
+const findsWords = (names = []) => [
+  'error',
+  { ...NOT_WORDS, ignoreNames: [...NOT_WORDS.ignoreNames, ...names] },
+];
+
 export default [
   { ignores: ['web/', 'data/', 'test-results/', 'mobile/{android,ios,dist,.expo}/'] },
   js.configs.recommended,
@@ -137,6 +162,22 @@ export default [
         ...NOT_IN_HERMES.map((name) => ({ ...name, message: "The phones' Hermes lacks it." })),
       ],
     },
+  },
+  {
+    files: ['mobile/src/**/*.js'],
+    // These two hold the languages' own names, and sentences that are extracted by their ids.
+    ignores: ['mobile/src/words/{languages,phoneReasons}.js'],
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-unlocalized-strings': findsWords(),
+    },
+  },
+  {
+    files: ['mobile/src/navigation/*.js'],
+    rules: { 'lingui/no-unlocalized-strings': findsWords(['name']) },
   },
   { files: ['mobile/**/*.web.js'], languageOptions: { globals: globals.browser } },
   { files: TESTS.map((glob) => `mobile/${glob}`), languageOptions: { globals: globals.jest } },

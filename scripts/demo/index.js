@@ -18,5 +18,7 @@ const password = randomBytes(5).toString('hex');
 
 const { people, code } = await fillSampleTeam(config, password);
 console.log(`Sample team. Everyone's password is ${password}, and the invite code is ${code}.`);
-for (const { role, email } of people) console.log(`  ${role.padEnd(7)} ${email}`);
+for (const { role, leadsCrew, email } of people) {
+  console.log(`  ${(leadsCrew ? 'lead' : role).padEnd(7)} ${email}`);
+}
 await serve(config);

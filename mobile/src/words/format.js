@@ -43,10 +43,6 @@ export function formatDateTime(instant, calendar) {
   return `${formatDate(date)}, ${formatClock(time)}`;
 }
 
-/** "1 day" or "3 days". */
-export const formatCount = (count, noun, nouns = `${noun}s`) =>
-  `${count} ${count === 1 ? noun : nouns}`;
-
 export const formatNumber = (number, options) => i18n.number(number, options);
 
 /** A length of time in its largest whole unit: "5 min", "3 hours", "6 days". */

@@ -137,7 +137,7 @@ export function questionsOf(shift, context) {
  */
 export function leftBehindOf(crew, own) {
   const people = crew?.stillOn.filter((each) => !isOnTheClock(own) || !isOnTheClock(each)) ?? [];
-  const key = ['left behind', own.today, ...people.map(({ memberId }) => memberId)].join('/');
+  const key = ['left-behind', own.today, ...people.map(({ memberId }) => memberId)].join('/');
   return people.length > 0 ? [{ kind: 'left_behind', key, people }] : [];
 }
 
