@@ -23,7 +23,7 @@ const PIN = { width: 28, height: 38 };
 function gridOf(width, height, step) {
   const lines = (length, draw) =>
     Array.from({ length: Math.ceil(length / step) }, (_, index) => draw(spacing.md + index * step));
-  const down = lines(width, (x) => t`M${x} 0V${height}`);
+  const down = lines(width, (x) => `M${x} 0V${height}`);
   return [...down, ...lines(height, (y) => `M0 ${height - y}H${width}`)].join('');
 }
 

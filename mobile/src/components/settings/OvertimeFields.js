@@ -44,7 +44,7 @@ export default function OvertimeFields({ form }) {
   return (
     <>
       <Chips
-        label={t`Overtime`}
+        label={t({ message: 'Overtime', context: 'the setting' })}
         grow
         options={kinds()}
         value={kind.value}

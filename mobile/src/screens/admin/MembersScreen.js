@@ -112,7 +112,8 @@ export default function MembersScreen() {
           figures={{
             [t`Active`]: active.length,
             [t`Admins`]: active.filter(isAdmin).length,
-            [t`Not active`]: members.length - active.length,
+            [t({ message: 'Not active', context: 'a count of members' })]:
+              members.length - active.length,
           }}
         />
       </Hero>
