@@ -128,5 +128,6 @@ describe('on a British phone', () => {
     expect(save()).toEqual(['03:00', '11:00']);
     await typeHours('8', '5');
     expect(save).toThrow('Did you mean 08:00 – 17:00?');
+    expect(screen.queryByRole('radio', { checked: true })).toBe(null);
   });
 });

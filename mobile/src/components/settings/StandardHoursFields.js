@@ -53,7 +53,7 @@ export default function StandardHoursFields({ form: { control, setValue } }) {
             value: keyOfHours(each),
             title: describeHours(each),
           }))}
-          value={meantHours}
+          value={keyOfHours(hours) === meantHours && meantHours}
           onChange={choose}
         />
       )}
