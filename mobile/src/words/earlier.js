@@ -25,7 +25,9 @@ function wordPart(part) {
 }
 
 /** The stored reason of a request or a correction, for showing. What someone typed stays as it is. */
-export const wordReason = (reason) => reason?.split(' · ').map(wordPart).join(' · ');
+export const wordReason = (reason) =>
+  // One that was filled in for editing comes back in words, beside its code.
+  reason && [...new Set(reason.split(' · ').map(wordPart))].join(' · ');
 
 /** The time that a request asks for first, or null if it names none. */
 export function timeAskedIn({ date, changes = [] }, calendar) {

@@ -24,6 +24,7 @@ import { useDayOwner } from '../../store/days/useDays';
 import { useOwnDays } from '../../store/offline/useOwnTime';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunchChange } from '../../words/changes';
+import { wordReason } from '../../words/earlier';
 import { formatDate } from '../../words/format';
 import { DraftPunchSheet, DraftShiftSheet } from './DraftSheets';
 
@@ -90,7 +91,7 @@ function DayDraft({ navigation, route }) {
   const catalog = useCorrectionCatalog(changes, query.data);
   const [ownDay] = useOwnDays(date, date).days;
   const shiftToSave = useRef([]);
-  const form = useForm({ defaultValues: { reason: start?.reason ?? held.reason } });
+  const form = useForm({ defaultValues: { reason: wordReason(start?.reason ?? held.reason) } });
   const { submit, busy, error } = useSubmit(form, async ({ reason }) => {
     const wasSaved = await draft.save(reason, shiftToSave.current.splice(0));
     if (refusedId) await engine.discard(refusedId);
