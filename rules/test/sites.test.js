@@ -195,7 +195,7 @@ test('sites of one name are told apart, and a merged one reads as its survivor',
   ]);
   assert.deepEqual(
     [...'abcdef', null].map((id) => siteOf(id).name),
-    ['Depot (Mill Lane)', 'dépôt (Quay)', 'Yard (1)', 'Yard (2)', 'Elm', 'Elm', 'No site'],
+    ['Depot (Mill Lane)', 'dépôt (Quay)', 'Yard (1)', 'Yard (2)', 'Elm', 'Elm', null],
   );
   assert.equal(usableId('e'), 'f');
   assert.deepEqual([siteOf('e').formerName, siteOf('f').formerName], ['Elm', undefined]);

@@ -73,6 +73,7 @@ test('a code expires after 168 hours, but a retry of a join still succeeds', asy
   assert.deepEqual(await refused(join(late, code), 410, 'expired'), {
     error: 'expired',
     message: 'Code expired',
+    reason: 'code:expired',
   });
   assert.deepEqual(await ok(join(early, code)), joined);
   assert.equal((await listed()).state, 'expired');
