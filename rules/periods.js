@@ -5,7 +5,7 @@ import { addDays, daysBetween } from './dates.js';
 // A period rule is `{payPeriod, closingDay, periodAnchor}`. A `closingDay` of 0 is the end of the
 // month, and weeks and fortnights begin on the `periodAnchor`. `closings`, as a team has them, are
 // its rule and its `earlierClosings`: `[{to, ...rule}]`, oldest first, the rules that drew the
-// periods up to each `to`, which were paid and so keep their dates.
+// periods up to each `to`, which were paid and so keep their dates. `earlierWeeks` do that for weeks.
 
 export const CALENDAR_MONTHS = { payPeriod: 'monthly', closingDay: 0, periodAnchor: '2024-01-01' };
 
@@ -43,28 +43,31 @@ const DRAW = {
 export const PAY_PERIODS = Object.keys(DRAW);
 
 /** What `draw` gives for `date`. An earlier rule finishes what it began, and the next begins after. */
-function drawnFor(date, closings, draw) {
+function drawnFor(date, current, earlierRules, draw) {
   let keptUntil = '';
   const after = ({ from, to }) => ({ from: from > keptUntil ? from : addDays(keptUntil, 1), to });
-  for (const earlier of closings.earlierClosings ?? []) {
+  for (const earlier of earlierRules ?? []) {
     const rule = ruleOf(earlier);
     const { to } = draw(earlier.to, rule);
     if (date <= to) return after(draw(date, rule));
     if (to > keptUntil) keptUntil = to;
   }
-  return after(draw(date, ruleOf(closings)));
+  return after(draw(date, ruleOf(current)));
 }
 
 /** The pay period `{from, to}` that holds `date`. */
 export const periodOf = (date, closings) =>
-  drawnFor(date, closings, (each, rule) => DRAW[rule.payPeriod](each, rule));
+  drawnFor(date, closings, closings.earlierClosings, (each, rule) =>
+    DRAW[rule.payPeriod](each, rule),
+  );
 
 export const periodBefore = (period, closings) => periodOf(addDays(period.from, -1), closings);
 
 export const periodAfter = (period, closings) => periodOf(addDays(period.to, 1), closings);
 
 /** The week `{from, to}` that holds `date`. The first after a change of anchor may be short. */
-export const weekOf = (date, closings) => drawnFor(date, closings, DRAW.weekly);
+export const weekOf = (date, closings) =>
+  drawnFor(date, closings, closings.earlierWeeks, DRAW.weekly);
 
 /** The weeks that a range of dates touches, each cut to the range. */
 export function weeksIn({ from, to }, closings) {
@@ -83,16 +86,29 @@ export const firstWeekdayOf = (closings) => new Date(ruleOf(closings).periodAnch
 export const lastPeriodEndBy = (date, closings) =>
   addDays(periodOf(addDays(date, 1), closings).from, -1);
 
-/** The closings under a new `rule`. Periods that end by `paidThrough` (a date, or null) stay. */
-export function changePeriods(closings, rule, paidThrough) {
-  if (!paidThrough) return { ...ruleOf(rule), earlierClosings: [] };
-  const keptUntil = lastPeriodEndBy(paidThrough, closings);
-  const before = closings.earlierClosings ?? [];
-  const earlierClosings = [
-    ...before.filter(({ to }) => to < keptUntil),
-    { to: keptUntil, ...ruleOf(before.find(({ to }) => to >= keptUntil) ?? closings) },
+/** The earlier rules once `rule` takes over from `current`, with all up to `keptUntil` drawn as before. */
+function keepUntil(keptUntil, rule, current, earlierRules = []) {
+  if (!keptUntil) return [];
+  const kept = [
+    ...earlierRules.filter(({ to }) => to < keptUntil),
+    { to: keptUntil, ...ruleOf(earlierRules.find(({ to }) => to >= keptUntil) ?? current) },
   ];
   const changesNothing = (last) => last && isSamePeriodRule(last, rule);
-  while (changesNothing(earlierClosings.at(-1))) earlierClosings.pop();
-  return { ...ruleOf(rule), earlierClosings };
+  while (changesNothing(kept.at(-1))) kept.pop();
+  return kept;
+}
+
+/**
+ * A team's closings under a new `rule`. Periods that end by `paidThrough` (a date, or null) stay. Where
+ * weeks decide overtime, so does each week with a paid date, even if its period is paid only in part.
+ */
+export function changePeriods(team, rule, paidThrough) {
+  const periodsUntil = paidThrough && lastPeriodEndBy(paidThrough, team);
+  const weeksDecidePay = team.hoursHistory?.some(({ weeklyOvertimeHours }) => weeklyOvertimeHours);
+  const weeksUntil = weeksDecidePay ? paidThrough : periodsUntil;
+  return {
+    ...ruleOf(rule),
+    earlierClosings: keepUntil(periodsUntil, rule, team, team.earlierClosings),
+    earlierWeeks: keepUntil(weeksUntil, rule, team, team.earlierWeeks),
+  };
 }

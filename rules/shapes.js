@@ -6,7 +6,7 @@
  * @typedef {object} Org A team.
  * @property {string} id
  * @property {string} name
- * @property {string} payPeriod With `closingDay`, `periodAnchor` and `earlierClosings`; see periods.js.
+ * @property {string} payPeriod With `closingDay`, `periodAnchor`, `earlierClosings` and `earlierWeeks`; see periods.js.
  * @property {{at: number, from: number}[]} upgrades See upgrades.js.
  * @property {object[]} hoursHistory Its zone too; see terms.js. Its last entry is repeated here, as
  *   `timeZone`, `stdStart` and the rest of `termsOf`; never count a day from those.

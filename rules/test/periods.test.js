@@ -43,7 +43,7 @@ test('a new closing day starts the next period on the day after the last paid on
     ],
   );
   const undone = changePeriods(closings, CALENDAR_MONTHS, '2026-02-28');
-  assert.deepEqual(undone, { ...CALENDAR_MONTHS, earlierClosings: [] });
+  assert.deepEqual(undone, { ...CALENDAR_MONTHS, earlierClosings: [], earlierWeeks: [] });
 });
 
 test('under a new anchor, a week that is partly paid runs to its end', () => {

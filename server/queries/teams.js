@@ -15,6 +15,7 @@ function toOrg(row) {
     periodAnchor: row.periodAnchor,
     closingDay: row.closingDay,
     earlierClosings: JSON.parse(row.earlierClosings),
+    earlierWeeks: JSON.parse(row.earlierWeeks),
     ...termsOf(hoursHistory.at(-1)),
     hoursHistory,
     upgrades: JSON.parse(row.upgrades),

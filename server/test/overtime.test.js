@@ -80,6 +80,17 @@ test('what is paid keeps its periods and its overtime under a new anchor', async
   );
 });
 
+test('a new anchor takes back no overtime from a month that is paid in part', async () => {
+  const crew = await addCrew(server, { weeklyOvertimeHours: 20 });
+  await crew.send(...eightHoursOn(2, 3, 4, 5, 9));
+  await ok(crew.admin.post('/pay-runs', { through: '2026-03-09' }));
+  for (const periodAnchor of ['2026-03-05', '2026-03-10']) {
+    await ok(crew.owner.post('/settings', { payPeriod: 'fortnightly', periodAnchor }));
+    assert.deepEqual(await overtimeOf(crew), { 4: 240, 5: 480 });
+    await refused(crew.admin.post('/pay-runs', { through: '2026-03-10' }), 409, 'nothing_owed');
+  }
+});
+
 test("a running shift's overtime counts the week before it", async () => {
   const crew = await addCrew(server, { weeklyOvertimeHours: 10.5 });
   await crew.send(...eightHoursOn(9), punch('clock_in', at('16:00')));

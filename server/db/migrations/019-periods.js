@@ -7,6 +7,7 @@ const addText = (db, name, initial) =>
 export async function up(db) {
   await addText(db, 'payPeriod', 'monthly');
   await addText(db, 'periodAnchor', '2024-01-01');
+  await addText(db, 'earlierWeeks', '[]');
   await addText(db, 'upgrades', '[]');
 
   // Until now a format of the stored days was their rules version.

@@ -33,6 +33,7 @@ export const settingsRow = (settings) =>
     travelEnabled: settings.travelEnabled,
     hoursHistory: JSON.stringify(settings.hoursHistory),
     earlierClosings: JSON.stringify(settings.earlierClosings ?? []),
+    earlierWeeks: JSON.stringify(settings.earlierWeeks ?? []),
   });
 
 // Locked, in the order of a shared commit, so that no shift begins unseen while the zone changes.
@@ -58,7 +59,7 @@ function firstDateToRecount(before, after) {
   const firstWeekly = before.hoursHistory.find(({ weeklyOvertimeHours }) => weeklyOvertimeHours);
   const starts = [firstDifference(before.hoursHistory, after.hoursHistory) ?? Infinity];
   if (firstWeekly && !isSamePeriodRule(before, after)) {
-    const keptUntil = after.earlierClosings.at(-1)?.to ?? FIRST_DATE;
+    const keptUntil = after.earlierWeeks.at(-1)?.to ?? FIRST_DATE;
     starts.push(Math.max(Date.parse(firstWeekly.since ?? FIRST_DATE), Date.parse(keptUntil)));
   }
   const changedAt = Math.min(...starts);
@@ -78,10 +79,10 @@ const storeSettings = ({ db, clock }, { id: byMemberId, orgId }, body) =>
     const lastShiftStart = await lastShiftStartIn(trx, orgId);
     const closings = await closingsAfter(trx, before, settings);
     const hoursHistory = changeHours(before.hoursHistory, changes, now, lastShiftStart, closings);
-    const { earlierClosings } = closings;
+    const { earlierClosings, earlierWeeks } = closings;
     await trx
       .updateTable('orgs')
-      .set(settingsRow({ ...settings, earlierClosings, hoursHistory }))
+      .set(settingsRow({ ...settings, earlierClosings, earlierWeeks, hoursHistory }))
       .where('id', '=', orgId)
       .execute();
     // The catalog that phones keep has work types only while the schedule is on.
