@@ -51,6 +51,16 @@ test("the second release's unsettled changes are adjustments in the first run", 
   assert.deepEqual(adjustments, [['Noor', '2026-03-09', 60, 60, 0, true]]);
 });
 
+test('a first run pays its whole period, as a file of the second release may have been to look at', async () => {
+  const { owner } = await openReleasedData('0.2.0');
+  const preview = await ok(owner.get('/pay-runs/next?through=2026-03-10'));
+  assert.equal(preview.from, (await ok(owner.get('/periods?date=2026-03-10'))).from);
+  const exported = linesOf(preview).filter(
+    ([date]) => date >= preview.from && date <= '2026-03-09',
+  );
+  assert.ok(exported.length > 0 && exported.every(([, , isAdjustment]) => !isAdjustment));
+});
+
 test('a day that the second release exported, and that changes before the first run, is an adjustment too', async () => {
   const { owner } = await openReleasedData('0.2.0');
   const { members } = await ok(owner.get('/members'));

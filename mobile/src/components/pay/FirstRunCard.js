@@ -18,7 +18,7 @@ export default function FirstRunCard({ preview: { from, through }, exportedThrou
       />
       {Boolean(exportedThrough) && (
         <Text variant="detail">
-          {t`Your attendance files go up to ${date}. If the last was only to look at, choose the day after the last one that you paid from.`}
+          {t`Your attendance files go up to ${date}. Choose the day after the last one that you really paid.`}
         </Text>
       )}
     </Card>

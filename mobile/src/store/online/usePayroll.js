@@ -50,14 +50,9 @@ export function usePayroll({ payRuns, paidThrough }) {
 
   const period = periodOf(choice.date, org);
   const through = earliest(period.to, today);
-  // Before its first run, a team may have been paid from attendance files.
+  // Before its first run, a team may have been paid from attendance files. Only the office knows.
   const exportedThrough = payRuns.length === 0 ? paidThrough : null;
-  const afterExports = exportedThrough && earliest(addDays(exportedThrough, 1), through);
-  const terms = {
-    through,
-    from: choice.from ?? afterExports ?? undefined,
-    memberIds: choice.memberIds,
-  };
+  const terms = { through, from: choice.from, memberIds: choice.memberIds };
 
   const previewQuery = useNextPayRun(terms);
   const preview = previewQuery.data;
