@@ -109,3 +109,21 @@ test('a clean pay run takes three taps from the drawer, and ends at the share sh
   expect([seen, server.posted('/exports')[0].payRunId]).toEqual(['as shown', id]);
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
+
+test('an attendance file of release 0.2.0 does not move the start of the first run', async () => {
+  const preview = { from: '2020-01-01', isFirst: true, members: [], running: [], paid: [] };
+  const server = await renderApp({
+    role: 'admin',
+    member: { joinedAt: '2020-01-01T00:00:00Z' },
+    org: { createdAt: '2020-01-01T00:00:00Z' },
+    routes: {
+      'GET /pay-runs': { payRuns: [], paidThrough: '2020-01-15' },
+      'GET /pay-runs/next': ({ params: { through } }) => ({ ...preview, through, causes: [] }),
+      'GET /exports/checks': { days: [], uncounted: [] },
+    },
+  });
+  await openScreen('Payroll');
+  await screen.findByText(/Your attendance files go up to Jan 15, 2020/);
+  const { params } = server.requests.find(({ url }) => url === '/pay-runs/next');
+  expect(params.from).toBeUndefined();
+});
