@@ -27,9 +27,12 @@ const SOURCES = [
 ];
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico)$/;
 const isFirstScript = (file) => /^index-.*\.js$/.test(path.basename(file));
-// The best level takes ten times as long to save a tenth, so only the script of a first visit gets it.
+const isCatalog = (file) => /^[a-z]{2}-.*\.js$/.test(path.basename(file));
+// The best level takes ten times as long to save a tenth, so only what a first visit needs gets it.
 const brotliFor = (file) => ({
-  params: { [zlib.constants.BROTLI_PARAM_QUALITY]: isFirstScript(file) ? 11 : 9 },
+  params: {
+    [zlib.constants.BROTLI_PARAM_QUALITY]: isFirstScript(file) || isCatalog(file) ? 11 : 9,
+  },
 });
 
 function filesIn(place, { recursive = true } = {}) {
