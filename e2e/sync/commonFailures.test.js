@@ -62,6 +62,15 @@ test('5. the outbox goes by itself once the signal is back', async () => {
   assert.deepEqual([await typesOnServer(), phone.entries], [['clock_in'], []]);
 });
 
+test('5. and it goes with the first reply, without waiting for its next try', async () => {
+  const { tap, signal, finish, phone, typesOnServer } = await signedInPhone(server);
+  signal('lost_request');
+  await tap('clock_in');
+  signal('ok');
+  await finish(phone.engine.pull());
+  assert.deepEqual(await typesOnServer(), ['clock_in']);
+});
+
 test("6. one user's queued punch is neither shown to nor sent as the next", async () => {
   const { tap, signal, status, phone, finish, signIn, people, typesOnServer } =
     await signedInPhone(server);

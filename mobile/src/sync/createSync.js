@@ -67,6 +67,8 @@ export function createSync({ userId, storage, calls, clock, newId, photoFiles, o
       const led = leadsCrew(state.get().profile.member);
       if (await pull(parts)) send();
       clockWatch.noteContact();
+      // A weak signal comes back with no word from the phone's network, and this reply shows that it has.
+      if (errors.punches?.code === 'offline') lanes.punches.run();
       // So a lead who signs in has their crew before their first tap.
       const error = leadsCrew(state.get().profile.member) !== led && (await lanes.crew.run());
       if (error) throw error;
