@@ -137,6 +137,50 @@ test('nor does what follows a tap, or a shift that runs long', async ({
   await expectBeside('1 entry could not be sent');
 });
 
+test('nor does a failed save, or a clock that was ahead', async ({ page, server, setTime }) => {
+  const { mia } = await setUpCrew({ server, setTime });
+  await holdAsPhone(page, SMALL_PHONE);
+  await signIn(page, mia);
+  await page.context().setOffline(true);
+  await setTime(at('14:00'));
+  await punch(page, 'Clock in', 'Working');
+  const places = await placesOf(page, AT_WORK);
+
+  await setTime(at('09:00'));
+  await expectInView(shown(page, "Check this phone's clock"));
+  expect(await placesOf(page, AT_WORK)).toEqual(places);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Start break').click();
+  await expectInView(page.getByText(/^Not saved/));
+  expect(await placesOf(page, AT_WORK)).toEqual(places);
+});
+
+test.describe('on a narrow phone with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the name, the time and the status are whole', async ({ page, server, setTime }) => {
+    const { team } = await setUpCrew({ server, setTime });
+    await holdAsPhone(page, { width: 320, height: 640 });
+    await signIn(page, await team.addMember('Mia Rivera'));
+    await page.context().setOffline(true);
+    await setTime(at('10:05'));
+    await punch(page, 'Clock in', 'Working');
+    for (const text of ['Mia Rivera', 'In at 10:05 AM']) {
+      const cut = await shown(page, text).evaluate((line) => line.scrollWidth - line.clientWidth);
+      expect(cut, text).toBe(0);
+    }
+    await enlargeText(page, 1.6);
+    const [status, badge] = await Promise.all(
+      ['Working', '1 pending'].map((text) => shown(page, text).boundingBox()),
+    );
+    expect(badge.y).toBeGreaterThanOrEqual(status.y + status.height);
+  });
+});
+
 test.describe('with no signal', () => {
   test.use({ serviceWorkers: 'allow' });
 

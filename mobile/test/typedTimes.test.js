@@ -72,6 +72,18 @@ describe('on a 12-hour phone', () => {
     expect(await save()).toBe('17:30');
   });
 
+  test('a morning that cannot be is refused only once it is chosen', async () => {
+    renderTime({ within: span('08:00', '18:00') });
+    await type('Time', '5');
+    expect(screen.queryByText(/^Enter a time between/)).toBe(null);
+    await choose(/^5:00\sAM/);
+    expect(screen.getByText(/^Enter a time between/)).toBeOnTheScreen();
+  });
+
+  test('a time stays on one line', () => {
+    expect(clockTimeOf(at('17:30'), calendar).time).toBe('5:30\u00a0PM');
+  });
+
   test('where only the morning is usual, it is shown as chosen beside the evening', async () => {
     const save = renderTime({ usual: span('04:00', '12:00') });
     await type('Time', '5:30');

@@ -9,8 +9,9 @@ export { formatDuration } from '@team-attendance/rules';
 /** A `YYYY-MM-DD` date in one of the formats of dateFormats.js. */
 export const formatDate = (date, format = 'day') => formatAs(format, Date.parse(date));
 
-/** An `HH:mm` time of day, on the phone's 12- or 24-hour clock. */
-export const formatClock = (time) => formatAs('time', Date.parse(`1970-01-01T${time}:00Z`));
+/** An `HH:mm` time of day, on the phone's 12- or 24-hour clock. No line breaks before its AM or PM. */
+export const formatClock = (time) =>
+  formatAs('time', Date.parse(`1970-01-01T${time}:00Z`)).replace(/\s/g, '\u00a0');
 
 /** "Feb 26 – Mar 25, 2027", with both years where they differ. */
 export function formatPeriod({ from, to }) {

@@ -45,7 +45,10 @@ export default function HomeHero({ teamName, name, status, when, figures, note, 
           </View>
         ) : (
           <View style={styles.fill}>
-            <Status status={status} />
+            <Row wrap spread gap={spacing.xs}>
+              <Status status={status} />
+              <View style={styles.slimBadge}>{badge}</View>
+            </Row>
             <Row gap={spacing.sm}>
               <Detail role="heading" style={styles.name}>
                 {name}
@@ -54,7 +57,7 @@ export default function HomeHero({ teamName, name, status, when, figures, note, 
             </Row>
           </View>
         )}
-        {badge}
+        {hasPanel && badge}
       </Row>
       {hasPanel ? (
         <View style={styles.panel}>
@@ -81,6 +84,8 @@ const styles = StyleSheet.create({
   roomy: { gap: spacing.md, padding: spacing.lg },
   fill: { flex: 1 },
   shrinks: { flexShrink: 1 },
+  // Its target reaches over the line beneath, which so has the whole width for the name and the time.
+  slimBadge: { marginVertical: -spacing.md, zIndex: 1 },
   name: { flexShrink: 1, fontWeight: '700' },
   when: { flexShrink: 0, maxWidth: '75%' },
   dot: { width: 10, height: 10, borderRadius: radii.round },

@@ -88,6 +88,8 @@ export default function ClockTimeField({
   const { words, problem } = judgeClockTime(field.value, terms);
   // Half a time is not yet wrong, and neither is a form that has not been touched.
   const refusal = isTime && (field.value.isTyped || field.value.isDateChosen) && problem;
+  // On a 12-hour phone a bare "5" is not yet the morning, so that one's refusal would only puzzle.
+  const besideChoice = (isClock24Hours() || !mustChoose) && refusal;
   const error = fieldState.invalid ? problemOf(field.value) : !other && refusal;
 
   return (
@@ -103,7 +105,7 @@ export default function ClockTimeField({
           }
         />
       )}
-      <Field label={label} hint={(other ? refusal : words) || hint} error={error}>
+      <Field label={label} hint={(other ? besideChoice : words) || hint} error={error}>
         <Input
           ref={field.ref}
           label={label}

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
 import Button from './Button';
@@ -16,6 +17,7 @@ export default function Dialog({
   danger,
   answer,
 }) {
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return undefined;
@@ -27,7 +29,13 @@ export default function Dialog({
   }, [answer]);
 
   return (
-    <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+    <ScrollView
+      style={styles.scrim}
+      contentContainerStyle={[
+        styles.centre,
+        { paddingTop: top + spacing.sm, paddingBottom: bottom + spacing.sm },
+      ]}
+    >
       <Card role="alertdialog" aria-modal aria-label={title} title={title} style={styles.dialog}>
         {Boolean(text) && <Text color={colors.detail}>{text}</Text>}
         <View style={styles.buttons}>
