@@ -2,9 +2,9 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { searchItems } from '../../utils/searchItems';
-import { Button, EmptyState, Icon, ListRow, SearchField, Sheet, Text } from '../ui';
+import { Button, EmptyState, ListRow, SearchField, Sheet, Text } from '../ui';
 
 const SEARCHED_FROM = 9;
 
@@ -23,9 +23,6 @@ function Person({ displayName, detail, isChecked, onPress }) {
       avatar={displayName}
       title={displayName}
       detail={detail}
-      trailing={
-        isChecked === false && <Icon name="ellipse-outline" size={24} color={colors.hint} />
-      }
       onPress={onPress}
     />
   );

@@ -11,7 +11,8 @@ import { useRoom } from './useRoom';
 /**
  * Leads with an `icon` (in a `tone`, or on a solid `color`), the `avatar` of a name, or any
  * `leading` element. `children` go under the detail. Its name is its words, title first.
- * Give `selected` (true or false) for a row of a picker, and `flat` for one inside a card.
+ * Give `selected` (true or false) for a row of a picker, with `isTickable` if several can be, and
+ * `flat` for one inside a card.
  */
 export default function ListRow({
   title,
@@ -23,6 +24,8 @@ export default function ListRow({
   leading,
   trailing,
   selected,
+  role,
+  isTickable = role === 'checkbox',
   flat,
   onPress,
   style,
@@ -46,6 +49,7 @@ export default function ListRow({
       </View>
       {!isCramped && trailing}
       {selected && <Icon name="checkmark-circle" size={24} />}
+      {isTickable && !selected && <Icon name="ellipse-outline" size={24} color={colors.hint} />}
       {onPress && selected === undefined && !isTight && (
         <Icon name="chevron-forward" size={18} color={colors.hint} />
       )}
@@ -55,6 +59,7 @@ export default function ListRow({
   return (
     <Touchable
       onPress={() => onPress()}
+      role={role}
       accessibilityState={{ selected }}
       aria-current={selected}
       style={look}

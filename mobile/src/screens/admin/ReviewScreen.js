@@ -11,7 +11,6 @@ import {
   confirm,
   EmptyState,
   Heading,
-  Icon,
   ListRow,
   ListScreen,
   toast,
@@ -135,11 +134,7 @@ export default function ReviewScreen({ navigation }) {
         <ListRow
           flat
           leading={!isNarrow && <DateTile date={date} />}
-          trailing={
-            ticked &&
-            tick &&
-            !isTicked && <Icon name="ellipse-outline" size={24} color={colors.hint} />
-          }
+          isTickable={Boolean(ticked && tick)}
           title={nameOf(memberId, displayName)}
           detail={`${formatDate(date, 'dayAndYear')}${worked}`}
           selected={ticked ? isTicked : undefined}
