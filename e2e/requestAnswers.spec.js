@@ -111,6 +111,11 @@ test('a request that no longer fits, and one that the server refused, say so on 
   await button(page, 'Send message').click();
   await expect(request(page, 'Once more')).toContainText(/refused.*20 requests at most/s);
   await scan(page, 'A refused request');
+
+  await button(page, 'Ask again').click();
+  await expect(field(page, 'Message')).toHaveValue('Once more');
+  await button(page, 'Send message').click();
+  await expect(request(page, 'Once more')).toContainText(/refused.*20 requests at most/s);
   await button(page, 'Remove').click();
   await expect(request(page, 'Once more')).toBeHidden();
 });

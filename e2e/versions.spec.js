@@ -66,12 +66,17 @@ test("a member sees their lead's request, and asks for their own version", async
   });
   await holdAsPhone(page, SMALL_PHONE);
   await signIn(page, mia);
-  await openScreen(page, 'Today');
+  await button(page, /Mar 10: Two versions/).click();
   await expect(request(page, 'Long lunch')).toContainText('Asked by Lee');
   await expect(button(page, 'Withdraw')).toBeHidden();
   await button(figure(page, 'As you punched it'), 'Ask for this one').click();
+  await expect(shown(page, 'To void').first()).toBeVisible();
+  await expect(shown(page, 'Voided by an admin.')).toHaveCount(0);
   await sendRequest(page, 'I stayed on');
   await expect(request(page, 'I stayed on')).toContainText('8h 28m');
+  await openScreen(page, 'Home');
+  await expect(button(page, /I stayed on/)).toBeVisible();
+  await expect(button(page, /Two versions/)).toBeHidden();
 });
 
 test("an admin makes a member a lead in the member's sheet", async ({ page, server, setTime }) => {

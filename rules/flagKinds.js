@@ -19,6 +19,7 @@ const FLAG_KINDS = {
   },
   two_versions: {
     stake: stakes.otherVersion,
+    memberMends: true,
     neverSmall: true,
   },
   rejected_punch: {

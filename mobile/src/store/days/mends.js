@@ -37,7 +37,8 @@ function mendOffTheClock(punch, punches) {
 /** The likeliest mend of one cause of a day's flags: a button's `title`, and the Correction screen's `start`. */
 export function mendOf(cause, day, calendar) {
   const { punch, first, last } = punchesOfCause(cause, day);
-  if (!punch || punch.rejectReason === 'voided') return null;
+  // Of two versions, one is chosen on the day itself.
+  if (!punch || punch.rejectReason === 'voided' || cause.flag === 'two_versions') return null;
   const { lacks, about } = flagKindOf(cause.flag);
   const { mend, reason } = wordsOfFlag(cause.flag);
 

@@ -28,7 +28,10 @@ export const isBreakEndAskedFor = ({ punch, time }, requests) =>
 export function isCauseAskedAbout(cause, day, requests) {
   const ids = Object.values(punchesOfCause(cause, day)).map((punch) => punch?.id);
   const { lacks } = flagKindOf(cause.flag);
-  return changesIn(requests.filter(({ date }) => date === day.date)).some(
-    ({ op, type, punchId }) => (op === 'add' ? !lacks || type === lacks : ids.includes(punchId)),
+  const changes = changesIn(requests.filter(({ date }) => date === day.date));
+  // A version is asked for by voiding the other one, whose punches the cause does not name.
+  if (cause.flag === 'two_versions' && changes.some(({ op }) => op === 'void')) return true;
+  return changes.some(({ op, type, punchId }) =>
+    op === 'add' ? !lacks || type === lacks : ids.includes(punchId),
   );
 }
