@@ -64,7 +64,7 @@ export async function setUpVan({ page, server, setTime }, before = () => {}) {
     return Object.fromEntries(await Promise.all(Object.entries(ids).map(daysOf)));
   }
 
-  return { team, sites, mia, tap, tick, part, reconnect, daysByName };
+  return { team, sites, ids, mia, tap, tick, part, reconnect, daysByName };
 }
 
 export const minutesOf = (days) =>

@@ -1,6 +1,7 @@
 import {
   canContinue,
   HOUR,
+  idOfShift,
   isOverdue,
   MINUTE,
   shownStandingOf,
@@ -126,6 +127,14 @@ export function crewOf(state, time) {
   const crew = buildCrew(state, now);
   lastCrews.set(state.entries, { state, now, crew });
   return crew;
+}
+
+/** `crewOf` for one tap. A lead who closes an old shift of their own guides that, whoever is on the clock now. */
+export function crewOfTap(state, { shiftId }, now) {
+  const crew = crewOf(state, now);
+  const { id } = state.profile.member;
+  const isOwn = shiftId && logOf(state, id).replay.shifts.some((one) => idOfShift(one) === shiftId);
+  return isOwn ? { ...crew, withMe: true, guideId: id } : crew;
 }
 
 /** The log that Home's buttons act on. */

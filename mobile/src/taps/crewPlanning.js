@@ -17,7 +17,7 @@ import {
 import { logOf } from '../sync/crewLogs.js';
 import { savedCrewOf } from '../sync/savedCopy.js';
 import { actionsBetween } from '../sync/standIns.js';
-import { companionsAt, crewOf, isChosenFor, isOnShift, lastShiftOf } from './crew.js';
+import { companionsAt, crewOf, crewOfTap, isChosenFor, isOnShift, lastShiftOf } from './crew.js';
 import { personOf } from './crewView.js';
 import { labelsForTap, labelsWithin } from './labels.js';
 
@@ -106,7 +106,7 @@ function planForCrew(state, request, { guideId, companionIds, withMe, now, newId
 export function planCrewTap(state, tap, { now, newId }) {
   const refusal = refusalOfTap(tap.action, state.profile);
   if (refusal) throw refusal;
-  const crew = { ...crewOf(state, now), now, newId };
+  const crew = { ...crewOfTap(state, tap, now), now, newId };
   const plan = (tap.shiftId ? planClosing : planForCrew)(state, tap, crew);
   return settled(plan, ({ memberId }) => memberId === crew.guideId);
 }

@@ -13,7 +13,8 @@ import {
   withMend,
 } from '@team-attendance/rules';
 
-import { crewOf, leadingLogOf } from './crew.js';
+import { logOf } from '../sync/crewLogs.js';
+import { crewOf, crewOfTap, leadingLogOf } from './crew.js';
 import { requestsAlongside } from './crewMends.js';
 import { planCrewTap } from './crewPlanning.js';
 import { labelsWithin } from './labels.js';
@@ -23,8 +24,7 @@ import { labelsWithin } from './labels.js';
 const previewId = (type) => `preview/${type}`;
 
 /** The day that holds a mend, `before` and `after` it. `mend` replays the punches from `since` on with it. */
-function outcomeOf(state, { since, punchId, now }, mend) {
-  const { replay, hours, calendar } = leadingLogOf(state, now);
+function outcomeOf({ replay, hours, calendar }, { since, punchId, now }, mend) {
   const affected = firstDateAffectedBy(since, calendar);
   const firstDate = hours.weeklyRuleOn(affected)?.from ?? affected;
   const punches = replay.punches.filter(({ date }) => date >= firstDate);
@@ -86,7 +86,7 @@ export function previewRequest(state, changes, now) {
   }
   const subject = { since: Date.parse(named[0].deviceTime), punchId: idOfChange(named[0]), now };
   return {
-    ...outcomeOf(state, subject, mend),
+    ...outcomeOf(leadingLogOf(state, now), subject, mend),
     request: withCrew(state, { date, changes }, now),
     joins,
   };
@@ -107,17 +107,18 @@ function changesToAskFor(state, tap, now) {
 
 /**
  * What a tap with an earlier time `at` would make of its day: `{before, after}`, with a `request`
- * where it needs an admin's approval, or else the plan's `memberIds` and `leftOut`.
+ * where it needs an admin's approval, or else the plan's `memberIds`, `leftOut` and `withMe`.
  * Throws a `Refusal` if it does not fit.
  */
 export function previewEarlier(state, tap, now) {
   const changes = !tap.shiftId && changesToAskFor(state, tap, now);
   if (changes) return previewRequest(state, changes, now);
   const { punches: planned, ...people } = planCrewTap(state, tap, { now, newId: previewId });
-  const { guideId } = crewOf(state, now);
+  const { guideId, withMe } = crewOfTap(state, tap, now);
   const added = planned.filter(({ forMemberId = guideId }) => forMemberId === guideId);
-  const outcome = outcomeOf(state, { since: tap.at, punchId: added[0].id, now }, (punches, hours) =>
+  const subject = { since: tap.at, punchId: added[0].id, now };
+  const outcome = outcomeOf(logOf(state, guideId), subject, (punches, hours) =>
     replayLog([...punches, ...added], hours),
   );
-  return { ...outcome, ...people };
+  return { ...outcome, ...people, withMe };
 }

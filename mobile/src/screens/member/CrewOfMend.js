@@ -6,7 +6,8 @@ import { useSession } from '../../store/session/SessionContext';
 import { describeLeftOut, namesOf } from '../../words/crew';
 
 /** Whom a lead's mend goes for and whom it misses, given `useEarlier`'s preview. Nothing for one person's own. */
-export default function CrewOfMend({ outcome: { request, memberIds, leftOut } }) {
+export default function CrewOfMend({ outcome }) {
+  const { request, memberIds, leftOut } = outcome;
   const { member } = useSession();
   const crew = useCrew();
   if (!crew) return null;
@@ -18,7 +19,7 @@ export default function CrewOfMend({ outcome: { request, memberIds, leftOut } })
     crew.companions
       .filter((each) => !isReached(each))
       .map((each) => ({ ...each, reason: 'misfit' }));
-  const names = namesOf(crew.withMe ? [member, ...others] : others);
+  const names = namesOf((request ?? outcome).withMe ? [member, ...others] : others);
   return (
     <>
       {others.length > 0 && <Banner icon="people" text={t`It goes for: ${names}.`} />}

@@ -11,7 +11,6 @@ import { judgeClockTime, readBreakMinutes } from '../../components/time/typedTim
 import { FormSheet, ListRow, Text, TextField, toast } from '../../components/ui';
 import { useEarlier } from '../../store/offline/useEarlier';
 import { useNames } from '../../store/offline/useNames';
-import { useShift } from '../../store/offline/useShift';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
 import { describeEntered, describeOutcome, earlierWords } from '../../words/earlier';
@@ -42,7 +41,6 @@ function SwitchedTo({ onChoose, onClose }) {
 export default function EarlierSheet({ first, options, detail, onOther, onClose }) {
   const { member, calendar } = useSession();
   const { siteOf } = useNames();
-  const isOwn = useShift((shift) => shift.isOwn);
   const [option, setOption] = useState(first);
   const [site, setSite] = useState(null);
   const form = useForm({ defaultValues: firstValuesOf(first, calendar) });
@@ -152,7 +150,7 @@ export default function EarlierSheet({ first, options, detail, onOther, onClose 
         <>
           <Text variant="detail">{describeOutcome(outcome, member)}</Text>
           <CrewOfMend outcome={outcome} />
-          {isOwn && (
+          {(outcome.request ?? outcome).withMe && (
             <TotalsPreview {...outcome} isRequest={Boolean(outcome.request)} siteOf={namedSiteOf} />
           )}
         </>

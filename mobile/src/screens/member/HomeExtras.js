@@ -8,7 +8,7 @@ import { mendOf } from '../../store/days/mends';
 import { looseEndsOf } from '../../store/offline/homeQuestions';
 import { useDismissed } from '../../store/offline/useDismissed';
 import { useNames } from '../../store/offline/useNames';
-import { useOwnShift } from '../../store/offline/useShift';
+import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSession } from '../../store/session/SessionContext';
 import TeamSetup from '../admin/TeamSetup';
 
@@ -21,7 +21,9 @@ function isOwnToRelabel({ flag, punchId }, { punches }, now) {
 const Extras = memo(function Extras({ shift, navigation, openSheet }) {
   const { member, calendar } = useSession();
   const { siteOf } = useNames();
-  const items = looseEndsOf(shift, useDismissed());
+  // While the buttons go for a crew alone, nothing else asks about the lead's own open shift.
+  const question = useShift(({ isOwn }) => isOwn) ? shift.question : null;
+  const items = looseEndsOf({ ...shift, question }, useDismissed());
   const openDay = (date) => navigation.navigate('Day', { date });
 
   function open({ date, end, cause, day }) {
@@ -31,6 +33,7 @@ const Extras = memo(function Extras({ shift, navigation, openSheet }) {
       return openSheet({ name: 'farSite', punchId: cause.punchId });
     }
     const { start } = mendOf(cause, day, calendar) ?? {};
+    if (!start) return openDay(date);
     return navigation.navigate('Correction', { memberId: member.id, date, start });
   }
 

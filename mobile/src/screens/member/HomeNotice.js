@@ -3,9 +3,17 @@ import { plural, t } from '@lingui/core/macro';
 import { DockPart } from '../../components/home/Dock';
 import { useJustChanged } from '../../components/ui/useJustChanged';
 import { Banner, useRoom } from '../../components/ui';
-import { answersOf, hasMended, leftBehindOf, questionsOf } from '../../store/offline/homeQuestions';
+import {
+  answersOf,
+  hasMended,
+  lastUnledPunchOf,
+  leftBehindOf,
+  questionsOf,
+  unledOf,
+} from '../../store/offline/homeQuestions';
 import { useCrew } from '../../store/offline/useCrew';
 import { dismiss, useDismissed } from '../../store/offline/useDismissed';
+import { useEngineState } from '../../store/offline/useEngineState';
 import { useInstallOffer } from '../../store/offline/useInstallOffer';
 import { useLocationNotice } from '../../store/offline/useLocationNotice';
 import { useNames } from '../../store/offline/useNames';
@@ -23,6 +31,7 @@ function useNotices({ trouble, actions, navigation }) {
   const shift = useShift();
   const own = useOwnShift();
   const crew = useCrew();
+  const unledPunch = useEngineState(lastUnledPunchOf);
   const outbox = useOutbox();
   const { engine, member, calendar, sites } = useSession();
   const { siteOf } = useNames();
@@ -48,7 +57,7 @@ function useNotices({ trouble, actions, navigation }) {
   return [
     trouble && { key: 'trouble', ...bannerOfTrouble(trouble), onDismiss: actions.clearTrouble },
     question && { key: `long/${question.isOverdue}`, ...bannerOfLongShift(question, home) },
-    firstOf(leftBehindOf(crew, own)),
+    firstOf([...unledOf(unledPunch, own), ...leftBehindOf(crew, own)]),
     setAside.length > 0 && {
       key: 'setAside',
       tone: 'red',

@@ -11,7 +11,7 @@ import { earlierOptions, wrongClockOption } from '../../store/offline/earlierOpt
 import { useInstallOffer } from '../../store/offline/useInstallOffer';
 import { useNames } from '../../store/offline/useNames';
 import { useOutbox } from '../../store/offline/useOutbox';
-import { useShift } from '../../store/offline/useShift';
+import { useOwnShift, useShift } from '../../store/offline/useShift';
 import { useSitePicker } from '../../store/offline/useSitePicker';
 import { useSession } from '../../store/session/SessionContext';
 import { describePunch } from '../../words/flags';
@@ -113,8 +113,9 @@ function Earlier({ shift, sheet, closing, navigation, onClose }) {
   );
 }
 
-function ClockOut({ shift, sheet, onClose }) {
-  const [end] = useState(() => openEndOf(shift.replay, sheet.shiftId));
+function ClockOut({ shift, sheet: { shiftId }, onClose }) {
+  const own = useOwnShift();
+  const [end] = useState(() => openEndOf(own.replay, shiftId) ?? openEndOf(shift.replay, shiftId));
   return end && <ClockOutSheet end={end} onClose={onClose} />;
 }
 
@@ -123,9 +124,9 @@ const EarlierEnd = ({ sheet: { start, within }, onClose }) => (
 );
 
 /** For a clock-in that was made far from its site. Its shift may be over. */
-function FarSite({ shift, sheet: { punchId }, actions, ...props }) {
+function FarSite({ sheet: { punchId }, actions, ...props }) {
   const { engine, calendar } = useSession();
-  const began = shift.replay.shifts.findLast((each) => idOfShift(each) === punchId);
+  const began = useOwnShift().replay.shifts.findLast((each) => idOfShift(each) === punchId);
   if (!began) return null;
   const when = formatDateTime(began.start, calendar);
   const punchIds = stayOf(began, stretchesOf(began)[0].opener.id).punches.map(({ id }) => id);

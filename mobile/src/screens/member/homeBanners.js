@@ -79,6 +79,12 @@ export const BANNERS = {
     lead: namesOf(people),
     action: { title: t`Clock them out`, onPress: () => actions.open('crew') },
   }),
+  unled: () => ({
+    tone: 'red',
+    icon: 'people',
+    title: t`Not counted for your crew`,
+    lead: t`You no longer led a crew when you tapped. Tell an admin their times.`,
+  }),
   not_counted: ({ punch }, home) => ({
     ...notCounted(punch, home),
     tone: 'red',

@@ -19,6 +19,7 @@ import {
   usualLengthBefore,
 } from '@team-attendance/rules';
 
+import { savedCrewOf } from '../../sync/savedCopy';
 import { changesOfPunch, isBreakEndAskedFor, isCauseAskedAbout, isEndAskedFor } from './askedFor';
 import { keyOfCause } from './useDismissed';
 import { unclosedShiftsOf } from './useUnclosedShifts';
@@ -140,6 +141,13 @@ export function leftBehindOf(crew, own) {
   const key = ['left-behind', own.today, ...people.map(({ memberId }) => memberId)].join('/');
   return people.length > 0 ? [{ kind: 'left_behind', key, people }] : [];
 }
+
+/** The last tap for others that came after the right to lead had ended. Their shifts are as before it. */
+export const lastUnledPunchOf = (state) =>
+  savedCrewOf(state).punches.findLast(({ rejectReason }) => rejectReason === 'not_leading');
+
+export const unledOf = (punch, { now }) =>
+  punch && isRecent(punch.deviceTime, now) ? [{ kind: 'unled', key: `unled/${punch.id}` }] : [];
 
 /** The latest answer about each day that has not been asked about again, as questions, newest first. */
 export const answersOf = ({ requests, now }) =>
