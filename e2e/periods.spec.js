@@ -54,7 +54,7 @@ test('a new team says that it pays by the fortnight, with overtime by the week',
   await expect(button(page, 'Sat, Mar 6 Overtime +1h 00m')).toBeVisible();
   await scan(page, 'History by the week');
   await choose(page, 'Month');
-  await expect(page.getByText(/^TuWeThFrSaSuMo$/)).toBeVisible();
+  await expect(page.getByText(/^TueWedThuFriSatSunMon$/)).toBeVisible();
 });
 
 test('a cleaner who taps out and in at 17:00 is asked about the morning', async ({
