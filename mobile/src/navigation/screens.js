@@ -43,7 +43,7 @@ const SCREENS = [
   { name: 'Export', title: () => t`Export`, icon: 'download', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
   { name: 'Schedule', title: () => t`Schedule`, icon: 'calendar-number', group: 'work', who: isActive, needs: 'scheduleEnabled', Body: lazy(() => import('../screens/member/ScheduleScreen')) },
 
-  { name: 'Invites', title: () => t`Invites`, icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
+  { name: 'Invites', title: () => t`Invites`, tabTitle: () => t({ message: 'Invites', context: 'tab, 9 letters at most' }), icon: 'person-add', tab: 2, who: isAdmin, Body: lazy(() => import('../screens/admin/InvitesScreen')) },
 
   { name: 'Sites', title: () => t`Sites`, icon: 'location', group: 'manage', who: isAdmin, Body: lazy(() => import('../screens/admin/SitesScreen')) },
   { name: 'Vehicles', title: () => t`Vehicles`, icon: 'car', group: 'manage', who: isAdmin, Body: lazy(() => import('../screens/admin/VehiclesScreen')) },

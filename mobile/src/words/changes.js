@@ -5,6 +5,7 @@ import { titleOfFlag } from './flagKinds';
 import { describePunch, nameOfPunch } from './flags';
 import { formatTime } from './format';
 import { wordRefusal } from './refusals';
+import { joinSentences } from './sentences';
 
 // A `context` is `{calendar, date, siteOf, vehicleName}`.
 
@@ -49,7 +50,7 @@ export function describePunchChange({ op, punchType, before, after }, context) {
   }
   const differences = before ? differencesBetween(before, after, context) : [];
   const subject = (EDIT_LINES[op] ?? otherEditLine)(nameOfPunch(punchType));
-  return [subject, ...differences].join('. ');
+  return joinSentences([subject, ...differences]);
 }
 
 /** Each cause of a change to a day: its `title`, and `linesOf(facts, context)` where it has more to say. */

@@ -4,6 +4,7 @@ import { minutesBetween, punchesOfCause } from '@team-attendance/rules';
 import { wordsOfFlag } from './flagKinds';
 import { formatDuration, formatTime } from './format';
 import { punchWords, rejectionWords } from './punches';
+import { withFullStop } from './sentences';
 
 // A newer server may send a type or a reason that this app does not know.
 export const nameOfPunch = (type) =>
@@ -58,7 +59,7 @@ export const titleToChange = (type) => CHANGE_TITLES[type]?.() ?? t`Change the p
 
 function describeSubject({ punch, first, last }, calendar, date) {
   const describe = (each) => describePunch(each, calendar, date);
-  if (!first || first === last) return `${describe(punch)}.`;
+  if (!first || first === last) return withFullStop(describe(punch));
   const minutes = minutesBetween(Date.parse(first.deviceTime), Date.parse(last.deviceTime));
   return `${describe(first)} – ${describe(last)}, ${formatDuration(minutes)}.`;
 }

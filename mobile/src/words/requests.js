@@ -5,6 +5,7 @@ import { differencesBetween } from './changes';
 import { describePunch } from './flags';
 import { formatDate, formatDateTime, formatDuration, shorten } from './format';
 import { pendingPill } from './punches';
+import { joinSentences } from './sentences';
 
 const statePills = () => ({
   waiting: { tone: 'amber', text: t({ message: 'Waiting', context: 'state of a request' }) },
@@ -30,9 +31,8 @@ function describeAsked(change, punch, context) {
   const subject = punch ? describePunch(punch, calendar, date) : t`A punch of another day`;
   if (change.op === 'void') return t`Void: ${subject}`;
   const differences = punch ? differencesBetween(punch, { ...punch, ...change }, context) : [];
-  return [punch?.rejectReason ? t`Count: ${subject}` : t`Change: ${subject}`, ...differences].join(
-    '. ',
-  );
+  const asked = punch?.rejectReason ? t`Count: ${subject}` : t`Change: ${subject}`;
+  return joinSentences([asked, ...differences]);
 }
 
 /** What a request asks for, a line for each change. `punches` hold those that it names. */

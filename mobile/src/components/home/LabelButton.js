@@ -15,9 +15,7 @@ export default function LabelButton({ icon, label, value, grow, onPress }) {
     >
       <Icon name={icon} color={value ? colors.primary : colors.detail} />
       <View style={styles.grows}>
-        <Text variant="label" numberOfLines={1}>
-          {label}
-        </Text>
+        <Text variant="label">{label}</Text>
         <Text variant="strong" color={value ? colors.text : colors.detail} numberOfLines={1}>
           {shown}
         </Text>

@@ -20,7 +20,7 @@ const allButtons = () => [
 
 /** The buttons of the allowed `taps`, which go for a crew of `count` if that is set. `onOpen` gets the name of the sheet that a button needs. */
 export default function PunchButtons({ taps, count, disabled, onTap, onOpen }) {
-  const { isCramped } = useRoom();
+  const { isNarrow } = useRoom();
   const [main, ...others] = allButtons().filter(({ action }) => taps.includes(action));
   if (!main) return null;
   const propsOf = ({ action, icon = TAP_ICONS[action], sheet, title = tapWords()[action] }) => ({
@@ -41,7 +41,7 @@ export default function PunchButtons({ taps, count, disabled, onTap, onOpen }) {
               variant={other.other ?? 'secondary'}
               style={styles.other}
               {...propsOf(other)}
-              {...((isCramped || count) && { icon: null })}
+              {...((isNarrow || count) && { icon: null })}
             />
           ))}
         </Row>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
 import { countsOfUnsent } from '../../words/outbox';
-import { Pill, Touchable } from '../ui';
+import { Pill, Touchable, useRoom } from '../ui';
 
 function lookOf({ entries, waiting }) {
   const [text] = countsOfUnsent(entries);
@@ -15,9 +15,10 @@ function lookOf({ entries, waiting }) {
 /** Always there, so that nothing moves under a thumb when the outbox fills or empties. */
 export default function SyncBadge({ outbox, onPress }) {
   const look = lookOf(outbox);
+  const { isNarrow } = useRoom();
   return (
     <Touchable label={look.text} onPress={() => onPress()} style={styles.target}>
-      <Pill {...look} />
+      <Pill {...look} {...(isNarrow && { icon: null })} />
     </Touchable>
   );
 }

@@ -40,7 +40,7 @@ export default function SignInScreen({ onUse }) {
     confirm({
       title: t`You are back in`,
       text: t`Your e-mail address is ${email}. Next time, sign in with it and your new password.`,
-      confirmTitle: 'OK',
+      confirmTitle: t`OK`,
       cancelTitle: null,
     });
   }

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
+
 import { confirm } from '../../components/ui';
 import { useAccount } from '../../store/online/useAccount';
 import { describeObstacle } from '../../words/leaving';
 
-export const tell = (notice) => confirm({ ...notice, confirmTitle: 'OK', cancelTitle: null });
+export const tell = (notice) => confirm({ ...notice, confirmTitle: t`OK`, cancelTitle: null });
 
 /**
  * Returns `check('leave' | 'delete')`, to call before any question is asked. It resolves with the
