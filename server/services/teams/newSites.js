@@ -1,5 +1,6 @@
 import { addDays, NAMED_SITES_DAYS } from '#rules';
 
+import { giveWay } from '../../db/giveWay.js';
 import { calendarOf } from '../../queries/calendars.js';
 import { listMembers } from '../../queries/members.js';
 import { readTeamDays } from '../../queries/teamDays.js';
@@ -10,6 +11,7 @@ import { raiseCatalogVersion } from '../common/catalogVersion.js';
 
 // A member can name the site of any day that their phone still holds.
 const DAYS_BEFORE_NAMING = 93;
+const MEMBERS_PER_SLICE = 50;
 
 const provisional = (db, orgId) =>
   db
@@ -18,13 +20,35 @@ const provisional = (db, orgId) =>
     .where((eb) => eb.and({ orgId, provisional: 1 }))
     .orderBy('ordinal');
 
+/** The `members` with a punch at one of `sites` since `from`, and the date of the first, from the index alone. */
+async function findVisits(db, { members, sites, from }) {
+  const idsOf = (list) => list.map(({ id }) => id);
+  const firstDates = new Map();
+  for (let start = 0; start < members.length; start += MEMBERS_PER_SLICE) {
+    if (start > 0) await giveWay();
+    const rows = await db
+      .selectFrom('punches')
+      .select((eb) => ['memberId', eb.fn.min('date').as('date')])
+      .where('memberId', 'in', idsOf(members.slice(start, start + MEMBERS_PER_SLICE)))
+      .where('date', '>=', from)
+      .where('siteId', 'in', idsOf(sites))
+      .groupBy('memberId')
+      .execute();
+    for (const { memberId, date } of rows) firstDates.set(memberId, date);
+  }
+  const [first = from] = [...firstDates.values()].sort();
+  return { members: members.filter(({ id }) => firstDates.has(id)), from: first };
+}
+
 /** A Map to `{minutes, firstDate}` from the id of each of `sites` at which `members` have time, or are now. */
 async function readUse({ db, clock }, { org, members, sites }) {
   const wanted = new Set(sites.map(({ id }) => id));
   const earliest = sites.map(({ namedOn }) => namedOn).sort()[0];
   const [from, now] = [addDays(earliest, -DAYS_BEFORE_NAMING), clock()];
-  const terms = { org, members, from, to: calendarOf(org).dateOf(now), now, sitesOnly: true };
+  const visits = await findVisits(db, { members, sites, from });
+  const terms = { org, ...visits, to: calendarOf(org).dateOf(now), now, sitesOnly: true };
   const use = new Map();
+  if (visits.from > terms.to) return use;
   function add(siteId, date, minutes) {
     if (!wanted.has(siteId)) return;
     const soFar = use.get(siteId) ?? { minutes: 0, firstDate: date };
