@@ -1,5 +1,6 @@
 import { toInstant } from '#rules';
 
+import { preparedQuery } from '../db/prepared.js';
 import { instantOrNull } from '../db/rows.js';
 import { notFound } from '../input/refusals.js';
 
@@ -38,11 +39,12 @@ const selectMembers = (db) =>
 export const currentMembershipFirst = (query) =>
   query.orderBy('active', 'desc').orderBy('deactivatedAt', 'desc');
 
+const selectMemberships = preparedQuery((db, { userId }) =>
+  selectMembers(db).where('userId', '=', userId).$call(currentMembershipFirst),
+);
+
 export async function findCurrentMember(db, userId) {
-  const row = await selectMembers(db)
-    .where('userId', '=', userId)
-    .$call(currentMembershipFirst)
-    .executeTakeFirst();
+  const [row] = await selectMemberships(db, { userId });
   return row ? toMember(row) : null;
 }
 
