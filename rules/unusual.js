@@ -4,7 +4,7 @@ import { totalsOf } from './totals.js';
 // What breaks no limit, but is unlike the member or their hours. It is no flag: nobody accepts it.
 
 export const SHIFTS_COMPARED = 20;
-const FEWEST_COMPARED = 5;
+export const FEWEST_COMPARED = 5;
 
 /**
  * From the lengths of a member's earlier shifts, oldest first: how long theirs are at most

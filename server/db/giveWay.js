@@ -4,6 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 // Enough for a punch to be read and committed.
 const QUIET_TURNS = 3;
 const MAX_TURNS = 500;
+const MS_BETWEEN_PAUSES = 10;
 
 let connections = 0;
 subscribe('net.server.socket', () => connections++);
@@ -24,3 +25,13 @@ let lastSlice = Promise.resolve();
 
 /** Call between two slices of long work. All such work takes turns, so a punch waits for one slice. */
 export const giveWay = () => (lastSlice = lastSlice.then(letOthersIn));
+
+/** SQLite answers at once, so a long run of queries has to let other requests in by itself. */
+export function pauseWhenSlow() {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since < MS_BETWEEN_PAUSES) return;
+    await giveWay();
+    since = performance.now();
+  };
+}

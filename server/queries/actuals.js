@@ -2,22 +2,11 @@ import { sql } from 'kysely';
 
 import { tagKeyOf, withWork } from '#rules';
 
-import { giveWay } from '../db/giveWay.js';
+import { pauseWhenSlow } from '../db/giveWay.js';
 
 // Every query here seeks in an index of tagged punches, so the number of people who worked a day costs nothing.
 
-const MS_BETWEEN_PAUSES = 10;
 const ACCEPTED_TAGS = sql`punches."workType" is not null and punches."rejectReason" is null`;
-
-/** SQLite answers at once, so a long run of queries has to let other requests in by itself. */
-function pauseWhenSlow() {
-  let since = performance.now();
-  return async () => {
-    if (performance.now() - since < MS_BETWEEN_PAUSES) return;
-    await giveWay();
-    since = performance.now();
-  };
-}
 
 /** Each way that a work type has been written at a site: a hop through the index for each. */
 async function spellingsAt(db, siteId) {

@@ -73,6 +73,13 @@ test("a shift far longer than the member's own is unusual, from their sixth on",
   assert.deepEqual([await unusualOf(crew), await unusualOf(crew, '2026-03-09')], [long, long]);
 });
 
+test('long shifts from before the last few still count as usual', async () => {
+  const crew = await addCrew(server, { stdStart: null, stdEnd: null });
+  const ends = ['17:00', '17:00', '09:00', '09:00', '09:00', '09:00', '09:00', '09:00', '17:00'];
+  await crew.send(...ends.flatMap((end, day) => shiftOn(day + 1, '06:00', end)));
+  assert.deepEqual(await unusualOf(crew, '2026-03-09'), []);
+});
+
 test('a shift that lies mostly outside the standard hours is unusual', async () => {
   const crew = await addCrew(server);
   await crew.send(...shiftOn(8, '15:00', '19:00'), ...shiftOn(9, '15:01', '19:00'));

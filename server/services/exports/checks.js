@@ -1,5 +1,6 @@
 import { isOnTheClock } from '#rules';
 
+import { giveWay, pauseWhenSlow } from '../../db/giveWay.js';
 import { listProvisionalSites, nextOrdinal } from '../../queries/catalog.js';
 import { flagsAt } from '../../queries/days.js';
 import { readFlaggedRows, readTeamDays } from '../../queries/teamDays.js';
@@ -14,7 +15,9 @@ const capped = (list) => list.slice(0, MAX_LISTED);
 /** The days with a shift that is `open`, `uncounted` or `unusual`, or with `noSite` time, and the sites in use. */
 async function inspectDays(db, terms) {
   const found = { open: [], uncounted: [], unusual: [], noSite: [], siteIds: new Set() };
+  const pause = pauseWhenSlow();
   for await (const { member, days } of readTeamDays(db, terms)) {
+    await pause();
     found.unusual.push(...(await findUnusual(db, terms, { member, days })));
     for (const { date, status, sites, segments } of days) {
       const day = { memberId: member.id, date };
@@ -57,11 +60,12 @@ const listOtherRequests = (db, { org, from, to }) =>
     .limit(MAX_LISTED)
     .execute();
 
-/** Everything that an office should look at before it pays a range of dates. */
-export async function checkBeforePayroll(context, orgId, query) {
-  const { db } = context;
-  const terms = await teamTermsFor(context, orgId, query);
+/** The check of a team, in which only the days of `terms.members` are inspected. */
+export async function checkDays(db, terms) {
+  const orgId = terms.org.id;
+  await giveWay();
   const { open, uncounted, unusual, noSite, siteIds } = await inspectDays(db, terms);
+  await giveWay();
   const hasSites = (await nextOrdinal(db, 'sites', orgId)) > 0;
   const provisional = await listProvisionalSites(db, orgId);
   return {
@@ -74,3 +78,7 @@ export async function checkBeforePayroll(context, orgId, query) {
     newSites: provisional.filter(({ id }) => siteIds.has(id)),
   };
 }
+
+/** Everything that an office should look at before it pays a range of dates. */
+export const checkBeforePayroll = async (context, orgId, query) =>
+  checkDays(context.db, await teamTermsFor(context, orgId, query));

@@ -1,4 +1,4 @@
-import { addDays, MINUTE } from '#rules';
+import { MINUTE } from '#rules';
 
 import { instantOrNull } from '../../db/rows.js';
 import { calendarOf } from '../../queries/calendars.js';
@@ -9,12 +9,11 @@ const HEARD_ON_LEAVING = 2 * MINUTE;
 /** 'silent' or 'wentSilent' for a member whose phone may still hold punches of the range, else null. */
 function silenceOf({ active, deactivatedAt, lastSeenAt }, { calendar, from, to, today }) {
   const [lastDay] = [to, today, ...(active ? [] : [calendar.dateOf(deactivatedAt)])].sort();
-  const wasHeardFrom = (time) => lastSeenAt !== null && lastSeenAt >= time;
-  if (!active && (lastDay < from || wasHeardFrom(deactivatedAt - HEARD_ON_LEAVING))) return null;
-  if (!wasHeardFrom(calendar.startOf(lastDay))) return active ? 'silent' : 'wentSilent';
-  return lastDay === today || wasHeardFrom(calendar.startOf(addDays(lastDay, 1)))
-    ? null
-    : 'wentSilent';
+  const heardOn = lastSeenAt === null ? '' : calendar.dateOf(lastSeenAt);
+  const wasHeardOnLeaving = heardOn && lastSeenAt >= deactivatedAt - HEARD_ON_LEAVING;
+  if (!active && (lastDay < from || wasHeardOnLeaving)) return null;
+  if (heardOn < lastDay) return active ? 'silent' : 'wentSilent';
+  return lastDay === today || heardOn > lastDay ? null : 'wentSilent';
 }
 
 /**

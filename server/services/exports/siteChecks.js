@@ -1,7 +1,7 @@
 import { createLabels } from '../../queries/catalog.js';
 import { readTeamDays } from '../../queries/teamDays.js';
 import { teamTermsFor } from '../days/teamTime.js';
-import { checkBeforePayroll } from './checks.js';
+import { checkDays } from './checks.js';
 
 const keyOf = ({ memberId, date }) => memberId + date;
 
@@ -33,6 +33,7 @@ export async function checkSites(context, orgId, query) {
     if (concern.date) return dayKeys.has(keyOf(concern));
     return concern.memberId ? memberIds.has(concern.memberId) : siteIds.has(concern.id);
   }
-  const check = await checkBeforePayroll(context, orgId, query);
+  const members = terms.members.filter(({ id }) => memberIds.has(id));
+  const check = await checkDays(db, { ...terms, members });
   return Object.fromEntries(Object.entries(check).map(([kind, all]) => [kind, all.filter(bears)]));
 }
