@@ -29,10 +29,12 @@ test('pocketing the phone sends the punch at once, with the best fix so far', as
 
 test("Android's question about permission, which reports leaving the app, does not end the wait", async () => {
   const { search, leaveApp, accuracies, wait } = await clockInSearching();
-  await leaveApp();
+  const released = leaveApp();
+  await wait(1000);
   assert.deepEqual(await accuracies(), []);
   search.onStart();
   search.onFix(ROUGH_FIX);
-  await wait(10_000);
+  await wait(9000);
+  await released;
   assert.deepEqual(await accuracies(), [60]);
 });
