@@ -122,9 +122,9 @@ test("past the limit of new sites the punch counts with no site, and the day's h
   );
 
   own.clock.advance(30 * DAY);
-  const nextMonth = named('Lot 2');
-  await ok(member.post(`/punches/${late.id}/details`, nextMonth));
-  assert.equal((await sitesOf(admin)).at(-1).id, nextMonth.siteId);
+  const monthLater = named('Lot 2');
+  await ok(member.post(`/punches/${late.id}/details`, monthLater));
+  assert.equal((await sitesOf(admin)).at(-1).id, monthLater.siteId);
 });
 
 test('a new site with no time leaves the pickers, and comes back with time', async () => {

@@ -38,7 +38,7 @@ const SCREENS = [
   { name: 'Correction', title: () => t`Correct punches`, who: isActive, Body: lazy(() => import('../screens/admin/CorrectionScreen')) },
   { name: 'PunchMap', title: () => t`Punch map`, icon: 'map', group: 'work', who: isActive, needs: 'locationEnabled', Body: lazy(() => import('../screens/member/PunchMapScreen')) },
   { name: 'Review', title: () => t`Needs review`, icon: 'flag', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ReviewScreen')) },
-  { name: 'Payroll', title: () => t`Payroll`, icon: 'wallet', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/PayrollScreen')) },
+  { name: 'Payroll', title: () => t`Payroll`, icon: 'wallet', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/PayRunsScreen')) },
   { name: 'SiteTime', title: () => t`Time by site`, icon: 'bar-chart', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/SiteTimeScreen')) },
   { name: 'Export', title: () => t`Export`, icon: 'download', group: 'reports', who: isAdmin, Body: lazy(() => import('../screens/admin/ExportScreen')) },
   { name: 'Schedule', title: () => t`Schedule`, icon: 'calendar-number', group: 'work', who: isActive, needs: 'scheduleEnabled', Body: lazy(() => import('../screens/member/ScheduleScreen')) },

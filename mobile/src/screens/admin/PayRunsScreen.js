@@ -47,7 +47,7 @@ import PayRunSheet from './PayRunSheet';
 const WIDE_FROM = 860;
 const MAX_WIDTH = 1500;
 
-export default function PayrollScreen({ navigation }) {
+export default function PayRunsScreen({ navigation }) {
   const runs = usePayRuns();
   const members = useLiveMembers();
   if (runs.data && members.data) return <Payroll {...{ runs, members, navigation }} />;
