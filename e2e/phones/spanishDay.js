@@ -12,7 +12,8 @@ const done = say('Done', {}, 'status: clocked out for the day');
 
 const written = (time, options) =>
   new Date(`${DATE}T${time}:00Z`).toLocaleString(LOCALE, { ...options, timeZone: 'UTC' });
-const clock = (time) => written(time, { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
+const clock = (time) =>
+  written(time, { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }).replace(/\s/g, '\u00a0');
 const beginning = (text) => new RegExp(`^${text.replace(/[^\p{L} ]/gu, '.')}`, 'u');
 
 /** On a Mexican phone with a 12-hour clock, with no signal. */
