@@ -47,7 +47,9 @@ export async function spanishDay({ phone, team, server, setClock }) {
   setClock('12:00');
   await widget.tap(say('Start break'));
   assert.ok(widget.texts().includes(say('On break')));
-  assert.ok(widget.texts().includes(say('In at {time}', { time: clock('08:00') })));
+  // The iOS widget writes its own times, with ordinary spaces.
+  const since = say('In at {time}', { time: clock('08:00') }).normalize('NFKC');
+  assert.ok(widget.texts().some((text) => text?.normalize('NFKC') === since));
 
   setClock('12:30');
   phone.launch();
