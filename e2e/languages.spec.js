@@ -26,7 +26,7 @@ test.describe('on a Mexican phone', () => {
     await page.goto(`/join/${(await owner.post('/invites')).code}`);
     await expect(page.getByText(/Test Crew/)).not.toContainText('invited');
     await expect(page.locator('html')).toHaveAttribute('lang', 'es');
-    expect(catalogs.filter(Boolean)).toEqual(['es']);
+    expect(new Set(catalogs.filter(Boolean))).toEqual(new Set(['es']));
 
     await field(page, 'Correo').fill(owner.email);
     await field(page, 'Contraseña').fill('not the password');

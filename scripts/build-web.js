@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 import { writeManifest } from './web-manifest.js';
-import { writePages } from './web-pages.js';
+import { isCatalog, writePages } from './web-pages.js';
 
 const ROOT = path.dirname(import.meta.dirname);
 const MOBILE = path.join(ROOT, 'mobile');
@@ -27,7 +27,6 @@ const SOURCES = [
 ];
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico)$/;
 const isFirstScript = (file) => /^index-.*\.js$/.test(path.basename(file));
-const isCatalog = (file) => /^[a-z]{2}-.*\.js$/.test(path.basename(file));
 // The best level takes ten times as long to save a tenth, so only what a first visit needs gets it.
 const brotliFor = (file) => ({
   params: {

@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import languages from '../mobile/src/words/languages.js';
+
 const SCRIPTS = '_expo/static/js/web';
+
+export const isCatalog = (file) =>
+  Object.hasOwn(languages.LANGUAGES, path.basename(file).split('-')[0]);
 
 const scriptTag = (address) => `<script src="${address}" defer></script>`;
 
@@ -10,7 +15,7 @@ function replaceOnce(page, from, to) {
   return page.replace(from, to);
 }
 
-/** For mobile/src/platform/laterCode.web.js. */
+/** For mobile/src/platform/laterCode.web.js and mobile/public/preload-catalog.js. */
 const listForLater = (page, name, addresses) =>
   replaceOnce(page, '</head>', `<meta name="${name}" content="${addresses.join(' ')}"></head>`);
 
@@ -25,7 +30,9 @@ export function writePages(folder) {
   const [shared, signedIn] = [chunk('__common'), chunk('SignedIn')];
   const exported = fs.readFileSync(path.join(folder, 'index.html'), 'utf8');
   const screens = scripts.filter((address) => address !== signedIn && !exported.includes(address));
-  const page = listForLater(exported, 'screen-code', screens);
+  const listed = listForLater(exported, 'screen-code', screens);
+  const withCatalogs = listForLater(listed, 'catalogs', scripts.filter(isCatalog));
+  const page = replaceOnce(withCatalogs, '</head>', `${scriptTag('/preload-catalog.js')}</head>`);
 
   fs.writeFileSync(
     path.join(folder, 'index.html'),
