@@ -1,6 +1,15 @@
 import { scan } from './support/axe.js';
 import { expectFigures, itemsOf } from './support/days.js';
-import { button, expect, field, openScreen, shown, signIn, test } from './support/fixtures.js';
+import {
+  answer,
+  button,
+  expect,
+  field,
+  openScreen,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures.js';
 
 const at = (time, day = 10) => `2026-03-${String(day).padStart(2, '0')}T${time}:00Z`;
 const row = (page, name) => button(page, new RegExp(`^${name}`));
@@ -172,6 +181,7 @@ test('an admin reviews flagged days, fixing one and accepting another', async ({
   await button(page, /^Ben.*Rejected punch/).click();
   await expect(itemsOf(page, 'Punches').last()).toContainText(/08:20.*Not counted/);
   await button(page, 'Accept').click();
+  await answer(page, 'Accept');
   await expect(itemsOf(page, 'History of changes')).toHaveText([
     /Flag accepted.*Rejected punch.*Olive/,
   ]);
