@@ -109,6 +109,7 @@ test('a note that is being typed at midnight is saved on its day', async ({
   await page.clock.fastForward('01:00');
   await expect(page.getByText('Yesterday')).toBeAttached();
   await button(page, 'Save note').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(shown(page, 'Gate left open')).toBeVisible();
   await expect.poll(() => dayOf(mia)).toMatchObject({ note: 'Gate left open' });
   await openScreen(page, 'Today');
